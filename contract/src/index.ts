@@ -1,0 +1,4 @@
+export * from './fit.ts';
+export * from './garments.ts';
+export * from './languages.ts';
+export * from './refusals.ts';

@@ -1,0 +1,64 @@
+import type { Category, Color, Fit, GarmentType, Language, Pattern, SkipReason, Take } from '#contract';
+
+/** An encoded picture that is upright, sRGB and at most 1600 px, as `normalisePhoto` returns it. */
+export type Photo = Uint8Array;
+
+/** Opaque and self-contained. Worth storing; valid for one `ENGINE_VERSION`. */
+export type PreparedBody = Uint8Array;
+export type PreparedGarment = Uint8Array;
+
+export type GarmentTags = {
+  category: Category;
+  type: GarmentType;
+  color: Color;
+  pattern: Pattern;
+  /** The probability that `category` is right. */
+  confidence: number;
+};
+
+export type GarmentPiece = {
+  prepared: PreparedGarment;
+  /** The piece alone, upright and cropped, as WebP with alpha. */
+  cutout: Uint8Array;
+  tags: GarmentTags;
+};
+
+export type GarmentHints = {
+  take?: Take;
+  /** The member's correction, which overrules the recognised type. */
+  type?: GarmentType;
+};
+
+export type GarmentReading = {
+  /** One piece, or several for the whole look of a dressed person. */
+  pieces: GarmentPiece[];
+  /** What a photo of a dressed person offers; empty for a garment alone. */
+  takes: Take[];
+  take?: Take;
+};
+
+export type Look = {
+  /** JPEG at the body photo's size, marked as an edited picture in its XMP. */
+  picture: Uint8Array;
+  /** Pieces that are not in the picture, by their place in the request. */
+  skipped: { index: number; reason: SkipReason }[];
+};
+
+/** Bytes and plain data only, so that every call can cross a process boundary. Calls reject with `Refusal`. */
+export type Engine = {
+  /** With `partial`, a photo that stops short of the feet is accepted. */
+  prepareBody(photo: Photo, options?: { partial?: boolean }): Promise<PreparedBody>;
+  prepareGarment(photo: Photo, hints?: GarmentHints): Promise<GarmentReading>;
+  dress(body: PreparedBody, garments: PreparedGarment[], fit?: Fit): Promise<Look>;
+  /** Reads a piece's `cutout` and matches it to known brands and `ownBrands`; null when unsure. */
+  readBrand(cutout: Uint8Array, ownBrands: string[]): Promise<string | null>;
+  /** The label's text, in any of the 8 languages; `language` is the likeliest. */
+  readCareLabel(photo: Photo, language: Language): Promise<string>;
+};
+
+export type EngineOptions = {
+  modelsDir: string;
+  threads?: number;
+  /** When set, each stage writes its picture there. */
+  stagesDir?: string;
+};
