@@ -1,0 +1,3 @@
+import type { ErrorTable } from './types.ts';
+
+export const tryOnErrors = {} satisfies ErrorTable;
