@@ -1,0 +1,172 @@
+/**
+ * The body model: plain data and typed arrays, in the pixels of the body photo.
+ * Lengths that describe anatomy are multiples of `Body.unit`.
+ */
+
+export type Point = { x: number; y: number };
+
+/** Index 0 is the left of the picture and 1 its right. */
+export type Side = 0 | 1;
+export type Pair<T> = [T, T];
+
+/** What a pixel shows. Skin is split by the part of the body that it belongs to. */
+export const Label = {
+  background: 0,
+  hair: 1,
+  /** Face, neck, chest and belly. */
+  skin: 2,
+  top: 3,
+  outer: 4,
+  dress: 5,
+  skirt: 6,
+  /** Trousers, shorts and tights. */
+  legwear: 7,
+  shoes: 8,
+  bag: 9,
+  /** Jewellery, watches and gloves. */
+  accessory: 10,
+  hat: 11,
+  glasses: 12,
+  belt: 13,
+  scarf: 14,
+  /** Bare arms with their hands, and bare legs with their feet; add a `Side`. */
+  arm: 15,
+  leg: 17,
+} as const;
+
+/** A rectangle of the photo with its own bytes, row by row. */
+export type Patch = { left: number; top: number; width: number; height: number; data: Uint8Array };
+/** One byte a pixel: coverage, from 0 to 255. */
+export type MaskPatch = Patch;
+/** Four bytes a pixel: sRGB and straight alpha. */
+export type ColorPatch = Patch;
+
+/** One cross-section of an arm or leg. */
+export type LimbSection = {
+  centre: Point;
+  /** Unit vector across the limb, pointing away from the body's middle when the limb hangs down. */
+  outward: Point;
+  /** Half the width of the bare limb. */
+  radius: number;
+  /** Length of the centre line from the shoulder or hip to here. */
+  distance: number;
+  /** Whether the photo shows skin here. */
+  bare: boolean;
+  /** From the centre to the outline of what is worn now; null where no outline shows. */
+  wornOuter: number | null;
+  wornInner: number | null;
+};
+
+/** A limb has `2 * SECTIONS_PER_BONE + 1` sections: shoulder or hip first, elbow or knee in the middle. */
+export const SECTIONS_PER_BONE = 20;
+export type Limb = { side: Side; sections: LimbSection[] };
+
+export type Arm = Limb & {
+  /** False for a hand in a pocket, behind the back or under the other arm. */
+  handVisible: boolean;
+  /** Whether the forearm passes behind the torso. */
+  behind: boolean;
+};
+
+/** Row `i` lies `i / ROWS_PER_TORSO` torso lengths below the shoulders; the hips are at 1, the last row at 3. */
+export const ROWS_PER_TORSO = 20;
+/** A cross-section of the bare trunk; below the hips it spans both legs. */
+export type TorsoRow = {
+  centre: Point;
+  /** Unit vector along the row, towards the right of the picture. */
+  across: Point;
+  halfWidth: number;
+};
+
+/** The top outline of one bare shoulder. */
+export type ShoulderLine = { neck: Point; middle: Point; tip: Point };
+
+export type Neck = {
+  /** The neck's axis, level with the shoulder joints. */
+  base: Point;
+  halfWidth: number;
+  /** Unit vector from the base towards the head. */
+  up: Point;
+};
+
+export type Head = {
+  /** Midway between the ears, at eye level. */
+  centre: Point;
+  /** The top of the hair. */
+  crown: Point;
+  chin: Point;
+  nose: Point;
+  eyes: Pair<Point>;
+  ears: Pair<Point>;
+  /** Half the width of the skull at the ears, without hair. */
+  halfWidth: number;
+  /** Radians; positive when the face turns to the right of the picture. */
+  yaw: number;
+};
+
+export type Foot = { ankle: Point; heel: Point; toe: Point };
+
+/** All values are in linear light. */
+export type Light = {
+  /** What white cloth and black cloth come out as in this photo. */
+  white: number;
+  black: number;
+  /** The light's colour, as gains near 1. */
+  tint: [number, number, number];
+  /** Change in log brightness from the middle of a limb to its right edge. */
+  side: number;
+  /** Standard deviation of the photo's noise, on an sRGB scale of 0 to 1. */
+  grain: number;
+};
+
+/** Creases of the clothes worn now. Two bytes a pixel: `128 + FOLD_SCALE * log shading`, then trust, 0 to 255. */
+export type Folds = Patch;
+export const FOLD_SCALE = 127;
+
+export type Figure = {
+  width: number;
+  height: number;
+  /** The body's scale: a typical distance from mid-shoulder to mid-hip for this height. */
+  unit: number;
+  /** A `Label` for each pixel. */
+  labels: Uint8Array;
+  torso: TorsoRow[];
+  /** The measured distance from mid-shoulder to mid-hip. */
+  torsoLength: number;
+  shoulders: Pair<ShoulderLine>;
+  neck: Neck;
+  head: Head;
+  arms: Pair<Arm>;
+  legs: Pair<Limb>;
+  feet: Pair<Foot>;
+  /** Radians; positive when the chest turns to the right of the picture. */
+  yaw: number;
+};
+
+/** The person without clothes: real skin where it shows, drawn skin elsewhere. */
+export type BareSkin = {
+  /** Neck, shoulders, chest and belly. */
+  trunk: ColorPatch;
+  arms: Pair<ColorPatch>;
+  legs: Pair<ColorPatch>;
+};
+
+/** Parts of the photo that stay in front of new clothes. */
+export type Foreground = {
+  /** Face, hair, beard and headwear. */
+  head: MaskPatch;
+  hands: Pair<MaskPatch>;
+  bag: MaskPatch;
+  shoes: MaskPatch;
+};
+
+export type Body = Figure & {
+  /** The photo: three sRGB bytes a pixel. */
+  pixels: Uint8Array;
+  light: Light;
+  folds: Folds;
+  /** The scene without the person, opaque over the person and a margin around them. */
+  plate: ColorPatch;
+  bare: BareSkin;
+  foreground: Foreground;
+};
