@@ -1,0 +1,39 @@
+import { sum } from '../geometry/index.ts';
+import { blur, multiply } from './blur.ts';
+import { newPlane, rgbOf, type Grid, type Plane, type Rgb } from './grid.ts';
+import { reduce, resize } from './resize.ts';
+
+/** A pixel with a third of its neighbourhood known needs nothing from the coarser level. */
+const TRUST = 3;
+const LEVEL_SIGMA = 0.6;
+
+const halve = (grid: Grid): Plane => blur(reduce(grid, 2), LEVEL_SIGMA);
+
+function weightPyramid(known: Grid): Grid[] {
+  return Math.min(known.width, known.height) < 3 ? [known] : [known, ...weightPyramid(halve(known))];
+}
+
+function pushPull(weighted: Plane, [weights, ...coarser]: Grid[]): Plane {
+  if (!coarser.length) {
+    const flat = newPlane(weighted);
+    flat.data.fill(sum(weighted.data) / (sum(weights.data) + 1e-9));
+    return flat;
+  }
+  const filled = resize(pushPull(halve(weighted), coarser), weighted, 0.5);
+  for (let index = 0; index < filled.data.length; index++) {
+    const weight = weights.data[index];
+    if (weight > 0)
+      filled.data[index] +=
+        (weighted.data[index] / weight - filled.data[index]) * Math.min(1, weight * TRUST);
+  }
+  return filled;
+}
+
+/** Keeps the `known` pixels and spreads them smoothly over the rest. */
+export const fill = (plane: Plane, known: Grid): Plane =>
+  pushPull(multiply(plane, known), weightPyramid(known));
+
+export function fillRgb(rgb: Rgb, known: Grid): Rgb {
+  const pyramid = weightPyramid(known);
+  return rgbOf((channel) => pushPull(multiply(rgb[channel], known), pyramid));
+}

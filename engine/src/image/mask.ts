@@ -1,0 +1,102 @@
+import { move, point, type Box, type Point, type Size } from '../geometry/index.ts';
+import { newMask, pick, type Grid, type Mask } from './grid.ts';
+
+export function threshold(grid: Grid, level = 0.5): Mask {
+  const mask = newMask(grid);
+  for (let index = 0; index < mask.data.length; index++) mask.data[index] = grid.data[index] > level ? 1 : 0;
+  return mask;
+}
+
+/** The pixels of a label map that carry one of `wanted`. */
+export function withLabels(labels: Mask, ...wanted: number[]): Mask {
+  const isWanted = new Uint8Array(256);
+  for (const label of wanted) isWanted[label] = 1;
+  const mask = newMask(labels);
+  for (let index = 0; index < mask.data.length; index++) mask.data[index] = isWanted[labels.data[index]];
+  return mask;
+}
+
+const copy = ({ width, height, data }: Mask): Mask => ({ width, height, data: new Uint8Array(data) });
+
+export function union(first: Mask, ...others: Mask[]): Mask {
+  const mask = copy(first);
+  for (const { data } of others)
+    for (let index = 0; index < data.length; index++) mask.data[index] |= data[index];
+  return mask;
+}
+
+export function intersect(first: Mask, ...others: Mask[]): Mask {
+  const mask = copy(first);
+  for (const { data } of others)
+    for (let index = 0; index < data.length; index++) mask.data[index] &= data[index];
+  return mask;
+}
+
+export function without(first: Mask, ...others: Mask[]): Mask {
+  const mask = copy(first);
+  for (const { data } of others)
+    for (let index = 0; index < data.length; index++) mask.data[index] &= data[index] ^ 1;
+  return mask;
+}
+
+export const complement = (mask: Mask): Mask => withLabels(mask, 0);
+
+export function area({ data }: Mask): number {
+  let count = 0;
+  for (let index = 0; index < data.length; index++) count += data[index];
+  return count;
+}
+
+/** The box around every pixel above zero; null when there is none. */
+export function boundsOf({ width, height, data }: Grid): Box | null {
+  let [left, right, top, bottom] = [width, -1, -1, -1];
+  for (let y = 0; y < height; y++) {
+    const row = y * width;
+    let first = 0;
+    while (first < width && data[row + first] <= 0) first++;
+    if (first === width) continue;
+    let last = width - 1;
+    while (last > right && data[row + last] <= 0) last--;
+    left = Math.min(left, first);
+    right = Math.max(right, last);
+    if (top < 0) top = y;
+    bottom = y;
+  }
+  return top < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
+}
+
+export function pointsIn({ width, data }: Mask): Point[] {
+  const points: Point[] = [];
+  for (let index = 0; index < data.length; index++)
+    if (data[index]) points.push(point(index % width, Math.floor(index / width)));
+  return points;
+}
+
+/** The distance from `from` along the unit `heading` to the first pixel outside the mask, at most `limit`. */
+export function ray(mask: Mask, from: Point, heading: Point, limit: number): number {
+  for (let travelled = 0; travelled <= limit; travelled++)
+    if (!pick(mask, move(from, heading, travelled))) return travelled;
+  return limit;
+}
+
+/** The pixels whose centres lie inside the outline, by the even-odd rule. */
+export function fillPolygon(size: Size, outline: readonly Point[]): Mask {
+  const mask = newMask(size);
+  const crossings: number[][] = Array.from({ length: size.height }, () => []);
+  outline.forEach((from, index) => {
+    const to = outline[(index + 1) % outline.length];
+    const end = Math.min(size.height, Math.max(from.y, to.y));
+    for (let y = Math.max(0, Math.ceil(Math.min(from.y, to.y))); y < end; y++) {
+      crossings[y].push(from.x + ((y - from.y) * (to.x - from.x)) / (to.y - from.y));
+    }
+  });
+  crossings.forEach((row, y) => {
+    row.sort((a, b) => a - b);
+    for (let pair = 0; pair < row.length; pair += 2) {
+      const start = Math.max(0, Math.ceil(row[pair]));
+      const end = Math.min(size.width, Math.ceil(row[pair + 1]));
+      if (end > start) mask.data.fill(1, y * size.width + start, y * size.width + end);
+    }
+  });
+  return mask;
+}
