@@ -1,27 +1,37 @@
+import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { compileFunction } from 'node:vm';
 import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 import type { Floats } from './onnx.ts';
 
 export type LiteNetwork = (input: Floats) => Promise<Float32Array[]>;
 
 const require = createRequire(import.meta.url);
-let runtime: Promise<unknown> | undefined;
+const silence = () => undefined;
+let runtime: Promise<void> | undefined;
 
-/** LiteRT is built for browsers and loads its WebAssembly glue as a web worker would, so we act as one. */
+/** What a web worker's `importScripts` would do with LiteRT's WebAssembly glue: define `ModuleFactory`. */
+function importScripts(file: string): void {
+  const source = `${readFileSync(file, 'utf8')}\nreturn ModuleFactory;`;
+  const runGlue = compileFunction(source, ['require', '__dirname', '__filename']);
+  const factory: (options: object) => unknown = runGlue(require, path.dirname(file), file);
+  const ModuleFactory = (options: object) => factory({ ...options, print: silence, printErr: silence });
+  Object.assign(globalThis, { ModuleFactory });
+}
+
+/** LiteRT is built for browsers, so we pose as a web worker while it starts. It warns that Node has no WebGPU. */
 async function startRuntime(): Promise<void> {
-  const wasmDir = path.join(path.dirname(require.resolve('@litertjs/core')), '../wasm/');
-  const importScripts = (file: string) => {
-    const glue = { exports: (options: object): unknown => options };
-    const source = require('node:fs').readFileSync(file, 'utf8');
-    new Function('module', 'exports', 'require', '__dirname', source)(glue, glue.exports, require, wasmDir);
-    const ModuleFactory = (options: object) => glue.exports({ ...options, print() {}, printErr() {} });
-    Object.assign(globalThis, { ModuleFactory });
-  };
+  const { warn } = console;
   Object.assign(globalThis, { self: globalThis, importScripts });
-  await loadLiteRt(wasmDir);
-  Reflect.deleteProperty(globalThis, 'importScripts');
+  console.warn = silence;
+  try {
+    await loadLiteRt(path.join(path.dirname(require.resolve('@litertjs/core')), '../wasm/'));
+  } finally {
+    console.warn = warn;
+    Reflect.deleteProperty(globalThis, 'importScripts');
+  }
 }
 
 /** Loads a TensorFlow Lite model from a file of an installed package. */
