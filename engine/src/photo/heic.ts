@@ -1,0 +1,35 @@
+import { crc32, deflateSync } from 'node:zlib';
+import decodeHeic from 'heic-decode';
+import sharp from 'sharp';
+import { STORED_SIZE } from './size.ts';
+
+const PNG_HEADER_BYTES = 33;
+
+function uint32(value: number): Buffer {
+  const bytes = Buffer.alloc(4);
+  bytes.writeUInt32BE(value);
+  return bytes;
+}
+
+// sharp converts from a profile only when it finds one in a file; it cannot be given one for raw pixels.
+function withProfile(png: Buffer, profile: Buffer): Buffer {
+  const content = Buffer.concat([Buffer.from('icc\0\0'), deflateSync(profile)]);
+  const chunk = Buffer.concat([Buffer.from('iCCP'), content]);
+  return Buffer.concat([
+    png.subarray(0, PNG_HEADER_BYTES),
+    uint32(content.length),
+    chunk,
+    uint32(crc32(chunk)),
+    png.subarray(PNG_HEADER_BYTES),
+  ]);
+}
+
+/** sharp's builds have no HEVC decoder. This one turns the picture upright but leaves its colours as stored. */
+export async function heicToPng(heic: Uint8Array, profile?: Buffer): Promise<Buffer> {
+  const { data, width, height } = await decodeHeic({ buffer: heic });
+  const png = await sharp(data, { raw: { width, height, channels: 4 } })
+    .resize(STORED_SIZE)
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return profile ? withProfile(png, profile) : png;
+}

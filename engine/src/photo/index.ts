@@ -1,0 +1,2 @@
+export { normalisePhoto } from './normalise.ts';
+export { EDITED_PICTURE_XMP } from './xmp.ts';
