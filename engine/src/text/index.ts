@@ -1,0 +1,2 @@
+export { readBrand } from './brand.ts';
+export { readCareLabel } from './careLabel.ts';
