@@ -1,3 +1,4 @@
+export * from './wardrobe/collage.ts';
 export * from './wardrobe/items.ts';
 export * from './wardrobe/names.ts';
 export * from './wardrobe/outfits.ts';

@@ -28,8 +28,6 @@ export const itemSchema = z
     currency: z.string().nullable(),
     size: z.string().nullable(),
     careLabel: z.string().nullable(),
-    /** Which part of the original it is, when that shows a dressed person. */
-    take: z.enum(TAKES).nullable(),
     /** The probability that the suggested category was right; 0 for a piece that was not analysed. */
     aiConfidence: z.number(),
     createdAt: timeSchema,
@@ -68,7 +66,6 @@ export const newItemSchema = itemPatchSchema
   .required({ imageUrl: true, category: true, color: true })
   .extend({
     originalUrl: mediaUrlSchema.optional(),
-    take: z.enum(TAKES).nullish(),
     aiConfidence: z.number().min(0).max(1).optional(),
   });
 export type NewItem = z.input<typeof newItemSchema>;
@@ -90,13 +87,13 @@ export type AnalysisRequest = z.input<typeof analysisRequestSchema>;
 
 /** The suggested fields, which `POST /items` accepts as they are. */
 export const itemAnalysisSchema = itemSchema
-  .pick({ imageUrl: true, originalUrl: true, category: true, pattern: true, brand: true, take: true })
+  .pick({ imageUrl: true, originalUrl: true, category: true, pattern: true, brand: true })
   .extend({
     type: z.enum(GARMENT_TYPES),
     color: z.enum(COLORS),
     style: z.enum(STYLES),
     aiConfidence: z.number(),
-    /** What else the photo offers; empty for a garment alone. */
+    /** The parts that a photo of a dressed person offers; empty for a garment alone. */
     takes: z.array(z.enum(TAKES).exclude(['look'])),
   })
   .meta({ id: 'ItemAnalysis' });

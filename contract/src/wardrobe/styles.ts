@@ -1,4 +1,4 @@
-import type { Color, GarmentType, Pattern } from '../garments.ts';
+import type { Category, Color, GarmentType, Pattern } from '../garments.ts';
 
 export const OCCASIONS = ['casual', 'business', 'date_night', 'sporty', 'elegant', 'streetwear'] as const;
 export type Occasion = (typeof OCCASIONS)[number];
@@ -43,4 +43,23 @@ export function suggestStyle({ type, color, pattern }: Tags): Style {
     default:
       return 'casual';
   }
+}
+
+const TYPICAL_TYPES: Record<Category, [everyday: GarmentType, smart: GarmentType]> = {
+  tops: ['t_shirt', 'shirt'],
+  bottoms: ['jeans', 'trousers'],
+  dresses: ['dress', 'dress'],
+  shoes: ['sneakers', 'smart_shoes'],
+  accessories: ['other_accessory', 'other_accessory'],
+  outerwear: ['jacket', 'blazer'],
+};
+
+/** A piece's type, or the likeliest one for its category and style. */
+export function assumedType(piece: {
+  category: Category;
+  type: GarmentType | null;
+  style: string;
+}): GarmentType {
+  const isSmart = piece.style === 'business' || piece.style === 'elegant';
+  return piece.type ?? TYPICAL_TYPES[piece.category][isSmart ? 1 : 0];
 }
