@@ -18,7 +18,6 @@ export const INVITES_SOCKET_PATH = '/rooms/invites/socket';
 /** Browsers cannot set headers on a handshake, so they offer the subprotocols `[BEARER_PROTOCOL, token]`. */
 export const BEARER_PROTOCOL = 'bearer';
 
-export const SOCKET_MAX_KILOBYTES = 64;
 export const SOCKET_EVENTS_PER_SECOND = 10;
 export const SOCKET_BURST = 40;
 export const HEARTBEAT_SECONDS = 20;

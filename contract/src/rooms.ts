@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { inviteCodeSchema, memberSchema } from './accounts.ts';
+import { outfitPieceSchema } from './closet.ts';
 import { idSchema, timeSchema } from './common.ts';
-import { CATEGORIES } from './garments.ts';
 import { mediaUrlSchema } from './media.ts';
 import { TEXT_LIMITS, textSchema } from './text.ts';
 
@@ -62,6 +62,8 @@ export const invitePreviewSchema = z
   .meta({ id: 'InvitePreview' });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
+export const messageTextSchema = textSchema(TEXT_LIMITS.message);
+
 const fractionSchema = z.number().min(0).max(1);
 
 /** `x` and `y` put an object's centre as fractions of the canvas, so every screen size agrees. */
@@ -73,17 +75,16 @@ export const placementSchema = z.object({
 });
 export type Placement = z.infer<typeof placementSchema>;
 
-/** `category` is null for a photo of a person. */
-const canvasPictureSchema = z.object({ imageUrl: mediaUrlSchema, category: z.enum(CATEGORIES).nullable() });
-export type CanvasPicture = z.infer<typeof canvasPictureSchema>;
-
 export const canvasObjectSchema = placementSchema
   .extend({
     id: idSchema,
     roomId: idSchema,
     refType: z.enum(CANVAS_REF_TYPES),
     refId: z.string(),
-    pictures: z.array(canvasPictureSchema),
+    /** Set for a try-on or a selfie. */
+    photoUrl: mediaUrlSchema.nullable(),
+    /** The cut-outs of an outfit or an item. */
+    pieces: z.array(outfitPieceSchema),
     addedBy: idSchema,
     /** Null once that member has deleted their account. */
     movedBy: idSchema.nullable(),
@@ -101,7 +102,7 @@ export const newCanvasObjectSchema = z.object({
   x: fractionSchema.optional(),
   y: fractionSchema.optional(),
   /** Posted to the chat with the object attached. */
-  text: textSchema(TEXT_LIMITS.message).optional(),
+  text: messageTextSchema.optional(),
 });
 export type NewCanvasObject = z.infer<typeof newCanvasObjectSchema>;
 

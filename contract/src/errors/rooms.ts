@@ -133,17 +133,6 @@ export const roomsErrors = {
     pt: 'Uma mensagem pode ter até {{max}} caracteres.',
     tr: 'Bir mesaj en fazla {{max}} karakter olabilir.',
   },
-  event_too_large: {
-    status: 413,
-    en: 'That was too large to send. The limit is {{max}} KB.',
-    de: 'Das war zu groß zum Senden. Das Limit liegt bei {{max}} KB.',
-    es: 'Es demasiado grande para enviarlo. El límite es de {{max}} KB.',
-    fr: 'C’est trop volumineux. La limite est de {{max}} Ko.',
-    it: 'È troppo grande per l’invio. Il limite è di {{max}} KB.',
-    nl: 'Dat was te groot om te versturen. De limiet is {{max}} KB.',
-    pt: 'Isso é grande demais para enviar. O limite é de {{max}} KB.',
-    tr: 'Göndermek için çok büyük. Sınır {{max}} KB.',
-  },
   events_too_fast: {
     status: 429,
     en: 'Slow down a little: up to {{max}} actions a second.',
