@@ -1,0 +1,14 @@
+const UNTRANSPILED = '@gorhom|@shopify/flash-list|@formatjs|';
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['<rootDir>/test/support/setup.js'],
+  moduleNameMapper: { '^#contract$': '<rootDir>/../contract/src/index.ts' },
+  transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
+    (pattern) => pattern.replace('(?!(', `(?!(${UNTRANSPILED}`),
+  ),
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

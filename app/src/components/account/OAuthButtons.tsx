@@ -1,0 +1,3 @@
+export function OAuthButtons(_props: { inviteCode?: string }) {
+  return null;
+}

@@ -1,0 +1,61 @@
+import { Image, type ImageProps } from 'expo-image';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Rendition } from '#contract';
+import { usePictureSource } from '../../hooks/usePictureSource';
+import { Icon } from './Icon';
+
+type Props = Pick<ImageProps, 'contentPosition' | 'blurRadius' | 'onLoad' | 'transition'> & {
+  /** A media url, or the `uri` of a photo on this device. */
+  url: string | null | undefined;
+  /** Left out, the full picture. */
+  size?: Rendition;
+  thumbhash?: string | null;
+  fit?: 'cover' | 'contain';
+  /** Left out, screen readers skip the picture. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A private picture: fetched with the member's token, and cached for use offline. */
+export function Picture({
+  url,
+  size,
+  thumbhash,
+  fit = 'cover',
+  label,
+  style,
+  transition = 150,
+  ...rest
+}: Props) {
+  const { source, failed } = usePictureSource(url, size);
+
+  return (
+    <View
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      accessible={Boolean(label)}
+      style={[styles.frame, style]}
+    >
+      <Image
+        source={source}
+        placeholder={thumbhash ? { thumbhash } : undefined}
+        recyclingKey={url}
+        contentFit={fit}
+        placeholderContentFit={fit}
+        cachePolicy="memory-disk"
+        transition={transition}
+        // A browser would start dragging the picture instead of passing the gesture on.
+        draggable={false}
+        accessibilityLabel=""
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        {...rest}
+      />
+      {failed && !thumbhash && <Icon name="image-not-supported" size={20} color="faint" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,67 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { expireToast, takeToastAction, toastStore } from '../../services/notices';
+import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const ABOVE_TAB_BAR = 80;
+
+/** Draws the toast that `showToast` is showing. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const toast = useSyncExternalStore(toastStore.subscribe, toastStore.get);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    // Timers stop in the background, so a deletion that waits on its toast is made final on the way there.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background' && toast.onExpire) expireToast();
+    });
+    return () => subscription.remove();
+  }, [toast]);
+
+  return (
+    <View aria-live="polite" style={[styles.place, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+      {toast && (
+        <Animated.View
+          key={toast.message}
+          entering={FadeInDown.duration(180)}
+          testID="toast"
+          style={styles.toast}
+        >
+          {toast.tone === 'error' && <Icon name="error-outline" size={20} color="accent" />}
+          <AppText variant="small" color="onDark" style={styles.message}>
+            {toast.message}
+          </AppText>
+          {toast.action && (
+            <Touchable onPress={takeToastAction} style={styles.action}>
+              <AppText variant="label" color="accent">
+                {toast.action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+    backgroundColor: colors.chip,
+    pointerEvents: 'box-none',
+  },
+  message: { flex: 1, paddingVertical: 14, pointerEvents: 'none' },
+  action: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+});

@@ -1,0 +1,3 @@
+export function RoomNotifications() {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { unbuilt } from './unbuilt';
+
+export const accountScreens = {
+  Credits: { screen: unbuilt('Credits'), linking: 'credits' },
+  Settings: { screen: unbuilt('Settings'), linking: 'settings' },
+};

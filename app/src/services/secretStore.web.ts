@@ -1,0 +1,1 @@
+export { default as secretStore } from '@react-native-async-storage/async-storage';
