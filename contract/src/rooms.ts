@@ -8,7 +8,7 @@ import { TEXT_LIMITS, textSchema } from './text.ts';
 export const ROOM_MAX_MEMBERS = 10;
 export const CANVAS_MAX_OBJECTS = 40;
 export const CANVAS_SCALE = { min: 0.5, max: 2.2 } as const;
-export const CANVAS_MAX_Z = 1_000_000_000;
+const CANVAS_MAX_Z = 1_000_000_000;
 export const MAX_STARS = 5;
 
 export const ROOM_STATUSES = ['open', 'closed'] as const;
@@ -43,7 +43,7 @@ export const newRoomSchema = z.object({
 export type NewRoom = z.input<typeof newRoomSchema>;
 
 export const newInvitesSchema = z.object({ buddyIds: buddyIdsSchema.min(1) });
-export const joinRoomSchema = z.object({ inviteCode: inviteCodeSchema });
+export const inviteCodeHolderSchema = z.object({ inviteCode: inviteCodeSchema });
 
 export const roomInviteSchema = z
   .object({
@@ -74,6 +74,10 @@ export const placementSchema = z.object({
   z: z.int().min(0).max(CANVAS_MAX_Z),
 });
 export type Placement = z.infer<typeof placementSchema>;
+
+/** The `z` that lies above all of these. */
+export const topLayer = (objects: Pick<Placement, 'z'>[]): number =>
+  Math.min(CANVAS_MAX_Z, Math.max(0, ...objects.map(({ z }) => z + 1)));
 
 export const canvasObjectSchema = placementSchema
   .extend({
