@@ -1,25 +1,19 @@
 import type { GarmentType } from '#contract';
+import type { Pair, Point } from '../geometry/index.ts';
+import type { Pixels } from '../image/index.ts';
 
 /*
  * A prepared garment is plain data. All its points share one frame, in pixels: the garment upright and
  * level, seen from the front, with y pointing down.
  */
 
-export type Point = { x: number; y: number };
-
-/** The picture's left, then its right. */
-export type Pair<T> = [left: T, right: T];
-
 /**
  * One part's own pixels: sRGB with straight alpha, four bytes each. The alpha is the part's outline. Colour
  * carries on under transparent pixels, so sampling across the edge picks up no fringe.
  */
-export type Cloth = {
+export type Cloth = Pixels & {
   /** Where the first pixel lies in the garment's frame. */
   origin: Point;
-  width: number;
-  height: number;
-  data: Uint8Array;
 };
 
 /** A part between two edges with the same number of points; points of equal index face each other. */

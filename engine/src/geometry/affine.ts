@@ -20,3 +20,16 @@ export function invert({ xx, xy, dx, yx, yy, dy }: Affine): Affine {
   const shift = transform(linear, point(dx, dy));
   return { ...linear, dx: -shift.x, dy: -shift.y };
 }
+
+/** Applies `first`, then `second`. */
+export function chain(first: Affine, second: Affine): Affine {
+  const shift = transform(second, point(first.dx, first.dy));
+  return {
+    xx: second.xx * first.xx + second.xy * first.yx,
+    xy: second.xx * first.xy + second.xy * first.yy,
+    dx: shift.x,
+    yx: second.yx * first.xx + second.yy * first.yx,
+    yy: second.yx * first.xy + second.yy * first.yy,
+    dy: shift.y,
+  };
+}

@@ -1,0 +1,72 @@
+import type { Affine, Point } from '../../geometry/index.ts';
+import {
+  area,
+  channelOf,
+  grow,
+  keepComponents,
+  largest,
+  multiply,
+  resizePixels,
+  threshold,
+  type Pixels,
+  type Plane,
+} from '../../image/index.ts';
+import { normalisedPlanes, type Features } from '../../models/backbone.ts';
+import type { Models } from '../../models/index.ts';
+import { extentOf, frameAround, resized, viewOf, wholeFrame, type Frame, type Placed } from '../view.ts';
+import { planesOf } from './landmarks.ts';
+import { recognise, type Recognition } from './recognise.ts';
+
+/** A photo, with the garment's alpha where that is known already. */
+export type Source = { photo: Pixels; alpha?: Pixels };
+
+/** One pass of the backbone over a part of the photo. */
+export type Look = {
+  features: Features;
+  recognition: Recognition;
+  /** The probability of garment, through the same frame as `features`. */
+  silhouette: Placed<Plane>;
+  /** Points of the photo that span the garment; none when nothing stands out. */
+  extent: Point[];
+};
+
+const BACKBONE_SIZE = { width: 252, height: 252 };
+/** The cut-out network answers at half the size of the picture that it is given. */
+const DETAIL_SIZE = { width: 504, height: 504 };
+const CLOSE_MARGIN = 0.07;
+/** A second shoe is kept; a thumbnail or a stray sock is not. */
+const SMALLEST_COMPANION = 0.3;
+const SOFT_EDGE = 3;
+
+async function predictSilhouette(models: Models, { tokens }: Features, detail: Pixels): Promise<Plane> {
+  const network = await models.network('cutout.onnx');
+  return planesOf((await network({ tokens, rgb: normalisedPlanes(detail) })).garment)[0];
+}
+
+async function look(models: Models, { photo, alpha }: Source, frame: Frame): Promise<Look> {
+  const detail = await viewOf(photo, resized(frame, DETAIL_SIZE));
+  const features = await models.features(await resizePixels(detail, BACKBONE_SIZE));
+  const everything = alpha
+    ? channelOf(await viewOf(alpha, frame, 0), 0)
+    : await predictSilhouette(models, features, detail);
+  const solid = threshold(everything);
+  const smallest = SMALLEST_COMPANION * area(largest(solid));
+  const main = keepComponents(solid, ({ pixels }) => pixels.length >= smallest);
+  return {
+    features,
+    recognition: await recognise(models, features),
+    silhouette: { ...multiply(everything, grow(main, SOFT_EDGE)), map: frame.map },
+    extent: extentOf(main, frame.map),
+  };
+}
+
+export const lookAtWhole = (models: Models, source: Source): Promise<Look> =>
+  look(models, source, wholeFrame(source.photo, BACKBONE_SIZE));
+
+/** A look at the garment alone, filling the frame, after `straighten` has turned it. */
+export const lookClosely = (
+  models: Models,
+  source: Source,
+  extent: Point[],
+  straighten: Affine,
+): Promise<Look> => look(models, source, frameAround(extent, straighten, CLOSE_MARGIN, BACKBONE_SIZE));

@@ -1,0 +1,96 @@
+import {
+  add,
+  boxAround,
+  direction,
+  dot,
+  invert,
+  midpoint,
+  perpendicular,
+  subtract,
+  transform,
+  unit,
+  clamp,
+  type Affine,
+  type Point,
+} from '../../geometry/index.ts';
+import {
+  area,
+  channelOf,
+  fillHoles,
+  grow,
+  keepComponents,
+  shrink,
+  threshold,
+  union,
+  without,
+  type Mask,
+  type Pixels,
+} from '../../image/index.ts';
+import { Refusal } from '../../refusal.ts';
+import { sharpenSilhouette } from '../cloth/matte.ts';
+import { MAIN_PAIRS, type Cut, type Landmarks } from '../perceive/landmarks.ts';
+import type { Look, Source } from '../perceive/look.ts';
+import { frameAround, reproject, viewOf, type Placed } from '../view.ts';
+
+/** The garment upright, level and cut out, at the size that it is kept at. */
+export type Layout = {
+  picture: Placed<Pixels>;
+  silhouette: Mask;
+  /** The pixels whose colour is the cloth's own, free of backdrop. */
+  pure: Mask;
+};
+
+/** Of the garment's longer side. The upper limit is about a long dress on the largest body photo. */
+const KEPT_SIZE = { least: 560, most: 900 };
+const MARGIN = 0.04;
+/** The cosine beyond which slanted pairs are a misreading rather than perspective. */
+const MOST_SLANT = 0.97;
+/** In pixels of the photo: how far lens blur and compression carry the backdrop into the cloth. */
+const FRINGE = 1.5;
+const LEAST_FRINGE = 2;
+/** Shares of the garment's area. */
+const SPECK = 0.02;
+const PINHOLE = 0.001;
+
+/** Makes the garment's long axis vertical and its left-right pairs horizontal. */
+export function levelling(landmarks: Landmarks, cut: Cut): Affine {
+  const pairs = MAIN_PAIRS[cut].map((name) => landmarks[name]);
+  const down = direction(midpoint(...pairs[0]), midpoint(...pairs[pairs.length - 1]));
+  const measured = unit(pairs.map(([left, right]) => subtract(right, left)).reduce(add));
+  const across = dot(measured, perpendicular(down)) > MOST_SLANT ? measured : perpendicular(down);
+  return invert({ xx: across.x, xy: down.x, dx: 0, yx: across.y, yy: down.y, dy: 0 });
+}
+
+function keptFrame(extent: Point[], straighten: Affine) {
+  const box = boxAround(extent.map((at) => transform(straighten, at)));
+  const longer = Math.max(box.width, box.height);
+  const zoom = clamp(longer, KEPT_SIZE.least, KEPT_SIZE.most) / longer;
+  const kept = (length: number) => Math.round(length * zoom * (1 + 2 * MARGIN));
+  const size = { width: kept(box.width), height: kept(box.height) };
+  return { frame: frameAround(extent, straighten, MARGIN, size), zoom };
+}
+
+function tidy(rough: Mask): Mask {
+  const size = area(rough);
+  return fillHoles(
+    keepComponents(rough, ({ pixels }) => pixels.length > SPECK * size),
+    PINHOLE * size,
+  );
+}
+
+/** Drops the outermost pixels, except in straps and laces that would vanish with them. */
+function withoutFringe(silhouette: Mask, fringe: number): Mask {
+  const inner = shrink(silhouette, fringe);
+  return union(inner, without(shrink(silhouette, 1), grow(inner, 2 * fringe)));
+}
+
+export async function layOut({ photo, alpha }: Source, look: Look, straighten: Affine): Promise<Layout> {
+  const { frame, zoom } = keptFrame(look.extent, straighten);
+  const picture = await viewOf(photo, frame);
+  const silhouette = alpha
+    ? threshold(channelOf(await viewOf(alpha, frame, 0), 0))
+    : tidy(sharpenSilhouette(picture, reproject(look.silhouette, frame)));
+  const pure = withoutFringe(silhouette, Math.max(LEAST_FRINGE, FRINGE * zoom));
+  if (!area(pure)) throw new Refusal('garment_unclear');
+  return { picture, silhouette, pure };
+}

@@ -1,0 +1,108 @@
+import {
+  bothSides,
+  clamp,
+  distance,
+  lineLength,
+  linspace,
+  mean,
+  midpoint,
+  mix,
+  move,
+  point,
+  type Pair,
+  type Point,
+} from '../../geometry/index.ts';
+import { fillPolygon, grow, intersect, ray, shrink, union, without, type Mask } from '../../image/index.ts';
+import { cutCloth } from '../cloth/cut.ts';
+import type { Landmarks } from '../perceive/landmarks.ts';
+import { CROTCH_ROW, type Leg, type Skirt, type Trousers } from '../types.ts';
+import { DOWN, hugOutline, snapToOutline, straightLine } from './edges.ts';
+import type { Layout } from './layout.ts';
+
+const ROWS = 40;
+// Shares of the waist's width.
+const SNAP_REACH = 0.1;
+const DEEPEST_DIP = 0.3;
+const HEM_ROOM = 0.12;
+
+type Waistband = { ends: Pair<Point>; front: Point; width: number; above: Mask };
+
+/** `above` holds the inside of the back waistband, and any hanger's clips. */
+function findWaistband(silhouette: Mask, { waist, waistFront }: Landmarks): Waistband {
+  const width = distance(...waist);
+  const ends = bothSides((side) => snapToOutline(silhouette, waist[side], SNAP_REACH * width));
+  const dip = clamp(waistFront.y - midpoint(...ends).y, 0, DEEPEST_DIP * width);
+  const edge = linspace(-1, 1, 21).map((across) =>
+    move(mix(...ends, (across + 1) / 2), DOWN, dip * (1 - across ** 2)),
+  );
+  const [left, right] = [point(-1, ends[0].y), point(silhouette.width, ends[1].y)];
+  const above = fillPolygon(silhouette, [point(left.x, -1), left, ...edge, right, point(right.x, -1)]);
+  return { ends, front: move(midpoint(...ends), DOWN, dip), width, above };
+}
+
+const between = (a: Point[], b: Point[]): Point[] => a.map((at, index) => midpoint(at, b[index]));
+
+export function shapeSkirt(layout: Layout, landmarks: Landmarks): Pick<Skirt, 'cloth' | 'sides' | 'middle'> {
+  const { picture, silhouette, pure } = layout;
+  const band = findWaistband(silhouette, landmarks);
+  const hem = bothSides((side) =>
+    snapToOutline(silhouette, landmarks.skirtHem[side], SNAP_REACH * band.width),
+  );
+  const seams = bothSides((side) => straightLine(band.ends[side], hem[side], ROWS));
+  const inside = mix(band.front, midpoint(...hem), 0.7);
+  const lowest = move(inside, DOWN, ray(silhouette, inside, DOWN, silhouette.height - inside.y));
+  return {
+    cloth: cutCloth(picture, without(silhouette, band.above), without(pure, band.above)),
+    sides: bothSides((side) =>
+      hugOutline(silhouette, seams[side], between(...seams), { least: 0.6, most: 1.45 }),
+    ),
+    middle: straightLine(band.front, lowest, ROWS),
+  };
+}
+
+function legEdges(silhouette: Mask, waist: Point, front: Point, crotch: Point, hem: Pair<Point>) {
+  const rise = crotch.y - waist.y;
+  const hip = mix(waist, hem[0], clamp((0.95 * rise) / (rise + distance(crotch, hem[1])), 0.2, 0.85));
+  const bent = (top: Point, corner: Point, end: Point) => [
+    ...straightLine(top, corner, CROTCH_ROW + 1).slice(0, -1),
+    ...straightLine(corner, end, ROWS - CROTCH_ROW),
+  ];
+  const [side, seam] = [bent(waist, hip, hem[0]), bent(front, crotch, hem[1])];
+  const outer = hugOutline(silhouette, side, between(side, seam), { least: 0.3, most: 1.9 });
+  const middle = between(outer, seam).slice(CROTCH_ROW);
+  const inseam = hugOutline(silhouette, seam.slice(CROTCH_ROW), middle, { least: 0.2, most: 1.7 });
+  return { outer, inner: [...seam.slice(0, CROTCH_ROW), ...inseam] };
+}
+
+/** Of the length to the hips' width, for trousers that are laid flat. */
+const ANKLE_RATIO = 1.75;
+const CALF_RATIO = 1.4;
+
+function reachOf([left, right]: Pair<Leg>, isShorts: boolean): Trousers['reach'] {
+  const hips = distance(left.outer[CROTCH_ROW - 1], right.outer[CROTCH_ROW - 1]);
+  const ratio = mean([left, right].map(({ outer }) => lineLength(outer))) / hips;
+  if (isShorts) return 'thigh';
+  return ratio > ANKLE_RATIO ? 'ankle' : ratio > CALF_RATIO ? 'calf' : 'thigh';
+}
+
+export function shapeTrousers(
+  { picture, silhouette, pure }: Layout,
+  landmarks: Landmarks,
+  isShorts: boolean,
+): Pick<Trousers, 'legs' | 'reach'> {
+  const band = findWaistband(silhouette, landmarks);
+  const snap = (at: Point) => snapToOutline(silhouette, at, SNAP_REACH * band.width);
+  const crotch = snap(landmarks.crotch);
+  const known = without(pure, band.above);
+  const legs = bothSides((side): Leg => {
+    const hem: Pair<Point> = [snap(landmarks.legOuter[side]), snap(landmarks.legInner[side])];
+    const { outer, inner } = legEdges(silhouette, band.ends[side], band.front, crotch, hem);
+    const between = fillPolygon(silhouette, [...outer, ...inner.toReversed()]);
+    const belowHem = hem.map((at) => move(at, DOWN, HEM_ROOM * band.width));
+    const hemRoom = fillPolygon(silhouette, [outer[ROWS - 4], ...belowHem, inner[ROWS - 4]]);
+    const own = intersect(union(grow(between, 4), hemRoom), silhouette);
+    const shape = without(union(own, shrink(between, 3)), band.above);
+    return { outer, inner, cloth: cutCloth(picture, shape, known) };
+  });
+  return { legs, reach: reachOf(legs, isShorts) };
+}
