@@ -3,11 +3,7 @@
  * Lengths that describe anatomy are multiples of `Body.unit`.
  */
 
-export type Point = { x: number; y: number };
-
-/** Index 0 is the left of the picture and 1 its right. */
-export type Side = 0 | 1;
-export type Pair<T> = [T, T];
+import type { Pair, Point, Side } from '../geometry/index.ts';
 
 /** What a pixel shows. Skin is split by the part of the body that it belongs to. */
 export const Label = {

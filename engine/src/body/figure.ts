@@ -1,0 +1,48 @@
+import { NO_STAGES, type Mask, type Pixels, type Stages } from '../image/index.ts';
+import type { Models } from '../models/index.ts';
+import { Refusal } from '../refusal.ts';
+import { faultOf, hasCompanion, isTooDark } from './check.ts';
+import { measureFigure } from './measure/index.ts';
+import { parsePerson } from './parse/index.ts';
+import { figurePicture, labelPicture } from './pictures.ts';
+import { findPeople, type Person } from './pose/people.ts';
+import { completeSkeleton, type Skeleton } from './pose/skeleton.ts';
+import type { Figure } from './types.ts';
+
+/** The person in a body photo. Rejects with a `Refusal` that says how to retake it. */
+export async function checkedFigure(
+  models: Models,
+  photo: Pixels,
+  partial: boolean,
+  stages: Stages,
+): Promise<Figure> {
+  if (isTooDark(photo)) throw new Refusal('too_dark');
+  const people = await findPeople(models, photo);
+  if (!people.length) throw new Refusal('no_person');
+  if (hasCompanion(people)) throw new Refusal('several_people');
+  const { skeleton, labels } = await survey(models, photo, people[0], stages);
+  const fault = faultOf(people[0], skeleton, labels, partial);
+  if (fault) throw new Refusal(fault);
+  return measured(photo, labels, skeleton, stages);
+}
+
+/** Whoever wears the clothes in a garment photo, though their head or legs be out of frame; null for nobody. */
+export async function findFigure(models: Models, photo: Pixels, stages = NO_STAGES): Promise<Figure | null> {
+  const [person] = await findPeople(models, photo);
+  if (!person) return null;
+  const { skeleton, labels } = await survey(models, photo, person, stages);
+  return measured(photo, labels, skeleton, stages);
+}
+
+async function survey(models: Models, photo: Pixels, person: Person, stages: Stages) {
+  const skeleton = completeSkeleton(person.joints, photo);
+  const labels = await parsePerson(models, photo, person, skeleton);
+  await stages('body-labels', () => labelPicture(photo, labels.data));
+  return { skeleton, labels };
+}
+
+async function measured(photo: Pixels, labels: Mask, skeleton: Skeleton, stages: Stages): Promise<Figure> {
+  const figure = measureFigure(labels, skeleton);
+  await stages('body-figure', () => figurePicture(photo, figure));
+  return figure;
+}

@@ -1,0 +1,54 @@
+import { bothSides, clamp, distance, point, type Point } from '../../geometry/index.ts';
+import type { Mask } from '../../image/index.ts';
+import { torsoLength } from '../pose/people.ts';
+import type { Skeleton } from '../pose/skeleton.ts';
+import { ROWS_PER_TORSO, type Figure } from '../types.ts';
+import { hideHand, measureArm } from './arms.ts';
+import { measureHead } from './head.ts';
+import { measureLeg } from './legs.ts';
+import { measureNeck, measureShoulders } from './shoulders.ts';
+import { buildOf, measureTorso, spanLegs } from './torso.ts';
+
+/** BlazePose overstates depth by about this factor. */
+const DEPTH_EXAGGERATION = 2.6;
+const MAX_YAW = 1.1;
+
+export function measureFigure(labels: Mask, skeleton: Skeleton): Figure {
+  const { unit, ankles, heels, toes } = skeleton;
+  // The arms bound the trunk, and the trunk tells how stout the arms are.
+  const averageArms = bothSides((side) => measureArm(labels, skeleton, side, 1));
+  const trunk = measureTorso(labels, skeleton, averageArms);
+  const build = buildOf(trunk, unit);
+  const legs = bothSides((side) => measureLeg(labels, skeleton, side, trunk[ROWS_PER_TORSO]));
+  const torso = spanLegs(trunk, legs);
+  const head = measureHead(labels, skeleton);
+  const neck = measureNeck(labels, skeleton, head);
+  const plain = ({ x, y }: Point) => point(x, y);
+  return {
+    width: labels.width,
+    height: labels.height,
+    labels: labels.data,
+    unit,
+    torso,
+    torsoLength: torsoLength(skeleton),
+    shoulders: measureShoulders(labels, skeleton, neck),
+    neck,
+    head,
+    arms: bothSides((side) => hideHand(measureArm(labels, skeleton, side, build), torso, skeleton)),
+    legs,
+    feet: bothSides((side) => ({
+      ankle: plain(ankles[side]),
+      heel: plain(heels[side]),
+      toe: plain(toes[side]),
+    })),
+    yaw: yawOf(skeleton),
+  };
+}
+
+function yawOf({ shoulders: [left, right] }: Skeleton): number {
+  return clamp(
+    Math.atan2((right.depth - left.depth) / DEPTH_EXAGGERATION, distance(left, right)),
+    -MAX_YAW,
+    MAX_YAW,
+  );
+}

@@ -1,0 +1,47 @@
+import { centroid, clamp, move, point, SIDE_SIGN, type Side } from '../../geometry/index.ts';
+import type { Mask } from '../../image/index.ts';
+import { legLabel, LEGS } from '../labels.ts';
+import type { Skeleton } from '../pose/skeleton.ts';
+import { Label, type Limb, type TorsoRow } from '../types.ts';
+import { FLESHINESS } from './arms.ts';
+import { bareCount, bendTowards, endOf, limbProfile, measureLimb } from './limb.ts';
+import { pointsNear } from './nearby.ts';
+
+/** An average leg's radius, and the half-width of the hips above it, in body units. */
+const LEG_RADII = limbProfile(
+  [0, 0.3, 0.6, 0.9, 1.05, 1.32, 1.6, 1.85, 2],
+  [0.17, 0.162, 0.136, 0.104, 0.098, 0.11, 0.083, 0.057, 0.058],
+);
+const USUAL_HIP = 0.33;
+const SHOE_SEARCH = 0.16;
+const SHOE_OPENING = 0.06;
+const FARTHEST_SHIFT = 0.08;
+
+export function measureLeg(labels: Mask, skeleton: Skeleton, side: Side, hips: TorsoRow): Limb {
+  const { knees, ankles, unit } = skeleton;
+  const girth = clamp(hips.halfWidth / (USUAL_HIP * unit), 0.88, 1.5);
+  const radii = LEG_RADII.map((radius, index) => radius * unit * girth ** FLESHINESS[index]);
+  const root = move(hips.centre, hips.across, SIDE_SIGN[side] * (hips.halfWidth - radii[0]));
+  const leg = measureLimb(labels, {
+    side,
+    joints: [root, knees[side], ankles[side]],
+    radii,
+    skin: [legLabel(side)],
+    covering: [Label.legwear, Label.shoes, ...LEGS],
+  });
+  return bareCount(leg, 1.45, 1.8) ? leg : joinShoe(leg, labels, unit);
+}
+
+/** A covered leg must end in the opening of its shoe. */
+function joinShoe(leg: Limb, labels: Mask, unit: number): Limb {
+  const ankle = endOf(leg).centre;
+  const shoe = pointsNear(labels, [Label.shoes, legLabel(leg.side)], ankle, SHOE_SEARCH * unit).filter(
+    ({ x }) => Math.abs(x - ankle.x) < 0.12 * unit,
+  );
+  if (shoe.length < 0.002 * unit ** 2) return leg;
+  const opening = centroid(shoe.filter(({ y }) => y < shoe[0].y + SHOE_OPENING * unit));
+  return bendTowards(
+    leg,
+    point(clamp(opening.x - ankle.x, -FARTHEST_SHIFT * unit, FARTHEST_SHIFT * unit), 0),
+  );
+}

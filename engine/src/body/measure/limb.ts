@@ -1,0 +1,159 @@
+import {
+  arcLengths,
+  clamp,
+  interpolate,
+  linspace,
+  median,
+  move,
+  perpendicular,
+  pointAt,
+  scale,
+  SIDE_SIGN,
+  smoothLine,
+  smoothSeries,
+  tangents,
+  type Point,
+  type Side,
+} from '../../geometry/index.ts';
+import type { Mask } from '../../image/index.ts';
+import { reach } from '../labels.ts';
+import { Label, SECTIONS_PER_BONE, type Limb, type LimbSection } from '../types.ts';
+import { smoothReadings, UNSEEN, type Reading } from './estimate.ts';
+
+/** Where each section lies: 0 at the shoulder or hip, 1 at the elbow or knee, 2 at the wrist or ankle. */
+export const ALONG_LIMB = linspace(0, 2, 2 * SECTIONS_PER_BONE + 1);
+
+export const limbProfile = (stops: number[], values: number[]): number[] =>
+  smoothSeries(
+    ALONG_LIMB.map((along) => interpolate(along, stops, values)),
+    1.1,
+  );
+
+export type LimbGuess = {
+  side: Side;
+  joints: [Point, Point, Point];
+  /** The expected radius at each section. */
+  radii: number[];
+  /** The labels of this limb's skin, and of everything that follows its shape. */
+  skin: number[];
+  covering: number[];
+};
+
+/** Distances from the bone to the outer and the inner edge; null where that edge does not show. */
+type Edges = { outer: number | null; inner: number | null };
+type Sighting = { worn: Edges; bare: { radius: number; offset: number } | null };
+
+/** All as multiples of the expected radius. */
+const FARTHEST_EDGE = 2.3;
+const BARE_RANGE = [0.62, 1.7];
+const LOOSEST_FIT = 1.5;
+/** Cloth that fits is this much wider than the limb inside it. */
+const CLOTH_EASE = 1.08;
+/** Nearer the trunk than this, a limb has no outline of its own. */
+const FIRST_FREE = 0.25;
+const JOINT_ROUNDING = 1.6;
+
+export function measureLimb(labels: Mask, guess: LimbGuess): Limb {
+  const bone = smoothLine(
+    ALONG_LIMB.map((along) => pointAt(guess.joints, along)),
+    JOINT_ROUNDING,
+  );
+  const outwards = outwardsOf(bone, guess.side);
+  const sightings = bone.map((at, index) => sight(labels, guess, at, outwards[index], index));
+  sightings.forEach((sighting, index) => {
+    if (!sightings[index - 1]?.bare && !sightings[index + 1]?.bare) sighting.bare = null;
+  });
+  const radii = estimateRadii(sightings, guess.radii);
+  const offsets = smoothReadings(
+    sightings.map((sighting, index) => offsetReading(sighting, radii[index])),
+    2,
+    0,
+    0.03,
+  );
+  const centres = bone.map((at, index) => move(at, outwards[index], offsets[index]));
+  const distances = arcLengths(centres);
+  const sections = sightings.map(({ worn, bare }, index): LimbSection => ({
+    centre: centres[index],
+    outward: outwards[index],
+    radius: radii[index],
+    distance: distances[index],
+    bare: bare !== null,
+    wornOuter: worn.outer === null ? null : worn.outer - offsets[index],
+    wornInner: worn.inner === null ? null : worn.inner + offsets[index],
+  }));
+  return { side: guess.side, sections };
+}
+
+const outwardsOf = (line: Point[], side: Side): Point[] =>
+  tangents(line).map((tangent) => scale(perpendicular(tangent), SIDE_SIGN[side]));
+
+function sight(labels: Mask, guess: LimbGuess, at: Point, outward: Point, index: number): Sighting {
+  const expected = guess.radii[index];
+  const walk = (through: number[], sign: number) =>
+    reach(labels, through, at, scale(outward, sign), FARTHEST_EDGE * expected);
+  const edge = (sign: number) => {
+    const { length, stop } = walk([...guess.skin, ...guess.covering], sign);
+    return stop === Label.background && length > 0 ? length : null;
+  };
+  const worn = { outer: edge(1), inner: ALONG_LIMB[index] > FIRST_FREE ? edge(-1) : null };
+  const [outer, inner] = [walk(guess.skin, 1), walk(guess.skin, -1)];
+  const radius = (outer.length + inner.length) / 2;
+  const isBare =
+    ALONG_LIMB[index] > FIRST_FREE &&
+    outer.stop !== null &&
+    inner.stop !== null &&
+    radius > BARE_RANGE[0] * expected &&
+    radius < BARE_RANGE[1] * expected;
+  return { worn, bare: isBare ? { radius, offset: (outer.length - inner.length) / 2 } : null };
+}
+
+/** Bare skin decides. Under clothes the limb follows its own bare parts, and stays inside what is worn. */
+function estimateRadii(sightings: Sighting[], expected: number[]): number[] {
+  const bareRatios = sightings.flatMap(({ bare }, index) => (bare ? [bare.radius / expected[index]] : []));
+  const trust = Math.min(1, bareRatios.length / 10);
+  const girth = trust ? 1 + trust * (clamp(median(bareRatios), 0.85, 1.5) - 1) : 1;
+  const readings = sightings.map(({ worn, bare }, index): Reading => {
+    if (bare) return { value: bare.radius / expected[index], weight: 1 };
+    if (worn.outer === null || worn.inner === null) return { value: girth, weight: 0.08 };
+    const inside = (worn.outer + worn.inner) / 2 / CLOTH_EASE / expected[index];
+    return { value: clamp(inside, 0.85 * girth, girth), weight: 0.15 };
+  });
+  return smoothReadings(readings, 1.4, girth, 0.001).map((ratio, index) => ratio * expected[index]);
+}
+
+function offsetReading({ worn, bare }: Sighting, radius: number): Reading {
+  if (bare) return { value: bare.offset, weight: 4 };
+  if (worn.outer === null) return UNSEEN;
+  if (worn.inner !== null) return { value: (worn.outer - worn.inner) / 2, weight: 1 };
+  return { value: clamp(0, worn.outer - LOOSEST_FIT * radius, worn.outer - radius - 1), weight: 0.4 };
+}
+
+/** Moves the limb's end by `shift`, and its lower half ever less towards the joint. */
+export function bendTowards<Kind extends Limb>(limb: Kind, shift: Point): Kind {
+  const shares = ALONG_LIMB.map((along) => Math.max(0, along - 1));
+  const centres = limb.sections.map(({ centre }, index) => move(centre, shift, shares[index]));
+  const [distances, outwards] = [arcLengths(centres), outwardsOf(smoothLine(centres, 1.5), limb.side)];
+  const sections = limb.sections.map((section, index): LimbSection => {
+    const sideways = shares[index] * (shift.x * section.outward.x + shift.y * section.outward.y);
+    return {
+      ...section,
+      centre: centres[index],
+      outward: outwards[index],
+      distance: distances[index],
+      wornOuter: section.wornOuter === null ? null : section.wornOuter - sideways,
+      wornInner: section.wornInner === null ? null : section.wornInner + sideways,
+    };
+  });
+  return { ...limb, sections };
+}
+
+export const endOf = ({ sections }: Limb): LimbSection => sections[sections.length - 1];
+
+export const outlineOf = ({ sections }: Limb, margin = 0): Point[] => [
+  ...sections.map(({ centre, outward, radius }) => move(centre, outward, radius + margin)),
+  ...sections.map(({ centre, outward, radius }) => move(centre, outward, -radius - margin)).reverse(),
+];
+
+/** How many sections between two places along the limb show skin. */
+export const bareCount = ({ sections }: Limb, from: number, to: number): number =>
+  sections.filter(({ bare }, index) => bare && ALONG_LIMB[index] >= from && ALONG_LIMB[index] <= to).length;

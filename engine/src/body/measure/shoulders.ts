@@ -1,0 +1,91 @@
+import {
+  add,
+  bothSides,
+  clamp,
+  direction,
+  distance,
+  dot,
+  midpoint,
+  move,
+  perpendicular,
+  scale,
+  SIDE_SIGN,
+  subtract,
+  unit as normalised,
+  type Pair,
+  type Point,
+} from '../../geometry/index.ts';
+import type { Mask } from '../../image/index.ts';
+import { CLOTHES, labelAt, reach, SKIN } from '../labels.ts';
+import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
+import { Label, type Head, type Neck, type ShoulderLine } from '../types.ts';
+
+type Range = { least: number; usual: number; most: number };
+
+/** All in body units. */
+const NECK_HALF_WIDTH = { least: 0.088, most: 0.15 };
+const JOINT_TO_TIP: Range = { least: 0.05, usual: 0.082, most: 0.125 };
+const TIP_TO_MIDDLE: Range = { least: 0.03, usual: 0.055, most: 0.085 };
+const MIDDLE_TO_NECK = 0.045;
+const COAT_PADDING = 0.015;
+const SHOULDER = [...CLOTHES, ...SKIN, Label.accessory];
+
+export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck {
+  const { shoulders, unit } = skeleton;
+  const across = direction(...shoulders);
+  const up = perpendicular(across);
+  const lean = dot(subtract(head.centre, midShoulder(skeleton)), across);
+  const base = move(midShoulder(skeleton), across, 0.6 * lean);
+  const usual = clamp(0.16 * distance(...shoulders), 0.095 * unit, 0.125 * unit);
+  const throat = move(base, up, dot(subtract(head.chin, base), up) - 0.01 * unit);
+  const [left, right] = SIDE_SIGN.map(
+    (sign) => reach(labels, [Label.skin], throat, scale(across, sign), 0.2 * unit).length,
+  );
+  const seen = (left + right) / 2;
+  if (seen < 0.08 * unit || seen > NECK_HALF_WIDTH.most * unit) return { base, up, halfWidth: usual };
+  const offset = clamp((right - left) / 2, -0.04 * unit, 0.04 * unit);
+  return { base: move(base, across, offset), up, halfWidth: Math.max(NECK_HALF_WIDTH.least * unit, seen) };
+}
+
+export function measureShoulders(labels: Mask, skeleton: Skeleton, neck: Neck): Pair<ShoulderLine> {
+  const { shoulders, unit } = skeleton;
+  const { base, up, halfWidth } = neck;
+  const across = direction(...shoulders);
+  const toOutline = (from: Point, heading: Point): number | null => {
+    const { length, stop } = reach(labels, SHOULDER, from, heading, 0.3 * unit);
+    if (stop !== Label.background || length === 0) return null;
+    const isPadded = labelAt(labels, move(from, heading, length - 2)) === Label.outer;
+    return length / unit - (isPadded ? COAT_PADDING : 0);
+  };
+  const diagonals = bothSides((side) => normalised(add(up, scale(across, 0.8 * SIDE_SIGN[side]))));
+  const tipReaches = settle(
+    bothSides((side) => toOutline(shoulders[side], diagonals[side])),
+    JOINT_TO_TIP,
+  );
+  const tips = bothSides((side) => move(shoulders[side], diagonals[side], tipReaches[side] * unit));
+  const heights = bothSides((side) => dot(subtract(tips[side], base), up));
+  const neckSides = bothSides((side) => move(base, across, SIDE_SIGN[side] * 1.12 * halfWidth));
+  const halfways = bothSides((side) => midpoint(neckSides[side], move(tips[side], up, -heights[side])));
+  const rises = settle(
+    bothSides((side) => {
+      const outline = toOutline(halfways[side], up);
+      return outline === null ? null : outline - heights[side] / unit;
+    }),
+    TIP_TO_MIDDLE,
+  );
+  return bothSides((side) => {
+    const middleHeight = heights[side] + rises[side] * unit;
+    return {
+      neck: move(neckSides[side], up, middleHeight + MIDDLE_TO_NECK * unit),
+      middle: move(halfways[side], up, middleHeight),
+      tip: tips[side],
+    };
+  });
+}
+
+/** A shoulder under hair or a strap borrows from the other one. */
+function settle(readings: Pair<number | null>, { least, usual, most }: Range): Pair<number> {
+  return bothSides((side) =>
+    clamp(readings[side] ?? ((readings[1 - side] ?? usual) + usual) / 2, least, most),
+  );
+}

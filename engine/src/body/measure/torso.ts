@@ -1,0 +1,171 @@
+import {
+  add,
+  bothSides,
+  clamp,
+  direction,
+  distance,
+  interpolate,
+  interpolatePoint,
+  lerp,
+  linspace,
+  mean,
+  medianFilter,
+  midpoint,
+  move,
+  point,
+  scale,
+  SIDE_SIGN,
+  smoothLine,
+  smoothSeries,
+  smoothstep,
+  unit as normalised,
+  type Pair,
+  type Point,
+} from '../../geometry/index.ts';
+import type { Mask } from '../../image/index.ts';
+import { ARMS, CLOTHES, labelAt, LEGS, reach } from '../labels.ts';
+import { midHip, midShoulder, type Skeleton } from '../pose/skeleton.ts';
+import { Label, ROWS_PER_TORSO, type Arm, type Limb, type TorsoRow } from '../types.ts';
+import { meanReading, smoothReadings, UNSEEN, type Reading } from './estimate.ts';
+
+/** Where each row lies: 0 at the shoulders and 1 at the hips. */
+const DOWN_TORSO = linspace(0, 3, 3 * ROWS_PER_TORSO + 1);
+const rowAt = (down: number) => Math.round(down * ROWS_PER_TORSO);
+const [ARMPIT, WAIST, HIPS, CROTCH] = [0.3, 0.62, 1, 1.2];
+/** An average trunk's half-width, as a share of the distance between the shoulder joints. */
+const USUAL_SHAPE = { stops: [0, ARMPIT, WAIST, HIPS, CROTCH], widths: [0.46, 0.44, 0.41, 0.5, 0.51] };
+/** In body units. */
+const USUAL_SHOULDERS = 0.66;
+const USUAL_TRUNK = 0.29;
+/** A coat says little about the body in it, so it may add at most this much. */
+const WIDEST = { inCoat: 1.14, otherwise: 1.6 };
+const HIPS_OVER_WAIST = 1.2;
+const TRUNK = [...CLOTHES, ...LEGS, Label.skin, Label.accessory, Label.hair];
+
+/** The trunk down to the hips; `spanLegs` corrects the rows below. */
+export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Arm>): TorsoRow[] {
+  const usual = usualTorso(skeleton);
+  const [left, right] = bothSides((side) => {
+    const readings = usual.map((row, index) => {
+      const isMeasurable = index >= rowAt(ARMPIT) && index <= rowAt(CROTCH);
+      return isMeasurable ? readSide(labels, row, scale(row.across, SIDE_SIGN[side]), arms[side]) : UNSEEN;
+    });
+    return readings;
+  });
+  const overall = meanReading([...left, ...right], 1, 1.5);
+  const [leftWidths, rightWidths] = [left, right].map((readings) => {
+    const ratios = medianFilter(smoothReadings(readings, 1.3, overall, 0.04), 2);
+    return ratios.map((ratio, index) => ratio * usual[index].halfWidth);
+  });
+  const widths = limitWidths(
+    labels,
+    usual,
+    usual.map((_, index) => (leftWidths[index] + rightWidths[index]) / 2),
+  );
+  const centres = usual.map(({ centre, across }, index) =>
+    move(centre, across, (rightWidths[index] - leftWidths[index]) / 2),
+  );
+  return smoothRows(
+    usual.map(({ across }, index) => ({ centre: centres[index], across, halfWidth: widths[index] })),
+  );
+}
+
+function usualTorso(skeleton: Skeleton): TorsoRow[] {
+  const { shoulders, hips, knees, unit } = skeleton;
+  const level = point(1, 0);
+  const downwards = normalised(add(direction(midHip(skeleton), midpoint(...knees)), point(0, 1)));
+  const spine = [midShoulder(skeleton), midHip(skeleton), move(midHip(skeleton), downwards, 2 * unit)];
+  const centres = smoothLine(
+    DOWN_TORSO.map((down) => interpolatePoint(down, [0, 1, 3], spine)),
+    3,
+  );
+  const tilts = [direction(...shoulders), normalised(add(direction(...hips), level)), level];
+  return DOWN_TORSO.map((down, index) => {
+    const breadth = lerp(distance(...shoulders), USUAL_SHOULDERS * unit, clamp(down, 0.25, 0.6));
+    return {
+      centre: centres[index],
+      across: normalised(interpolatePoint(down, [0, 1, 2], tilts)),
+      halfWidth: interpolate(down, USUAL_SHAPE.stops, USUAL_SHAPE.widths) * breadth,
+    };
+  });
+}
+
+/** The trunk's half-width on one side, as a multiple of the usual one. */
+function readSide(labels: Mask, { centre, halfWidth }: TorsoRow, outward: Point, arm: Arm): Reading {
+  const start = 0.5 * halfWidth;
+  const walk = reach(labels, TRUNK, move(centre, outward, start), outward, 1.3 * halfWidth);
+  const free = (start + walk.length) / halfWidth;
+  const toArm = distanceToArm(arm, centre, outward, 1.9 * halfWidth) / halfWidth;
+  if (free < 0.65 || toArm < 0.65) return UNSEEN;
+  if (walk.stop === Label.background && free <= toArm + 0.05) return { value: free, weight: 1 };
+  // An arm that hangs against the trunk hides a little of it.
+  if (walk.stop !== null && ARMS.includes(walk.stop))
+    return { value: Math.max(free + 0.03, 0.92), weight: free > 0.85 ? 0.4 : 0.05 };
+  if (toArm < 1.5) return { value: clamp(toArm + 0.03, 0.92, 1.3), weight: 0.25 };
+  return walk.stop === null ? { value: 1.3, weight: 0.05 } : UNSEEN;
+}
+
+function distanceToArm({ sections }: Arm, from: Point, heading: Point, limit: number): number {
+  for (let travelled = 0; travelled < limit; travelled += 1.5) {
+    const at = move(from, heading, travelled);
+    if (sections.some(({ centre, radius }) => distance(centre, at) < radius)) return travelled;
+  }
+  return limit;
+}
+
+/** Coats and skirts stand off the body, and their shape must not pass to new clothes. */
+function limitWidths(labels: Mask, usual: TorsoRow[], widths: number[]): number[] {
+  const flankIs = ({ centre, across, halfWidth }: TorsoRow, kinds: number[]) =>
+    SIDE_SIGN.some((sign) => kinds.includes(labelAt(labels, move(centre, across, 0.7 * sign * halfWidth))));
+  const inCoat =
+    usual.slice(rowAt(ARMPIT), rowAt(WAIST) + 2).filter((row) => flankIs(row, [Label.outer])).length > 4;
+  const limited = widths.map((width, index) =>
+    Math.min(width, usual[index].halfWidth * (inCoat ? WIDEST.inCoat : WIDEST.otherwise)),
+  );
+  if (!flankIs(usual[rowAt(1.1)], [Label.dress, Label.skirt, Label.outer, Label.top])) return limited;
+  const waist = mean(limited.slice(rowAt(0.5), rowAt(0.75)));
+  const hips = Math.max(HIPS_OVER_WAIST * waist, 1.03 * usual[rowAt(HIPS)].halfWidth);
+  return limited.map((width, index) => (index > rowAt(0.75) ? Math.min(width, hips) : width));
+}
+
+function smoothRows(rows: TorsoRow[]): TorsoRow[] {
+  const centres = smoothLine(
+    rows.map(({ centre }) => centre),
+    1.4,
+  );
+  const widths = smoothSeries(
+    rows.map(({ halfWidth }) => halfWidth),
+    1.1,
+  );
+  return rows.map(({ across }, index) => ({ centre: centres[index], across, halfWidth: widths[index] }));
+}
+
+/** How much stouter than average the limbs are likely to be. */
+export function buildOf(torso: TorsoRow[], unit: number): number {
+  const trunk = mean(torso.slice(rowAt(0.35), rowAt(0.9)).map(({ halfWidth }) => halfWidth));
+  return clamp(lerp(1, trunk / (USUAL_TRUNK * unit), 0.85), 0.9, 1.45);
+}
+
+/** Below the hips a skirt must clear the legs, whatever was worn before. */
+export function spanLegs(torso: TorsoRow[], legs: Pair<Limb>): TorsoRow[] {
+  const edgesAt = (y: number) =>
+    legs.flatMap(({ sections }) => {
+      const levels = sections.map(({ centre }) => centre.y);
+      return SIDE_SIGN.map((sign) =>
+        interpolate(
+          y,
+          levels,
+          sections.map(({ centre, radius }) => centre.x + sign * radius),
+        ),
+      );
+    });
+  return smoothRows(
+    torso.map((row, index) => {
+      const share = smoothstep(HIPS, 1.35, DOWN_TORSO[index]);
+      const edges = edgesAt(row.centre.y);
+      const [left, right] = [Math.min(...edges), Math.max(...edges)];
+      const centre = point(lerp(row.centre.x, (left + right) / 2, share), row.centre.y);
+      return { ...row, centre, halfWidth: lerp(row.halfWidth, (right - left) / 2, share) };
+    }),
+  );
+}
