@@ -4,3 +4,4 @@ export * from './point.ts';
 export * from './polyline.ts';
 export * from './scalar.ts';
 export * from './series.ts';
+export * from './spline.ts';

@@ -1,0 +1,35 @@
+import { blurSeries, lerp, smoothstep } from '../../geometry/index.ts';
+
+/** Cloth bridges hollows: from one row to the next its width shrinks by `mostPerRow` at most. */
+export function hang(widths: readonly number[], mostPerRow: number): number[] {
+  let previous = -Infinity;
+  return widths.map((width) => (previous = Math.max(width, previous - mostPerRow)));
+}
+
+/**
+ * Widens to the old clothes' outline where that is within `tolerance`. It brings real wrinkles to the edge
+ * and leaves no sliver of background to invent.
+ */
+export function followWorn(radii: readonly number[], worn: readonly (number | null)[], tolerance: number): number[] {
+  const extra = radii.map((radius, index) => {
+    const gap = Math.max(0, (worn[index] ?? 0) - radius);
+    return Math.min(gap, tolerance) * smoothstep(2 * tolerance, tolerance, gap);
+  });
+  return blurSeries(extra, 1.5).map((added, index) => radii[index] + added);
+}
+
+const SINE_SLOPE = Math.PI / 2;
+
+/**
+ * From a place across flat cloth (-1 to 1) to its place across a round body. The middle is magnified by
+ * `bulge` and the sides crowd together, so that a print keeps its proportions.
+ */
+export const wrap = (across: number, bulge: number): number =>
+  lerp(across, Math.sin(across * SINE_SLOPE), (bulge - 1) / (SINE_SLOPE - 1));
+
+/** Moves the middle of the cloth towards the side that the body turns to. */
+export const turn = (across: number, yaw: number): number =>
+  across + 0.45 * Math.sin(yaw) * Math.max(0, 1 - across * across);
+
+/** How far a hem has dropped, as a share of its sag: it is the front half of an ellipse. */
+export const hemCurve = (across: number): number => Math.sqrt(1 - 0.9 * Math.min(1, across * across)) - 0.7;

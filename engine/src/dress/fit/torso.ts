@@ -1,0 +1,121 @@
+import { Label, type Figure } from '../../body/types.ts';
+import type { UpperGarment } from '../../garment/types.ts';
+import {
+  SIDE_SIGN, bothSides, distance, dot, linspace, midpoint, move, point, smoothstep, subtract, type Pair, type Point,
+} from '../../geometry/index.ts';
+import type { Mesh, Part } from '../part.ts';
+import type { Lighting } from '../shade/lighting.ts';
+import { shadeTorso } from '../shade/torso.ts';
+import { hemCurve } from './drape.ts';
+import { traceHem } from './hem.ts';
+import type { Placement } from './placement.ts';
+import type { ProfileRow } from './profile.ts';
+import type { Shoulder } from './shoulder.ts';
+import { RIM_INSET, placesOf, rippledEdge, shadingAt, withMargin } from './strip.ts';
+
+const COLUMNS = linspace(-1, 1, 41);
+const YOKE_ROWS = 24;
+const TRUNK_ROWS = 48;
+/** In body units. */
+const HEM_SAG = 0.045;
+const HEM_WAVE = 0.05;
+const RIPPLE = 0.007;
+const MARGIN = 0.05;
+/** How far to the side of the neck's rest a collar or hood may rise above the shoulder. */
+const COLLAR_ROOM = { crew: 0, wide: 0, v: 0, collar: 0.035, roll: 0.02, hood: 0.12 };
+
+export type Torso = { part: Part; armpits: Pair<Point>; neckline: Point[] };
+
+type Layout = { profile: ProfileRow[]; placement: Placement; shoulders: Pair<Shoulder>; zoom: number; tuckedAt?: number };
+
+function buildMesh(body: Figure, garment: UpperGarment, { profile, placement, zoom }: Layout, span: Pair<number>): Mesh {
+  const [armpitY, hemY] = [profile[0].source.y, profile[profile.length - 1].source.y];
+  const topY = Math.min(garment.torso.origin.y, garment.neck.back?.origin.y ?? Infinity);
+  const ys = [...linspace(topY, armpitY, YOKE_ROWS + 1).slice(0, -1), ...linspace(armpitY, hemY, TRUNK_ROWS)];
+  const hem = traceHem(
+    garment.torso,
+    COLUMNS.map((column) => placement.sourceAt(column * 0.9, hemY)),
+    COLUMNS.map(() => point(0, 1)),
+    Math.min(0.45 * garment.halfChest, 0.3 * (hemY - armpitY)),
+  );
+  return ys.map((y) => {
+    const toHem = Math.max(0, (y - armpitY) / (hemY - armpitY));
+    const inset = 1 - (1 - RIM_INSET) * smoothstep(0, 0.15, toHem);
+    return COLUMNS.map((column, index) => {
+      const { at, across, level } = placement.place(placement.sourceAt(column, y));
+      const drop = toHem ** 2 * hem.designed[index] * zoom + toHem * HEM_SAG * body.unit * hemCurve(across);
+      // Only the rim is squeezed, so that the print stays where it was placed.
+      const source = placement.sourceAt(column * (1 - (1 - inset) * column ** 4), y);
+      return {
+        at: point(at.x, at.y + drop),
+        source: point(source.x, y + toHem ** 2 * hem.found[index]),
+        across,
+        along: (level - span[0]) / (span[1] - span[0]),
+      };
+    });
+  });
+}
+
+/** The outline of a sleeved yoke, from the left armpit to the right one, and of the room left for its neck. */
+function yokeOutlines(body: Figure, garment: UpperGarment, { placement, shoulders }: Layout, neckline: Point[]) {
+  const { up, base } = body.neck;
+  const { across } = body.torso[0];
+  const offset = (at: Point) => dot(subtract(at, base), across);
+  const room = COLLAR_ROOM[garment.neck.style] * body.unit;
+  const rests = bothSides((side) => placement.place(garment.neck.sides[side]).at);
+  const lowest = Math.min(...neckline.map((at) => dot(subtract(at, base), up))) - 0.04 * body.unit;
+  const tops = bothSides((side) => {
+    const clear = Math.max(...[rests[side], ...neckline].map((at) => SIDE_SIGN[side] * offset(at))) + room + 0.012 * body.unit;
+    const { top } = shoulders[side];
+    return top.filter((at, index) => SIDE_SIGN[side] * offset(at) > clear || index === top.length - 1);
+  });
+  const below = (at: Point) => move(move(base, across, offset(at)), up, lowest);
+  const above = (at: Point) => move(at, up, 0.4 * body.unit);
+  const [left, right] = [tops[0].toReversed(), tops[1]];
+  const [leftEnd, rightEnd] = [tops[0][0], tops[1][0]];
+  const collar = room
+    ? [leftEnd, above(leftEnd), above(rightEnd), rightEnd]
+    : [...shoulders[0].top.filter((at) => !left.includes(at)).reverse(), above(midpoint(...rests)), ...shoulders[1].top.filter((at) => !right.includes(at))];
+  return { solid: [...left, below(leftEnd), below(rightEnd), ...right], trim: [...left, ...collar, ...right] };
+}
+
+/** Straps end on the shoulder's line. */
+function strapRoom(body: Figure, { shoulders }: Layout): Point[] {
+  const [left, right] = bothSides((side) => [...shoulders[side].top, ...shoulders[side].cap]);
+  const overhead = move(midpoint(left[0], right[0]), body.neck.up, 2 * distance(left[0], right[0]));
+  return [...left.toReversed(), overhead, ...right];
+}
+
+export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, lighting: Lighting): Torso {
+  const { profile, placement } = layout;
+  const span: Pair<number> = [-0.3, profile[profile.length - 1].level];
+  const { shading, creases, flutes } = shadeTorso(body, profile, span, layout.tuckedAt, lighting);
+  const mesh = buildMesh(body, garment, layout, span).map((row) =>
+    row.map((vertex) => {
+      const wave = HEM_WAVE * body.unit * vertex.along ** 3 * shadingAt(flutes, vertex.across, vertex.along);
+      return { ...vertex, at: point(vertex.at.x, vertex.at.y + wave) };
+    }),
+  );
+  const neckline = garment.neck.opening.map((at) => placement.place(at).at);
+  // Without sleeves, the cut-out draws the armholes and hands over to the outline a little below them.
+  const trunk = mesh.slice(YOKE_ROWS + (garment.sleeves ? 0 : 2));
+  const [left, right] = ([0, -1] as const).map((column) => rippledEdge(trunk, column, creases, RIPPLE * body.unit));
+  const lower = [...right, ...placesOf(trunk[trunk.length - 1]).reverse(), ...left.toReversed()];
+  const dip = move(neckline[neckline.length >> 1], body.neck.up, -0.05 * body.unit);
+  const yoke = garment.sleeves
+    ? yokeOutlines(body, garment, layout, neckline)
+    : { solid: dip.y > left[0].y ? [dip] : [], trim: strapRoom(body, layout) };
+  return {
+    part: {
+      cloth: garment.torso,
+      mesh: withMargin(mesh, MARGIN * body.unit),
+      outline: [...yoke.solid, ...lower],
+      trim: [...yoke.trim, ...lower],
+      shading,
+      creases,
+      borrowsFrom: [Label.top, Label.dress],
+    },
+    armpits: [left[0], right[0]],
+    neckline,
+  };
+}

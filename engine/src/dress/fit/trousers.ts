@@ -1,0 +1,146 @@
+import type { Fit } from '#contract';
+import { Label, type Figure, type Limb } from '../../body/types.ts';
+import { CROTCH_ROW, type Leg, type Trousers } from '../../garment/types.ts';
+import {
+  SIDE_SIGN, add, bothSides, clamp, distance, lerp, lineLength, linspace, move, point, resample, scale, smoothLine,
+  smoothSeries, smoothstep, subtract, unit, type Point,
+} from '../../geometry/index.ts';
+import type { Part } from '../part.ts';
+import { shadeLeg } from '../shade/leg.ts';
+import type { Lighting } from '../shade/lighting.ts';
+import { LEVEL, jointDistance, limbLength, rowAt, sectionAt } from './anatomy.ts';
+import { followWorn, hang, turn } from './drape.ts';
+import { easeFor } from './size.ts';
+import { halfWidths, placesOf, rippledEdge, tubeMesh, withMargin, type Edges } from './strip.ts';
+
+export type FittedLower = {
+  parts: Part[];
+  waistLevel: number;
+  /** For trousers, the distance down each leg that they cover. */
+  reach?: number[];
+  halfWidthAt(level: number): number;
+};
+
+const SEAT_ROWS = 16;
+const LEG_ROWS = 72;
+/** In body units. */
+const EASE = 0.012;
+const AVERAGE_HALF_HIPS = 0.33;
+const PAST_ANKLE = 0.03;
+const WAIST_DIP = 0.025;
+const HEM_SAG = 0.03;
+const RIPPLE = 0.008;
+const WORN_TOLERANCE = 0.03;
+const LENGTH_PER_STEP = 0.09;
+/** How much wider than the wearer's hips the garment's hips appear in each kind of photo. */
+export const HIP_SPREAD = { flat: 1.3, filled: 1.08 };
+const WAIST_LEVELS = [0.66, 0.82] as const;
+
+type Cut = { zoom: number; ease: number; waistLevel: number; widthScale: number };
+
+function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit: Fit): number {
+  const crotch = (LEVEL.crotch - LEVEL.hips) * body.torsoLength;
+  const own = crotch + lineLength(garment.legs[limb.side].inner.slice(CROTCH_ROW)) * zoom;
+  const [knee, ankle] = [jointDistance(limb), limbLength(limb)];
+  const natural = {
+    thigh: clamp(own, crotch + 0.12 * body.unit, knee),
+    calf: clamp(own, knee, 0.9 * ankle),
+    ankle: ankle + PAST_ANKLE * body.unit,
+  }[garment.reach];
+  const wanted = natural + fit.length * LENGTH_PER_STEP * body.unit;
+  return clamp(wanted, crotch + 0.07 * body.unit, ankle + 0.08 * body.unit);
+}
+
+/** From the crotch to the hem, as inner and outer edge. */
+function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: Cut): Edges {
+  const stops = linspace((LEVEL.crotch - LEVEL.hips) * body.torsoLength, reach, LEG_ROWS);
+  const sections = stops.map((travelled) => sectionAt(limb, travelled));
+  const needed = sections.map(({ radius }, row) => Math.max(radius + cut.ease, Math.min(flat[row] * cut.widthScale, radius + 0.11 * body.unit)));
+  const radii = smoothSeries(hang(needed, 0.13 * (stops[1] - stops[0])), 3);
+  // A loose leg hangs straight instead of following the knee.
+  const [top, bottom] = [sections[0].centre.x, sections[LEG_ROWS - 1].centre.x];
+  const swings = sections.map(({ centre, radius }, row) => {
+    const slack = Math.max(0, radii[row] - radius - cut.ease);
+    return clamp(lerp(top, bottom, row / (LEG_ROWS - 1)) - centre.x, -slack, slack);
+  });
+  const edge = (sign: number, worn: (number | null)[]) => {
+    const widened = followWorn(radii, worn, WORN_TOLERANCE * body.unit);
+    return smoothSeries(swings, 4).map((swing, row) => {
+      const { centre, outward } = sections[row];
+      const levelled = unit(add(outward, point(SIDE_SIGN[limb.side] * 0.5, 0)));
+      return move(point(centre.x + swing, centre.y), levelled, sign * widened[row]);
+    });
+  };
+  return [edge(-1, sections.map(({ wornInner }) => wornInner)), edge(1, sections.map(({ wornOuter }) => wornOuter))];
+}
+
+/** From the waist to the crotch, as the middle seam and the side. */
+function seatEdges(body: Figure, limb: Limb, cut: Cut): Edges {
+  const rows = linspace(cut.waistLevel, LEVEL.crotch, SEAT_ROWS + 1).map((level) => rowAt(body, level));
+  return [
+    rows.map(({ centre, across, halfWidth }, row) => {
+      const seam = move(centre, across, turn(0, body.yaw) * halfWidth * (1 - 0.6 * (row / SEAT_ROWS) ** 2));
+      return point(seam.x, seam.y + WAIST_DIP * body.unit * (1 - row / SEAT_ROWS));
+    }),
+    rows.map(({ centre, across, halfWidth }) => move(centre, across, SIDE_SIGN[limb.side] * (halfWidth + 0.7 * cut.ease))),
+  ];
+}
+
+function joined(seat: Point[], leg: Point[], blendRows: number): Point[] {
+  const shift = subtract(seat[SEAT_ROWS], leg[0]);
+  return [...seat.slice(0, -1), ...leg.map((at, row) => add(at, scale(shift, smoothstep(blendRows, 0, row))))];
+}
+
+function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lighting: Lighting): Part {
+  const spread = (edge: Point[]) => [
+    ...resample(edge.slice(0, CROTCH_ROW + 1), SEAT_ROWS + 1).slice(0, -1),
+    ...resample(edge.slice(CROTCH_ROW), LEG_ROWS),
+  ];
+  const source: Edges = [spread(leg.inner), spread(leg.outer)];
+  const flat = smoothSeries(halfWidths(source).slice(SEAT_ROWS), 3);
+  const [seat, below] = [seatEdges(body, limb, cut), legEdges(body, limb, flat, reach, cut)];
+  const blendRows = (LEG_ROWS * 0.4 * body.unit) / lineLength(below[0]);
+  const target: Edges = [joined(seat[0], below[0], blendRows), smoothLine(joined(seat[1], below[1], blendRows), 2)];
+
+  const waist = (cut.waistLevel - LEVEL.hips) * body.torsoLength;
+  const crotch = (LEVEL.crotch - LEVEL.hips) * body.torsoLength;
+  const stops = [...linspace(waist, crotch, SEAT_ROWS + 1).slice(0, -1), ...linspace(crotch, reach, LEG_ROWS)];
+  const along = stops.map((travelled) => (travelled - waist) / (reach - waist));
+  const mesh = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) => smoothstep(SEAT_ROWS / 2, SEAT_ROWS + blendRows / 2, row));
+  const { shading, creases } = shadeLeg(body, limb, [waist, reach], lighting);
+  const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
+  // The two halves overlap along the middle seam, or the body would show through it.
+  const seam = target[0].slice(0, SEAT_ROWS + 1).map((at) => point(at.x - SIDE_SIGN[limb.side] * 1.5, at.y));
+  return {
+    cloth: leg.cloth,
+    mesh: withMargin(mesh, 2 * RIPPLE * body.unit + 2),
+    outline: [...seam, ...edge(0).slice(SEAT_ROWS + 1), ...placesOf(mesh[mesh.length - 1]), ...edge(-1).reverse(), ...placesOf(mesh[0]).reverse()],
+    shading,
+    creases,
+    borrowsFrom: [Label.legwear],
+  };
+}
+
+/** `highestNeeded` is the level that the waistband has to reach, to meet what is worn above it. */
+export function fitTrousers(body: Figure, garment: Trousers, fit: Fit, highestNeeded: number, lighting: Lighting): FittedLower {
+  const [left, right] = garment.legs;
+  const flatHips = distance(left.outer[CROTCH_ROW - 2], right.outer[CROTCH_ROW - 2]) / 2;
+  const hips = rowAt(body, LEVEL.hips).halfWidth;
+  const zoom = (lerp(AVERAGE_HALF_HIPS * body.unit, hips, 0.3) * HIP_SPREAD[garment.shown]) / flatHips;
+  const rise = lineLength(left.outer.slice(0, CROTCH_ROW + 1)) * zoom;
+  const natural = clamp(LEVEL.crotch - rise / body.torsoLength, ...WAIST_LEVELS);
+  const ease = easeFor(body, fit, EASE);
+  const cut: Cut = {
+    zoom,
+    ease,
+    waistLevel: Math.max(Math.min(natural, highestNeeded), LEVEL.waist - 0.05),
+    widthScale: ((hips + ease) / flatHips) * (0.94 + 0.07 * fit.ease),
+  };
+  const reach = body.legs.map((limb) => reachOf(body, limb, garment, zoom, fit));
+  return {
+    parts: bothSides((side) => fitLeg(body, body.legs[side], garment.legs[side], reach[side], cut, lighting)),
+    waistLevel: cut.waistLevel,
+    reach,
+    halfWidthAt: (level) => (level < cut.waistLevel ? 0 : rowAt(body, level).halfWidth + ease),
+  };
+}

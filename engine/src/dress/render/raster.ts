@@ -1,0 +1,75 @@
+import type { Box } from '../../geometry/index.ts';
+import type { Mesh, Vertex } from '../part.ts';
+
+/** What is known of the cloth at each pixel, as offsets into its record. */
+export const Field = { sourceX: 0, sourceY: 1, across: 2, along: 3, borrowed: 4, triangle: 5 } as const;
+export const FIELDS = 6;
+const BLENDED_FIELDS = 5;
+
+export type Surface = {
+  /** `FIELDS` numbers for each pixel of the box. `triangle` counts from 1, and is 0 where there is no cloth. */
+  fields: Float32Array;
+  /** For each triangle, how far the source point moves for a pixel to the right (x, y) and one down (x, y). */
+  footprints: Float32Array;
+};
+
+type Corner = { x: number; y: number; values: number[] };
+
+/** Pixels on a shared edge belong to both triangles, so that rounding leaves no cracks. */
+const SLACK = 1e-4;
+const slopes = { right: new Float64Array(BLENDED_FIELDS), down: new Float64Array(BLENDED_FIELDS) };
+
+const crossingAt = (from: Corner, to: Corner, y: number): number =>
+  from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y || 1);
+
+function drawTriangle({ fields, footprints }: Surface, box: Box, id: number, corners: Corner[]): void {
+  const [top, middle, bottom] = corners.sort((a, b) => a.y - b.y);
+  const [x1, y1, x2, y2] = [middle.x - top.x, middle.y - top.y, bottom.x - top.x, bottom.y - top.y];
+  const area = x1 * y2 - x2 * y1;
+  if (Math.abs(area) < SLACK) return;
+  const { right, down } = slopes;
+  for (let field = 0; field < BLENDED_FIELDS; field++) {
+    const toMiddle = middle.values[field] - top.values[field];
+    const toBottom = bottom.values[field] - top.values[field];
+    right[field] = (toMiddle * y2 - toBottom * y1) / area;
+    down[field] = (toBottom * x1 - toMiddle * x2) / area;
+  }
+  footprints.set([right[Field.sourceX], right[Field.sourceY], down[Field.sourceX], down[Field.sourceY]], id * 4);
+
+  for (let y = Math.max(0, Math.ceil(top.y)); y <= bottom.y && y < box.height; y++) {
+    const long = crossingAt(top, bottom, y);
+    const short = y < middle.y ? crossingAt(top, middle, y) : crossingAt(middle, bottom, y);
+    const last = Math.min(box.width - 1, Math.max(long, short) + SLACK);
+    for (let x = Math.max(0, Math.ceil(Math.min(long, short) - SLACK)); x <= last; x++) {
+      const record = (y * box.width + x) * FIELDS;
+      for (let field = 0; field < BLENDED_FIELDS; field++) {
+        fields[record + field] = top.values[field] + right[field] * (x - top.x) + down[field] * (y - top.y);
+      }
+      fields[record + Field.triangle] = id;
+    }
+  }
+}
+
+/** `borrowed` says how far the old clothes' creases apply at a vertex. */
+export function rasterise(mesh: Mesh, box: Box, borrowed: (vertex: Vertex) => number): Surface {
+  const corners = mesh.map((row) =>
+    row.map((vertex) => ({
+      x: vertex.at.x - box.left,
+      y: vertex.at.y - box.top,
+      values: [vertex.source.x, vertex.source.y, vertex.across, vertex.along, borrowed(vertex)],
+    })),
+  );
+  const surface = {
+    fields: new Float32Array(box.width * box.height * FIELDS),
+    footprints: new Float32Array(mesh.length * mesh[0].length * 2 * 4),
+  };
+  let id = 0;
+  for (let row = 1; row < corners.length; row++) {
+    const [above, below] = [corners[row - 1], corners[row]];
+    for (let column = 1; column < above.length; column++) {
+      drawTriangle(surface, box, ++id, [above[column - 1], above[column], below[column - 1]]);
+      drawTriangle(surface, box, ++id, [above[column], below[column], below[column - 1]]);
+    }
+  }
+  return surface;
+}

@@ -1,0 +1,35 @@
+import type { Arm, Figure } from '../../body/types.ts';
+import { SIDE_SIGN, interpolate, lerp, linspace, smoothstep, valueAt } from '../../geometry/index.ts';
+import { jointDistance, limbBend, limbLength, sectionAt } from '../fit/anatomy.ts';
+import { SLEEVE_CAP } from '../fit/size.ts';
+import { bump, donorAt, roundness, shadingMap, type Lighting } from './lighting.ts';
+
+const MAP = { width: 40, height: 192 };
+const CREASE_GAIN = 0.17;
+const TOP_LIGHT = 0.3;
+
+/** `across` runs from the inner edge to the outer one. */
+export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, light, relief }: Lighting) {
+  const stops = linspace(-SLEEVE_CAP * body.unit, reach, MAP.height);
+  const outwards = stops.map((travelled) => sectionAt(arm, travelled).outward);
+  const [upwards, rightwards] = [outwards.map(({ y }) => -y), outwards.map(({ x }) => x)];
+  const bones = [0, jointDistance(arm), limbLength(arm)];
+  const bend = Math.min(1, limbBend(arm));
+
+  const creases = shadingMap(MAP, (across, along) => {
+    const travelled = lerp(stops[0], reach, along);
+    const onArm = interpolate(travelled, bones, [0, 0.54, 1]);
+    const gain = smoothstep(0, 0.35 * body.unit, travelled) * (1 + 0.5 * bend * bump(onArm, 0.54, 0.2));
+    return CREASE_GAIN * relief * gain * donorAt(atlas.sleeve[arm.side], across * 0.92, onArm);
+  });
+  const shading = shadingMap(MAP, (across, along, index) => {
+    const row = along * (MAP.height - 1);
+    const down = lerp(stops[0], reach, along) / body.unit;
+    // At the armhole the inner edge is the chest, which faces the camera.
+    const round = across < 0 ? across * smoothstep(-0.1, 0.22, down) : across * lerp(0.6, 1, smoothstep(-0.08, 0.15, down));
+    const side = light.side * valueAt(rightwards, row);
+    const fromAbove = TOP_LIGHT * across * valueAt(upwards, row) + 0.14 * smoothstep(0.2, -0.08, down) * (across + 1) / 2;
+    return roundness(round, side) * lerp(0.6, 1, relief) + fromAbove + 0.25 * light.side * SIDE_SIGN[arm.side] + creases.data[index];
+  });
+  return { shading, creases };
+}
