@@ -37,8 +37,11 @@ export type GarmentReading = {
   take?: Take;
 };
 
+/** PNG is lossless: whatever the try-on leaves alone is the photo's own pixels. */
+export type LookFormat = 'jpeg' | 'png';
+
 export type Look = {
-  /** JPEG at the body photo's size, marked as an edited picture in its XMP. */
+  /** At the body photo's size, marked as an edited picture in its XMP. */
   picture: Uint8Array;
   /** Pieces that are not in the picture, by their place in the request. */
   skipped: { index: number; reason: SkipReason }[];
@@ -49,7 +52,7 @@ export type Engine = {
   /** With `partial`, a photo that stops short of the feet is accepted. */
   prepareBody(photo: Photo, options?: { partial?: boolean }): Promise<PreparedBody>;
   prepareGarment(photo: Photo, hints?: GarmentHints): Promise<GarmentReading>;
-  dress(body: PreparedBody, garments: PreparedGarment[], fit?: Fit): Promise<Look>;
+  dress(body: PreparedBody, garments: PreparedGarment[], fit?: Fit, format?: LookFormat): Promise<Look>;
   /** Reads a piece's `cutout` and matches it to known brands and `ownBrands`; null when unsure. */
   readBrand(cutout: Uint8Array, ownBrands: string[]): Promise<string | null>;
   /** The label's text, in any of the 8 languages; `language` is the likeliest. */

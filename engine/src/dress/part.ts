@@ -25,6 +25,8 @@ export type Part = {
   outline: Point[];
   /** Where the cut-out's own edge is the design and decides instead: collars, necklines and straps. */
   trim?: Point[];
+  /** Left out, for a front that hangs open. */
+  gap?: Point[];
   /** Log brightness over `across` and `along`. */
   shading: Plane;
   /** The part of `shading` that is creases, which also bend the print. */

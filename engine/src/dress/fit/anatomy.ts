@@ -1,6 +1,24 @@
-import { ROWS_PER_TORSO, SECTIONS_PER_BONE, type Figure, type Limb, type TorsoRow } from '../../body/types.ts';
 import {
-  clamp, direction, dot, indexOfValue, lerp, linspace, mix, move, perpendicular, scale, subtract, unit, type Point,
+  ROWS_PER_TORSO,
+  SECTIONS_PER_BONE,
+  type Figure,
+  type Limb,
+  type TorsoRow,
+} from '../../body/types.ts';
+import {
+  clamp,
+  direction,
+  dot,
+  indexOfValue,
+  lerp,
+  linspace,
+  mix,
+  move,
+  perpendicular,
+  scale,
+  subtract,
+  unit,
+  type Point,
 } from '../../geometry/index.ts';
 
 /** Levels count torso lengths down from the shoulder joints. */
@@ -26,7 +44,10 @@ export function levelNearShoulders({ torso: [first], torsoLength }: Figure, at: 
 
 /** The level of the trunk's row that passes through height `y`. */
 export const levelAtHeight = ({ torso }: Figure, y: number): number =>
-  indexOfValue(torso.map(({ centre }) => centre.y), y) / ROWS_PER_TORSO;
+  indexOfValue(
+    torso.map(({ centre }) => centre.y),
+    y,
+  ) / ROWS_PER_TORSO;
 
 export type Section = {
   centre: Point;
@@ -44,7 +65,10 @@ export const jointDistance = ({ sections }: Limb): number => sections[SECTIONS_P
 /** The limb's cross-section at a distance from its root; past either end it carries straight on. */
 export function sectionAt(limb: Limb, travelled: number): Section {
   const { sections } = limb;
-  const index = indexOfValue(sections.map(({ distance }) => distance), travelled);
+  const index = indexOfValue(
+    sections.map(({ distance }) => distance),
+    travelled,
+  );
   const [before, after, share] = [sections[Math.floor(index)], sections[Math.ceil(index)], index % 1];
   const outward = unit(mix(before.outward, after.outward, share));
   const heading = scale(perpendicular(outward), limb.side ? -1 : 1);
@@ -71,6 +95,7 @@ const TUBE_SECTIONS = 24;
 /** An outline around a stretch of the limb, `widen` times as thick. */
 export function limbTube(limb: Limb, from: number, to: number, widen: number): Point[] {
   const sections = linspace(from, to, TUBE_SECTIONS).map((travelled) => sectionAt(limb, travelled));
-  const edge = (sign: number) => sections.map(({ centre, outward, radius }) => move(centre, outward, sign * widen * radius));
+  const edge = (sign: number) =>
+    sections.map(({ centre, outward, radius }) => move(centre, outward, sign * widen * radius));
   return [...edge(1), ...edge(-1).reverse()];
 }

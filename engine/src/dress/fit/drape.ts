@@ -10,7 +10,11 @@ export function hang(widths: readonly number[], mostPerRow: number): number[] {
  * Widens to the old clothes' outline where that is within `tolerance`. It brings real wrinkles to the edge
  * and leaves no sliver of background to invent.
  */
-export function followWorn(radii: readonly number[], worn: readonly (number | null)[], tolerance: number): number[] {
+export function followWorn(
+  radii: readonly number[],
+  worn: readonly (number | null)[],
+  tolerance: number,
+): number[] {
   const extra = radii.map((radius, index) => {
     const gap = Math.max(0, (worn[index] ?? 0) - radius);
     return Math.min(gap, tolerance) * smoothstep(2 * tolerance, tolerance, gap);

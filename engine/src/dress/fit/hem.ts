@@ -5,7 +5,13 @@ const OPAQUE = 128;
 
 export function hasCloth({ origin, width, height, data }: Cloth, { x, y }: Point): boolean {
   const [column, row] = [Math.round(x - origin.x), Math.round(y - origin.y)];
-  return column >= 0 && column < width && row >= 0 && row < height && data[(row * width + column) * 4 + 3] >= OPAQUE;
+  return (
+    column >= 0 &&
+    column < width &&
+    row >= 0 &&
+    row < height &&
+    data[(row * width + column) * 4 + 3] >= OPAQUE
+  );
 }
 
 /** How far past `from` the cloth ends along `heading`: negative when it ends sooner, and within `reach` either way. */
@@ -26,7 +32,10 @@ export type Hem = {
 const EDGE_INSET = 2;
 
 export function traceHem(cloth: Cloth, straightHem: Point[], headings: Point[], reach: number): Hem {
-  const ends = medianFilter(straightHem.map((at, column) => clothEnd(cloth, at, headings[column], reach)), 1);
+  const ends = medianFilter(
+    straightHem.map((at, column) => clothEnd(cloth, at, headings[column], reach)),
+    1,
+  );
   const found = blurSeries(ends, 0.7).map((end) => end - EDGE_INSET);
   const mirrored = found.map((end, column) => {
     const twin = found[found.length - 1 - column];

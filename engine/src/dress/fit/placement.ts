@@ -1,8 +1,27 @@
 import type { Figure } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
 import {
-  SIDES, add, bothSides, clamp, distance, dot, indexOfValue, lerp, linspace, midpoint, mix, move, point, smoothstep,
-  subtract, thinPlateSpline, valueAt, type Pair, type Pin, type Point,
+  SIDES,
+  add,
+  bothSides,
+  clamp,
+  distance,
+  dot,
+  indexOfValue,
+  interpolate,
+  lerp,
+  linspace,
+  midpoint,
+  mix,
+  move,
+  point,
+  smoothstep,
+  subtract,
+  thinPlateSpline,
+  valueAt,
+  type Pair,
+  type Pin,
+  type Point,
 } from '../../geometry/index.ts';
 import { levelNearShoulders, rowAt } from './anatomy.ts';
 import { turn, wrap } from './drape.ts';
@@ -13,7 +32,7 @@ import type { UpperSize } from './size.ts';
 /** Carries the garment's trunk onto the body. `across` runs from -1 to 1 between the side seams. */
 export type Placement = {
   sourceAt(across: number, y: number): Point;
-  place(source: Point): { at: Point; across: number; level: number };
+  place(source: Point): { at: Point; across: number; level: number; flat: number };
 };
 
 const MOST_BULGE = 1.36;
@@ -24,7 +43,11 @@ const NECKLINE_DEPTH = { least: 0.075, most: 0.36 };
 /** Row by row: each of the garment's rows is wrapped around one of the body's. */
 function placeByRows(body: Figure, rows: ProfileRow[], zoom: number): Placement {
   const column = (read: (row: ProfileRow) => number) => rows.map(read);
-  const [ys, levels, widths] = [column((row) => row.source.y), column((row) => row.level), column((row) => row.halfWidth)];
+  const [ys, levels, widths] = [
+    column((row) => row.source.y),
+    column((row) => row.level),
+    column((row) => row.halfWidth),
+  ];
   const [centres, sourceWidths] = [column((row) => row.source.centre), column((row) => row.source.halfWidth)];
   return {
     sourceAt(across, y) {
@@ -38,16 +61,25 @@ function placeByRows(body: Figure, rows: ProfileRow[], zoom: number): Placement 
       const flat = (x - valueAt(centres, index)) / sourceWidth;
       const held = clamp(flat, -1, 1);
       // The yoke lies nearly flat on the chest; lower down the cloth goes round the body.
-      const bulge = lerp(1, clamp((sourceWidth * zoom) / width, 1.08, MOST_BULGE), smoothstep(-0.1, 0.35, level));
+      const bulge = lerp(
+        1,
+        clamp((sourceWidth * zoom) / width, 1.08, MOST_BULGE),
+        smoothstep(-0.1, 0.35, level),
+      );
       const across = turn(wrap(held, bulge), body.yaw) + flat - held;
       const row = rowAt(body, level);
-      return { at: move(row.centre, row.across, across * width), across, level };
+      return { at: move(row.centre, row.across, across * width), across, level, flat };
     },
   };
 }
 
 /** Where the sides of the garment's neck, or its straps, rest on the shoulders. */
-function neckRests(body: Figure, garment: UpperGarment, shoulders: Pair<Shoulder>, zoom: number): Pair<Point> {
+function neckRests(
+  body: Figure,
+  garment: UpperGarment,
+  shoulders: Pair<Shoulder>,
+  zoom: number,
+): Pair<Point> {
   const { sides, style } = garment.neck;
   const own = (distance(...sides) / 2) * zoom;
   const snug = body.neck.halfWidth * 1.18;
@@ -67,30 +99,50 @@ function necklinePins(body: Figure, { neck }: UpperGarment, rests: Pair<Point>, 
   const least = neck.style === 'roll' ? 0 : NECKLINE_DEPTH.least * body.unit;
   const depth = clamp(deepest * zoom, least, NECKLINE_DEPTH.most * body.unit);
   const stretch = Math.min(depth / deepest, 1.7 * zoom);
-  const toChest = subtract(rowAt(body, 0.2).centre, move(body.neck.base, body.neck.up, -0.2 * body.torsoLength));
+  const toChest = subtract(
+    rowAt(body, 0.2).centre,
+    move(body.neck.base, body.neck.up, -0.2 * body.torsoLength),
+  );
   return [0.25, 0.5, 0.75].map((share) => {
     const at = neck.opening[Math.round(share * (neck.opening.length - 1))];
     const drop = depthOf(at) * (depthOf(at) > 0 ? stretch : zoom);
     const hung = move(mix(...rests, shareOf(at)), body.neck.up, -drop);
-    const turned = move(hung, body.torso[0].across, 0.5 * Math.sin(body.yaw) * clamp(drop, 0, 0.2 * body.unit));
+    const turned = move(
+      hung,
+      body.torso[0].across,
+      0.5 * Math.sin(body.yaw) * clamp(drop, 0, 0.2 * body.unit),
+    );
     return { at, value: move(turned, toChest, clamp(drop / (0.35 * body.unit), 0, 1)) };
   });
 }
 
 /** Rows alone place the trunk; the yoke is then drawn onto this body's neck and shoulders. */
 export function placeTrunk(
-  body: Figure, garment: UpperGarment, profile: ProfileRow[], shoulders: Pair<Shoulder>, { zoom, neckLevel }: UpperSize,
+  body: Figure,
+  garment: UpperGarment,
+  profile: ProfileRow[],
+  shoulders: Pair<Shoulder>,
+  { zoom, neckLevel }: UpperSize,
 ): Placement {
   const [armpit] = profile;
   const neckY = midpoint(...garment.neck.sides).y;
   const tips = bothSides((side) => shoulders[side].top[shoulders[side].top.length - 1]);
   const yoke: ProfileRow = garment.sleeves
     ? {
-        source: { y: neckY, centre: midpoint(...garment.shoulders).x, halfWidth: distance(...garment.shoulders) / 2 },
+        source: {
+          y: neckY,
+          centre: midpoint(...garment.shoulders).x,
+          halfWidth: distance(...garment.shoulders) / 2,
+        },
         level: neckLevel,
         halfWidth: distance(...tips) / 2,
       }
-    : { ...armpit, source: { ...armpit.source, y: neckY }, level: neckLevel, halfWidth: armpit.halfWidth * 1.1 };
+    : {
+        ...armpit,
+        source: { ...armpit.source, y: neckY },
+        level: neckLevel,
+        halfWidth: armpit.halfWidth * 1.1,
+      };
   const byRows = placeByRows(body, [yoke, ...profile], zoom);
 
   const rests = neckRests(body, garment, shoulders, zoom);
@@ -99,7 +151,8 @@ export function placeTrunk(
     ...(garment.sleeves ? SIDES.map((side) => ({ at: garment.shoulders[side], value: tips[side] })) : []),
     ...necklinePins(body, garment, rests, zoom),
   ].map(({ at, value }) => ({ at, value: subtract(value, byRows.place(at).at) }));
-  const stillBelow = Math.max(armpit.source.y, ...garment.neck.opening.map(({ y }) => y)) + 0.6 * garment.halfChest;
+  const stillBelow =
+    Math.max(armpit.source.y, ...garment.neck.opening.map(({ y }) => y)) + 0.6 * garment.halfChest;
   const still = [
     ...[-1, 1].map((across) => byRows.sourceAt(across, armpit.source.y)),
     ...linspace(-1, 1, 4).map((across) => byRows.sourceAt(across, stillBelow)),
@@ -113,6 +166,23 @@ export function placeTrunk(
       if (source.y >= stillBelow) return placed;
       const at = add(placed.at, pull(source));
       return { ...placed, at, level: placed.level < 0.1 ? levelNearShoulders(body, at) : placed.level };
+    },
+  };
+}
+
+/** In body units, by level: how far each front edge of an open garment falls from the middle. */
+const OPEN_GAP = { levels: [-0.2, -0.02, 0.3, 0.9, 2], gaps: [0, 0.05, 0.075, 0.105, 0.14] };
+
+/** Slides both fronts towards their side seams. */
+export function wornOpen(body: Figure, closed: Placement): Placement {
+  return {
+    sourceAt: closed.sourceAt,
+    place(source) {
+      const placed = closed.place(source);
+      const gap = interpolate(placed.level, OPEN_GAP.levels, OPEN_GAP.gaps) * body.unit;
+      const shift =
+        Math.sign(placed.flat) * gap * Math.max(0, 1 - Math.abs(wrap(clamp(placed.flat, -1, 1), 1.25)));
+      return { ...placed, at: move(placed.at, body.torso[0].across, shift) };
     },
   };
 }

@@ -1,7 +1,15 @@
 import type { Fit } from '#contract';
 import type { Figure } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
-import { argMin, clamp, interpolate, lerp, linspace, smoothSeries, smoothstep } from '../../geometry/index.ts';
+import {
+  argMin,
+  clamp,
+  interpolate,
+  lerp,
+  linspace,
+  smoothSeries,
+  smoothstep,
+} from '../../geometry/index.ts';
 import { LEVEL, rowAt } from './anatomy.ts';
 import { hang } from './drape.ts';
 import type { UpperSize } from './size.ts';
@@ -35,16 +43,30 @@ function rowLevels(garment: UpperGarment, widths: number[], armpit: number, hem:
   const isMarked = garment.layer === 'dress' && waist > 1 && widths[waist] < 0.93 * widths[0];
   if (!isMarked || Math.abs(even[waist] - LEVEL.waist) > 0.25) return even;
   const levels = [armpit, lerp(even[waist], LEVEL.waist, 0.7), hem];
-  return smoothSeries(widths.map((_, row) => interpolate(row, [0, waist, widths.length - 1], levels)), 1.5);
+  return smoothSeries(
+    widths.map((_, row) => interpolate(row, [0, waist, widths.length - 1], levels)),
+    1.5,
+  );
 }
 
 /** The trunk from the armpits to the hem: never narrower than the body, and wider where the cut is. */
 export function trunkProfile(
-  body: Figure, garment: UpperGarment, size: UpperSize, fit: Fit, ease: number, underneath: Underneath,
+  body: Figure,
+  garment: UpperGarment,
+  size: UpperSize,
+  fit: Fit,
+  ease: number,
+  underneath: Underneath,
 ): ProfileRow[] {
   const [left, right] = garment.sides;
-  const widths = smoothSeries(left.map((at, row) => (right[row].x - at.x) / 2), 1.5);
-  const centres = smoothSeries(left.map((at, row) => (right[row].x + at.x) / 2), 4);
+  const widths = smoothSeries(
+    left.map((at, row) => (right[row].x - at.x) / 2),
+    1.5,
+  );
+  const centres = smoothSeries(
+    left.map((at, row) => (right[row].x + at.x) / 2),
+    4,
+  );
   const drop = (left[0].y - (garment.neck.sides[0].y + garment.neck.sides[1].y) / 2) * size.zoom;
   const [highest, lowest] = ARMPIT_LEVELS[garment.sleeves ? 'sleeved' : 'sleeveless'];
   const armpit = clamp(size.neckLevel + drop / body.torsoLength, highest, lowest);
@@ -55,7 +77,10 @@ export function trunkProfile(
   const needed = levels.map((level, row) => {
     const around = Math.max(rowAt(body, level).halfWidth + ease * 0.7, underneath.halfWidthAt(level));
     // Above the hips the body holds the cloth in; below them the cut decides.
-    return Math.max(around, lerp(around, cut[row], lerp(0.5, 1, smoothstep(LEVEL.waist, LEVEL.crotch, level))));
+    return Math.max(
+      around,
+      lerp(around, cut[row], lerp(0.5, 1, smoothstep(LEVEL.waist, LEVEL.crotch, level))),
+    );
   });
   const rowHeight = ((size.hemLevel - armpit) * body.torsoLength) / levels.length;
   const taper = TAPER[garment.layer] / TAPER_PER_STEP ** fit.ease;
@@ -66,6 +91,10 @@ export function trunkProfile(
   return levels.map((level, row) => ({
     source: { y: left[row].y, centre: centres[row], halfWidth: widths[row] },
     level,
-    halfWidth: lerp(hung[row], rowAt(body, level).halfWidth, tuckedAt < level + 0.1 ? smoothstep(tuckedAt - 0.1, tuckedAt + 0.02, level) : 0),
+    halfWidth: lerp(
+      hung[row],
+      rowAt(body, level).halfWidth,
+      tuckedAt < level + 0.1 ? smoothstep(tuckedAt - 0.1, tuckedAt + 0.02, level) : 0,
+    ),
   }));
 }

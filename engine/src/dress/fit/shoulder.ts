@@ -1,7 +1,20 @@
 import type { Figure } from '../../body/types.ts';
 import {
-  SIDE_SIGN, add, distance, dot, linspace, lineLength, move, nearestOnLine, resample, scale, smoothLine, subtract, unit,
-  type Point, type Side,
+  SIDE_SIGN,
+  add,
+  distance,
+  dot,
+  linspace,
+  lineLength,
+  move,
+  nearestOnLine,
+  resample,
+  scale,
+  smoothLine,
+  subtract,
+  unit,
+  type Point,
+  type Side,
 } from '../../geometry/index.ts';
 import { sectionAt } from './anatomy.ts';
 
@@ -15,7 +28,12 @@ const POINT_SPACING = 0.012;
 const ROUNDING = 0.04;
 
 /** `armRadius` gives the clothed radius at a distance down the arm. */
-export function roundShoulder(body: Figure, side: Side, lift: number, armRadius: (travelled: number) => number): Shoulder {
+export function roundShoulder(
+  body: Figure,
+  side: Side,
+  lift: number,
+  armRadius: (travelled: number) => number,
+): Shoulder {
   const { neck, middle, tip } = body.shoulders[side];
   const { up } = body.neck;
   const outward = scale(body.torso[0].across, SIDE_SIGN[side]);

@@ -2,8 +2,22 @@ import type { Fit } from '#contract';
 import { Label, type Figure } from '../../body/types.ts';
 import type { Skirt } from '../../garment/types.ts';
 import {
-  clamp, direction, distance, interpolate, lerp, lineLength, linspace, midpoint, mix, move, point, resample, smoothLine,
-  smoothSeries, subtract, type Point,
+  clamp,
+  direction,
+  distance,
+  interpolate,
+  lerp,
+  lineLength,
+  linspace,
+  midpoint,
+  mix,
+  move,
+  point,
+  resample,
+  smoothLine,
+  smoothSeries,
+  subtract,
+  type Point,
 } from '../../geometry/index.ts';
 import type { Mesh } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
@@ -33,27 +47,48 @@ const BULGE = 1.2;
 function arcs({ sides, middle }: Skirt): (across: number, row: number) => Point {
   const [left, right, centre] = [...sides, middle].map((line) => smoothLine(resample(line, ROWS), 1.5));
   return (across, row) =>
-    move(mix(left[row], right[row], (across + 1) / 2), subtract(centre[row], midpoint(left[row], right[row])), 1 - across ** 2);
+    move(
+      mix(left[row], right[row], (across + 1) / 2),
+      subtract(centre[row], midpoint(left[row], right[row])),
+      1 - across ** 2,
+    );
 }
 
-export function fitSkirt(body: Figure, garment: Skirt, fit: Fit, highestNeeded: number, lighting: Lighting): FittedLower {
+export function fitSkirt(
+  body: Figure,
+  garment: Skirt,
+  fit: Fit,
+  highestNeeded: number,
+  lighting: Lighting,
+): FittedLower {
   const flatAt = arcs(garment);
-  const flat = smoothSeries(Array.from({ length: ROWS }, (_, row) => distance(flatAt(-1, row), flatAt(1, row)) / 2), 2);
+  const flat = smoothSeries(
+    Array.from({ length: ROWS }, (_, row) => distance(flatAt(-1, row), flatAt(1, row)) / 2),
+    2,
+  );
   const waistLevel = clamp(highestNeeded, LEVEL.waist - 0.08, WAIST_LEVEL);
   const waist = lerp(AVERAGE_HALF_WAIST * body.unit, rowAt(body, waistLevel).halfWidth, 0.3);
   const length = (lineLength(garment.middle) * waist * HIP_SPREAD[garment.shown]) / flat[1];
   const ankleLevel = levelAtHeight(body, Math.min(...body.feet.map(({ ankle }) => ankle.y)));
   const natural = clamp(waistLevel + length / body.torsoLength, SHORTEST_LEVEL + 0.08, ankleLevel - 0.05);
-  const levels = linspace(waistLevel, clamp(natural + fit.length * LENGTH_PER_STEP, SHORTEST_LEVEL, ankleLevel), ROWS);
+  const levels = linspace(
+    waistLevel,
+    clamp(natural + fit.length * LENGTH_PER_STEP, SHORTEST_LEVEL, ankleLevel),
+    ROWS,
+  );
 
   const ease = easeFor(body, fit, EASE);
   const around = levels.map((level, row) => rowAt(body, level).halfWidth + ease * Math.min(1, 0.4 + row / 8));
-  const needed = around.map((width, row) => Math.max(width, around[0] * (flat[row] / flat[0]) ** (FLARE_POWER + 0.06 * fit.ease)));
+  const needed = around.map((width, row) =>
+    Math.max(width, around[0] * (flat[row] / flat[0]) ** (FLARE_POWER + 0.06 * fit.ease)),
+  );
   const widths = smoothSeries(hang(needed, 0.06 * (levels[1] - levels[0]) * body.torsoLength), 2);
   const { shading, creases, flutes } = shadeSkirt(body, levels, widths, lighting);
 
   const hemPoints = COLUMNS.map((column) => flatAt(column * 0.9, ROWS - 1));
-  const headings = COLUMNS.map((column, index) => direction(flatAt(column * 0.9, ROWS - 6), hemPoints[index]));
+  const headings = COLUMNS.map((column, index) =>
+    direction(flatAt(column * 0.9, ROWS - 6), hemPoints[index]),
+  );
   const hem = traceHem(garment.cloth, hemPoints, headings, 0.2 * lineLength(garment.middle));
   const mesh: Mesh = levels.map((level, row) => {
     const { centre, across: sideways } = rowAt(body, level);
@@ -61,15 +96,31 @@ export function fitSkirt(body: Figure, garment: Skirt, fit: Fit, highestNeeded: 
     return COLUMNS.map((column, index) => {
       const across = turn(wrap(column, BULGE), body.yaw);
       const at = move(centre, sideways, across * widths[row]);
-      const drop = lerp(SAG.waist, SAG.hem, along) * hemCurve(across) + HEM_WAVE * along ** 3 * shadingAt(flutes, across, along);
+      const drop =
+        lerp(SAG.waist, SAG.hem, along) * hemCurve(across) +
+        HEM_WAVE * along ** 3 * shadingAt(flutes, across, along);
       const source = move(flatAt(column * RIM_INSET, row), headings[index], along ** 2 * hem.found[index]);
       return { at: point(at.x, at.y + drop * body.unit), source, across, along };
     });
   });
   const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
-  const outline = [...edge(0), ...placesOf(mesh[ROWS - 1]), ...edge(-1).reverse(), ...placesOf(mesh[0]).reverse()];
+  const outline = [
+    ...edge(0),
+    ...placesOf(mesh[ROWS - 1]),
+    ...edge(-1).reverse(),
+    ...placesOf(mesh[0]).reverse(),
+  ];
   return {
-    parts: [{ cloth: garment.cloth, mesh: withMargin(mesh, 2 * RIPPLE * body.unit + 2), outline, shading, creases, borrowsFrom: [Label.skirt] }],
+    parts: [
+      {
+        cloth: garment.cloth,
+        mesh: withMargin(mesh, 2 * RIPPLE * body.unit + 2),
+        outline,
+        shading,
+        creases,
+        borrowsFrom: [Label.skirt],
+      },
+    ],
     waistLevel,
     halfWidthAt: (level) => (level < waistLevel ? 0 : interpolate(level, levels, widths)),
   };

@@ -2,8 +2,23 @@ import type { Fit } from '#contract';
 import { Label, type Arm, type Figure } from '../../body/types.ts';
 import type { Sleeve } from '../../garment/types.ts';
 import {
-  add, clamp, dot, interpolate, lerp, lineLength, linspace, move, nearestOnLine, pointAt, resample, scale, smoothLine,
-  smoothSeries, smoothstep, subtract, type Point,
+  add,
+  clamp,
+  dot,
+  interpolate,
+  lerp,
+  lineLength,
+  linspace,
+  move,
+  nearestOnLine,
+  pointAt,
+  resample,
+  scale,
+  smoothLine,
+  smoothSeries,
+  smoothstep,
+  subtract,
+  type Point,
 } from '../../geometry/index.ts';
 import type { Part } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
@@ -36,7 +51,14 @@ function reachOf(body: Figure, arm: Arm, sleeve: Sleeve, zoom: number): number {
     : clamp(own, elbow, 0.86 * limbLength(arm));
 }
 
-export function cutSleeve(body: Figure, arm: Arm, sleeve: Sleeve, zoom: number, ease: number, fit: Fit): SleeveCut {
+export function cutSleeve(
+  body: Figure,
+  arm: Arm,
+  sleeve: Sleeve,
+  zoom: number,
+  ease: number,
+  fit: Fit,
+): SleeveCut {
   const reach = reachOf(body, arm, sleeve, zoom);
   const flat = halfWidths([sleeve.outer, sleeve.inner]);
   const stops = linspace(0, reach, flat.length);
@@ -53,7 +75,9 @@ export function cutSleeve(body: Figure, arm: Arm, sleeve: Sleeve, zoom: number, 
   return {
     reach,
     radiusAt: (travelled) =>
-      travelled > reach ? Math.max(smooth[smooth.length - 1], sectionAt(arm, travelled).radius) : interpolate(travelled, stops, smooth),
+      travelled > reach
+        ? Math.max(smooth[smooth.length - 1], sectionAt(arm, travelled).radius)
+        : interpolate(travelled, stops, smooth),
   };
 }
 
@@ -78,7 +102,11 @@ function outerEdge(body: Figure, arm: Arm, cut: SleeveCut, { cap }: Shoulder): P
   const capEnd = CAP_END * body.unit;
   if (cut.reach > capEnd * 1.05) {
     const below = armEdge(body, arm, cut, linspace(capEnd, cut.reach, ROWS), 1);
-    const joined = startingAt(below, cap[cap.length - 1], Math.min(1, (0.25 * body.unit) / (cut.reach - capEnd)));
+    const joined = startingAt(
+      below,
+      cap[cap.length - 1],
+      Math.min(1, (0.25 * body.unit) / (cut.reach - capEnd)),
+    );
     return smoothLine(resample([...cap, ...joined.slice(1)], ROWS), 1);
   }
   const [end] = armEdge(body, arm, cut, [cut.reach], 1);
@@ -87,19 +115,34 @@ function outerEdge(body: Figure, arm: Arm, cut: SleeveCut, { cap }: Shoulder): P
 }
 
 export function fitSleeve(
-  body: Figure, arm: Arm, sleeve: Sleeve, cut: SleeveCut, shoulder: Shoulder, armpit: Point, lighting: Lighting,
+  body: Figure,
+  arm: Arm,
+  sleeve: Sleeve,
+  cut: SleeveCut,
+  shoulder: Shoulder,
+  armpit: Point,
+  lighting: Lighting,
 ): Part {
   const outer = outerEdge(body, arm, cut, shoulder);
   const root = sectionAt(arm, 0);
-  const start = clamp(dot(subtract(armpit, root.centre), root.heading), 0.08 * body.unit, ARMPIT_DISTANCE * body.unit);
+  const start = clamp(
+    dot(subtract(armpit, root.centre), root.heading),
+    0.08 * body.unit,
+    ARMPIT_DISTANCE * body.unit,
+  );
   const end = Math.max(cut.reach, start + 0.02 * body.unit);
   // The inner edge starts lower, and waits for the outer one so that the rings come to lie square to the arm.
   const catchUp = Math.min(1, (0.62 * body.unit) / end);
   const cap = Math.max(0, lineLength(outer) - cut.reach);
   const stops = linspace(0, 1, ROWS).map(
-    (share) => lerp(-cap, end, share) + (start + cap) * Math.max(0, 1 - share / catchUp) ** (catchUp < 1 ? 1.3 : 1),
+    (share) =>
+      lerp(-cap, end, share) + (start + cap) * Math.max(0, 1 - share / catchUp) ** (catchUp < 1 ? 1.3 : 1),
   );
-  const inner = startingAt(armEdge(body, arm, cut, stops, -1), armpit, clamp((0.45 * body.unit) / end, 0, 1.6));
+  const inner = startingAt(
+    armEdge(body, arm, cut, stops, -1),
+    armpit,
+    clamp((0.45 * body.unit) / end, 0, 1.6),
+  );
 
   const source: Edges = [resample(sleeve.inner, ROWS), resample(sleeve.outer, ROWS)];
   const mesh = tubeMesh(source, [smoothLine(inner, 1), outer], linspace(0, 1, ROWS), CUFF_SAG * body.unit);

@@ -1,5 +1,17 @@
 import {
-  direction, distance, lerp, linspace, midpoint, mix, move, perpendicular, smoothLine, tangents, dot, scale, type Point,
+  direction,
+  distance,
+  lerp,
+  linspace,
+  midpoint,
+  mix,
+  move,
+  perpendicular,
+  smoothLine,
+  tangents,
+  dot,
+  scale,
+  type Point,
 } from '../../geometry/index.ts';
 import { sample, type Plane } from '../../image/index.ts';
 import type { Mesh, Vertex } from '../part.ts';
@@ -14,9 +26,16 @@ const TUBE_BULGE = 1.2;
 export const RIM_INSET = 0.94;
 
 /** Carries the cloth between two edges onto a tube. Its rings sag more and more, to `sag` at the end. */
-export function tubeMesh(source: Edges, target: Edges, along: number[], sag: number, roundness: (row: number) => number = () => 1): Mesh {
+export function tubeMesh(
+  source: Edges,
+  target: Edges,
+  along: number[],
+  sag: number,
+  roundness: (row: number) => number = () => 1,
+): Mesh {
   const headings = tangents(target[0].map((at, row) => midpoint(at, target[1][row])));
-  const between = ([from, to]: Edges, row: number, across: number) => mix(from[row], to[row], (across + 1) / 2);
+  const between = ([from, to]: Edges, row: number, across: number) =>
+    mix(from[row], to[row], (across + 1) / 2);
   return along.map((_, row) =>
     COLUMNS.map((column) => {
       const across = wrap(column, lerp(1, TUBE_BULGE, roundness(row)));
@@ -42,11 +61,13 @@ export function withMargin(mesh: Mesh, margin: number): Mesh {
     const [first, last] = [row[0], row[row.length - 1]];
     return [pushedOut(first, last, margin), ...row, pushedOut(last, first, margin)];
   });
-  const beyond = (edge: Vertex[], inside: Vertex[]) => edge.map((vertex, column) => pushedOut(vertex, inside[column], margin));
+  const beyond = (edge: Vertex[], inside: Vertex[]) =>
+    edge.map((vertex, column) => pushedOut(vertex, inside[column], margin));
   return [beyond(rows[0], rows[2]), ...rows, beyond(rows[rows.length - 1], rows[rows.length - 3])];
 }
 
-export const columnOf = (mesh: Mesh, column: 0 | -1): Vertex[] => mesh.map((row) => row[column ? row.length - 1 : 0]);
+export const columnOf = (mesh: Mesh, column: 0 | -1): Vertex[] =>
+  mesh.map((row) => row[column ? row.length - 1 : 0]);
 export const placesOf = (vertices: readonly Vertex[]): Point[] => vertices.map(({ at }) => at);
 
 export const shadingAt = (shading: Plane, across: number, along: number): number =>
@@ -73,5 +94,8 @@ export function rippledEdge(mesh: Mesh, column: 0 | -1, creases: Plane, depth: n
 /** Half the distance between facing points, measured square to the strip. */
 export function halfWidths([from, to]: Edges): number[] {
   const headings = tangents(from.map((at, row) => midpoint(at, to[row])));
-  return from.map((at, row) => (distance(at, to[row]) * Math.abs(dot(direction(at, to[row]), perpendicular(headings[row])))) / 2);
+  return from.map(
+    (at, row) =>
+      (distance(at, to[row]) * Math.abs(dot(direction(at, to[row]), perpendicular(headings[row])))) / 2,
+  );
 }

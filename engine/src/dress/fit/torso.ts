@@ -1,7 +1,19 @@
 import { Label, type Figure } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
 import {
-  SIDE_SIGN, bothSides, distance, dot, linspace, midpoint, move, point, smoothstep, subtract, type Pair, type Point,
+  SIDE_SIGN,
+  bothSides,
+  distance,
+  dot,
+  linspace,
+  midpoint,
+  move,
+  point,
+  smoothLine,
+  smoothstep,
+  subtract,
+  type Pair,
+  type Point,
 } from '../../geometry/index.ts';
 import type { Mesh, Part } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
@@ -13,7 +25,9 @@ import type { ProfileRow } from './profile.ts';
 import type { Shoulder } from './shoulder.ts';
 import { RIM_INSET, placesOf, rippledEdge, shadingAt, withMargin } from './strip.ts';
 
-const COLUMNS = linspace(-1, 1, 41);
+const HALF_COLUMNS = 20;
+/** The middle is there twice, so that the front can part. */
+const COLUMNS = [...linspace(-1, -1e-3, HALF_COLUMNS), ...linspace(1e-3, 1, HALF_COLUMNS)];
 const YOKE_ROWS = 24;
 const TRUNK_ROWS = 48;
 /** In body units. */
@@ -26,9 +40,21 @@ const COLLAR_ROOM = { crew: 0, wide: 0, v: 0, collar: 0.035, roll: 0.02, hood: 0
 
 export type Torso = { part: Part; armpits: Pair<Point>; neckline: Point[] };
 
-type Layout = { profile: ProfileRow[]; placement: Placement; shoulders: Pair<Shoulder>; zoom: number; tuckedAt?: number };
+type Layout = {
+  profile: ProfileRow[];
+  placement: Placement;
+  shoulders: Pair<Shoulder>;
+  zoom: number;
+  tuckedAt?: number;
+  open?: boolean;
+};
 
-function buildMesh(body: Figure, garment: UpperGarment, { profile, placement, zoom }: Layout, span: Pair<number>): Mesh {
+function buildMesh(
+  body: Figure,
+  garment: UpperGarment,
+  { profile, placement, zoom }: Layout,
+  span: Pair<number>,
+): Mesh {
   const [armpitY, hemY] = [profile[0].source.y, profile[profile.length - 1].source.y];
   const topY = Math.min(garment.torso.origin.y, garment.neck.back?.origin.y ?? Infinity);
   const ys = [...linspace(topY, armpitY, YOKE_ROWS + 1).slice(0, -1), ...linspace(armpitY, hemY, TRUNK_ROWS)];
@@ -57,7 +83,12 @@ function buildMesh(body: Figure, garment: UpperGarment, { profile, placement, zo
 }
 
 /** The outline of a sleeved yoke, from the left armpit to the right one, and of the room left for its neck. */
-function yokeOutlines(body: Figure, garment: UpperGarment, { placement, shoulders }: Layout, neckline: Point[]) {
+function yokeOutlines(
+  body: Figure,
+  garment: UpperGarment,
+  { placement, shoulders }: Layout,
+  neckline: Point[],
+) {
   const { up, base } = body.neck;
   const { across } = body.torso[0];
   const offset = (at: Point) => dot(subtract(at, base), across);
@@ -65,7 +96,10 @@ function yokeOutlines(body: Figure, garment: UpperGarment, { placement, shoulder
   const rests = bothSides((side) => placement.place(garment.neck.sides[side]).at);
   const lowest = Math.min(...neckline.map((at) => dot(subtract(at, base), up))) - 0.04 * body.unit;
   const tops = bothSides((side) => {
-    const clear = Math.max(...[rests[side], ...neckline].map((at) => SIDE_SIGN[side] * offset(at))) + room + 0.012 * body.unit;
+    const clear =
+      Math.max(...[rests[side], ...neckline].map((at) => SIDE_SIGN[side] * offset(at))) +
+      room +
+      0.012 * body.unit;
     const { top } = shoulders[side];
     return top.filter((at, index) => SIDE_SIGN[side] * offset(at) > clear || index === top.length - 1);
   });
@@ -75,8 +109,15 @@ function yokeOutlines(body: Figure, garment: UpperGarment, { placement, shoulder
   const [leftEnd, rightEnd] = [tops[0][0], tops[1][0]];
   const collar = room
     ? [leftEnd, above(leftEnd), above(rightEnd), rightEnd]
-    : [...shoulders[0].top.filter((at) => !left.includes(at)).reverse(), above(midpoint(...rests)), ...shoulders[1].top.filter((at) => !right.includes(at))];
-  return { solid: [...left, below(leftEnd), below(rightEnd), ...right], trim: [...left, ...collar, ...right] };
+    : [
+        ...shoulders[0].top.filter((at) => !left.includes(at)).reverse(),
+        above(midpoint(...rests)),
+        ...shoulders[1].top.filter((at) => !right.includes(at)),
+      ];
+  return {
+    solid: [...left, below(leftEnd), below(rightEnd), ...right],
+    trim: [...left, ...collar, ...right],
+  };
 }
 
 /** Straps end on the shoulder's line. */
@@ -84,6 +125,15 @@ function strapRoom(body: Figure, { shoulders }: Layout): Point[] {
   const [left, right] = bothSides((side) => [...shoulders[side].top, ...shoulders[side].cap]);
   const overhead = move(midpoint(left[0], right[0]), body.neck.up, 2 * distance(left[0], right[0]));
   return [...left.toReversed(), overhead, ...right];
+}
+
+function frontGap(mesh: Mesh): Point[] {
+  const [left, right] = [HALF_COLUMNS - 1, HALF_COLUMNS].map((column) => mesh.map((row) => row[column].at));
+  const pastHem = (edge: Point[]) => [
+    ...edge,
+    point(edge[edge.length - 1].x, 2 * edge[edge.length - 1].y - edge[0].y),
+  ];
+  return [...pastHem(smoothLine(left, 2)), ...pastHem(smoothLine(right, 2)).reverse()];
 }
 
 export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, lighting: Lighting): Torso {
@@ -99,7 +149,9 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   const neckline = garment.neck.opening.map((at) => placement.place(at).at);
   // Without sleeves, the cut-out draws the armholes and hands over to the outline a little below them.
   const trunk = mesh.slice(YOKE_ROWS + (garment.sleeves ? 0 : 2));
-  const [left, right] = ([0, -1] as const).map((column) => rippledEdge(trunk, column, creases, RIPPLE * body.unit));
+  const [left, right] = ([0, -1] as const).map((column) =>
+    rippledEdge(trunk, column, creases, RIPPLE * body.unit),
+  );
   const lower = [...right, ...placesOf(trunk[trunk.length - 1]).reverse(), ...left.toReversed()];
   const dip = move(neckline[neckline.length >> 1], body.neck.up, -0.05 * body.unit);
   const yoke = garment.sleeves
@@ -111,6 +163,7 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
       mesh: withMargin(mesh, MARGIN * body.unit),
       outline: [...yoke.solid, ...lower],
       trim: [...yoke.trim, ...lower],
+      gap: layout.open ? frontGap(mesh) : undefined,
       shading,
       creases,
       borrowsFrom: [Label.top, Label.dress],

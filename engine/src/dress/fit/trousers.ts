@@ -2,8 +2,24 @@ import type { Fit } from '#contract';
 import { Label, type Figure, type Limb } from '../../body/types.ts';
 import { CROTCH_ROW, type Leg, type Trousers } from '../../garment/types.ts';
 import {
-  SIDE_SIGN, add, bothSides, clamp, distance, lerp, lineLength, linspace, move, point, resample, scale, smoothLine,
-  smoothSeries, smoothstep, subtract, unit, type Point,
+  SIDE_SIGN,
+  add,
+  bothSides,
+  clamp,
+  distance,
+  lerp,
+  lineLength,
+  linspace,
+  move,
+  point,
+  resample,
+  scale,
+  smoothLine,
+  smoothSeries,
+  smoothstep,
+  subtract,
+  unit,
+  type Point,
 } from '../../geometry/index.ts';
 import type { Part } from '../part.ts';
 import { shadeLeg } from '../shade/leg.ts';
@@ -55,7 +71,9 @@ function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit:
 function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: Cut): Edges {
   const stops = linspace((LEVEL.crotch - LEVEL.hips) * body.torsoLength, reach, LEG_ROWS);
   const sections = stops.map((travelled) => sectionAt(limb, travelled));
-  const needed = sections.map(({ radius }, row) => Math.max(radius + cut.ease, Math.min(flat[row] * cut.widthScale, radius + 0.11 * body.unit)));
+  const needed = sections.map(({ radius }, row) =>
+    Math.max(radius + cut.ease, Math.min(flat[row] * cut.widthScale, radius + 0.11 * body.unit)),
+  );
   const radii = smoothSeries(hang(needed, 0.13 * (stops[1] - stops[0])), 3);
   // A loose leg hangs straight instead of following the knee.
   const [top, bottom] = [sections[0].centre.x, sections[LEG_ROWS - 1].centre.x];
@@ -71,7 +89,16 @@ function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: 
       return move(point(centre.x + swing, centre.y), levelled, sign * widened[row]);
     });
   };
-  return [edge(-1, sections.map(({ wornInner }) => wornInner)), edge(1, sections.map(({ wornOuter }) => wornOuter))];
+  return [
+    edge(
+      -1,
+      sections.map(({ wornInner }) => wornInner),
+    ),
+    edge(
+      1,
+      sections.map(({ wornOuter }) => wornOuter),
+    ),
+  ];
 }
 
 /** From the waist to the crotch, as the middle seam and the side. */
@@ -82,13 +109,18 @@ function seatEdges(body: Figure, limb: Limb, cut: Cut): Edges {
       const seam = move(centre, across, turn(0, body.yaw) * halfWidth * (1 - 0.6 * (row / SEAT_ROWS) ** 2));
       return point(seam.x, seam.y + WAIST_DIP * body.unit * (1 - row / SEAT_ROWS));
     }),
-    rows.map(({ centre, across, halfWidth }) => move(centre, across, SIDE_SIGN[limb.side] * (halfWidth + 0.7 * cut.ease))),
+    rows.map(({ centre, across, halfWidth }) =>
+      move(centre, across, SIDE_SIGN[limb.side] * (halfWidth + 0.7 * cut.ease)),
+    ),
   ];
 }
 
 function joined(seat: Point[], leg: Point[], blendRows: number): Point[] {
   const shift = subtract(seat[SEAT_ROWS], leg[0]);
-  return [...seat.slice(0, -1), ...leg.map((at, row) => add(at, scale(shift, smoothstep(blendRows, 0, row))))];
+  return [
+    ...seat.slice(0, -1),
+    ...leg.map((at, row) => add(at, scale(shift, smoothstep(blendRows, 0, row)))),
+  ];
 }
 
 function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lighting: Lighting): Part {
@@ -100,13 +132,21 @@ function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lig
   const flat = smoothSeries(halfWidths(source).slice(SEAT_ROWS), 3);
   const [seat, below] = [seatEdges(body, limb, cut), legEdges(body, limb, flat, reach, cut)];
   const blendRows = (LEG_ROWS * 0.4 * body.unit) / lineLength(below[0]);
-  const target: Edges = [joined(seat[0], below[0], blendRows), smoothLine(joined(seat[1], below[1], blendRows), 2)];
+  const target: Edges = [
+    joined(seat[0], below[0], blendRows),
+    smoothLine(joined(seat[1], below[1], blendRows), 2),
+  ];
 
   const waist = (cut.waistLevel - LEVEL.hips) * body.torsoLength;
   const crotch = (LEVEL.crotch - LEVEL.hips) * body.torsoLength;
-  const stops = [...linspace(waist, crotch, SEAT_ROWS + 1).slice(0, -1), ...linspace(crotch, reach, LEG_ROWS)];
+  const stops = [
+    ...linspace(waist, crotch, SEAT_ROWS + 1).slice(0, -1),
+    ...linspace(crotch, reach, LEG_ROWS),
+  ];
   const along = stops.map((travelled) => (travelled - waist) / (reach - waist));
-  const mesh = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) => smoothstep(SEAT_ROWS / 2, SEAT_ROWS + blendRows / 2, row));
+  const mesh = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) =>
+    smoothstep(SEAT_ROWS / 2, SEAT_ROWS + blendRows / 2, row),
+  );
   const { shading, creases } = shadeLeg(body, limb, [waist, reach], lighting);
   const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
   // The two halves overlap along the middle seam, or the body would show through it.
@@ -114,7 +154,13 @@ function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lig
   return {
     cloth: leg.cloth,
     mesh: withMargin(mesh, 2 * RIPPLE * body.unit + 2),
-    outline: [...seam, ...edge(0).slice(SEAT_ROWS + 1), ...placesOf(mesh[mesh.length - 1]), ...edge(-1).reverse(), ...placesOf(mesh[0]).reverse()],
+    outline: [
+      ...seam,
+      ...edge(0).slice(SEAT_ROWS + 1),
+      ...placesOf(mesh[mesh.length - 1]),
+      ...edge(-1).reverse(),
+      ...placesOf(mesh[0]).reverse(),
+    ],
     shading,
     creases,
     borrowsFrom: [Label.legwear],
@@ -122,7 +168,13 @@ function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lig
 }
 
 /** `highestNeeded` is the level that the waistband has to reach, to meet what is worn above it. */
-export function fitTrousers(body: Figure, garment: Trousers, fit: Fit, highestNeeded: number, lighting: Lighting): FittedLower {
+export function fitTrousers(
+  body: Figure,
+  garment: Trousers,
+  fit: Fit,
+  highestNeeded: number,
+  lighting: Lighting,
+): FittedLower {
   const [left, right] = garment.legs;
   const flatHips = distance(left.outer[CROTCH_ROW - 2], right.outer[CROTCH_ROW - 2]) / 2;
   const hips = rowAt(body, LEVEL.hips).halfWidth;

@@ -5,7 +5,7 @@ import { bothSides, interpolate, type Pair, type Point } from '../../geometry/in
 import type { Part } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { sectionAt } from './anatomy.ts';
-import { placeTrunk } from './placement.ts';
+import { placeTrunk, wornOpen } from './placement.ts';
 import { trunkProfile, type Underneath } from './profile.ts';
 import { roundShoulder } from './shoulder.ts';
 import { easeFor, sizeUpper } from './size.ts';
@@ -26,28 +26,60 @@ export type FittedUpper = {
 /** In body units. */
 const EASE = { top: 0.018, dress: 0.012, outer: 0.036 };
 
-export function fitUpper(body: Figure, garment: UpperGarment, fit: Fit, underneath: Underneath, lighting: Lighting): FittedUpper {
+export function fitUpper(
+  body: Figure,
+  garment: UpperGarment,
+  fit: Fit,
+  underneath: Underneath,
+  lighting: Lighting,
+): FittedUpper {
   const size = sizeUpper(body, garment, fit);
   const { tuckedAt } = underneath;
   if (tuckedAt) size.hemLevel = Math.max(size.hemLevel, tuckedAt + 0.12);
   const ease = easeFor(body, fit, EASE[garment.layer]);
   const { sleeves } = garment;
-  const cuts = sleeves && bothSides((side) => cutSleeve(body, body.arms[side], sleeves[side], size.zoom, ease, fit));
+  const cuts =
+    sleeves && bothSides((side) => cutSleeve(body, body.arms[side], sleeves[side], size.zoom, ease, fit));
   const shoulders = bothSides((side) =>
-    roundShoulder(body, side, 0.4 * ease, cuts?.[side].radiusAt ?? ((travelled) => sectionAt(body.arms[side], travelled).radius)),
+    roundShoulder(
+      body,
+      side,
+      0.4 * ease,
+      cuts?.[side].radiusAt ?? ((travelled) => sectionAt(body.arms[side], travelled).radius),
+    ),
   );
   const profile = trunkProfile(body, garment, size, fit, ease, underneath);
-  const placement = placeTrunk(body, garment, profile, shoulders, size);
-  const { part, armpits, neckline } = fitTorso(body, garment, { profile, placement, shoulders, zoom: size.zoom, tuckedAt }, lighting);
+  const closed = placeTrunk(body, garment, profile, shoulders, size);
+  const placement = fit.open ? wornOpen(body, closed) : closed;
+  const { part, armpits, neckline } = fitTorso(
+    body,
+    garment,
+    { profile, placement, shoulders, zoom: size.zoom, tuckedAt, open: fit.open },
+    lighting,
+  );
   const levels = profile.map(({ level }) => level);
   const widths = profile.map(({ halfWidth }) => halfWidth);
   return {
     torso: part,
-    back: garment.neck.back && { ...part, cloth: garment.neck.back, outline: [], borrowsFrom: [] },
+    back: garment.neck.back && {
+      ...part,
+      cloth: garment.neck.back,
+      outline: [],
+      gap: undefined,
+      borrowsFrom: [],
+    },
     sleeves:
       cuts &&
       bothSides((side) => ({
-        part: fitSleeve(body, body.arms[side], sleeves[side], cuts[side], shoulders[side], armpits[side], lighting),
+        part: fitSleeve(
+          body,
+          body.arms[side],
+          sleeves[side],
+          cuts[side],
+          shoulders[side],
+          armpits[side],
+          lighting,
+        ),
         reach: cuts[side].reach,
       })),
     neckline,

@@ -6,7 +6,10 @@ const SCANS_PER_ROW = 4;
 /** How much of each pixel of `box` lies inside the outline. Loops, as inside a bent elbow, count as inside. */
 export function coverage(box: Box, outline: readonly Point[]): Plane {
   const plane = newPlane(box);
-  const scans: { x: number; winding: number }[][] = Array.from({ length: box.height * SCANS_PER_ROW }, () => []);
+  const scans: { x: number; winding: number }[][] = Array.from(
+    { length: box.height * SCANS_PER_ROW },
+    () => [],
+  );
   const scanOf = ({ y }: Point) => (y - box.top + 0.5) * SCANS_PER_ROW - 0.5;
   outline.forEach((from, index) => {
     const to = outline[(index + 1) % outline.length];

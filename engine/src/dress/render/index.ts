@@ -35,6 +35,7 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
   const softened = (outline: Part['outline']): Plane => blur(coverage(box, outline), EDGE_SIGMA);
   const solid = softened(part.outline).data;
   const trim = part.trim ? softened(part.trim).data : solid;
+  const gap = part.gap && softened(part.gap).data;
   const { fields, footprints } = rasterise(part.mesh, box, borrowing(body, part));
   const bytes = new Uint8ClampedArray(box.width * box.height * 4);
   const texel = new Float32Array(4);
@@ -46,8 +47,12 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const triangle = fields[record + Field.triangle];
       if (!triangle || trim[index] + solid[index] < 0.004) continue;
       const borrowed = fields[record + Field.borrowed] * oldCrease(body, x, y);
-      const shade = shadingAt(part.shading, fields[record + Field.across], fields[record + Field.along]) + borrowed;
-      const shift = CREASE_SHIFT * body.unit * (borrowed + shadingAt(part.creases, fields[record + Field.across], fields[record + Field.along]));
+      const shade =
+        shadingAt(part.shading, fields[record + Field.across], fields[record + Field.along]) + borrowed;
+      const shift =
+        CREASE_SHIFT *
+        body.unit *
+        (borrowed + shadingAt(part.creases, fields[record + Field.across], fields[record + Field.along]));
       const sourceX = fields[record + Field.sourceX] + shift * footprints[triangle * 4 + 2];
       const sourceY = fields[record + Field.sourceY] + shift * footprints[triangle * 4 + 3];
       readCloth(part.cloth, sourceX, sourceY, footprints, triangle, texel);
@@ -57,7 +62,10 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       for (let channel = 0; channel < 3; channel++) {
         bytes[index * 4 + channel] = 255 * (expose(texel[channel], channel, brightness, light) + grain);
       }
-      bytes[index * 4 + 3] = 255 * Math.max(solid[index], trim[index] * smoothstep(0.1, 0.9, texel[3]));
+      bytes[index * 4 + 3] =
+        255 *
+        (gap ? 1 - gap[index] : 1) *
+        Math.max(solid[index], trim[index] * smoothstep(0.1, 0.9, texel[3]));
     }
   }
   return { ...box, data: new Uint8Array(bytes.buffer) };

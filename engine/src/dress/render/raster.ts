@@ -34,7 +34,10 @@ function drawTriangle({ fields, footprints }: Surface, box: Box, id: number, cor
     right[field] = (toMiddle * y2 - toBottom * y1) / area;
     down[field] = (toBottom * x1 - toMiddle * x2) / area;
   }
-  footprints.set([right[Field.sourceX], right[Field.sourceY], down[Field.sourceX], down[Field.sourceY]], id * 4);
+  footprints.set(
+    [right[Field.sourceX], right[Field.sourceY], down[Field.sourceX], down[Field.sourceY]],
+    id * 4,
+  );
 
   for (let y = Math.max(0, Math.ceil(top.y)); y <= bottom.y && y < box.height; y++) {
     const long = crossingAt(top, bottom, y);

@@ -4,7 +4,13 @@ import { clamp } from '../../geometry/index.ts';
 const MOST_TAPS = 4;
 
 /** Adds `weight` times the bilinear colour and alpha at a point of the cloth's own pixels. */
-function addTap({ width, height, data }: Cloth, x: number, y: number, weight: number, total: Float32Array): void {
+function addTap(
+  { width, height, data }: Cloth,
+  x: number,
+  y: number,
+  weight: number,
+  total: Float32Array,
+): void {
   const heldX = clamp(x, 0, width - 1.001);
   const heldY = clamp(y, 0, height - 1.001);
   const left = heldX | 0;
@@ -26,13 +32,21 @@ function addTap({ width, height, data }: Cloth, x: number, y: number, weight: nu
   }
 }
 
-const tapsFor = (x: number, y: number): number => Math.min(MOST_TAPS, (Math.sqrt(x * x + y * y) * 0.8 + 0.9) | 0) || 1;
+const tapsFor = (x: number, y: number): number =>
+  Math.min(MOST_TAPS, (Math.sqrt(x * x + y * y) * 0.8 + 0.9) | 0) || 1;
 
 /**
  * Writes the cloth's colour and alpha, from 0 to 1, into `texel`. It averages over the photo pixel's footprint,
  * so that fine stripes neither shimmer where the cloth is squeezed nor blur where it is not.
  */
-export function readCloth(cloth: Cloth, x: number, y: number, footprints: Float32Array, triangle: number, texel: Float32Array): void {
+export function readCloth(
+  cloth: Cloth,
+  x: number,
+  y: number,
+  footprints: Float32Array,
+  triangle: number,
+  texel: Float32Array,
+): void {
   const rightX = footprints[triangle * 4];
   const rightY = footprints[triangle * 4 + 1];
   const downX = footprints[triangle * 4 + 2];
@@ -45,7 +59,13 @@ export function readCloth(cloth: Cloth, x: number, y: number, footprints: Float3
     const down = (row + 0.5) / rows - 0.5;
     for (let column = 0; column < columns; column++) {
       const right = (column + 0.5) / columns - 0.5;
-      addTap(cloth, x - cloth.origin.x + right * rightX + down * downX, y - cloth.origin.y + right * rightY + down * downY, weight, texel);
+      addTap(
+        cloth,
+        x - cloth.origin.x + right * rightX + down * downX,
+        y - cloth.origin.y + right * rightY + down * downY,
+        weight,
+        texel,
+      );
     }
   }
 }

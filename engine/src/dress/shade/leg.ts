@@ -14,13 +14,22 @@ export function shadeLeg(body: Figure, limb: Limb, span: Pair<number>, { atlas, 
   const creases = shadingMap(MAP, (across, along) => {
     const travelled = lerp(...span, along);
     const gain = smoothstep(-0.1 * body.unit, 0.15 * body.unit, travelled);
-    return CREASE_GAIN * relief * gain * donorAt(atlas.leg[limb.side], across * 0.9, interpolate(travelled, bones, [0, 0.54, 1]));
+    return (
+      CREASE_GAIN *
+      relief *
+      gain *
+      donorAt(atlas.leg[limb.side], across * 0.9, interpolate(travelled, bones, [0, 0.54, 1]))
+    );
   });
   const shading = shadingMap(MAP, (across, along, index) => {
     const belowCrotch = (lerp(...span, along) - crotch) / body.unit;
     const side = light.side * SIDE_SIGN[limb.side];
     // Above the crotch the two halves make one cylinder, and below it each leg is its own.
-    const form = lerp(roundness((across + 1) / 2, side), roundness(across, side), smoothstep(-0.14, 0.1, belowCrotch));
+    const form = lerp(
+      roundness((across + 1) / 2, side),
+      roundness(across, side),
+      smoothstep(-0.14, 0.1, belowCrotch),
+    );
     const hollow = CROTCH_SHADOW * bump(belowCrotch, 0.04, 0.2) * smoothstep(-0.3, -1, across);
     return form * lerp(0.6, 1, relief) - hollow - 0.05 * belowCrotch + creases.data[index];
   });

@@ -21,7 +21,8 @@ const LEVELS_PER_DEVIATION = 40;
 export async function loadCreaseAtlas(): Promise<CreaseAtlas> {
   const { width, height, data } = await toPixels(sharp(await readWeights('creases.png')).extractChannel(0));
   const sheet = planeOf({ width, height }, (index) => (data[index] - 128) / LEVELS_PER_DEVIATION);
-  const tile = (index: number) => crop(sheet, { left: (index * width) / TILES, top: 0, width: width / TILES, height });
+  const tile = (index: number) =>
+    crop(sheet, { left: (index * width) / TILES, top: 0, width: width / TILES, height });
   return { torso: [tile(0), tile(1)], sleeve: [tile(2), tile(3)], leg: [tile(4), tile(5)] };
 }
 
@@ -32,7 +33,10 @@ export const donorAt = (donor: Plane, across: number, along: number): number =>
 export type MapSize = { width: number; height: number };
 
 /** Tabulates log brightness over a part's `across` and `along`. */
-export const shadingMap = (size: MapSize, value: (across: number, along: number, index: number) => number): Plane =>
+export const shadingMap = (
+  size: MapSize,
+  value: (across: number, along: number, index: number) => number,
+): Plane =>
   planeOf(size, (index, x, y) => value((2 * x) / (size.width - 1) - 1, y / (size.height - 1), index));
 
 const EDGE_FALLOFF = 0.5;
@@ -44,4 +48,5 @@ export function roundness(across: number, sideLight: number): number {
 }
 
 /** A smooth bump that is 1 at `centre` and 0 at `radius` from it. */
-export const bump = (value: number, centre: number, radius: number): number => smoothstep(radius, 0, Math.abs(value - centre));
+export const bump = (value: number, centre: number, radius: number): number =>
+  smoothstep(radius, 0, Math.abs(value - centre));

@@ -15,7 +15,8 @@ export function shadeSkirt(body: Figure, levels: number[], widths: number[], { l
   });
   const shading = shadingMap(
     MAP,
-    (across, along, index) => roundness(across, light.side) * lerp(0.6, 1, relief) - 0.08 * along + flutes.data[index],
+    (across, along, index) =>
+      roundness(across, light.side) * lerp(0.6, 1, relief) - 0.08 * along + flutes.data[index],
   );
   return { shading, creases: flutes, flutes };
 }

@@ -26,10 +26,19 @@ export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, ligh
     const row = along * (MAP.height - 1);
     const down = lerp(stops[0], reach, along) / body.unit;
     // At the armhole the inner edge is the chest, which faces the camera.
-    const round = across < 0 ? across * smoothstep(-0.1, 0.22, down) : across * lerp(0.6, 1, smoothstep(-0.08, 0.15, down));
+    const round =
+      across < 0
+        ? across * smoothstep(-0.1, 0.22, down)
+        : across * lerp(0.6, 1, smoothstep(-0.08, 0.15, down));
     const side = light.side * valueAt(rightwards, row);
-    const fromAbove = TOP_LIGHT * across * valueAt(upwards, row) + 0.14 * smoothstep(0.2, -0.08, down) * (across + 1) / 2;
-    return roundness(round, side) * lerp(0.6, 1, relief) + fromAbove + 0.25 * light.side * SIDE_SIGN[arm.side] + creases.data[index];
+    const fromAbove =
+      TOP_LIGHT * across * valueAt(upwards, row) + (0.14 * smoothstep(0.2, -0.08, down) * (across + 1)) / 2;
+    return (
+      roundness(round, side) * lerp(0.6, 1, relief) +
+      fromAbove +
+      0.25 * light.side * SIDE_SIGN[arm.side] +
+      creases.data[index]
+    );
   });
   return { shading, creases };
 }

@@ -1,0 +1,62 @@
+import type { Fit } from '#contract';
+import type { Body } from '../../body/types.ts';
+import type { Skirt, Trousers, UpperGarment } from '../../garment/types.ts';
+import { clamp } from '../../geometry/index.ts';
+import type { Outfit } from '../outfit.ts';
+import type { CreaseAtlas, Lighting } from '../shade/lighting.ts';
+import { LEVEL } from './anatomy.ts';
+import type { Underneath } from './profile.ts';
+import { fitSkirt } from './skirt.ts';
+import { fitTrousers, type FittedLower } from './trousers.ts';
+import { fitUpper, type FittedUpper } from './upper.ts';
+import { wornBottomsWidth, wornHemLevel, wornWaistLevel } from './worn.ts';
+
+export type FittedOutfit = {
+  bottom?: FittedLower;
+  top?: FittedUpper;
+  outer?: FittedUpper;
+  /** Whether the legs are dressed anew, by bottoms or a dress. */
+  newLegs: boolean;
+  /** The waistband's level, when the top is tucked in. */
+  tuckedAt?: number;
+};
+
+/** How much of the added relief a garment goes without when its picture is already full of folds. */
+const OWN_FOLDS_SHARE = 0.55;
+/** In body units: how far a layer stands off the one below. */
+const LAYER_GAP = { top: 0.006, outer: 0.016 };
+const LOWEST_WAISTBAND = 0.86;
+
+export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtlas): FittedOutfit {
+  const lightingOf = ({ folds }: UpperGarment | Trousers | Skirt): Lighting => ({
+    atlas,
+    light: body.light,
+    relief: 1 - OWN_FOLDS_SHARE * folds,
+  });
+  const newLegs = Boolean(outfit.bottom) || outfit.top?.layer === 'dress';
+
+  // New bottoms rise to meet a top that stays.
+  const highestNeeded = outfit.top ? Infinity : wornHemLevel(body) - 0.04;
+  const bottom =
+    outfit.bottom?.kind === 'skirt'
+      ? fitSkirt(body, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom))
+      : outfit.bottom && fitTrousers(body, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom));
+  const bottomWidth = bottom?.halfWidthAt ?? (newLegs ? () => 0 : wornBottomsWidth(body));
+
+  const waistLevel = bottom?.waistLevel ?? clamp(wornWaistLevel(body), LEVEL.waist, LOWEST_WAISTBAND);
+  const tuckedAt = fit.tucked && outfit.top?.layer === 'top' ? waistLevel : undefined;
+  const underTop: Underneath = {
+    halfWidthAt: (level) => (tuckedAt ? 0 : bottomWidth(level) + LAYER_GAP.top * body.unit),
+    tuckedAt,
+  };
+  const top =
+    outfit.top && fitUpper(body, outfit.top, { ...fit, open: false }, underTop, lightingOf(outfit.top));
+
+  const underOuter: Underneath = {
+    halfWidthAt: (level) =>
+      Math.max(bottomWidth(level), top?.halfWidthAt(level) ?? 0) + LAYER_GAP.outer * body.unit,
+  };
+  const outerFit = { ...fit, open: fit.open ?? Boolean(top) };
+  const outer = outfit.outer && fitUpper(body, outfit.outer, outerFit, underOuter, lightingOf(outfit.outer));
+  return { bottom, top, outer, newLegs, tuckedAt };
+}

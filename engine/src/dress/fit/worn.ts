@@ -1,0 +1,43 @@
+import { Label, type Figure } from '../../body/types.ts';
+import { SIDE_SIGN, blurSeries, interpolate, linspace, move, scale } from '../../geometry/index.ts';
+import { pick, type Mask } from '../../image/index.ts';
+import { LEVEL, rowAt } from './anatomy.ts';
+
+const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.belt];
+const TOPS: number[] = [Label.top, Label.outer];
+const PROBES = linspace(-0.7, 0.7, 9);
+
+export const labelsOf = ({ width, height, labels }: Figure): Mask => ({ width, height, data: labels });
+
+function shareOfRow(body: Figure, level: number, wanted: number[]): number {
+  const { centre, across, halfWidth } = rowAt(body, level);
+  const hits = PROBES.filter((probe) =>
+    wanted.includes(pick(labelsOf(body), move(centre, across, probe * halfWidth))),
+  );
+  return hits.length / PROBES.length;
+}
+
+/** The level at which the bottoms in the photo begin to show; Infinity for a dress or under a long coat. */
+export const wornWaistLevel = (body: Figure): number =>
+  linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, BOTTOMS) > 0.5) ?? Infinity;
+
+/** The highest level at which the top in the photo ends. */
+export const wornHemLevel = (body: Figure): number =>
+  linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, TOPS) < 0.6) ?? Infinity;
+
+/** A hem over bottoms that stay has to get around them. */
+export function wornBottomsWidth(body: Figure): (level: number) => number {
+  const levels = linspace(LEVEL.waist, 2.2, 32);
+  const labels = labelsOf(body);
+  const widths = levels.map((level) => {
+    const { centre, across, halfWidth } = rowAt(body, level);
+    const reaches = SIDE_SIGN.map((sign) =>
+      linspace(1.25 * halfWidth, halfWidth, 12).find((reach) =>
+        [...BOTTOMS, Label.dress].includes(pick(labels, move(centre, scale(across, sign), reach))),
+      ),
+    );
+    return Math.max(halfWidth, ...reaches.map((reach) => reach ?? 0)) + 0.006 * body.unit;
+  });
+  const smooth = blurSeries(widths, 1).map((width, row) => Math.max(width, widths[row]));
+  return (level) => (level < LEVEL.waist ? 0 : interpolate(level, levels, smooth));
+}

@@ -1,0 +1,64 @@
+import type { Arm, Body, ColorPatch } from '../../body/types.ts';
+import { jointDistance, limbLength, limbTube } from '../fit/anatomy.ts';
+import type { FittedUpper } from '../fit/upper.ts';
+import { renderPart } from '../render/index.ts';
+import type { Canvas } from './canvas.ts';
+import { allOf, inside, outside, softened, under, type Stencil } from './patch.ts';
+import { limbBeyond } from './zones.ts';
+
+export type DrawnSleeve = { patch: ColorPatch; reach: number };
+
+/** In body units. */
+const CUFF_OVERLAP = 0.035;
+const BELOW_ARMPIT = 0.24;
+
+/** Innermost first. A sleeve that a longer one hides is left out. */
+export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnSleeve[] {
+  const sleeves = uppers.flatMap((upper) => upper.sleeves?.[arm.side] ?? []);
+  return sleeves
+    .filter(({ reach }, layer) => sleeves.slice(layer + 1).every((over) => over.reach < reach))
+    .map(({ part, reach }) => ({ patch: renderPart(body, part), reach }));
+}
+
+/** The arm as it hangs in front of the trunk: skin from the cuff or the armpit on, then its sleeves. */
+export function layerArm(
+  canvas: Canvas,
+  body: Body,
+  arm: Arm,
+  sleeves: DrawnSleeve[],
+  visible: Stencil,
+): void {
+  const skin = body.bare.arms[arm.side];
+  const reach = Math.max(0, ...sleeves.map((sleeve) => sleeve.reach));
+  const belowArmpit = fadingIn(body, arm, BELOW_ARMPIT * body.unit);
+  const bare = sleeves.length ? limbBeyond(body, arm, reach - CUFF_OVERLAP * body.unit) : belowArmpit;
+  canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.6 });
+  for (const { patch } of sleeves) {
+    canvas.paint(patch, {
+      only: visible,
+      shadow: 0.75,
+      shadowOnly: fadingIn(body, arm, Math.min(reach, BELOW_ARMPIT * body.unit) * 0.6),
+    });
+  }
+  // A raised forearm passes in front of its own short sleeve.
+  if (reach > 0 && reach < jointDistance(arm)) {
+    canvas.paint(skin, {
+      only: allOf(inside(limbTube(arm, 1.2 * jointDistance(arm), limbLength(arm), 1.15)), visible),
+    });
+  }
+}
+
+const fadingIn = (body: Body, arm: Arm, travelled: number): Stencil =>
+  softened(limbBeyond(body, arm, travelled), 0.03 * body.unit);
+
+/** Whatever the photo shows of a hand stays in front, except under its own cuff. */
+export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSleeve[]): void {
+  const wrist = inside(limbTube(arm, 0.7 * limbLength(arm), limbLength(arm) + 0.05 * body.unit, 2));
+  const cuffs = sleeves.map(({ patch }) => outside(allOf(under(patch), wrist)));
+  const beyondWrist = limbBeyond(body, arm, limbLength(arm) + 0.04 * body.unit);
+  canvas.restore(body.foreground.hands[arm.side], {
+    only: cuffs.length ? allOf(cuffs[0], ...cuffs.slice(1)) : undefined,
+    shadow: 0.35,
+    shadowOnly: softened(beyondWrist, 0.01 * body.unit),
+  });
+}

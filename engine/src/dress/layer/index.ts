@@ -1,0 +1,62 @@
+import type { Body } from '../../body/types.ts';
+import { LEVEL } from '../fit/anatomy.ts';
+import type { FittedOutfit } from '../fit/index.ts';
+import { renderPart } from '../render/index.ts';
+import type { Lighting } from '../shade/lighting.ts';
+import { uncover } from '../uncover/index.ts';
+import { drawSleeves, layerArm, layerHand } from './arms.ts';
+import type { Canvas } from './canvas.ts';
+import { layerBottoms, layerLegs } from './lower.ts';
+import { EVERYWHERE, allOf, inside, outside, softened, under } from './patch.ts';
+import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
+import { limbBeyond, trunkOutline } from './zones.ts';
+import { jointDistance } from '../fit/anatomy.ts';
+
+/** Paints the outfit from the back to the front. `shoes` paints new shoes in place of the person's own. */
+export function layerOutfit(
+  canvas: Canvas,
+  body: Body,
+  outfit: FittedOutfit,
+  lighting: Lighting,
+  shoes?: () => void,
+): void {
+  const { top, bottom, outer, newLegs, tuckedAt } = outfit;
+  const uppers = [top, outer].filter((upper) => upper !== undefined);
+  const { scene, keptLower, keptUpper } = uncover(body, { upper: uppers.length > 0, lower: newLegs });
+  canvas.erase(scene);
+
+  if (newLegs) layerLegs(canvas, body, bottom);
+  if (shoes) shoes();
+  else if (newLegs) canvas.restore(body.foreground.shoes);
+  if (uppers.length) layerSkin(canvas, body, uppers);
+  layerBase(canvas, body, outfit, lighting);
+
+  const layerWaist = () => {
+    if (bottom) layerBottoms(canvas, body, bottom);
+    else if (!newLegs && keptLower) canvas.paint(keptLower);
+  };
+  const torsos = uppers.map(({ torso }) => renderPart(body, torso));
+  if (tuckedAt) {
+    canvas.paint(torsos[0], { shadow: 0.7, only: inside(trunkOutline(body, -1, tuckedAt + 0.08, 3)) });
+    if (bottom) layerWaist();
+    else if (keptLower)
+      canvas.paint(keptLower, { only: inside(trunkOutline(body, tuckedAt, 5, 4)), shadow: 0.3 });
+  } else {
+    layerWaist();
+    if (top) canvas.paint(torsos[0], { shadow: 0.8 });
+    else if (outer) layerWornTop(canvas, body, outer);
+    else if (keptUpper) canvas.paint(keptUpper, { shadow: 0.6 });
+  }
+  if (outer) canvas.paint(torsos[torsos.length - 1], { shadow: 1 });
+
+  const sleeves = body.arms.map((arm) => drawSleeves(body, arm, uppers));
+  for (const arm of uppers.length ? body.arms : []) {
+    const forearm = softened(limbBeyond(body, arm, jointDistance(arm)), 0.01 * body.unit);
+    const trunk = inside(trunkOutline(body, LEVEL.chest, 1.6, 1));
+    layerArm(canvas, body, arm, sleeves[arm.side], arm.behind ? outside(allOf(forearm, trunk)) : EVERYWHERE);
+  }
+  for (const arm of body.arms) layerHand(canvas, body, arm, sleeves[arm.side]);
+  canvas.restore(body.foreground.bag, { shadow: 0.4 });
+  const onClothes = torsos.length ? under(torsos[torsos.length - 1]) : undefined;
+  canvas.restore(body.foreground.head, onClothes && { shadow: 0.45, shadowOnly: onClothes });
+}

@@ -1,0 +1,29 @@
+import type { Body } from '../../body/types.ts';
+import { SIDES } from '../../geometry/index.ts';
+import type { FittedLower } from '../fit/trousers.ts';
+import { renderPart } from '../render/index.ts';
+import type { Canvas } from './canvas.ts';
+import { outside, under } from './patch.ts';
+import { limbBeyond } from './zones.ts';
+
+/** In body units: skin starts this far inside a hem, so that none shows beside the cloth higher up. */
+const HEM_OVERLAP = 0.05;
+
+/** Of two legs, the one whose foot stands higher in the picture is further away. */
+const backToFront = ({ feet }: Body) => (feet[0].toe.y > feet[1].toe.y ? SIDES.toReversed() : SIDES);
+
+export function layerLegs(canvas: Canvas, body: Body, bottom?: FittedLower): void {
+  for (const side of backToFront(body)) {
+    const reach = bottom?.reach?.[side];
+    const only =
+      reach === undefined ? undefined : limbBeyond(body, body.legs[side], reach - HEM_OVERLAP * body.unit);
+    canvas.paint(body.bare.legs[side], { only });
+  }
+}
+
+export function layerBottoms(canvas: Canvas, body: Body, { parts }: FittedLower): void {
+  const patches = parts.map((part) => renderPart(body, part));
+  const [back, front] = patches.length > 1 ? backToFront(body).map((side) => patches[side]) : patches;
+  canvas.paint(back, { shadow: 0.7 });
+  if (front) canvas.paint(front, { shadow: 0.7, shadowOnly: outside(under(back)) });
+}

@@ -1,0 +1,67 @@
+import type { ColorPatch, MaskPatch, Patch } from '../../body/types.ts';
+import type { Box, Point } from '../../geometry/index.ts';
+import { blur, newPlane, type Plane } from '../../image/index.ts';
+import { coverage } from '../render/coverage.ts';
+
+/** For each pixel of a box, the share of a layer that shows. */
+export type Stencil = (box: Box) => Plane;
+
+/** The patch's last channel, its coverage, over any box. */
+export function alphaOf(patch: ColorPatch | MaskPatch, box: Box = patch): Plane {
+  const plane = newPlane(box);
+  const channels = channelsOf(patch);
+  const [left, right] = [
+    Math.max(box.left, patch.left),
+    Math.min(box.left + box.width, patch.left + patch.width),
+  ];
+  for (
+    let y = Math.max(box.top, patch.top);
+    y < Math.min(box.top + box.height, patch.top + patch.height);
+    y++
+  ) {
+    let from = ((y - patch.top) * patch.width + left - patch.left + 1) * channels - 1;
+    let to = (y - box.top) * box.width + left - box.left;
+    for (let x = left; x < right; x++, from += channels) plane.data[to++] = patch.data[from] / 255;
+  }
+  return plane;
+}
+
+const channelsOf = ({ width, height, data }: Patch): number => data.length / (width * height);
+
+export const inside =
+  (outline: readonly Point[]): Stencil =>
+  (box) =>
+    coverage(box, outline);
+
+export const under =
+  (patch: Patch): Stencil =>
+  (box) =>
+    alphaOf(patch, box);
+
+export const outside =
+  (stencil: Stencil): Stencil =>
+  (box) => {
+    const plane = stencil(box);
+    for (let index = 0; index < plane.data.length; index++) plane.data[index] = 1 - plane.data[index];
+    return plane;
+  };
+
+export const allOf =
+  (first: Stencil, ...others: Stencil[]): Stencil =>
+  (box) => {
+    const plane = first(box);
+    for (const { data } of others.map((stencil) => stencil(box))) {
+      for (let index = 0; index < data.length; index++) plane.data[index] *= data[index];
+    }
+    return plane;
+  };
+
+export const anyOf = (first: Stencil, ...others: Stencil[]): Stencil =>
+  outside(allOf(outside(first), ...others.map(outside)));
+
+export const softened =
+  (stencil: Stencil, sigma: number): Stencil =>
+  (box) =>
+    blur(stencil(box), sigma);
+
+export const EVERYWHERE = outside(newPlane);

@@ -1,0 +1,50 @@
+import { DEFAULT_FIT } from '#contract';
+import { analyseBody } from './body/index.ts';
+import { dressBody, loadCreaseAtlas } from './dress/index.ts';
+import { readGarment } from './garment/index.ts';
+import { NO_STAGES, decode, fromPixels, recordStages } from './image/index.ts';
+import { openModels } from './models/index.ts';
+import { EDITED_PICTURE_XMP } from './photo/index.ts';
+import { openStore, storeBody, storeGarment } from './store/index.ts';
+import { readBrand, readCareLabel } from './text/index.ts';
+import type { Engine, EngineOptions } from './types.ts';
+
+/** Full chroma keeps coloured prints sharp, and fitted Huffman tables would cost more time than they save bytes. */
+const ENCODING = {
+  jpeg: { quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false },
+  png: { compressionLevel: 3 },
+};
+
+export async function createEngine({ modelsDir, threads, stagesDir }: EngineOptions): Promise<Engine> {
+  const models = openModels(modelsDir, threads);
+  const stages = stagesDir ? recordStages(stagesDir) : NO_STAGES;
+  const store = openStore();
+  const atlas = await loadCreaseAtlas();
+  return {
+    async prepareBody(photo, options = {}) {
+      return storeBody(await analyseBody(models, await decode(photo), options, stages), photo);
+    },
+    async prepareGarment(photo, hints = {}) {
+      const { pieces, ...reading } = await readGarment(models, photo, hints, stages);
+      const stored = pieces.map(async ({ garment, ...piece }) => ({
+        ...piece,
+        prepared: await storeGarment(garment),
+      }));
+      return { ...reading, pieces: await Promise.all(stored) };
+    },
+    async dress(preparedBody, preparedGarments, fit = DEFAULT_FIT, format = 'jpeg') {
+      const [body, garments] = await Promise.all([
+        store.body(preparedBody),
+        Promise.all(preparedGarments.map(store.garment)),
+      ]);
+      const { pixels, skipped } = await dressBody(body, garments, fit, atlas, stages);
+      const picture = await fromPixels(pixels)
+        .withXmp(EDITED_PICTURE_XMP)
+        .toFormat(format, ENCODING[format])
+        .toBuffer();
+      return { picture, skipped };
+    },
+    readBrand,
+    readCareLabel,
+  };
+}

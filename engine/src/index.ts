@@ -1,0 +1,13 @@
+import type { Engine, EngineOptions } from './types.ts';
+
+export * from './models/ensure.ts';
+export * from './photo/index.ts';
+export { Refusal } from './refusal.ts';
+export type * from './types.ts';
+export { ENGINE_VERSION } from './version.ts';
+
+/** The networks' runtimes load only here, so that a process that never dresses anyone does not pay for them. */
+export async function openEngine(options: EngineOptions): Promise<Engine> {
+  const { createEngine } = await import('./engine.ts');
+  return createEngine(options);
+}
