@@ -11,3 +11,7 @@ export const mediaSchema = z
   .object({ url: mediaUrlSchema, width: z.int(), height: z.int(), thumbhash: z.string() })
   .meta({ id: 'Media' });
 export type Media = z.infer<typeof mediaSchema>;
+
+export const renditionQuerySchema = z.object({
+  size: z.enum(Object.keys(RENDITION_SIDES) as [Rendition, ...Rendition[]]).optional(),
+});

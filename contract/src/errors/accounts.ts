@@ -1,3 +1,48 @@
 import type { ErrorTable } from './types.ts';
 
-export const accountsErrors = {} satisfies ErrorTable;
+export const accountsErrors = {
+  email_taken: {
+    status: 409,
+    en: 'There is already an account with this e-mail address.',
+    de: 'Mit dieser E-Mail-Adresse gibt es schon ein Konto.',
+    es: 'Ya existe una cuenta con este correo.',
+    fr: 'Un compte existe déjà avec cette adresse e-mail.',
+    it: 'Esiste già un account con questa e-mail.',
+    nl: 'Er bestaat al een account met dit e-mailadres.',
+    pt: 'Já existe uma conta com este e-mail.',
+    tr: 'Bu e-posta adresiyle zaten bir hesap var.',
+  },
+  handle_taken: {
+    status: 409,
+    en: 'This handle is taken. Choose another.',
+    de: 'Dieser Nutzername ist vergeben. Wähle einen anderen.',
+    es: 'Este nombre de usuario ya está en uso. Elige otro.',
+    fr: 'Ce pseudo est déjà pris. Choisis-en un autre.',
+    it: 'Questo nome utente è già in uso. Scegline un altro.',
+    nl: 'Deze gebruikersnaam is bezet. Kies een andere.',
+    pt: 'Este nome de usuário já está em uso. Escolha outro.',
+    tr: 'Bu kullanıcı adı alınmış. Başka bir tane seç.',
+  },
+  wrong_credentials: {
+    status: 401,
+    en: 'The e-mail address or password is wrong.',
+    de: 'E-Mail-Adresse oder Passwort ist falsch.',
+    es: 'El correo o la contraseña no son correctos.',
+    fr: 'L’adresse e-mail ou le mot de passe est incorrect.',
+    it: 'E-mail o password non corretta.',
+    nl: 'Het e-mailadres of wachtwoord klopt niet.',
+    pt: 'E-mail ou senha incorretos.',
+    tr: 'E-posta adresi veya şifre yanlış.',
+  },
+  wrong_password: {
+    status: 403,
+    en: 'Your current password is wrong.',
+    de: 'Dein aktuelles Passwort ist falsch.',
+    es: 'Tu contraseña actual no es correcta.',
+    fr: 'Ton mot de passe actuel est incorrect.',
+    it: 'La password attuale non è corretta.',
+    nl: 'Je huidige wachtwoord klopt niet.',
+    pt: 'Sua senha atual está incorreta.',
+    tr: 'Mevcut şifren yanlış.',
+  },
+} satisfies ErrorTable;

@@ -1,0 +1,113 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"handle" text NOT NULL,
+	"display_name" text NOT NULL,
+	"language" text NOT NULL,
+	"body_photo_url" text,
+	"avatar_url" text,
+	"cover_url" text,
+	"referral_code" text NOT NULL,
+	"referred_by" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle"),
+	CONSTRAINT "users_referral_code_unique" UNIQUE("referral_code")
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"credits" integer NOT NULL,
+	"uses_free_try" boolean NOT NULL,
+	"refunded" boolean DEFAULT false NOT NULL,
+	"idempotency_key" text,
+	"request_hash" text NOT NULL,
+	"answer" json,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "charges_userId_action_idempotencyKey_unique" UNIQUE("user_id","action","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"ref_id" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "ledger_userId_reason_refId_unique" UNIQUE NULLS NOT DISTINCT("user_id","reason","ref_id")
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"credits" integer DEFAULT 0 NOT NULL,
+	"free_try_ons_left" integer NOT NULL,
+	"premium_until" timestamp (3) with time zone,
+	CONSTRAINT "wallets_not_negative" CHECK ("wallets"."credits" >= 0 and "wallets"."free_try_ons_left" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "cutouts" (
+	"url" text PRIMARY KEY NOT NULL,
+	"photo_url" text NOT NULL,
+	"reading" text NOT NULL,
+	"position" integer NOT NULL,
+	"tags" jsonb NOT NULL,
+	"takes" jsonb NOT NULL,
+	"take" text,
+	CONSTRAINT "cutouts_photoUrl_reading_position_unique" UNIQUE("photo_url","reading","position")
+);
+--> statement-breakpoint
+CREATE TABLE "pictures" (
+	"url" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"content_type" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"bytes" integer NOT NULL,
+	"thumbhash" text NOT NULL,
+	"edited" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "periodic_runs" (
+	"name" text PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_windows" (
+	"key" text PRIMARY KEY NOT NULL,
+	"attempts" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_body_photo_url_pictures_url_fk" FOREIGN KEY ("body_photo_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_avatar_url_pictures_url_fk" FOREIGN KEY ("avatar_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_cover_url_pictures_url_fk" FOREIGN KEY ("cover_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_referred_by_users_id_fk" FOREIGN KEY ("referred_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cutouts" ADD CONSTRAINT "cutouts_url_pictures_url_fk" FOREIGN KEY ("url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cutouts" ADD CONSTRAINT "cutouts_photo_url_pictures_url_fk" FOREIGN KEY ("photo_url") REFERENCES "public"."pictures"("url") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_handle_prefix" ON "users" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_body_photo_url_index" ON "users" USING btree ("body_photo_url");--> statement-breakpoint
+CREATE INDEX "users_avatar_url_index" ON "users" USING btree ("avatar_url");--> statement-breakpoint
+CREATE INDEX "users_cover_url_index" ON "users" USING btree ("cover_url");--> statement-breakpoint
+CREATE INDEX "users_referred_by_index" ON "users" USING btree ("referred_by");--> statement-breakpoint
+CREATE INDEX "charges_created_at_index" ON "charges" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "ledger_user_id_id_index" ON "ledger" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "pictures_owner_id_index" ON "pictures" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "pictures_created_at_index" ON "pictures" USING btree ("created_at");

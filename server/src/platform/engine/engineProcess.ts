@@ -1,0 +1,78 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
+import pLimit from 'p-limit';
+import { TRY_ON_TIME_LIMIT_SECONDS } from '#contract';
+import { Refusal, type Engine, type EngineOptions } from '#engine';
+import { AppError } from '../errors.ts';
+import type { Answer, Call } from './protocol.ts';
+
+const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+
+export type EngineProcess = Engine & {
+  /** The same engine, with calls that are given up, by killing the process if need be, once `signal` aborts. */
+  until(signal: AbortSignal): EngineProcess;
+  /** Starts the process unless it runs, and returns its id. */
+  start(): number | undefined;
+  stop(): void;
+};
+
+function spawn(options: EngineOptions): ChildProcess {
+  return fork(new URL('child.ts', import.meta.url), [JSON.stringify(options)], {
+    execArgv: ['--import', TYPESCRIPT_LOADER],
+    serialization: 'advanced',
+  });
+}
+
+async function ask(child: ChildProcess, call: Call, deadline: AbortSignal): Promise<unknown> {
+  const settled = new AbortController();
+  const { signal } = settled;
+  deadline.addEventListener('abort', () => child.kill('SIGKILL'), { signal });
+  const died = once(child, 'exit', { signal }).then(() => [{ failure: 'The engine process ended' }]);
+  child.send(call);
+  const [answer] = (await Promise.race([once(child, 'message', { signal }), died]).finally(() =>
+    settled.abort(),
+  )) as [Answer];
+
+  if ('result' in answer) return answer.result;
+  if ('refusal' in answer) throw new Refusal(answer.refusal);
+  throw new AppError(deadline.aborted ? 'timed_out' : 'engine_failed', undefined, {
+    cause: new Error(answer.failure),
+  });
+}
+
+/**
+ * The engine in a child process, one call at a time. Inference blocks its thread and cannot be interrupted, so
+ * a time-out kills the process; the next call starts another.
+ */
+export function openEngineProcess(options: EngineOptions): EngineProcess {
+  const inTurn = pLimit(1);
+  let child: ChildProcess | undefined;
+
+  const running = () => (child = child?.connected && !child.killed ? child : spawn(options));
+
+  function until(signal?: AbortSignal): EngineProcess {
+    const remote = <Method extends keyof Engine>(method: Method) =>
+      ((...args: unknown[]) => {
+        const deadline = signal ?? AbortSignal.timeout(TRY_ON_TIME_LIMIT_SECONDS * 1000);
+        return inTurn(() => {
+          if (deadline.aborted) throw new AppError('timed_out');
+          return ask(running(), { method, args }, deadline);
+        });
+      }) as Engine[Method];
+
+    return {
+      prepareBody: remote('prepareBody'),
+      prepareGarment: remote('prepareGarment'),
+      dress: remote('dress'),
+      readBrand: remote('readBrand'),
+      readCareLabel: remote('readCareLabel'),
+      until,
+      start: () => running().pid,
+      stop: () => void child?.kill('SIGKILL'),
+    };
+  }
+
+  return until();
+}

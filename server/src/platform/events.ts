@@ -1,0 +1,60 @@
+import { EventEmitter } from 'node:events';
+import { sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
+import type { Database, Db } from './database/types.ts';
+
+const POSTGRES_CHANNEL = 'tryon_events';
+const GAP = Symbol('gap');
+
+/** `payload` is never set: it only carries the type. */
+export type Channel<Payload> = { name: string; payload?: Payload };
+
+export const defineChannel = <Payload = null>(name: string): Channel<Payload> => ({ name });
+
+type Unsubscribe = () => void;
+
+export type Events = {
+  subscribe<Payload>(
+    channel: Channel<Payload>,
+    topic: string,
+    handle: (payload: Payload) => unknown,
+  ): Unsubscribe;
+  /** Called when the database is back after a break, during which events may have been missed. */
+  onGap(handle: () => void): Unsubscribe;
+};
+
+const addressOf = (channel: { name: string }, topic: string) => `${channel.name}/${topic}`;
+
+/** Reaches every server when the transaction commits. PostgreSQL carries less than 8000 bytes. */
+export async function publish<Payload>(
+  { db }: { db: Db },
+  channel: Channel<Payload>,
+  topic: string,
+  payload: NoInfer<Payload>,
+): Promise<void> {
+  const message = JSON.stringify([addressOf(channel, topic), payload]);
+  await db.execute(sql`select pg_notify(${POSTGRES_CHANNEL}, ${message})`);
+}
+
+export async function openEvents(database: Database, log: Logger): Promise<Events> {
+  const emitter = new EventEmitter().setMaxListeners(0);
+  await database.listen(POSTGRES_CHANNEL, {
+    onMessage: (message) => emitter.emit(...(JSON.parse(message) as [string, unknown])),
+    onReconnect: () => emitter.emit(GAP),
+  });
+
+  function listen<Payload>(address: string | symbol, handle: (payload: Payload) => unknown): Unsubscribe {
+    const listener = (payload: Payload) => {
+      Promise.resolve(payload)
+        .then(handle)
+        .catch((err: unknown) => log.error({ err }, 'An event handler failed'));
+    };
+    emitter.on(address, listener);
+    return () => void emitter.off(address, listener);
+  }
+
+  return {
+    subscribe: (channel, topic, handle) => listen(addressOf(channel, topic), handle),
+    onGap: (handle) => listen(GAP, handle),
+  };
+}
