@@ -11,12 +11,13 @@ import { sortOutfit } from './outfit.ts';
 import type { CreaseAtlas } from './shade/lighting.ts';
 
 export { loadCreaseAtlas } from './shade/lighting.ts';
+import { placeAccessories } from './accessories/index.ts';
 
 function outlinesOf({ bottom, top, outer }: FittedOutfit) {
   const uppers = [top, outer].flatMap((upper) =>
     upper ? [upper.torso, ...(upper.sleeves ?? []).map(({ part }) => part)] : [],
   );
-  return [...(bottom?.parts ?? []), ...uppers].map(({ outline }) => [...outline, outline[0]]);
+  return [...(bottom?.parts ?? []), ...uppers].map(({ outline = [] }) => [...outline, outline[0]]);
 }
 
 /** Puts the garments on the body. Refuses when none of them can be worn in this photo. */
@@ -28,13 +29,14 @@ export async function dressBody(
   stages: Stages = NO_STAGES,
 ): Promise<{ pixels: Pixels; skipped: Look['skipped'] }> {
   const { outfit, skipped } = sortOutfit(garments);
-  skipped.push(...outfit.accessories.map(({ index }) => ({ index, reason: 'not_wearable' as const })));
+  const accessories = placeAccessories(body, outfit);
+  skipped.push(...accessories.skipped);
   if (skipped.length === garments.length) throw new Refusal('nothing_to_wear');
 
   const canvas = new Canvas(body);
   const fitted = fitOutfit(body, outfit, fit, atlas);
   await stages('fit', () => ({ pixels: canvas.pixels, lines: outlinesOf(fitted) }));
-  layerOutfit(canvas, body, fitted, { atlas, light: body.light, relief: 1 });
+  layerOutfit(canvas, body, fitted, accessories.placed, { atlas, light: body.light, relief: 1 });
   await stages('look', () => ({ pixels: canvas.pixels }));
   return { pixels: canvas.pixels, skipped: skipped.sort((a, b) => a.index - b.index) };
 }

@@ -22,7 +22,8 @@ export type Mesh = Vertex[][];
 export type Part = {
   cloth: Cloth;
   mesh: Mesh;
-  outline: Point[];
+  /** Left out for a solid thing, which covers whatever its mesh does. */
+  outline?: Point[];
   /** Where the cut-out's own edge is the design and decides instead: collars, necklines and straps. */
   trim?: Point[];
   /** Left out, for a front that hangs open. */

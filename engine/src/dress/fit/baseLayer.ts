@@ -42,7 +42,7 @@ export function fitBaseLayer(body: Figure, [from, to]: Pair<number>, color: Srgb
   const { shading, creases } = shadeTorso(body, profile, span, undefined, lighting);
   const texels = Uint8Array.from({ length: 16 }, (_, index) => color[index % 4] ?? 255);
   return {
-    cloth: { origin: point(0, 0), width: 2, height: 2, data: texels },
+    cloth: { origin: point(0, 0), width: 2, height: 2, channels: 4, data: texels },
     mesh: withMargin(mesh, 0.02 * body.unit),
     outline: [...top, ...placesOf(columnOf(sides, -1)), ...placesOf(columnOf(sides, 0)).reverse()],
     shading,

@@ -11,14 +11,16 @@ import { EVERYWHERE, allOf, inside, outside, softened, under } from './patch.ts'
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
 import { limbBeyond, trunkOutline } from './zones.ts';
 import { jointDistance } from '../fit/anatomy.ts';
+import { type PlacedAccessories } from '../accessories/index.ts';
+import { layerShoes } from './shoes.ts';
 
-/** Paints the outfit from the back to the front. `shoes` paints new shoes in place of the person's own. */
+/** Paints the outfit from the back to the front. */
 export function layerOutfit(
   canvas: Canvas,
   body: Body,
   outfit: FittedOutfit,
+  { shoes, bag = [], glasses = [], hat = [] }: PlacedAccessories,
   lighting: Lighting,
-  shoes?: () => void,
 ): void {
   const { top, bottom, outer, newLegs, tuckedAt } = outfit;
   const uppers = [top, outer].filter((upper) => upper !== undefined);
@@ -26,7 +28,7 @@ export function layerOutfit(
   canvas.erase(scene);
 
   if (newLegs) layerLegs(canvas, body, bottom);
-  if (shoes) shoes();
+  if (shoes) layerShoes(canvas, body, shoes, newLegs);
   else if (newLegs) canvas.restore(body.foreground.shoes);
   if (uppers.length) layerSkin(canvas, body, uppers);
   layerBase(canvas, body, outfit, lighting);
@@ -55,8 +57,10 @@ export function layerOutfit(
     const trunk = inside(trunkOutline(body, LEVEL.chest, 1.6, 1));
     layerArm(canvas, body, arm, sleeves[arm.side], arm.behind ? outside(allOf(forearm, trunk)) : EVERYWHERE);
   }
+  for (const part of bag) canvas.paint(renderPart(body, part), { shadow: 0.8 });
   for (const arm of body.arms) layerHand(canvas, body, arm, sleeves[arm.side]);
   canvas.restore(body.foreground.bag, { shadow: 0.4 });
   const onClothes = torsos.length ? under(torsos[torsos.length - 1]) : undefined;
   canvas.restore(body.foreground.head, onClothes && { shadow: 0.45, shadowOnly: onClothes });
+  for (const part of [...glasses, ...hat]) canvas.paint(renderPart(body, part), { shadow: 0.6 });
 }

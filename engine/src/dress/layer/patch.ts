@@ -1,7 +1,8 @@
-import type { ColorPatch, MaskPatch, Patch } from '../../body/types.ts';
+import { type ColorPatch, type Figure, type MaskPatch, type Patch } from '../../body/types.ts';
 import type { Box, Point } from '../../geometry/index.ts';
-import { blur, newPlane, type Plane } from '../../image/index.ts';
+import { blur, crop, newPlane, toPlane, withLabels, type Plane } from '../../image/index.ts';
 import { coverage } from '../render/coverage.ts';
+import { labelsOf } from '../fit/worn.ts';
 
 /** For each pixel of a box, the share of a layer that shows. */
 export type Stencil = (box: Box) => Plane;
@@ -65,3 +66,8 @@ export const softened =
     blur(stencil(box), sigma);
 
 export const EVERYWHERE = outside(newPlane);
+
+export const labelled =
+  (body: Figure, wanted: number[]): Stencil =>
+  (box) =>
+    toPlane(withLabels(crop(labelsOf(body), box), ...wanted));

@@ -1,6 +1,5 @@
 import { Label, type Body } from '../../body/types.ts';
 import { boxAround, median, move, padBox, type Point } from '../../geometry/index.ts';
-import { planeOf } from '../../image/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import { BASE_LAYER_COLOR, fitBaseLayer, type Srgb } from '../fit/baseLayer.ts';
 import type { FittedOutfit } from '../fit/index.ts';
@@ -8,7 +7,7 @@ import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, inside, softened, type Stencil } from './patch.ts';
+import { allOf, inside, labelled, softened } from './patch.ts';
 import { trunkOutline } from './zones.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
@@ -34,13 +33,6 @@ export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): vo
   canvas.paint(body.bare.trunk, { only: inside(zone) });
   if (!sleeved) for (const arm of body.bare.arms) canvas.paint(arm, { only: inside(zone) });
 }
-
-const labelled =
-  (body: Body, wanted: number[]): Stencil =>
-  (box) =>
-    planeOf(box, (_, x, y) =>
-      Number(wanted.includes(body.labels[(box.top + y) * body.width + box.left + x])),
-    );
 
 function wornTopColor(body: Body): Srgb {
   const box = padBox(boxAround(trunkOutline(body, 0.1, LEVEL.waist, 0.6)), 0, body);

@@ -1,7 +1,7 @@
 import { FOLD_SCALE, type Body, type ColorPatch } from '../../body/types.ts';
-import { boxAround, padBox, smoothstep } from '../../geometry/index.ts';
-import { blur, pick, type Plane } from '../../image/index.ts';
-import { shadingAt } from '../fit/strip.ts';
+import { boxAround, padBox, smoothstep, type Box, type Point } from '../../geometry/index.ts';
+import { blur, maskOf, pick, planeOf, type Plane } from '../../image/index.ts';
+import { placesOf, shadingAt } from '../fit/strip.ts';
 import type { Part, Vertex } from '../part.ts';
 import { coverage } from './coverage.ts';
 import { GRAIN_SPREAD, expose, grainAt } from './exposure.ts';
@@ -29,14 +29,23 @@ function oldCrease({ folds }: Body, x: number, y: number): number {
   return ((folds.data[record] - 128) / FOLD_SCALE) * (folds.data[record + 1] / 255);
 }
 
+/** Fades inwards, since there is no cloth past the mesh. */
+function meshCoverage(box: Box, fields: Float32Array): Plane {
+  const { data } = blur(
+    maskOf(box, (index) => fields[index * FIELDS + Field.triangle]),
+    1.5 * EDGE_SIGMA,
+  );
+  return planeOf(box, (index) => smoothstep(0.45, 0.95, data[index]));
+}
+
 /** Draws one part at the photo's own resolution, lit as the photo is. `dim` is added to its log brightness. */
 export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
-  const box = padBox(boxAround(part.trim ?? part.outline), 2, body);
-  const softened = (outline: Part['outline']): Plane => blur(coverage(box, outline), EDGE_SIGMA);
-  const solid = softened(part.outline).data;
+  const box = padBox(boxAround(part.trim ?? part.outline ?? placesOf(part.mesh.flat())), 2, body);
+  const { fields, footprints } = rasterise(part.mesh, box, borrowing(body, part));
+  const softened = (outline: Point[]): Plane => blur(coverage(box, outline), EDGE_SIGMA);
+  const solid = (part.outline ? softened(part.outline) : meshCoverage(box, fields)).data;
   const trim = part.trim ? softened(part.trim).data : solid;
   const gap = part.gap && softened(part.gap).data;
-  const { fields, footprints } = rasterise(part.mesh, box, borrowing(body, part));
   const bytes = new Uint8ClampedArray(box.width * box.height * 4);
   const texel = new Float32Array(4);
   const { light } = body;
