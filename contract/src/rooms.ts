@@ -7,7 +7,7 @@ import { TEXT_LIMITS, textSchema } from './text.ts';
 
 export const ROOM_MAX_MEMBERS = 10;
 export const CANVAS_MAX_OBJECTS = 40;
-export const CANVAS_SCALE = { min: 0.5, max: 2.2 } as const;
+export const CANVAS_SCALE = { min: 0.5, max: 1.8 } as const;
 const CANVAS_MAX_Z = 1_000_000_000;
 export const MAX_STARS = 5;
 
@@ -58,7 +58,7 @@ export type RoomInvite = z.infer<typeof roomInviteSchema>;
 
 /** What the holder of an invite link learns before signing in. `roomName` is null for a referral code. */
 export const invitePreviewSchema = z
-  .object({ inviterName: z.string(), inviterHandle: z.string(), roomName: z.string().nullable() })
+  .object({ inviterId: idSchema, inviterName: z.string(), inviterHandle: z.string(), roomName: z.string().nullable() })
   .meta({ id: 'InvitePreview' });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
