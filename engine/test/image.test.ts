@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { coverage } from '../src/dress/render/coverage.ts';
+import {
+  distance,
+  invert,
+  point,
+  similarity,
+  sum,
+  thinPlateSpline,
+  transform,
+} from '../src/geometry/index.ts';
+import {
+  area,
+  blur,
+  boundsOf,
+  components,
+  distanceTo,
+  fill,
+  fillHoles,
+  fillPolygon,
+  grow,
+  linearOf,
+  maskOf,
+  pick,
+  planeOf,
+  shrink,
+  srgbOf,
+} from '../src/image/index.ts';
+
+const SIZE = { width: 120, height: 100 };
+const CENTRE = point(60, 50);
+const disc = (radius) => maskOf(SIZE, (_, x, y) => distance(point(x, y), CENTRE) <= radius);
+const seeded = { seed: 1, numRuns: 40 };
+const between = (min, max) => fc.double({ min, max, noNaN: true });
+
+describe('pictures', () => {
+  test.each([0.8, 2, 3, 9])('a blur of sigma %d keeps the total, the centre and that spread', (sigma) => {
+    const { data } = blur(disc(4), sigma);
+    const moment = (values, power) =>
+      sum(planeOf(SIZE, (index, x) => values[index] * (x - CENTRE.x) ** power).data) / sum(values);
+    expect(sum(data)).toBeCloseTo(area(disc(4)), 0);
+    expect(Math.abs(moment(data, 1))).toBeLessThan(0.3);
+    expect(Math.sqrt(moment(data, 2) - moment(disc(4).data, 2)) / sigma).toBeCloseTo(1, 0.7);
+  });
+
+  test('distances are within 5% of the straight line', () => {
+    const distances = distanceTo(disc(0));
+    fc.assert(
+      fc.property(fc.nat(119), fc.nat(99), (x, y) => {
+        const exact = distance(point(x, y), CENTRE);
+        expect(Math.abs(pick(distances, point(x, y)) - exact)).toBeLessThanOrEqual(0.05 * exact);
+      }),
+      seeded,
+    );
+  });
+
+  test('growing and shrinking move an edge by the radius', () => {
+    expect(boundsOf(grow(disc(20), 5))).toEqual(boundsOf(disc(25)));
+    expect(Math.abs(boundsOf(shrink(disc(20), 5)).width - boundsOf(disc(15)).width)).toBeLessThanOrEqual(2);
+  });
+
+  test('components come largest first, and holes can be filled', () => {
+    const [outer, hole, eye] = [30, 20, 5].map(disc);
+    const target = maskOf(SIZE, (index) => outer.data[index] - hole.data[index] + eye.data[index]);
+    expect(components(target).map(({ pixels }) => pixels.length)).toEqual([
+      area(outer) - area(hole),
+      area(eye),
+    ]);
+    expect(fillHoles(target)).toEqual(outer);
+  });
+
+  test('filling keeps what is known and stays within its range', () => {
+    const known = disc(20);
+    const ramp = planeOf(SIZE, (index, x) => (known.data[index] ? x : -999));
+    const filled = fill(ramp, known);
+    expect(pick(filled, CENTRE)).toBeCloseTo(CENTRE.x);
+    expect(filled.data.every((value) => value > 39.9 && value < 80.1)).toBe(true);
+  });
+
+  test('every byte survives the way to linear light and back', () => {
+    for (let byte = 0; byte < 256; byte++) expect(Math.round(255 * srgbOf(linearOf(byte / 255)))).toBe(byte);
+  });
+
+  test('a triangle covers its own area, whichever way it is wound', () => {
+    const corner = fc.record({ x: between(1, 118), y: between(1, 98) });
+    fc.assert(
+      fc.property(corner, corner, corner, (a, b, c) => {
+        const exact = Math.abs((b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y)) / 2;
+        expect(Math.abs(sum(coverage({ ...SIZE, left: 0, top: 0 }, [a, b, c]).data) - exact)).toBeLessThan(
+          15,
+        );
+        expect(Math.abs(area(fillPolygon(SIZE, [a, b, c])) - exact)).toBeLessThan(120);
+      }),
+      seeded,
+    );
+  });
+});
+
+describe('geometry', () => {
+  test('an affine map is undone by its inverse', () => {
+    fc.assert(
+      fc.property(between(0.2, 5), between(-3, 3), (zoom, angle) => {
+        const map = similarity(point(3, 4), CENTRE, zoom, angle);
+        expect(distance(transform(invert(map), CENTRE), point(3, 4))).toBeLessThan(1e-9);
+      }),
+      seeded,
+    );
+  });
+
+  test('a spline passes through its pins', () => {
+    const pins = [point(0, 0), point(90, 5), point(10, 80), point(100, 100), CENTRE].map((at, index) => ({
+      at,
+      value: point(index ** 2, -index),
+    }));
+    const spline = thinPlateSpline(pins, 0);
+    for (const { at, value } of pins) expect(distance(spline(at), value)).toBeLessThan(1e-6);
+  });
+});
