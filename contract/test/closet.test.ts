@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
+  CATEGORIES,
+  collageLayout,
+  OUTFIT_MAX_ITEMS,
   canonicalColor,
   canonicalStyle,
   COLOR_NAMES,
@@ -97,4 +100,26 @@ test('style follows from type, colour and pattern', () => {
   expect(suggestStyle({ type: 'shirt', color: 'red', pattern: 'checked' })).toBe('casual');
   expect(suggestStyle({ type: 'dress', color: 'black', pattern: 'plain' })).toBe('elegant');
   expect(suggestStyle({ type: 'dress', color: 'yellow', pattern: 'plain' })).toBe('casual');
+});
+
+test('a collage gives each piece a box of its own inside the frame', () => {
+  const outfits = fc.array(fc.constantFrom(...CATEGORIES), { minLength: 1, maxLength: OUTFIT_MAX_ITEMS });
+  const overlap = (a, b) =>
+    b.left < a.left + a.width &&
+    a.left < b.left + b.width &&
+    b.top < a.top + a.height &&
+    a.top < b.top + b.height;
+  fc.assert(
+    fc.property(outfits, (categories) => {
+      const boxes = collageLayout(categories);
+      expect(boxes.filter(Boolean)).toHaveLength(categories.length);
+      for (const box of boxes) {
+        expect(
+          Math.min(box.width, box.height, 1 - box.left - box.width, 1 - box.top - box.height),
+        ).toBeGreaterThan(0);
+        expect(boxes.filter((other) => overlap(box, other))).toEqual([box]);
+      }
+    }),
+    { seed: 7 },
+  );
 });

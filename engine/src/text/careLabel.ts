@@ -94,20 +94,34 @@ async function readUpright(block: Row, language: Language): Promise<Reading> {
   return turned.confidence > asIs.confidence ? turned : asIs;
 }
 
+/** The Turkish model has no per cent sign, so shares such as `%100` are taken from the English reading. */
+function withShares(turkish: ReadLine, english: ReadLine): ReadLine {
+  const [words, others] = [turkish.text.split(' '), english.text.split(' ')];
+  if (words.length !== others.length) return turkish;
+  return {
+    ...turkish,
+    text: words.map((word, index) => (others[index].includes('%') ? others[index] : word)).join(' '),
+  };
+}
+
 /** Each language's model knows only its own letters, so a line in another one is read again in that one. */
 async function inOwnLanguages({ page, lines }: Reading, readIn: Language): Promise<ReadLine[]> {
-  const languages = languagesOf(
+  const readings = new Map([[readIn, lines]]);
+  const reread = async (line: ReadLine, language: Language) => {
+    const reading = readings.get(language) ?? (await readLines(page, language));
+    readings.set(language, reading);
+    const middle = (line.top + line.bottom) / 2;
+    return reading.find(({ top, bottom }) => top < middle && middle < bottom) ?? line;
+  };
+  const ownLines: ReadLine[] = [];
+  for (const [index, language] of languagesOf(
     lines.map(({ text }) => text),
     readIn,
-  );
-  const readings = new Map([[readIn, lines]]);
-  for (const language of languages) {
-    if (!readings.has(language)) readings.set(language, await readLines(page, language));
+  ).entries()) {
+    const line = await reread(lines[index], language);
+    ownLines.push(language === 'tr' ? withShares(line, await reread(line, 'en')) : line);
   }
-  return lines.map((line, index) => {
-    const middle = (line.top + line.bottom) / 2;
-    return readings.get(languages[index])?.find(({ top, bottom }) => top < middle && middle < bottom) ?? line;
-  });
+  return ownLines;
 }
 
 /** The label's text, a line for each of its lines; empty when nothing is legible. */

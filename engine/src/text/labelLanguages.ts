@@ -4,7 +4,7 @@ import { foldText, LANGUAGES, type Language } from '#contract';
 const STEMS: Record<Language, string> = {
   en: 'cotton wash bleach iron tumble clean made wool silk cold',
   de: 'baumwoll wasch wasche bugel bleichen trockn nicht reinig wolle seide farben hergestellt',
-  es: 'algodon lejia planch secadora hecho limpi colores agua blanqueador',
+  es: 'algodon lej planch secadora hecho limpi colores agua blanqueador',
   fr: 'coton laver lavage repass seche javel fabrique laine soie pas nettoy',
   it: 'cotone lavare lavaggio stirare candeggi asciug prodotto seta non',
   nl: 'katoen wassen strijk bleken droger niet gemaakt zijde stomen',

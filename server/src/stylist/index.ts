@@ -1,3 +1,4 @@
 import type { Feature } from '../platform/feature.ts';
+import { stylistRoutes } from './routes.ts';
 
-export const stylist: Feature = {};
+export const stylist: Feature = { routes: stylistRoutes };
