@@ -36,11 +36,12 @@ CCP_SUIT, CCP_VEST = 46, 55
 LAST_TRAINING_PHOTO = 740
 # Later photos are kept for evaluating the whole engine.
 LAST_VALIDATION_PHOTO = 800
+EMPTY_MASKS = {536}
 
 
 def photos(ccp_dir: Path, split: str) -> list[Path]:
     first, last = (1, LAST_TRAINING_PHOTO) if split == "train" else (LAST_TRAINING_PHOTO + 1, LAST_VALIDATION_PHOTO)
-    return [ccp_dir / "photos" / f"{number:04}.jpg" for number in range(first, last + 1)]
+    return [ccp_dir / "photos" / f"{number:04}.jpg" for number in range(first, last + 1) if number not in EMPTY_MASKS]
 
 
 def load(photo: Path) -> tuple[np.ndarray, np.ndarray]:

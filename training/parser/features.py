@@ -26,8 +26,8 @@ class CropSet:
 
 
 TRAINING_SETS = (
-    CropSet("plain", "train", 740, 44, 18),
-    CropSet("augmented", "train", 740, 42, 20, augmented=True),
+    CropSet("plain", "train", 739, 44, 18),
+    CropSet("augmented", "train", 739, 42, 20, augmented=True),
     CropSet("distant", "train", 320, 30, 16, augmented=True),
     CropSet("partial", "train", 480, 28, 22, augmented=True, partial=True),
 )

@@ -1,7 +1,7 @@
-import { move } from '../geometry/index.ts';
+import { lerp, move } from '../geometry/index.ts';
 import type { Pixels, StagePicture } from '../image/index.ts';
 import { outlineOf } from './measure/limb.ts';
-import { Label, type Figure } from './types.ts';
+import { Label, type Body, type Figure, type Patch } from './types.ts';
 
 /** In the order of `Label`. */
 const LABEL_COLORS = [
@@ -29,4 +29,35 @@ export function figurePicture(photo: Pixels, { torso, arms, legs, shoulders, hea
     [head.crown, head.centre, head.chin],
   ];
   return { pixels: photo, lines };
+}
+
+/** The plate and the drawn skin, with the old clothes left on the trunk and the hips. */
+export function barePicture({ width, height, pixels, plate, bare, outfit, foreground }: Body): StagePicture {
+  const data = pixels.slice();
+  const lay = (patch: Patch) => {
+    const channels = patch.data.length / (patch.width * patch.height);
+    for (let index = 0; index < patch.width * patch.height; index++) {
+      const target =
+        3 * ((patch.top + Math.floor(index / patch.width)) * width + patch.left + (index % patch.width));
+      const alpha = patch.data[channels * (index + 1) - 1] / 255;
+      for (let channel = 0; channel < 3; channel++) {
+        const color = channels === 4 ? patch.data[4 * index + channel] : pixels[target + channel];
+        data[target + channel] = lerp(data[target + channel], color, alpha);
+      }
+    }
+  };
+  const { shoes, hands, bag, head } = foreground;
+  [
+    plate,
+    ...bare.legs,
+    shoes,
+    bare.trunk,
+    outfit.lower,
+    outfit.inner,
+    ...bare.arms,
+    ...hands,
+    bag,
+    head,
+  ].forEach(lay);
+  return { pixels: { width, height, channels: 3, data } };
 }

@@ -156,6 +156,19 @@ export type Foreground = {
   shoes: MaskPatch;
 };
 
+/** The clothes worn now, for a try-on that replaces only some of them. */
+export type Outfit = {
+  /** What a new top and what new bottoms replace: clothes and bare limbs, with a margin. */
+  upperArea: MaskPatch;
+  lowerArea: MaskPatch;
+  /** Everything worn above the waist, as photographed. */
+  upper: ColorPatch;
+  /** The bottoms, continued up to the waist wherever something hid them. */
+  lower: ColorPatch;
+  /** The innermost top on the trunk alone, continued under a coat and, if it was tucked in, down to the hips. */
+  inner: ColorPatch;
+};
+
 export type Body = Figure & {
   /** The photo: three sRGB bytes a pixel. */
   pixels: Uint8Array;
@@ -164,5 +177,6 @@ export type Body = Figure & {
   /** The scene without the person, opaque over the person and a margin around them. */
   plate: ColorPatch;
   bare: BareSkin;
+  outfit: Outfit;
   foreground: Foreground;
 };

@@ -1,0 +1,51 @@
+import { padBox } from '../geometry/index.ts';
+import { boundsOf, NO_STAGES, type Pixels } from '../image/index.ts';
+import type { Models } from '../models/index.ts';
+import { checkedFigure } from './figure.ts';
+import { findFolds } from './folds.ts';
+import { measureLight } from './light.ts';
+import { barePicture } from './pictures.ts';
+import { cutForeground, headMask } from './scene/foreground.ts';
+import { splitOutfit } from './scene/outfit.ts';
+import { paintPlate } from './scene/plate.ts';
+import { measureComplexion } from './skin/complexion.ts';
+import { bareLimbs } from './skin/limbs.ts';
+import { loadSkinMaps } from './skin/maps.ts';
+import { bareTrunk } from './skin/trunk.ts';
+import type { Body, Figure } from './types.ts';
+import { labelsOf, viewOf } from './view.ts';
+
+export { findFigure } from './figure.ts';
+
+/** In body units: the background around the person that the plate is painted from. */
+const SURROUNDINGS = 0.15;
+
+/** Everything about the person that a try-on needs. Rejects with a `Refusal` when the photo will not do. */
+export async function analyseBody(
+  models: Models,
+  photo: Pixels,
+  { partial = false } = {},
+  stages = NO_STAGES,
+): Promise<Body> {
+  const body = await undress(photo, await checkedFigure(models, photo, partial, stages));
+  await stages('body-uncovered', () => barePicture(body));
+  return body;
+}
+
+async function undress(photo: Pixels, figure: Figure): Promise<Body> {
+  const person = boundsOf(labelsOf(figure)) ?? { left: 0, top: 0, width: photo.width, height: photo.height };
+  const view = viewOf(photo, figure, padBox(person, SURROUNDINGS * figure.unit, photo));
+  const light = measureLight(photo, figure);
+  const complexion = measureComplexion(view, headMask(view, figure));
+  const skin = { photo, figure, light, complexion, maps: await loadSkinMaps() };
+  return {
+    ...figure,
+    pixels: photo.data,
+    light,
+    folds: await findFolds(view),
+    plate: paintPlate(view),
+    bare: { trunk: bareTrunk(skin), arms: bareLimbs(skin, 'arm'), legs: bareLimbs(skin, 'leg') },
+    outfit: splitOutfit(view, figure),
+    foreground: cutForeground(photo, figure, view),
+  };
+}

@@ -1,0 +1,127 @@
+import { bothSides, smoothstep, type Pair } from '../../geometry/index.ts';
+import {
+  blur,
+  distanceTo,
+  maskOf,
+  planeOf,
+  shrink,
+  withLabels,
+  type Pixels,
+  type Plane,
+} from '../../image/index.ts';
+import { armLabel, ARMS, CLOTHES, legLabel } from '../labels.ts';
+import { Label, type Arm, type ColorPatch, type Figure, type Light, type Limb } from '../types.ts';
+import { soften, viewOf, type View } from '../view.ts';
+import { limbChart, type Chart } from './chart.ts';
+import type { Complexion } from './complexion.ts';
+import type { SkinMaps } from './maps.ts';
+import { paintSkin, type SkinLayers } from './paint.ts';
+import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
+
+export type SkinSource = {
+  photo: Pixels;
+  figure: Figure;
+  light: Light;
+  complexion: Complexion;
+  maps: SkinMaps;
+};
+
+type Survey = { view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[] };
+
+/** In body units: room for the hand or foot, and how far the old hem's shadow falls on real skin. */
+const KINDS = {
+  arm: { labelOf: armLabel, margin: 0.36, hemShadow: 0.05 },
+  leg: { labelOf: legLabel, margin: 0.3, hemShadow: 0.11 },
+};
+type Kind = keyof typeof KINDS;
+
+/** Both limbs stand in the same light, so the broad scales learn from the pair. */
+const PAIR_SCALES: Scale[] = [
+  { width: 1, height: 1, doubt: 0.006 },
+  { width: 9, height: 1, doubt: 0.003 },
+];
+const OWN_SCALES: Scale[] = [
+  { width: 8, height: 4, doubt: 0.0004 },
+  { width: 10, height: 14, doubt: 0.00004 },
+  { width: 16, height: 40, doubt: 0.000006 },
+];
+
+export function bareLimbs(source: SkinSource, kind: Kind): Pair<ColorPatch> {
+  const { figure, light, complexion, maps } = source;
+  const limbs = kind === 'arm' ? figure.arms : figure.legs;
+  const surveys = bothSides((side) => survey(source, kind, limbs[side]));
+  const together = surveys.flatMap(({ swatches }) => swatches);
+  return bothSides((side) => {
+    const { view, chart, layers, swatches } = surveys[side];
+    const texture = shadeSkin(maps[kind], side === 0, complexion, light.side);
+    matchSwatches(matchSwatches(texture, together, PAIR_SCALES), swatches, OWN_SCALES);
+    if (kind === 'arm') shapeArm(figure.arms[side], chart, layers, texture);
+    return paintSkin(view, chart, texture, layers, light.grain);
+  });
+}
+
+function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
+  const { labelOf, margin, hemShadow } = KINDS[kind];
+  const { unit } = figure;
+  const chart = limbChart(figure, limb, margin * unit);
+  const view = viewOf(photo, figure, chart.box);
+  const [depth, across, along] = [chart.depth.data, chart.across.data, chart.along.data];
+  const skin = withLabels(view.labels, labelOf(limb.side));
+  const clothes = withLabels(view.labels, ...CLOTHES).data;
+  // Only clothes that lie on the limb shade it; those beside it must not cost it its own skin.
+  const toHem = distanceTo(
+    maskOf(
+      skin,
+      (index) =>
+        clothes[index] && depth[index] > 0 && Math.abs(across[index] - 0.5) < 0.25 && along[index] < 1,
+    ),
+  ).data;
+  const inner = shrink(skin, 0.007 * unit).data;
+  const clear = maskOf(
+    skin,
+    (index) =>
+      inner[index] && depth[index] > 0 && along[index] < 1.08 && toHem[index] > 0.45 * hemShadow * unit,
+  );
+  const drawn = drawnCoverage(view, chart, kind, limb);
+  const soft = soften(skin, 0.08).data;
+  const real = planeOf(skin, (index) => {
+    if (!soft[index]) return 0;
+    const fade = along[index] > 0.93 ? 0.4 * hemShadow : hemShadow;
+    const unshaded = smoothstep(0.2 * fade * unit, fade * unit, toHem[index]);
+    return soft[index] * (along[index] > 1 ? 1 - drawn.data[index] * (1 - unshaded) : unshaded);
+  });
+  return { view, chart, layers: { drawn, real }, swatches: swatchesOf(view, chart, clear, unit) };
+}
+
+/** Skin is drawn only where the person was: nothing of the background is painted over. */
+function drawnCoverage({ labels }: View, { depth }: Chart, kind: Kind, { side }: Limb): Plane {
+  const inFront = kind === 'arm' ? [ARMS[1 - side]] : [legLabel(side ? 0 : 1)];
+  const blocked = blur(withLabels(labels, Label.background, ...inFront), 1.1).data;
+  return planeOf(
+    labels,
+    (index) => smoothstep(-0.9, 0.9, depth.data[index]) * smoothstep(0.85, 0.4, blocked[index]),
+  );
+}
+
+/** The shoulder is left to the trunk, which goes under a garment's straps; a hidden hand fades into its pocket. */
+function shapeArm(
+  { side, handVisible }: Arm,
+  { across, along }: Chart,
+  { drawn, real }: SkinLayers,
+  texture: Plane[],
+): void {
+  for (let index = 0; index < drawn.data.length; index++) {
+    if (!drawn.data[index]) continue;
+    const outwards = side ? across.data[index] : 1 - across.data[index];
+    const share = smoothstep(0.1, 0.17, along.data[index] + 0.08 * (outwards - 0.5));
+    drawn.data[index] *= handVisible
+      ? share
+      : share * smoothstep(1.005, 0.995, along.data[index] + 0.05 * (outwards - 0.5));
+    real.data[index] *= share;
+  }
+  if (handVisible) return;
+  for (const { width, height, data } of texture) {
+    for (let index = 0; index < data.length; index++)
+      data[index] -= 0.9 * smoothstep(0.88, 1, index / width / height);
+  }
+}

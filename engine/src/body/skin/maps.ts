@@ -1,0 +1,46 @@
+import type { Size } from '../../geometry/index.ts';
+import type { Plane } from '../../image/index.ts';
+import { readWeights } from '../../models/onnx.ts';
+
+/** How real skin is shaded over the chart of one part of the body. Limbs are those on the picture's right. */
+export type SkinMap = {
+  /** Log brightness in even light, averaged over many people. */
+  form: Plane;
+  /** What light from the right adds to it. */
+  sideLight: Plane;
+  /** Log of red over green. */
+  blush: Plane;
+  /** The finer shading of one person, which the average has lost. */
+  detail: Plane;
+};
+
+export const SKIN_MAP_SIZES = {
+  arm: { width: 40, height: 192 },
+  leg: { width: 48, height: 256 },
+  trunk: { width: 160, height: 256 },
+} satisfies Record<string, Size>;
+export type SkinPart = keyof typeof SKIN_MAP_SIZES;
+export type SkinMaps = Record<SkinPart, SkinMap>;
+
+/** `skin.bin` holds each part's layers in these orders, as signed bytes of `1 / SKIN_MAP_STEPS`. */
+export const SKIN_PARTS = ['arm', 'leg', 'trunk'] as const;
+export const SKIN_LAYERS = ['form', 'sideLight', 'blush', 'detail'] as const;
+export const SKIN_MAP_STEPS = 100;
+
+let loaded: Promise<SkinMaps> | undefined;
+
+export const loadSkinMaps = (): Promise<SkinMaps> => (loaded ??= readWeights('skin.bin').then(unpack));
+
+function unpack(file: Buffer): SkinMaps {
+  let offset = 0;
+  const nextPlane = (size: Size): Plane => {
+    const data = Float32Array.from(
+      { length: size.width * size.height },
+      () => file.readInt8(offset++) / SKIN_MAP_STEPS,
+    );
+    return { ...size, data };
+  };
+  const nextMap = (part: SkinPart) =>
+    Object.fromEntries(SKIN_LAYERS.map((layer) => [layer, nextPlane(SKIN_MAP_SIZES[part])]));
+  return Object.fromEntries(SKIN_PARTS.map((part) => [part, nextMap(part)])) as SkinMaps;
+}

@@ -1,0 +1,104 @@
+import { clamp, type Size } from '../../geometry/index.ts';
+import {
+  blur,
+  newPlane,
+  planeOf,
+  rgbOf,
+  sample,
+  type Mask,
+  type Plane,
+  type Rgb,
+  type Triple,
+} from '../../image/index.ts';
+import type { View } from '../view.ts';
+import type { Chart } from './chart.ts';
+import { LOG_OF_BYTE, perChannel, type Complexion } from './complexion.ts';
+import type { SkinMap } from './maps.ts';
+
+/** Real skin at a place on a chart; its colour is in log linear light. */
+export type Swatch = { across: number; along: number; color: Triple; weight: number };
+
+/** One scale at which drawn skin is matched to real skin: a grid over the chart, and the evidence that it takes. */
+export type Scale = Size & { doubt: number };
+
+const SWATCHES = 5000;
+const DETAIL_GAIN = 1;
+const BLUSH_SHARES: Triple = [0.6, -0.4, -0.2];
+/** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
+const OUTLIER = 0.55;
+
+export const sampleChart = (plane: Plane, across: number, along: number): number =>
+  sample(plane, across * (plane.width - 1), along * (plane.height - 1));
+
+/** The part's skin over its chart in log linear light, from this person's complexion and the photo's light. */
+export function shadeSkin(
+  map: SkinMap,
+  mirrored: boolean,
+  { tone, response, contrast }: Complexion,
+  sideLight: number,
+): Rgb {
+  const { width } = map.form;
+  const at = (index: number, x: number) => (mirrored ? index + width - 1 - 2 * x : index);
+  const shading = planeOf(map.form, (index, x) => {
+    const cell = at(index, x);
+    return (
+      contrast * (map.form.data[cell] + DETAIL_GAIN * map.detail.data[cell]) +
+      (mirrored ? -1 : 1) * sideLight * map.sideLight.data[cell]
+    );
+  });
+  return rgbOf((channel) =>
+    planeOf(
+      shading,
+      (index, x) =>
+        tone[channel] +
+        response[channel] * shading.data[index] +
+        BLUSH_SHARES[channel] * map.blush.data[at(index, x)],
+    ),
+  );
+}
+
+export function swatchesOf({ picture }: View, chart: Chart, clear: Mask, unit: number): Swatch[] {
+  const stride = Math.max(1, Math.round(unit / Math.sqrt(SWATCHES * 4)));
+  const weight = (stride / unit) ** 2;
+  const swatches: Swatch[] = [];
+  for (let y = 0; y < clear.height; y += stride) {
+    for (let index = y * clear.width; index < (y + 1) * clear.width; index += stride) {
+      if (!clear.data[index]) continue;
+      const color = perChannel((channel) => LOG_OF_BYTE[picture.data[3 * index + channel]]);
+      swatches.push({
+        across: clamp(chart.across.data[index], 0, 1),
+        along: clamp(chart.along.data[index], 0, 1),
+        color,
+        weight,
+      });
+    }
+  }
+  return swatches;
+}
+
+/** Shifts the texture, in place, towards the swatches: broadly first, then ever more closely near them. */
+export function matchSwatches(texture: Rgb, swatches: Swatch[], scales: Scale[]): Rgb {
+  if (!swatches.length) return texture;
+  for (const scale of scales) {
+    const weights = newPlane(scale);
+    const errors = rgbOf(() => newPlane(scale));
+    for (const { across, along, color, weight } of swatches) {
+      const cell =
+        Math.round(along * (scale.height - 1)) * scale.width + Math.round(across * (scale.width - 1));
+      const error = perChannel((channel) => color[channel] - sampleChart(texture[channel], across, along));
+      const trusted = weight / (1 + (error[1] / OUTLIER) ** 2);
+      weights.data[cell] += trusted;
+      for (let channel = 0; channel < 3; channel++) errors[channel].data[cell] += trusted * error[channel];
+    }
+    const evidence = blur(weights, 0.9).data;
+    texture.forEach(({ width, height, data }, channel) => {
+      const shift = blur(errors[channel], 0.9);
+      shift.data.forEach((total, cell) => (shift.data[cell] = total / (evidence[cell] + scale.doubt)));
+      for (let y = 0, index = 0; y < height; y++) {
+        for (let x = 0; x < width; x++, index++)
+          data[index] += sampleChart(shift, x / (width - 1), y / (height - 1));
+      }
+    });
+  }
+  return texture;
+}

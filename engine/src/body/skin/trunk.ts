@@ -1,0 +1,127 @@
+import {
+  bothSides,
+  boxAround,
+  cubicBezier,
+  direction,
+  distance,
+  dot,
+  move,
+  padBox,
+  perpendicular,
+  scale,
+  SIDE_SIGN,
+  smoothstep,
+  subtract,
+  type Point,
+  type Side,
+} from '../../geometry/index.ts';
+import {
+  blur,
+  distanceTo,
+  fillPolygon,
+  maskOf,
+  planeOf,
+  shrink,
+  union,
+  withLabels,
+  without,
+} from '../../image/index.ts';
+import { ARMS, CLOTHES } from '../labels.ts';
+import { headMask } from '../scene/foreground.ts';
+import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
+import { inView, soften, viewOf } from '../view.ts';
+import { trunkChart } from './chart.ts';
+import type { SkinSource } from './limbs.ts';
+import { paintSkin } from './paint.ts';
+import { matchSwatches, shadeSkin, swatchesOf, type Scale } from './texture.ts';
+
+/** In body units. */
+const COLLAR_SHADOW = 0.035;
+/** The trunk includes the arms down to this section, and its own rows from the armpits to the hips. */
+const SHOULDER_SECTIONS = 8;
+const ARMPIT_ROW = 6;
+const SCALES: Scale[] = [
+  { width: 3, height: 3, doubt: 0.003 },
+  { width: 10, height: 14, doubt: 0.0002 },
+  { width: 30, height: 48, doubt: 0.00001 },
+];
+
+/** One side of the bare trunk, from behind the jaw down to the hip. */
+function flankOf({ neck, head, shoulders, arms, torso, unit }: Figure, side: Side): Point[] {
+  const outward = scale(perpendicular(neck.up), -SIDE_SIGN[side]);
+  const line = shoulders[side];
+  const earLevel = dot(subtract(head.centre, neck.base), neck.up) - 0.05 * unit;
+  const lean = dot(subtract(head.centre, neck.base), outward);
+  const jaw = move(move(neck.base, neck.up, earLevel), outward, 0.96 * neck.halfWidth + 0.6 * lean);
+  const nape = move(line.neck, outward, -0.14 * neck.halfWidth);
+  const throat = cubicBezier([jaw, nape, nape, line.middle], 12);
+  const [root, ...upperArm] = arms[side].sections.slice(3, SHOULDER_SECTIONS + 1);
+  const deltoid = move(root.centre, root.outward, root.radius);
+  const bend = 0.4 * distance(line.tip, deltoid);
+  const cap = cubicBezier(
+    [
+      line.middle,
+      move(line.tip, direction(line.middle, line.tip), -0.3 * bend),
+      move(deltoid, direction(upperArm[0].centre, root.centre), 1.6 * bend),
+      deltoid,
+    ],
+    12,
+  );
+  const last = upperArm[upperArm.length - 1];
+  const arm = [
+    ...upperArm.map(({ centre, outward: out, radius }) => move(centre, out, radius)),
+    move(last.centre, last.outward, -last.radius),
+  ];
+  const waist = torso
+    .slice(ARMPIT_ROW, ROWS_PER_TORSO + 2)
+    .map(({ centre, across, halfWidth }) =>
+      move(centre, across, SIDE_SIGN[side] * (halfWidth - 0.01 * unit)),
+    );
+  return [...throat, ...cap, ...arm, ...waist];
+}
+
+export function bareTrunk({ photo, figure, light, complexion, maps }: SkinSource): ColorPatch {
+  const { unit } = figure;
+  const [left, right] = bothSides((side) => flankOf(figure, side));
+  const outline = [...left, ...right.reverse()];
+  const view = viewOf(photo, figure, padBox(boxAround(outline), 0.08 * unit, figure));
+  const { labels } = view;
+  const shape = fillPolygon(
+    view.box,
+    outline.map((at) => inView(view, at)),
+  );
+  const inside = blur(shape, 1.1);
+  const chart = trunkChart(figure, view.box, inside);
+
+  const arms = withLabels(labels, ...ARMS).data;
+  const shoulderSkin = maskOf(
+    labels,
+    (index) =>
+      arms[index] && chart.along.data[index] < 0.42 && Math.abs(chart.across.data[index] - 0.5) > 0.2,
+  );
+  const skin = union(withLabels(labels, Label.skin), shoulderSkin);
+  const head = headMask(view, figure);
+  const toCollar = distanceTo(without(withLabels(labels, ...CLOTHES), head)).data;
+  const inner = shrink(without(skin, head), 0.007 * unit).data;
+  const clear = maskOf(labels, (index) => inner[index] && toCollar[index] > 0.5 * COLLAR_SHADOW * unit);
+  const texture = matchSwatches(
+    shadeSkin(maps.trunk, false, complexion, light.side),
+    swatchesOf(view, chart, clear, unit),
+    SCALES,
+  );
+
+  const outside = blur(withLabels(labels, Label.background), 1.1).data;
+  const drawn = planeOf(
+    labels,
+    (index) => smoothstep(0.2, 0.8, inside.data[index]) * smoothstep(0.85, 0.4, outside[index]),
+  );
+  const soft = soften(skin).data;
+  const real = planeOf(
+    labels,
+    (index) =>
+      soft[index] &&
+      soft[index] *
+        (head.data[index] || smoothstep(0.2 * COLLAR_SHADOW * unit, COLLAR_SHADOW * unit, toCollar[index])),
+  );
+  return paintSkin(view, chart, texture, { drawn, real }, light.grain);
+}

@@ -1,0 +1,32 @@
+import type { Body, ColorPatch, MaskPatch } from '../../body/types.ts';
+
+/** Which halves of the outfit are taken off. */
+export type Replaced = { upper: boolean; lower: boolean };
+
+export type Uncovered = {
+  /** The background, over all that is replaced; it goes on the photo first. */
+  scene: ColorPatch;
+  /** The halves that stay, to be layered with the new clothes. */
+  keptUpper: ColorPatch | null;
+  keptLower: ColorPatch | null;
+};
+
+export function uncover({ plate, outfit }: Body, { upper, lower }: Replaced): Uncovered {
+  const data = plate.data.slice();
+  for (let alpha = 3; alpha < data.length; alpha += 4) data[alpha] = 0;
+  const scene = { ...plate, data };
+  if (upper) reveal(scene, plate, outfit.upperArea);
+  if (lower) reveal(scene, plate, outfit.lowerArea);
+  return { scene, keptUpper: upper ? null : outfit.upper, keptLower: lower ? null : outfit.lower };
+}
+
+function reveal(scene: ColorPatch, plate: ColorPatch, area: MaskPatch): void {
+  const [left, top] = [area.left - plate.left, area.top - plate.top];
+  for (let y = Math.max(0, top); y < Math.min(plate.height, top + area.height); y++) {
+    for (let x = Math.max(0, left); x < Math.min(plate.width, left + area.width); x++) {
+      const alpha = 4 * (y * plate.width + x) + 3;
+      const wanted = scene.data[alpha] + area.data[(y - top) * area.width + x - left];
+      scene.data[alpha] = Math.min(plate.data[alpha], wanted);
+    }
+  }
+}
