@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { idSchema, timeSchema } from './common.ts';
 import { PREMIUM_CREDITS } from './credits.ts';
 
+export const PREMIUM_PERIOD_DAYS = 30;
+
 export const BILLING_PLANS = {
   premium_monthly: { kind: 'subscription', credits: PREMIUM_CREDITS },
   credits_200: { kind: 'pack', credits: 200 },

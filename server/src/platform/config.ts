@@ -2,6 +2,7 @@ import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { OperatorError } from './operatorError.ts';
+import { serviceSettings } from './serviceSettings.ts';
 
 const path = z.string().transform((value) => resolve(value));
 const count = z.coerce.number().int().min(1);
@@ -27,6 +28,7 @@ const configSchema = z.object({
   MEMBER_STORAGE_MB: count.default(2000),
   RATE_LIMITS: z.stringbool().default(true),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  ...serviceSettings,
 });
 
 export type Config = z.infer<typeof configSchema>;
