@@ -10,7 +10,9 @@ import { TEXT_LIMITS, textSchema } from './text.ts';
 export const GALLERIES = ['style', 'tryon', 'outfits'] as const;
 export type Gallery = (typeof GALLERIES)[number];
 
-export const statsSchema = z.object({ outfits: z.int(), buddies: z.int(), brands: z.int() });
+export const handleParamsSchema = z.object({ handle: z.string() });
+
+const statsSchema = z.object({ outfits: z.int(), buddies: z.int(), brands: z.int() });
 export type Stats = z.infer<typeof statsSchema>;
 
 export const setCardSchema = z
@@ -39,7 +41,7 @@ export const CARD_PICTURE_ASPECTS: Record<CardPicture, number> = { cover: 1.8, a
 const fraction = z.number().min(0).max(1);
 
 /** A part of a picture, in fractions of its width and height. */
-export const cropRegionSchema = z.object({
+const cropRegionSchema = z.object({
   left: fraction,
   top: fraction,
   width: fraction.positive(),
@@ -73,7 +75,7 @@ export const postSchema = z
 export type Post = z.infer<typeof postSchema>;
 
 /** A piece as it was when it was posted. Never its price or size. */
-export const postPieceSchema = z.object({
+const postPieceSchema = z.object({
   imageUrl: mediaUrlSchema,
   category: z.enum(CATEGORIES),
   type: z.enum(GARMENT_TYPES).nullable(),
@@ -142,4 +144,4 @@ export const newsSchema = z.object({ activity: z.int(), buddyRequests: z.int() }
 export type News = z.infer<typeof newsSchema>;
 
 /** `POST /activity/seen` names the newest entry shown, so that one arriving meanwhile stays unread. */
-export const activitySeenSchema = z.object({ until: timeSchema });
+export const activitySeenSchema = z.object({ until: idSchema });

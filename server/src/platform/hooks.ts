@@ -1,5 +1,15 @@
+import type { ReportTarget } from '#contract';
 import type { Routes } from './http/routes.ts';
 import type { Queue } from './jobs.ts';
+
+type Reported = { authorId: string; text: string | null; pictureUrl?: string };
+
+type Reportable<Context> = {
+  /** Only what the reporter may see. */
+  find(ctx: Context, reporterId: string, id: string): Promise<Reported | undefined>;
+  /** The operator's removal. It may be gone already. */
+  remove(ctx: Context, id: string): Promise<unknown>;
+};
 
 /** Generic in the context only because the context lists the features. Use `Feature`. */
 export type FeatureOf<Context> = {
@@ -13,6 +23,8 @@ export type FeatureOf<Context> = {
   commands?: { usage: string; description: string; run(ctx: Context, ...args: string[]): Promise<string> }[];
   /** Whether something of this feature shows another member's picture to the viewer. */
   showsPicture?(ctx: Context, viewerId: string, url: string): Promise<boolean>;
+  /** What members can report of this feature's content. */
+  reportable?: Partial<Record<ReportTarget, Reportable<Context>>>;
 
   // These run inside the transaction of the change that they tell of, and undo it by throwing.
   onSignUp?(ctx: Context, signUp: { userId: string; inviteCode?: string }): Promise<unknown>;
