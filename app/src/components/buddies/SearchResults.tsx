@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { useMemberSearch } from '../../hooks/useBuddies';
+import { EmptyState } from '../common/EmptyState';
+import { MemberList } from './MemberList';
+
+export function SearchResults({ text }: { text: string }) {
+  const { t } = useTranslation('setCard');
+  const empty = (
+    <EmptyState icon="person-search" title={t('buddies.noMatch')} message={t('buddies.noMatchHint')} />
+  );
+  return <MemberList list={useMemberSearch(text)} empty={empty} />;
+}
