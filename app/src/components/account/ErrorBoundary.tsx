@@ -1,5 +1,26 @@
-import type { PropsWithChildren } from 'react';
+import { Component, type PropsWithChildren } from 'react';
+import { reportError } from '../../services/crashReports';
+import { forgetIncomingLink } from '../../services/incomingLink';
+import { CrashNotice } from './CrashNotice';
 
-export function ErrorBoundary({ children }: PropsWithChildren) {
-  return children;
+export class ErrorBoundary extends Component<PropsWithChildren> {
+  override state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    reportError(error);
+  }
+
+  handleRestart = () => {
+    // Otherwise the app would open the screen that just crashed.
+    forgetIncomingLink();
+    this.setState({ hasCrashed: false });
+  };
+
+  override render() {
+    return this.state.hasCrashed ? <CrashNotice onRestart={this.handleRestart} /> : this.props.children;
+  }
 }

@@ -1,6 +1,7 @@
-import { unbuilt } from './unbuilt';
+import { CreditsScreen } from '../../screens/CreditsScreen';
+import { SettingsScreen } from '../../screens/SettingsScreen';
 
 export const accountScreens = {
-  Credits: { screen: unbuilt('Credits'), linking: 'credits' },
-  Settings: { screen: unbuilt('Settings'), linking: 'settings' },
+  Credits: { screen: CreditsScreen, linking: 'credits' },
+  Settings: { screen: SettingsScreen, linking: 'settings' },
 };

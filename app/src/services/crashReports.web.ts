@@ -1,0 +1,2 @@
+/** Crashlytics has no web version. */
+export const reportError = (error: unknown): void => console.error(error);
