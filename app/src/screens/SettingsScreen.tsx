@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +56,7 @@ export function SettingsScreen() {
             key={route}
             icon={icon}
             title={t(`settings.links.${route}`)}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => navigation.dispatch(StackActions.push(route))}
           />
         ))}
       </View>
