@@ -1,4 +1,4 @@
-import { run } from './steps.js';
+import { run } from './run.js';
 
 // Catches imports that only the web accepts. Hermes has no bytecode compiler for Arm hosts.
 run(
