@@ -3,6 +3,7 @@ export const PICTURE_MAX_MEGABYTES = 25;
 export const PICTURE_MAX_MEGAPIXELS = 100;
 
 export const TRY_ON_TIME_LIMIT_SECONDS = 90;
+export const MAX_UNFINISHED_TRY_ONS = 20;
 
 export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 export const HANDLE_LENGTH = { min: 3, max: 20 } as const;

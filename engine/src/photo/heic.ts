@@ -1,9 +1,25 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { crc32, deflateSync } from 'node:zlib';
-import decodeHeic from 'heic-decode';
+import type decodeHeic from 'heic-decode';
 import sharp from 'sharp';
 import { STORED_SIZE } from './size.ts';
 
 const PNG_HEADER_BYTES = 33;
+
+type Decoded = Awaited<ReturnType<typeof decodeHeic>>;
+
+/** The decoder blocks its thread for seconds and never gives its memory back, so each picture gets a thread. */
+async function decodeAside(heic: Uint8Array): Promise<Decoded> {
+  // It also prints its complaints about damaged files, which `stdout: true` keeps to itself.
+  const worker = new Worker(new URL('heicWorker.js', import.meta.url), {
+    workerData: heic,
+    execArgv: [],
+    stdout: true,
+  });
+  const [picture] = (await once(worker, 'message').finally(() => worker.terminate())) as [Decoded];
+  return picture;
+}
 
 function uint32(value: number): Buffer {
   const bytes = Buffer.alloc(4);
@@ -26,7 +42,7 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
 
 /** sharp's builds have no HEVC decoder. This one turns the picture upright but leaves its colours as stored. */
 export async function heicToPng(heic: Uint8Array, profile?: Buffer): Promise<Buffer> {
-  const { data, width, height } = await decodeHeic({ buffer: heic });
+  const { data, width, height } = await decodeAside(heic);
   const png = await sharp(data, { raw: { width, height, channels: 4 } })
     .resize(STORED_SIZE)
     .png({ compressionLevel: 0 })

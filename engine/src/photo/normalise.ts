@@ -1,7 +1,8 @@
-import sharp, { type Metadata } from 'sharp';
+import sharp from 'sharp';
 import { PICTURE_MAX_MEGAPIXELS } from '#contract';
 import { Refusal } from '../refusal.ts';
 import type { Photo } from '../types.ts';
+import { heicToPng } from './heic.ts';
 import { STORED_SIZE } from './size.ts';
 
 // sharp also draws SVG, which is a program rather than a photo.
@@ -10,12 +11,6 @@ const JPEG = { quality: 92, chromaSubsampling: '4:4:4' };
 
 // Some phones write JPEGs that decode well but raise warnings, which sharp refuses by default.
 const open = (bytes: Uint8Array) => sharp(bytes, { failOn: 'error', autoOrient: true });
-
-async function decodable(bytes: Uint8Array, { compression, icc }: Metadata): Promise<Uint8Array> {
-  if (compression !== 'hevc') return bytes;
-  const { heicToPng } = await import('./heic.ts');
-  return heicToPng(bytes, icc);
-}
 
 const hasTransparency = (rgba: Buffer) => rgba.some((value, index) => index % 4 === 3 && value < 255);
 
@@ -26,7 +21,8 @@ async function convert(bytes: Uint8Array): Promise<Photo> {
     throw new Refusal('picture_too_many_pixels');
   }
 
-  const { data, info } = await open(await decodable(bytes, header))
+  const decodable = header.compression === 'hevc' ? await heicToPng(bytes, header.icc) : bytes;
+  const { data, info } = await open(decodable)
     .resize(STORED_SIZE)
     .toColourspace('srgb')
     .raw()

@@ -1,14 +1,20 @@
 import { Command } from 'commander';
 import packageJson from '../../../package.json' with { type: 'json' };
 import type { Config } from '../platform/config.ts';
-import { OperatorError } from '../platform/operatorError.ts';
+import { addTryOnCommand, TRY_ON_COMMAND } from './tryOnCommand.ts';
 
-export const explain = (error: unknown): unknown => (error instanceof OperatorError ? error.message : error);
-
-export async function createProgram(config: () => Config, _commandName?: string): Promise<Command> {
+/** `config` is read only once a command runs, so that help works whatever the settings are. */
+export async function createProgram(config: () => Config, commandName?: string): Promise<Command> {
   const program = new Command(packageJson.name)
     .description(packageJson.description)
-    .version(packageJson.version);
-  (await import('./serve.ts')).addServeCommands(program, config);
+    .version(packageJson.version)
+    .showHelpAfterError('Add --help to see the options.');
+  addTryOnCommand(program, config);
+  // Trying on files needs none of the server, which takes a while to load.
+  if (commandName === TRY_ON_COMMAND) return program;
+
+  const [serve, operator] = await Promise.all([import('./serve.ts'), import('./operator.ts')]);
+  serve.addServeCommands(program, config);
+  operator.addOperatorCommands(program, config);
   return program;
 }

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { lte } from 'drizzle-orm';
 import { addSeconds } from './clock.ts';
@@ -39,8 +40,9 @@ async function repeat(ctx: Context, task: Task, signal: AbortSignal): Promise<vo
 /** Returns a function that stops the tasks and waits for those that are running. */
 export function startPeriodicWork(ctx: Context): () => Promise<unknown> {
   const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
   const tasks = ctx.features.flatMap((feature) => feature.periodic ?? []);
-  const loops = tasks.map((task) => repeat(ctx, task, AbortSignal.any([stopping.signal])));
+  const loops = tasks.map((task) => repeat(ctx, task, stopping.signal));
   return () => {
     stopping.abort();
     return Promise.all(loops);

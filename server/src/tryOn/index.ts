@@ -1,3 +1,20 @@
 import type { Feature } from '../platform/feature.ts';
+import { runTryOn } from './job.ts';
+import { failOverdue } from './progress.ts';
+import { tryOnQueue } from './request.ts';
+import { tryOnRoutes } from './routes.ts';
+import { sharedLookRoutes } from './sharing/publicRoutes.ts';
+import { shareRoutes } from './sharing/routes.ts';
+import { forgetItems } from './tryOns.ts';
 
-export const tryOn: Feature = {};
+export const tryOn: Feature = {
+  routes(app, ctx) {
+    tryOnRoutes(app, ctx);
+    shareRoutes(app, ctx);
+    sharedLookRoutes(app, ctx);
+  },
+  queues: [tryOnQueue],
+  work: (ctx) => ctx.jobs.work(tryOnQueue, ({ id }) => runTryOn(ctx, id)),
+  periodic: [{ name: 'fail-overdue-try-ons', everySeconds: 5, run: failOverdue }],
+  onDeleteContent: forgetItems,
+};

@@ -25,12 +25,16 @@ function spawn(options: EngineOptions): ChildProcess {
   });
 }
 
+const isAlive = ({ killed, exitCode, signalCode }: ChildProcess) =>
+  !killed && exitCode === null && !signalCode;
+
 async function ask(child: ChildProcess, call: Call, deadline: AbortSignal): Promise<unknown> {
   const settled = new AbortController();
   const { signal } = settled;
   deadline.addEventListener('abort', () => child.kill('SIGKILL'), { signal });
   const died = once(child, 'exit', { signal }).then(() => [{ failure: 'The engine process ended' }]);
-  child.send(call);
+  // If sending fails the process has gone, which `died` reports.
+  child.send(call, () => undefined);
   const [answer] = (await Promise.race([once(child, 'message', { signal }), died]).finally(() =>
     settled.abort(),
   )) as [Answer];
@@ -50,7 +54,7 @@ export function openEngineProcess(options: EngineOptions): EngineProcess {
   const inTurn = pLimit(1);
   let child: ChildProcess | undefined;
 
-  const running = () => (child = child?.connected && !child.killed ? child : spawn(options));
+  const running = () => (child = child && isAlive(child) ? child : spawn(options));
 
   function until(signal?: AbortSignal): EngineProcess {
     const remote = <Method extends keyof Engine>(method: Method) =>
