@@ -1,5 +1,6 @@
 import type { Engine, EngineOptions } from './types.ts';
 
+export { ModelDownloadError } from './models/download.ts';
 export * from './models/ensure.ts';
 export * from './photo/index.ts';
 export { Refusal } from './refusal.ts';

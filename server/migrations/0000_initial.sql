@@ -246,6 +246,45 @@ CREATE TABLE "recent_looks" (
 	CONSTRAINT "recent_looks_owner_id_occasion_pk" PRIMARY KEY("owner_id","occasion")
 );
 --> statement-breakpoint
+CREATE TABLE "share_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"try_on_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "share_links_try_on_unique" UNIQUE("try_on_id"),
+	CONSTRAINT "share_links_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "try_on_pieces" (
+	"try_on_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"image_url" text NOT NULL,
+	"item_id" uuid,
+	"category" text NOT NULL,
+	"type" text NOT NULL,
+	"color" text NOT NULL,
+	"skipped" text,
+	CONSTRAINT "try_on_pieces_try_on_id_position_pk" PRIMARY KEY("try_on_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "try_ons" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"garment_source" text NOT NULL,
+	"garment_ref" text NOT NULL,
+	"garment_photo_url" text,
+	"before_url" text,
+	"result_url" text,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"stage" text,
+	"fit" jsonb NOT NULL,
+	"cost_credits" integer NOT NULL,
+	"used_free_try" boolean NOT NULL,
+	"error" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_body_photo_url_pictures_url_fk" FOREIGN KEY ("body_photo_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_avatar_url_pictures_url_fk" FOREIGN KEY ("avatar_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -285,6 +324,14 @@ ALTER TABLE "post_pieces" ADD CONSTRAINT "post_pieces_image_url_pictures_url_fk"
 ALTER TABLE "posts" ADD CONSTRAINT "posts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_media_url_pictures_url_fk" FOREIGN KEY ("media_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recent_looks" ADD CONSTRAINT "recent_looks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_try_on_id_try_ons_id_fk" FOREIGN KEY ("try_on_id") REFERENCES "public"."try_ons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "try_on_pieces" ADD CONSTRAINT "try_on_pieces_try_on_id_try_ons_id_fk" FOREIGN KEY ("try_on_id") REFERENCES "public"."try_ons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "try_on_pieces" ADD CONSTRAINT "try_on_pieces_image_url_pictures_url_fk" FOREIGN KEY ("image_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "try_ons" ADD CONSTRAINT "try_ons_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "try_ons" ADD CONSTRAINT "try_ons_garment_photo_url_pictures_url_fk" FOREIGN KEY ("garment_photo_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "try_ons" ADD CONSTRAINT "try_ons_before_url_pictures_url_fk" FOREIGN KEY ("before_url") REFERENCES "public"."pictures"("url") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "try_ons" ADD CONSTRAINT "try_ons_result_url_pictures_url_fk" FOREIGN KEY ("result_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_handle_prefix" ON "users" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
@@ -321,4 +368,12 @@ CREATE INDEX "post_pieces_image_url_index" ON "post_pieces" USING btree ("image_
 CREATE INDEX "posts_of_card" ON "posts" USING btree ("owner_id","id") WHERE "posts"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "posts_of_gallery" ON "posts" USING btree ("owner_id","gallery","id") WHERE "posts"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "posts_deleted" ON "posts" USING btree ("deleted_at") WHERE "posts"."deleted_at" is not null;--> statement-breakpoint
-CREATE INDEX "posts_media_url_index" ON "posts" USING btree ("media_url");
+CREATE INDEX "posts_media_url_index" ON "posts" USING btree ("media_url");--> statement-breakpoint
+CREATE INDEX "share_links_owner_id_id_index" ON "share_links" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "try_on_pieces_image_url_index" ON "try_on_pieces" USING btree ("image_url");--> statement-breakpoint
+CREATE INDEX "try_on_pieces_item_id_index" ON "try_on_pieces" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "try_ons_owner_id_id_index" ON "try_ons" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "try_ons_unfinished" ON "try_ons" USING btree ("owner_id") WHERE "try_ons"."status" in ('queued', 'processing');--> statement-breakpoint
+CREATE INDEX "try_ons_garment_photo_url_index" ON "try_ons" USING btree ("garment_photo_url");--> statement-breakpoint
+CREATE INDEX "try_ons_before_url_index" ON "try_ons" USING btree ("before_url");--> statement-breakpoint
+CREATE INDEX "try_ons_result_url_index" ON "try_ons" USING btree ("result_url");

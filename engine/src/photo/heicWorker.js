@@ -3,4 +3,4 @@ import { parentPort, workerData } from 'node:worker_threads';
 import decodeHeic from 'heic-decode';
 
 const picture = await decodeHeic({ buffer: workerData });
-parentPort.postMessage(picture, [picture.data.buffer]);
+parentPort?.postMessage(picture, [/** @type {ArrayBuffer} */ (picture.data.buffer)]);

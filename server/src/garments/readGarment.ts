@@ -90,9 +90,3 @@ export async function readGarment(
     inMembersTurn(ownerId, async () => (await stored()) ?? makeReading(ctx, ownerId, url, hints))
   );
 }
-
-/** What the engine took a cut-out for; nothing for a picture that it did not cut out. */
-export async function tagsOfCutout({ db }: Context, url: string): Promise<GarmentTags | undefined> {
-  const [cutout] = await db.select({ tags: cutouts.tags }).from(cutouts).where(eq(cutouts.url, url));
-  return cutout?.tags;
-}

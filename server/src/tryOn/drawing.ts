@@ -6,6 +6,7 @@ import { savePicture } from '../media/pictures.ts';
 import { discardPictures } from '../media/sweep.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
+import type { Piece } from './sources.ts';
 import { tryOnPieces } from './tables.ts';
 
 /** A garment for each piece; a refusal in place of one that the engine could not make out. */
@@ -19,7 +20,9 @@ function keepRefusal(error: unknown): Refusal {
   throw error;
 }
 
-export async function prepare(ctx: Context, { ownerId, beforeUrl, pieces }: TryOn): Promise<Ingredients> {
+type Subject = Pick<TryOn, 'ownerId' | 'beforeUrl'> & { pieces: Piece[] };
+
+export async function prepare(ctx: Context, { ownerId, beforeUrl, pieces }: Subject): Promise<Ingredients> {
   if (!beforeUrl) throw new AppError('body_photo_gone');
   const [body, ...garments] = await Promise.all([
     preparedBody(ctx, ownerId, beforeUrl),

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import {
+  DEFAULT_FIT,
   fitSchema,
   MAX_UNFINISHED_TRY_ONS,
   TRY_ON_TIME_LIMIT_SECONDS,
@@ -8,10 +9,12 @@ import {
 } from '#contract';
 import { getUser } from '../accounts/members.ts';
 import { charge, checkPaidCall, type PaidCall } from '../credits/charges.ts';
+import { inMembersTurn } from '../garments/prepared.ts';
 import { requireStorageRoom } from '../media/pictures.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
 import type { Queue } from '../platform/jobs.ts';
+import { draw, prepare } from './drawing.ts';
 import { piecesOf, type Piece } from './sources.ts';
 import { isUnfinished, tryOnPieces, tryOns } from './tables.ts';
 import { getTryOn } from './tryOns.ts';
@@ -54,6 +57,18 @@ const place = (ctx: Context, { call, request, beforeUrl, pieces }: Order): Promi
     return id;
   });
 
+/** Only drawing tells whether shoes or accessories have a place on this photo. If none has, that is a refusal. */
+async function requireSomethingToWear(
+  ctx: Context,
+  ownerId: string,
+  beforeUrl: string,
+  pieces: Piece[],
+): Promise<void> {
+  if (pieces.some(({ category }) => category !== 'shoes' && category !== 'accessories')) return;
+  const ingredients = await prepare(ctx, { ownerId, beforeUrl, pieces });
+  await inMembersTurn(ownerId, () => draw(ctx, ingredients, DEFAULT_FIT));
+}
+
 export async function requestTryOn(
   ctx: Context,
   userId: string,
@@ -68,5 +83,6 @@ export async function requestTryOn(
   if (!bodyPhotoUrl) throw new AppError('body_photo_required');
   await requireStorageRoom(ctx, userId);
   const pieces = await piecesOf(ctx, userId, request);
+  await requireSomethingToWear(ctx, userId, bodyPhotoUrl, pieces);
   return getTryOn(ctx, userId, await place(ctx, { call, request, beforeUrl: bodyPhotoUrl, pieces }));
 }

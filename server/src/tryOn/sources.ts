@@ -7,7 +7,8 @@ import {
   type TryOnRequest,
 } from '#contract';
 import { piecesToWear } from '../closet/pieces.ts';
-import { readGarment, tagsOfCutout } from '../garments/readGarment.ts';
+import { cutoutTags } from '../garments/cutoutTags.ts';
+import { readGarment } from '../garments/readGarment.ts';
 import type { Context } from '../platform/context.ts';
 import { found } from '../platform/errors.ts';
 
@@ -16,7 +17,7 @@ export type Piece = Omit<TryOnPiece, 'skipped'>;
 /** What the member wrote wins; the engine's reading fills in what they left open. */
 async function fromCloset(ctx: Context, piece: OutfitPiece): Promise<Piece> {
   const { itemId, imageUrl, category } = piece;
-  const read = await tagsOfCutout(ctx, imageUrl);
+  const read = await cutoutTags(ctx, imageUrl);
   return {
     itemId,
     imageUrl,
