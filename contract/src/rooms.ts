@@ -58,7 +58,12 @@ export type RoomInvite = z.infer<typeof roomInviteSchema>;
 
 /** What the holder of an invite link learns before signing in. `roomName` is null for a referral code. */
 export const invitePreviewSchema = z
-  .object({ inviterId: idSchema, inviterName: z.string(), inviterHandle: z.string(), roomName: z.string().nullable() })
+  .object({
+    inviterId: idSchema,
+    inviterName: z.string(),
+    inviterHandle: z.string(),
+    roomName: z.string().nullable(),
+  })
   .meta({ id: 'InvitePreview' });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
@@ -118,6 +123,7 @@ export const messageSchema = z
     seq: z.int(),
     senderId: idSchema,
     senderName: z.string(),
+    senderHandle: z.string(),
     text: z.string(),
     /** The id of a canvas object, which may have been removed since. */
     attachmentRef: idSchema.nullable(),

@@ -184,6 +184,74 @@ CREATE TABLE "rate_windows" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "canvas_objects" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"ref_type" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"photo_url" text,
+	"pieces" jsonb NOT NULL,
+	"x" double precision NOT NULL,
+	"y" double precision NOT NULL,
+	"scale" double precision NOT NULL,
+	"z" integer NOT NULL,
+	"added_by" uuid NOT NULL,
+	"moved_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"attachment_ref" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_roomId_seq_unique" UNIQUE("room_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"canvas_object_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "reactions_canvas_object_id_user_id_kind_pk" PRIMARY KEY("canvas_object_id","user_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "room_invites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"invitee_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "room_invites_roomId_inviteeId_unique" UNIQUE("room_id","invitee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "room_members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "room_members_roomId_userId_unique" UNIQUE("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"invite_code" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"seq" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "rooms_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "selfie_ratings" (
+	"canvas_object_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	CONSTRAINT "selfie_ratings_canvas_object_id_user_id_pk" PRIMARY KEY("canvas_object_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "activities" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -310,6 +378,22 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_picture_url_pictures_url_fk" FOREIGN KEY ("picture_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "canvas_objects" ADD CONSTRAINT "canvas_objects_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "canvas_objects" ADD CONSTRAINT "canvas_objects_photo_url_pictures_url_fk" FOREIGN KEY ("photo_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "canvas_objects" ADD CONSTRAINT "canvas_objects_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "canvas_objects" ADD CONSTRAINT "canvas_objects_moved_by_users_id_fk" FOREIGN KEY ("moved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_canvas_object_id_canvas_objects_id_fk" FOREIGN KEY ("canvas_object_id") REFERENCES "public"."canvas_objects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_invites" ADD CONSTRAINT "room_invites_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_invites" ADD CONSTRAINT "room_invites_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_invites" ADD CONSTRAINT "room_invites_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "selfie_ratings" ADD CONSTRAINT "selfie_ratings_canvas_object_id_canvas_objects_id_fk" FOREIGN KEY ("canvas_object_id") REFERENCES "public"."canvas_objects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "selfie_ratings" ADD CONSTRAINT "selfie_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -356,6 +440,19 @@ CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--
 CREATE INDEX "reports_picture_url_index" ON "reports" USING btree ("picture_url");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("id") WHERE "reports"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "canvas_objects_room_id_index" ON "canvas_objects" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "canvas_objects_ref_id_index" ON "canvas_objects" USING btree ("ref_id");--> statement-breakpoint
+CREATE INDEX "canvas_objects_photo_url_index" ON "canvas_objects" USING btree ("photo_url");--> statement-breakpoint
+CREATE INDEX "canvas_objects_pieces_index" ON "canvas_objects" USING gin ("pieces" jsonb_path_ops);--> statement-breakpoint
+CREATE INDEX "canvas_objects_added_by_index" ON "canvas_objects" USING btree ("added_by");--> statement-breakpoint
+CREATE INDEX "canvas_objects_moved_by_index" ON "canvas_objects" USING btree ("moved_by");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "reactions_user_id_index" ON "reactions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "room_invites_invitee_id_id_index" ON "room_invites" USING btree ("invitee_id","id");--> statement-breakpoint
+CREATE INDEX "room_invites_inviter_id_index" ON "room_invites" USING btree ("inviter_id");--> statement-breakpoint
+CREATE INDEX "room_members_user_id_room_id_index" ON "room_members" USING btree ("user_id","room_id");--> statement-breakpoint
+CREATE INDEX "rooms_owner_id_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "selfie_ratings_user_id_index" ON "selfie_ratings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "activities_user_id_id_index" ON "activities" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "activities_unread" ON "activities" USING btree ("user_id") WHERE "activities"."unread";--> statement-breakpoint
 CREATE INDEX "activities_actor_id_index" ON "activities" USING btree ("actor_id");--> statement-breakpoint

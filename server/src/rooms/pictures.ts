@@ -1,0 +1,29 @@
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import { type CanvasObject, idSchema, type NewCanvasObject, type OutfitPiece } from '#contract';
+import { piecesToWear } from '../closet/pieces.ts';
+import { ownPicture } from '../media/pictures.ts';
+import type { Context } from '../platform/context.ts';
+import { AppError } from '../platform/errors.ts';
+import { isRoomOf } from './access.ts';
+import { canvasObjects } from './tables.ts';
+
+/** What the room will see of the owner's outfit, item, try-on or selfie. Another member's is not found. */
+export async function picturesOf(
+  ctx: Context,
+  ownerId: string,
+  { refType, refId }: NewCanvasObject,
+): Promise<Pick<CanvasObject, 'photoUrl' | 'pieces'>> {
+  if (refType === 'selfie') return { photoUrl: (await ownPicture(ctx, ownerId, refId)).url, pieces: [] };
+  if (!idSchema.safeParse(refId).success) throw new AppError('invalid_request', { field: 'refId' });
+  if (refType === 'tryon') throw new AppError('not_found');
+  return { photoUrl: null, pieces: await piecesToWear(ctx, ownerId, refType, refId) };
+}
+
+export const hasPiece = (piece: Partial<OutfitPiece>): SQL =>
+  sql`${canvasObjects.pieces} @> ${JSON.stringify([piece])}::jsonb`;
+
+export async function isOnCanvasOf(ctx: Context, viewerId: string, url: string): Promise<boolean> {
+  const showsIt = or(eq(canvasObjects.photoUrl, url), hasPiece({ imageUrl: url }));
+  const inViewersRoom = isRoomOf(ctx, canvasObjects.roomId, viewerId);
+  return (await ctx.db.$count(canvasObjects, and(showsIt, inViewersRoom))) > 0;
+}

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import fc from 'fast-check';
+import { beforeAll, expect, test } from 'vitest';
+import { REACTION_KINDS, roomSocketPath, SOCKET_BURST } from '#contract';
+import { useServer } from './support/index.ts';
+import { plainItem, postSelfie, roomOf } from './support/rooms.ts';
+import { enter, rawSocket, soon } from './support/roomVisits.ts';
+
+const server = useServer();
+
+let ann, bob, cat, members;
+beforeAll(async () => {
+  members = await Promise.all(Array.from({ length: 10 }, () => server.signUp()));
+  [ann, bob, cat] = members;
+});
+
+test('members on different servers share the canvas, votes and chat', async () => {
+  const room = await roomOf([ann, bob, cat]);
+  const peer = await server.startPeer();
+  const [here, there] = [await enter(server, ann, room), await enter(peer, peer.as(bob), room)];
+  const selfie = await postSelfie(ann, room);
+  there.client.act({ type: 'canvas.move', id: selfie.id, x: 0.1, y: 0.9, scale: 1.5, z: 7 });
+  for (const kind of ['queen', 'fire', 'fire']) there.react(selfie, kind);
+  for (const stars of [2, 5]) there.rate(selfie, stars);
+  // Too many bytes for one NOTIFY.
+  const families = '👩‍👩‍👧‍👦'.repeat(1000);
+  for (const text of [' <b>hi</b> ', families, 'done']) there.say(text);
+
+  await soon(here.texts).toEqual(['<b>hi</b>', families, 'done']);
+  expect(here.seen()).toMatchObject({
+    objects: [{ x: 0.1, y: 0.9, scale: 1.5, z: 7, movedBy: bob.id }],
+    reactions: [{ kind: 'queen', userId: bob.id }],
+    ratings: [{ stars: 5, userId: bob.id }],
+  });
+  expect((await enter(server, cat, room)).seen()).toEqual(here.seen());
+  here.rate(selfie, 5);
+  await soon(() => here.state().refusal?.code).toBe('not_rateable');
+});
+
+test('nobody places what is not theirs, or reaches into another room', async () => {
+  const [room, other] = [await roomOf([ann, bob]), await roomOf([cat])];
+  const item = await plainItem(ann);
+  for (const sent of [
+    { refType: 'item', refId: item.id },
+    { refType: 'selfie', refId: item.imageUrl },
+  ]) {
+    expect((await bob.post(`/rooms/${room.id}/objects`, sent)).status).toBe(404);
+  }
+  const guest = await enter(server, bob, room);
+  guest.react(await postSelfie(cat, other), 'love');
+  await soon(() => guest.state().refusal?.code).toBe('not_found');
+});
+
+test('a repeated placement adds nothing, and a deleted item leaves the canvas', async () => {
+  const room = await roomOf([ann, bob]);
+  const guest = await enter(server, bob, room);
+  const [top, bottom] = [await plainItem(ann), await plainItem(ann, 'bottoms')];
+  const { body: outfit } = await ann.post('/outfits', { name: 'Look', itemIds: [top.id, bottom.id] });
+  const sent = { id: randomUUID(), refType: 'outfit', refId: outfit.id, text: 'This one?' };
+  await Promise.all([1, 2].map(() => ann.post(`/rooms/${room.id}/objects`, sent)));
+  await ann.post(`/rooms/${room.id}/objects`, { refType: 'item', refId: top.id });
+  const shown = () => guest.seen().objects.map(({ pieces }) => pieces.map(({ itemId }) => itemId));
+  await soon(shown).toEqual([[top.id, bottom.id], [top.id]]);
+  expect(guest.seen().messages).toMatchObject([{ text: 'This one?', attachmentRef: sent.id }]);
+  expect((await bob.get(bottom.imageUrl)).status).toBe(200);
+
+  await ann.delete(`/items/${top.id}`);
+  await soon(shown).toEqual([[bottom.id]]);
+  await ann.delete(`/outfits/${outfit.id}`);
+  await soon(shown).toEqual([]);
+  expect((await bob.get(bottom.imageUrl)).status).toBe(404);
+});
+
+test('malformed, long, rapid and oversized events are refused without harming the room', async () => {
+  const room = await roomOf([ann, bob]);
+  const host = await enter(server, ann, room);
+  const { socket, codes } = await rawSocket(bob, roomSocketPath(room.id));
+  const chat = (text) => JSON.stringify({ type: 'chat.send', id: randomUUID(), text });
+  for (const frame of ['{', 'null', chat(' '), chat('a\0b'), chat('x'.repeat(1001))]) socket.send(frame);
+  await soon(codes).toEqual([...Array(4).fill('invalid_request'), 'message_too_long']);
+
+  const flood = 3 * SOCKET_BURST;
+  for (let sent = 0; sent < flood; sent++) socket.send(chat('again'));
+  const refused = () => codes().filter((code) => code === 'events_too_fast').length;
+  await soon(() => host.texts().length + refused()).toBe(flood);
+  expect(refused()).toBeGreaterThan(0);
+
+  socket.send(chat('x'.repeat(100_000)));
+  expect((await once(socket, 'close'))[0]).toBe(1009);
+  host.say('still here');
+  await soon(() => host.texts().at(-1)).toBe('still here');
+});
+
+test('ten clients that act, drop and reconnect at random end up seeing the same room', async () => {
+  const room = await roomOf(members);
+  const peer = await server.startPeer();
+  const items = await Promise.all(members.map((member) => plainItem(member)));
+  await postSelfie(ann, room);
+  const visitors = await Promise.all(
+    members.map((member, seat) => enter(seat % 2 ? peer : server, member, room)),
+  );
+  const said = members.map(() => []);
+  const actions = {
+    say: (seat) => {
+      said[seat].push(`${seat}.${said[seat].length}`);
+      visitors[seat].say(said[seat].at(-1));
+    },
+    add: (seat) =>
+      members[seat].post(`/rooms/${room.id}/objects`, { refType: 'item', refId: items[seat].id }),
+    move: (seat, { id }, roll) =>
+      visitors[seat].client.act({ type: 'canvas.move', id, x: roll / 99, y: 0.5, scale: 1, z: roll }),
+    remove: (seat, { id, refType }) =>
+      refType === 'item' && visitors[seat].client.act({ type: 'canvas.remove', id }),
+    react: (seat, object, roll) => visitors[seat].react(object, REACTION_KINDS[roll % 4]),
+    rate: (seat, object, roll) => visitors[seat].rate(object, 1 + (roll % 5)),
+    drop: (seat) => visitors[seat].drop(),
+  };
+  const action = fc.constantFrom('say', 'say', 'say', 'move', 'react', ...Object.keys(actions));
+  const step = fc.noBias(fc.tuple(fc.nat(9), action, fc.nat(99)));
+  for (const [seat, name, roll] of fc.sample(step, { seed: 8, numRuns: 400 })) {
+    const { objects } = visitors[seat].seen();
+    await actions[name](seat, objects[roll % objects.length], roll);
+    await sleep(roll % 4);
+  }
+
+  // A member's events run in order, so once these arrive nothing else is under way.
+  for (const seat of members.keys()) actions.say(seat);
+  await soon(() => visitors.every(({ state }) => state().outbox.length === 0)).toBe(true);
+  const byJson = (list) => list.map((entry) => JSON.stringify(entry, Object.keys(entry).sort())).sort();
+  async function whole({ client, seen }) {
+    while (seen().earlierCursor) await client.loadEarlier();
+    const { objects, reactions, ratings, ...rest } = seen();
+    return { ...rest, objects: byJson(objects), reactions: byJson(reactions), ratings: byJson(ratings) };
+  }
+  const stored = await whole(await enter(server, ann, room));
+  for (const visitor of visitors) await soon(() => whole(visitor)).toEqual(stored);
+  const textsOf = ({ id }) =>
+    stored.messages.filter(({ senderId }) => senderId === id).map(({ text }) => text);
+  expect(members.map(textsOf)).toEqual(said);
+});
