@@ -15,9 +15,11 @@ export function useUpdateMe(meta?: { inlineError: boolean }) {
   return useMutation({
     meta,
     mutationFn: (patch: UserPatch) => api.patch<User>('/me', patch),
-    onSuccess: async (user) => {
+    onSuccess: async (user, patch) => {
       await client.cancelQueries({ queryKey: queryRoots.me });
       client.setQueryData(queryRoots.me, user);
+      // Earlier looks lose their before picture with the body photo.
+      if ('bodyPhotoUrl' in patch) void client.invalidateQueries({ queryKey: queryRoots.tryOns });
     },
   });
 }

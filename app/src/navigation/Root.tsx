@@ -2,12 +2,13 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useSession } from '../contexts/SessionContext';
 import { useLanguageSync } from '../hooks/useLanguageSync';
+import { FirstBodyPhotoScreen } from '../screens/FirstBodyPhotoScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { AppNavigator } from './AppNavigator';
 
 function SignedIn() {
   useLanguageSync();
-  return <AppNavigator />;
+  return useSession().stage === 'bodyPhoto' ? <FirstBodyPhotoScreen /> : <AppNavigator />;
 }
 
 /** The navigator mounts only after Welcome and Body Photo, so the link that opened the app is followed then. */

@@ -10,6 +10,7 @@ import { IconButton } from '../components/common/IconButton';
 import { LanguageSheet } from '../components/common/LanguageSheet';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
+import { DressingRoom } from '../components/welcome/DressingRoom';
 import { EmailForm, type EmailMode } from '../components/welcome/EmailForm';
 import { useLanguage } from '../contexts/LanguageContext';
 import { LANGUAGE_NAMES } from '../data/languageNames';
@@ -46,6 +47,7 @@ export function WelcomeScreen() {
 
   return (
     <Screen scroll header={<HeaderBar actions={languageButton} />}>
+      <DressingRoom />
       <View style={styles.words}>
         <AppText variant="display" role="heading">
           {t('welcome.title')}

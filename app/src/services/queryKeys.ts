@@ -4,6 +4,7 @@ export const queryRoots = {
   items: ['items'],
   outfits: ['outfits'],
   tryOns: ['tryOns'],
+  shareLinks: ['tryOns', 'links'],
   setCard: ['setCard'],
   rooms: ['rooms'],
   ledger: ['ledger'],

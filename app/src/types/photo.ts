@@ -10,3 +10,5 @@ export type SaveOutcome = 'saved' | 'downloaded' | 'denied';
 
 /** `downloaded` and `copied` are what a browser with no share sheet does instead. */
 export type ShareOutcome = 'shared' | 'downloaded' | 'copied' | 'cancelled';
+
+export type PhotoDropListener = { onPhoto: (photo: LocalPhoto) => void; onHover: (isOver: boolean) => void };

@@ -14,6 +14,8 @@ const VARIANTS = {
 
 type Props = {
   label: string;
+  /** What a screen reader says, where the label is cut short. */
+  spokenLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -25,6 +27,7 @@ type Props = {
 
 export function Button({
   label,
+  spokenLabel,
   onPress,
   variant = 'primary',
   icon,
@@ -37,6 +40,7 @@ export function Button({
 
   return (
     <Touchable
+      aria-label={spokenLabel}
       onPress={onPress}
       disabled={disabled || loading}
       aria-busy={loading}

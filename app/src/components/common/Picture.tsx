@@ -4,7 +4,7 @@ import type { Rendition } from '#contract';
 import { usePictureSource } from '../../hooks/usePictureSource';
 import { Icon } from './Icon';
 
-type Props = Pick<ImageProps, 'contentPosition' | 'blurRadius' | 'onLoad' | 'transition'> & {
+type Props = Pick<ImageProps, 'contentPosition' | 'blurRadius' | 'onLoad' | 'transition' | 'recyclingKey'> & {
   /** A media url, or the `uri` of a photo on this device. */
   url: string | null | undefined;
   /** Left out, the full picture. */

@@ -1,0 +1,119 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { TryOn } from '#contract';
+import { useZoom, useZoomGestures, useZoomStyle } from '../../hooks/useZoom';
+import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { Icon } from '../common/Icon';
+import { Picture } from '../common/Picture';
+import { Touchable } from '../common/Touchable';
+import { PhotoTag } from './PhotoTag';
+
+type Props = { tryOn: TryOn };
+
+const REVEAL = { duration: 650 };
+const FLIP = { duration: 350 };
+const HANDLE_REACH = TOUCH_SIZE / 2 + space.sm;
+
+/**
+ * The result over the body photo, parted by a line that follows the finger. Both zoom as one; zoomed in, a drag
+ * moves the picture unless it starts on the line. Tapping the handle flips between the two.
+ */
+export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash } }: Props) {
+  const { t } = useTranslation('tryOn');
+  const zoom = useZoom();
+  const { size, camera } = zoom;
+  const { frame, onLayout, moveBy, gesture } = useZoomGestures(zoom);
+  const afterZoom = useZoomStyle(zoom);
+  const beforeZoom = useZoomStyle(zoom);
+  /** The share of the frame, from the left, that shows the body photo. */
+  const split = useSharedValue(1);
+  const movesLine = useSharedValue(false);
+  const isRevealed = useRef(false);
+
+  function handleLoad() {
+    if (!isRevealed.current) split.set(withTiming(0, REVEAL));
+    isRevealed.current = true;
+  }
+
+  const hasBefore = beforeUrl !== null;
+  const drag = Gesture.Pan()
+    .minDistance(4)
+    .onBegin(({ x }) => {
+      const isOnLine = Math.abs(x - split.get() * size.get().width) < 2 * HANDLE_REACH;
+      movesLine.set(hasBefore && (isOnLine || camera.get().scale === 1));
+    })
+    .onChange(({ x, changeX, changeY, numberOfPointers }) => {
+      if (numberOfPointers > 1) movesLine.set(false);
+      if (movesLine.get()) split.set(clamp(x / size.get().width, 0, 1));
+      else moveBy(changeX, changeY);
+    });
+
+  // The window slides one way and its content the other, so the body photo stays put without a new layout.
+  const windowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (split.get() - 1) * size.get().width }],
+  }));
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (1 - split.get()) * size.get().width }],
+  }));
+  const handleStyle = useAnimatedStyle(() => {
+    const { width } = size.get();
+    return { transform: [{ translateX: clamp(split.get() * width, HANDLE_REACH, width - HANDLE_REACH) }] };
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(gesture, drag)}>
+      <View ref={frame} onLayout={onLayout} testID="look" style={styles.frame}>
+        <Picture url={null} thumbhash={thumbhash} style={StyleSheet.absoluteFill} />
+        <Animated.View style={[StyleSheet.absoluteFill, afterZoom]}>
+          <Picture
+            url={resultUrl}
+            label={t('look.picture')}
+            fit="contain"
+            recyclingKey={null}
+            transition={0}
+            onLoad={handleLoad}
+            style={styles.layer}
+          />
+        </Animated.View>
+        <PhotoTag text={t('look.aiLabel')} style={styles.afterTag} />
+        {hasBefore && (
+          <>
+            <Animated.View testID="before" style={[styles.window, windowStyle]}>
+              <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
+                <Picture url={null} thumbhash={thumbhash} style={StyleSheet.absoluteFill} />
+                <Animated.View style={[StyleSheet.absoluteFill, beforeZoom]}>
+                  <Picture url={beforeUrl} fit="contain" transition={0} style={styles.layer} />
+                </Animated.View>
+                <PhotoTag text={t('look.before')} style={styles.beforeTag} />
+              </Animated.View>
+              <View style={styles.line} />
+            </Animated.View>
+            <Animated.View style={[styles.handlePlace, handleStyle]}>
+              <Touchable
+                aria-label={t('look.flip')}
+                onPress={() => split.set(withTiming(split.get() < 0.5 ? 1 : 0, FLIP))}
+                style={styles.handle}
+              >
+                <Icon name="swap-horiz" />
+              </Touchable>
+            </Animated.View>
+          </>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.tile },
+  layer: { flex: 1 },
+  window: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  line: { position: 'absolute', top: 0, bottom: 0, right: 0, width: 2, backgroundColor: colors.page },
+  beforeTag: { top: space.sm, left: space.sm },
+  afterTag: { top: space.sm, right: space.sm },
+  handlePlace: { position: 'absolute', top: '66%', left: -TOUCH_SIZE / 2 },
+  handle: { padding: 10, borderRadius: radius.round, backgroundColor: colors.page },
+});

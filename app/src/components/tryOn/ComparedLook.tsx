@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { usePieceName } from '../../hooks/usePieceName';
+import { useTryOn } from '../../hooks/useTryOns';
+import { useZoomGestures, useZoomStyle, type Zoom } from '../../hooks/useZoom';
+import { colors, radius, space } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Picture } from '../common/Picture';
+import { QueryFallback } from '../common/QueryFallback';
+
+type Props = { id: string; zoom: Zoom };
+
+export function ComparedLook({ id, zoom }: Props) {
+  const { t } = useTranslation('tryOn');
+  const navigation = useNavigation();
+  const nameOf = usePieceName();
+  const query = useTryOn(id);
+  const { frame, onLayout, moveBy, gesture } = useZoomGestures(zoom);
+  const zoomStyle = useZoomStyle(zoom);
+  const drag = Gesture.Pan().onChange(({ changeX, changeY }) => moveBy(changeX, changeY));
+  const name = query.data?.pieces.map(nameOf).join(', ');
+
+  return (
+    <View style={styles.column}>
+      <GestureDetector gesture={Gesture.Simultaneous(gesture, drag)}>
+        <View ref={frame} onLayout={onLayout} style={styles.frame}>
+          {query.data ? (
+            <Animated.View style={[styles.fill, zoomStyle]}>
+              <Picture
+                url={query.data.resultUrl}
+                thumbhash={query.data.thumbhash}
+                label={name}
+                style={styles.fill}
+              />
+            </Animated.View>
+          ) : (
+            <QueryFallback query={query} />
+          )}
+        </View>
+      </GestureDetector>
+      <AppText variant="label" centered numberOfLines={1}>
+        {name}
+      </AppText>
+      <Button
+        small
+        variant="secondary"
+        label={t('compare.open')}
+        onPress={() => navigation.navigate('Look', { id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: space.sm },
+  // Narrower than the photos: the frame gives up background at the sides to show each figure large.
+  frame: { aspectRatio: 0.42, overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.tile },
+  fill: { flex: 1 },
+});

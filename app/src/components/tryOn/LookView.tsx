@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDismissKey } from '../../hooks/useDismissKey';
+import { useFit } from '../../hooks/useFit';
+import { useDeleteTryOns } from '../../hooks/useTryOns';
+import { radius, space } from '../../styles/theme';
+import type { Look } from '../../types/tryOn';
+import { BackHeader } from '../common/BackHeader';
+import { IconButton } from '../common/IconButton';
+import { Screen } from '../common/Screen';
+import { BeforeAfter } from './BeforeAfter';
+import { FitPanel } from './FitPanel';
+import { LookActions } from './LookActions';
+import { PhotoTag } from './PhotoTag';
+
+type Props = { look: Look };
+
+export function LookView({ look }: Props) {
+  const { t } = useTranslation('tryOn');
+  const navigation = useNavigation();
+  const deleteTryOns = useDeleteTryOns();
+  const { fit, adjust, isRedrawing } = useFit(look);
+  const [isAdjusting, setAdjusting] = useState(false);
+  const [isFullScreen, setFullScreen] = useState(false);
+  useDismissKey(isFullScreen, () => setFullScreen(false));
+
+  function handleDelete() {
+    navigation.goBack();
+    deleteTryOns([look.id]);
+  }
+
+  const header = (
+    <BackHeader
+      title={t(isAdjusting ? 'fit.title' : 'look.title')}
+      actions={
+        !isAdjusting && <IconButton icon="delete-outline" label={t('look.delete')} onPress={handleDelete} />
+      }
+    />
+  );
+  const panel = isAdjusting ? (
+    <FitPanel pieces={look.pieces} fit={fit} onAdjust={adjust} onDone={() => setAdjusting(false)} />
+  ) : (
+    <LookActions look={look} onAdjustFit={() => setAdjusting(true)} />
+  );
+
+  return (
+    <Screen header={!isFullScreen && header}>
+      <View style={[styles.stage, !isFullScreen && styles.framed]}>
+        <BeforeAfter tryOn={look} />
+        {isRedrawing && <PhotoTag busy text={t('fit.redrawing')} style={styles.status} />}
+        <IconButton
+          icon={isFullScreen ? 'close-fullscreen' : 'open-in-full'}
+          label={t(isFullScreen ? 'look.leaveFullScreen' : 'look.fullScreen')}
+          fill="page"
+          onPress={() => setFullScreen(!isFullScreen)}
+          style={styles.expand}
+        />
+      </View>
+      {!isFullScreen && panel}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  framed: { marginHorizontal: space.lg, borderRadius: radius.md },
+  status: { bottom: space.sm, left: space.sm },
+  expand: { position: 'absolute', right: space.sm, bottom: space.sm },
+});

@@ -1,0 +1,107 @@
+import { useRef, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../hooks/useMe';
+import { colors, PORTRAIT, radius, space } from '../../styles/theme';
+import type { Look, ShareForm } from '../../types/tryOn';
+import { AppText } from '../common/AppText';
+import { Picture } from '../common/Picture';
+import { FullFigure } from './FullFigure';
+import { PhotoTag } from './PhotoTag';
+
+type Props = {
+  look: Look;
+  form: ShareForm;
+  /** Every picture on the card is drawn. */ onReady: () => void;
+  ref?: Ref<View>;
+};
+
+/** Cards are laid out in points, and captured at this many pixels to a point. */
+export const CARD_PIXEL_RATIO = 3;
+
+const PANE_HEIGHT = 480;
+const MARGIN = space.md;
+const MOST_PIECES = 4;
+
+const paneWidth = ({ aspect }: Look) => Math.round(PANE_HEIGHT * Math.min(aspect ?? PORTRAIT, 1));
+
+export function cardSize(look: Look, form: ShareForm) {
+  if (form === 'story') return { width: 360, height: 640 };
+  if (form === 'photo') return { width: paneWidth(look), height: PANE_HEIGHT };
+  return { width: 2 * paneWidth(look) + 3 * MARGIN, height: PANE_HEIGHT + 2 * MARGIN };
+}
+
+export function ShareCard({ look, form, onReady, ref }: Props) {
+  const { t } = useTranslation('tryOn');
+  const { handle } = useMe();
+  const pieces = look.pieces.slice(0, MOST_PIECES);
+  const pictureCount = { photo: 1, beforeAfter: 2, story: 1 + pieces.length }[form];
+  const drawn = useRef(new Set<string>());
+
+  const markDrawn = (name: string) => () => {
+    if (drawn.current.add(name).size === pictureCount) onReady();
+  };
+
+  const renderPane = (side: 'before' | 'after') => (
+    <View style={styles.pane}>
+      <FullFigure
+        url={side === 'before' ? look.beforeUrl : look.resultUrl}
+        thumbhash={look.thumbhash}
+        transition={0}
+        onLoad={markDrawn(side)}
+      />
+      {form !== 'photo' && (
+        <PhotoTag text={t(side === 'before' ? 'look.before' : 'look.aiLabel')} style={styles.tag} />
+      )}
+    </View>
+  );
+
+  return (
+    <View ref={ref} collapsable={false} style={[cardSize(look, form), styles[form]]}>
+      {form === 'beforeAfter' && renderPane('before')}
+      {renderPane('after')}
+      {form === 'story' && (
+        <View style={styles.footer}>
+          {pieces.map(({ imageUrl }, index) => (
+            <View key={index} style={[styles.piece, pieces.length > 2 && styles.smallPiece]}>
+              <Picture
+                url={imageUrl}
+                size="thumb"
+                fit="contain"
+                transition={0}
+                onLoad={markDrawn(`piece${index}`)}
+                style={styles.cutout}
+              />
+            </View>
+          ))}
+          <AppText
+            variant={handle.length + 4 * pieces.length > 22 ? 'caption' : 'strong'}
+            allowFontScaling={false}
+            style={styles.handle}
+          >
+            {`@${handle}`}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {},
+  beforeAfter: { flexDirection: 'row', gap: MARGIN, padding: MARGIN, backgroundColor: colors.page },
+  // Story apps lay their own controls over the top and bottom edges.
+  story: {
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingVertical: 48,
+    backgroundColor: colors.accentSoft,
+  },
+  pane: { flex: 1, overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.tile },
+  tag: { top: space.md, left: space.md },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  piece: { width: 60, height: 60, padding: 6, borderRadius: radius.md, backgroundColor: colors.page },
+  smallPiece: { width: 42, height: 52, padding: space.xs },
+  cutout: { flex: 1 },
+  handle: { flex: 1, textAlign: 'right' },
+});
