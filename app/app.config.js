@@ -25,7 +25,8 @@ module.exports = {
   name: 'Try-On',
   slug: 'tryon-styling',
   version,
-  scheme: 'tryonstyling',
+  // Google's sign-in returns to the second.
+  scheme: ['tryonstyling', APP_ID],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   backgroundColor: PAGE_COLOR,

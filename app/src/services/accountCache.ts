@@ -4,7 +4,8 @@ import { MutationCache, QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import type { User } from '#contract';
-import { isPassing } from './errors';
+import { reportError } from './crashReports';
+import { ApiError, isPassing } from './errors';
 import { showError } from './notices';
 import { queryRoots } from './queryKeys';
 
@@ -26,6 +27,7 @@ export const createQueryClient = () =>
     mutationCache: new MutationCache({
       onError: (error, _variables, _result, mutation) => {
         if (!mutation.meta?.inlineError) showError(error);
+        else if (!(error instanceof ApiError)) reportError(error);
       },
     }),
     defaultOptions: {

@@ -1,5 +1,6 @@
 import { createStore } from '../utils/store';
-import { errorText } from './errors';
+import { reportError } from './crashReports';
+import { ApiError, errorText } from './errors';
 
 export type Toast = {
   message: string;
@@ -49,7 +50,10 @@ export function showToast(toast: Toast) {
   );
 }
 
-export const showError = (error: unknown) => showToast({ message: errorText(error), tone: 'error' });
+export function showError(error: unknown) {
+  if (!(error instanceof ApiError)) reportError(error);
+  showToast({ message: errorText(error), tone: 'error' });
+}
 
 /** Asks in a dialog of the app's own, because `Alert.alert` does nothing in a browser. */
 export function choose(question: Question): Promise<Choice> {

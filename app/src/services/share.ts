@@ -3,9 +3,7 @@ import { Platform, Share } from 'react-native';
 import type { LocalPhoto, ShareOutcome } from '../types/photo';
 
 export async function sharePicture(photo: LocalPhoto, _name: string): Promise<ShareOutcome> {
-  // view-shot gives a bare path on iOS.
-  const uri = photo.uri.startsWith('/') ? `file://${photo.uri}` : photo.uri;
-  await shareAsync(uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
+  await shareAsync(photo.uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
   return 'shared';
 }
 
