@@ -20,9 +20,12 @@ type Props = PropsWithChildren<{
   title: string;
   /** Leaves the screen undimmed, where the sheet changes what is behind it. */
   clear?: boolean;
+  /** Takes most of the screen, for children that bring their own `BottomSheetFlatList`. */
+  tall?: boolean;
 }>;
 
 const SLIDE = { duration: 240 };
+const TALL = ['75%'];
 
 const backdrop = (opacity: number) =>
   function Backdrop(props: BottomSheetBackdropProps) {
@@ -40,7 +43,7 @@ const DimBackdrop = backdrop(0.25);
 const ClearBackdrop = backdrop(0.01);
 
 /** A bottom sheet as tall as its content, which scrolls once it fills the screen. */
-export function Sheet({ visible, onClose, title, clear, children }: Props) {
+export function Sheet({ visible, onClose, title, clear, tall, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // The sheet is drawn outside the navigator, so its content is handed this screen's navigation.
@@ -62,11 +65,30 @@ export function Sheet({ visible, onClose, title, clear, children }: Props) {
     onClose();
   }
 
+  const dialog = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[styles.content, tall && styles.tall, { paddingBottom: insets.bottom + space.lg }]}
+    >
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+      </View>
+      <NavigationContext value={navigation}>{children}</NavigationContext>
+    </View>
+  );
+
   return (
     <BottomSheetModal
       ref={modal}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      snapPoints={tall ? TALL : undefined}
+      enableDynamicSizing={!tall}
       topInset={insets.top + space.xl}
       animationConfigs={SLIDE}
       accessible={false}
@@ -75,22 +97,11 @@ export function Sheet({ visible, onClose, title, clear, children }: Props) {
       backgroundStyle={[styles.background, clear && styles.outlined]}
       keyboardBlurBehavior="restore"
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-        >
-          <View style={styles.header}>
-            <AppText variant="heading" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-          </View>
-          <NavigationContext value={navigation}>{children}</NavigationContext>
-        </View>
-      </BottomSheetScrollView>
+      {tall ? (
+        dialog
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{dialog}</BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }
@@ -104,6 +115,7 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
+  tall: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -10, marginBottom: -space.xs },
   title: { flex: 1 },
 });
