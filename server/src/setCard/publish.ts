@@ -1,14 +1,29 @@
 import { and, eq } from 'drizzle-orm';
 import type { Media, PostDetail, PostPiece, PostRequest } from '#contract';
-import { piecesToWear } from '../closet/pieces.ts';
+import { piecesById, piecesToWear } from '../closet/pieces.ts';
 import { ownPicture, readPicture, requireStorageRoom, savePicture } from '../media/pictures.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { AppError, found } from '../platform/errors.ts';
+import { found } from '../platform/errors.ts';
+import { finishedTryOn } from '../tryOn/tryOns.ts';
 import { drawCollage } from './drawing.ts';
 import { getPost } from './posts.ts';
 import { postPieces, posts } from './tables.ts';
 
 type Content = { picture: Media; pieces: PostPiece[]; refId?: string };
+
+async function tryOnContent(ctx: Context, ownerId: string, refId: string): Promise<Content> {
+  const { resultUrl, pieces } = await finishedTryOn(ctx, ownerId, refId);
+  const items = await piecesById(
+    ctx,
+    ownerId,
+    pieces.flatMap(({ itemId }) => itemId ?? []),
+  );
+  return {
+    picture: await ownPicture(ctx, ownerId, resultUrl),
+    pieces: pieces.map((piece) => ({ ...piece, brand: items.get(piece.itemId ?? '')?.brand ?? null })),
+    refId,
+  };
+}
 
 async function outfitContent(ctx: Context, ownerId: string, refId: string): Promise<Content> {
   const pieces = await piecesToWear(ctx, ownerId, 'outfit', refId);
@@ -26,7 +41,7 @@ async function contentOf(ctx: Context, ownerId: string, request: PostRequest): P
     case 'style':
       return { picture: await ownPicture(ctx, ownerId, request.mediaUrl), pieces: [] };
     case 'tryon':
-      throw new AppError('not_found');
+      return tryOnContent(ctx, ownerId, request.refId);
     case 'outfits':
       return outfitContent(ctx, ownerId, request.refId);
   }
