@@ -8,10 +8,10 @@ import { fitOutfit, type FittedOutfit } from './fit/index.ts';
 import { Canvas } from './layer/canvas.ts';
 import { layerOutfit } from './layer/index.ts';
 import { sortOutfit } from './outfit.ts';
-import type { CreaseAtlas } from './shade/lighting.ts';
 
-export { loadCreaseAtlas } from './shade/lighting.ts';
+export { loadCreaseAtlas } from './shade/atlas.ts';
 import { placeAccessories } from './accessories/index.ts';
+import { type CreaseAtlas } from './shade/atlas.ts';
 
 function outlinesOf({ bottom, top, outer }: FittedOutfit) {
   const uppers = [top, outer].flatMap((upper) =>
@@ -36,7 +36,12 @@ export async function dressBody(
   const canvas = new Canvas(body);
   const fitted = fitOutfit(body, outfit, fit, atlas);
   await stages('fit', () => ({ pixels: canvas.pixels, lines: outlinesOf(fitted) }));
-  layerOutfit(canvas, body, fitted, accessories.placed, { atlas, light: body.light, relief: 1 });
+  layerOutfit(canvas, body, fitted, accessories.placed, {
+    atlas,
+    light: body.light,
+    relief: 1,
+    thick: false,
+  });
   await stages('look', () => ({ pixels: canvas.pixels }));
   return { pixels: canvas.pixels, skipped: skipped.sort((a, b) => a.index - b.index) };
 }

@@ -1,15 +1,16 @@
-import type { Fit } from '#contract';
+import type { Fit, GarmentType } from '#contract';
 import type { Body } from '../../body/types.ts';
 import type { Skirt, Trousers, UpperGarment } from '../../garment/types.ts';
 import { clamp } from '../../geometry/index.ts';
 import type { Outfit } from '../outfit.ts';
-import type { CreaseAtlas, Lighting } from '../shade/lighting.ts';
+import type { Lighting } from '../shade/lighting.ts';
 import { LEVEL } from './anatomy.ts';
 import type { Underneath } from './profile.ts';
 import { fitSkirt } from './skirt.ts';
 import { fitTrousers, type FittedLower } from './trousers.ts';
 import { fitUpper, type FittedUpper } from './upper.ts';
 import { wornBottomsWidth, wornHemLevel, wornWaistLevel } from './worn.ts';
+import { type CreaseAtlas } from '../shade/atlas.ts';
 
 export type FittedOutfit = {
   bottom?: FittedLower;
@@ -25,13 +26,15 @@ export type FittedOutfit = {
 const OWN_FOLDS_SHARE = 0.55;
 /** In body units: how far a layer stands off the one below. */
 const LAYER_GAP = { top: 0.006, outer: 0.016 };
+const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'coat', 'cardigan'];
 const LOWEST_WAISTBAND = 0.86;
 
 export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtlas): FittedOutfit {
-  const lightingOf = ({ folds }: UpperGarment | Trousers | Skirt): Lighting => ({
+  const lightingOf = ({ folds, type }: UpperGarment | Trousers | Skirt): Lighting => ({
     atlas,
     light: body.light,
     relief: 1 - OWN_FOLDS_SHARE * folds,
+    thick: THICK_TYPES.includes(type),
   });
   const newLegs = Boolean(outfit.bottom) || outfit.top?.layer === 'dress';
 

@@ -9,19 +9,19 @@ import { LEVEL, levelAtHeight, levelNearShoulders, limbLength, rowAt } from './a
  * between what its kind usually measures and what its own proportions say. Lengths are in body units.
  */
 
-const USUAL_TOP_LENGTH = 1.2;
+const USUAL_TOP_LENGTH = 1.14;
 const USUAL_LENGTH: Partial<Record<GarmentType, number>> = {
-  tank_top: 1.16,
-  blouse: 1.17,
-  shirt: 1.27,
-  hoodie: 1.23,
-  jacket: 1.24,
-  cardigan: 1.28,
-  blazer: 1.36,
-  coat: 1.7,
+  tank_top: 1.1,
+  blouse: 1.1,
+  shirt: 1.2,
+  hoodie: 1.16,
+  jacket: 1.18,
+  cardigan: 1.22,
+  blazer: 1.3,
+  coat: 1.65,
 };
 /** Half the chest of an average garment, as it appears in each kind of photo. */
-const HALF_CHEST = { flat: 0.45, filled: 0.39 };
+const HALF_CHEST = { flat: 0.42, filled: 0.37 };
 const AVERAGE_BODY_HALF_CHEST = 0.3;
 /** From the shoulder's tip over the top of the arm, which the arm's own length leaves out. */
 export const SLEEVE_CAP = 0.08;

@@ -2,7 +2,6 @@ import type { Fit } from '#contract';
 import { Label, type Arm, type Figure } from '../../body/types.ts';
 import type { Sleeve } from '../../garment/types.ts';
 import {
-  add,
   clamp,
   dot,
   interpolate,
@@ -13,7 +12,6 @@ import {
   nearestOnLine,
   pointAt,
   resample,
-  scale,
   smoothLine,
   smoothSeries,
   smoothstep,
@@ -27,7 +25,8 @@ import { jointDistance, limbLength, sectionAt } from './anatomy.ts';
 import { followWorn } from './drape.ts';
 import { CAP_END, type Shoulder } from './shoulder.ts';
 import { SLEEVE_CAP } from './size.ts';
-import { halfWidths, placesOf, rippledEdge, tubeMesh, withMargin, type Edges } from './strip.ts';
+import { halfWidths, placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
+import { ARMPIT_DISTANCE } from './armpit.ts';
 
 /** How far down the arm a sleeve goes, and how thick it is on the way. */
 export type SleeveCut = { reach: number; radiusAt(travelled: number): number };
@@ -36,8 +35,7 @@ const ROWS = 56;
 /** A flat sleeve's half width, as the radius of the tube that it opens into. */
 const FLAT_TO_ROUND = 0.68;
 /** In body units. */
-const SHORTEST = 0.13;
-const ARMPIT_DISTANCE = 0.2;
+const SHORTEST = 0.17;
 const CUFF_SAG = 0.028;
 const RIPPLE = 0.009;
 const WORN_TOLERANCE = 0.022;
@@ -92,12 +90,6 @@ function armEdge(body: Figure, arm: Arm, cut: SleeveCut, stops: number[], sign: 
   });
 }
 
-/** Blends the line's start onto `start`, fading out over its first `share`. */
-function startingAt(line: Point[], start: Point, share: number): Point[] {
-  const shift = subtract(start, line[0]);
-  return line.map((at, row) => add(at, scale(shift, smoothstep(share, 0, row / (line.length - 1)))));
-}
-
 function outerEdge(body: Figure, arm: Arm, cut: SleeveCut, { cap }: Shoulder): Point[] {
   const capEnd = CAP_END * body.unit;
   if (cut.reach > capEnd * 1.05) {
@@ -130,7 +122,7 @@ export function fitSleeve(
     0.08 * body.unit,
     ARMPIT_DISTANCE * body.unit,
   );
-  const end = Math.max(cut.reach, start + 0.02 * body.unit);
+  const end = Math.max(cut.reach, start + 0.05 * body.unit);
   // The inner edge starts lower, and waits for the outer one so that the rings come to lie square to the arm.
   const catchUp = Math.min(1, (0.62 * body.unit) / end);
   const cap = Math.max(0, lineLength(outer) - cut.reach);

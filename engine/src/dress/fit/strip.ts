@@ -1,16 +1,18 @@
 import {
   direction,
   distance,
+  dot,
   lerp,
   linspace,
   midpoint,
   mix,
   move,
   perpendicular,
-  smoothLine,
-  tangents,
-  dot,
   scale,
+  smoothLine,
+  smoothstep,
+  subtract,
+  tangents,
   type Point,
 } from '../../geometry/index.ts';
 import { sample, type Plane } from '../../image/index.ts';
@@ -98,4 +100,10 @@ export function halfWidths([from, to]: Edges): number[] {
     (at, row) =>
       (distance(at, to[row]) * Math.abs(dot(direction(at, to[row]), perpendicular(headings[row])))) / 2,
   );
+}
+
+/** Bends the line so that it begins at `start`, and is itself again after its first `share`. */
+export function startingAt(line: Point[], start: Point, share: number): Point[] {
+  const shift = subtract(start, line[0]);
+  return line.map((at, row) => move(at, shift, smoothstep(share, 0, row / (line.length - 1))));
 }

@@ -5,8 +5,10 @@ import {
   bothSides,
   distance,
   dot,
+  lineLength,
   linspace,
   midpoint,
+  mix,
   move,
   point,
   smoothLine,
@@ -23,7 +25,8 @@ import { traceHem } from './hem.ts';
 import type { Placement } from './placement.ts';
 import type { ProfileRow } from './profile.ts';
 import type { Shoulder } from './shoulder.ts';
-import { RIM_INSET, placesOf, rippledEdge, shadingAt, withMargin } from './strip.ts';
+import { RIM_INSET, placesOf, rippledEdge, shadingAt, startingAt, withMargin } from './strip.ts';
+import { armpitOf } from './armpit.ts';
 
 const HALF_COLUMNS = 20;
 /** The middle is there twice, so that the front can part. */
@@ -31,9 +34,10 @@ const COLUMNS = [...linspace(-1, -1e-3, HALF_COLUMNS), ...linspace(1e-3, 1, HALF
 const YOKE_ROWS = 24;
 const TRUNK_ROWS = 48;
 /** In body units. */
-const HEM_SAG = 0.045;
+const HEM_SAG = 0.06;
 const HEM_WAVE = 0.05;
-const RIPPLE = 0.007;
+const HEM_TILT = 0.009;
+const RIPPLE = 0.011;
 const MARGIN = 0.05;
 /** How far to the side of the neck's rest a collar or hood may rise above the shoulder. */
 const COLLAR_ROOM = { crew: 0, wide: 0, v: 0, collar: 0.035, roll: 0.02, hood: 0.12 };
@@ -122,7 +126,7 @@ function yokeOutlines(
 
 /** Straps end on the shoulder's line. */
 function strapRoom(body: Figure, { shoulders }: Layout): Point[] {
-  const [left, right] = bothSides((side) => [...shoulders[side].top, ...shoulders[side].cap]);
+  const [left, right] = bothSides((side) => shoulders[side].top);
   const overhead = move(midpoint(left[0], right[0]), body.neck.up, 2 * distance(left[0], right[0]));
   return [...left.toReversed(), overhead, ...right];
 }
@@ -142,27 +146,38 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   const { shading, creases, flutes } = shadeTorso(body, profile, span, layout.tuckedAt, lighting);
   const mesh = buildMesh(body, garment, layout, span).map((row) =>
     row.map((vertex) => {
-      const wave = HEM_WAVE * body.unit * vertex.along ** 3 * shadingAt(flutes, vertex.across, vertex.along);
+      const { across, along } = vertex;
+      const unevenness =
+        HEM_WAVE * shadingAt(flutes, across, along) + HEM_TILT * Math.sin(3.4 * across + 0.6);
+      const wave = body.unit * Math.max(0, along) ** 4 * unevenness;
       return { ...vertex, at: point(vertex.at.x, vertex.at.y + wave) };
     }),
   );
   const neckline = garment.neck.opening.map((at) => placement.place(at).at);
   // Without sleeves, the cut-out draws the armholes and hands over to the outline a little below them.
   const trunk = mesh.slice(YOKE_ROWS + (garment.sleeves ? 0 : 2));
-  const [left, right] = ([0, -1] as const).map((column) =>
-    rippledEdge(trunk, column, creases, RIPPLE * body.unit),
-  );
+  const [left, right] = bothSides((side) => {
+    const edge = rippledEdge(trunk, side ? -1 : 0, creases, RIPPLE * body.unit);
+    return startingAt(edge, armpitOf(body, body.arms[side], edge[0]), (0.3 * body.unit) / lineLength(edge));
+  });
   const lower = [...right, ...placesOf(trunk[trunk.length - 1]).reverse(), ...left.toReversed()];
   const dip = move(neckline[neckline.length >> 1], body.neck.up, -0.05 * body.unit);
   const yoke = garment.sleeves
     ? yokeOutlines(body, garment, layout, neckline)
     : { solid: dip.y > left[0].y ? [dip] : [], trim: strapRoom(body, layout) };
+  // The yoke runs on under each sleeve, so that no crack opens along the armhole.
+  const [underLeft, underRight] = bothSides((side) => {
+    const ends = [[left, right][side][0], layout.shoulders[side].cap[0]] as const;
+    const shift = SIDE_SIGN[side] * (garment.sleeves ? 0.015 : 0.04) * body.unit;
+    return [0.1, 0.75].map((share) => move(mix(...ends, share), body.torso[0].across, shift));
+  });
+  const around = (top: Point[]) => [...underLeft, ...top, ...underRight.toReversed(), ...lower];
   return {
     part: {
       cloth: garment.torso,
       mesh: withMargin(mesh, MARGIN * body.unit),
-      outline: [...yoke.solid, ...lower],
-      trim: [...yoke.trim, ...lower],
+      outline: garment.sleeves ? around(yoke.solid) : [...yoke.solid, ...lower],
+      trim: around(yoke.trim),
       gap: layout.open ? frontGap(mesh) : undefined,
       shading,
       creases,

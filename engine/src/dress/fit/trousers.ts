@@ -13,11 +13,9 @@ import {
   move,
   point,
   resample,
-  scale,
   smoothLine,
   smoothSeries,
   smoothstep,
-  subtract,
   unit,
   type Point,
 } from '../../geometry/index.ts';
@@ -27,7 +25,7 @@ import type { Lighting } from '../shade/lighting.ts';
 import { LEVEL, jointDistance, limbLength, rowAt, sectionAt } from './anatomy.ts';
 import { followWorn, hang, turn } from './drape.ts';
 import { easeFor } from './size.ts';
-import { halfWidths, placesOf, rippledEdge, tubeMesh, withMargin, type Edges } from './strip.ts';
+import { halfWidths, placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
 
 export type FittedLower = {
   parts: Part[];
@@ -50,6 +48,8 @@ const WORN_TOLERANCE = 0.03;
 const LENGTH_PER_STEP = 0.09;
 /** How much wider than the wearer's hips the garment's hips appear in each kind of photo. */
 export const HIP_SPREAD = { flat: 1.3, filled: 1.08 };
+/** A leg up to this much wider than the wearer's clings to it. */
+const SLIM = 1.15;
 const WAIST_LEVELS = [0.66, 0.82] as const;
 
 type Cut = { zoom: number; ease: number; waistLevel: number; widthScale: number };
@@ -116,11 +116,7 @@ function seatEdges(body: Figure, limb: Limb, cut: Cut): Edges {
 }
 
 function joined(seat: Point[], leg: Point[], blendRows: number): Point[] {
-  const shift = subtract(seat[SEAT_ROWS], leg[0]);
-  return [
-    ...seat.slice(0, -1),
-    ...leg.map((at, row) => add(at, scale(shift, smoothstep(blendRows, 0, row)))),
-  ];
+  return [...seat.slice(0, -1), ...startingAt(leg, seat[SEAT_ROWS], blendRows / (LEG_ROWS - 1))];
 }
 
 function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lighting: Lighting): Part {
@@ -147,7 +143,9 @@ function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lig
   const mesh = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) =>
     smoothstep(SEAT_ROWS / 2, SEAT_ROWS + blendRows / 2, row),
   );
-  const { shading, creases } = shadeLeg(body, limb, [waist, reach], lighting);
+  const slim =
+    flat[LEG_ROWS >> 1] * cut.widthScale < SLIM * sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
+  const { shading, creases } = shadeLeg(body, limb, [waist, reach], slim, lighting);
   const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
   // The two halves overlap along the middle seam, or the body would show through it.
   const seam = target[0].slice(0, SEAT_ROWS + 1).map((at) => point(at.x - SIDE_SIGN[limb.side] * 1.5, at.y));

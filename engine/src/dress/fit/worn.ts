@@ -32,7 +32,7 @@ export function wornBottomsWidth(body: Figure): (level: number) => number {
   const widths = levels.map((level) => {
     const { centre, across, halfWidth } = rowAt(body, level);
     const reaches = SIDE_SIGN.map((sign) =>
-      linspace(1.25 * halfWidth, halfWidth, 12).find((reach) =>
+      linspace(1.16 * halfWidth, halfWidth, 12).find((reach) =>
         [...BOTTOMS, Label.dress].includes(pick(labels, move(centre, scale(across, sign), reach))),
       ),
     );

@@ -1,10 +1,11 @@
-import type { Arm, Body, ColorPatch } from '../../body/types.ts';
+import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
 import { jointDistance, limbLength, limbTube } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, inside, outside, softened, under, type Stencil } from './patch.ts';
+import { allOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
 import { limbBeyond } from './zones.ts';
+import { boxAround, padBox } from '../../geometry/index.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; reach: number };
 
@@ -31,12 +32,15 @@ export function layerArm(
   const skin = body.bare.arms[arm.side];
   const reach = Math.max(0, ...sleeves.map((sleeve) => sleeve.reach));
   const belowArmpit = fadingIn(body, arm, BELOW_ARMPIT * body.unit);
-  const bare = sleeves.length ? limbBeyond(body, arm, reach - CUFF_OVERLAP * body.unit) : belowArmpit;
-  canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.6 });
+  const bare =
+    reach > (BELOW_ARMPIT + CUFF_OVERLAP) * body.unit
+      ? limbBeyond(body, arm, reach - CUFF_OVERLAP * body.unit)
+      : belowArmpit;
+  canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.8 });
   for (const { patch } of sleeves) {
     canvas.paint(patch, {
       only: visible,
-      shadow: 0.75,
+      shadow: 1,
       shadowOnly: fadingIn(body, arm, Math.min(reach, BELOW_ARMPIT * body.unit) * 0.6),
     });
   }
@@ -49,7 +53,7 @@ export function layerArm(
 }
 
 const fadingIn = (body: Body, arm: Arm, travelled: number): Stencil =>
-  softened(limbBeyond(body, arm, travelled), 0.03 * body.unit);
+  softened(limbBeyond(body, arm, travelled), 0.015 * body.unit);
 
 /** Whatever the photo shows of a hand stays in front, except under its own cuff. */
 export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSleeve[]): void {
@@ -61,4 +65,13 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
     shadow: 0.35,
     shadowOnly: softened(beyondWrist, 0.01 * body.unit),
   });
+}
+
+/** With the top left as it is, bare forearms stay in front of new bottoms. */
+export function layerOwnArms(canvas: Canvas, body: Body): void {
+  for (const arm of body.arms) {
+    const forearm = limbTube(arm, 0.7 * jointDistance(arm), limbLength(arm), 1.6);
+    const skin = softened(labelled(body, [Label.arm + arm.side, Label.accessory]), 0.7);
+    canvas.restoreIn(padBox(boxAround(forearm), 0, body), allOf(skin, inside(forearm)), { shadow: 0.5 });
+  }
 }

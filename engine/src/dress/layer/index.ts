@@ -4,7 +4,7 @@ import type { FittedOutfit } from '../fit/index.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { uncover } from '../uncover/index.ts';
-import { drawSleeves, layerArm, layerHand } from './arms.ts';
+import { drawSleeves, layerArm, layerHand, layerOwnArms } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms, layerLegs } from './lower.ts';
 import { EVERYWHERE, allOf, inside, outside, softened, under } from './patch.ts';
@@ -31,7 +31,11 @@ export function layerOutfit(
   if (shoes) layerShoes(canvas, body, shoes, newLegs);
   else if (newLegs) canvas.restore(body.foreground.shoes);
   if (uppers.length) layerSkin(canvas, body, uppers);
-  layerBase(canvas, body, outfit, lighting);
+  if (uppers.length) layerBase(canvas, body, outfit, lighting);
+  else if (bottom)
+    canvas.paint(body.outfit.inner, {
+      only: inside(trunkOutline(body, LEVEL.chest, bottom.waistLevel + 0.06, 1.2)),
+    });
 
   const layerWaist = () => {
     if (bottom) layerBottoms(canvas, body, bottom);
@@ -51,6 +55,7 @@ export function layerOutfit(
   }
   if (outer) canvas.paint(torsos[torsos.length - 1], { shadow: 1 });
 
+  if (bottom && !uppers.length) layerOwnArms(canvas, body);
   const sleeves = body.arms.map((arm) => drawSleeves(body, arm, uppers));
   for (const arm of uppers.length ? body.arms : []) {
     const forearm = softened(limbBeyond(body, arm, jointDistance(arm)), 0.01 * body.unit);

@@ -1,24 +1,32 @@
 import type { Figure, Limb } from '../../body/types.ts';
 import { SIDE_SIGN, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, jointDistance, limbLength } from '../fit/anatomy.ts';
-import { bump, donorAt, roundness, shadingMap, type Lighting } from './lighting.ts';
+import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
+import { donorAt, JOINT } from './atlas.ts';
 
 const MAP = { width: 56, height: 256 };
-const CREASE_GAIN = 0.16;
+const CREASE_GAIN = 0.21;
 const CROTCH_SHADOW = 0.3;
 
 /** `span` is the stretch of the leg from waist to hem; `across` runs from the inseam to the side. */
-export function shadeLeg(body: Figure, limb: Limb, span: Pair<number>, { atlas, light, relief }: Lighting) {
+export function shadeLeg(
+  body: Figure,
+  limb: Limb,
+  span: Pair<number>,
+  slim: boolean,
+  { atlas, light, relief }: Lighting,
+) {
   const bones = [0, jointDistance(limb), limbLength(limb)];
   const crotch = (LEVEL.crotch - LEVEL.hips) * body.torsoLength;
+  const donor = slim ? [atlas.leftSlimLeg, atlas.rightSlimLeg] : [atlas.leftLooseLeg, atlas.rightLooseLeg];
   const creases = shadingMap(MAP, (across, along) => {
     const travelled = lerp(...span, along);
-    const gain = smoothstep(-0.1 * body.unit, 0.15 * body.unit, travelled);
+    const gain = smoothstep(0, 0.12 * body.unit, travelled);
     return (
       CREASE_GAIN *
       relief *
       gain *
-      donorAt(atlas.leg[limb.side], across * 0.9, interpolate(travelled, bones, [0, 0.54, 1]))
+      donorAt(donor[limb.side], 0.05 + 0.72 * across, interpolate(travelled, bones, [0, JOINT, 1]))
     );
   });
   const shading = shadingMap(MAP, (across, along, index) => {

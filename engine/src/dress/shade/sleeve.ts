@@ -2,10 +2,12 @@ import type { Arm, Figure } from '../../body/types.ts';
 import { SIDE_SIGN, interpolate, lerp, linspace, smoothstep, valueAt } from '../../geometry/index.ts';
 import { jointDistance, limbBend, limbLength, sectionAt } from '../fit/anatomy.ts';
 import { SLEEVE_CAP } from '../fit/size.ts';
-import { bump, donorAt, roundness, shadingMap, type Lighting } from './lighting.ts';
+import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
+import { donorAt, JOINT } from './atlas.ts';
 
 const MAP = { width: 40, height: 192 };
-const CREASE_GAIN = 0.17;
+const CREASE_GAIN = 0.24;
+const UNDERARM_SHADOW = 0.6;
 const TOP_LIGHT = 0.3;
 
 /** `across` runs from the inner edge to the outer one. */
@@ -18,9 +20,14 @@ export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, ligh
 
   const creases = shadingMap(MAP, (across, along) => {
     const travelled = lerp(stops[0], reach, along);
-    const onArm = interpolate(travelled, bones, [0, 0.54, 1]);
-    const gain = smoothstep(0, 0.35 * body.unit, travelled) * (1 + 0.5 * bend * bump(onArm, 0.54, 0.2));
-    return CREASE_GAIN * relief * gain * donorAt(atlas.sleeve[arm.side], across * 0.92, onArm);
+    const onArm = interpolate(travelled, bones, [0, JOINT, 1]);
+    const gain = smoothstep(0, 0.35 * body.unit, travelled) * (1 + 0.5 * bend * bump(onArm, JOINT, 0.2));
+    return (
+      CREASE_GAIN *
+      relief *
+      gain *
+      donorAt(arm.side ? atlas.rightSleeve : atlas.leftSleeve, 0.2 + 0.62 * across, onArm)
+    );
   });
   const shading = shadingMap(MAP, (across, along, index) => {
     const row = along * (MAP.height - 1);
@@ -33,7 +40,9 @@ export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, ligh
     const side = light.side * valueAt(rightwards, row);
     const fromAbove =
       TOP_LIGHT * across * valueAt(upwards, row) + (0.14 * smoothstep(0.2, -0.08, down) * (across + 1)) / 2;
+    const underarm = UNDERARM_SHADOW * smoothstep(-0.45, -1, across) * bump(down, 0.33, 0.3);
     return (
+      -underarm +
       roundness(round, side) * lerp(0.6, 1, relief) +
       fromAbove +
       0.25 * light.side * SIDE_SIGN[arm.side] +
