@@ -1,14 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { useServer } from './support/index.ts';
+import { makeBuddies } from './support/rooms.ts';
+import { cardOf, idsOf, postPhoto } from './support/setCard.ts';
 
 const server = useServer();
 
 const signUp = (count: number) => Promise.all(Array.from({ length: count }, () => server.signUp()));
-const ids = ({ body }) => body.items.map(({ id }) => id);
-const cardOf = (owner, viewer = owner) => viewer.get(`/setcards/${owner.user.handle}`);
 const relation = async (viewer, other) => (await cardOf(other, viewer)).body.relation;
-const postPhoto = async (member, caption?) =>
-  (await member.post('/posts', { gallery: 'style', mediaUrl: await member.upload(), caption })).body;
 
 const command = (name: string, ...args: string[]) =>
   server.ctx.features
@@ -16,22 +14,17 @@ const command = (name: string, ...args: string[]) =>
     .find(({ usage }) => usage.split(' ')[0] === name)
     .run(server.ctx, ...args);
 
-async function befriend(one, other) {
-  await one.put(`/buddies/${other.id}`);
-  await other.put(`/buddies/${one.id}`);
-}
-
 describe('buddies', () => {
   it('counts a request only once it is accepted, and on both cards', async () => {
     const [ann, ben] = await signUp(2);
     await ann.put(`/buddies/${ben.id}`);
     expect((await ann.put(`/buddies/${ben.id}`)).body.relation).toBe('sent');
-    expect(ids(await ben.get('/buddies?relation=received'))).toEqual([ann.id]);
+    expect(idsOf(await ben.get('/buddies?relation=received'))).toEqual([ann.id]);
     expect((await ben.get('/activity/news')).body.buddyRequests).toBe(1);
     expect((await cardOf(ann)).body.stats.buddies).toBe(0);
 
     expect((await ben.put(`/buddies/${ann.id}`)).body.relation).toBe('buddies');
-    expect(ids(await ann.get('/buddies'))).toEqual([ben.id]);
+    expect(idsOf(await ann.get('/buddies'))).toEqual([ben.id]);
     expect([(await cardOf(ann)).body.stats.buddies, (await cardOf(ben)).body.stats.buddies]).toEqual([1, 1]);
 
     await ben.delete(`/buddies/${ann.id}`);
@@ -62,7 +55,7 @@ describe('buddies', () => {
     const [seeker] = await signUp(1);
     const ilker = await server.signUp({ handle: 'ilker_k' });
     await server.signUp({ handle: 'ilkerxk' });
-    const search = async (text) => ids(await seeker.get(`/members?q=${encodeURIComponent(text)}`));
+    const search = async (text) => idsOf(await seeker.get(`/members?q=${encodeURIComponent(text)}`));
     expect(await search(' @İLKER_')).toEqual([ilker.id]);
     expect(await search('%')).toEqual([]);
   });
@@ -71,7 +64,7 @@ describe('buddies', () => {
 describe('blocking', () => {
   it('hides each from the other at once, and parts them', async () => {
     const [ann, ben] = await signUp(2);
-    await befriend(ann, ben);
+    await makeBuddies(ann, ben);
     const posts = new Map([
       [ann, await postPhoto(ann)],
       [ben, await postPhoto(ben)],
@@ -86,10 +79,10 @@ describe('blocking', () => {
       expect((await viewer.get(`/posts/${posts.get(other).id}`)).status).toBe(404);
       expect((await viewer.get(posts.get(other).mediaUrl)).status).toBe(404);
       expect((await viewer.put(`/buddies/${other.id}`)).status).toBe(404);
-      expect(ids(await viewer.get(`/members?q=${other.user.handle}`))).toEqual([]);
+      expect(idsOf(await viewer.get(`/members?q=${other.user.handle}`))).toEqual([]);
       expect((await cardOf(viewer)).body.stats.buddies).toBe(0);
     }
-    expect([ids(await ann.get('/blocks')), ids(await ben.get('/blocks'))]).toEqual([[ben.id], []]);
+    expect([idsOf(await ann.get('/blocks')), idsOf(await ben.get('/blocks'))]).toEqual([[ben.id], []]);
   });
 
   it('is lifted only by the one who made it', async () => {
@@ -109,13 +102,13 @@ describe('blocking', () => {
     const seenBy = async (viewer) => {
       const { likeCount, commentCount } = (await viewer.get(`/posts/${id}`)).body;
       const lists = [await viewer.get(`/posts/${id}/likes`), await viewer.get(`/posts/${id}/comments`)];
-      return [likeCount, commentCount, ...lists.map((list) => ids(list).length)];
+      return [likeCount, commentCount, ...lists.map((list) => idsOf(list).length)];
     };
 
     await ann.put(`/blocks/${ben.id}`);
     expect(await seenBy(ann)).toEqual([0, 0, 0, 0]);
     expect(await seenBy(cem)).toEqual([1, 1, 1, 1]);
-    expect(ids(await ann.get('/activity'))).toEqual([]);
+    expect(idsOf(await ann.get('/activity'))).toEqual([]);
     expect((await ann.get('/activity/news')).body.activity).toBe(0);
 
     await ann.delete(`/blocks/${ben.id}`);
