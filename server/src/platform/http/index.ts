@@ -22,7 +22,8 @@ async function protect(app: Routes): Promise<void> {
       // The web app shows picked and fetched pictures from blob: URLs, and may be served over plain HTTP.
       directives: { imgSrc: OWN_AND_LOCAL, connectSrc: OWN_AND_LOCAL, upgradeInsecureRequests: null },
     },
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    // Any opener policy would cut Google's pop-up off from its opener when it comes back to this origin.
+    crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
   // Any origin may call: no cookie is involved, so a page can only use a token that it already has.
