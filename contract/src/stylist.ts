@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { idSchema } from './common.ts';
-import { CATEGORIES, COLORS, GARMENT_TYPES } from './garments.ts';
+import { CATEGORIES, COLORS, GARMENT_TYPES, type Category } from './garments.ts';
 import { itemAnalysisSchema } from './wardrobe/items.ts';
 import { outfitPieceSchema } from './wardrobe/outfits.ts';
 import { OCCASIONS } from './wardrobe/styles.ts';
 
 export const STYLIST_OUTFITS = 3;
 export const GAP_MIN_ITEMS = 5;
+
+export function canMakeOutfit(pieces: { category: Category }[]): boolean {
+  const owns = (category: Category) => pieces.some((piece) => piece.category === category);
+  return owns('dresses') || (owns('tops') && owns('bottoms'));
+}
 
 const REASON_CODES = [
   // How two colours relate.

@@ -4,6 +4,7 @@ import { CATEGORIES, COLORS, GARMENT_TYPES, PATTERNS, TAKES } from '../garments.
 import { mediaUrlSchema } from '../media.ts';
 import { pageQuerySchema } from '../paging.ts';
 import { TEXT_LIMITS, textSchema } from '../text.ts';
+import { CURRENCY_CODE } from './prices.ts';
 import { STYLES } from './styles.ts';
 
 export const CLOSET_MAX_ITEMS = 5000;
@@ -53,7 +54,7 @@ export const itemPatchSchema = z
     currency: z
       .string()
       .trim()
-      .regex(/^([A-Za-z]{3})?$/)
+      .refine((code) => code === '' || CURRENCY_CODE.test(code), 'A code such as EUR')
       .toUpperCase()
       .nullable(),
     size: shortText.nullable(),

@@ -3,6 +3,8 @@ import type { Language } from '../languages.ts';
 /** Three decimals hold every currency's smallest unit, and twelve digits survive as a JSON number. */
 export const PRICE_DIGITS = { whole: 9, decimals: 3 } as const;
 
+export const CURRENCY_CODE = /^[A-Z]{3}$/i;
+
 export type Price = { amount: number; currency: string | null };
 
 const CURRENCY_OF_SIGN: Record<string, string> = {
@@ -34,7 +36,7 @@ export function parsePrice(text: string, language: Language): Price | null {
   if (!digits || (before && after)) return null;
 
   const sign = before || after;
-  const currency = CURRENCY_OF_SIGN[sign] ?? (/^[A-Z]{3}$/.test(sign) ? sign : null);
+  const currency = CURRENCY_OF_SIGN[sign] ?? (CURRENCY_CODE.test(sign) ? sign : null);
   if (sign && !currency) return null;
 
   const amount = parseAmount(digits, language);

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import {
+  canMakeOutfit,
   GAP_MIN_ITEMS,
   STYLIST_OUTFITS,
   type GapAnalysis,
@@ -41,10 +42,11 @@ export async function suggestOutfits(
   ownerId: string,
   occasion: Occasion,
 ): Promise<Suggestions> {
-  const recent = await recall(ctx, ownerId, occasion);
-  const looks = composeLooks(await wardrobeOf(ctx, ownerId), { occasion, recent, random: Math.random });
-  if (looks.length === 0) throw new AppError('no_outfit_possible');
+  const wardrobe = await wardrobeOf(ctx, ownerId);
+  if (!canMakeOutfit(wardrobe)) throw new AppError('no_outfit_possible');
 
+  const recent = await recall(ctx, ownerId, occasion);
+  const looks = composeLooks(wardrobe, { occasion, recent, random: Math.random });
   const itemIds = looks.map((look) => look.map(({ itemId }) => itemId));
   await remember(ctx, ownerId, occasion, [...itemIds, ...recent]);
   const pieces = await piecesById(ctx, ownerId, itemIds.flat());

@@ -1,12 +1,24 @@
-import { unbuilt } from './unbuilt';
+import { ClosetScreen } from '../../screens/ClosetScreen';
+import { GapsScreen } from '../../screens/GapsScreen';
+import { ItemScreen } from '../../screens/ItemScreen';
+import { NewItemScreen, UploadedItemScreen } from '../../screens/NewItemScreen';
+import { OutfitBuilderScreen } from '../../screens/OutfitBuilderScreen';
+import { OutfitScreen } from '../../screens/OutfitScreen';
+import { OutfitsScreen } from '../../screens/OutfitsScreen';
+import { ShoppingCheckScreen } from '../../screens/ShoppingCheckScreen';
+import { StylistScreen } from '../../screens/StylistScreen';
 
-export const closetTab = { screen: unbuilt('Closet'), linking: 'closet' };
-export const stylistTab = { screen: unbuilt('Stylist'), linking: 'stylist' };
+export const closetTab = { screen: ClosetScreen, linking: 'closet' };
+export const stylistTab = { screen: StylistScreen, linking: 'stylist' };
 
 export const closetScreens = {
-  ItemForm: {
-    screen: unbuilt<{ itemId?: string; url?: string; take?: string }>('Item'),
-    linking: 'closet/edit',
-  },
-  OutfitBuilder: { screen: unbuilt<{ outfitId?: string } | undefined>('Outfit'), linking: 'outfits/build' },
+  // No link leads here, since a link must not choose a file to upload.
+  NewItem: { screen: NewItemScreen },
+  ItemForm: { screen: UploadedItemScreen, linking: 'closet/add' },
+  Item: { screen: ItemScreen, linking: 'closet/item/:id' },
+  Gaps: { screen: GapsScreen, linking: 'closet/gaps' },
+  ShoppingCheck: { screen: ShoppingCheckScreen, linking: 'closet/shopping-check' },
+  Outfits: { screen: OutfitsScreen, linking: 'outfits' },
+  OutfitBuilder: { screen: OutfitBuilderScreen, linking: 'outfits/build' },
+  Outfit: { screen: OutfitScreen, linking: 'outfits/:id' },
 };
