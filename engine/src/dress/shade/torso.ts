@@ -5,7 +5,7 @@ import type { ProfileRow } from '../fit/profile.ts';
 import { fluteAt, fluteDepth } from './flutes.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 import { donorAt } from './atlas.ts';
-import { foldShading, type Fold } from '../../body/folds.ts';
+import { foldShading, type Fold } from './folds.ts';
 
 const MAP = { width: 112, height: 144 };
 const UNDERARM_SHADOW = 0.25;
