@@ -141,7 +141,7 @@ export function placeTrunk(
         ...armpit,
         source: { ...armpit.source, y: neckY },
         level: neckLevel,
-        halfWidth: armpit.halfWidth * 1.1,
+        halfWidth: armpit.halfWidth * 1.02,
       };
   const byRows = placeByRows(body, [yoke, ...profile], zoom);
 

@@ -13,6 +13,7 @@ import {
 import { LEVEL, rowAt } from './anatomy.ts';
 import { hang } from './drape.ts';
 import type { UpperSize } from './size.ts';
+import { halfBetweenArmpits } from './armpit.ts';
 
 /** One row of the garment's trunk, and where it goes on the body. */
 export type ProfileRow = {
@@ -86,6 +87,10 @@ export function trunkProfile(
   const taper = TAPER[garment.layer] / TAPER_PER_STEP ** fit.ease;
   const fromBelow = hang(needed.toReversed(), 0.35 * rowHeight).reverse();
   const hung = smoothSeries(hang(fromBelow, taper * rowHeight), 1.5);
+
+  // An armhole has to start at the armpit, however far the chest reaches behind the arm.
+  const excess = garment.sleeves ? 0 : Math.max(0, hung[0] - halfBetweenArmpits(body) - ease);
+  levels.forEach((level, row) => (hung[row] -= excess * smoothstep(armpit + 0.3, armpit, level)));
 
   const { tuckedAt = Infinity } = underneath;
   return levels.map((level, row) => ({

@@ -5,7 +5,6 @@ import {
   bothSides,
   distance,
   dot,
-  lineLength,
   linspace,
   midpoint,
   mix,
@@ -25,8 +24,8 @@ import { traceHem } from './hem.ts';
 import type { Placement } from './placement.ts';
 import type { ProfileRow } from './profile.ts';
 import type { Shoulder } from './shoulder.ts';
-import { RIM_INSET, placesOf, rippledEdge, shadingAt, startingAt, withMargin } from './strip.ts';
-import { armpitOf } from './armpit.ts';
+import { RIM_INSET, placesOf, rippledEdge, shadingAt, withMargin } from './strip.ts';
+import { armpitOf, meetArm } from './armpit.ts';
 
 const HALF_COLUMNS = 20;
 /** The middle is there twice, so that the front can part. */
@@ -158,7 +157,7 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   const trunk = mesh.slice(YOKE_ROWS + (garment.sleeves ? 0 : 2));
   const [left, right] = bothSides((side) => {
     const edge = rippledEdge(trunk, side ? -1 : 0, creases, RIPPLE * body.unit);
-    return startingAt(edge, armpitOf(body, body.arms[side], edge[0]), (0.3 * body.unit) / lineLength(edge));
+    return meetArm(body, body.arms[side], edge);
   });
   const lower = [...right, ...placesOf(trunk[trunk.length - 1]).reverse(), ...left.toReversed()];
   const dip = move(neckline[neckline.length >> 1], body.neck.up, -0.05 * body.unit);
@@ -183,7 +182,7 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
       creases,
       borrowsFrom: [Label.top, Label.dress],
     },
-    armpits: [left[0], right[0]],
+    armpits: bothSides((side) => armpitOf(body, body.arms[side], [left, right][side][0])),
     neckline,
   };
 }

@@ -11,7 +11,7 @@ export type DrawnSleeve = { patch: ColorPatch; reach: number };
 
 /** In body units. */
 const CUFF_OVERLAP = 0.035;
-const BELOW_ARMPIT = 0.24;
+const BELOW_ARMPIT = 0.18;
 
 /** Innermost first. A sleeve that a longer one hides is left out. */
 export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnSleeve[] {

@@ -27,7 +27,7 @@ const EDGE_FALLOFF = 0.5;
 /** A cylinder darkens towards its edges, and more on the side away from the light. */
 export function roundness(across: number, sideLight: number): number {
   const squared = across * across;
-  return 0.08 - EDGE_FALLOFF * squared * (0.55 + 0.45 * squared) + 0.8 * sideLight * across;
+  return 0.15 - EDGE_FALLOFF * squared * (0.55 + 0.45 * squared) + 0.8 * sideLight * across;
 }
 
 /** A smooth bump that is 1 at `centre` and 0 at `radius` from it. */
