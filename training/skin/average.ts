@@ -8,7 +8,9 @@ import {
   maskOf,
   newPlane,
   planeOf,
+  shrink,
   valuesIn,
+  type Mask,
   type Grid,
   type Plane,
 } from '../../engine/src/image/index.ts';
@@ -16,11 +18,11 @@ import type { Unwrapped } from './unwrap.ts';
 
 /** Each sample's own level and side light are estimated against the last round's maps. */
 const ROUNDS = 5;
-const LEAST_SAMPLES = 4;
+const LEAST_SAMPLES = 14;
 const OUTLIER = 0.6;
 /** In cells of the map: what is finer than this comes from the donor. */
-const DETAIL_SIGMA = 11;
-const DETAIL_STRENGTH = 0.075;
+const DETAIL_SIGMA = 16;
+const DETAIL_STRENGTH = 0.11;
 
 export function mirrored<Kind extends Grid>(grid: Kind): Kind {
   return {
@@ -44,13 +46,16 @@ function lightOf({ brightness, seen }: Unwrapped, form: Plane, sideLight: Plane)
   return fitLine(valuesIn(sideLight, seen), valuesIn(rest, seen), 0.01);
 }
 
-export function averageSkin(samples: Unwrapped[], donors: Unwrapped[]): SkinMap {
+export function averageSkin(samples: Unwrapped[]): Omit<SkinMap, 'detail'> {
   const size = samples[0].seen;
   const at = (cell: number) => samples.flatMap(({ seen }, sample) => (seen.data[cell] ? [sample] : []));
   const witnesses = Array.from(size.data, (_, cell) => at(cell));
   const known = maskOf(size, (cell) => witnesses[cell].length >= LEAST_SAMPLES);
   const confidence = planeOf(size, (cell) => known.data[cell] * Math.min(1, witnesses[cell].length / 40));
-  const finish = (plane: Plane, sigma: number) => fill(maskedBlur(plane, confidence, sigma), confidence);
+  const finish = (plane: Plane, sigma: number) => {
+    const smooth = maskedBlur(plane, confidence, sigma);
+    return samples[0].part === 'trunk' ? fill(smooth, known) : continueUpwards(smooth, known);
+  };
 
   const ramp = planeOf(size, (_, x) => (2 * x) / (size.width - 1) - 1);
   let [form, sideLight] = [newPlane(size), ramp];
@@ -68,7 +73,7 @@ export function averageSkin(samples: Unwrapped[], donors: Unwrapped[]): SkinMap 
     });
     form = finish(
       planeOf(size, (cell) => lines[cell].level),
-      0.9,
+      1.5,
     );
     sideLight = finish(
       planeOf(size, (cell) => lines[cell].slope),
@@ -82,21 +87,30 @@ export function averageSkin(samples: Unwrapped[], donors: Unwrapped[]): SkinMap 
     (cell) =>
       mean(witnesses[cell].map((sample) => samples[sample].blush.data[cell] - usualBlush[sample])) || 0,
   );
-  return { form, sideLight, blush: finish(blush, 2), detail: detailOf(donors, form) };
+  return { form, sideLight, blush: finish(blush, 2) };
 }
 
-/** Each donor fills what the ones before it do not show. */
-function detailOf(donors: Unwrapped[], form: Plane): Plane {
-  const detail = newPlane(form);
-  for (const { brightness, seen } of donors.toReversed()) {
-    const rest = planeOf(form, (cell) => brightness.data[cell] - form.data[cell]);
-    const [near, broad] = [maskedBlur(rest, seen, 0.8), maskedBlur(rest, seen, DETAIL_SIGMA)];
-    const relief = planeOf(form, (cell) => near.data[cell] - broad.data[cell]);
+/** Hardly any photo shows the top of a thigh or the inside of a shoulder, so the skin below stands in. */
+function continueUpwards(plane: Plane, known: Mask): Plane {
+  const { width, height, data } = plane;
+  const usable = shrink(known, 6).data;
+  for (let cell = (height >> 1) * width; cell >= 0; cell--)
+    if (!usable[cell]) data[cell] = data[cell + width];
+  return blur(plane, 1);
+}
+
+/** Knees, elbows and collarbones, averaged over the donors that show each place. */
+export function detailOf(donors: Unwrapped[]): Plane {
+  const [total, weight] = [newPlane(donors[0].seen), newPlane(donors[0].seen)];
+  for (const { brightness, seen } of donors) {
+    const [near, broad] = [maskedBlur(brightness, seen, 0.7), maskedBlur(brightness, seen, DETAIL_SIGMA)];
+    const relief = planeOf(seen, (cell) => near.data[cell] - broad.data[cell]);
     const strength = Math.sqrt(mean(valuesIn(relief, seen).map((value) => value ** 2)));
     blur(seen, 3).data.forEach((inside, cell) => {
-      const own = DETAIL_STRENGTH * clamp(relief.data[cell] / strength, -2.5, 2.2);
-      detail.data[cell] += (own - detail.data[cell]) * smoothstep(0.55, 1, inside);
+      const share = smoothstep(0.6, 1, inside);
+      total.data[cell] += share * DETAIL_STRENGTH * clamp(relief.data[cell] / strength, -2.5, 2.2);
+      weight.data[cell] += share;
     });
   }
-  return detail;
+  return planeOf(total, (cell) => total.data[cell] / Math.max(1, weight.data[cell]));
 }

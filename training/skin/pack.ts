@@ -1,25 +1,51 @@
-import { SKIN_LAYERS, SKIN_MAP_STEPS, SKIN_PARTS, type SkinPart } from '../../engine/src/body/skin/maps.ts';
+import { SKIN_LAYERS, SKIN_MAP_STEPS, type SkinMap, type SkinPart } from '../../engine/src/body/skin/maps.ts';
 import { clamp } from '../../engine/src/geometry/index.ts';
-import { averageSkin, mirrored } from './average.ts';
+import { planeOf } from '../../engine/src/image/index.ts';
+import { averageSkin, detailOf, mirrored } from './average.ts';
 import type { Unwrapped } from './unwrap.ts';
 
-/** Sharp, evenly lit skin without jewellery, chosen by a model from contact sheets. After the colon: which limb. */
-const DONORS: Record<SkinPart, string[]> = {
-  arm: ['0039:0', '0374:1'],
-  leg: ['0318:1', '0308:0'],
-  trunk: ['0304', '0206'],
+/**
+ * Sharp, evenly lit skin without jewellery, chosen by a model from contact sheets; after the colon, which limb.
+ * Left and right differ, since a mirror image would give the drawing away.
+ */
+const DONORS = {
+  arm: [['0338:0'], ['0374:1']],
+  leg: [['0554:0'], ['0173:1']],
+  trunk: ['0304', '0206', '0175', '0039', '0361'],
 };
+/** Averaging loses the dark rim of a round limb, because the photos' backgrounds leak into it. */
+const RIM_SHADE = 0.42;
+/** Street light overstates how much brighter the chest is than the throat. */
+const TRUNK_CONTRAST = 0.55;
 
 /** The contents of `skin.bin`. */
 export function packSkinMaps(unwrapped: Unwrapped[]): Int8Array {
-  const values = SKIN_PARTS.flatMap((part) => {
-    const samples = unwrapped.filter((sample) => sample.part === part);
-    const donors = DONORS[part].flatMap((name) => samples.filter((sample) => sample.name === name));
-    const map = averageSkin(part === 'trunk' ? [...samples, ...samples.map(otherWayRound)] : samples, donors);
-    return SKIN_LAYERS.flatMap((layer) => [...map[layer].data]);
+  const samplesOf = (part: SkinPart) => unwrapped.filter((sample) => sample.part === part);
+  const detail = (part: SkinPart, names: string[]) =>
+    detailOf(samplesOf(part).filter(({ name }) => names.includes(name)));
+  const limbs = (['arm', 'leg'] as const).flatMap((part) => {
+    const average = averageSkin(samplesOf(part));
+    const form = planeOf(
+      average.form,
+      (cell, x) =>
+        average.form.data[cell] + RIM_SHADE * (0.25 - Math.abs((2 * x) / (average.form.width - 1) - 1) ** 3),
+    );
+    const [left, right] = DONORS[part].map((names) => ({ ...average, form, detail: detail(part, names) }));
+    return [leftOf(left), right];
   });
+  const chests = averageSkin([...samplesOf('trunk'), ...samplesOf('trunk').map(otherWayRound)]);
+  const form = planeOf(chests.form, (cell) => TRUNK_CONTRAST * chests.form.data[cell]);
+  const maps = [...limbs, { ...chests, form, detail: detail('trunk', DONORS.trunk) }];
+  const values = maps.flatMap((map) => SKIN_LAYERS.flatMap((layer) => [...map[layer].data]));
   return Int8Array.from(values, (value) => clamp(Math.round(value * SKIN_MAP_STEPS), -127, 127));
 }
+
+const leftOf = ({ form, sideLight, blush, detail }: SkinMap): SkinMap => ({
+  form: mirrored(form),
+  sideLight: mirrored({ ...sideLight, data: sideLight.data.map((value) => -value) }),
+  blush: mirrored(blush),
+  detail: mirrored(detail),
+});
 
 const otherWayRound = (sample: Unwrapped): Unwrapped => ({
   ...sample,

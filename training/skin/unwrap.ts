@@ -9,6 +9,7 @@ import { splitSkin } from '../../engine/src/body/parse/splitSkin.ts';
 import { findPeople } from '../../engine/src/body/pose/people.ts';
 import { completeSkeleton } from '../../engine/src/body/pose/skeleton.ts';
 import { trunkFrame } from '../../engine/src/body/skin/chart.ts';
+import { BLACK_LEVEL } from '../../engine/src/body/skin/complexion.ts';
 import { SKIN_MAP_SIZES, type SkinPart } from '../../engine/src/body/skin/maps.ts';
 import { Label, type Figure, type Limb } from '../../engine/src/body/types.ts';
 import { move, pointAt, valueAt, type Point } from '../../engine/src/geometry/index.ts';
@@ -36,11 +37,11 @@ export type Unwrapped = { name: string; part: SkinPart; brightness: Plane; blush
 const CCP = { background: 0, hair: 19, skin: 41 };
 const LEAST_SKIN_PIXELS = 11_000;
 const LEAST_BARE_SECTIONS = 16;
-const LEAST_BARE_CHEST = 0.07;
+const LEAST_BARE_CHEST = 0.035;
 const MAX_YAW = 0.45;
 /** Limbs are read a little inside their outline, where no background mixes in. */
 const INSET = 0.88;
-const BLACK_LEVEL = 0.004;
+const HEM_SHADOW_ROWS = 10;
 
 type Locate = (across: number, along: number) => Point;
 
@@ -113,11 +114,13 @@ function unwrap(name: string, part: SkinPart, linear: Rgb, skin: Mask, locate: L
     planeOf(size, (index) => Math.log(sample(plane, places[index].x, places[index].y) + BLACK_LEVEL));
   const [red, green] = [logOf(linear[0]), logOf(linear[1])];
   const clear = shrink(skin, part === 'trunk' ? 3 : 1);
+  const shows = (index: number) => pick(clear, places[index]);
+  const underHem = part === 'trunk' ? 0 : HEM_SHADOW_ROWS * size.width;
   return {
     name,
     part,
     brightness: logOf(luma(linear)),
     blush: planeOf(size, (index) => red.data[index] - green.data[index]),
-    seen: maskOf(size, (index) => pick(clear, places[index])),
+    seen: maskOf(size, (index) => shows(index) && shows(Math.max(index % size.width, index - underHem))),
   };
 }

@@ -12,6 +12,8 @@ const TINT_SHARE = 0.3;
 const MAX_TINT = 0.1;
 const MAX_SIDE_LIGHT = 0.4;
 const MAX_GRAIN = 0.008;
+/** Quantiles come back in single precision. */
+const ROUNDING = 1e-6;
 
 export const linearAt = ({ data }: Pixels, index: number): Triple => [
   LINEAR_OF_BYTE[data[3 * index]],
@@ -44,7 +46,7 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
 }
 
 function tintOf(colors: Triple[], levels: number[]): Triple {
-  const brightFrom = quantile(levels, 0.75);
+  const brightFrom = quantile(levels, 0.75) - ROUNDING;
   const bright = colors.filter((_, index) => levels[index] >= brightFrom);
   const level = mean(bright.map((color) => lumaOf(...color)));
   const gain = (channel: number) =>

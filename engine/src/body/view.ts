@@ -55,7 +55,6 @@ export function colorPatch(view: View, picture: Pixels, coverage: Grid): ColorPa
   });
   const data = new Uint8Array(4 * alpha.length);
   for (let index = 0; index < alpha.length; index++) {
-    if (!alpha[index]) continue;
     for (let channel = 0; channel < 3; channel++) data[4 * index + channel] = colors[3 * index + channel];
     data[4 * index + 3] = alpha[index];
   }

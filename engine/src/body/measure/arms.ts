@@ -21,8 +21,10 @@ import { pointsNear } from './nearby.ts';
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
   [0, 0.25, 0.6, 0.95, 1.25, 1.6, 1.9, 2],
-  [0.088, 0.093, 0.087, 0.072, 0.079, 0.061, 0.046, 0.046],
+  [0.084, 0.088, 0.082, 0.071, 0.075, 0.061, 0.048, 0.049],
 );
+/** How far the muscles put its middle outside the bone. */
+const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.012, 0.007, -0.002, 0.006, 0]);
 /** Wrists and ankles gain less with the build than the rest of a limb. */
 export const FLESHINESS = limbProfile([0, 0.7, 1.3, 2], [1, 1, 0.8, 0.45]);
 
@@ -39,6 +41,7 @@ export function measureArm(labels: Mask, skeleton: Skeleton, side: Side, build: 
     side,
     joints: [shoulders[side], elbows[side], wrists[side]],
     radii: ARM_RADII.map((radius, index) => radius * unit * build ** FLESHINESS[index]),
+    bulges: ARM_BULGES.map((bulge) => bulge * unit),
     skin: [armLabel(side), Label.accessory],
     covering: CLOTHES,
   });

@@ -9,10 +9,12 @@ import { pointsNear } from './nearby.ts';
 
 /** An average leg's radius, and the half-width of the hips above it, in body units. */
 const LEG_RADII = limbProfile(
-  [0, 0.3, 0.6, 0.9, 1.05, 1.32, 1.6, 1.85, 2],
-  [0.17, 0.162, 0.136, 0.104, 0.098, 0.11, 0.083, 0.057, 0.058],
+  [0, 0.3, 0.6, 0.9, 1.08, 1.32, 1.6, 1.85, 2],
+  [0.176, 0.163, 0.137, 0.107, 0.099, 0.11, 0.085, 0.056, 0.06],
 );
-const USUAL_HIP = 0.33;
+/** How far the muscles put its middle outside the bone. */
+const LEG_BULGES = limbProfile([0, 0.5, 0.9, 1.3, 1.7, 2], [0, 0, -0.008, 0.014, 0.007, 0]);
+const USUAL_HIP = 0.355;
 const SHOE_SEARCH = 0.16;
 const SHOE_OPENING = 0.06;
 const FARTHEST_SHIFT = 0.08;
@@ -26,6 +28,7 @@ export function measureLeg(labels: Mask, skeleton: Skeleton, side: Side, hips: T
     side,
     joints: [root, knees[side], ankles[side]],
     radii,
+    bulges: LEG_BULGES.map((bulge) => bulge * unit),
     skin: [legLabel(side)],
     covering: [Label.legwear, Label.shoes, ...LEGS],
   });

@@ -32,8 +32,9 @@ export const limbProfile = (stops: number[], values: number[]): number[] =>
 export type LimbGuess = {
   side: Side;
   joints: [Point, Point, Point];
-  /** The expected radius at each section. */
+  /** At each section: the expected radius, and how far the middle is expected outside the bone. */
   radii: number[];
+  bulges: number[];
   /** The labels of this limb's skin, and of everything that follows its shape. */
   skin: number[];
   covering: number[];
@@ -64,12 +65,10 @@ export function measureLimb(labels: Mask, guess: LimbGuess): Limb {
     if (!sightings[index - 1]?.bare && !sightings[index + 1]?.bare) sighting.bare = null;
   });
   const radii = estimateRadii(sightings, guess.radii);
-  const offsets = smoothReadings(
-    sightings.map((sighting, index) => offsetReading(sighting, radii[index])),
-    2,
-    0,
-    0.03,
+  const readings = sightings.map((sighting, index) =>
+    offsetReading(sighting, radii[index], guess.bulges[index]),
   );
+  const offsets = smoothReadings(readings, 2, 0, 0.03).map((offset, index) => offset + guess.bulges[index]);
   const centres = bone.map((at, index) => move(at, outwards[index], offsets[index]));
   const distances = arcLengths(centres);
   const sections = sightings.map(({ worn, bare }, index): LimbSection => ({
@@ -121,8 +120,8 @@ function estimateRadii(sightings: Sighting[], expected: number[]): number[] {
   return smoothReadings(readings, 1.4, girth, 0.001).map((ratio, index) => ratio * expected[index]);
 }
 
-function offsetReading({ worn, bare }: Sighting, radius: number): Reading {
-  if (bare) return { value: bare.offset, weight: 4 };
+function offsetReading({ worn, bare }: Sighting, radius: number, bulge: number): Reading {
+  if (bare) return { value: bare.offset - bulge, weight: 4 };
   if (worn.outer === null) return UNSEEN;
   if (worn.inner !== null) return { value: (worn.outer - worn.inner) / 2, weight: 1 };
   return { value: clamp(0, worn.outer - LOOSEST_FIT * radius, worn.outer - radius - 1), weight: 0.4 };

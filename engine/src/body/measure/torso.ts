@@ -36,7 +36,7 @@ const [ARMPIT, WAIST, HIPS, CROTCH] = [0.3, 0.62, 1, 1.2];
 const USUAL_SHAPE = { stops: [0, ARMPIT, WAIST, HIPS, CROTCH], widths: [0.46, 0.44, 0.41, 0.5, 0.51] };
 /** In body units. */
 const USUAL_SHOULDERS = 0.66;
-const USUAL_TRUNK = 0.29;
+const USUAL_TRUNK = 0.31;
 /** A coat says little about the body in it, so it may add at most this much. */
 const WIDEST = { inCoat: 1.14, otherwise: 1.6 };
 const HIPS_OVER_WAIST = 1.2;

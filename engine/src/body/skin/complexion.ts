@@ -1,10 +1,19 @@
-import { clamp, mean, median, quantile } from '../../geometry/index.ts';
-import { LINEAR_OF_BYTE, lumaOf, shrink, withLabels, type Mask, type Triple } from '../../image/index.ts';
-import { SKIN } from '../labels.ts';
+import { clamp, mean, median, quantile, sum } from '../../geometry/index.ts';
+import {
+  LINEAR_OF_BYTE,
+  lumaOf,
+  shrink,
+  withLabels,
+  type Mask,
+  type Pixels,
+  type Triple,
+} from '../../image/index.ts';
+import { ARMS, LEGS, SKIN } from '../labels.ts';
 import type { View } from '../view.ts';
 
 /** How this person's skin answers to light. Colours are logarithms of linear light. */
 export type Complexion = {
+  /** The colour of a bare arm. */
   tone: Triple;
   /** How fast each channel rises with brightness: shadows are redder than highlights, most of all on dark skin. */
   response: Triple;
@@ -15,44 +24,74 @@ export type Complexion = {
 export const BLACK_LEVEL = 0.004;
 export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLACK_LEVEL));
 
-const SAMPLES = 4000;
-/** In square body units. With this much bare limb, the face, which has make-up and stubble, is left out. */
-const ENOUGH_SKIN = 0.035;
-/** Between the quartiles of log brightness, on a typical person in soft light. */
+/**
+ * How each region's colour differs from the same person's arms, and how well it predicts them, by area.
+ * The hues are medians over CCP's photos. The brightness is half of theirs, as streets are darker near the ground.
+ */
+export const REGIONS = {
+  arms: { offset: [0, 0, 0], trust: 1 },
+  legs: { offset: [-0.15, -0.26, -0.34], trust: 0.3 },
+  chest: { offset: [-0.12, -0.18, -0.24], trust: 0.3 },
+  face: { offset: [-0.12, -0.22, -0.26], trust: 0.35 },
+} satisfies Record<string, { offset: Triple; trust: number }>;
+type Region = keyof typeof REGIONS;
+
+const SAMPLES = 2000;
+const FEWEST_PIXELS = 20;
+/** Between the 30th and 80th percentiles of log brightness, on a typical person in soft light. */
 const USUAL_SPREAD = 0.5;
-const MAX_HUE_SHIFT = 0.22;
+const MAX_HUE_SHIFT = 0.2;
 const NEUTRAL: Complexion = { tone: [-1, -1.45, -1.75], response: [1, 1, 1], contrast: 1 };
+
+export const perChannel = (value: (channel: 0 | 1 | 2) => number): Triple => [value(0), value(1), value(2)];
 
 export function measureComplexion({ picture, labels, unit }: View, head: Mask): Complexion {
   const { data: skin } = shrink(withLabels(labels, ...SKIN), 0.008 * unit);
-  const [face, rest]: number[][] = [[], []];
-  for (let index = 0; index < skin.length; index++)
-    if (skin[index]) (head.data[index] ? face : rest).push(index);
-  const pixels = rest.length > ENOUGH_SKIN * unit ** 2 ? rest : rest.concat(face);
-  if (pixels.length < 20) return NEUTRAL;
+  const pixels: Record<Region, number[]> = { arms: [], legs: [], chest: [], face: [] };
+  for (let index = 0; index < skin.length; index++) {
+    if (!skin[index]) continue;
+    const label = labels.data[index];
+    pixels[
+      ARMS.includes(label) ? 'arms' : LEGS.includes(label) ? 'legs' : head.data[index] ? 'face' : 'chest'
+    ].push(index);
+  }
+  const readings = (Object.keys(REGIONS) as Region[])
+    .filter((region) => pixels[region].length >= FEWEST_PIXELS)
+    .map((region) => ({
+      ...REGIONS[region],
+      ...readRegion(picture, pixels[region]),
+      weight: REGIONS[region].trust * pixels[region].length,
+    }));
+  if (!readings.length) return NEUTRAL;
+  const average = (value: (reading: (typeof readings)[number]) => number) =>
+    sum(readings.map((reading) => reading.weight * value(reading))) /
+    sum(readings.map(({ weight }) => weight));
+  return {
+    tone: perChannel((channel) => average(({ tone, offset }) => tone[channel] - offset[channel])),
+    response: perChannel((channel) => average(({ response }) => response[channel])),
+    contrast: average(({ contrast }) => contrast),
+  };
+}
+
+function readRegion({ data }: Pixels, pixels: number[]): Complexion {
   const stride = Math.ceil(pixels.length / SAMPLES);
   const colors = pixels
     .filter((_, at) => at % stride === 0)
-    .map((index): Triple => {
-      const [red, green, blue] = picture.data.subarray(3 * index);
-      return [LOG_OF_BYTE[red], LOG_OF_BYTE[green], LOG_OF_BYTE[blue]];
-    });
+    .map((index) => perChannel((channel) => LOG_OF_BYTE[data[3 * index + channel]]));
   const levels = colors.map((color) => lumaOf(...color));
   const between = (low: number, high: number): Triple => {
-    const [from, to] = [quantile(levels, low), quantile(levels, high)];
+    const [from, to] = [quantile(levels, low) - 1e-4, quantile(levels, high) + 1e-4];
     const chosen = colors.filter((_, at) => levels[at] >= from && levels[at] <= to);
     return perChannel((channel) => median(chosen.map((color) => color[channel])));
   };
   const [shadow, highlight] = [between(0.15, 0.4), between(0.65, 0.95)];
-  const rise = perChannel((channel) => highlight[channel] - shadow[channel] + 0.05);
+  const rise = perChannel((channel) => Math.max(0, highlight[channel] - shadow[channel]) + 0.05);
   const spread = quantile(levels, 0.8) - quantile(levels, 0.3);
   return {
     tone: between(0.35, 0.8),
     response: perChannel((channel) =>
       clamp(rise[channel] / mean(rise), 1 - MAX_HUE_SHIFT, 1 + MAX_HUE_SHIFT),
     ),
-    contrast: clamp(Math.sqrt(spread / USUAL_SPREAD), 0.8, 1.35),
+    contrast: clamp(Math.sqrt(spread / USUAL_SPREAD), 0.85, 1.4),
   };
 }
-
-export const perChannel = (value: (channel: 0 | 1 | 2) => number): Triple => [value(0), value(1), value(2)];

@@ -13,7 +13,7 @@ import { armLabel, ARMS, CLOTHES, legLabel } from '../labels.ts';
 import { Label, type Arm, type ColorPatch, type Figure, type Light, type Limb } from '../types.ts';
 import { soften, viewOf, type View } from '../view.ts';
 import { limbChart, type Chart } from './chart.ts';
-import type { Complexion } from './complexion.ts';
+import { REGIONS, type Complexion } from './complexion.ts';
 import type { SkinMaps } from './maps.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
 import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
@@ -30,8 +30,8 @@ type Survey = { view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[]
 
 /** In body units: room for the hand or foot, and how far the old hem's shadow falls on real skin. */
 const KINDS = {
-  arm: { labelOf: armLabel, margin: 0.36, hemShadow: 0.05 },
-  leg: { labelOf: legLabel, margin: 0.3, hemShadow: 0.11 },
+  arm: { labelOf: armLabel, offset: REGIONS.arms.offset, margin: 0.36, hemShadow: 0.05 },
+  leg: { labelOf: legLabel, offset: REGIONS.legs.offset, margin: 0.3, hemShadow: 0.11 },
 };
 type Kind = keyof typeof KINDS;
 
@@ -53,7 +53,7 @@ export function bareLimbs(source: SkinSource, kind: Kind): Pair<ColorPatch> {
   const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
     const { view, chart, layers, swatches } = surveys[side];
-    const texture = shadeSkin(maps[kind], side === 0, complexion, light.side);
+    const texture = shadeSkin(maps[kind][side], complexion, KINDS[kind].offset, light.side);
     matchSwatches(matchSwatches(texture, together, PAIR_SCALES), swatches, OWN_SCALES);
     if (kind === 'arm') shapeArm(figure.arms[side], chart, layers, texture);
     return paintSkin(view, chart, texture, layers, light.grain);

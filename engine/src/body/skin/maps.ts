@@ -1,8 +1,8 @@
-import type { Size } from '../../geometry/index.ts';
+import { bothSides, type Pair, type Size } from '../../geometry/index.ts';
 import type { Plane } from '../../image/index.ts';
 import { readWeights } from '../../models/onnx.ts';
 
-/** How real skin is shaded over the chart of one part of the body. Limbs are those on the picture's right. */
+/** How real skin is shaded over the chart of one part of the body.  */
 export type SkinMap = {
   /** Log brightness in even light, averaged over many people. */
   form: Plane;
@@ -20,10 +20,9 @@ export const SKIN_MAP_SIZES = {
   trunk: { width: 160, height: 256 },
 } satisfies Record<string, Size>;
 export type SkinPart = keyof typeof SKIN_MAP_SIZES;
-export type SkinMaps = Record<SkinPart, SkinMap>;
+export type SkinMaps = { arm: Pair<SkinMap>; leg: Pair<SkinMap>; trunk: SkinMap };
 
-/** `skin.bin` holds each part's layers in these orders, as signed bytes of `1 / SKIN_MAP_STEPS`. */
-export const SKIN_PARTS = ['arm', 'leg', 'trunk'] as const;
+/** `skin.bin` holds the arms, the legs and the trunk, each as these layers of signed bytes of `1 / SKIN_MAP_STEPS`. */
 export const SKIN_LAYERS = ['form', 'sideLight', 'blush', 'detail'] as const;
 export const SKIN_MAP_STEPS = 100;
 
@@ -41,6 +40,10 @@ function unpack(file: Buffer): SkinMaps {
     return { ...size, data };
   };
   const nextMap = (part: SkinPart) =>
-    Object.fromEntries(SKIN_LAYERS.map((layer) => [layer, nextPlane(SKIN_MAP_SIZES[part])]));
-  return Object.fromEntries(SKIN_PARTS.map((part) => [part, nextMap(part)])) as SkinMaps;
+    Object.fromEntries(SKIN_LAYERS.map((layer) => [layer, nextPlane(SKIN_MAP_SIZES[part])])) as SkinMap;
+  return {
+    arm: bothSides(() => nextMap('arm')),
+    leg: bothSides(() => nextMap('leg')),
+    trunk: nextMap('trunk'),
+  };
 }

@@ -1,7 +1,7 @@
 import { newPlane, planeOf, srgbOf, type Plane, type Rgb } from '../../image/index.ts';
 import type { ColorPatch } from '../types.ts';
 import { colorPatch, type View } from '../view.ts';
-import type { Chart } from './chart.ts';
+import { UNCHARTED, type Chart } from './chart.ts';
 import { BLACK_LEVEL } from './complexion.ts';
 import { sampleChart } from './texture.ts';
 
@@ -30,8 +30,9 @@ export function paintSkin(
   for (let index = 0; index < coverage.data.length; index++) {
     const added = drawn.data[index] * (1 - real.data[index]);
     coverage.data[index] = real.data[index] + added;
-    if (added <= 0) continue;
-    const share = added / coverage.data[index];
+    // Skin is also drawn just outside the outline, or compression would smear the old clothes into its edge.
+    if (real.data[index] >= 1 || (!added && chart.depth.data[index] <= UNCHARTED)) continue;
+    const share = coverage.data[index] ? added / coverage.data[index] : 1;
     const noise = 255 * Math.sqrt(3) * grain * noiseAt(index);
     for (let channel = 0; channel < 3; channel++) {
       const painted = sampleChart(colors[channel], chart.across.data[index], chart.along.data[index]) + noise;

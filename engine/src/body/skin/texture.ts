@@ -22,7 +22,7 @@ export type Swatch = { across: number; along: number; color: Triple; weight: num
 export type Scale = Size & { doubt: number };
 
 const SWATCHES = 5000;
-const DETAIL_GAIN = 1;
+
 const BLUSH_SHARES: Triple = [0.6, -0.4, -0.2];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = 0.55;
@@ -33,28 +33,22 @@ export const sampleChart = (plane: Plane, across: number, along: number): number
 /** The part's skin over its chart in log linear light, from this person's complexion and the photo's light. */
 export function shadeSkin(
   map: SkinMap,
-  mirrored: boolean,
   { tone, response, contrast }: Complexion,
-  sideLight: number,
+  offset: Triple,
+  side: number,
 ): Rgb {
-  const { width } = map.form;
-  const at = (index: number, x: number) => (mirrored ? index + width - 1 - 2 * x : index);
-  const shading = planeOf(map.form, (index, x) => {
-    const cell = at(index, x);
-    return (
-      contrast * (map.form.data[cell] + DETAIL_GAIN * map.detail.data[cell]) +
-      (mirrored ? -1 : 1) * sideLight * map.sideLight.data[cell]
+  const { form, detail, sideLight, blush } = map;
+  const shading = planeOf(
+    form,
+    (cell) => contrast * (form.data[cell] + detail.data[cell]) + side * sideLight.data[cell],
+  );
+  return rgbOf((channel) => {
+    const base = tone[channel] + offset[channel];
+    return planeOf(
+      form,
+      (cell) => base + response[channel] * shading.data[cell] + BLUSH_SHARES[channel] * blush.data[cell],
     );
   });
-  return rgbOf((channel) =>
-    planeOf(
-      shading,
-      (index, x) =>
-        tone[channel] +
-        response[channel] * shading.data[index] +
-        BLUSH_SHARES[channel] * map.blush.data[at(index, x)],
-    ),
-  );
 }
 
 export function swatchesOf({ picture }: View, chart: Chart, clear: Mask, unit: number): Swatch[] {

@@ -31,6 +31,7 @@ import { headMask } from '../scene/foreground.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
 import { inView, soften, viewOf } from '../view.ts';
 import { trunkChart } from './chart.ts';
+import { REGIONS } from './complexion.ts';
 import type { SkinSource } from './limbs.ts';
 import { paintSkin } from './paint.ts';
 import { matchSwatches, shadeSkin, swatchesOf, type Scale } from './texture.ts';
@@ -105,7 +106,7 @@ export function bareTrunk({ photo, figure, light, complexion, maps }: SkinSource
   const inner = shrink(without(skin, head), 0.007 * unit).data;
   const clear = maskOf(labels, (index) => inner[index] && toCollar[index] > 0.5 * COLLAR_SHADOW * unit);
   const texture = matchSwatches(
-    shadeSkin(maps.trunk, false, complexion, light.side),
+    shadeSkin(maps.trunk, complexion, REGIONS.chest.offset, light.side),
     swatchesOf(view, chart, clear, unit),
     SCALES,
   );
