@@ -4,9 +4,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { REACTION_KINDS, roomSocketPath, SOCKET_BURST } from '#contract';
+import { garmentPhoto } from '../../fixtures/garments.ts';
 import { useServer } from './support/index.ts';
 import { plainItem, postSelfie, roomOf } from './support/rooms.ts';
 import { enter, rawSocket, soon } from './support/roomVisits.ts';
+import { addBodyPhoto, fromPhoto, tryOnToEnd } from './support/tryOns.ts';
 
 const server = useServer();
 
@@ -71,6 +73,21 @@ test('a repeated placement adds nothing, and a deleted item leaves the canvas', 
   await ann.delete(`/outfits/${outfit.id}`);
   await soon(shown).toEqual([]);
   expect((await bob.get(bottom.imageUrl)).status).toBe(404);
+});
+
+test('a try-on is seen by the room that it was sent to, until it is deleted', async () => {
+  const room = await roomOf([ann, bob]);
+  const guest = await enter(server, bob, room);
+  const bodyPhotoUrl = await addBodyPhoto(ann);
+  const tryOn = await tryOnToEnd(ann, fromPhoto(await ann.upload(await garmentPhoto('t_shirt'))));
+  await ann.post(`/rooms/${room.id}/objects`, { refType: 'tryon', refId: tryOn.id });
+  await soon(() => guest.seen().objects).toMatchObject([{ photoUrl: tryOn.resultUrl }]);
+  const statusOf = async (url) => (await bob.get(url)).status;
+  expect([await statusOf(tryOn.resultUrl), await statusOf(bodyPhotoUrl)]).toEqual([200, 404]);
+
+  await ann.delete(`/tryons/${tryOn.id}`);
+  await soon(() => guest.seen().objects).toEqual([]);
+  expect(await statusOf(tryOn.resultUrl)).toBe(404);
 });
 
 test('malformed, long, rapid and oversized events are refused without harming the room', async () => {

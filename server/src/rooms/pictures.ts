@@ -4,6 +4,7 @@ import { piecesToWear } from '../closet/pieces.ts';
 import { ownPicture } from '../media/pictures.ts';
 import type { Context } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
+import { finishedTryOn } from '../tryOn/tryOns.ts';
 import { isRoomOf } from './access.ts';
 import { canvasObjects } from './tables.ts';
 
@@ -15,7 +16,8 @@ export async function picturesOf(
 ): Promise<Pick<CanvasObject, 'photoUrl' | 'pieces'>> {
   if (refType === 'selfie') return { photoUrl: (await ownPicture(ctx, ownerId, refId)).url, pieces: [] };
   if (!idSchema.safeParse(refId).success) throw new AppError('invalid_request', { field: 'refId' });
-  if (refType === 'tryon') throw new AppError('not_found');
+  if (refType === 'tryon')
+    return { photoUrl: (await finishedTryOn(ctx, ownerId, refId)).resultUrl, pieces: [] };
   return { photoUrl: null, pieces: await piecesToWear(ctx, ownerId, refType, refId) };
 }
 
