@@ -3,8 +3,10 @@ import { useEffect, useMemo } from 'react';
 import type { BrandTally, CardPicture, CardPictureRequest, SetCard, User } from '#contract';
 import { api } from '../services/api';
 import { errorStatus } from '../services/errors';
+import { loadPicture } from '../services/pictures';
 import { queryRoots } from '../services/queryKeys';
 import { socialKeys } from '../services/socialKeys';
+import { picturePath } from '../utils/picturePath';
 import { useMe } from './useMe';
 import { usePaged } from './usePaged';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
@@ -47,11 +49,16 @@ export function useBrands(handle: string) {
 export function useSetCardPicture(slot: CardPicture) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (request: CardPictureRequest) => api.put<User>(`/me/${slot}`, request),
+    mutationFn: async (request: CardPictureRequest) => {
+      const user = await api.put<User>(`/me/${slot}`, request);
+      // Fetched before the card shows again, which would otherwise flash empty.
+      const path = picturePath(user[`${slot}Url`] ?? '', slot === 'cover' ? 'medium' : 'thumb');
+      await loadPicture(path).catch(() => undefined);
+      return user;
+    },
     onSuccess: async (user) => {
       await client.cancelQueries({ queryKey: queryRoots.me });
       client.setQueryData(queryRoots.me, user);
-      void client.invalidateQueries({ queryKey: socialKeys.posts, refetchType: 'none' });
     },
   });
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { TEXT_LIMITS, type BuddyList } from '#contract';
+import { InviteButton } from '../components/buddies/InviteButton';
 import { OwnBuddies } from '../components/buddies/OwnBuddies';
 import { SearchResults } from '../components/buddies/SearchResults';
 import { BackHeader } from '../components/common/BackHeader';
@@ -25,7 +26,7 @@ export function BuddiesScreen({ route }: StaticScreenProps<{ list?: BuddyList } 
   const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
 
   return (
-    <Screen header={<BackHeader title={t('buddies.title')} />}>
+    <Screen header={<BackHeader title={t('buddies.title')} />} footer={search ? undefined : <InviteButton />}>
       <View style={styles.search}>
         <Field
           hideLabel
