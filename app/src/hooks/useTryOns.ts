@@ -79,8 +79,8 @@ async function deleteForGood(client: QueryClient, ids: string[]) {
     listKey,
     editPages<TryOn>((entries) => entries.filter(({ id }) => !gone.includes(id))),
   );
-  // Links, posts and canvas objects go with a look.
-  for (const queryKey of [queryRoots.tryOns, queryRoots.setCard, queryRoots.rooms]) {
+  // Links and canvas objects go with a look.
+  for (const queryKey of [queryRoots.tryOns, queryRoots.rooms]) {
     void client.invalidateQueries({ queryKey });
   }
   const failure = failures.find(Boolean);

@@ -12,6 +12,10 @@ const VARIANTS = {
   danger: { fill: colors.dangerSoft, ink: 'danger' },
 } as const;
 
+// A disabled main button stays easy to read, since its label may say what it is waiting for.
+const DISABLED = {
+ primary: { fill: colors.tile, ink: 'muted' }, other: { fill: colors.tile, ink: 'faint' } } as const;
+
 type Props = {
   label: string;
   /** What a screen reader says, where the label is cut short. */
@@ -36,7 +40,7 @@ export function Button({
   disabled,
   style,
 }: Props) {
-  const { fill, ink } = disabled ? ({ fill: colors.tile, ink: 'muted' } as const) : VARIANTS[variant];
+  const { fill, ink } = disabled ? DISABLED[variant === 'primary' ? 'primary' : 'other'] : VARIANTS[variant];
 
   return (
     <Touchable

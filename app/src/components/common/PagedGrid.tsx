@@ -52,7 +52,7 @@ export function PagedGrid<Entry extends object>(props: Props<Entry>) {
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={query.data === undefined ? <QueryFallback query={query} /> : empty}
+      ListEmptyComponent={<View style={!header && styles.empty}>{query.data === undefined ? <QueryFallback query={query} /> : empty}</View>}
       ListFooterComponent={query.hasNextPage ? <QueryFallback query={query} /> : null}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1.5}
@@ -68,5 +68,6 @@ export function PagedGrid<Entry extends object>(props: Props<Entry>) {
 
 const styles = StyleSheet.create({
   cell: { padding: GAP / 2 },
+  empty: { paddingTop: 2 * space.xxl },
   header: { marginHorizontal: -MARGIN },
 });

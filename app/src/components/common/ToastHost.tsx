@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const ABOVE_TAB_BAR = 80;
+const BELOW_HEADER = 64;
 
 /** Draws the toast that `showToast` is showing. */
 export function ToastHost() {
@@ -25,14 +26,17 @@ export function ToastHost() {
     return () => subscription.remove();
   }, [toast]);
 
+  // An action belongs within the thumb's reach. Plain news goes up top, clear of buttons and the keyboard.
+  const edge = toast?.action ? { bottom: insets.bottom + ABOVE_TAB_BAR } : { top: insets.top + BELOW_HEADER };
+
   return (
-    <View aria-live="polite" style={[styles.place, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+    <View aria-live="polite" style={[styles.place, edge]}>
       {toast && (
         <Animated.View
           key={toast.message}
           entering={FadeInDown.duration(180)}
           testID="toast"
-          style={styles.toast}
+          style={[styles.toast, !toast.action && styles.compact]}
         >
           {toast.tone === 'error' && <Icon name="error-outline" size={20} color="accent" />}
           <AppText variant="small" color="onDark" style={styles.message}>
@@ -62,6 +66,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.chip,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingVertical: 14, pointerEvents: 'none' },
+  compact: { alignSelf: 'center', maxWidth: '100%' },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14, pointerEvents: 'none' },
   action: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
 });

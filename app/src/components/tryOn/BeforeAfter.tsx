@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -11,7 +11,7 @@ import { Picture } from '../common/Picture';
 import { Touchable } from '../common/Touchable';
 import { PhotoTag } from './PhotoTag';
 
-type Props = { tryOn: TryOn };
+type Props = { tryOn: TryOn; fit: 'cover' | 'contain'; /** Moves the line out of the way. */ showsResult: boolean };
 
 const REVEAL = { duration: 650 };
 const FLIP = { duration: 350 };
@@ -21,7 +21,7 @@ const HANDLE_REACH = TOUCH_SIZE / 2 + space.sm;
  * The result over the body photo, parted by a line that follows the finger. Both zoom as one; zoomed in, a drag
  * moves the picture unless it starts on the line. Tapping the handle flips between the two.
  */
-export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash } }: Props) {
+export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash }, fit, showsResult }: Props) {
   const { t } = useTranslation('tryOn');
   const zoom = useZoom();
   const { size, camera } = zoom;
@@ -37,6 +37,10 @@ export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash } }: Prop
     if (!isRevealed.current) split.set(withTiming(0, REVEAL));
     isRevealed.current = true;
   }
+
+  useEffect(() => {
+    if (showsResult) split.set(withTiming(0, FLIP));
+  }, [showsResult, split]);
 
   const hasBefore = beforeUrl !== null;
   const drag = Gesture.Pan()
@@ -66,12 +70,11 @@ export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash } }: Prop
   return (
     <GestureDetector gesture={Gesture.Simultaneous(gesture, drag)}>
       <View ref={frame} onLayout={onLayout} testID="look" style={styles.frame}>
-        <Picture url={null} thumbhash={thumbhash} style={StyleSheet.absoluteFill} />
         <Animated.View style={[StyleSheet.absoluteFill, afterZoom]}>
           <Picture
-            url={resultUrl}
+            url={resultUrl} thumbhash={thumbhash}
             label={t('look.picture')}
-            fit="contain"
+            fit={fit}
             recyclingKey={null}
             transition={0}
             onLoad={handleLoad}
@@ -83,9 +86,8 @@ export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash } }: Prop
           <>
             <Animated.View testID="before" style={[styles.window, windowStyle]}>
               <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
-                <Picture url={null} thumbhash={thumbhash} style={StyleSheet.absoluteFill} />
                 <Animated.View style={[StyleSheet.absoluteFill, beforeZoom]}>
-                  <Picture url={beforeUrl} fit="contain" transition={0} style={styles.layer} />
+                  <Picture url={beforeUrl} fit={fit} transition={0} style={styles.layer} />
                 </Animated.View>
                 <PhotoTag text={t('look.before')} style={styles.beforeTag} />
               </Animated.View>
@@ -108,7 +110,7 @@ export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash } }: Prop
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.tile },
+  frame: { flex: 1, overflow: 'hidden' },
   layer: { flex: 1 },
   window: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   line: { position: 'absolute', top: 0, bottom: 0, right: 0, width: 2, backgroundColor: colors.page },

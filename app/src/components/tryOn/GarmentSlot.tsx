@@ -31,7 +31,7 @@ export function GarmentSlot({ garment, isDropTarget, disabled, onPress }: Props)
       label={label}
       prompt={prompt}
       highlighted={isDropTarget}
-      disabled={disabled}
+      working={isWorking} disabled={disabled}
       onPress={onPress}
     >
       {reading ? (

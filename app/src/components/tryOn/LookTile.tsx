@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { TryOn } from '#contract';
 import { usePieceName } from '../../hooks/usePieceName';
 import { colors, PORTRAIT, radius } from '../../styles/theme';
+import { fillsFrame } from '../../utils/framing';
 import { Icon } from '../common/Icon';
+import { Picture } from '../common/Picture';
 import { Touchable } from '../common/Touchable';
 import { FullFigure } from './FullFigure';
 
@@ -18,6 +20,7 @@ type Props = {
 export function LookTile({ tryOn, onPress, onLongPress, selected }: Props) {
   const { t } = useTranslation('tryOn');
   const nameOf = usePieceName();
+  const picture = { url: tryOn.resultUrl, size: 'thumb', thumbhash: tryOn.thumbhash } as const;
   const isSelecting = selected !== undefined;
 
   return (
@@ -29,7 +32,7 @@ export function LookTile({ tryOn, onPress, onLongPress, selected }: Props) {
       onLongPress={onLongPress}
       style={styles.tile}
     >
-      <FullFigure url={tryOn.resultUrl} size="thumb" thumbhash={tryOn.thumbhash} />
+      {fillsFrame(tryOn.aspect ?? PORTRAIT, PORTRAIT) ? <Picture {...picture} style={StyleSheet.absoluteFill} /> : <FullFigure {...picture} />}
       {selected && <View style={styles.border} />}
       {isSelecting && (
         <View style={[styles.mark, selected && styles.marked]}>

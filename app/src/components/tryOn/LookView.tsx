@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useDismissKey } from '../../hooks/useDismissKey';
 import { useFit } from '../../hooks/useFit';
 import { useDeleteTryOns } from '../../hooks/useTryOns';
-import { radius, space } from '../../styles/theme';
+import { colors, PORTRAIT, radius, space } from '../../styles/theme';
 import type { Look } from '../../types/tryOn';
+import { frameWithin } from '../../utils/framing';
 import { BackHeader } from '../common/BackHeader';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
@@ -24,6 +25,7 @@ export function LookView({ look }: Props) {
   const { fit, adjust, isRedrawing } = useFit(look);
   const [isAdjusting, setAdjusting] = useState(false);
   const [isFullScreen, setFullScreen] = useState(false);
+  const [room, setRoom] = useState({ width: 0, height: 0 });
   useDismissKey(isFullScreen, () => setFullScreen(false));
 
   function handleDelete() {
@@ -47,8 +49,8 @@ export function LookView({ look }: Props) {
 
   return (
     <Screen header={!isFullScreen && header}>
-      <View style={[styles.stage, !isFullScreen && styles.framed]}>
-        <BeforeAfter tryOn={look} />
+      <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={[styles.room, isFullScreen && styles.wholeRoom]}><View style={isFullScreen ? StyleSheet.absoluteFill : [styles.frame, frameWithin(room, look.aspect ?? PORTRAIT)]}>
+        <BeforeAfter tryOn={look} fit={isFullScreen ? 'contain' : 'cover'} showsResult={isAdjusting} />
         {isRedrawing && <PhotoTag busy text={t('fit.redrawing')} style={styles.status} />}
         <IconButton
           icon={isFullScreen ? 'close-fullscreen' : 'open-in-full'}
@@ -57,15 +59,16 @@ export function LookView({ look }: Props) {
           onPress={() => setFullScreen(!isFullScreen)}
           style={styles.expand}
         />
-      </View>
+      </View></View>
       {!isFullScreen && panel}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
-  framed: { marginHorizontal: space.lg, borderRadius: radius.md },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: space.lg },
+  wholeRoom: { marginHorizontal: 0, backgroundColor: colors.ink },
+  frame: { position: 'absolute', overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.tile },
   status: { bottom: space.sm, left: space.sm },
   expand: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChosenGarment } from '../../hooks/useChosenGarment';
 import { usePieceName } from '../../hooks/usePieceName';
-import { space, TOUCH_SIZE } from '../../styles/theme';
+import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -13,11 +13,12 @@ import { TypeSheet } from './TypeSheet';
 type Props = { garment: ChosenGarment; disabled: boolean };
 
 /** What was recognised, with the ways to correct it. */
-export function Recognition({ garment: { choice, reading, correct }, disabled }: Props) {
+export function Recognition({ garment: { choice, reading, isWorking, correct }, disabled }: Props) {
   const { t } = useTranslation('tryOn');
   const nameOf = usePieceName();
   const [isCorrecting, setCorrecting] = useState(false);
-  if (!choice || !reading) return null;
+  // Holds the line's place, so that Generate does not move just as it becomes ready.
+  if (!choice || !reading) return isWorking && <View style={styles.line}><View style={styles.placeholder} /></View>;
 
   const { pieces, name, takes = [] } = reading;
   const canCorrect = choice.garmentSource === 'photo' && pieces.length === 1;
@@ -72,6 +73,7 @@ const styles = StyleSheet.create({
     marginBottom: -space.xs,
   },
   disabled: { pointerEvents: 'none' },
+  placeholder: { width: 132, height: 14, borderRadius: radius.round, backgroundColor: colors.tile },
   name: { flex: 1 },
   correct: { paddingRight: 0 },
 });

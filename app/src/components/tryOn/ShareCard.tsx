@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { colors, PORTRAIT, radius, space } from '../../styles/theme';
 import type { Look, ShareForm } from '../../types/tryOn';
+import { frameWithin } from '../../utils/framing';
 import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';
-import { FullFigure } from './FullFigure';
 import { PhotoTag } from './PhotoTag';
 
 type Props = {
@@ -20,6 +20,8 @@ type Props = {
 export const CARD_PIXEL_RATIO = 3;
 
 const PANE_HEIGHT = 480;
+// Story apps lay their own controls over the top and bottom edges.
+const STORY_ROOM = { width: 312, height: 472 };
 const MARGIN = space.md;
 const MOST_PIECES = 4;
 
@@ -43,10 +45,10 @@ export function ShareCard({ look, form, onReady, ref }: Props) {
   };
 
   const renderPane = (side: 'before' | 'after') => (
-    <View style={styles.pane}>
-      <FullFigure
+    <View style={[styles.pane, form === 'story' ? frameWithin(STORY_ROOM, look.aspect ?? PORTRAIT) : styles.fill]}>
+      <Picture style={styles.fill}
         url={side === 'before' ? look.beforeUrl : look.resultUrl}
-        thumbhash={look.thumbhash}
+        
         transition={0}
         onLoad={markDrawn(side)}
       />
@@ -70,7 +72,7 @@ export function ShareCard({ look, form, onReady, ref }: Props) {
                 fit="contain"
                 transition={0}
                 onLoad={markDrawn(`piece${index}`)}
-                style={styles.cutout}
+                style={styles.fill}
               />
             </View>
           ))}
@@ -90,18 +92,17 @@ export function ShareCard({ look, form, onReady, ref }: Props) {
 const styles = StyleSheet.create({
   photo: {},
   beforeAfter: { flexDirection: 'row', gap: MARGIN, padding: MARGIN, backgroundColor: colors.page },
-  // Story apps lay their own controls over the top and bottom edges.
   story: {
     gap: space.md,
     paddingHorizontal: space.xl,
     paddingVertical: 48,
     backgroundColor: colors.accentSoft,
   },
-  pane: { flex: 1, overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.tile },
+  pane: { overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.tile },
   tag: { top: space.md, left: space.md },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  footer: { width: STORY_ROOM.width, flexDirection: 'row', alignItems: 'center', gap: 6 },
   piece: { width: 60, height: 60, padding: 6, borderRadius: radius.md, backgroundColor: colors.page },
   smallPiece: { width: 42, height: 52, padding: space.xs },
-  cutout: { flex: 1 },
+  fill: { flex: 1 },
   handle: { flex: 1, textAlign: 'right' },
 });

@@ -13,11 +13,12 @@ type Props = PropsWithChildren<{
   /** Shown in place of the children while the slot is empty. */
   prompt?: { icon: IconName; text: string };
   highlighted?: boolean;
+  working?: boolean;
   disabled?: boolean;
 }>;
 
 /** One of the two 3:4 pickers. */
-export function Slot({ title, label, onPress, prompt, highlighted, disabled, children }: Props) {
+export function Slot({ title, label, onPress, prompt, highlighted, working, disabled, children }: Props) {
   return (
     <View style={styles.slot}>
       <AppText variant="strong">{title}</AppText>
@@ -34,7 +35,7 @@ export function Slot({ title, label, onPress, prompt, highlighted, disabled, chi
         ) : (
           children
         )}
-        {!prompt && !disabled && (
+        {!prompt && !disabled && !working && (
           <View style={styles.swap}>
             <Icon name="edit" size={16} />
           </View>
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
   prompt: { paddingHorizontal: space.md },
   swap: {
     position: 'absolute',
-    top: 6,
+    bottom: 6,
     right: 6,
     padding: 6,
     borderRadius: radius.round,

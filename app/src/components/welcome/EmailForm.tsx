@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ComponentProps } from 'react';
 import { HANDLE_LENGTH, PASSWORD_LENGTH, signUpSchema } from '#contract';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useSignIn } from '../../hooks/useSignIn';
@@ -50,7 +49,7 @@ export function EmailForm({ mode, onModeChange, inviteCode }: Props) {
       },
     );
   }
-  const handleSubmit = () => void form.handleSubmit(send)();
+  const handleSubmit = () => signIn.isPending || void form.handleSubmit(send)();
 
   function handleSwitch() {
     signIn.reset();
