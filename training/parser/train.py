@@ -16,7 +16,7 @@ from training.parser.features import TRAINING_SETS, VALIDATION_SET, cached
 from training.parser.network import Parser
 from training.parser.score import score
 
-EPOCHS = 10
+EPOCHS = 8
 BATCH = 8
 LEARNING_RATE = 5e-3
 CHANNEL_DROPOUT = 0.15

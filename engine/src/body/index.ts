@@ -38,13 +38,14 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
   const light = measureLight(photo, figure);
   const complexion = measureComplexion(view, headMask(view, figure));
   const skin = { photo, figure, light, complexion, maps: await loadSkinMaps() };
+  const arms = bareLimbs(skin, 'arm');
   return {
     ...figure,
     pixels: photo.data,
     light,
     folds: await findFolds(view),
     plate: paintPlate(view),
-    bare: { trunk: bareTrunk(skin), arms: bareLimbs(skin, 'arm'), legs: bareLimbs(skin, 'leg') },
+    bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLimbs(skin, 'leg') },
     outfit: splitOutfit(view, figure),
     foreground: cutForeground(photo, figure, view),
   };

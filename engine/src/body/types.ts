@@ -62,6 +62,8 @@ export type Arm = Limb & {
   handVisible: boolean;
   /** Whether the forearm passes behind the torso. */
   behind: boolean;
+  /** Whether the person is turned so far that the upper arm is behind the torso too. */
+  far: boolean;
 };
 
 /** Row `i` lies `i / ROWS_PER_TORSO` torso lengths below the shoulders; the hips are at 1, the last row at 3. */

@@ -30,10 +30,12 @@ export const FLESHINESS = limbProfile([0, 0.7, 1.3, 2], [1, 1, 0.8, 0.45]);
 
 /** In body units, and square body units. */
 const HAND_SEARCH = 0.24;
-const SMALLEST_HAND = 0.0025;
+const SMALLEST_HAND = 0.003;
 const CUFF_DEPTH = 0.04;
-const POCKET_INSET = 0.04;
-const POCKET_REACH = 0.2;
+const BEHIND_HIP = 0.075;
+const FARTHEST_FROM_HIP = 0.3;
+/** In torso lengths. Above this, a hidden hand is tucked under the other arm. */
+const LOWEST_CROSSED = 0.62;
 
 export function measureArm(labels: Mask, skeleton: Skeleton, side: Side, build: number): Arm {
   const { shoulders, elbows, wrists, unit } = skeleton;
@@ -46,7 +48,7 @@ export function measureArm(labels: Mask, skeleton: Skeleton, side: Side, build: 
     covering: CLOTHES,
   });
   const hand = pointsNear(labels, [armLabel(side), Label.accessory], endOf(limb).centre, HAND_SEARCH * unit);
-  const arm = { ...limb, handVisible: hand.length > SMALLEST_HAND * unit ** 2, behind: false };
+  const arm = { ...limb, handVisible: hand.length > SMALLEST_HAND * unit ** 2, behind: false, far: false };
   return arm.handVisible && bareCount(arm, 1.3, 1.8) < 3 ? joinHand(arm, hand, unit) : arm;
 }
 
@@ -65,18 +67,17 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
   return bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading))));
 }
 
-/** With no hand in sight, the arm ends in a pocket or behind the back, never in the air. */
-export function hideHand(arm: Arm, torso: TorsoRow[], skeleton: Skeleton): Arm {
-  if (arm.handVisible || bareCount(arm, 1.4, 2) > 0) return arm;
+/** A hand that is out of sight goes behind the back, which suits any garment; a pocket would not. */
+export function hideHand(arm: Arm, torso: TorsoRow[], unit: number): Arm {
+  if (arm.handVisible) return arm;
   const wrist = endOf(arm).centre;
   const level = argMin(torso.map(({ centre }) => Math.abs(centre.y - wrist.y)));
-  const isLowered = level > 0.62 * ROWS_PER_TORSO;
+  const isLowered = level > LOWEST_CROSSED * ROWS_PER_TORSO;
   if (!isLowered) return arm;
   const { centre, halfWidth } = torso[level];
   const sign = SIDE_SIGN[arm.side];
-  const outside = sign * (wrist.x - centre.x) - (halfWidth - POCKET_INSET * skeleton.unit);
-  const behind = skeleton.wrists[arm.side].depth > skeleton.elbows[arm.side].depth;
-  const pocketed =
-    outside > 0 && outside < POCKET_REACH * skeleton.unit ? bendTowards(arm, point(-sign * outside, 0)) : arm;
-  return { ...pocketed, behind };
+  const outside = sign * (wrist.x - centre.x) - (halfWidth - BEHIND_HIP * unit);
+  if (outside > FARTHEST_FROM_HIP * unit) return arm;
+  const canMove = outside > 0 && bareCount(arm, 1.2, 2) === 0;
+  return { ...(canMove ? bendTowards(arm, point(-sign * outside, 0)) : arm), behind: true };
 }

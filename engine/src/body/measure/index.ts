@@ -1,4 +1,4 @@
-import { bothSides, clamp, distance, point, type Point } from '../../geometry/index.ts';
+import { bothSides, clamp, distance, point, SIDE_SIGN, type Point } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
 import { torsoLength } from '../pose/people.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
@@ -12,6 +12,7 @@ import { buildOf, measureTorso, spanLegs } from './torso.ts';
 /** BlazePose overstates depth by about this factor. */
 const DEPTH_EXAGGERATION = 2.6;
 const MAX_YAW = 1.1;
+const FAR_ARM_YAW = 0.7;
 
 export function measureFigure(labels: Mask, skeleton: Skeleton): Figure {
   const { unit, ankles, heels, toes } = skeleton;
@@ -19,10 +20,11 @@ export function measureFigure(labels: Mask, skeleton: Skeleton): Figure {
   const averageArms = bothSides((side) => measureArm(labels, skeleton, side, 1));
   const trunk = measureTorso(labels, skeleton, averageArms);
   const build = buildOf(trunk, unit);
-  const legs = bothSides((side) => measureLeg(labels, skeleton, side, trunk[ROWS_PER_TORSO]));
+  const legs = bothSides((side) => measureLeg(labels, skeleton, side, trunk[ROWS_PER_TORSO], build));
   const torso = spanLegs(trunk, legs);
   const head = measureHead(labels, skeleton);
   const neck = measureNeck(labels, skeleton, head);
+  const yaw = yawOf(skeleton);
   const plain = ({ x, y }: Point) => point(x, y);
   return {
     width: labels.width,
@@ -34,14 +36,17 @@ export function measureFigure(labels: Mask, skeleton: Skeleton): Figure {
     shoulders: measureShoulders(labels, skeleton, neck),
     neck,
     head,
-    arms: bothSides((side) => hideHand(measureArm(labels, skeleton, side, build), torso, skeleton)),
+    arms: bothSides((side) => ({
+      ...hideHand(measureArm(labels, skeleton, side, build), torso, unit),
+      far: SIDE_SIGN[side] * yaw > FAR_ARM_YAW,
+    })),
     legs,
     feet: bothSides((side) => ({
       ankle: plain(ankles[side]),
       heel: plain(heels[side]),
       toe: plain(toes[side]),
     })),
-    yaw: yawOf(skeleton),
+    yaw,
   };
 }
 

@@ -1,6 +1,18 @@
-import { centroid, clamp, move, point, SIDE_SIGN, type Side } from '../../geometry/index.ts';
+import {
+  centroid,
+  clamp,
+  lerp,
+  mix,
+  move,
+  point,
+  SIDE_SIGN,
+  smoothstep,
+  sum,
+  type Point,
+  type Side,
+} from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { legLabel, LEGS } from '../labels.ts';
+import { GARMENTS, legLabel, LEGS, reach } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, type Limb, type TorsoRow } from '../types.ts';
 import { FLESHINESS } from './arms.ts';
@@ -15,24 +27,44 @@ const LEG_RADII = limbProfile(
 /** How far the muscles put its middle outside the bone. */
 const LEG_BULGES = limbProfile([0, 0.5, 0.9, 1.3, 1.7, 2], [0, 0, -0.008, 0.014, 0.007, 0]);
 const USUAL_HIP = 0.355;
+/** The width of cloth across the knee at which its place becomes a guess. */
+const HIDDEN_KNEE = { from: 0.52, to: 0.7 };
+const THIGH_SHARE = 0.52;
 const SHOE_SEARCH = 0.16;
 const SHOE_OPENING = 0.06;
 const FARTHEST_SHIFT = 0.08;
 
-export function measureLeg(labels: Mask, skeleton: Skeleton, side: Side, hips: TorsoRow): Limb {
+export function measureLeg(
+  labels: Mask,
+  skeleton: Skeleton,
+  side: Side,
+  hips: TorsoRow,
+  build: number,
+): Limb {
   const { knees, ankles, unit } = skeleton;
-  const girth = clamp(hips.halfWidth / (USUAL_HIP * unit), 0.88, 1.5);
+  const girth = clamp(lerp(hips.halfWidth / (USUAL_HIP * unit), build, 0.5), 0.9, 1.5);
   const radii = LEG_RADII.map((radius, index) => radius * unit * girth ** FLESHINESS[index]);
-  const root = move(hips.centre, hips.across, SIDE_SIGN[side] * (hips.halfWidth - radii[0]));
+  const root = move(
+    hips.centre,
+    hips.across,
+    SIDE_SIGN[side] * Math.max(hips.halfWidth - radii[0], 0.8 * radii[0]),
+  );
   const leg = measureLimb(labels, {
     side,
-    joints: [root, knees[side], ankles[side]],
+    joints: [root, likelyKnee(labels, root, knees[side], ankles[side], unit), ankles[side]],
     radii,
     bulges: LEG_BULGES.map((bulge) => bulge * unit),
     skin: [legLabel(side)],
     covering: [Label.legwear, Label.shoes, ...LEGS],
   });
   return bareCount(leg, 1.45, 1.8) ? leg : joinShoe(leg, labels, unit);
+}
+
+/** Under a skirt or wide trousers the pose network only guesses, and people mostly stand with straight legs. */
+function likelyKnee(labels: Mask, hip: Point, knee: Point, ankle: Point, unit: number): Point {
+  const width = sum(SIDE_SIGN.map((sign) => reach(labels, GARMENTS, knee, point(sign, 0), unit).length));
+  const straight = mix(hip, ankle, THIGH_SHARE);
+  return mix(knee, straight, 0.7 * smoothstep(HIDDEN_KNEE.from * unit, HIDDEN_KNEE.to * unit, width));
 }
 
 /** A covered leg must end in the opening of its shoe. */

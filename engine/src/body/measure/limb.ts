@@ -1,5 +1,7 @@
 import {
   arcLengths,
+  blurSeries,
+  lerp,
   clamp,
   interpolate,
   linspace,
@@ -11,6 +13,7 @@ import {
   SIDE_SIGN,
   smoothLine,
   smoothSeries,
+  smoothstep,
   tangents,
   type Point,
   type Side,
@@ -68,7 +71,14 @@ export function measureLimb(labels: Mask, guess: LimbGuess): Limb {
   const readings = sightings.map((sighting, index) =>
     offsetReading(sighting, radii[index], guess.bulges[index]),
   );
-  const offsets = smoothReadings(readings, 2, 0, 0.03).map((offset, index) => offset + guess.bulges[index]);
+  const [close, broad] = [smoothReadings(readings, 1.8, 0, 0.03), smoothReadings(readings, 4, 0, 0.05)];
+  const nearSkin = blurSeries(
+    sightings.map(({ bare }) => (bare ? 1 : 0)),
+    2.5,
+  );
+  const offsets = guess.bulges.map(
+    (bulge, index) => bulge + lerp(broad[index], close[index], Math.min(1, 3 * nearSkin[index])),
+  );
   const centres = bone.map((at, index) => move(at, outwards[index], offsets[index]));
   const distances = arcLengths(centres);
   const sections = sightings.map(({ worn, bare }, index): LimbSection => ({
@@ -115,7 +125,7 @@ function estimateRadii(sightings: Sighting[], expected: number[]): number[] {
     if (bare) return { value: bare.radius / expected[index], weight: 1 };
     if (worn.outer === null || worn.inner === null) return { value: girth, weight: 0.08 };
     const inside = (worn.outer + worn.inner) / 2 / CLOTH_EASE / expected[index];
-    return { value: clamp(inside, 0.85 * girth, girth), weight: 0.15 };
+    return { value: clamp(inside, 0.88 * girth, girth), weight: 0.1 };
   });
   return smoothReadings(readings, 1.4, girth, 0.001).map((ratio, index) => ratio * expected[index]);
 }
@@ -123,7 +133,11 @@ function estimateRadii(sightings: Sighting[], expected: number[]): number[] {
 function offsetReading({ worn, bare }: Sighting, radius: number, bulge: number): Reading {
   if (bare) return { value: bare.offset - bulge, weight: 4 };
   if (worn.outer === null) return UNSEEN;
-  if (worn.inner !== null) return { value: (worn.outer - worn.inner) / 2, weight: 1 };
+  if (worn.inner !== null) {
+    // Loose cloth hangs as it likes, and says little about where the limb is.
+    const looseness = (worn.outer + worn.inner) / 2 / radius;
+    return { value: (worn.outer - worn.inner) / 2, weight: smoothstep(1.7, 1.2, looseness) };
+  }
   return { value: clamp(0, worn.outer - LOOSEST_FIT * radius, worn.outer - radius - 1), weight: 0.4 };
 }
 

@@ -36,9 +36,12 @@ const [ARMPIT, WAIST, HIPS, CROTCH] = [0.3, 0.62, 1, 1.2];
 const USUAL_SHAPE = { stops: [0, ARMPIT, WAIST, HIPS, CROTCH], widths: [0.46, 0.44, 0.41, 0.5, 0.51] };
 /** In body units. */
 const USUAL_SHOULDERS = 0.66;
-const USUAL_TRUNK = 0.31;
+const USUAL_TRUNK = 0.3;
 /** A coat says little about the body in it, so it may add at most this much. */
 const WIDEST = { inCoat: 1.14, otherwise: 1.6 };
+/** The share of the outline's width that is cloth and air. */
+const CLOTH_EASE = 0.025;
+const RIBS_OVER_SHOULDERS = 0.46;
 const HIPS_OVER_WAIST = 1.2;
 const TRUNK = [...CLOTHES, ...LEGS, Label.skin, Label.accessory, Label.hair];
 
@@ -61,6 +64,16 @@ export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Arm>):
     labels,
     usual,
     usual.map((_, index) => (leftWidths[index] + rightWidths[index]) / 2),
+  );
+  // Up at the armpits a sleeve merges with the trunk, but the ribs always end inside the shoulder joints.
+  const ribs = RIBS_OVER_SHOULDERS * distance(...skeleton.shoulders);
+  widths.forEach(
+    (width, index) =>
+      (widths[index] = lerp(
+        Math.min(width, Math.max(ribs, usual[index].halfWidth)),
+        width,
+        smoothstep(ARMPIT, WAIST, DOWN_TORSO[index]),
+      )),
   );
   const centres = usual.map(({ centre, across }, index) =>
     move(centre, across, (rightWidths[index] - leftWidths[index]) / 2),
@@ -97,11 +110,11 @@ function readSide(labels: Mask, { centre, halfWidth }: TorsoRow, outward: Point,
   const free = (start + walk.length) / halfWidth;
   const toArm = distanceToArm(arm, centre, outward, 1.9 * halfWidth) / halfWidth;
   if (free < 0.65 || toArm < 0.65) return UNSEEN;
-  if (walk.stop === Label.background && free <= toArm + 0.05) return { value: free, weight: 1 };
+  if (walk.stop === Label.background && free <= toArm + 0.05) return { value: free - CLOTH_EASE, weight: 1 };
   // An arm that hangs against the trunk hides a little of it.
   if (walk.stop !== null && ARMS.includes(walk.stop))
-    return { value: Math.max(free + 0.03, 0.92), weight: free > 0.85 ? 0.4 : 0.05 };
-  if (toArm < 1.5) return { value: clamp(toArm + 0.03, 0.92, 1.3), weight: 0.25 };
+    return { value: Math.max(free, 0.92), weight: free > 0.85 ? 0.4 : 0.05 };
+  if (toArm < 1.5) return { value: clamp(toArm - 0.05, 0.92, 1.25), weight: 0.25 };
   return walk.stop === null ? { value: 1.3, weight: 0.05 } : UNSEEN;
 }
 

@@ -1,16 +1,19 @@
-import { boxAround, padBox, type Box } from '../../geometry/index.ts';
+import { boxAround, linspace, padBox, type Box } from '../../geometry/index.ts';
 import { fromPixels, newMask, paste, toPixels, type Mask, type Pixels } from '../../image/index.ts';
 import type { Models } from '../../models/index.ts';
 import type { Pose } from '../pose/landmarks.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
-import { classChances } from './chances.ts';
+import { markBeard } from './beard.ts';
+import { classChances, type Chances } from './chances.ts';
 import { sharpenLabels } from './sharpen.ts';
 import { splitSkin } from './splitSkin.ts';
-import { tidyLabels } from './tidy.ts';
+import { dropStrays, tidyLabels } from './tidy.ts';
 
 /** In body units. Bags and wide skirts reach past the pose network's outline at the sides. */
 const SIDE_MARGIN = 0.2;
-const END_MARGIN = 0.1;
+const END_MARGIN = 0.12;
+const WIDER_MARGIN = 0.45;
+const MOST_ROWS_CUT = 0.015;
 
 /** A `Label` for each pixel of the photo. */
 export async function parsePerson(
@@ -20,13 +23,29 @@ export async function parsePerson(
   skeleton: Skeleton,
 ): Promise<Mask> {
   const labels = newMask(photo);
-  const box = personBox(photo, pose, skeleton);
+  let box = personBox(photo, pose, skeleton);
   if (!box.width || !box.height) return labels;
-  const chances = await classChances(models, photo, box);
+  let chances = await classChances(models, photo, box);
+  if (overflows(chances, box, photo)) {
+    box = padBox(box, WIDER_MARGIN * skeleton.unit, photo);
+    chances = await classChances(models, photo, box);
+  }
   const picture = await toPixels(fromPixels(photo).extract(box));
-  paste(labels, tidyLabels(sharpenLabels(chances, picture, skeleton.unit), skeleton.unit), box);
+  const inBox = tidyLabels(sharpenLabels(chances, picture, skeleton.unit), skeleton.unit);
+  dropStrays(inBox, box, skeleton);
+  paste(labels, inBox, box);
+  markBeard(photo, labels, skeleton);
   splitSkin(labels, skeleton);
   return labels;
+}
+
+/** Whether a train, a wide skirt or a bag goes on past a side of the box. */
+function overflows([background]: Chances, box: Box, photo: Pixels): boolean {
+  const { width, height, data } = background;
+  const cutRows = (column: number) =>
+    linspace(0, height - 1, height).filter((row) => data[Math.round(row) * width + column] < 0.4).length;
+  const sides = [box.left > 0 ? cutRows(0) : 0, box.left + box.width < photo.width ? cutRows(width - 1) : 0];
+  return Math.max(...sides) > MOST_ROWS_CUT * height;
 }
 
 function personBox(

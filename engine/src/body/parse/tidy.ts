@@ -1,12 +1,16 @@
-import { argMax } from '../../geometry/index.ts';
+import { argMax, type Box } from '../../geometry/index.ts';
 import { components, threshold, withLabels, type Mask } from '../../image/index.ts';
 import { GARMENTS, LABEL_COUNT } from '../labels.ts';
+import type { Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
 
 /** Areas are in square body units. */
 const SPECK = 0.0012;
 const GARMENT_SPECK = 0.006;
 const SMALLEST_BAG = 0.03;
+const LOOSE_LOCK = 0.01;
+/** In body units below the eyes. */
+const JAW_DEPTH = 0.35;
 const DETACHED_SHARE = 0.008;
 
 /** Smooths ragged edges and gives specks to what surrounds them. Works in place. */
@@ -21,6 +25,19 @@ export function tidyLabels(labels: Mask, unit: number): Mask {
   absorbSpecks(labels, GARMENTS, GARMENT_SPECK * unit ** 2);
   absorbSpecks(labels, [Label.bag], SMALLEST_BAG * unit ** 2);
   return labels;
+}
+
+/** Shoes far from any foot and hair far from the head are really part of the clothes around them. */
+export function dropStrays(labels: Mask, box: Box, { ankles, eyes, unit }: Skeleton): void {
+  const indexAt = (y: number) => (y - box.top) * labels.width;
+  const footLevel = indexAt(Math.min(ankles[0].y, ankles[1].y));
+  const jawLevel = indexAt(eyes[0].y + JAW_DEPTH * unit);
+  absorb(labels, [Label.shoes], (pixels) => pixels.every((index) => index < footLevel));
+  absorb(
+    labels,
+    [Label.hair, Label.hat, Label.glasses],
+    (pixels) => pixels.length < LOOSE_LOCK * unit ** 2 && pixels.every((index) => index > jawLevel),
+  );
 }
 
 /** A majority vote among each edge pixel's neighbours. */
@@ -47,10 +64,14 @@ function smoothEdges({ width, height, data }: Mask, radius: number): void {
 }
 
 function absorbSpecks(labels: Mask, kinds: number[], smallest: number): void {
+  absorb(labels, kinds, (pixels) => pixels.length < smallest);
+}
+
+function absorb(labels: Mask, kinds: number[], isStray: (pixels: Int32Array) => boolean): void {
   const { width, data } = labels;
-  for (const kind of kinds) {
+  for (const kind of kinds.filter((label) => data.includes(label))) {
     for (const { pixels, touchesBorder } of components(withLabels(labels, kind))) {
-      if (pixels.length >= smallest || touchesBorder) continue;
+      if (touchesBorder || !isStray(pixels)) continue;
       const votes = new Uint32Array(LABEL_COUNT);
       for (const index of pixels) for (const step of [-1, 1, -width, width]) votes[data[index + step]]++;
       votes[kind] = 0;

@@ -13,7 +13,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import { newPlane, type Plane } from '../../image/index.ts';
-import { ALONG_LIMB, outlineOf } from '../measure/limb.ts';
+import { ALONG_LIMB, endOf, outlineOf } from '../measure/limb.ts';
 import type { Figure, Limb, LimbSection } from '../types.ts';
 
 /** Where each pixel of a box lies on a part of the body. */
@@ -30,14 +30,16 @@ export type Chart = {
 /** Pixels farther outside a part than this are not charted. */
 export const UNCHARTED = -12;
 
+export type Cone = Pick<LimbSection, 'centre' | 'radius'>;
+
 function emptyChart(box: Box): Chart {
   const depth = newPlane(box);
   depth.data.fill(UNCHARTED);
   return { box, across: newPlane(box), along: newPlane(box), depth };
 }
 
-/** `margin` widens the box, to take in a hand or a foot. */
-export function limbChart(figure: Figure, limb: Limb, margin: number): Chart {
+/** `margin` widens the box, to take in a hand or a foot; the limb carries on past its last joint to `tip`. */
+export function limbChart(figure: Figure, limb: Limb, margin: number, tip?: Cone): Chart {
   const { sections } = limb;
   const chart = emptyChart(padBox(boxAround(outlineOf(limb)), Math.max(margin, sections[0].radius), figure));
   // Two sections a step keep the outline smooth at half the cost.
@@ -50,11 +52,12 @@ export function limbChart(figure: Figure, limb: Limb, margin: number): Chart {
       ALONG_LIMB[index] / 2,
     );
   }
+  if (tip) chartSegment(chart, endOf(limb), tip, 1, 1.1);
   return chart;
 }
 
 /** A cone with round ends. Each pixel belongs to the cone that it is deepest in, so bent joints never fold over. */
-function chartSegment(chart: Chart, from: LimbSection, to: LimbSection, start: number, end: number): void {
+function chartSegment(chart: Chart, from: Cone, to: Cone, start: number, end: number): void {
   const { box, across, along, depth } = chart;
   const [fromX, fromY] = [from.centre.x - box.left, from.centre.y - box.top];
   const { x: spanX, y: spanY } = subtract(to.centre, from.centre);

@@ -41,6 +41,9 @@ const FEWEST_PIXELS = 20;
 /** Between the 30th and 80th percentiles of log brightness, on a typical person in soft light. */
 const USUAL_SPREAD = 0.5;
 const MAX_HUE_SHIFT = 0.2;
+/** On a typical arm, blue lies this far below green for each step that red lies above it. */
+const USUAL_YELLOWNESS = 0.75;
+const FLUSH_REMOVED = 0.7;
 const NEUTRAL: Complexion = { tone: [-1, -1.45, -1.75], response: [1, 1, 1], contrast: 1 };
 
 export const perChannel = (value: (channel: 0 | 1 | 2) => number): Triple => [value(0), value(1), value(2)];
@@ -67,10 +70,21 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
     sum(readings.map((reading) => reading.weight * value(reading))) /
     sum(readings.map(({ weight }) => weight));
   return {
-    tone: perChannel((channel) => average(({ tone, offset }) => tone[channel] - offset[channel])),
+    tone: unflushed(perChannel((channel) => average(({ tone, offset }) => tone[channel] - offset[channel]))),
     response: perChannel((channel) => average(({ response }) => response[channel])),
     contrast: average(({ contrast }) => contrast),
   };
+}
+
+/** Cold hands and cheeks flush pink, and covered skin does not: the hue moves part of the way to the usual one. */
+function unflushed([red, green, blue]: Triple): Triple {
+  const warmth = red - green;
+  const flush = Math.max(0, blue - green + USUAL_YELLOWNESS * warmth);
+  return [
+    red - 0.3 * FLUSH_REMOVED * flush,
+    green + 0.2 * FLUSH_REMOVED * flush,
+    blue - 0.5 * FLUSH_REMOVED * flush,
+  ];
 }
 
 function readRegion({ data }: Pixels, pixels: number[]): Complexion {

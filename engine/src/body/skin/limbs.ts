@@ -1,4 +1,12 @@
-import { bothSides, smoothstep, type Pair } from '../../geometry/index.ts';
+import {
+  blurSeries,
+  bothSides,
+  centroid,
+  mix,
+  smoothstep,
+  valueAt,
+  type Pair,
+} from '../../geometry/index.ts';
 import {
   blur,
   distanceTo,
@@ -9,10 +17,12 @@ import {
   type Pixels,
   type Plane,
 } from '../../image/index.ts';
-import { armLabel, ARMS, CLOTHES, legLabel } from '../labels.ts';
+import { armLabel, CLOTHES, legLabel } from '../labels.ts';
 import { Label, type Arm, type ColorPatch, type Figure, type Light, type Limb } from '../types.ts';
-import { soften, viewOf, type View } from '../view.ts';
-import { limbChart, type Chart } from './chart.ts';
+import { endOf } from '../measure/limb.ts';
+import { pointsNear } from '../measure/nearby.ts';
+import { labelsOf, soften, viewOf, type View } from '../view.ts';
+import { limbChart, type Chart, type Cone } from './chart.ts';
 import { REGIONS, type Complexion } from './complexion.ts';
 import type { SkinMaps } from './maps.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
@@ -63,7 +73,7 @@ export function bareLimbs(source: SkinSource, kind: Kind): Pair<ColorPatch> {
 function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
   const { labelOf, margin, hemShadow } = KINDS[kind];
   const { unit } = figure;
-  const chart = limbChart(figure, limb, margin * unit);
+  const chart = limbChart(figure, limb, margin * unit, kind === 'leg' ? instepOf(figure, limb) : undefined);
   const view = viewOf(photo, figure, chart.box);
   const [depth, across, along] = [chart.depth.data, chart.across.data, chart.along.data];
   const skin = withLabels(view.labels, labelOf(limb.side));
@@ -90,20 +100,44 @@ function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
     const unshaded = smoothstep(0.2 * fade * unit, fade * unit, toHem[index]);
     return soft[index] * (along[index] > 1 ? 1 - drawn.data[index] * (1 - unshaded) : unshaded);
   });
-  return { view, chart, layers: { drawn, real }, swatches: swatchesOf(view, chart, clear, unit) };
+  return { view, chart, layers: { drawn, real }, swatches: swatchesOf(view.picture, chart, clear, unit) };
 }
 
-/** Skin is drawn only where the person was: nothing of the background is painted over. */
-function drawnCoverage({ labels }: View, { depth }: Chart, kind: Kind, { side }: Limb): Plane {
-  const inFront = kind === 'arm' ? [ARMS[1 - side]] : [legLabel(side ? 0 : 1)];
-  const blocked = blur(withLabels(labels, Label.background, ...inFront), 1.1).data;
-  return planeOf(
-    labels,
-    (index) => smoothstep(-0.9, 0.9, depth.data[index]) * smoothstep(0.85, 0.4, blocked[index]),
+/** Long trousers hide the top of the foot, which must show once they are gone. It ends inside the shoe. */
+function instepOf(figure: Figure, leg: Limb): Cone | undefined {
+  const ankle = endOf(leg);
+  const middle = mix(figure.feet[leg.side].heel, figure.feet[leg.side].toe, 0.6);
+  const shoe = pointsNear(labelsOf(figure), [Label.shoes, legLabel(leg.side)], middle, 0.13 * figure.unit);
+  return shoe.length
+    ? { centre: mix(ankle.centre, centroid(shoe), 0.8), radius: 1.05 * ankle.radius }
+    : undefined;
+}
+
+/** Where the limb is bare, and past its end, the photo's outline holds; under clothes the drawn one does. */
+function drawnCoverage(
+  { labels }: View,
+  { depth, along }: Chart,
+  kind: Kind,
+  { side, sections }: Limb,
+): Plane {
+  const outside = blur(withLabels(labels, Label.background), 1.1).data;
+  const otherLimb = blur(withLabels(labels, KINDS[kind].labelOf(side ? 0 : 1)), 1.1).data;
+  const bareness = blurSeries(
+    sections.map(({ bare }) => (bare ? 2 : 0)),
+    1,
   );
+  return planeOf(labels, (index) => {
+    if (depth.data[index] < -1) return 0;
+    const isOutlined =
+      along.data[index] > 1 ? 1 : Math.min(1, valueAt(bareness, along.data[index] * (sections.length - 1)));
+    return (
+      smoothstep(-0.9, 0.9, depth.data[index]) *
+      smoothstep(0.85, 0.4, isOutlined * outside[index] + otherLimb[index])
+    );
+  });
 }
 
-/** The shoulder is left to the trunk, which goes under a garment's straps; a hidden hand fades into its pocket. */
+/** The shoulder is left to the trunk, which goes under a garment's straps; a hidden hand fades into shadow. */
 function shapeArm(
   { side, handVisible }: Arm,
   { across, along }: Chart,
@@ -114,14 +148,12 @@ function shapeArm(
     if (!drawn.data[index]) continue;
     const outwards = side ? across.data[index] : 1 - across.data[index];
     const share = smoothstep(0.1, 0.17, along.data[index] + 0.08 * (outwards - 0.5));
-    drawn.data[index] *= handVisible
-      ? share
-      : share * smoothstep(1.005, 0.995, along.data[index] + 0.05 * (outwards - 0.5));
+    drawn.data[index] *= share;
     real.data[index] *= share;
   }
   if (handVisible) return;
   for (const { width, height, data } of texture) {
     for (let index = 0; index < data.length; index++)
-      data[index] -= 0.9 * smoothstep(0.88, 1, index / width / height);
+      data[index] -= 0.6 * smoothstep(0.78, 1, index / width / height);
   }
 }

@@ -3,15 +3,28 @@ import type { ColorPatch } from '../types.ts';
 import { colorPatch, type View } from '../view.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import { BLACK_LEVEL } from './complexion.ts';
+import { noiseAt } from './noise.ts';
 import { sampleChart } from './texture.ts';
 
 /** Coverage of the skin that is drawn, and of the photo's own skin on top of it. */
 export type SkinLayers = { drawn: Plane; real: Plane };
 
-/** From -1 to 1, and always the same at one pixel. */
-function noiseAt(index: number): number {
-  const mixed = Math.imul(index ^ (index >>> 7), 0x9e3779b1);
-  return Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) / 2 ** 31;
+/** The log brightness of red at which highlights start to roll off, and how much of that each channel follows. */
+const HIGHLIGHT = -0.45;
+const ROLL_OFF = [1, 0.8, 0.65];
+
+/** Bright skin turns paler, as in a camera. Clipping red alone would turn it yellow. */
+function toBytes(texture: Rgb): Plane[] {
+  const red = texture[0].data;
+  const excess = red.map((level) =>
+    level > HIGHLIGHT ? level - HIGHLIGHT + HIGHLIGHT * Math.tanh((HIGHLIGHT - level) / HIGHLIGHT) : 0,
+  );
+  return texture.map((plane, channel) =>
+    planeOf(
+      plane,
+      (index) => 255 * srgbOf(Math.exp(plane.data[index] - ROLL_OFF[channel] * excess[index]) - BLACK_LEVEL),
+    ),
+  );
 }
 
 export function paintSkin(
@@ -22,9 +35,7 @@ export function paintSkin(
   grain: number,
 ): ColorPatch {
   const { picture } = view;
-  const colors = texture.map((plane) =>
-    planeOf(plane, (index) => 255 * srgbOf(Math.exp(plane.data[index]) - BLACK_LEVEL)),
-  );
+  const colors = toBytes(texture);
   const bytes = new Uint8ClampedArray(picture.data);
   const coverage = newPlane(picture);
   for (let index = 0; index < coverage.data.length; index++) {

@@ -6,13 +6,15 @@ import {
   rgbOf,
   sample,
   type Mask,
+  type Pixels,
   type Plane,
   type Rgb,
   type Triple,
 } from '../../image/index.ts';
-import type { View } from '../view.ts';
+
 import type { Chart } from './chart.ts';
 import { LOG_OF_BYTE, perChannel, type Complexion } from './complexion.ts';
+import { noiseAt } from './noise.ts';
 import type { SkinMap } from './maps.ts';
 
 /** Real skin at a place on a chart; its colour is in log linear light. */
@@ -23,12 +25,21 @@ export type Scale = Size & { doubt: number };
 
 const SWATCHES = 5000;
 
+const MOTTLE = { brightness: 0.017, blush: 0.016 };
 const BLUSH_SHARES: Triple = [0.6, -0.4, -0.2];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = 0.55;
 
 export const sampleChart = (plane: Plane, across: number, along: number): number =>
   sample(plane, across * (plane.width - 1), along * (plane.height - 1));
+
+/** Noise with blotches about `sigma` cells wide and a deviation near 1. Perfectly even skin looks like plastic. */
+function mottle(size: Size, seed: number, sigma: number): Float32Array {
+  return blur(
+    planeOf(size, (cell) => 6 * sigma * noiseAt(seed + cell)),
+    sigma,
+  ).data;
+}
 
 /** The part's skin over its chart in log linear light, from this person's complexion and the photo's light. */
 export function shadeSkin(
@@ -38,20 +49,26 @@ export function shadeSkin(
   side: number,
 ): Rgb {
   const { form, detail, sideLight, blush } = map;
+  const [freckling, flush] = [mottle(form, 0, 0.9), mottle(form, form.data.length, 2.3)];
   const shading = planeOf(
     form,
-    (cell) => contrast * (form.data[cell] + detail.data[cell]) + side * sideLight.data[cell],
+    (cell) =>
+      contrast * (form.data[cell] + detail.data[cell] + MOTTLE.brightness * freckling[cell]) +
+      side * sideLight.data[cell],
   );
   return rgbOf((channel) => {
     const base = tone[channel] + offset[channel];
     return planeOf(
       form,
-      (cell) => base + response[channel] * shading.data[cell] + BLUSH_SHARES[channel] * blush.data[cell],
+      (cell) =>
+        base +
+        response[channel] * shading.data[cell] +
+        BLUSH_SHARES[channel] * (blush.data[cell] + MOTTLE.blush * flush[cell]),
     );
   });
 }
 
-export function swatchesOf({ picture }: View, chart: Chart, clear: Mask, unit: number): Swatch[] {
+export function swatchesOf(picture: Pixels, chart: Chart, clear: Mask, unit: number): Swatch[] {
   const stride = Math.max(1, Math.round(unit / Math.sqrt(SWATCHES * 4)));
   const weight = (stride / unit) ** 2;
   const swatches: Swatch[] = [];

@@ -25,22 +25,26 @@ import {
   union,
   withLabels,
   without,
+  type Mask,
+  type Pixels,
 } from '../../image/index.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
 import { headMask } from '../scene/foreground.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
 import { inView, soften, viewOf } from '../view.ts';
-import { trunkChart } from './chart.ts';
+import { trunkChart, type Chart } from './chart.ts';
 import { REGIONS } from './complexion.ts';
 import type { SkinSource } from './limbs.ts';
 import { paintSkin } from './paint.ts';
-import { matchSwatches, shadeSkin, swatchesOf, type Scale } from './texture.ts';
+import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
 
 /** In body units. */
 const COLLAR_SHADOW = 0.035;
 /** The trunk includes the arms down to this section, and its own rows from the armpits to the hips. */
 const SHOULDER_SECTIONS = 8;
 const ARMPIT_ROW = 6;
+/** On the trunk's chart. */
+const SHOULDER_END = 0.44;
 const SCALES: Scale[] = [
   { width: 3, height: 3, doubt: 0.003 },
   { width: 10, height: 14, doubt: 0.0002 },
@@ -81,7 +85,25 @@ function flankOf({ neck, head, shoulders, arms, torso, unit }: Figure, side: Sid
   return [...throat, ...cap, ...arm, ...waist];
 }
 
-export function bareTrunk({ photo, figure, light, complexion, maps }: SkinSource): ColorPatch {
+/** The shoulders must meet the arms in the arms' own colour. */
+function armSwatches(arm: ColorPatch, chart: Chart, trunk: Mask, unit: number): Swatch[] {
+  const picture: Pixels = { ...trunk, channels: 3, data: new Uint8Array(3 * trunk.data.length) };
+  const overlap = maskOf(trunk, (index, x, y) => {
+    const [column, row] = [x + chart.box.left - arm.left, y + chart.box.top - arm.top];
+    if (!trunk.data[index] || chart.along.data[index] > SHOULDER_END || column < 0 || column >= arm.width)
+      return false;
+    const byte = 4 * (row * arm.width + column);
+    if (!(arm.data[byte + 3] > 200)) return false;
+    picture.data.set(arm.data.subarray(byte, byte + 3), 3 * index);
+    return true;
+  });
+  return swatchesOf(picture, chart, overlap, unit);
+}
+
+export function bareTrunk(
+  { photo, figure, light, complexion, maps }: SkinSource,
+  bareArms: ColorPatch[],
+): ColorPatch {
   const { unit } = figure;
   const [left, right] = bothSides((side) => flankOf(figure, side));
   const outline = [...left, ...right.reverse()];
@@ -98,7 +120,7 @@ export function bareTrunk({ photo, figure, light, complexion, maps }: SkinSource
   const shoulderSkin = maskOf(
     labels,
     (index) =>
-      arms[index] && chart.along.data[index] < 0.42 && Math.abs(chart.across.data[index] - 0.5) > 0.2,
+      arms[index] && chart.along.data[index] < SHOULDER_END && Math.abs(chart.across.data[index] - 0.5) > 0.2,
   );
   const skin = union(withLabels(labels, Label.skin), shoulderSkin);
   const head = headMask(view, figure);
@@ -107,7 +129,10 @@ export function bareTrunk({ photo, figure, light, complexion, maps }: SkinSource
   const clear = maskOf(labels, (index) => inner[index] && toCollar[index] > 0.5 * COLLAR_SHADOW * unit);
   const texture = matchSwatches(
     shadeSkin(maps.trunk, complexion, REGIONS.chest.offset, light.side),
-    swatchesOf(view, chart, clear, unit),
+    [
+      ...swatchesOf(view.picture, chart, clear, unit),
+      ...bareArms.flatMap((arm) => armSwatches(arm, chart, shape, unit)),
+    ],
     SCALES,
   );
 
