@@ -1,4 +1,5 @@
 import { accounts } from './accounts/index.ts';
+import { backup } from './backup/index.ts';
 import { billing } from './billing/index.ts';
 import { buddies } from './buddies/index.ts';
 import { closet } from './closet/index.ts';
@@ -29,4 +30,5 @@ export const FEATURES: Feature[] = [
   moderation,
   rooms,
   upkeep,
+  backup,
 ];

@@ -1,7 +1,7 @@
 import { logInSchema, passwordChangeSchema, sessionSchema, signUpSchema } from '#contract';
 import type { Context } from '../platform/context.ts';
 import { addressOf } from '../platform/http/rateLimits.ts';
-import { NO_CONTENT, type Routes } from '../platform/http/routes.ts';
+import { CLEAR_CACHE, NO_CONTENT, type Routes } from '../platform/http/routes.ts';
 import { changePassword, logIn } from './passwords.ts';
 import { endSession } from './sessions.ts';
 import { signUp } from './signUp.ts';
@@ -33,7 +33,7 @@ export function authRoutes(app: Routes, ctx: Context): void {
     { config: { access: 'member' }, schema: { summary: 'End this session', response: NO_CONTENT } },
     async ({ member }, reply) => {
       await endSession(ctx, member.sessionId);
-      return reply.code(204).send();
+      return reply.code(204).headers(CLEAR_CACHE).send();
     },
   );
 

@@ -1,8 +1,8 @@
 import { DAY } from '../platform/clock.ts';
 import type { Feature } from '../platform/feature.ts';
 import { authRoutes } from './authRoutes.ts';
-import { isAvatarOrCover } from './members.ts';
 import { resetPassword } from './passwords.ts';
+import { showsAvatarOrCover } from './portraits.ts';
 import { profileRoutes } from './profileRoutes.ts';
 import { endExpiredSessions } from './sessions.ts';
 
@@ -11,7 +11,7 @@ export const accounts: Feature = {
     authRoutes(app, ctx);
     profileRoutes(app, ctx);
   },
-  showsPicture: (ctx, _viewerId, url) => isAvatarOrCover(ctx, url),
+  showsPicture: showsAvatarOrCover,
   periodic: [{ name: 'end-expired-sessions', everySeconds: DAY, run: endExpiredSessions }],
   commands: [
     {

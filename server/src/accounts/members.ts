@@ -1,4 +1,4 @@
-import { eq, inArray, like, or, sql } from 'drizzle-orm';
+import { eq, inArray, like, sql } from 'drizzle-orm';
 import { foldText, handleSchema, type Member, type User } from '#contract';
 import { plansOf, walletOf } from '../credits/wallet.ts';
 import type { Context } from '../platform/context.ts';
@@ -61,5 +61,5 @@ export async function getUser(ctx: Context, userId: string): Promise<User> {
   };
 }
 
-export const isAvatarOrCover = async ({ db }: Context, url: string): Promise<boolean> =>
-  (await db.$count(users, or(eq(avatarUrl, url), eq(coverUrl, url)))) > 0;
+export const hasMembers = async (ctx: Context): Promise<boolean> =>
+  (await selectMembers(ctx).limit(1)).length > 0;

@@ -1,6 +1,6 @@
 import { userPatchSchema, userSchema } from '#contract';
 import type { Context } from '../platform/context.ts';
-import { NO_CONTENT, type Routes } from '../platform/http/routes.ts';
+import { CLEAR_CACHE, NO_CONTENT, type Routes } from '../platform/http/routes.ts';
 import { getUser } from './members.ts';
 import { deleteAccount, updateProfile } from './profile.ts';
 
@@ -35,7 +35,7 @@ export function profileRoutes(app: Routes, ctx: Context): void {
     },
     async ({ member }, reply) => {
       await deleteAccount(ctx, member.id);
-      return reply.code(204).send();
+      return reply.code(204).headers(CLEAR_CACHE).send();
     },
   );
 }

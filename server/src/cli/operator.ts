@@ -7,6 +7,8 @@ import { openContext } from '../platform/openContext.ts';
 import { OperatorError } from '../platform/operatorError.ts';
 import { carryOut, sendToServer, type Order, type Outcome } from './operatorSocket.ts';
 
+const PATH_ARGUMENTS = ['file', 'folder'];
+
 async function carryOutHere(config: Config, order: Order): Promise<Outcome> {
   const ctx = await openContext(config, FEATURES, systemClock);
   return carryOut(ctx, order).finally(() => ctx.close());
@@ -14,7 +16,9 @@ async function carryOutHere(config: Config, order: Order): Promise<Outcome> {
 
 // A running server may have another working directory.
 const argumentsOf = ({ args, registeredArguments }: Command) =>
-  args.map((value, index) => (registeredArguments[index]?.name() === 'folder' ? resolve(value) : value));
+  args.map((value, index) =>
+    PATH_ARGUMENTS.includes(registeredArguments[index].name()) ? resolve(value) : value,
+  );
 
 export function addOperatorCommands(program: Command, config: () => Config): void {
   for (const { usage, description } of FEATURES.flatMap((feature) => feature.commands ?? [])) {

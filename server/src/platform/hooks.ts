@@ -19,7 +19,10 @@ export type FeatureOf<Context> = {
   work?(ctx: Context): Promise<void>;
   /** Each runs on one process at a time, and catches up after downtime. */
   periodic?: { name: string; everySeconds: number; run(ctx: Context): Promise<unknown> }[];
-  /** For the operator. `usage` is in commander's form, such as `reset-password <handle>`; the result is printed. */
+  /**
+   * For the operator; the result is printed. `usage` is in commander's form, such as `backup <folder>`.
+   * Arguments named `file` or `folder` arrive as absolute paths.
+   */
   commands?: { usage: string; description: string; run(ctx: Context, ...args: string[]): Promise<string> }[];
   /** Whether something of this feature shows another member's picture to the viewer. */
   showsPicture?(ctx: Context, viewerId: string, url: string): Promise<boolean>;

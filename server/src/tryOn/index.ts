@@ -1,5 +1,5 @@
 import type { Feature } from '../platform/feature.ts';
-import { runTryOn } from './job.ts';
+import { workOnTryOns } from './job.ts';
 import { failOverdue } from './progress.ts';
 import { tryOnQueue } from './request.ts';
 import { tryOnRoutes } from './routes.ts';
@@ -14,7 +14,7 @@ export const tryOn: Feature = {
     sharedLookRoutes(app, ctx);
   },
   queues: [tryOnQueue],
-  work: (ctx) => ctx.jobs.work(tryOnQueue, ({ id }) => runTryOn(ctx, id)),
+  work: workOnTryOns,
   periodic: [{ name: 'fail-overdue-try-ons', everySeconds: 5, run: failOverdue }],
   onDeleteContent: forgetItems,
 };

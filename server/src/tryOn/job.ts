@@ -3,7 +3,8 @@ import { AppError } from '../platform/errors.ts';
 import { toAppError } from '../platform/toAppError.ts';
 import { draw, keep, prepare } from './drawing.ts';
 import { advance, failTryOn, millisecondsLeft } from './progress.ts';
-import type { tryOns } from './tables.ts';
+import { tryOnQueue } from './request.ts';
+import { isUnfinished, tryOns } from './tables.ts';
 import { getTryOn } from './tryOns.ts';
 
 type Row = typeof tryOns.$inferSelect;
@@ -25,7 +26,7 @@ async function work(ctx: Context, job: Row): Promise<void> {
   );
 }
 
-export async function runTryOn(ctx: Context, id: string): Promise<void> {
+async function runTryOn(ctx: Context, id: string): Promise<void> {
   const job = await advance(ctx, id, { status: 'processing', stage: 'preparing' });
   if (!job) return;
   const deadline = AbortSignal.timeout(Math.max(0, millisecondsLeft(ctx, job.createdAt)));
@@ -36,4 +37,15 @@ export async function runTryOn(ctx: Context, id: string): Promise<void> {
     if (status >= 500) ctx.log.error({ err, tryOnId: id }, 'A try-on failed');
     await failTryOn(ctx, id, code);
   }
+}
+
+/** The embedded database has one worker, so whatever is unfinished when that starts was cut off by a crash. */
+async function resumeOrphans({ db, jobs }: Context): Promise<void> {
+  const orphans = await db.select({ id: tryOns.id }).from(tryOns).where(isUnfinished);
+  for (const { id } of orphans) await jobs.send(db, tryOnQueue, { id }, 0);
+}
+
+export async function workOnTryOns(ctx: Context): Promise<void> {
+  if (!ctx.config.DATABASE_URL) await resumeOrphans(ctx);
+  await ctx.jobs.work(tryOnQueue, ({ id }) => runTryOn(ctx, id));
 }

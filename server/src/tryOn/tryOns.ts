@@ -1,5 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Page, PageQuery, TryOn } from '#contract';
+import { itemIdsByImage } from '../closet/itemsByImage.ts';
 import { describePictures } from '../media/pictures.ts';
 import type { Context } from '../platform/context.ts';
 import { AppError, found } from '../platform/errors.ts';
@@ -8,12 +9,7 @@ import { tryOnPieces, tryOns } from './tables.ts';
 
 type Row = typeof tryOns.$inferSelect;
 
-async function toTryOns(ctx: Context, rows: Row[]): Promise<TryOn[]> {
-  if (!rows.length) return [];
-  const results = await describePictures(
-    ctx,
-    rows.flatMap(({ resultUrl }) => resultUrl ?? []),
-  );
+async function piecesIn(ctx: Context, rows: Row[]) {
   const pieces = await ctx.db
     .select()
     .from(tryOnPieces)
@@ -24,6 +20,21 @@ async function toTryOns(ctx: Context, rows: Row[]): Promise<TryOn[]> {
       ),
     )
     .orderBy(tryOnPieces.position);
+  // A piece from a new photo may have been added to the closet since.
+  const added = await itemIdsByImage(
+    ctx,
+    pieces.filter(({ itemId }) => !itemId).map(({ imageUrl }) => imageUrl),
+  );
+  return pieces.map((piece) => ({ ...piece, itemId: piece.itemId ?? added.get(piece.imageUrl) ?? null }));
+}
+
+async function toTryOns(ctx: Context, rows: Row[]): Promise<TryOn[]> {
+  if (!rows.length) return [];
+  const results = await describePictures(
+    ctx,
+    rows.flatMap(({ resultUrl }) => resultUrl ?? []),
+  );
+  const pieces = await piecesIn(ctx, rows);
 
   return rows.map((row) => {
     const result = row.resultUrl ? results.get(row.resultUrl) : undefined;

@@ -5,7 +5,7 @@ import type { Context } from '../../src/platform/context.ts';
 import { openContext } from '../../src/platform/openContext.ts';
 import { startHttp, startJobs } from '../../src/start.ts';
 import { createClient, signUp } from './client.ts';
-import { createStorage } from './storage.ts';
+import { createStorage, type Storage } from './storage.ts';
 
 /** Runs like the real clock, and can be moved forward. */
 function createClock() {
@@ -34,8 +34,8 @@ async function listen(ctx: Context) {
 }
 
 /** The real server on a free port. Rate limits are off unless asked for, and periodic work waits to be called. */
-export async function startServer(environment: NodeJS.ProcessEnv = {}) {
-  const storage = await createStorage();
+export async function startServer(environment: NodeJS.ProcessEnv = {}, given?: Storage) {
+  const storage = given ?? (await createStorage());
   const { MODELS_DIR, LOG_LEVEL } = process.env;
   const config = readConfig({
     PORT: '0',

@@ -8,9 +8,7 @@ import pg from 'pg';
 import packageJson from '../../../package.json' with { type: 'json' };
 import { MIGRATIONS } from '../../src/platform/database/migrations.ts';
 
-const { TEST_DATABASE_URL, TEST_S3_ENDPOINT, TEST_S3_ACCESS_KEY_ID, TEST_S3_SECRET_ACCESS_KEY } = process.env;
-
-export const usesPostgres = Boolean(TEST_DATABASE_URL);
+export const usesPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'tryon-test-'));
 
@@ -31,13 +29,14 @@ async function embeddedTemplate(): Promise<string> {
   return template;
 }
 
-async function runOnPostgres(statement: string): Promise<void> {
-  const client = new pg.Client(TEST_DATABASE_URL);
+async function runOnPostgres(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-async function createBucket(Bucket: string): Promise<NodeJS.ProcessEnv> {
+async function createBucket(services: NodeJS.ProcessEnv, Bucket: string): Promise<NodeJS.ProcessEnv> {
+  const { TEST_S3_ENDPOINT, TEST_S3_ACCESS_KEY_ID, TEST_S3_SECRET_ACCESS_KEY } = services;
   const { S3 } = await import('@aws-sdk/client-s3');
   const credentials = {
     accessKeyId: TEST_S3_ACCESS_KEY_ID ?? 'test',
@@ -60,22 +59,23 @@ async function createBucket(Bucket: string): Promise<NodeJS.ProcessEnv> {
 export type Storage = { environment: NodeJS.ProcessEnv; remove(): Promise<void> };
 
 /** Empty storage: embedded, or on the PostgreSQL and S3 servers that TEST_DATABASE_URL and TEST_S3_* name. */
-export async function createStorage({ embedded = false } = {}): Promise<Storage> {
+export async function createStorage(services = process.env): Promise<Storage> {
+  const { TEST_DATABASE_URL, TEST_S3_ENDPOINT } = services;
   const name = `test${randomBytes(8).toString('hex')}`;
   const DATA_DIR = await temporaryFolder();
   const environment: NodeJS.ProcessEnv = { DATA_DIR };
 
-  if (TEST_DATABASE_URL && !embedded) {
-    await runOnPostgres(`create database ${name}`);
+  if (TEST_DATABASE_URL) {
+    await runOnPostgres(TEST_DATABASE_URL, `create database ${name}`);
     environment.DATABASE_URL = Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
   } else {
     await cp(await embeddedTemplate(), DATA_DIR, { recursive: true });
   }
-  if (TEST_S3_ENDPOINT && !embedded) Object.assign(environment, await createBucket(name));
+  if (TEST_S3_ENDPOINT) Object.assign(environment, await createBucket(services, name));
 
   async function remove() {
     await rm(DATA_DIR, { recursive: true, force: true });
-    if (environment.DATABASE_URL) await runOnPostgres(`drop database ${name} with (force)`);
+    if (TEST_DATABASE_URL) await runOnPostgres(TEST_DATABASE_URL, `drop database ${name} with (force)`);
   }
   return { environment, remove };
 }

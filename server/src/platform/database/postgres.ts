@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operatorError.ts';
 import { MIGRATIONS } from './migrations.ts';
-import type { Database, Listener } from './types.ts';
+import type { Database, Db, Listener } from './types.ts';
 
 const RECONNECT_MILLISECONDS = 500;
 
@@ -48,6 +48,18 @@ async function keepListening(settings: pg.ClientConfig, channel: string, listene
   };
 }
 
+/** drizzle's own transactions never give back a connection that breaks at BEGIN, which would drain the pool. */
+function onPool(pool: pg.Pool): Db {
+  const db = drizzle({ client: pool, casing: 'snake_case' });
+  db.transaction = async (work, settings) => {
+    const client = await pool.connect();
+    return drizzle({ client, casing: 'snake_case' })
+      .transaction(work, settings)
+      .finally(() => client.release());
+  };
+  return db;
+}
+
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
   const settings = { connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 };
   await migrateAlone(settings);
@@ -61,7 +73,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   const listeners: (() => Promise<void>)[] = [];
 
   return {
-    db: drizzle({ client: pool, casing: 'snake_case' }),
+    db: onPool(pool),
     executeSql: (text, values) => pool.query(text, values),
     async listen(channel, listener) {
       listeners.push(await keepListening(settings, channel, listener, log));

@@ -20,6 +20,9 @@ export type SignedIn = { id: string; language: Language; sessionId: string };
 
 export const NO_CONTENT = { 204: z.undefined().describe('Done') };
 
+/** Has a browser drop the private pictures that it has kept. */
+export const CLEAR_CACHE = { 'clear-site-data': '"cache"' };
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. The server does not start while a route leaves it out. */
