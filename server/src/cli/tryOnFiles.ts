@@ -78,7 +78,7 @@ export async function tryOnFiles(
   for (const [index, { path, tags }] of pieces.entries()) {
     const reason = skipped.find((entry) => entry.index === index)?.reason;
     console.error(
-      `${path}: ${tags.color} ${tags.type}${reason ? `, left out because ${SKIP_TEXTS[reason]}` : ''}`,
+      `${path}: ${tags.color} ${tags.type.replaceAll('_', ' ')}${reason ? `, left out because ${SKIP_TEXTS[reason]}` : ''}`,
     );
   }
   console.log(out);
