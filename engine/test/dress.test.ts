@@ -6,6 +6,7 @@ import { normalisePhoto, openEngine } from '#engine';
 import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
+import { faceTest } from '../src/body/scene/foreground.ts';
 import { Label } from '../src/body/types.ts';
 import { rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
 import { linspace, move } from '../src/geometry/index.ts';
@@ -13,7 +14,17 @@ import { area, boundsOf, decode, maskOf, pick, shrink, withLabels } from '../src
 import { openStore } from '../src/store/index.ts';
 
 // Every piece has a hue of its own, so that a pixel tells whose it is.
-const HUES = { skin: 22, oldTop: 60, oldBottoms: 180, t_shirt: 350, shirt: 215, trousers: 120, skirt: 270, dress: 310, jacket: 240 };
+const HUES = {
+  skin: 22,
+  oldTop: 60,
+  oldBottoms: 180,
+  t_shirt: 350,
+  shirt: 215,
+  trousers: 120,
+  skirt: 270,
+  dress: 310,
+  jacket: 240,
+};
 const colorOf = (piece) => `hsl(${HUES[piece]},70%,42%)`;
 
 let engine, photo, prepared, body;
@@ -22,35 +33,52 @@ const pieces = {};
 beforeAll(async () => {
   engine = await openEngine({ modelsDir: readConfig(process.env).MODELS_DIR, threads: 1 });
   photo = await normalisePhoto(
-    await personPhoto({ skin: 'medium', top: { color: colorOf('oldTop'), sleeves: 'long' }, bottoms: { color: colorOf('oldBottoms'), kind: 'trousers' } }),
+    await personPhoto({
+      skin: 'medium',
+      top: { color: colorOf('oldTop'), sleeves: 'long' },
+      bottoms: { color: colorOf('oldBottoms'), kind: 'trousers' },
+    }),
   );
   prepared = await engine.prepareBody(photo);
   body = await openStore().body(prepared);
   const prepare = async (drawing, options, hints) =>
-    (await engine.prepareGarment(await normalisePhoto(await garmentPhoto(drawing, options)), hints)).pieces[0].prepared;
+    (await engine.prepareGarment(await normalisePhoto(await garmentPhoto(drawing, options)), hints)).pieces[0]
+      .prepared;
   for (const type of ['t_shirt', 'shirt', 'trousers', 'skirt', 'dress', 'jacket']) {
     pieces[type] = await prepare(type, { color: colorOf(type) }, { type });
   }
-  pieces.printed = await prepare('t_shirt', { color: colorOf('t_shirt'), text: 'M.....' }, { type: 't_shirt' });
+  pieces.printed = await prepare(
+    't_shirt',
+    { color: colorOf('t_shirt'), text: 'M.....' },
+    { type: 't_shirt' },
+  );
   pieces.sneakers = await prepare('shoes', { color: colorOf('skirt') }, { type: 'sneakers' });
   pieces.belt = await prepare('shoes', {}, { type: 'belt' });
 });
 
 function hueAt({ data }, index) {
   const [red, green, blue] = data.subarray(index * 3, index * 3 + 3);
-  const isVivid = Math.max(red, green, blue) - Math.min(red, green, blue) > 0.35 * Math.max(red, green, blue, 40);
+  const isVivid =
+    Math.max(red, green, blue) - Math.min(red, green, blue) > 0.35 * Math.max(red, green, blue, 40);
   return isVivid ? (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI : NaN;
 }
 
 async function wear(names, fit = {}) {
-  const { picture, skipped } = await engine.dress(prepared, names.map((name) => pieces[name]), { ...DEFAULT_FIT, ...fit }, 'png');
+  const { picture, skipped } = await engine.dress(
+    prepared,
+    names.map((name) => pieces[name]),
+    { ...DEFAULT_FIT, ...fit },
+    'png',
+  );
   const pixels = await decode(picture);
-  const shown = (piece) => maskOf(pixels, (index) => Math.abs(((hueAt(pixels, index) - HUES[piece] + 540) % 360) - 180) < 12);
+  const shown = (piece) =>
+    maskOf(pixels, (index) => Math.abs(((hueAt(pixels, index) - HUES[piece] + 540) % 360) - 180) < 12);
   return { pixels, skipped, shown, bounds: (piece) => boundsOf(shrink(shown(piece), 2)) };
 }
 
 const bottomOf = ({ top, height }) => top + height;
-const onTrunk = (level, across = 0) => move(rowAt(body, level).centre, rowAt(body, level).across, across * rowAt(body, level).halfWidth);
+const onTrunk = (level, across = 0) =>
+  move(rowAt(body, level).centre, rowAt(body, level).across, across * rowAt(body, level).halfWidth);
 const onLimb = (limb, share) => sectionAt(limb, share * limbLength(limb)).centre;
 
 describe('a try-on', () => {
@@ -89,8 +117,10 @@ describe('a try-on', () => {
   test('does not mirror a print', async () => {
     const { pixels } = await wear(['printed']);
     const whiteAcross = (from, to) =>
-      linspace(0.1, 0.7, 120).flatMap((level) => linspace(from, to, 40).map((across) => onTrunk(level, across)))
-        .filter(({ x, y }) => pixels.data[3 * (Math.round(y) * pixels.width + Math.round(x)) + 1] > 170).length;
+      linspace(0.1, 0.7, 120)
+        .flatMap((level) => linspace(from, to, 40).map((across) => onTrunk(level, across)))
+        .filter(({ x, y }) => pixels.data[3 * (Math.round(y) * pixels.width + Math.round(x)) + 1] > 170)
+        .length;
     expect(whiteAcross(-0.7, -0.05)).toBeGreaterThan(1.5 * whiteAcross(0.05, 0.7));
   });
 
@@ -98,14 +128,24 @@ describe('a try-on', () => {
     const original = await decode(photo);
     const labels = { width: body.width, height: body.height, data: body.labels };
     const head = shrink(withLabels(labels, Label.skin, Label.hair), 4);
-    const untouched = maskOf(labels, (index, x, y) => (head.data[index] && y < body.head.chin.y - 8) || x < 0.1 * body.width);
+    const untouched = maskOf(
+      labels,
+      (index, x, y) => (head.data[index] && faceTest(body.head)({ x, y: y + 4 })) || x < 0.1 * body.width,
+    );
     const step = fc.integer({ min: -FIT_STEPS, max: FIT_STEPS });
     const fits = fc.record({ ease: step, length: step, tucked: fc.boolean(), open: fc.boolean() });
-    const outfits = fc.shuffledSubarray(['t_shirt', 'shirt', 'trousers', 'skirt', 'dress', 'jacket'], { minLength: 1, maxLength: 3 });
+    const outfits = fc.shuffledSubarray(['t_shirt', 'shirt', 'trousers', 'skirt', 'dress', 'jacket'], {
+      minLength: 1,
+      maxLength: 3,
+    });
     await fc.assert(
       fc.asyncProperty(outfits, fits, async (names, fit) => {
         const { pixels, shown } = await wear(names, fit);
-        expect(pixels.data.every((value, byte) => !untouched.data[Math.floor(byte / 3)] || value === original.data[byte])).toBe(true);
+        expect(
+          pixels.data.every(
+            (value, byte) => !untouched.data[Math.floor(byte / 3)] || value === original.data[byte],
+          ),
+        ).toBe(true);
         const skin = shown('skin');
         expect(linspace(0.35, 1.15, 40).filter((level) => pick(skin, onTrunk(level, 0.1)))).toEqual([]);
       }),
@@ -116,15 +156,24 @@ describe('a try-on', () => {
 
 describe('the fit controls', () => {
   test('move the hem and the width', async () => {
-    const [short, long] = [await wear(['dress'], { length: -2, ease: -2 }), await wear(['dress'], { length: 2, ease: 2 })];
+    const [short, long] = [
+      await wear(['dress'], { length: -2, ease: -2 }),
+      await wear(['dress'], { length: 2, ease: 2 }),
+    ];
     expect(bottomOf(long.bounds('dress')) - bottomOf(short.bounds('dress'))).toBeGreaterThan(0.3 * body.unit);
-    const widthAtWaist = (dress) => linspace(-2, 2, 200).filter((across) => pick(dress, onTrunk(0.75, across))).length;
+    const widthAtWaist = (dress) =>
+      linspace(-2, 2, 200).filter((across) => pick(dress, onTrunk(0.75, across))).length;
     expect(widthAtWaist(long.shown('dress'))).toBeGreaterThan(widthAtWaist(short.shown('dress')));
   });
 
   test('tuck a top into new bottoms', async () => {
-    const [loose, tucked] = [await wear(['t_shirt', 'trousers']), await wear(['t_shirt', 'trousers'], { tucked: true })];
-    expect(bottomOf(tucked.bounds('t_shirt'))).toBeLessThan(bottomOf(loose.bounds('t_shirt')) - 0.08 * body.unit);
+    const [loose, tucked] = [
+      await wear(['t_shirt', 'trousers']),
+      await wear(['t_shirt', 'trousers'], { tucked: true }),
+    ];
+    expect(bottomOf(tucked.bounds('t_shirt'))).toBeLessThan(
+      bottomOf(loose.bounds('t_shirt')) - 0.08 * body.unit,
+    );
   });
 
   test('open outerwear over a new top, or over the person’s own', async () => {

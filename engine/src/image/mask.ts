@@ -47,16 +47,16 @@ export function area({ data }: Mask): number {
   return count;
 }
 
-/** The box around every pixel above zero; null when there is none. */
-export function boundsOf({ width, height, data }: Grid): Box | null {
+/** The box around every pixel above `level`; null when there is none. */
+export function boundsOf({ width, height, data }: Grid, level = 0): Box | null {
   let [left, right, top, bottom] = [width, -1, -1, -1];
   for (let y = 0; y < height; y++) {
     const row = y * width;
     let first = 0;
-    while (first < width && data[row + first] <= 0) first++;
+    while (first < width && data[row + first] <= level) first++;
     if (first === width) continue;
     let last = width - 1;
-    while (last > right && data[row + last] <= 0) last--;
+    while (last > right && data[row + last] <= level) last--;
     left = Math.min(left, first);
     right = Math.max(right, last);
     if (top < 0) top = y;

@@ -1,16 +1,17 @@
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
-import { jointDistance, limbLength, limbTube } from '../fit/anatomy.ts';
+import { LEVEL, jointDistance, limbBend, limbLength, limbTube } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
-import { limbBeyond } from './zones.ts';
+import { limbBeyond, trunkOutline } from './zones.ts';
 import { boxAround, padBox } from '../../geometry/index.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; reach: number };
 
 /** In body units. */
 const CUFF_OVERLAP = 0.035;
+const FADE = 0.015;
 const BELOW_ARMPIT = 0.18;
 
 /** Innermost first. A sleeve that a longer one hides is left out. */
@@ -21,49 +22,43 @@ export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnS
     .map(({ part, reach }) => ({ patch: renderPart(body, part), reach }));
 }
 
+/** Where an arm shows, if it passes behind the trunk. */
+function visiblePart(body: Body, arm: Arm): Stencil | undefined {
+  const trunk = inside(trunkOutline(body, LEVEL.chest, 1.6, 1));
+  return arm.behind ? outside(allOf(trunk, limbBeyond(body, arm, jointDistance(arm), FADE))) : undefined;
+}
+
 /** The arm as it hangs in front of the trunk: skin from the cuff or the armpit on, then its sleeves. */
-export function layerArm(
-  canvas: Canvas,
-  body: Body,
-  arm: Arm,
-  sleeves: DrawnSleeve[],
-  visible: Stencil,
-): void {
+export function layerArm(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSleeve[]): void {
   const skin = body.bare.arms[arm.side];
   const reach = Math.max(0, ...sleeves.map((sleeve) => sleeve.reach));
-  const belowArmpit = fadingIn(body, arm, BELOW_ARMPIT * body.unit);
-  const bare =
-    reach > (BELOW_ARMPIT + CUFF_OVERLAP) * body.unit
-      ? limbBeyond(body, arm, reach - CUFF_OVERLAP * body.unit)
-      : belowArmpit;
+  const visible = visiblePart(body, arm);
+  const [armpit, cuff] = [BELOW_ARMPIT * body.unit, reach - CUFF_OVERLAP * body.unit];
+  const bare = cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, armpit, FADE);
   canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.8 });
   for (const { patch } of sleeves) {
     canvas.paint(patch, {
       only: visible,
       shadow: 1,
-      shadowOnly: fadingIn(body, arm, Math.min(reach, BELOW_ARMPIT * body.unit) * 0.6),
+      shadowOnly: limbBeyond(body, arm, 0.7 * armpit, 2 * FADE),
     });
   }
   // A raised forearm passes in front of its own short sleeve.
-  if (reach > 0 && reach < jointDistance(arm)) {
-    canvas.paint(skin, {
-      only: allOf(inside(limbTube(arm, 1.2 * jointDistance(arm), limbLength(arm), 1.15)), visible),
-    });
+  if (reach > 0 && reach < jointDistance(arm) && limbBend(arm) > 1) {
+    const forearm = inside(limbTube(arm, 1.2 * jointDistance(arm), limbLength(arm), 1.15));
+    canvas.paint(skin, { only: allOf(forearm, visible) });
   }
 }
-
-const fadingIn = (body: Body, arm: Arm, travelled: number): Stencil =>
-  softened(limbBeyond(body, arm, travelled), 0.015 * body.unit);
 
 /** Whatever the photo shows of a hand stays in front, except under its own cuff. */
 export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSleeve[]): void {
   const wrist = inside(limbTube(arm, 0.7 * limbLength(arm), limbLength(arm) + 0.05 * body.unit, 2));
   const cuffs = sleeves.map(({ patch }) => outside(allOf(under(patch), wrist)));
-  const beyondWrist = limbBeyond(body, arm, limbLength(arm) + 0.04 * body.unit);
+  const beyondWrist = limbBeyond(body, arm, limbLength(arm) + 0.04 * body.unit, FADE);
   canvas.restore(body.foreground.hands[arm.side], {
     only: cuffs.length ? allOf(cuffs[0], ...cuffs.slice(1)) : undefined,
     shadow: 0.35,
-    shadowOnly: softened(beyondWrist, 0.01 * body.unit),
+    shadowOnly: beyondWrist,
   });
 }
 

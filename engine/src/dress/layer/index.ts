@@ -7,10 +7,9 @@ import { uncover } from '../uncover/index.ts';
 import { drawSleeves, layerArm, layerHand, layerOwnArms } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms, layerLegs } from './lower.ts';
-import { EVERYWHERE, allOf, inside, outside, softened, under } from './patch.ts';
+import { inside, under } from './patch.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
-import { limbBeyond, trunkOutline } from './zones.ts';
-import { jointDistance } from '../fit/anatomy.ts';
+import { trunkOutline } from './zones.ts';
 import { type PlacedAccessories } from '../accessories/index.ts';
 import { layerShoes } from './shoes.ts';
 
@@ -57,11 +56,7 @@ export function layerOutfit(
 
   if (bottom && !uppers.length) layerOwnArms(canvas, body);
   const sleeves = body.arms.map((arm) => drawSleeves(body, arm, uppers));
-  for (const arm of uppers.length ? body.arms : []) {
-    const forearm = softened(limbBeyond(body, arm, jointDistance(arm)), 0.01 * body.unit);
-    const trunk = inside(trunkOutline(body, LEVEL.chest, 1.6, 1));
-    layerArm(canvas, body, arm, sleeves[arm.side], arm.behind ? outside(allOf(forearm, trunk)) : EVERYWHERE);
-  }
+  if (uppers.length) for (const arm of body.arms) layerArm(canvas, body, arm, sleeves[arm.side]);
   for (const part of bag) canvas.paint(renderPart(body, part), { shadow: 0.8 });
   for (const arm of body.arms) layerHand(canvas, body, arm, sleeves[arm.side]);
   canvas.restore(body.foreground.bag, { shadow: 0.4 });

@@ -1,6 +1,6 @@
 import { type ColorPatch, type Figure, type MaskPatch, type Patch } from '../../body/types.ts';
-import type { Box, Point } from '../../geometry/index.ts';
-import { blur, crop, newPlane, toPlane, withLabels, type Plane } from '../../image/index.ts';
+import { point, type Box, type Point } from '../../geometry/index.ts';
+import { blur, crop, newPlane, resize, toPlane, withLabels, type Plane } from '../../image/index.ts';
 import { coverage } from '../render/coverage.ts';
 import { labelsOf } from '../fit/worn.ts';
 
@@ -47,15 +47,18 @@ export const outside =
     return plane;
   };
 
+/** Those that are left out do not limit anything. */
 export const allOf =
-  (first: Stencil, ...others: Stencil[]): Stencil =>
+  (first: Stencil, ...others: (Stencil | undefined)[]): Stencil =>
   (box) => {
     const plane = first(box);
-    for (const { data } of others.map((stencil) => stencil(box))) {
-      for (let index = 0; index < data.length; index++) plane.data[index] *= data[index];
-    }
+    for (const stencil of others) if (stencil) scaleBy(plane.data, stencil(box).data);
     return plane;
   };
+
+function scaleBy(values: Float32Array, factors: Float32Array): void {
+  for (let index = 0; index < values.length; index++) values[index] *= factors[index];
+}
 
 export const anyOf = (first: Stencil, ...others: Stencil[]): Stencil =>
   outside(allOf(outside(first), ...others.map(outside)));
@@ -65,7 +68,22 @@ export const softened =
   (box) =>
     blur(stencil(box), sigma);
 
-export const EVERYWHERE = outside(newPlane);
+/** Like `inside`, with an edge that fades over `sigma` pixels; worked out on a smaller copy. */
+export const fadingInside =
+  (outline: readonly Point[], sigma: number): Stencil =>
+  (box) => {
+    const factor = Math.max(1, Math.floor(sigma));
+    const small = {
+      left: 0,
+      top: 0,
+      width: Math.ceil(box.width / factor),
+      height: Math.ceil(box.height / factor),
+    };
+    const shrunk = outline.map(({ x, y }) =>
+      point((x - box.left + 0.5) / factor - 0.5, (y - box.top + 0.5) / factor - 0.5),
+    );
+    return resize(blur(coverage(small, shrunk), sigma / factor), box, 1 / factor);
+  };
 
 export const labelled =
   (body: Figure, wanted: number[]): Stencil =>

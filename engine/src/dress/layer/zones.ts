@@ -1,7 +1,7 @@
 import type { Figure, Limb } from '../../body/types.ts';
 import { linspace, move, type Point } from '../../geometry/index.ts';
 import { limbLength, limbTube, rowAt } from '../fit/anatomy.ts';
-import { inside, type Stencil } from './patch.ts';
+import { fadingInside, inside, type Stencil } from './patch.ts';
 
 /** The trunk between two levels, `widen` times as wide. */
 export function trunkOutline(body: Figure, from: number, to: number, widen: number): Point[] {
@@ -14,6 +14,8 @@ export function trunkOutline(body: Figure, from: number, to: number, widen: numb
 /** Wide enough for a hand or a foot. */
 const LIMB_ZONE = 2.4;
 
-/** The limb from `travelled` onwards, with its hand or foot. */
-export const limbBeyond = (body: Figure, limb: Limb, travelled: number): Stencil =>
-  inside(limbTube(limb, travelled, limbLength(limb) + 0.45 * body.unit, LIMB_ZONE));
+/** The limb from `travelled` onwards, with its hand or foot. `fade` is in body units. */
+export function limbBeyond(body: Figure, limb: Limb, travelled: number, fade = 0): Stencil {
+  const outline = limbTube(limb, travelled, limbLength(limb) + 0.45 * body.unit, LIMB_ZONE);
+  return fade ? fadingInside(outline, fade * body.unit) : inside(outline);
+}

@@ -5,22 +5,50 @@ import { linearOf, srgbOf } from '../../image/index.ts';
 const SHEEN = 0.004;
 /** Above this, whites roll off instead of clipping. */
 const KNEE = 0.7;
+/** The standard deviation of `noiseAt`. */
+const NOISE_SPREAD = 0.41;
 
 /** Noise from -1 to 1 that depends on the pixel alone, so that the same input gives the same picture. */
-export function grainAt(x: number, y: number): number {
+function noiseAt(x: number, y: number): number {
   let hash = Math.imul(x, 0x27d4eb2d) ^ Math.imul(y, 0x165667b1);
   hash = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
   hash ^= hash >>> 13;
   return ((hash & 255) + ((hash >>> 8) & 255)) / 255 - 1;
 }
 
-/** The standard deviation of `grainAt`. */
-export const GRAIN_SPREAD = 0.41;
+/** The photo's own noise at a pixel, in 8-bit levels. */
+export const grainAt = (x: number, y: number, { grain }: Light): number =>
+  (noiseAt(x, y) * grain * 255) / NOISE_SPREAD;
 
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
-export function expose(srgb: number, channel: number, brightness: number, light: Light): number {
+function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const floor = (0.7 * light.black + SHEEN) * brightness * brightness * brightness;
   const lit = linearOf(srgb) * brightness * light.white * light.tint[channel] + floor;
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
+}
+
+const SHADES = { darkest: -2, perUnit: 48, count: 144 };
+const tables = new WeakMap<Light, Uint8Array>();
+
+/** `expose` in 8 bits, at `exposureRow(shade) + 256 * channel + value`. */
+export function exposureTable(light: Light): Uint8Array {
+  const known = tables.get(light);
+  if (known) return known;
+  const table = new Uint8Array(SHADES.count * 3 * 256);
+  for (let shade = 0, index = 0; shade < SHADES.count; shade++) {
+    const brightness = Math.exp(SHADES.darkest + shade / SHADES.perUnit);
+    for (let channel = 0; channel < 3; channel++) {
+      for (let value = 0; value < 256; value++)
+        table[index++] = 255 * expose(value / 255, channel, brightness, light) + 0.5;
+    }
+  }
+  tables.set(light, table);
+  return table;
+}
+
+/** `shade` is a log brightness. */
+export function exposureRow(shade: number): number {
+  const step = ((shade - SHADES.darkest) * SHADES.perUnit + 0.5) | 0;
+  return 3 * 256 * (step < 0 ? 0 : step < SHADES.count ? step : SHADES.count - 1);
 }

@@ -1,15 +1,15 @@
 import { FOLD_SCALE, type Body, type ColorPatch } from '../../body/types.ts';
-import { boxAround, padBox, smoothstep, type Box, type Point } from '../../geometry/index.ts';
+import { boxAround, padBox, smoothstep, type Box } from '../../geometry/index.ts';
 import { blur, maskOf, pick, planeOf, type Plane } from '../../image/index.ts';
 import { placesOf, shadingAt } from '../fit/strip.ts';
 import type { Part, Vertex } from '../part.ts';
 import { coverage } from './coverage.ts';
-import { GRAIN_SPREAD, expose, grainAt } from './exposure.ts';
+import { exposureRow, exposureTable, grainAt } from './exposure.ts';
 import { FIELDS, Field, rasterise } from './raster.ts';
-import { readCloth } from './texture.ts';
+import { Texture } from './texture.ts';
 
-/** No lens draws an edge sharper than this, in pixels. */
-const EDGE_SIGMA = 0.55;
+/** In pixels. */
+const MESH_EDGE_SIGMA = 0.8;
 /** How far a crease shifts the print, in body units for each unit of log brightness. */
 const CREASE_SHIFT = 0.012;
 /** The share of the old clothes' creases that is carried over. */
@@ -33,7 +33,7 @@ function oldCrease({ folds }: Body, x: number, y: number): number {
 function meshCoverage(box: Box, fields: Float32Array): Plane {
   const { data } = blur(
     maskOf(box, (index) => fields[index * FIELDS + Field.triangle]),
-    1.5 * EDGE_SIGMA,
+    MESH_EDGE_SIGMA,
   );
   return planeOf(box, (index) => smoothstep(0.45, 0.95, data[index]));
 }
@@ -42,40 +42,37 @@ function meshCoverage(box: Box, fields: Float32Array): Plane {
 export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
   const box = padBox(boxAround(part.trim ?? part.outline ?? placesOf(part.mesh.flat())), 2, body);
   const { fields, footprints } = rasterise(part.mesh, box, borrowing(body, part));
-  const softened = (outline: Point[]): Plane => blur(coverage(box, outline), EDGE_SIGMA);
-  const solid = (part.outline ? softened(part.outline) : meshCoverage(box, fields)).data;
-  const trim = part.trim ? softened(part.trim).data : solid;
-  const gap = part.gap && softened(part.gap).data;
+  const solid = (part.outline ? coverage(box, part.outline) : meshCoverage(box, fields)).data;
+  const trim = part.trim ? coverage(box, part.trim).data : solid;
+  const gap = part.gap && coverage(box, part.gap).data;
+  const texture = new Texture(part.cloth);
+  const exposure = exposureTable(body.light);
   const bytes = new Uint8ClampedArray(box.width * box.height * 4);
-  const texel = new Float32Array(4);
-  const { light } = body;
 
-  for (let y = box.top, index = 0; y < box.top + box.height; y++) {
-    for (let x = box.left; x < box.left + box.width; x++, index++) {
+  const drawRow = (y: number, start: number) => {
+    for (let x = box.left, index = start; x < box.left + box.width; x++, index++) {
+      if (trim[index] + solid[index] < 0.004) continue;
       const record = index * FIELDS;
-      const triangle = fields[record + Field.triangle];
-      if (!triangle || trim[index] + solid[index] < 0.004) continue;
+      const triangle = fields[record + Field.triangle] | 0;
+      if (!triangle) continue;
+      const across = fields[record + Field.across];
+      const along = fields[record + Field.along];
       const borrowed = fields[record + Field.borrowed] * oldCrease(body, x, y);
-      const shade =
-        shadingAt(part.shading, fields[record + Field.across], fields[record + Field.along]) + borrowed;
-      const shift =
-        CREASE_SHIFT *
-        body.unit *
-        (borrowed + shadingAt(part.creases, fields[record + Field.across], fields[record + Field.along]));
+      const shift = CREASE_SHIFT * body.unit * (borrowed + shadingAt(part.creases, across, along));
       const sourceX = fields[record + Field.sourceX] + shift * footprints[triangle * 4 + 2];
       const sourceY = fields[record + Field.sourceY] + shift * footprints[triangle * 4 + 3];
-      readCloth(part.cloth, sourceX, sourceY, footprints, triangle, texel);
+      const color = texture.read(sourceX, sourceY, footprints, triangle);
 
-      const brightness = Math.exp(shade + dim);
-      const grain = (grainAt(x, y) * light.grain) / GRAIN_SPREAD;
-      for (let channel = 0; channel < 3; channel++) {
-        bytes[index * 4 + channel] = 255 * (expose(texel[channel], channel, brightness, light) + grain);
-      }
-      bytes[index * 4 + 3] =
-        255 *
-        (gap ? 1 - gap[index] : 1) *
-        Math.max(solid[index], trim[index] * smoothstep(0.1, 0.9, texel[3]));
+      const row = exposureRow(shadingAt(part.shading, across, along) + borrowed + dim);
+      const grain = grainAt(x, y, body.light);
+      bytes[index * 4] = exposure[row + (color & 255)] + grain;
+      bytes[index * 4 + 1] = exposure[row + 256 + ((color >> 8) & 255)] + grain;
+      bytes[index * 4 + 2] = exposure[row + 512 + ((color >> 16) & 255)] + grain;
+      const covered =
+        solid[index] > 0.998 ? 1 : Math.max(solid[index], trim[index] * smoothstep(25, 230, color >>> 24));
+      bytes[index * 4 + 3] = 255 * covered * (gap ? 1 - gap[index] : 1);
     }
-  }
+  };
+  for (let row = 0; row < box.height; row++) drawRow(box.top + row, row * box.width);
   return { ...box, data: new Uint8Array(bytes.buffer) };
 }

@@ -1,71 +1,62 @@
 import type { Cloth } from '../../garment/types.ts';
-import { clamp } from '../../geometry/index.ts';
 
 const MOST_TAPS = 4;
+const EVEN_BYTES = 0x00ff00ff;
 
-/** Adds `weight` times the bilinear colour and alpha at a point of the cloth's own pixels. */
-function addTap(
-  { width, height, data }: Cloth,
-  x: number,
-  y: number,
-  weight: number,
-  total: Float32Array,
-): void {
-  const heldX = clamp(x, 0, width - 1.001);
-  const heldY = clamp(y, 0, height - 1.001);
-  const left = heldX | 0;
-  const top = heldY | 0;
-  const lowerWeight = (heldY - top) * weight;
-  const lowerRight = lowerWeight * (heldX - left);
-  const lowerLeft = lowerWeight - lowerRight;
-  const upperRight = (weight - lowerWeight) * (heldX - left);
-  const upperLeft = weight - lowerWeight - upperRight;
-  const upper = (top * width + left) * 4;
-  const lower = upper + width * 4;
-  const channels = Math.abs(heldX - x) + Math.abs(heldY - y) > 1 ? 3 : 4;
-  for (let channel = 0; channel < channels; channel++) {
-    total[channel] +=
-      data[upper + channel] * upperLeft +
-      data[upper + 4 + channel] * upperRight +
-      data[lower + channel] * lowerLeft +
-      data[lower + 4 + channel] * lowerRight;
-  }
+/** Two RGBA pixels, each in one number, mixed by `share` out of 256. Two channels go through each multiplication. */
+function mixPacked(from: number, to: number, share: number): number {
+  const rest = 256 - share;
+  const even = (Math.imul(from & EVEN_BYTES, rest) + Math.imul(to & EVEN_BYTES, share) + 0x800080) >>> 8;
+  const odd =
+    Math.imul((from >>> 8) & EVEN_BYTES, rest) + Math.imul((to >>> 8) & EVEN_BYTES, share) + 0x800080;
+  return (even & EVEN_BYTES) | (odd & ~EVEN_BYTES);
 }
 
 const tapsFor = (x: number, y: number): number =>
-  Math.min(MOST_TAPS, (Math.sqrt(x * x + y * y) * 0.8 + 0.9) | 0) || 1;
+  Math.min(MOST_TAPS, (Math.sqrt(x * x + y * y) * 0.7 + 0.9) | 0) || 1;
 
-/**
- * Writes the cloth's colour and alpha, from 0 to 1, into `texel`. It averages over the photo pixel's footprint,
- * so that fine stripes neither shimmer where the cloth is squeezed nor blur where it is not.
- */
-export function readCloth(
-  cloth: Cloth,
-  x: number,
-  y: number,
-  footprints: Float32Array,
-  triangle: number,
-  texel: Float32Array,
-): void {
-  const rightX = footprints[triangle * 4];
-  const rightY = footprints[triangle * 4 + 1];
-  const downX = footprints[triangle * 4 + 2];
-  const downY = footprints[triangle * 4 + 3];
-  const columns = tapsFor(rightX, rightY);
-  const rows = tapsFor(downX, downY);
-  const weight = 1 / (255 * columns * rows);
-  texel[0] = texel[1] = texel[2] = texel[3] = 0;
-  for (let row = 0; row < rows; row++) {
-    const down = (row + 0.5) / rows - 0.5;
-    for (let column = 0; column < columns; column++) {
-      const right = (column + 0.5) / columns - 0.5;
-      addTap(
-        cloth,
-        x - cloth.origin.x + right * rightX + down * downX,
-        y - cloth.origin.y + right * rightY + down * downY,
-        weight,
-        texel,
-      );
+/** Reads a cloth's pixels. A colour is one number: red in its lowest byte, then green, blue and alpha. */
+export class Texture {
+  private readonly pixels: Int32Array;
+
+  constructor(private readonly cloth: Cloth) {
+    this.pixels = new Int32Array(new Uint8Array(cloth.data).buffer);
+  }
+
+  /**
+   * The average over a photo pixel's footprint on the cloth, so that fine stripes neither shimmer where the
+   * cloth is squeezed nor blur where it is not.
+   */
+  read(x: number, y: number, footprints: Float32Array, triangle: number): number {
+    const rightX = footprints[triangle * 4];
+    const rightY = footprints[triangle * 4 + 1];
+    const downX = footprints[triangle * 4 + 2];
+    const downY = footprints[triangle * 4 + 3];
+    const columns = tapsFor(rightX, rightY);
+    const rows = tapsFor(downX, downY);
+    let average = 0;
+    for (let row = 0, taps = 0; row < rows; row++) {
+      const down = (row + 0.5) / rows - 0.5;
+      for (let column = 0; column < columns; column++) {
+        const right = (column + 0.5) / columns - 0.5;
+        const color = this.tap(x + right * rightX + down * downX, y + right * rightY + down * downY);
+        average = taps++ ? mixPacked(average, color, (256 / taps) | 0) : color;
+      }
     }
+    return average;
+  }
+
+  /** Bilinear. Outside the cloth its border's colour carries on, but transparent. */
+  private tap(frameX: number, frameY: number): number {
+    const { width, height, origin } = this.cloth;
+    const x = ((frameX - origin.x) * 256) | 0;
+    const y = ((frameY - origin.y) * 256) | 0;
+    const heldX = Math.max(0, Math.min(x, ((width - 1) << 8) - 1));
+    const heldY = Math.max(0, Math.min(y, ((height - 1) << 8) - 1));
+    const index = (heldY >> 8) * width + (heldX >> 8);
+    const upper = mixPacked(this.pixels[index], this.pixels[index + 1], heldX & 255);
+    const lower = mixPacked(this.pixels[index + width], this.pixels[index + width + 1], heldX & 255);
+    const color = mixPacked(upper, lower, heldY & 255);
+    return heldX === x && heldY === y ? color : color & 0xffffff;
   }
 }
