@@ -1,11 +1,11 @@
-import { padBox } from '../geometry/index.ts';
-import { boundsOf, NO_STAGES, type Pixels } from '../image/index.ts';
+import { NO_STAGES, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { checkedFigure } from './figure.ts';
 import { findFolds } from './folds.ts';
 import { measureLight } from './light.ts';
 import { barePicture } from './pictures.ts';
-import { cutForeground, headMask } from './scene/foreground.ts';
+import { cutForeground } from './scene/foreground.ts';
+import { headMask } from './scene/head.ts';
 import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';
 import { measureComplexion } from './skin/complexion.ts';
@@ -13,7 +13,7 @@ import { bareLimbs } from './skin/limbs.ts';
 import { loadSkinMaps } from './skin/maps.ts';
 import { bareTrunk } from './skin/trunk.ts';
 import type { Body, Figure } from './types.ts';
-import { labelsOf, viewOf } from './view.ts';
+import { boundsAround, labelsOf, viewOf } from './view.ts';
 
 export { findFigure } from './figure.ts';
 
@@ -33,11 +33,16 @@ export async function analyseBody(
 }
 
 async function undress(photo: Pixels, figure: Figure): Promise<Body> {
-  const person = boundsOf(labelsOf(figure)) ?? { left: 0, top: 0, width: photo.width, height: photo.height };
-  const view = viewOf(photo, figure, padBox(person, SURROUNDINGS * figure.unit, photo));
+  const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SURROUNDINGS * figure.unit));
+  const head = headMask(view, figure);
   const light = measureLight(photo, figure);
-  const complexion = measureComplexion(view, headMask(view, figure));
-  const skin = { photo, figure, light, complexion, maps: await loadSkinMaps() };
+  const skin = {
+    photo,
+    figure,
+    light,
+    complexion: measureComplexion(view, head),
+    maps: await loadSkinMaps(),
+  };
   const arms = bareLimbs(skin, 'arm');
   return {
     ...figure,
@@ -46,7 +51,7 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     folds: await findFolds(view),
     plate: paintPlate(view),
     bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLimbs(skin, 'leg') },
-    outfit: splitOutfit(view, figure),
-    foreground: cutForeground(photo, figure, view),
+    outfit: splitOutfit(view, figure, head),
+    foreground: cutForeground(photo, figure, view, head),
   };
 }

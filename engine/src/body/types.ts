@@ -155,6 +155,8 @@ export type Foreground = {
   head: MaskPatch;
   hands: Pair<MaskPatch>;
   bag: MaskPatch;
+  /** Drawn for a bag that hangs from the shoulder; it goes under the bag and the hair. */
+  strap: ColorPatch;
   shoes: MaskPatch;
 };
 

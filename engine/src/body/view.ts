@@ -1,26 +1,51 @@
-import { point, type Box, type Point } from '../geometry/index.ts';
+import { boxAround, padBox, point, type Box, type Point } from '../geometry/index.ts';
 import {
-  blur,
   boundsOf,
   crop,
+  fillPolygon,
   interleave,
   type Grid,
   type Mask,
   type Pixels,
-  type Plane,
 } from '../image/index.ts';
-import { smoothstep } from '../geometry/index.ts';
 import type { ColorPatch, Figure, MaskPatch } from './types.ts';
 
 /** A box of the photo with its labels, so that work on one part of the body touches only that part. */
 export type View = { box: Box; picture: Pixels; labels: Mask; unit: number };
 
+export const NOWHERE: Box = { left: 0, top: 0, width: 0, height: 0 };
+
 export const labelsOf = ({ width, height, labels }: Figure): Mask => ({ width, height, data: labels });
 
-export function viewOf(photo: Pixels, figure: Figure, box: Box): View {
-  const picture = { ...photo, width: box.width, height: box.height, data: cropBytes(photo, box) };
-  return { box, picture, labels: crop(labelsOf(figure), box), unit: figure.unit };
+export const wholeView = (photo: Pixels, figure: Figure): View => ({
+  box: { left: 0, top: 0, width: photo.width, height: photo.height },
+  picture: photo,
+  labels: labelsOf(figure),
+  unit: figure.unit,
+});
+
+/** `part` is in the view's own pixels. */
+export function narrow({ box, picture, labels, unit }: View, part: Box): View {
+  return {
+    box: { ...part, left: box.left + part.left, top: box.top + part.top },
+    picture: { ...picture, width: part.width, height: part.height, data: cropBytes(picture, part) },
+    labels: crop(labels, part),
+    unit,
+  };
 }
+
+export const viewOf = (photo: Pixels, figure: Figure, box: Box): View =>
+  narrow(wholeView(photo, figure), box);
+
+/** `margin` is in body units. */
+export const viewAround = (photo: Pixels, figure: Figure, points: Point[], margin: number): View =>
+  viewOf(photo, figure, padBox(boxAround(points), margin * figure.unit, photo));
+
+/** The box around a mask or plane, `margin` pixels wider. */
+export const boundsAround = (grid: Grid, margin: number): Box => {
+  const bounds = boundsOf(grid);
+  return bounds ? padBox(bounds, margin, grid) : NOWHERE;
+};
 
 function cropBytes({ width, height, channels, data }: Pixels, box: Box): Uint8Array {
   const bytes = { width: width * channels, height, data };
@@ -29,18 +54,15 @@ function cropBytes({ width, height, channels, data }: Pixels, box: Box): Uint8Ar
 
 export const inView = ({ box }: View, { x, y }: Point): Point => point(x - box.left, y - box.top);
 
-/** The mask as coverage with a smooth edge. A positive `inset`, up to 0.3, pulls the edge in by about a pixel. */
-export function soften(mask: Mask, inset = 0): Plane {
-  const soft = blur(mask, 1);
-  for (let index = 0; index < soft.data.length; index++)
-    soft.data[index] = smoothstep(0.2 + inset, 0.8 + inset / 2, soft.data[index]);
-  return soft;
-}
-
-const NOTHING: Box = { left: 0, top: 0, width: 0, height: 0 };
+/** `outline` is in the photo's pixels. */
+export const shapeIn = (view: View, outline: Point[]): Mask =>
+  fillPolygon(
+    view.box,
+    outline.map((at) => inView(view, at)),
+  );
 
 export function maskPatch({ box }: View, coverage: Grid): MaskPatch {
-  const bounds = boundsOf(coverage) ?? NOTHING;
+  const bounds = boundsAround(coverage, 0);
   const { data } = interleave([crop(coverage, bounds)]);
   return { ...bounds, left: box.left + bounds.left, top: box.top + bounds.top, data };
 }
@@ -55,8 +77,28 @@ export function colorPatch(view: View, picture: Pixels, coverage: Grid): ColorPa
   });
   const data = new Uint8Array(4 * alpha.length);
   for (let index = 0; index < alpha.length; index++) {
-    for (let channel = 0; channel < 3; channel++) data[4 * index + channel] = colors[3 * index + channel];
+    data[4 * index] = colors[3 * index];
+    data[4 * index + 1] = colors[3 * index + 1];
+    data[4 * index + 2] = colors[3 * index + 2];
     data[4 * index + 3] = alpha[index];
   }
   return { ...place, data };
+}
+
+/** Runs `draw` on the surroundings of `mask` alone, which is mostly empty. */
+export function nearMask<Result>(
+  view: View,
+  mask: Mask,
+  margin: number,
+  draw: (view: View, mask: Mask) => Result,
+): Result {
+  const part = boundsAround(mask, margin);
+  return draw(narrow(view, part), crop(mask, part));
+}
+
+/** Clears, in place, the rows of a mask above `from` and those from `to` on. */
+export function keepRows(mask: Mask, from: number, to = Infinity): Mask {
+  const start = (row: number) => Math.max(0, Math.min(mask.height, Math.ceil(row))) * mask.width;
+  mask.data.fill(0, 0, start(from)).fill(0, start(to));
+  return mask;
 }

@@ -4,7 +4,9 @@ import {
   direction,
   dot,
   move,
+  nearestOnLine,
   point,
+  pointAt,
   quantile,
   SIDE_SIGN,
   subtract,
@@ -12,9 +14,9 @@ import {
   type Side,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { armLabel, CLOTHES } from '../labels.ts';
+import { armLabel, ARMS, CLOTHES, labelAt } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
-import { Label, ROWS_PER_TORSO, type Arm, type TorsoRow } from '../types.ts';
+import { Label, SECTIONS_PER_BONE, type Arm, type TorsoRow } from '../types.ts';
 import { bareCount, bendTowards, endOf, limbProfile, measureLimb } from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
@@ -29,13 +31,13 @@ const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.012, 0.007, -0.00
 export const FLESHINESS = limbProfile([0, 0.7, 1.3, 2], [1, 1, 0.8, 0.45]);
 
 /** In body units, and square body units. */
-const HAND_SEARCH = 0.24;
+const PALM = 0.06;
+const HAND_SEARCH = 0.2;
 const SMALLEST_HAND = 0.003;
 const CUFF_DEPTH = 0.04;
 const BEHIND_HIP = 0.075;
 const FARTHEST_FROM_HIP = 0.3;
-/** In torso lengths. Above this, a hidden hand is tucked under the other arm. */
-const LOWEST_CROSSED = 0.62;
+const CROSSED_WITHIN = 0.24;
 
 export function measureArm(labels: Mask, skeleton: Skeleton, side: Side, build: number): Arm {
   const { shoulders, elbows, wrists, unit } = skeleton;
@@ -47,9 +49,15 @@ export function measureArm(labels: Mask, skeleton: Skeleton, side: Side, build: 
     skin: [armLabel(side), Label.accessory],
     covering: CLOTHES,
   });
-  const hand = pointsNear(labels, [armLabel(side), Label.accessory], endOf(limb).centre, HAND_SEARCH * unit);
-  const arm = { ...limb, handVisible: hand.length > SMALLEST_HAND * unit ** 2, behind: false, far: false };
-  return arm.handVisible && bareCount(arm, 1.3, 1.8) < 3 ? joinHand(arm, hand, unit) : arm;
+  const wrist = endOf(limb).centre;
+  const palm = move(wrist, direction(limb.sections[SECTIONS_PER_BONE].centre, wrist), PALM * unit);
+  const near = (wanted: number[]) => pointsNear(labels, wanted, palm, HAND_SEARCH * unit);
+  const isEnough = (points: Point[]) => points.length > SMALLEST_HAND * unit ** 2;
+  const hand = near([armLabel(side)]);
+  // Clasped hands may both have got the other arm's label, and a bag may hide the hand that holds it.
+  const handVisible = isEnough(near([...ARMS, Label.accessory])) || labelAt(labels, palm) === Label.bag;
+  const arm = { ...limb, handVisible, behind: false, far: false };
+  return isEnough(hand) && bareCount(arm, 1.3, 1.8) < 3 ? joinHand(arm, hand, unit) : arm;
 }
 
 /** A covered arm must end where its hand comes out of the sleeve. */
@@ -67,17 +75,22 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
   return bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading))));
 }
 
-/** A hand that is out of sight goes behind the back, which suits any garment; a pocket would not. */
-export function hideHand(arm: Arm, torso: TorsoRow[], unit: number): Arm {
+/**
+ * An arm whose hand is out of sight must not end in a stump. It is tucked under the other arm if they cross,
+ * and otherwise goes behind the back, which suits any garment; a pocket would not.
+ */
+export function hideHand(arm: Arm, other: Arm, torso: TorsoRow[], unit: number): Arm {
   if (arm.handVisible) return arm;
   const wrist = endOf(arm).centre;
-  const level = argMin(torso.map(({ centre }) => Math.abs(centre.y - wrist.y)));
-  const isLowered = level > LOWEST_CROSSED * ROWS_PER_TORSO;
-  if (!isLowered) return arm;
-  const { centre, halfWidth } = torso[level];
+  const canMove = bareCount(arm, 1.2, 2) === 0;
+  const otherArm = other.sections.map(({ centre }) => centre);
+  const crossing = nearestOnLine(otherArm, wrist);
+  if (crossing.distance < CROSSED_WITHIN * unit && crossing.index < 1.6 * SECTIONS_PER_BONE) {
+    return canMove ? bendTowards(arm, subtract(pointAt(otherArm, crossing.index), wrist)) : arm;
+  }
+  const { centre, halfWidth } = torso[argMin(torso.map((row) => Math.abs(row.centre.y - wrist.y)))];
   const sign = SIDE_SIGN[arm.side];
   const outside = sign * (wrist.x - centre.x) - (halfWidth - BEHIND_HIP * unit);
-  if (outside > FARTHEST_FROM_HIP * unit) return arm;
-  const canMove = outside > 0 && bareCount(arm, 1.2, 2) === 0;
-  return { ...(canMove ? bendTowards(arm, point(-sign * outside, 0)) : arm), behind: true };
+  if (outside > FARTHEST_FROM_HIP * unit || wrist.y < torso[0].centre.y) return arm;
+  return { ...(canMove && outside > 0 ? bendTowards(arm, point(-sign * outside, 0)) : arm), behind: true };
 }

@@ -22,6 +22,7 @@ export function measureFigure(labels: Mask, skeleton: Skeleton): Figure {
   const build = buildOf(trunk, unit);
   const legs = bothSides((side) => measureLeg(labels, skeleton, side, trunk[ROWS_PER_TORSO], build));
   const torso = spanLegs(trunk, legs);
+  const arms = bothSides((side) => measureArm(labels, skeleton, side, build));
   const head = measureHead(labels, skeleton);
   const neck = measureNeck(labels, skeleton, head);
   const yaw = yawOf(skeleton);
@@ -37,7 +38,7 @@ export function measureFigure(labels: Mask, skeleton: Skeleton): Figure {
     neck,
     head,
     arms: bothSides((side) => ({
-      ...hideHand(measureArm(labels, skeleton, side, build), torso, unit),
+      ...hideHand(arms[side], arms[1 - side], torso, unit),
       far: SIDE_SIGN[side] * yaw > FAR_ARM_YAW,
     })),
     legs,

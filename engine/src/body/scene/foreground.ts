@@ -1,94 +1,68 @@
+import { bothSides, direction, smoothstep } from '../../geometry/index.ts';
 import {
-  bothSides,
-  boxAround,
-  direction,
-  dot,
-  padBox,
-  point,
-  smoothstep,
-  subtract,
-  type Point,
-} from '../../geometry/index.ts';
-import { distanceTo, maskOf, planeOf, withLabels, type Mask, type Pixels } from '../../image/index.ts';
-import { armLabel, CLOTHES, HEADWEAR, LEGS } from '../labels.ts';
-import { endOf } from '../measure/limb.ts';
-import { Label, type Arm, type Figure, type Foreground, type Head, type MaskPatch } from '../types.ts';
-import { inView, maskPatch, soften, viewOf, type View } from '../view.ts';
+  distanceTo,
+  intersect,
+  planeOf,
+  union,
+  withLabels,
+  type Mask,
+  type Pixels,
+} from '../../image/index.ts';
+import { soften } from '../edges.ts';
+import { armLabel, CLOTHES, LEGS } from '../labels.ts';
+import { endOf, outlineOf } from '../measure/limb.ts';
+import { Label, type Arm, type Figure, type Foreground, type MaskPatch } from '../types.ts';
+import { inView, keepRows, maskPatch, nearMask, shapeIn, viewAround, type View } from '../view.ts';
+import { drawStrap } from './strap.ts';
 
 /** In body units. */
-const HAND_REACH = 0.4;
+const HAND_REACH = 0.36;
 const WRIST_FADE = 0.03;
-const CUFF_FADE = 0.015;
+const CUFF_FADE = 0.012;
+const BELOW_ANKLE = 0.03;
 /** The outermost pixel of a cut-out has some of the old clothes' colour. */
 const INSET = 0.15;
 
-export function cutForeground(photo: Pixels, figure: Figure, whole: View): Foreground {
+export function cutForeground(photo: Pixels, figure: Figure, person: View, head: Mask): Foreground {
+  const cut = (mask: Mask, inset: number) =>
+    nearMask(person, mask, 3, (view, part) => maskPatch(view, soften(part, inset)));
+  const bag = withLabels(person.labels, Label.bag);
   return {
-    head: maskPatch(whole, soften(headMask(whole, figure), INSET)),
+    head: cut(head, INSET),
     hands: bothSides((side) => cutHand(photo, figure, figure.arms[side])),
-    bag: maskPatch(whole, soften(withLabels(whole.labels, Label.bag), INSET)),
-    shoes: maskPatch(whole, soften(shoeMask(whole, figure))),
+    bag: cut(bag, INSET),
+    strap: drawStrap(person, figure, bag),
+    shoes: cut(shoeMask(person, figure), 0),
   };
-}
-
-/** Whether a point lies above the jaw line: in the lower half of an ellipse through chin and ears, or higher. */
-export function faceTest({ centre, chin, halfWidth }: Head): (at: Point) => boolean {
-  const down = direction(centre, chin);
-  const length = dot(subtract(chin, centre), down);
-  return ({ x, y }) => {
-    const below = ((x - centre.x) * down.x + (y - centre.y) * down.y) / length;
-    const aside = ((x - centre.x) * down.y - (y - centre.y) * down.x) / halfWidth;
-    return below < 0.35 ? Math.abs(aside) < 2.2 : below ** 2 + (aside / 1.08) ** 2 < 1;
-  };
-}
-
-/** A scarf, or a hood, that goes over the head belongs to it. */
-export function headMask(view: View, { head }: Figure): Mask {
-  const { labels, box } = view;
-  const isFace = faceTest(head);
-  const headwear = withLabels(labels, ...HEADWEAR);
-  const chinLevel = inView(view, head.chin).y + head.halfWidth;
-  const nearFace: number[] = [Label.skin, Label.accessory, Label.scarf];
-  return maskOf(
-    labels,
-    (index, x, y) =>
-      headwear.data[index] ||
-      (y < chinLevel && nearFace.includes(labels.data[index]) && isFace(point(x + box.left, y + box.top))),
-  );
 }
 
 function shoeMask({ labels, box, unit }: View, { legs }: Figure): Mask {
-  const ankleLevel = Math.max(...legs.map((leg) => endOf(leg).centre.y)) - box.top + 0.03 * unit;
-  const feet = withLabels(labels, ...LEGS);
-  return maskOf(
-    labels,
-    (index, _, y) => labels.data[index] === Label.shoes || (y > ankleLevel && feet.data[index]),
+  const ankleLevel = Math.max(...legs.map((leg) => endOf(leg).centre.y)) - box.top;
+  return union(
+    withLabels(labels, Label.shoes),
+    keepRows(withLabels(labels, ...LEGS), ankleLevel + BELOW_ANKLE * unit),
   );
 }
 
+/** With its rings or its glove. */
 function cutHand(photo: Pixels, figure: Figure, arm: Arm): MaskPatch {
   const { unit } = figure;
   const wrist = endOf(arm).centre;
-  const view = viewOf(photo, figure, padBox(boxAround([wrist]), HAND_REACH * unit, figure));
+  const view = viewAround(photo, figure, [wrist], arm.handVisible ? HAND_REACH : 0);
   const origin = inView(view, wrist);
   const heading = direction(arm.sections[arm.sections.length - 6].centre, wrist);
-  const hand = soften(withLabels(view.labels, armLabel(arm.side)), INSET).data;
-  const pastWrist = (x: number, y: number) => (x - origin.x) * heading.x + (y - origin.y) * heading.y;
-  const clothes = withLabels(view.labels, ...CLOTHES);
-  const wristRadius = endOf(arm).radius;
+  const hand = soften(withLabels(view.labels, armLabel(arm.side), Label.accessory), INSET).data;
   const toCuff = distanceTo(
-    maskOf(
-      clothes,
-      (index, x, y) => clothes.data[index] && Math.hypot(x - origin.x, y - origin.y) < wristRadius,
-    ),
+    intersect(withLabels(view.labels, ...CLOTHES), shapeIn(view, outlineOf(arm, -0.02 * unit))),
   ).data;
-  const coverage = planeOf(
-    view.box,
-    (index, x, y) =>
-      hand[index] &&
-      hand[index] *
-        smoothstep(0, WRIST_FADE * unit, pastWrist(x, y)) *
-        smoothstep(0, CUFF_FADE * unit, toCuff[index]),
-  );
+  const coverage = planeOf(view.box, (index, x, y) => {
+    if (!hand[index]) return 0;
+    const [right, down] = [x - origin.x, y - origin.y];
+    const pastWrist = smoothstep(0, WRIST_FADE * unit, right * heading.x + down * heading.y);
+    const isHand =
+      view.labels.data[index] !== Label.accessory ||
+      Math.abs(right * heading.y - down * heading.x) < 0.12 * unit;
+    return isHand ? hand[index] * pastWrist * smoothstep(0, CUFF_FADE * unit, toCuff[index]) : 0;
+  });
   return maskPatch(view, coverage);
 }

@@ -1,140 +1,163 @@
-import { indexOfValue, move, type Point } from '../../geometry/index.ts';
+import { indexOfValue, move, point, type Pair, type Point } from '../../geometry/index.ts';
 import {
   area,
-  blur,
-  fillPolygon,
-  grow,
+  crop,
+  distanceTo,
   intersect,
   keepComponents,
-  maskOf,
-  planeOf,
+  newMask,
   union,
   withLabels,
   without,
   type Mask,
-  type Plane,
 } from '../../image/index.ts';
+import { feather, soften } from '../edges.ts';
 import { ARMS, CLOTHES, LEGS } from '../labels.ts';
 import { outlineOf } from '../measure/limb.ts';
-import { Label, ROWS_PER_TORSO, type Figure, type Outfit, type TorsoRow } from '../types.ts';
-import { colorPatch, inView, maskPatch, soften, type View } from '../view.ts';
+import {
+  Label,
+  ROWS_PER_TORSO,
+  type ColorPatch,
+  type Figure,
+  type Limb,
+  type MaskPatch,
+  type Outfit,
+  type TorsoRow,
+} from '../types.ts';
+import {
+  boundsAround,
+  colorPatch,
+  inView,
+  keepRows,
+  maskPatch,
+  narrow,
+  nearMask,
+  shapeIn,
+  type View,
+} from '../view.ts';
 import { continueCloth } from './cloth.ts';
-import { headMask } from './foreground.ts';
 import { HALO } from './plate.ts';
 
 /** Rows of the torso. */
-const WAIST = Math.round(0.62 * ROWS_PER_TORSO);
+const ARMPIT = Math.round(0.3 * ROWS_PER_TORSO);
 const WAISTBAND = Math.round(0.72 * ROWS_PER_TORSO);
 const HIPS = ROWS_PER_TORSO;
 const CROTCH = Math.round(1.22 * ROWS_PER_TORSO);
 const SHORTEST_SKIRT = Math.round(1.45 * ROWS_PER_TORSO);
+/** In body units, and square body units. */
+const SLEEVE_EASE = 0.04;
+const TROUSER_EASE = 0.012;
+const HIGHEST_BELT = 0.12;
+const COLLAR_HEIGHT = 0.06;
+const SMALLEST_SKIRT = 0.1;
+const SMALLEST_SHIRT = 0.015;
+const SMALLEST_BELLY = 0.008;
 
-export function splitOutfit(view: View, figure: Figure): Outfit {
-  const { labels, picture } = view;
-  const head = headMask(view, figure);
+export function splitOutfit(view: View, figure: Figure, head: Mask): Outfit {
+  const { labels } = view;
   const { upper, lower } = splitAtWaist(view, figure, head);
-  const upperSkin = without(withLabels(labels, Label.skin, ...ARMS), head);
   return {
-    upperArea: maskPatch(view, replacedArea(view, upper, upperSkin, head)),
-    lowerArea: maskPatch(view, replacedArea(view, lower, withLabels(labels, ...LEGS), head)),
-    upper: colorPatch(view, picture, soften(upper, 0.1)),
+    upperArea: replacedArea(view, upper, without(withLabels(labels, Label.skin, ...ARMS), head), head),
+    lowerArea: replacedArea(view, lower, withLabels(labels, ...LEGS), head),
+    upper: nearMask(view, upper, 3, (near, part) => colorPatch(near, near.picture, soften(part, 0.1))),
     lower: continueCloth(view, lower, hiddenBottoms(view, figure, lower), 'up'),
-    inner: continueCloth(view, ...innerTop(view, figure, upper), 'down'),
+    inner: innerTop(view, figure, upper),
   };
 }
 
-const band = (view: View, rows: TorsoRow[], margin = 0): Mask => {
+function band(view: View, rows: TorsoRow[], margin: number): Mask {
   const flank = (sign: number): Point[] =>
-    rows.map(({ centre, across, halfWidth }) =>
-      inView(view, move(centre, across, sign * (halfWidth + margin))),
-    );
-  return fillPolygon(view.box, [...flank(-1), ...flank(1).reverse()]);
-};
+    rows.map(({ centre, across, halfWidth }) => move(centre, across, sign * (halfWidth + margin)));
+  return shapeIn(view, [...flank(-1), ...flank(1).reverse()]);
+}
 
-const tubes = (view: View, limbs: Figure['legs'], margin: number): Mask => {
-  const [left, right] = limbs.map((limb) =>
-    fillPolygon(
-      view.box,
-      outlineOf(limb, margin).map((at) => inView(view, at)),
-    ),
-  );
-  return union(left, right);
-};
+const tubes = (view: View, [left, right]: Pair<Limb>, margin: number): Mask =>
+  union(shapeIn(view, outlineOf(left, margin)), shapeIn(view, outlineOf(right, margin)));
 
 /** A dress counts as a top down to the waist, sleeves included, and as a skirt from there. */
 function splitAtWaist(view: View, figure: Figure, head: Mask): { upper: Mask; lower: Mask } {
   const { labels, unit } = view;
   const [waistLevel, hipLevel] = [WAISTBAND, HIPS].map((row) => inView(view, figure.torso[row].centre).y);
-  const sleeves = tubes(view, figure.arms, 0.04 * unit);
-  const dress = withLabels(labels, Label.dress);
-  const skirtOfDress = maskOf(
-    labels,
-    (index, _, y) => dress.data[index] && y > waistLevel && !sleeves.data[index],
-  );
-  const reachesHips = ({ pixels }: { pixels: Int32Array }) =>
-    pixels.some((index) => index > hipLevel * labels.width);
+  const sleeves = tubes(view, figure.arms, SLEEVE_EASE * unit);
+  const skirtOfDress = keepRows(without(withLabels(labels, Label.dress), sleeves), waistLevel);
+  const hipStart = hipLevel * labels.width;
   const bottoms = keepComponents(
     union(withLabels(labels, Label.skirt, Label.legwear), skirtOfDress),
-    reachesHips,
+    ({ pixels }) => pixels.some((index) => index > hipStart),
   );
-  const trinkets = without(withLabels(labels, Label.accessory, Label.belt), head, sleeves);
-  const belts = maskOf(labels, (index, _, y) => trinkets.data[index] && y > waistLevel - 0.12 * unit);
-  const lower = union(
-    bottoms,
-    area(dress) ? maskOf(belts, (index, _, y) => belts.data[index] && y > waistLevel) : belts,
+  const trinkets = without(withLabels(labels, Label.accessory, Label.belt), head);
+  const belts = keepRows(
+    without(trinkets, sleeves),
+    waistLevel - (area(skirtOfDress) ? 0 : HIGHEST_BELT * unit),
   );
+  const lower = union(bottoms, belts);
   return { lower, upper: without(union(withLabels(labels, ...CLOTHES), trinkets), lower, head) };
 }
 
 /** Reaches well into the background, where a halo would show, and barely into what stays. */
-function replacedArea({ labels, unit }: View, clothes: Mask, skin: Mask, head: Mask): Plane {
-  const halo = intersect(grow(clothes, HALO * unit - 1), withLabels(labels, Label.background));
-  const erased = blur(union(halo, without(grow(clothes, 1), head), skin), 0.8);
-  return planeOf(erased, (index) => Math.min(1, 1.6 * erased.data[index]));
+function replacedArea(view: View, clothes: Mask, skin: Mask, head: Mask): MaskPatch {
+  const halo = HALO * view.unit - 1;
+  const box = boundsAround(union(clothes, skin), halo + 3);
+  const near = narrow(view, box);
+  const toClothes = distanceTo(crop(clothes, box)).data;
+  const [bare, kept] = [crop(skin, box).data, crop(head, box).data];
+  const erased = newMask(box);
+  for (let index = 0; index < toClothes.length; index++) {
+    const margin = near.labels.data[index] === Label.background ? halo : 1;
+    if (bare[index] || (toClothes[index] <= margin && !kept[index])) erased.data[index] = 1;
+  }
+  return maskPatch(
+    near,
+    feather(erased, (share) => Math.min(1, 1.5 * share)),
+  );
 }
 
 /** Where bottoms would show if the top, the arms and any bag were gone. */
-function hiddenBottoms(view: View, figure: Figure, lower: Mask): Mask {
+function hiddenBottoms(view: View, { torso, legs }: Figure, lower: Mask): Mask {
   const { labels, unit } = view;
-  const { torso, legs } = figure;
-  const onLegs = intersect(
-    tubes(view, legs, 0.012 * unit),
-    grow(withLabels(labels, Label.legwear), 4 * unit),
-  );
-  const isSkirt = area(withLabels(labels, Label.skirt, Label.dress)) > 0.1 * unit ** 2;
+  const isSkirt = area(withLabels(labels, Label.skirt, Label.dress)) > SMALLEST_SKIRT * unit ** 2;
   const levels = torso.map(({ centre }) => inView(view, centre).y);
   const hemLevel = Math.floor(lower.data.lastIndexOf(1) / labels.width);
   const lastRow = isSkirt ? Math.max(SHORTEST_SKIRT, Math.floor(indexOfValue(levels, hemLevel)) - 1) : CROTCH;
-  const hips = band(view, torso.slice(WAISTBAND, lastRow + 1), 0.004 * unit);
-  const shape = isSkirt
-    ? hips
-    : union(
-        hips,
-        maskOf(onLegs, (index, _, y) => onLegs.data[index] && y < Math.max(hemLevel, levels[SHORTEST_SKIRT])),
-      );
-  return intersect(shape, withLabels(labels, ...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair));
+  const hips = band(view, torso.slice(WAISTBAND, lastRow + 1), 0.01 * unit);
+  const thighs = keepRows(
+    tubes(view, legs, TROUSER_EASE * unit),
+    0,
+    isSkirt ? 0 : Math.max(hemLevel, levels[SHORTEST_SKIRT]),
+  );
+  return intersect(
+    union(hips, thighs),
+    withLabels(labels, ...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair),
+  );
 }
 
-/** The cloth of the innermost top on the trunk, and the area to continue it over. */
-function innerTop(view: View, { torso }: Figure, upper: Mask): [Mask, Mask] {
-  const { labels, unit } = view;
-  const trunk = band(view, torso.slice(0, HIPS + 1));
+/** The innermost top, over the whole trunk. */
+function innerTop(person: View, { torso, shoulders }: Figure, wholeUpper: Mask): ColorPatch {
+  const { unit } = person;
+  const [left, right] = shoulders.map(({ neck, middle }) => [
+    move(neck, point(0, -1), COLLAR_HEIGHT * unit),
+    middle,
+  ]);
+  const wholeTrunk = union(
+    band(person, torso.slice(0, HIPS + 1), 0),
+    shapeIn(person, [...left, torso[4].centre, ...right.reverse()]),
+  );
+  const box = boundsAround(wholeTrunk, 3);
+  const [view, trunk] = [narrow(person, box), crop(wholeTrunk, box)];
+  const { labels } = view;
+  const upper = intersect(crop(wholeUpper, box), trunk);
   const shirt = intersect(upper, withLabels(labels, Label.top, Label.dress));
-  const cloth = area(intersect(shirt, trunk)) > 0.015 * unit ** 2 ? shirt : upper;
-  const showsBelly =
-    area(intersect(withLabels(labels, Label.skin), band(view, torso.slice(WAIST - 2, HIPS)))) >
-    0.008 * unit ** 2;
-  const covered = withLabels(
-    labels,
-    ...(showsBelly ? [Label.outer] : CLOTHES),
-    ...ARMS,
-    Label.bag,
-    Label.accessory,
+  const belly = intersect(withLabels(labels, Label.skin), band(view, torso.slice(WAISTBAND - 4, HIPS), 0));
+  const over = area(belly) > SMALLEST_BELLY * unit ** 2 ? [Label.outer] : CLOTHES;
+  const covered = intersect(trunk, withLabels(labels, ...over, Label.bag, Label.accessory));
+  const underArms = keepRows(
+    intersect(trunk, withLabels(labels, ...ARMS)),
+    inView(view, torso[ARMPIT].centre).y,
   );
-  const neckLevel = inView(view, torso[0].centre);
-  const collar = maskOf(
-    labels,
-    (_, x, y) => y <= neckLevel.y + 2 && Math.abs(x - neckLevel.x) < 0.6 * torso[0].halfWidth,
+  return continueCloth(
+    view,
+    area(shirt) > SMALLEST_SHIRT * unit ** 2 ? shirt : upper,
+    union(covered, underArms),
+    'down',
   );
-  return [intersect(cloth, union(trunk, collar)), intersect(trunk, covered)];
 }

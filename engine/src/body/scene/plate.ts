@@ -1,5 +1,5 @@
 import { smoothstep } from '../../geometry/index.ts';
-import { closing, complement, grow, threshold } from '../../image/index.ts';
+import { complement, grow, threshold } from '../../image/index.ts';
 import type { ColorPatch } from '../types.ts';
 import { colorPatch, type View } from '../view.ts';
 import { NO_SOURCE, reflect, smoothColors } from './mirror.ts';
@@ -14,7 +14,7 @@ const FADE = { from: 0.05, to: 0.35, most: 0.55 };
 /** What is behind the person. Rows are mirrored inwards from both sides, which continues kerbs, walls and floors. */
 export function paintPlate(view: View): ColorPatch {
   const { picture, labels, unit } = view;
-  const hidden = closing(grow(threshold(labels, 0), HALO * unit), 0.012 * unit);
+  const hidden = grow(threshold(labels, 0), HALO * unit);
   const known = complement(hidden);
   const smooth = smoothColors(picture, known, SMOOTH_CELL * unit);
   const [fromLeft, fromRight] = [
@@ -32,7 +32,11 @@ export function paintPlate(view: View): ColorPatch {
     for (let channel = 0; channel < 3; channel++) {
       const left = picture.data[3 * fromLeft.source[index] + channel];
       const mirrored = left + (picture.data[3 * fromRight.source[index] + channel] - left) * rightShare;
-      data[3 * index + channel] = mirrored + (255 * smooth[channel].data[index] - mirrored) * fade + 0.5;
+      data[3 * index + channel] =
+        mirrored +
+        ((fade && smooth(channel, index % picture.width, Math.floor(index / picture.width))) - mirrored) *
+          fade +
+        0.5;
     }
   }
   return colorPatch(view, { ...picture, data }, hidden);

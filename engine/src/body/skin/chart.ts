@@ -7,6 +7,7 @@ import {
   move,
   padBox,
   perpendicular,
+  point,
   SIDE_SIGN,
   subtract,
   type Box,
@@ -38,10 +39,12 @@ function emptyChart(box: Box): Chart {
   return { box, across: newPlane(box), along: newPlane(box), depth };
 }
 
-/** `margin` widens the box, to take in a hand or a foot; the limb carries on past its last joint to `tip`. */
-export function limbChart(figure: Figure, limb: Limb, margin: number, tip?: Cone): Chart {
+/** The box also takes in the `extremity`, a hand or a foot. The limb carries on past its last joint to `tip`. */
+export function limbChart(figure: Figure, limb: Limb, margin: number, extremity: Point[], tip?: Cone): Chart {
   const { sections } = limb;
-  const chart = emptyChart(padBox(boxAround(outlineOf(limb)), Math.max(margin, sections[0].radius), figure));
+  const [{ centre, radius }] = sections;
+  const cap = [move(centre, point(1, 1), -radius), move(centre, point(1, 1), radius)];
+  const chart = emptyChart(padBox(boxAround([...outlineOf(limb), ...cap, ...extremity]), margin, figure));
   // Two sections a step keep the outline smooth at half the cost.
   for (let index = 2; index < sections.length; index += 2) {
     chartSegment(

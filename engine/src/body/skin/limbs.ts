@@ -6,9 +6,9 @@ import {
   smoothstep,
   valueAt,
   type Pair,
+  type Point,
 } from '../../geometry/index.ts';
 import {
-  blur,
   distanceTo,
   maskOf,
   planeOf,
@@ -17,12 +17,13 @@ import {
   type Pixels,
   type Plane,
 } from '../../image/index.ts';
+import { feather, soften } from '../edges.ts';
 import { armLabel, CLOTHES, legLabel } from '../labels.ts';
 import { Label, type Arm, type ColorPatch, type Figure, type Light, type Limb } from '../types.ts';
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
-import { labelsOf, soften, viewOf, type View } from '../view.ts';
-import { limbChart, type Chart, type Cone } from './chart.ts';
+import { labelsOf, viewOf, type View } from '../view.ts';
+import { limbChart, UNCHARTED, type Chart, type Cone } from './chart.ts';
 import { REGIONS, type Complexion } from './complexion.ts';
 import type { SkinMaps } from './maps.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
@@ -38,11 +39,14 @@ export type SkinSource = {
 
 type Survey = { view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[] };
 
-/** In body units: room for the hand or foot, and how far the old hem's shadow falls on real skin. */
+/** In body units: room around the limb, and how far the old hem's shadow falls on real skin. */
 const KINDS = {
-  arm: { labelOf: armLabel, offset: REGIONS.arms.offset, margin: 0.36, hemShadow: 0.05 },
-  leg: { labelOf: legLabel, offset: REGIONS.legs.offset, margin: 0.3, hemShadow: 0.11 },
+  arm: { labelOf: armLabel, offset: REGIONS.arms.offset, margin: 0.12, hemShadow: 0.05 },
+  leg: { labelOf: legLabel, offset: REGIONS.legs.offset, margin: 0.08, hemShadow: 0.11 },
 };
+/** Along the arm: watches and bracelets stay on it. */
+const BRACELETS_FROM = 0.7;
+const EXTREMITY = 0.4;
 type Kind = keyof typeof KINDS;
 
 /** Both limbs stand in the same light, so the broad scales learn from the pair. */
@@ -73,7 +77,13 @@ export function bareLimbs(source: SkinSource, kind: Kind): Pair<ColorPatch> {
 function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
   const { labelOf, margin, hemShadow } = KINDS[kind];
   const { unit } = figure;
-  const chart = limbChart(figure, limb, margin * unit, kind === 'leg' ? instepOf(figure, limb) : undefined);
+  const chart = limbChart(
+    figure,
+    limb,
+    margin * unit,
+    extremityOf(figure, kind, limb),
+    kind === 'leg' ? instepOf(figure, limb) : undefined,
+  );
   const view = viewOf(photo, figure, chart.box);
   const [depth, across, along] = [chart.depth.data, chart.across.data, chart.along.data];
   const skin = withLabels(view.labels, labelOf(limb.side));
@@ -93,7 +103,13 @@ function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
       inner[index] && depth[index] > 0 && along[index] < 1.08 && toHem[index] > 0.45 * hemShadow * unit,
   );
   const drawn = drawnCoverage(view, chart, kind, limb);
-  const soft = soften(skin, 0.08).data;
+  const trinkets = withLabels(view.labels, Label.accessory).data;
+  const isWorn = (index: number) =>
+    kind === 'arm' && trinkets[index] && depth[index] > UNCHARTED && along[index] > BRACELETS_FROM;
+  const soft = soften(
+    maskOf(skin, (index) => skin.data[index] || isWorn(index)),
+    0.08,
+  ).data;
   const real = planeOf(skin, (index) => {
     if (!soft[index]) return 0;
     const fade = along[index] > 0.93 ? 0.4 * hemShadow : hemShadow;
@@ -102,6 +118,10 @@ function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
   });
   return { view, chart, layers: { drawn, real }, swatches: swatchesOf(view.picture, chart, clear, unit) };
 }
+
+/** The hand or the foot. */
+const extremityOf = (figure: Figure, kind: Kind, limb: Limb): Point[] =>
+  pointsNear(labelsOf(figure), [KINDS[kind].labelOf(limb.side)], endOf(limb).centre, EXTREMITY * figure.unit);
 
 /** Long trousers hide the top of the foot, which must show once they are gone. It ends inside the shoe. */
 function instepOf(figure: Figure, leg: Limb): Cone | undefined {
@@ -120,8 +140,8 @@ function drawnCoverage(
   kind: Kind,
   { side, sections }: Limb,
 ): Plane {
-  const outside = blur(withLabels(labels, Label.background), 1.1).data;
-  const otherLimb = blur(withLabels(labels, KINDS[kind].labelOf(side ? 0 : 1)), 1.1).data;
+  const outside = feather(withLabels(labels, Label.background)).data;
+  const otherLimb = feather(withLabels(labels, KINDS[kind].labelOf(side ? 0 : 1))).data;
   const bareness = blurSeries(
     sections.map(({ bare }) => (bare ? 2 : 0)),
     1,

@@ -1,12 +1,10 @@
 import {
   bothSides,
-  boxAround,
   cubicBezier,
   direction,
   distance,
   dot,
   move,
-  padBox,
   perpendicular,
   scale,
   SIDE_SIGN,
@@ -16,9 +14,7 @@ import {
   type Side,
 } from '../../geometry/index.ts';
 import {
-  blur,
   distanceTo,
-  fillPolygon,
   maskOf,
   planeOf,
   shrink,
@@ -28,10 +24,11 @@ import {
   type Mask,
   type Pixels,
 } from '../../image/index.ts';
+import { feather, soften } from '../edges.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
-import { headMask } from '../scene/foreground.ts';
+import { headMask } from '../scene/head.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
-import { inView, soften, viewOf } from '../view.ts';
+import { shapeIn, viewAround } from '../view.ts';
 import { trunkChart, type Chart } from './chart.ts';
 import { REGIONS } from './complexion.ts';
 import type { SkinSource } from './limbs.ts';
@@ -107,13 +104,10 @@ export function bareTrunk(
   const { unit } = figure;
   const [left, right] = bothSides((side) => flankOf(figure, side));
   const outline = [...left, ...right.reverse()];
-  const view = viewOf(photo, figure, padBox(boxAround(outline), 0.08 * unit, figure));
+  const view = viewAround(photo, figure, outline, 0.06);
   const { labels } = view;
-  const shape = fillPolygon(
-    view.box,
-    outline.map((at) => inView(view, at)),
-  );
-  const inside = blur(shape, 1.1);
+  const shape = shapeIn(view, outline);
+  const inside = feather(shape);
   const chart = trunkChart(figure, view.box, inside);
 
   const arms = withLabels(labels, ...ARMS).data;
@@ -136,7 +130,7 @@ export function bareTrunk(
     SCALES,
   );
 
-  const outside = blur(withLabels(labels, Label.background), 1.1).data;
+  const outside = feather(withLabels(labels, Label.background)).data;
   const drawn = planeOf(
     labels,
     (index) => smoothstep(0.2, 0.8, inside.data[index]) * smoothstep(0.85, 0.4, outside[index]),

@@ -1,0 +1,52 @@
+import {
+  boxAround,
+  direction,
+  distance,
+  dot,
+  padBox,
+  point,
+  subtract,
+  type Point,
+} from '../../geometry/index.ts';
+import { withLabels, type Mask } from '../../image/index.ts';
+import { HEADWEAR } from '../labels.ts';
+import { Label, type Figure, type Head } from '../types.ts';
+import { inView, type View } from '../view.ts';
+
+const NEAR_FACE: number[] = [Label.skin, Label.accessory, Label.scarf];
+/** As a share of the way from nose to chin: this much of the face is kept whatever its labels say. */
+const FACE_CORE = 0.95;
+/** In half-widths of the head. */
+const HEAD_REACH = 2.6;
+
+/** Whether a point lies above the jaw line: in the lower half of an ellipse through chin and ears, or higher. */
+export function faceTest({ centre, chin, halfWidth }: Head): (at: Point) => boolean {
+  const down = direction(centre, chin);
+  const length = dot(subtract(chin, centre), down);
+  return ({ x, y }) => {
+    const below = ((x - centre.x) * down.x + (y - centre.y) * down.y) / length;
+    const aside = ((x - centre.x) * down.y - (y - centre.y) * down.x) / halfWidth;
+    return below < 0.35 ? Math.abs(aside) < 2.2 : Math.abs(below) ** 2.3 + Math.abs(aside / 1.08) ** 2.3 < 1;
+  };
+}
+
+/** Face, hair and headwear: the pixels that no try-on changes. */
+export function headMask(view: View, { head }: Figure): Mask {
+  const { labels, box } = view;
+  const mask = withLabels(labels, ...HEADWEAR);
+  const isFace = faceTest(head);
+  const core = FACE_CORE * distance(head.nose, head.chin);
+  const { left, top, width, height } = padBox(
+    boxAround([inView(view, head.centre)]),
+    HEAD_REACH * head.halfWidth,
+    box,
+  );
+  for (let y = top; y < top + height; y++) {
+    for (let x = left, index = y * box.width + left; x < left + width; x++, index++) {
+      const at = point(x + box.left, y + box.top);
+      if (distance(at, head.nose) < core || (NEAR_FACE.includes(labels.data[index]) && isFace(at)))
+        mask.data[index] = 1;
+    }
+  }
+  return mask;
+}
