@@ -35,7 +35,7 @@ export function ComposePostScreen({ route: { params } }: StaticScreenProps<Param
     haptics.success();
     leave();
     const view = { label: t('compose.view'), onPress: () => navigation.navigate('Post', { id }) };
-    showToast({ message: t('compose.posted', { gallery }), action: view });
+    showToast({ message: t('compose.posted'), action: view });
   }
 
   const footer = (

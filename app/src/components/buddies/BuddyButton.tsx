@@ -8,14 +8,19 @@ import { radius, space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 
-type Props = { member: Member; relation: Relation };
+type Props = {
+  member: Member;
+  relation: Relation;
+  /** Away from the list of requests, a bare Accept would not say what. */ spelledOut?: boolean;
+};
 
 /** The next step with a member: ask, accept or decline, withdraw, or remove. */
-export function BuddyButton({ member, relation }: Props) {
+export function BuddyButton({ member, relation, spelledOut }: Props) {
   const { t } = useTranslation('setCard');
   const { mutate, isPending } = useBefriend(member);
   if (relation === 'self') return null;
 
+  const isRequest = relation === 'sent' || relation === 'received';
   const isInviting = relation === 'none' || relation === 'received';
 
   async function handlePress() {
@@ -31,11 +36,12 @@ export function BuddyButton({ member, relation }: Props) {
     <View style={styles.buttons}>
       <Button
         small
-        label={t(`buddies.step.${relation}`)}
+        label={spelledOut && isRequest ? t(`buddies.spelledOut.${relation}`) : t(`buddies.step.${relation}`)}
         icon={relation === 'buddies' ? 'check' : undefined}
         variant={isInviting ? 'primary' : 'secondary'}
         loading={isPending}
         onPress={() => void handlePress()}
+        style={styles.button}
       />
       {relation === 'received' && (
         <IconButton
@@ -52,6 +58,7 @@ export function BuddyButton({ member, relation }: Props) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  button: { flexShrink: 1 },
+  buttons: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   decline: { borderRadius: radius.md },
 });

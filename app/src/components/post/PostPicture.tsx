@@ -23,7 +23,7 @@ const TAP_SLACK = 12;
 
 /** The whole picture, as large as `room` allows. */
 export function PostPicture({ post, room, onDoubleTap }: Props) {
-  const { t } = useTranslation('setCard');
+  const { t } = useTranslation(['setCard', 'tryOn']);
   const width = Math.min(room.width, room.height * post.aspect);
   const heart = useSharedValue({ x: 0, y: 0 });
   const bloom = useSharedValue(0);
@@ -61,7 +61,7 @@ export function PostPicture({ post, room, onDoubleTap }: Props) {
           label={t('post.label', { name: post.owner.displayName })}
           style={StyleSheet.absoluteFill}
         />
-        {post.gallery === 'tryon' && <PhotoTag text={t('post.aiTryOn')} style={styles.tag} />}
+        {post.gallery === 'tryon' && <PhotoTag text={t('tryOn:look.aiLabel')} style={styles.tag} />}
         <Animated.View style={[styles.heart, blooming]}>
           <Icon name="favorite" size={HEART_SIZE} color="accent" />
         </Animated.View>

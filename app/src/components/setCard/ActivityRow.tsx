@@ -36,9 +36,16 @@ export function ActivityRow({ entry }: { entry: Activity }) {
           <AppText variant="small" numberOfLines={2}>
             {t(`activity.${kind}`, { text })}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {unread ? `${t('activity.new')} · ${age}` : age}
-          </AppText>
+          <View style={styles.when}>
+            {unread && (
+              <AppText variant="caption" style={styles.new}>
+                {t('activity.new')}
+              </AppText>
+            )}
+            <AppText variant="caption" color="muted">
+              {age}
+            </AppText>
+          </View>
         </View>
         <Picture url={post.mediaUrl} thumbhash={post.thumbhash} size="thumb" style={styles.picture} />
       </Touchable>
@@ -54,9 +61,11 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.md,
   },
-  unread: { backgroundColor: colors.accentSoft },
+  unread: { backgroundColor: colors.tile },
   event: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
+  when: { flexDirection: 'row', gap: 6, marginTop: 2 },
+  new: { paddingHorizontal: 6, overflow: 'hidden', borderRadius: radius.sm, backgroundColor: colors.accent },
   picture: {
     width: TOUCH_SIZE,
     aspectRatio: PORTRAIT,

@@ -69,7 +69,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   page: { position: 'absolute', top: OVER_COVER, bottom: 0, left: 0, right: 0, backgroundColor: colors.page },
-  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, pointerEvents: 'box-none' },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    marginBottom: space.xs,
+    pointerEvents: 'box-none',
+  },
   ring: { marginLeft: -RING, padding: RING, borderRadius: radius.round, backgroundColor: colors.page },
   actions: {
     flex: 1,
@@ -79,7 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.sm,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: 2, marginBottom: space.md },
   handle: { flexShrink: 1 },
   premium: {
     flexDirection: 'row',

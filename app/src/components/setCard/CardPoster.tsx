@@ -24,7 +24,7 @@ const FIXED = { allowFontScaling: false, numberOfLines: 1 };
 
 /** The card as it is shared: cover, name, stats and best looks. */
 export function CardPoster({ card, looks, onPictureLoad, ref }: Props) {
-  const { t, i18n } = useTranslation('setCard');
+  const { t, i18n } = useTranslation(['setCard', 'tryOn']);
   const { user, stats } = card;
 
   return (
@@ -65,7 +65,7 @@ export function CardPoster({ card, looks, onPictureLoad, ref }: Props) {
             <PostThumb post={look} transition={0} onLoad={() => onPictureLoad(look.mediaUrl)} />
             {look.gallery === 'tryon' && (
               <AppText {...FIXED} variant="caption" color="onDark" style={styles.mark}>
-                {t('post.aiTryOn')}
+                {t('tryOn:look.aiLabel')}
               </AppText>
             )}
           </View>

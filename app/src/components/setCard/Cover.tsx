@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import type { SetCard } from '#contract';
 import { colors } from '../../styles/theme';
 import { Picture } from '../common/Picture';
-import { SwatchCover } from './SwatchCover';
+import { TartanCover } from './TartanCover';
 
 type Props = Pick<ImageProps, 'onLoad' | 'transition'> & { card: SetCard };
 
 export function Cover({ card, ...picture }: Props) {
   const { t } = useTranslation('setCard');
-  if (!card.user.coverUrl) return <SwatchCover palette={card.palette} />;
+  if (!card.user.coverUrl) return <TartanCover palette={card.palette} />;
   return (
     <Picture
       url={card.user.coverUrl}

@@ -19,7 +19,7 @@ const PIXELS_PER_POINT = 4;
 /** The poster, and the two ways to pass a card on. */
 export function ShareCardOptions({ card, onShared }: Props) {
   const { t } = useTranslation('setCard');
-  const { handle, displayName, coverUrl } = card.user;
+  const { handle, coverUrl } = card.user;
   const { items: looks, query } = useHighlights(handle);
   const poster = useRef<View>(null);
 
@@ -36,7 +36,7 @@ export function ShareCardOptions({ card, onShared }: Props) {
   });
 
   const handleLink = () =>
-    shareLink(serverUrl + setCardPath(handle), t('share.message', { name: displayName })).then(
+    shareLink(serverUrl + setCardPath(handle), t('share.message')).then(
       (outcome) => outcome !== 'cancelled' && onShared(),
       showError,
     );

@@ -43,7 +43,7 @@ export function VisitedCard({ card, onRefresh, leading }: Props) {
         identity={
           <CardIdentity
             card={card}
-            actions={<BuddyButton member={user} relation={relation} />}
+            actions={<BuddyButton spelledOut member={user} relation={relation} />}
             onOpenStat={handleOpenStat}
           />
         }
