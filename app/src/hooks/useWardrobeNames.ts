@@ -10,8 +10,8 @@ export function useWardrobeNames() {
   const kindName = ({ category, type }: Pick<OutfitPiece, 'category' | 'type'>) =>
     type ? t(`type.${type}`) : t(`category.${category}`);
   // A list needs no agreement between noun and adjective, which most of our languages would ask for.
-  const pieceName = (piece: Pick<OutfitPiece, 'category' | 'type' | 'color' | 'brand'>) =>
-    [kindName(piece), colorName(piece.color), piece.brand].filter(Boolean).join(', ');
+  const pieceName = (piece: Pick<OutfitPiece, 'category' | 'type' | 'color'> & { brand?: string | null }) =>
+    [kindName(piece), colorName(piece.color), piece.brand].filter(Boolean).join(' · ');
 
   return { colorName, styleName, kindName, pieceName };
 }
