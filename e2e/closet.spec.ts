@@ -66,7 +66,9 @@ test('acceptance 3: a care label photo fills an editable field', async ({ page }
   expect((await member.get('/items')).body.items[0].careLabel).toBe('Wash at 30');
 });
 
-test('acceptance 4: the stylist builds three business outfits from owned items for 5 credits', async ({ page }) => {
+test('acceptance 4: the stylist builds three business outfits from owned items for 5 credits', async ({
+  page,
+}) => {
   const member = await memberOwning(...FIVE_PIECES);
   await openAs(page, member, '/app/stylist');
   await page.getByRole('radio', { name: 'Business' }).click();
@@ -84,10 +86,15 @@ test('acceptance 4: the stylist builds three business outfits from owned items f
   expect((await member.get('/outfits')).body.items).toMatchObject([{ source: 'ai', occasion: 'business' }]);
 });
 
-test('the closet is read and searched with its pictures while the server is out of reach', async ({ page, context }) => {
+test('the closet is read and searched with its pictures while the server is out of reach', async ({
+  page,
+  context,
+}) => {
   await openAs(page, await memberOwning(...FIVE_PIECES), '/app/closet');
   const shownPictures = () =>
-    tiles(page).locator('img').evaluateAll((images) => images.filter((image) => image.naturalWidth > 0).length);
+    tiles(page)
+      .locator('img')
+      .evaluateAll((images) => images.filter((image) => image.naturalWidth > 0).length);
   await expect.poll(shownPictures).toBe(5);
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('trousers');
 

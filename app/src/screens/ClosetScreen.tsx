@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ADD_BUTTON_SPACE, AddButton } from '../components/closet/AddButton';
 import { ClosetTools } from '../components/closet/ClosetTools';
 import { ItemGrid } from '../components/closet/ItemGrid';
@@ -13,6 +14,7 @@ import { useIsOnline } from '../contexts/ConnectionContext';
 import { useItems } from '../hooks/useItems';
 import { useOfflinePictures } from '../hooks/useOfflinePictures';
 import { showToast } from '../services/notices';
+import { space } from '../styles/theme';
 
 export function ClosetScreen() {
   const { t } = useTranslation(['closet', 'common']);
@@ -34,7 +36,12 @@ export function ClosetScreen() {
         header={<ClosetTools />}
         empty={
           <EmptyState icon="checkroom" title={t('grid.empty')} message={t('grid.emptyHint')}>
-            <OnlineButton icon="photo-camera" label={t('add.title')} onPress={handleAdd} />
+            <OnlineButton
+              icon="photo-camera"
+              label={t('add.title')}
+              onPress={handleAdd}
+              style={styles.first}
+            />
           </EmptyState>
         }
         bottomSpace={ADD_BUTTON_SPACE}
@@ -49,3 +56,5 @@ export function ClosetScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ first: { marginTop: space.md } });
