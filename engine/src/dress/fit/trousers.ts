@@ -4,12 +4,15 @@ import { CROTCH_ROW, type Leg, type Trousers } from '../../garment/types.ts';
 import {
   SIDE_SIGN,
   add,
+  blurSeries,
   bothSides,
   clamp,
   distance,
+  interpolatePoint,
   lerp,
   lineLength,
   linspace,
+  mean,
   move,
   point,
   resample,
@@ -40,10 +43,11 @@ const LEG_ROWS = 72;
 /** In body units. */
 const EASE = 0.012;
 const AVERAGE_HALF_HIPS = 0.33;
-const PAST_ANKLE = 0.03;
+const PAST_ANKLE = 0.05;
 const WAIST_DIP = 0.025;
 const HEM_SAG = 0.03;
 const RIPPLE = 0.008;
+const THIGH_GAP = 0.014;
 const WORN_TOLERANCE = 0.03;
 const LENGTH_PER_STEP = 0.09;
 /** How much wider than the wearer's hips the garment's hips appear in each kind of photo. */
@@ -64,7 +68,7 @@ function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit:
     ankle: ankle + PAST_ANKLE * body.unit,
   }[garment.reach];
   const wanted = natural + fit.length * LENGTH_PER_STEP * body.unit;
-  return clamp(wanted, crotch + 0.07 * body.unit, ankle + 0.08 * body.unit);
+  return clamp(wanted, crotch + 0.07 * body.unit, ankle + 0.1 * body.unit);
 }
 
 /** From the crotch to the hem, as inner and outer edge. */
@@ -119,6 +123,21 @@ function joined(seat: Point[], leg: Point[], blendRows: number): Point[] {
   return [...seat.slice(0, -1), ...startingAt(leg, seat[SEAT_ROWS], blendRows / (LEG_ROWS - 1))];
 }
 
+/** Thighs that nearly touch press their cloth together. */
+function touching(body: Figure, limb: Limb, inseam: Point[]): Point[] {
+  const centres = body.legs.map(({ sections }) => sections.map(({ centre }) => centre));
+  const heights = centres.map((line) => line.map(({ y }) => y));
+  const pushes = inseam.map(({ x, y }, row) => {
+    const middle = mean(centres.map((line, side) => interpolatePoint(y, heights[side], line).x));
+    const gap = SIDE_SIGN[limb.side] * (x - middle) + 1;
+    const widest = THIGH_GAP * body.unit * smoothstep(0.6 * inseam.length, SEAT_ROWS, row);
+    return row > SEAT_ROWS && gap > 0 && widest > 0 ? gap * smoothstep(2 * widest, widest, gap) : 0;
+  });
+  return blurSeries(pushes, 1.5).map((push, row) =>
+    point(inseam[row].x - SIDE_SIGN[limb.side] * push, inseam[row].y),
+  );
+}
+
 function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lighting: Lighting): Part {
   const spread = (edge: Point[]) => [
     ...resample(edge.slice(0, CROTCH_ROW + 1), SEAT_ROWS + 1).slice(0, -1),
@@ -129,7 +148,7 @@ function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lig
   const [seat, below] = [seatEdges(body, limb, cut), legEdges(body, limb, flat, reach, cut)];
   const blendRows = (LEG_ROWS * 0.4 * body.unit) / lineLength(below[0]);
   const target: Edges = [
-    joined(seat[0], below[0], blendRows),
+    touching(body, limb, joined(seat[0], below[0], blendRows)),
     smoothLine(joined(seat[1], below[1], blendRows), 2),
   ];
 

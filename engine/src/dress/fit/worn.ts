@@ -23,7 +23,7 @@ export const wornWaistLevel = (body: Figure): number =>
 
 /** The highest level at which the top in the photo ends. */
 export const wornHemLevel = (body: Figure): number =>
-  linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, TOPS) < 0.6) ?? Infinity;
+  linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, TOPS) < 0.6) ?? 1.4;
 
 /** A hem over bottoms that stay has to get around them. */
 export function wornBottomsWidth(body: Figure): (level: number) => number {

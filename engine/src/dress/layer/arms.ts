@@ -1,10 +1,10 @@
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
-import { LEVEL, jointDistance, limbBend, limbLength, limbTube } from '../fit/anatomy.ts';
+import { jointDistance, limbBend, limbLength, limbTube } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
-import { limbBeyond, trunkOutline } from './zones.ts';
+import { limbBeyond } from './zones.ts';
 import { boxAround, padBox } from '../../geometry/index.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; reach: number };
@@ -22,17 +22,25 @@ export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnS
     .map(({ part, reach }) => ({ patch: renderPart(body, part), reach }));
 }
 
-/** Where an arm shows, if it passes behind the trunk. */
-function visiblePart(body: Body, arm: Arm): Stencil | undefined {
-  const trunk = inside(trunkOutline(body, LEVEL.chest, 1.6, 1));
-  return arm.behind ? outside(allOf(trunk, limbBeyond(body, arm, jointDistance(arm), FADE))) : undefined;
+/** Where an arm shows, if some of it passes behind the `clothes` on the trunk. */
+function visiblePart(body: Body, arm: Arm, clothes: Stencil): Stencil | undefined {
+  if (!arm.far && !arm.behind) return undefined;
+  return outside(
+    allOf(clothes, limbBeyond(body, arm, arm.far ? 0.1 * body.unit : 0.8 * jointDistance(arm), 2 * FADE)),
+  );
 }
 
 /** The arm as it hangs in front of the trunk: skin from the cuff or the armpit on, then its sleeves. */
-export function layerArm(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSleeve[]): void {
+export function layerArm(
+  canvas: Canvas,
+  body: Body,
+  arm: Arm,
+  sleeves: DrawnSleeve[],
+  clothes: Stencil,
+): void {
   const skin = body.bare.arms[arm.side];
   const reach = Math.max(0, ...sleeves.map((sleeve) => sleeve.reach));
-  const visible = visiblePart(body, arm);
+  const visible = visiblePart(body, arm, clothes);
   const [armpit, cuff] = [BELOW_ARMPIT * body.unit, reach - CUFF_OVERLAP * body.unit];
   const bare = cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, armpit, FADE);
   canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.8 });

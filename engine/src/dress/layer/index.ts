@@ -1,66 +1,91 @@
-import type { Body } from '../../body/types.ts';
+import type { Body, ColorPatch } from '../../body/types.ts';
+import type { PlacedAccessories } from '../accessories/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
+import type { FittedLower } from '../fit/trousers.ts';
+import { wornHemLevel } from '../fit/worn.ts';
+import type { Part } from '../part.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { uncover } from '../uncover/index.ts';
 import { drawSleeves, layerArm, layerHand, layerOwnArms } from './arms.ts';
 import type { Canvas } from './canvas.ts';
+import { restoreFace } from './face.ts';
 import { layerBottoms, layerLegs } from './lower.ts';
-import { inside, under } from './patch.ts';
-import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
-import { trunkOutline } from './zones.ts';
-import { type PlacedAccessories } from '../accessories/index.ts';
+import { allOf, anyOf, outside, under } from './patch.ts';
 import { layerShoes } from './shoes.ts';
+import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
+import { between } from './zones.ts';
+
+/** New bottoms under the person's own top. */
+function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
+  canvas.paint(body.outfit.inner, { only: between(body, LEVEL.chest, bottom.waistLevel + 0.06) });
+  // Where the top hangs over them, they may not stick out beside it.
+  const beside = allOf(between(body, 0, wornHemLevel(body) - 0.03), outside(under(body.outfit.lowerArea)));
+  layerBottoms(canvas, body, bottom, outside(beside));
+  canvas.paint(keptUpper, { shadow: 0.8 });
+  layerOwnArms(canvas, body);
+}
+
+/** Bottoms, top and outerwear, without their sleeves. Returns what was painted, innermost first. */
+function layerTrunk(
+  canvas: Canvas,
+  body: Body,
+  outfit: FittedOutfit,
+  keptLower: ColorPatch | null,
+): ColorPatch[] {
+  const { top, bottom, outer, tuckedAt } = outfit;
+  const painted: ColorPatch[] = [];
+  const paint: Canvas['paint'] = (patch, options) => {
+    canvas.paint(patch, options);
+    painted.push(patch);
+  };
+  if (top && tuckedAt)
+    paint(renderPart(body, top.torso), { shadow: 0.8, only: between(body, -1, tuckedAt + 0.08) });
+  if (bottom) painted.push(...layerBottoms(canvas, body, bottom));
+  else if (keptLower) paint(keptLower, { only: tuckedAt ? between(body, tuckedAt, 5) : undefined });
+  if (top && !tuckedAt) paint(renderPart(body, top.torso), { shadow: 1 });
+  if (outer && !top) layerWornTop(canvas, body, outer);
+  if (outer) paint(renderPart(body, outer.torso), { shadow: 1.2 });
+  return painted;
+}
 
 /** Paints the outfit from the back to the front. */
 export function layerOutfit(
   canvas: Canvas,
   body: Body,
   outfit: FittedOutfit,
-  { shoes, bag = [], glasses = [], hat = [] }: PlacedAccessories,
+  accessories: PlacedAccessories,
   lighting: Lighting,
 ): void {
-  const { top, bottom, outer, newLegs, tuckedAt } = outfit;
+  const { top, bottom, outer, newLegs } = outfit;
   const uppers = [top, outer].filter((upper) => upper !== undefined);
+  const paintAll = (parts: Part[] = []) =>
+    parts.forEach((part) => canvas.paint(renderPart(body, part), { shadow: 0.7 }));
   const { scene, keptLower, keptUpper } = uncover(body, { upper: uppers.length > 0, lower: newLegs });
   canvas.erase(scene);
 
   if (newLegs) layerLegs(canvas, body, bottom);
-  if (shoes) layerShoes(canvas, body, shoes, newLegs);
+  if (accessories.shoes) layerShoes(canvas, body, accessories.shoes, newLegs);
   else if (newLegs) canvas.restore(body.foreground.shoes);
-  if (uppers.length) layerSkin(canvas, body, uppers);
-  if (uppers.length) layerBase(canvas, body, outfit, lighting);
-  else if (bottom)
-    canvas.paint(body.outfit.inner, {
-      only: inside(trunkOutline(body, LEVEL.chest, bottom.waistLevel + 0.06, 1.2)),
-    });
 
-  const layerWaist = () => {
-    if (bottom) layerBottoms(canvas, body, bottom);
-    else if (!newLegs && keptLower) canvas.paint(keptLower);
-  };
-  const torsos = uppers.map(({ torso }) => renderPart(body, torso));
-  if (tuckedAt) {
-    canvas.paint(torsos[0], { shadow: 0.7, only: inside(trunkOutline(body, -1, tuckedAt + 0.08, 3)) });
-    if (bottom) layerWaist();
-    else if (keptLower)
-      canvas.paint(keptLower, { only: inside(trunkOutline(body, tuckedAt, 5, 4)), shadow: 0.3 });
-  } else {
-    layerWaist();
-    if (top) canvas.paint(torsos[0], { shadow: 0.8 });
-    else if (outer) layerWornTop(canvas, body, outer);
-    else if (keptUpper) canvas.paint(keptUpper, { shadow: 0.6 });
-  }
-  if (outer) canvas.paint(torsos[torsos.length - 1], { shadow: 1 });
-
-  if (bottom && !uppers.length) layerOwnArms(canvas, body);
   const sleeves = body.arms.map((arm) => drawSleeves(body, arm, uppers));
-  if (uppers.length) for (const arm of body.arms) layerArm(canvas, body, arm, sleeves[arm.side]);
-  for (const part of bag) canvas.paint(renderPart(body, part), { shadow: 0.8 });
+  let clothes = under(scene);
+  if (uppers.length) {
+    layerSkin(canvas, body, uppers);
+    layerBase(canvas, body, outfit, lighting);
+    const [first, ...others] = layerTrunk(canvas, body, outfit, keptLower).map(under);
+    clothes = anyOf(first, ...others);
+    for (const arm of body.arms) layerArm(canvas, body, arm, sleeves[arm.side], clothes);
+  } else if (bottom && keptUpper) {
+    layerUnderOwnTop(canvas, body, bottom, keptUpper);
+  }
+
+  paintAll(accessories.bag);
   for (const arm of body.arms) layerHand(canvas, body, arm, sleeves[arm.side]);
-  canvas.restore(body.foreground.bag, { shadow: 0.4 });
-  const onClothes = torsos.length ? under(torsos[torsos.length - 1]) : undefined;
-  canvas.restore(body.foreground.head, onClothes && { shadow: 0.45, shadowOnly: onClothes });
-  for (const part of [...glasses, ...hat]) canvas.paint(renderPart(body, part), { shadow: 0.6 });
+  canvas.restore(body.foreground.bag, { shadow: 0.4, shadowOnly: under(scene) });
+  canvas.restore(body.foreground.head, { shadow: 0.55, shadowOnly: clothes });
+  paintAll(accessories.hat);
+  restoreFace(canvas, body);
+  paintAll(accessories.glasses);
 }

@@ -1,9 +1,9 @@
-import type { Body } from '../../body/types.ts';
+import { type Body, type ColorPatch } from '../../body/types.ts';
 import { SIDES } from '../../geometry/index.ts';
 import type { FittedLower } from '../fit/trousers.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { outside, under } from './patch.ts';
+import { outside, under, type Stencil } from './patch.ts';
 import { limbBeyond } from './zones.ts';
 
 /** In body units: skin starts this far inside a hem, so that none shows beside the cloth higher up. */
@@ -21,9 +21,15 @@ export function layerLegs(canvas: Canvas, body: Body, bottom?: FittedLower): voi
   }
 }
 
-export function layerBottoms(canvas: Canvas, body: Body, { parts }: FittedLower): void {
+export function layerBottoms(
+  canvas: Canvas,
+  body: Body,
+  { parts }: FittedLower,
+  only?: Stencil,
+): ColorPatch[] {
   const patches = parts.map((part) => renderPart(body, part));
   const [back, front] = patches.length > 1 ? backToFront(body).map((side) => patches[side]) : patches;
-  canvas.paint(back, { shadow: 0.7 });
-  if (front) canvas.paint(front, { shadow: 0.7, shadowOnly: outside(under(back)) });
+  canvas.paint(back, { only, shadow: 1.1 });
+  if (front) canvas.paint(front, { only, shadow: 1.1, shadowOnly: outside(under(back)) });
+  return patches;
 }

@@ -11,6 +11,10 @@ export function trunkOutline(body: Figure, from: number, to: number, widen: numb
   return [...edge(-1), ...edge(1).reverse()];
 }
 
+/** Everything between two levels of the trunk, however wide. */
+export const between = (body: Figure, from: number, to: number): Stencil =>
+  inside(trunkOutline(body, from, to, 5));
+
 /** Wide enough for a hand or a foot. */
 const LIMB_ZONE = 2.4;
 

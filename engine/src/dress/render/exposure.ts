@@ -20,10 +20,13 @@ function noiseAt(x: number, y: number): number {
 export const grainAt = (x: number, y: number, { grain }: Light): number =>
   (noiseAt(x, y) * grain * 255) / NOISE_SPREAD;
 
+/** Garment photos show white a little under full brightness too, so only a dim photo dims the cloth much. */
+const exposureOf = ({ white }: Light): number => 1.06 * white ** 0.8;
+
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const floor = (0.7 * light.black + SHEEN) * brightness * brightness * brightness;
-  const lit = linearOf(srgb) * brightness * light.white * light.tint[channel] + floor;
+  const lit = linearOf(srgb) * brightness * exposureOf(light) * light.tint[channel] + floor;
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
 }
