@@ -1,4 +1,4 @@
-const UNTRANSPILED = '@gorhom|@shopify/flash-list|@formatjs|';
+const UNTRANSPILED = '@gorhom|@shopify/flash-list|@formatjs|uuid|';
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

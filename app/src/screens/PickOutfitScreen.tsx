@@ -1,8 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { Outfit } from '#contract';
+import { OutfitGrid } from '../components/closet/OutfitGrid';
 import { BackHeader } from '../components/common/BackHeader';
+import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 
 export function PickOutfitScreen() {
-  const { t } = useTranslation('tryOn');
-  return <Screen header={<BackHeader title={t('source.outfit')} />} />;
+  const { t } = useTranslation(['tryOn', 'closet']);
+  const navigation = useNavigation();
+
+  const handlePick = ({ id }: Outfit) =>
+    navigation.navigate(
+      'Home',
+      { screen: 'TryOn', params: { garmentSource: 'outfit', garmentRef: id } },
+      { pop: true },
+    );
+  const build = (
+    <IconButton
+      icon="add"
+      label={t('closet:outfits.build')}
+      onPress={() => navigation.navigate('OutfitBuilder')}
+    />
+  );
+
+  return (
+    <Screen header={<BackHeader title={t('source.outfit')} actions={build} />}>
+      <OutfitGrid onPick={handlePick} />
+    </Screen>
+  );
 }

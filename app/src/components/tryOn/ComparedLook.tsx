@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { usePieceName } from '../../hooks/usePieceName';
+import { useWardrobeNames } from '../../hooks/useWardrobeNames';
 import { useTryOn } from '../../hooks/useTryOns';
 import { useZoomGestures, useZoomStyle, type Zoom } from '../../hooks/useZoom';
 import { colors, radius, space } from '../../styles/theme';
@@ -17,12 +17,12 @@ type Props = { id: string; zoom: Zoom };
 export function ComparedLook({ id, zoom }: Props) {
   const { t } = useTranslation('tryOn');
   const navigation = useNavigation();
-  const nameOf = usePieceName();
+  const { pieceName } = useWardrobeNames();
   const query = useTryOn(id);
   const { frame, onLayout, moveBy, gesture } = useZoomGestures(zoom);
   const zoomStyle = useZoomStyle(zoom);
   const drag = Gesture.Pan().onChange(({ changeX, changeY }) => moveBy(changeX, changeY));
-  const name = query.data?.pieces.map(nameOf).join(', ');
+  const name = query.data?.pieces.map(pieceName).join(', ');
 
   return (
     <View style={styles.column}>

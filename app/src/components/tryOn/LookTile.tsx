@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TryOn } from '#contract';
-import { usePieceName } from '../../hooks/usePieceName';
+import { useWardrobeNames } from '../../hooks/useWardrobeNames';
 import { colors, PORTRAIT, radius } from '../../styles/theme';
 import { fillsFrame } from '../../utils/framing';
 import { Icon } from '../common/Icon';
@@ -19,7 +19,7 @@ type Props = {
 
 export function LookTile({ tryOn, onPress, onLongPress, selected }: Props) {
   const { t } = useTranslation('tryOn');
-  const nameOf = usePieceName();
+  const { pieceName } = useWardrobeNames();
   const picture = { url: tryOn.resultUrl, size: 'thumb', thumbhash: tryOn.thumbhash } as const;
   const isSelecting = selected !== undefined;
 
@@ -27,12 +27,16 @@ export function LookTile({ tryOn, onPress, onLongPress, selected }: Props) {
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={selected}
-      aria-label={t('history.look', { pieces: tryOn.pieces.map(nameOf).join(', ') })}
+      aria-label={t('history.look', { pieces: tryOn.pieces.map(pieceName).join(', ') })}
       onPress={onPress}
       onLongPress={onLongPress}
       style={styles.tile}
     >
-      {fillsFrame(tryOn.aspect ?? PORTRAIT, PORTRAIT) ? <Picture {...picture} style={StyleSheet.absoluteFill} /> : <FullFigure {...picture} />}
+      {fillsFrame(tryOn.aspect ?? PORTRAIT, PORTRAIT) ? (
+        <Picture {...picture} style={StyleSheet.absoluteFill} />
+      ) : (
+        <FullFigure {...picture} />
+      )}
       {selected && <View style={styles.border} />}
       {isSelecting && (
         <View style={[styles.mark, selected && styles.marked]}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChosenGarment } from '../../hooks/useChosenGarment';
-import { usePieceName } from '../../hooks/usePieceName';
+import { useWardrobeNames } from '../../hooks/useWardrobeNames';
 import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -15,10 +15,17 @@ type Props = { garment: ChosenGarment; disabled: boolean };
 /** What was recognised, with the ways to correct it. */
 export function Recognition({ garment: { choice, reading, isWorking, correct }, disabled }: Props) {
   const { t } = useTranslation('tryOn');
-  const nameOf = usePieceName();
+  const { pieceName } = useWardrobeNames();
   const [isCorrecting, setCorrecting] = useState(false);
   // Holds the line's place, so that Generate does not move just as it becomes ready.
-  if (!choice || !reading) return isWorking && <View style={styles.line}><View style={styles.placeholder} /></View>;
+  if (!choice || !reading)
+    return (
+      isWorking && (
+        <View style={styles.line}>
+          <View style={styles.placeholder} />
+        </View>
+      )
+    );
 
   const { pieces, name, takes = [] } = reading;
   const canCorrect = choice.garmentSource === 'photo' && pieces.length === 1;
@@ -42,7 +49,7 @@ export function Recognition({ garment: { choice, reading, isWorking, correct }, 
       <View style={styles.line}>
         <Icon name="check-circle" size={18} color="muted" />
         <AppText variant="label" numberOfLines={2} aria-live="polite" style={styles.name}>
-          {name ?? pieces.map(nameOf).join(', ')}
+          {name ?? pieces.map(pieceName).join(', ')}
         </AppText>
         {canCorrect && (
           <Button

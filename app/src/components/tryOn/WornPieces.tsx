@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Category, TryOn, TryOnPiece } from '#contract';
-import { usePieceName } from '../../hooks/usePieceName';
+import { useItems } from '../../hooks/useItems';
+import { useWardrobeNames } from '../../hooks/useWardrobeNames';
 import { colors, radius, space } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -20,13 +21,17 @@ const TAKE_OF: Partial<Record<Category, 'top' | 'bottom'>> = {
 export function WornPieces({ tryOn: { pieces, garmentSource, garmentRef } }: Props) {
   const { t } = useTranslation('tryOn');
   const navigation = useNavigation();
-  const nameOf = usePieceName();
+  const { pieceName } = useWardrobeNames();
+  const { items } = useItems();
 
   function renderPiece(piece: TryOnPiece) {
-    const canAdd = garmentSource === 'photo' && piece.itemId === null;
+    const isOwned =
+      piece.itemId !== null ||
+      items.some((item) => item.originalUrl === garmentRef && item.category === piece.category);
+    const canAdd = garmentSource === 'photo' && !isOwned;
     const note = piece.skipped
       ? t(`look.skipped.${piece.skipped}`)
-      : t(piece.itemId ? 'look.inCloset' : 'look.notInCloset');
+      : t(isOwned ? 'look.inCloset' : 'look.notInCloset');
     return (
       <View key={piece.imageUrl} style={[styles.piece, pieces.length === 1 && styles.alone]}>
         <View style={styles.thumb}>
@@ -34,7 +39,7 @@ export function WornPieces({ tryOn: { pieces, garmentSource, garmentRef } }: Pro
         </View>
         <View style={styles.words}>
           <AppText variant="label" numberOfLines={1}>
-            {nameOf(piece)}
+            {pieceName(piece)}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={2}>
             {note}
