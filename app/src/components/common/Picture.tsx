@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Rendition } from '#contract';
 import { usePictureSource } from '../../hooks/usePictureSource';
 import { Icon } from './Icon';
@@ -16,6 +16,9 @@ type Props = Pick<ImageProps, 'contentPosition' | 'blurRadius' | 'onLoad' | 'tra
   style?: StyleProp<ViewStyle>;
 };
 
+// In a browser expo-image drops the placeholder before its fade has begun, which blinks.
+const FADE_MS = Platform.OS === 'web' ? 0 : 150;
+
 /** A private picture: fetched with the member's token, and cached for use offline. */
 export function Picture({
   url,
@@ -24,7 +27,8 @@ export function Picture({
   fit = 'cover',
   label,
   style,
-  transition = 150,
+  onLoad,
+  transition = FADE_MS,
   ...rest
 }: Props) {
   const { source, failed } = usePictureSource(url, size);
@@ -44,6 +48,9 @@ export function Picture({
         placeholderContentFit={fit}
         cachePolicy="memory-disk"
         transition={transition}
+        loading="eager"
+        // With no source, a browser reports the placeholder as loaded.
+        onLoad={source && onLoad}
         // A browser would start dragging the picture instead of passing the gesture on.
         draggable={false}
         accessibilityLabel=""
