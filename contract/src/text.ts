@@ -32,6 +32,8 @@ export const textSchema = (limit: number) =>
 /** The form in which text is searched and compared: no case, accents or extra spaces, and one letter i. */
 export const foldText = (text: string): string =>
   text
+    // Phones type a curly apostrophe, and some keyboards an accent in its place.
+    .replace(/[‘’ʼ´`]/g, "'")
     .normalize('NFKD')
     .toUpperCase()
     .toLowerCase()

@@ -20,6 +20,7 @@ it.each([
   ['İıIi', 'iiii'],
   ['Hermès  Paris', 'hermes paris'],
   ['Weiß', 'weiss'],
+  ['Levi’s Levi´s', "levi's levi's"],
 ])('folds %j to %j', (text, folded) => {
   expect(foldText(text)).toBe(folded);
 });
