@@ -6,7 +6,7 @@ import { normalisePhoto, openEngine } from '#engine';
 import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
-import { faceTest } from '../src/body/scene/foreground.ts';
+import { faceTest } from '../src/body/scene/head.ts';
 import { Label } from '../src/body/types.ts';
 import { rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
 import { linspace, move } from '../src/geometry/index.ts';

@@ -3,7 +3,8 @@ import { newMask, pick, type Grid, type Mask } from './grid.ts';
 
 export function threshold(grid: Grid, level = 0.5): Mask {
   const mask = newMask(grid);
-  for (let index = 0; index < mask.data.length; index++) mask.data[index] = grid.data[index] > level ? 1 : 0;
+  const [from, to] = [grid.data, mask.data];
+  for (let index = 0; index < to.length; index++) if (from[index] > level) to[index] = 1;
   return mask;
 }
 
@@ -12,32 +13,35 @@ export function withLabels(labels: Mask, ...wanted: number[]): Mask {
   const isWanted = new Uint8Array(256);
   for (const label of wanted) isWanted[label] = 1;
   const mask = newMask(labels);
-  for (let index = 0; index < mask.data.length; index++) mask.data[index] = isWanted[labels.data[index]];
+  const [from, to] = [labels.data, mask.data];
+  for (let index = 0; index < to.length; index++) to[index] = isWanted[from[index]];
   return mask;
 }
 
-const copy = ({ width, height, data }: Mask): Mask => ({ width, height, data: new Uint8Array(data) });
-
-export function union(first: Mask, ...others: Mask[]): Mask {
-  const mask = copy(first);
-  for (const { data } of others)
-    for (let index = 0; index < data.length; index++) mask.data[index] |= data[index];
-  return mask;
+/** A copy with four pixels to a number, so that masks combine four pixels at a time. */
+function packed({ data }: Mask): Int32Array {
+  const words = new Int32Array(Math.ceil(data.length / 4));
+  new Uint8Array(words.buffer).set(data);
+  return words;
 }
 
-export function intersect(first: Mask, ...others: Mask[]): Mask {
-  const mask = copy(first);
-  for (const { data } of others)
-    for (let index = 0; index < data.length; index++) mask.data[index] &= data[index];
-  return mask;
-}
+const combining = (merge: (into: Int32Array, other: Int32Array) => void) => (first: Mask, ...others: Mask[]): Mask => {
+  const words = packed(first);
+  for (const other of others) merge(words, packed(other));
+  return { width: first.width, height: first.height, data: new Uint8Array(words.buffer, 0, first.data.length) };
+};
 
-export function without(first: Mask, ...others: Mask[]): Mask {
-  const mask = copy(first);
-  for (const { data } of others)
-    for (let index = 0; index < data.length; index++) mask.data[index] &= data[index] ^ 1;
-  return mask;
-}
+export const union = combining((into, other) => {
+  for (let index = 0; index < into.length; index++) into[index] |= other[index];
+});
+
+export const intersect = combining((into, other) => {
+  for (let index = 0; index < into.length; index++) into[index] &= other[index];
+});
+
+export const without = combining((into, other) => {
+  for (let index = 0; index < into.length; index++) into[index] &= ~other[index];
+});
 
 export const complement = (mask: Mask): Mask => withLabels(mask, 0);
 

@@ -30,7 +30,7 @@ export type Underneath = {
   tuckedAt?: number;
 };
 
-const ARMPIT_LEVELS = { sleeved: [0.26, 0.36], sleeveless: [0.2, 0.36] } as const;
+const ARMPIT_LEVELS = { sleeved: [0.26, 0.36], sleeveless: [0.25, 0.38] } as const;
 /** A flare lies wider than it hangs. */
 const FLARE_POWER = 0.7;
 /** How fast cloth may close in below the chest, in pixels for each pixel down, at the usual ease. */

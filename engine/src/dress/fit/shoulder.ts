@@ -24,8 +24,10 @@ export type Shoulder = { top: Point[]; cap: Point[] };
 /** In body units down the arm: where the shoulder's curve begins to follow it, and where it ends. */
 const CAP_START = 0.1;
 export const CAP_END = 0.3;
+/** Cloth climbs the neck a little, instead of ending flat against it. */
+const NECK_RISE = 0.012;
 const POINT_SPACING = 0.012;
-const ROUNDING = 0.04;
+const ROUNDING = 0.048;
 
 /** `armRadius` gives the clothed radius at a distance down the arm. */
 export function roundShoulder(
@@ -44,7 +46,7 @@ export function roundShoulder(
   });
   // Under a raised arm the tip is buried, and the line turns up before it.
   const isRaised = dot(subtract(arm[0], seam), up) > 0;
-  const corners = [move(neck, up, lift), move(middle, up, lift), ...(isRaised ? [] : [seam]), ...arm];
+  const corners = [move(neck, up, lift + NECK_RISE * body.unit), move(middle, up, lift), ...(isRaised ? [] : [seam]), ...arm];
   const count = Math.ceil(lineLength(corners) / (POINT_SPACING * body.unit));
   const curve = smoothLine(resample(corners, count), ROUNDING / POINT_SPACING);
   const nearest = Math.round(nearestOnLine(curve, seam).index);

@@ -1,10 +1,10 @@
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
-import { jointDistance, limbBend, limbLength, limbTube } from '../fit/anatomy.ts';
+import { LEVEL, jointDistance, limbBend, limbLength, limbTube } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
-import { limbBeyond } from './zones.ts';
+import { between, limbBeyond } from './zones.ts';
 import { boxAround, padBox } from '../../geometry/index.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; reach: number };
@@ -42,7 +42,7 @@ export function layerArm(
   const reach = Math.max(0, ...sleeves.map((sleeve) => sleeve.reach));
   const visible = visiblePart(body, arm, clothes);
   const [armpit, cuff] = [BELOW_ARMPIT * body.unit, reach - CUFF_OVERLAP * body.unit];
-  const bare = cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, armpit, FADE);
+  const bare = cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, reach ? armpit : 0.75 * armpit, FADE);
   canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.8 });
   for (const { patch } of sleeves) {
     canvas.paint(patch, {
@@ -70,11 +70,12 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
   });
 }
 
-/** With the top left as it is, bare forearms stay in front of new bottoms. */
-export function layerOwnArms(canvas: Canvas, body: Body): void {
-  for (const arm of body.arms) {
-    const forearm = limbTube(arm, 0.7 * jointDistance(arm), limbLength(arm), 1.6);
-    const skin = softened(labelled(body, [Label.arm + arm.side, Label.accessory]), 0.7);
-    canvas.restoreIn(padBox(boxAround(forearm), 0, body), allOf(skin, inside(forearm)), { shadow: 0.5 });
+/** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */
+export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): void {
+  for (const arm of body.arms.filter(({ far }) => !far)) {
+    const tube = limbTube(arm, BELOW_ARMPIT * body.unit, limbLength(arm), withSleeves ? 1.2 : 1.7);
+    const parts = [Label.arm + arm.side, Label.accessory, ...(withSleeves ? [Label.top, Label.outer, Label.dress] : [])];
+    const shape = allOf(softened(labelled(body, parts), 0.7), inside(tube));
+    canvas.restoreIn(padBox(boxAround(tube), 0, body), shape, { shadow: 0.5, shadowOnly: between(body, LEVEL.chest, 3) });
   }
 }

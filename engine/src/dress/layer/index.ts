@@ -24,7 +24,6 @@ function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptU
   const beside = allOf(between(body, 0, wornHemLevel(body) - 0.03), outside(under(body.outfit.lowerArea)));
   layerBottoms(canvas, body, bottom, outside(beside));
   canvas.paint(keptUpper, { shadow: 0.8 });
-  layerOwnArms(canvas, body);
 }
 
 /** Bottoms, top and outerwear, without their sleeves. Returns what was painted, innermost first. */
@@ -60,9 +59,11 @@ export function layerOutfit(
 ): void {
   const { top, bottom, outer, newLegs } = outfit;
   const uppers = [top, outer].filter((upper) => upper !== undefined);
+  // A waistcoat alone goes over the person's own top, sleeves and all.
+  const newSleeves = Boolean(top ?? outer?.sleeves);
   const paintAll = (parts: Part[] = []) =>
     parts.forEach((part) => canvas.paint(renderPart(body, part), { shadow: 0.7 }));
-  const { scene, keptLower, keptUpper } = uncover(body, { upper: uppers.length > 0, lower: newLegs });
+  const { scene, keptLower, keptUpper } = uncover(body, { upper: newSleeves, lower: newLegs });
   canvas.erase(scene);
 
   if (newLegs) layerLegs(canvas, body, bottom);
@@ -71,14 +72,19 @@ export function layerOutfit(
 
   const sleeves = body.arms.map((arm) => drawSleeves(body, arm, uppers));
   let clothes = under(scene);
-  if (uppers.length) {
+  if (newSleeves) {
     layerSkin(canvas, body, uppers);
     layerBase(canvas, body, outfit, lighting);
     const [first, ...others] = layerTrunk(canvas, body, outfit, keptLower).map(under);
     clothes = anyOf(first, ...others);
-    for (const arm of body.arms) layerArm(canvas, body, arm, sleeves[arm.side], clothes);
-  } else if (bottom && keptUpper) {
-    layerUnderOwnTop(canvas, body, bottom, keptUpper);
+    // Of crossed arms, the one whose hand is tucked away lies underneath.
+    const arms = body.arms.toSorted((a, b) => Number(a.handVisible) - Number(b.handVisible));
+    for (const arm of arms) layerArm(canvas, body, arm, sleeves[arm.side], clothes);
+    canvas.paint(body.foreground.strap, { shadow: 0.4 });
+  } else if (keptUpper && (bottom ?? outer)) {
+    if (bottom) layerUnderOwnTop(canvas, body, bottom, keptUpper);
+    if (outer) canvas.paint(renderPart(body, outer.torso), { shadow: 1.2 });
+    layerOwnArms(canvas, body, Boolean(outer));
   }
 
   paintAll(accessories.bag);

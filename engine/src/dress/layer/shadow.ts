@@ -4,7 +4,7 @@ import { blur, newPlane, reduce, resize, type Plane } from '../../image/index.ts
 
 /** In body units: a wide shadow that falls away from the light, and a tight one where cloth touches. */
 const SOFT = { sigma: 0.022, drop: 0.018, depth: 0.4 };
-const CONTACT = { sigma: 0.005, drop: 0.004, depth: 0.32 };
+const CONTACT = { sigma: 0.006, drop: 0.002, depth: 0.36 };
 /** Shadows are worked out on a copy with about this many pixels to the body unit. */
 const WORKING_UNIT = 110;
 
