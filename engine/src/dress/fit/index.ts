@@ -9,7 +9,7 @@ import type { Underneath } from './profile.ts';
 import { fitSkirt } from './skirt.ts';
 import { fitTrousers, type FittedLower } from './trousers.ts';
 import { fitUpper, type FittedUpper } from './upper.ts';
-import { wornBottomsWidth, wornHemLevel, wornWaistLevel } from './worn.ts';
+import { wearsDress, wornBottomsWidth, wornHemLevel, wornWaistLevel } from './worn.ts';
 import { type CreaseAtlas } from '../shade/atlas.ts';
 
 export type FittedOutfit = {
@@ -39,7 +39,7 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
   const newLegs = Boolean(outfit.bottom) || outfit.top?.layer === 'dress';
 
   // New bottoms rise to meet a top that stays.
-  const highestNeeded = outfit.top ? Infinity : wornHemLevel(body) - 0.04;
+  const highestNeeded = outfit.top ? Infinity : wearsDress(body) ? LEVEL.waist : wornHemLevel(body) - 0.04;
   const bottom =
     outfit.bottom?.kind === 'skirt'
       ? fitSkirt(body, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom))

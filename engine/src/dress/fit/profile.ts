@@ -71,7 +71,15 @@ export function trunkProfile(
   const drop = (left[0].y - (garment.neck.sides[0].y + garment.neck.sides[1].y) / 2) * size.zoom;
   const [highest, lowest] = ARMPIT_LEVELS[garment.sleeves ? 'sleeved' : 'sleeveless'];
   const armpit = clamp(size.neckLevel + drop / body.torsoLength, highest, lowest);
-  const levels = rowLevels(garment, widths, armpit, size.hemLevel);
+  const power = clamp(
+    (0.7 * (size.naturalHem - armpit)) / Math.max(1e-3, size.naturalHem - size.hemLevel),
+    1,
+    2.5,
+  );
+  const levels = rowLevels(garment, widths, armpit, size.naturalHem).map(
+    // Length is added or taken near the hem, so that a print on the chest keeps its shape.
+    (level, row) => level + (size.hemLevel - size.naturalHem) * (row / (widths.length - 1)) ** power,
+  );
 
   const chest = rowAt(body, LEVEL.chest).halfWidth + ease;
   const cut = smoothSeries(widths, 3).map((width) => chest * (width / widths[0]) ** FLARE_POWER);
@@ -88,6 +96,16 @@ export function trunkProfile(
   const fromBelow = hang(needed.toReversed(), 0.35 * rowHeight).reverse();
   const hung = smoothSeries(hang(fromBelow, taper * rowHeight), 1.5);
 
+  // A hem is drawn in by its rib or its seam, and rounds towards what is under it.
+  levels.forEach(
+    (level, row) =>
+      (hung[row] = lerp(
+        hung[row],
+        needed[row],
+        0.8 * smoothstep(size.hemLevel - 0.14, size.hemLevel + 0.03, level),
+      )),
+  );
+
   // An armhole has to start at the armpit, however far the chest reaches behind the arm.
   const excess = garment.sleeves ? 0 : Math.max(0, hung[0] - halfBetweenArmpits(body) - ease);
   levels.forEach((level, row) => (hung[row] -= excess * smoothstep(armpit + 0.3, armpit, level)));
@@ -99,7 +117,7 @@ export function trunkProfile(
     halfWidth: lerp(
       hung[row],
       rowAt(body, level).halfWidth,
-      tuckedAt < level + 0.1 ? smoothstep(tuckedAt - 0.1, tuckedAt + 0.02, level) : 0,
+      tuckedAt < level + 0.1 ? 0.85 * smoothstep(tuckedAt - 0.1, tuckedAt + 0.04, level) : 0,
     ),
   }));
 }

@@ -15,7 +15,7 @@ const USUAL_LENGTH: Partial<Record<GarmentType, number>> = {
   blouse: 1.1,
   shirt: 1.2,
   hoodie: 1.16,
-  jacket: 1.18,
+  jacket: 1.23,
   cardigan: 1.22,
   blazer: 1.3,
   coat: 1.65,
@@ -40,6 +40,8 @@ export type UpperSize = {
   zoom: number;
   neckLevel: number;
   hemLevel: number;
+  /** Where the hem would be without the length control. */
+  naturalHem: number;
 };
 
 function ownLength(body: Figure, garment: UpperGarment, height: number): number {
@@ -69,6 +71,7 @@ export function sizeUpper(body: Figure, garment: UpperGarment, fit: Fit): UpperS
   return {
     zoom: ((natural - neckLevel) * body.torsoLength) / height,
     neckLevel,
+    naturalHem: natural,
     hemLevel: clamp(wanted, SHORTEST[garment.layer] - 0.1, ankleLevel + 0.05),
   };
 }

@@ -38,6 +38,8 @@ const HEM_WAVE = 0.05;
 const HEM_TILT = 0.009;
 const RIPPLE = 0.011;
 const MARGIN = 0.05;
+/** In points of the outline. */
+const CORNER_ROUNDING = 0.9;
 /** How far to the side of the neck's rest a collar or hood may rise above the shoulder. */
 const COLLAR_ROOM = { crew: 0, wide: 0, v: 0, collar: 0.035, roll: 0.02, hood: 0.12 };
 
@@ -159,7 +161,8 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
     const edge = rippledEdge(trunk, side ? -1 : 0, creases, RIPPLE * body.unit);
     return meetArm(body, body.arms[side], edge);
   });
-  const lower = [...right, ...placesOf(trunk[trunk.length - 1]).reverse(), ...left.toReversed()];
+  const hem = placesOf(trunk[trunk.length - 1]).reverse();
+  const lower = smoothLine([...right, ...hem.slice(1, -1), ...left.toReversed()], CORNER_ROUNDING);
   const dip = move(neckline[neckline.length >> 1], body.neck.up, -0.05 * body.unit);
   const yoke = garment.sleeves
     ? yokeOutlines(body, garment, layout, neckline)

@@ -21,6 +21,9 @@ function shareOfRow(body: Figure, level: number, wanted: number[]): number {
 export const wornWaistLevel = (body: Figure): number =>
   linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, BOTTOMS) > 0.5) ?? Infinity;
 
+export const wearsDress = (body: Figure): boolean =>
+  [LEVEL.waist - 0.15, LEVEL.hips].every((level) => shareOfRow(body, level, [Label.dress]) > 0.4);
+
 /** The highest level at which the top in the photo ends. */
 export const wornHemLevel = (body: Figure): number =>
   linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, TOPS) < 0.6) ?? 1.4;

@@ -3,7 +3,7 @@ import type { PlacedAccessories } from '../accessories/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { FittedLower } from '../fit/trousers.ts';
-import { wornHemLevel } from '../fit/worn.ts';
+import { wearsDress, wornHemLevel } from '../fit/worn.ts';
 import type { Part } from '../part.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
@@ -15,11 +15,16 @@ import { layerBottoms, layerLegs } from './lower.ts';
 import { allOf, anyOf, outside, under } from './patch.ts';
 import { layerShoes } from './shoes.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
-import { between } from './zones.ts';
+import { aboveWaistband, between } from './zones.ts';
 
 /** New bottoms under the person's own top. */
 function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
   canvas.paint(body.outfit.inner, { only: between(body, LEVEL.chest, bottom.waistLevel + 0.06) });
+  if (wearsDress(body)) {
+    layerBottoms(canvas, body, bottom);
+    canvas.paint(keptUpper, { shadow: 0.8, only: aboveWaistband(body, bottom.waistLevel) });
+    return;
+  }
   // Where the top hangs over them, they may not stick out beside it.
   const beside = allOf(between(body, 0, wornHemLevel(body) - 0.03), outside(under(body.outfit.lowerArea)));
   layerBottoms(canvas, body, bottom, outside(beside));
@@ -39,11 +44,13 @@ function layerTrunk(
     canvas.paint(patch, options);
     painted.push(patch);
   };
-  if (top && tuckedAt)
-    paint(renderPart(body, top.torso), { shadow: 0.8, only: between(body, -1, tuckedAt + 0.08) });
   if (bottom) painted.push(...layerBottoms(canvas, body, bottom));
-  else if (keptLower) paint(keptLower, { only: tuckedAt ? between(body, tuckedAt, 5) : undefined });
-  if (top && !tuckedAt) paint(renderPart(body, top.torso), { shadow: 1 });
+  else if (keptLower) paint(keptLower);
+  if (top)
+    paint(renderPart(body, top.torso), {
+      shadow: 1,
+      only: tuckedAt ? aboveWaistband(body, tuckedAt) : undefined,
+    });
   if (outer && !top) layerWornTop(canvas, body, outer);
   if (outer) paint(renderPart(body, outer.torso), { shadow: 1.2 });
   return painted;

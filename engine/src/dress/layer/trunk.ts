@@ -10,10 +10,11 @@ import type { Canvas } from './canvas.ts';
 import { anyOf, inside } from './patch.ts';
 import { limbBeyond, trunkOutline } from './zones.ts';
 import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
+import { wornHemLevel } from '../fit/worn.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
 const BACK_DIM = -0.55;
-const BASE_LAYER_HEM = 0.98;
+const BASE_LAYER_HEM = 0.86;
 
 /** Under sleeves, skin shows only through the neck's opening. */
 function neckZone(body: Body): Point[] {
@@ -56,7 +57,7 @@ export function layerBase(canvas: Canvas, body: Body, { top }: FittedOutfit, lig
 
 /** Outerwear alone goes over the person's own top, which shows wherever it is open. */
 export function layerWornTop(canvas: Canvas, body: Body, outer: FittedUpper): void {
-  const hem = Math.max(outer.hemLevel - 0.04, LEVEL.hips);
-  const front = inside(trunkOutline(body, -0.25, hem, 0.6));
+  const hem = Math.max(outer.hemLevel - 0.06, BASE_LAYER_HEM);
+  const front = inside(trunkOutline(body, -0.25, Math.max(hem, wornHemLevel(body)), 0.6));
   canvas.paint(body.outfit.inner, { only: anyOf(front, inside(trunkOutline(body, LEVEL.chest, hem, 1.1))) });
 }

@@ -1,7 +1,8 @@
 import type { Figure, Limb } from '../../body/types.ts';
-import { linspace, move, type Point } from '../../geometry/index.ts';
+import { linspace, move, point, type Point } from '../../geometry/index.ts';
 import { limbLength, limbTube, rowAt } from '../fit/anatomy.ts';
 import { fadingInside, inside, type Stencil } from './patch.ts';
+import { hemCurve } from '../fit/drape.ts';
 
 /** The trunk between two levels, `widen` times as wide. */
 export function trunkOutline(body: Figure, from: number, to: number, widen: number): Point[] {
@@ -14,6 +15,24 @@ export function trunkOutline(body: Figure, from: number, to: number, widen: numb
 /** Everything between two levels of the trunk, however wide. */
 export const between = (body: Figure, from: number, to: number): Stencil =>
   inside(trunkOutline(body, from, to, 5));
+
+/** In body units. */
+const BLOUSING = { drop: 0.028, dip: 0.04, puckers: 0.003 };
+
+/** Everything above the edge that a tucked top makes where it puffs over the waistband. */
+export function aboveWaistband(body: Figure, level: number): Stencil {
+  const { centre, across, halfWidth } = rowAt(body, level);
+  const edge = linspace(-1.6, 1.6, 65).map((share) => {
+    const puckers = Math.sin(11 * share) + 0.6 * Math.sin(19 * share + 1);
+    const { x, y } = move(centre, across, share * halfWidth);
+    return point(
+      x,
+      y + body.unit * (BLOUSING.drop + BLOUSING.dip * hemCurve(share) + BLOUSING.puckers * puckers),
+    );
+  });
+  const top = trunkOutline(body, -1, -1, 5);
+  return inside([top[0], ...edge, top[top.length - 1]]);
+}
 
 /** Wide enough for a hand or a foot. */
 const LIMB_ZONE = 2.4;
