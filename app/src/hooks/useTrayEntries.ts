@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { CanvasObject, Item, Outfit } from '#contract';
-import { queryRoots } from '../services/queryKeys';
-import { usePaged } from './usePaged';
+import type { CanvasObject } from '#contract';
+import { useItems } from './useItems';
+import { useOutfits } from './useOutfits';
+import { usePieceName } from './usePieceName';
 import { useTryOns } from './useTryOns';
 
 export const TRAY_KINDS = ['outfit', 'tryon', 'item'] as const;
@@ -15,11 +16,12 @@ export type TrayEntry = Pictured & { refType: TrayKind; refId: string; name: str
 
 /** What the member can put on a canvas. */
 export function useTrayEntries(refType: TrayKind) {
-  const { t, i18n } = useTranslation(['rooms', 'wardrobe']);
+  const { t, i18n } = useTranslation('rooms');
+  const nameOf = usePieceName();
   const lists = {
-    outfit: usePaged<Outfit>([...queryRoots.outfits, 'tray'], '/outfits'),
+    outfit: useOutfits(),
     tryon: useTryOns(),
-    item: usePaged<Item>([...queryRoots.items, 'tray'], '/items'),
+    item: useItems(),
   };
 
   const entries = {
@@ -35,11 +37,17 @@ export function useTrayEntries(refType: TrayKind) {
     item: () =>
       lists.item.items.map((item) => ({
         refId: item.id,
-        name: item.type ? t(`wardrobe:type.${item.type}`) : t(`wardrobe:category.${item.category}`),
+        name: nameOf(item),
         photoUrl: null,
         pieces: [item],
       })),
   }[refType]();
 
-  return { entries: entries.map((entry): TrayEntry => ({ ...entry, refType })), query: lists[refType].query };
+  const { query } = lists[refType];
+  function loadMore() {
+    // The closet arrives whole; the other lists come in pages.
+    if ('hasNextPage' in query && query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return { entries: entries.map((entry): TrayEntry => ({ ...entry, refType })), query, loadMore };
 }

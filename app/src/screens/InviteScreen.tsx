@@ -2,6 +2,7 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { REFERRAL_CREDITS, type InvitePreview } from '#contract';
 import { BackHeader } from '../components/common/BackHeader';
 import { Button } from '../components/common/Button';
@@ -13,6 +14,7 @@ import { useMe } from '../hooks/useMe';
 import { roomKeys, useJoinRoom, useRooms } from '../hooks/useRooms';
 import { api } from '../services/api';
 import { codeText, errorText } from '../services/errors';
+import { space } from '../styles/theme';
 
 type Props = StaticScreenProps<{ code: string }>;
 
@@ -43,7 +45,12 @@ export function InviteScreen({ route }: Props) {
     if (roomName !== null) {
       return (
         <EmptyState icon="groups" title={t('invite.received', { name, room: roomName })}>
-          <Button label={t('invite.join')} loading={join.isPending} onPress={() => join.mutate(code)} />
+          <Button
+            label={t('invite.join')}
+            loading={join.isPending}
+            onPress={() => join.mutate(code)}
+            style={styles.join}
+          />
         </EmptyState>
       );
     }
@@ -77,3 +84,7 @@ export function InviteScreen({ route }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  join: { alignSelf: 'stretch', marginTop: space.lg },
+});

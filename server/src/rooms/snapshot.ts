@@ -2,14 +2,14 @@ import { PAGE_SIZE, type RoomSnapshot } from '#contract';
 import type { Context } from '../platform/context.ts';
 import { type Seat, visibleRoom } from './access.ts';
 import { listObjects } from './canvas.ts';
-import { listMessages } from './chat.ts';
+import { readMessages } from './chat.ts';
 import { describeRoom } from './members.ts';
 import { listVotes } from './votes.ts';
 
 async function readRoom(ctx: Context, seat: Seat): Promise<RoomSnapshot> {
   const room = await visibleRoom(ctx, seat);
   const objects = await listObjects(ctx, room.id);
-  const latest = await listMessages(ctx, seat, { limit: PAGE_SIZE.default });
+  const latest = await readMessages(ctx, seat, { limit: PAGE_SIZE.default });
   return {
     seq: room.seq,
     room: await describeRoom(ctx, room),

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { topLayer, type CanvasEvent, type CanvasObject, type RoomSnapshot } from '#contract';
 import { useMe } from '../../hooks/useMe';
 import { useObjectLabel } from '../../hooks/useObjectLabel';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, space } from '../../styles/theme';
 import type { Pose, Size } from '../../utils/canvasGeometry';
 import { votesOn } from '../../utils/roomVotes';
 import { AppText } from '../common/AppText';
@@ -73,6 +73,6 @@ export function RoomCanvas({ ref, content, editable, setback, selectedId, onSele
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.tile },
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.tile },
   ground: { flex: 1, justifyContent: 'center', padding: space.xl, cursor: 'auto' },
 });

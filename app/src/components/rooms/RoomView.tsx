@@ -6,7 +6,7 @@ import type { CanvasEvent, RoomClient, RoomSnapshot, RoomState } from '#contract
 import { codeText } from '../../services/errors';
 import { captureView } from '../../services/pictureFiles';
 import { sharePicture } from '../../services/share';
-import { colors, space } from '../../styles/theme';
+import { colors, radius, space } from '../../styles/theme';
 import type { Size } from '../../utils/canvasGeometry';
 import { Notice } from '../common/Notice';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -71,7 +71,7 @@ export function RoomView({ client, content, connection, outbox, refusal }: Props
     <Screen header={header} hideOffline>
       <OfflineBanner visible={connection === 'offline'} />
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.body}>
-        <View style={[styles.margins, { height: canvasHeight }]}>
+        <View style={[styles.margins, styles.rounded, { height: canvasHeight }]}>
           <RoomCanvas
             ref={canvas}
             content={content}
@@ -113,5 +113,7 @@ export function RoomView({ client, content, connection, outbox, refusal }: Props
 const styles = StyleSheet.create({
   body: { flex: 1, paddingTop: space.xs },
   margins: { marginHorizontal: space.lg, marginBottom: space.sm },
+  // Not on the canvas itself, whose corners would be black in a shared JPEG.
+  rounded: { borderRadius: radius.md, overflow: 'hidden' },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.divider },
 });

@@ -11,7 +11,7 @@ type Props = TrayHandlers & { kind: TrayKind };
 
 export function Tray({ kind, ...handlers }: Props) {
   const { t } = useTranslation('rooms');
-  const { entries, query } = useTrayEntries(kind);
+  const { entries, query, loadMore } = useTrayEntries(kind);
 
   if (entries.length === 0) {
     return (
@@ -34,7 +34,7 @@ export function Tray({ kind, ...handlers }: Props) {
       data={entries}
       keyExtractor={({ refId }) => refId}
       renderItem={({ item }) => <TrayTile entry={item} {...handlers} />}
-      onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+      onEndReached={loadMore}
       style={styles.tray}
       contentContainerStyle={styles.tiles}
     />
