@@ -99,18 +99,15 @@ function continueUpwards(plane: Plane, known: Mask): Plane {
   return blur(plane, 1);
 }
 
-/** Knees, elbows and collarbones, averaged over the donors that show each place. */
-export function detailOf(donors: Unwrapped[]): Plane {
-  const [total, weight] = [newPlane(donors[0].seen), newPlane(donors[0].seen)];
-  for (const { brightness, seen } of donors) {
-    const [near, broad] = [maskedBlur(brightness, seen, 0.7), maskedBlur(brightness, seen, DETAIL_SIGMA)];
-    const relief = planeOf(seen, (cell) => near.data[cell] - broad.data[cell]);
-    const strength = Math.sqrt(mean(valuesIn(relief, seen).map((value) => value ** 2)));
-    blur(seen, 3).data.forEach((inside, cell) => {
-      const share = smoothstep(0.6, 1, inside);
-      total.data[cell] += share * DETAIL_STRENGTH * clamp(relief.data[cell] / strength, -2.5, 2.2);
-      weight.data[cell] += share;
-    });
-  }
-  return planeOf(total, (cell) => total.data[cell] / Math.max(1, weight.data[cell]));
+/** One person's knee or elbow, tendons and muscles. */
+export function detailOf({ brightness, seen }: Unwrapped): Plane {
+  const [near, broad] = [maskedBlur(brightness, seen, 0.7), maskedBlur(brightness, seen, DETAIL_SIGMA)];
+  const relief = planeOf(seen, (cell) => near.data[cell] - broad.data[cell]);
+  const strength = Math.sqrt(mean(valuesIn(relief, seen).map((value) => value ** 2)));
+  const inside = blur(seen, 3).data;
+  return planeOf(
+    seen,
+    (cell) =>
+      DETAIL_STRENGTH * smoothstep(0.6, 1, inside[cell]) * clamp(relief.data[cell] / strength, -2.5, 2.2),
+  );
 }

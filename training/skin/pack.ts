@@ -1,6 +1,12 @@
-import { SKIN_LAYERS, SKIN_MAP_STEPS, type SkinMap, type SkinPart } from '../../engine/src/body/skin/maps.ts';
+import {
+  LIMB_LAYERS,
+  SKIN_MAP_STEPS,
+  TRUNK_LAYERS,
+  type SkinMap,
+  type SkinPart,
+} from '../../engine/src/body/skin/maps.ts';
 import { clamp } from '../../engine/src/geometry/index.ts';
-import { planeOf } from '../../engine/src/image/index.ts';
+import { planeOf, type Plane } from '../../engine/src/image/index.ts';
 import { averageSkin, detailOf, mirrored } from './average.ts';
 import type { Unwrapped } from './unwrap.ts';
 
@@ -9,20 +15,18 @@ import type { Unwrapped } from './unwrap.ts';
  * Left and right differ, since a mirror image would give the drawing away.
  */
 const DONORS = {
-  arm: [['0338:0'], ['0374:1']],
-  leg: [['0554:0'], ['0173:1']],
-  trunk: ['0304', '0206', '0175', '0039', '0361'],
+  arm: ['0338:0', '0374:1'],
+  leg: ['0554:0', '0173:1'],
 };
 /** Averaging loses the dark rim of a round limb, because the photos' backgrounds leak into it. */
 const RIM_SHADE = 0.42;
 /** Street light overstates how much brighter the chest is than the throat. */
-const TRUNK_CONTRAST = 0.55;
+const TRUNK_CONTRAST = 0.45;
 
 /** The contents of `skin.bin`. */
 export function packSkinMaps(unwrapped: Unwrapped[]): Int8Array {
   const samplesOf = (part: SkinPart) => unwrapped.filter((sample) => sample.part === part);
-  const detail = (part: SkinPart, names: string[]) =>
-    detailOf(samplesOf(part).filter(({ name }) => names.includes(name)));
+
   const limbs = (['arm', 'leg'] as const).flatMap((part) => {
     const average = averageSkin(samplesOf(part));
     const form = planeOf(
@@ -30,19 +34,31 @@ export function packSkinMaps(unwrapped: Unwrapped[]): Int8Array {
       (cell, x) =>
         average.form.data[cell] + RIM_SHADE * (0.25 - Math.abs((2 * x) / (average.form.width - 1) - 1) ** 3),
     );
-    const [left, right] = DONORS[part].map((names) => ({ ...average, form, detail: detail(part, names) }));
+    const [left, right] = DONORS[part].map((donor) => {
+      const [sample] = samplesOf(part).filter(({ name }) => name === donor);
+      return { ...average, form, detail: detailOf(sample) };
+    });
     return [leftOf(left), right];
   });
   const chests = averageSkin([...samplesOf('trunk'), ...samplesOf('trunk').map(otherWayRound)]);
-  const form = planeOf(chests.form, (cell) => TRUNK_CONTRAST * chests.form.data[cell]);
-  const maps = [...limbs, { ...chests, form, detail: detail('trunk', DONORS.trunk) }];
-  const values = maps.flatMap((map) => SKIN_LAYERS.flatMap((layer) => [...map[layer].data]));
+  const trunk = {
+    ...chests,
+    form: scaled(chests.form, TRUNK_CONTRAST),
+    blush: scaled(chests.blush, TRUNK_CONTRAST),
+  };
+  const planes = [
+    ...limbs.flatMap((map) => LIMB_LAYERS.map((layer) => map[layer])),
+    ...TRUNK_LAYERS.map((layer) => trunk[layer]),
+  ];
+  const values = planes.flatMap(({ data }) => [...data]);
   return Int8Array.from(values, (value) => clamp(Math.round(value * SKIN_MAP_STEPS), -127, 127));
 }
 
+const scaled = (plane: Plane, factor: number): Plane => planeOf(plane, (cell) => factor * plane.data[cell]);
+
 const leftOf = ({ form, sideLight, blush, detail }: SkinMap): SkinMap => ({
   form: mirrored(form),
-  sideLight: mirrored({ ...sideLight, data: sideLight.data.map((value) => -value) }),
+  sideLight: mirrored(scaled(sideLight, -1)),
   blush: mirrored(blush),
   detail: mirrored(detail),
 });

@@ -31,7 +31,7 @@ export function figurePicture(photo: Pixels, { torso, arms, legs, shoulders, hea
   return { pixels: photo, lines };
 }
 
-/** The plate and the drawn skin, with the old clothes left on the hips. */
+/** The plate and the drawn skin, with the old clothes left on the trunk and the hips. */
 export function barePicture({ width, height, pixels, plate, bare, outfit, foreground }: Body): StagePicture {
   const data = pixels.slice();
   const lay = (patch: Patch) => {
@@ -47,8 +47,18 @@ export function barePicture({ width, height, pixels, plate, bare, outfit, foregr
     }
   };
   const { shoes, hands, strap, bag, head } = foreground;
-  [plate, ...bare.legs, shoes, bare.trunk, outfit.lower, ...bare.arms, ...hands, strap, bag, head].forEach(
-    lay,
-  );
+  [
+    plate,
+    ...bare.legs,
+    shoes,
+    bare.trunk,
+    outfit.lower,
+    outfit.inner,
+    ...bare.arms,
+    ...hands,
+    strap,
+    bag,
+    head,
+  ].forEach(lay);
   return { pixels: { width, height, channels: 3, data } };
 }

@@ -35,8 +35,8 @@ export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck 
   const across = direction(...shoulders);
   const up = perpendicular(across);
   const lean = dot(subtract(head.centre, midShoulder(skeleton)), across);
-  const base = move(midShoulder(skeleton), across, 0.6 * lean);
-  const usual = clamp(0.16 * distance(...shoulders), 0.095 * unit, 0.125 * unit);
+  const base = move(midShoulder(skeleton), across, 0.7 * lean);
+  const usual = clamp(0.085 * distance(...shoulders) + 0.4 * head.halfWidth, 0.095 * unit, 0.135 * unit);
   const throat = move(base, up, dot(subtract(head.chin, base), up) - 0.01 * unit);
   const [left, right] = SIDE_SIGN.map(
     (sign) => reach(labels, [Label.skin], throat, scale(across, sign), 0.2 * unit).length,

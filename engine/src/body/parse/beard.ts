@@ -1,47 +1,76 @@
-import { direction, median, midpoint, mix, move, type Point } from '../../geometry/index.ts';
+import {
+  direction,
+  dot,
+  midpoint,
+  mix,
+  move,
+  perpendicular,
+  SIDE_SIGN,
+  subtract,
+  type Point,
+} from '../../geometry/index.ts';
 import type { Mask, Pixels, Triple } from '../../image/index.ts';
+import { CLOTHES, GARMENTS } from '../labels.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
+import { colorAt, medianColor, paletteGap } from './colors.ts';
 
-/** In body units. */
-const BEARD = { reach: 0.14, halfWidth: 0.11, drop: 0.1, patch: 0.03 };
+/** In body units; depths are below the mouth. */
+const PATCH = 0.03;
+const CHIN_DEPTH = 0.065;
+const LONGEST = 0.26;
+const HALF_WIDTH = 0.125;
 /** A chin this much darker than the cheeks, or this much less red, has a beard on it. */
 const BEARD_DARKNESS = 0.5;
 const BEARD_GREYNESS = 0.45;
+/** The beard goes on for as long as this share of a patch looks like it. */
+const MOSTLY = 0.6;
 
-const colorAt = ({ width, data }: Pixels, { x, y }: Point): Triple => {
-  const byte = 3 * (y * width + x);
-  return [data[byte], data[byte + 1], data[byte + 2]];
-};
-
-function medianColor(photo: Pixels, points: Point[]): Triple {
-  const channel = (index: number) => median(points.map((at) => colorAt(photo, at)[index]));
-  return [channel(0), channel(1), channel(2)];
-}
-
-const difference = (a: Triple, b: Triple) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 const redness = ([red, , blue]: Triple) => (red - blue) / (red + blue + 20);
 
-/** The parser calls beards skin, and a neckline would cover that. This relabels them, in place, as hair. */
+/** The parser calls beards skin or clothes, and a neckline would cover them. This relabels them, in place, as hair. */
 export function markBeard(photo: Pixels, labels: Mask, { eyes, mouth, unit }: Skeleton): void {
   const lips = midpoint(...mouth);
   const down = direction(midpoint(...eyes), lips);
-  const patch = (centre: Point) => pointsNear(labels, [Label.skin, Label.hair], centre, BEARD.patch * unit);
-  const cheeks = medianColor(
-    photo,
-    eyes.flatMap((eye, side) => patch(mix(eye, mouth[side], 0.5))),
+  const anything = [Label.skin, Label.hair, Label.accessory, ...CLOTHES];
+  const patch = (depth: number, wanted = anything) =>
+    pointsNear(labels, wanted, move(lips, down, depth * unit), PATCH * unit);
+  const cheeks = eyes.flatMap((eye, side) =>
+    pointsNear(labels, [Label.skin], mix(eye, mouth[side], 0.5), PATCH * unit),
   );
-  const chin = medianColor(photo, patch(move(lips, down, 0.065 * unit)));
-  const isBearded = chin[0] < BEARD_DARKNESS * cheeks[0] || redness(chin) < BEARD_GREYNESS * redness(cheeks);
-  if (!isBearded) return;
-  const centre = move(lips, down, BEARD.drop * unit);
-  for (const at of pointsNear(labels, [Label.skin], centre, BEARD.reach * unit)) {
+  const chin = patch(CHIN_DEPTH, [Label.skin, Label.hair]);
+  const [cheekColor, chinColor] = [medianColor(photo, cheeks), medianColor(photo, chin)];
+  if (!(
+    chinColor[0] < BEARD_DARKNESS * cheekColor[0] || redness(chinColor) < BEARD_GREYNESS * redness(cheekColor)
+  ))
+    return;
+
+  const chest = SIDE_SIGN.flatMap((sign) =>
+    pointsNear(
+      labels,
+      GARMENTS,
+      move(move(lips, down, 0.33 * unit), perpendicular(down), 0.1 * sign * unit),
+      0.08 * unit,
+    ),
+  );
+  const [toBeard, toSkin, toClothes] = [chin, cheeks, chest].map((points) => paletteGap(photo, points));
+  const isBeard = (at: Point) => {
     const color = colorAt(photo, at);
-    const isHair =
-      difference(color, chin) < difference(color, cheeks) ||
-      redness(color) < BEARD_GREYNESS * redness(cheeks);
-    if (isHair && Math.abs(at.x - centre.x) < BEARD.halfWidth * unit)
+    return toBeard(color) < Math.min(toSkin(color), 0.8 * toClothes(color));
+  };
+  const continues = (points: Point[]) => points.filter(isBeard).length > MOSTLY * points.length;
+  let length = CHIN_DEPTH;
+  while (length < LONGEST && continues(patch(length + PATCH / 2))) length += PATCH / 2;
+  length += 0.8 * PATCH;
+
+  for (const at of pointsNear(labels, anything, lips, Math.max(length, HALF_WIDTH) * unit)) {
+    const depth = dot(subtract(at, lips), down) / unit;
+    const spread = Math.hypot(
+      depth / length,
+      dot(subtract(at, lips), perpendicular(down)) / unit / HALF_WIDTH,
+    );
+    if (depth > 0 && spread < 1 && (spread < 0.72 || isBeard(at)))
       labels.data[at.y * labels.width + at.x] = Label.hair;
   }
 }

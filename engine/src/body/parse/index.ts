@@ -5,6 +5,7 @@ import type { Pose } from '../pose/landmarks.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { markBeard } from './beard.ts';
 import { classChances, type Chances } from './chances.ts';
+import { markHeadCovering } from './headCovering.ts';
 import { sharpenLabels } from './sharpen.ts';
 import { splitSkin } from './splitSkin.ts';
 import { dropStrays, tidyLabels } from './tidy.ts';
@@ -34,6 +35,7 @@ export async function parsePerson(
   const inBox = tidyLabels(sharpenLabels(chances, picture, skeleton.unit), skeleton.unit);
   dropStrays(inBox, box, skeleton);
   paste(labels, inBox, box);
+  markHeadCovering(photo, labels, skeleton);
   markBeard(photo, labels, skeleton);
   splitSkin(labels, skeleton);
   return labels;

@@ -13,9 +13,11 @@ import { HEADWEAR } from '../labels.ts';
 import { Label, type Figure, type Head } from '../types.ts';
 import { inView, type View } from '../view.ts';
 
-const NEAR_FACE: number[] = [Label.skin, Label.accessory, Label.scarf];
+const NEAR_FACE: number[] = [Label.skin, Label.accessory];
 /** As a share of the way from nose to chin: this much of the face is kept whatever its labels say. */
-const FACE_CORE = 0.95;
+const FACE_CORE = 0.8;
+/** In pixels: room for the cut-out's edge to fade in. */
+const SOFT_EDGE = 2;
 /** In half-widths of the head. */
 const HEAD_REACH = 2.6;
 
@@ -35,7 +37,7 @@ export function headMask(view: View, { head }: Figure): Mask {
   const { labels, box } = view;
   const mask = withLabels(labels, ...HEADWEAR);
   const isFace = faceTest(head);
-  const core = FACE_CORE * distance(head.nose, head.chin);
+  const core = FACE_CORE * distance(head.nose, head.chin) + SOFT_EDGE;
   const { left, top, width, height } = padBox(
     boxAround([inView(view, head.centre)]),
     HEAD_REACH * head.halfWidth,

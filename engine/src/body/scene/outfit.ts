@@ -47,6 +47,7 @@ const SHORTEST_SKIRT = Math.round(1.45 * ROWS_PER_TORSO);
 /** In body units, and square body units. */
 const SLEEVE_EASE = 0.04;
 const TROUSER_EASE = 0.012;
+const WIDEST_FLARE = 0.22;
 const HIGHEST_BELT = 0.12;
 const COLLAR_HEIGHT = 0.06;
 const SMALLEST_SKIRT = 0.1;
@@ -74,12 +75,26 @@ function band(view: View, rows: TorsoRow[], margin: number): Mask {
 const tubes = (view: View, [left, right]: Pair<Limb>, margin: number): Mask =>
   union(shapeIn(view, outlineOf(left, margin)), shapeIn(view, outlineOf(right, margin)));
 
+/** Wide sleeves hang below the arms, beside the hips. */
+function hangingSleeves(view: View, { torso, unit }: Figure): Mask {
+  const rows = [WAISTBAND - 1, CROTCH + 1].map((row) => torso[row]);
+  const skirt = band(
+    view,
+    [rows[0], { ...rows[1], halfWidth: rows[1].halfWidth + WIDEST_FLARE * unit }],
+    0.03 * unit,
+  );
+  return without(band(view, rows, unit), skirt);
+}
+
 /** A dress counts as a top down to the waist, sleeves included, and as a skirt from there. */
 function splitAtWaist(view: View, figure: Figure, head: Mask): { upper: Mask; lower: Mask } {
   const { labels, unit } = view;
   const [waistLevel, hipLevel] = [WAISTBAND, HIPS].map((row) => inView(view, figure.torso[row].centre).y);
   const sleeves = tubes(view, figure.arms, SLEEVE_EASE * unit);
-  const skirtOfDress = keepRows(without(withLabels(labels, Label.dress), sleeves), waistLevel);
+  const skirtOfDress = keepRows(
+    without(withLabels(labels, Label.dress), hangingSleeves(view, figure), sleeves),
+    waistLevel,
+  );
   const hipStart = hipLevel * labels.width;
   const bottoms = keepComponents(
     union(withLabels(labels, Label.skirt, Label.legwear), skirtOfDress),

@@ -1,4 +1,4 @@
-import { smoothstep } from '../../geometry/index.ts';
+import { lerp, smoothstep } from '../../geometry/index.ts';
 import { complement, grow, threshold } from '../../image/index.ts';
 import type { ColorPatch } from '../types.ts';
 import { colorPatch, type View } from '../view.ts';
@@ -11,33 +11,42 @@ const SMOOTH_CELL = 0.03;
 /** Deep inside the person, mirrored things would be recognised, so they fade into the smooth fill. */
 const FADE = { from: 0.05, to: 0.35, most: 0.55 };
 
-/** What is behind the person. Rows are mirrored inwards from both sides, which continues kerbs, walls and floors. */
+/** Most lines in a scene run level, so rows have more say than columns. */
+const HEADINGS = [
+  { towards: 'right', say: 1 },
+  { towards: 'left', say: 1 },
+  { towards: 'down', say: 0.15 },
+  { towards: 'up', say: 0.1 },
+] as const;
+
+/** What is behind the person. The surroundings are mirrored inwards, which continues kerbs, walls and floors. */
 export function paintPlate(view: View): ColorPatch {
   const { picture, labels, unit } = view;
   const hidden = grow(threshold(labels, 0), HALO * unit);
   const known = complement(hidden);
   const smooth = smoothColors(picture, known, SMOOTH_CELL * unit);
-  const [fromLeft, fromRight] = [
-    reflect(known, 'right', MIRROR_DEPTH * unit),
-    reflect(known, 'left', MIRROR_DEPTH * unit),
-  ];
-  const data = picture.data.slice();
+  const reflections = HEADINGS.map(({ towards, say }) => ({
+    say,
+    ...reflect(known, towards, MIRROR_DEPTH * unit),
+  }));
+  const { width, data } = picture;
+  const bytes = new Uint8ClampedArray(data);
   for (let index = 0; index < hidden.data.length; index++) {
     if (!hidden.data[index]) continue;
-    const [leftGap, rightGap] = [fromLeft.gap[index], fromRight.gap[index]];
-    const rightShare = leftGap ** 2 / (leftGap ** 2 + rightGap ** 2);
-    const nearest = Math.min(leftGap, rightGap);
-    const fade =
-      nearest === NO_SOURCE ? 1 : FADE.most * smoothstep(FADE.from * unit, FADE.to * unit, nearest);
-    for (let channel = 0; channel < 3; channel++) {
-      const left = picture.data[3 * fromLeft.source[index] + channel];
-      const mirrored = left + (picture.data[3 * fromRight.source[index] + channel] - left) * rightShare;
-      data[3 * index + channel] =
-        mirrored +
-        ((fade && smooth(channel, index % picture.width, Math.floor(index / picture.width))) - mirrored) *
-          fade +
-        0.5;
+    let [total, red, green, blue, nearest] = [0, 0, 0, 0, NO_SOURCE];
+    for (const { say, source, gap } of reflections) {
+      const weight = say / (gap[index] + 1) ** 2 / (gap[index] + 1);
+      total += weight;
+      red += weight * data[3 * source[index]];
+      green += weight * data[3 * source[index] + 1];
+      blue += weight * data[3 * source[index] + 2];
+      nearest = Math.min(nearest, gap[index]);
     }
+    const fade = FADE.most * smoothstep(FADE.from * unit, FADE.to * unit, nearest);
+    const [x, y] = [index % width, Math.floor(index / width)];
+    bytes[3 * index] = lerp(red / total, fade && smooth(0, x, y), fade);
+    bytes[3 * index + 1] = lerp(green / total, fade && smooth(1, x, y), fade);
+    bytes[3 * index + 2] = lerp(blue / total, fade && smooth(2, x, y), fade);
   }
-  return colorPatch(view, { ...picture, data }, hidden);
+  return colorPatch(view, { ...picture, data: new Uint8Array(bytes.buffer) }, hidden);
 }

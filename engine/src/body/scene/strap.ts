@@ -14,7 +14,7 @@ import { components, type Mask } from '../../image/index.ts';
 import { soften } from '../edges.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { endOf } from '../measure/limb.ts';
-import { Label, type ColorPatch, type Figure } from '../types.ts';
+import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
 import { colorPatch, inView, nearMask, NOWHERE, shapeIn, type View } from '../view.ts';
 
 /** In body units. */
@@ -34,14 +34,12 @@ export function drawStrap(view: View, figure: Figure, bags: Mask): ColorPatch {
   if (!bag) return none;
   // Components start at their topmost pixel.
   const top = point((bag.pixels[0] % box.width) + box.left, Math.floor(bag.pixels[0] / box.width) + box.top);
-  const isHeld = figure.arms.some(
-    (arm) => arm.handVisible && distance(endOf(arm).centre, top) < HAND_REACH * unit,
-  );
+  const isHeld = figure.arms.some((arm) => distance(endOf(arm).centre, top) < HAND_REACH * unit);
   const anchors = figure.shoulders.map(({ middle }) => middle);
   if (
     isHeld ||
     top.y < Math.min(anchors[0].y, anchors[1].y) + OVERLAP * unit ||
-    top.y > figure.torso[24].centre.y
+    top.y > figure.torso[ROWS_PER_TORSO].centre.y
   )
     return none;
 

@@ -1,4 +1,4 @@
-import { clamp, mean, median, quantile, sum } from '../../geometry/index.ts';
+import { clamp, lerp, mean, median, quantile, sum } from '../../geometry/index.ts';
 import {
   LINEAR_OF_BYTE,
   lumaOf,
@@ -32,7 +32,7 @@ export const REGIONS = {
   arms: { offset: [0, 0, 0], trust: 1 },
   legs: { offset: [-0.15, -0.26, -0.34], trust: 0.3 },
   chest: { offset: [-0.12, -0.18, -0.24], trust: 0.3 },
-  face: { offset: [-0.12, -0.22, -0.26], trust: 0.35 },
+  face: { offset: [-0.12, -0.22, -0.26], trust: 0.5 },
 } satisfies Record<string, { offset: Triple; trust: number }>;
 type Region = keyof typeof REGIONS;
 
@@ -44,6 +44,10 @@ const MAX_HUE_SHIFT = 0.2;
 /** On a typical arm, blue lies this far below green for each step that red lies above it. */
 const USUAL_YELLOWNESS = 0.75;
 const FLUSH_REMOVED = 0.7;
+/** Log of red over blue. */
+const WARMEST = 1.45;
+/** Skin with less than this share of the face's warmth is tattooed. */
+const INK_WARMTH = 0.5;
 const NEUTRAL: Complexion = { tone: [-1, -1.45, -1.75], response: [1, 1, 1], contrast: 1 };
 
 export const perChannel = (value: (channel: 0 | 1 | 2) => number): Triple => [value(0), value(1), value(2)];
@@ -58,6 +62,10 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
       ARMS.includes(label) ? 'arms' : LEGS.includes(label) ? 'legs' : head.data[index] ? 'face' : 'chest'
     ].push(index);
   }
+  const faceWarmth = median(pixels.face.map((index) => warmthAt(picture, index)));
+  const isInk = (index: number) => warmthAt(picture, index) < INK_WARMTH * faceWarmth;
+  for (const region of ['arms', 'legs'] as const)
+    pixels[region] = pixels[region].filter((index) => !isInk(index));
   const readings = (Object.keys(REGIONS) as Region[])
     .filter((region) => pixels[region].length >= FEWEST_PIXELS)
     .map((region) => ({
@@ -76,15 +84,20 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
   };
 }
 
-/** Cold hands and cheeks flush pink, and covered skin does not: the hue moves part of the way to the usual one. */
-function unflushed([red, green, blue]: Triple): Triple {
-  const warmth = red - green;
-  const flush = Math.max(0, blue - green + USUAL_YELLOWNESS * warmth);
-  return [
-    red - 0.3 * FLUSH_REMOVED * flush,
-    green + 0.2 * FLUSH_REMOVED * flush,
-    blue - 0.5 * FLUSH_REMOVED * flush,
-  ];
+const warmthAt = ({ data }: Pixels, index: number) =>
+  LOG_OF_BYTE[data[3 * index]] - LOG_OF_BYTE[data[3 * index + 2]];
+
+/**
+ * Cold hands and cheeks flush pink, and skin in shadow takes on a deep red. Open skin does neither,
+ * so the hue moves part of the way to the usual one, at the same brightness.
+ */
+function unflushed(tone: Triple): Triple {
+  const [red, green, blue] = tone;
+  const flush = FLUSH_REMOVED * Math.max(0, blue - green + USUAL_YELLOWNESS * (red - green));
+  const hue: Triple = [red - green - 0.5 * flush, 0, blue - green - 0.7 * flush];
+  const warmth = hue[0] - hue[2];
+  const strength = warmth > WARMEST ? lerp(WARMEST / warmth, 1, 0.35) : 1;
+  return perChannel((channel) => lumaOf(...tone) + strength * (hue[channel] - lumaOf(...hue)));
 }
 
 function readRegion({ data }: Pixels, pixels: number[]): Complexion {

@@ -20,10 +20,11 @@ export const SKIN_MAP_SIZES = {
   trunk: { width: 160, height: 256 },
 } satisfies Record<string, Size>;
 export type SkinPart = keyof typeof SKIN_MAP_SIZES;
-export type SkinMaps = { arm: Pair<SkinMap>; leg: Pair<SkinMap>; trunk: SkinMap };
+export type SkinMaps = { arm: Pair<SkinMap>; leg: Pair<SkinMap>; trunk: Omit<SkinMap, 'detail'> };
 
 /** `skin.bin` holds the arms, the legs and the trunk, each as these layers of signed bytes of `1 / SKIN_MAP_STEPS`. */
-export const SKIN_LAYERS = ['form', 'sideLight', 'blush', 'detail'] as const;
+export const TRUNK_LAYERS = ['form', 'sideLight', 'blush'] as const;
+export const LIMB_LAYERS = [...TRUNK_LAYERS, 'detail'] as const;
 export const SKIN_MAP_STEPS = 100;
 
 let loaded: Promise<SkinMaps> | undefined;
@@ -39,11 +40,14 @@ function unpack(file: Buffer): SkinMaps {
     );
     return { ...size, data };
   };
-  const nextMap = (part: SkinPart) =>
-    Object.fromEntries(SKIN_LAYERS.map((layer) => [layer, nextPlane(SKIN_MAP_SIZES[part])])) as SkinMap;
+  const nextMap = <Layer extends string>(part: SkinPart, layers: readonly Layer[]) =>
+    Object.fromEntries(layers.map((layer) => [layer, nextPlane(SKIN_MAP_SIZES[part])])) as Record<
+      Layer,
+      Plane
+    >;
   return {
-    arm: bothSides(() => nextMap('arm')),
-    leg: bothSides(() => nextMap('leg')),
-    trunk: nextMap('trunk'),
+    arm: bothSides(() => nextMap('arm', LIMB_LAYERS)),
+    leg: bothSides(() => nextMap('leg', LIMB_LAYERS)),
+    trunk: nextMap('trunk', TRUNK_LAYERS),
   };
 }

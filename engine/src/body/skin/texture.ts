@@ -1,4 +1,4 @@
-import { clamp, type Size } from '../../geometry/index.ts';
+import { clamp, smoothstep, type Size } from '../../geometry/index.ts';
 import {
   blur,
   newPlane,
@@ -26,9 +26,11 @@ export type Scale = Size & { doubt: number };
 const SWATCHES = 5000;
 
 const MOTTLE = { brightness: 0.017, blush: 0.016 };
+/** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
+const SHEEN = 0.06;
 const BLUSH_SHARES: Triple = [0.6, -0.4, -0.2];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
-const OUTLIER = 0.55;
+const OUTLIER = { brightness: 0.55, hue: 0.4 };
 
 export const sampleChart = (plane: Plane, across: number, along: number): number =>
   sample(plane, across * (plane.width - 1), along * (plane.height - 1));
@@ -56,15 +58,19 @@ export function shadeSkin(
       contrast * (form.data[cell] + detail.data[cell] + MOTTLE.brightness * freckling[cell]) +
       side * sideLight.data[cell],
   );
+  const sheen = planeOf(
+    form,
+    (cell) => SHEEN * smoothstep(0, 0.45, form.data[cell] + 1.5 * detail.data[cell]) ** 2,
+  ).data;
   return rgbOf((channel) => {
     const base = tone[channel] + offset[channel];
-    return planeOf(
-      form,
-      (cell) =>
+    return planeOf(form, (cell) => {
+      const color =
         base +
         response[channel] * shading.data[cell] +
-        BLUSH_SHARES[channel] * (blush.data[cell] + MOTTLE.blush * flush[cell]),
-    );
+        BLUSH_SHARES[channel] * (blush.data[cell] + MOTTLE.blush * flush[cell]);
+      return Math.log(Math.exp(color) + sheen[cell] * Math.exp(0.4 * tone[0]));
+    });
   });
 }
 
@@ -97,7 +103,8 @@ export function matchSwatches(texture: Rgb, swatches: Swatch[], scales: Scale[])
       const cell =
         Math.round(along * (scale.height - 1)) * scale.width + Math.round(across * (scale.width - 1));
       const error = perChannel((channel) => color[channel] - sampleChart(texture[channel], across, along));
-      const trusted = weight / (1 + (error[1] / OUTLIER) ** 2);
+      const trusted =
+        weight / (1 + (error[1] / OUTLIER.brightness) ** 2 + ((error[0] - error[2]) / OUTLIER.hue) ** 4);
       weights.data[cell] += trusted;
       for (let channel = 0; channel < 3; channel++) errors[channel].data[cell] += trusted * error[channel];
     }

@@ -33,6 +33,7 @@ import { trunkChart, type Chart } from './chart.ts';
 import { REGIONS } from './complexion.ts';
 import type { SkinSource } from './limbs.ts';
 import { paintSkin } from './paint.ts';
+import { neckRelief } from './relief.ts';
 import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
 
 /** In body units. */
@@ -48,15 +49,19 @@ const SCALES: Scale[] = [
   { width: 30, height: 48, doubt: 0.00001 },
 ];
 
-/** One side of the bare trunk, from behind the jaw down to the hip. */
-function flankOf({ neck, head, shoulders, arms, torso, unit }: Figure, side: Side): Point[] {
+/** One side of the neck, from behind the jaw to the middle of the shoulder. */
+function throatOf({ neck, head, shoulders, unit }: Figure, side: Side): Point[] {
   const outward = scale(perpendicular(neck.up), -SIDE_SIGN[side]);
-  const line = shoulders[side];
-  const earLevel = dot(subtract(head.centre, neck.base), neck.up) - 0.05 * unit;
+  const earLevel = dot(subtract(head.centre, neck.base), neck.up) - 0.04 * unit;
   const lean = dot(subtract(head.centre, neck.base), outward);
-  const jaw = move(move(neck.base, neck.up, earLevel), outward, 0.96 * neck.halfWidth + 0.6 * lean);
-  const nape = move(line.neck, outward, -0.14 * neck.halfWidth);
-  const throat = cubicBezier([jaw, nape, nape, line.middle], 12);
+  const jaw = move(move(neck.base, neck.up, earLevel), outward, 1.02 * neck.halfWidth + lean);
+  const nape = move(shoulders[side].neck, outward, -0.17 * neck.halfWidth);
+  return cubicBezier([jaw, nape, nape, shoulders[side].middle], 12);
+}
+
+/** One side of the bare trunk, from the middle of the shoulder down to the hip. */
+function flankOf({ shoulders, arms, torso, unit }: Figure, side: Side): Point[] {
+  const line = shoulders[side];
   const [root, ...upperArm] = arms[side].sections.slice(3, SHOULDER_SECTIONS + 1);
   const deltoid = move(root.centre, root.outward, root.radius);
   const bend = 0.4 * distance(line.tip, deltoid);
@@ -79,7 +84,7 @@ function flankOf({ neck, head, shoulders, arms, torso, unit }: Figure, side: Sid
     .map(({ centre, across, halfWidth }) =>
       move(centre, across, SIDE_SIGN[side] * (halfWidth - 0.01 * unit)),
     );
-  return [...throat, ...cap, ...arm, ...waist];
+  return [...cap, ...arm, ...waist];
 }
 
 /** The shoulders must meet the arms in the arms' own colour. */
@@ -102,7 +107,8 @@ export function bareTrunk(
   bareArms: ColorPatch[],
 ): ColorPatch {
   const { unit } = figure;
-  const [left, right] = bothSides((side) => flankOf(figure, side));
+  const throats = bothSides((side) => throatOf(figure, side));
+  const [left, right] = bothSides((side) => [...throats[side], ...flankOf(figure, side)]);
   const outline = [...left, ...right.reverse()];
   const view = viewAround(photo, figure, outline, 0.06);
   const { labels } = view;
@@ -122,7 +128,19 @@ export function bareTrunk(
   const inner = shrink(without(skin, head), 0.007 * unit).data;
   const clear = maskOf(labels, (index) => inner[index] && toCollar[index] > 0.5 * COLLAR_SHADOW * unit);
   const texture = matchSwatches(
-    shadeSkin(maps.trunk, complexion, REGIONS.chest.offset, light.side),
+    shadeSkin(
+      {
+        ...maps.trunk,
+        detail: neckRelief(
+          figure,
+          throats.map((throat) => throat.slice(0, -2)),
+          maps.trunk.form,
+        ),
+      },
+      complexion,
+      REGIONS.chest.offset,
+      light.side,
+    ),
     [
       ...swatchesOf(view.picture, chart, clear, unit),
       ...bareArms.flatMap((arm) => armSwatches(arm, chart, shape, unit)),

@@ -1,0 +1,64 @@
+import {
+  direction,
+  dot,
+  midpoint,
+  move,
+  nearestOnLine,
+  perpendicular,
+  SIDES,
+  subtract,
+  type Point,
+} from '../../geometry/index.ts';
+import type { Mask, Pixels } from '../../image/index.ts';
+import { CLOTHES } from '../labels.ts';
+import { pointsNear } from '../measure/nearby.ts';
+import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
+import { Label } from '../types.ts';
+import { colorAt, paletteGap } from './colors.ts';
+
+const CLOTH = [...CLOTHES, Label.hat, Label.accessory];
+/** In body units from the middle of the head: the crown, both temples and both sides of the jaw. */
+const FACE_FRAME = [
+  { aside: 0, below: -0.19 },
+  { aside: -0.145, below: -0.03 },
+  { aside: 0.145, below: -0.03 },
+  { aside: -0.13, below: 0.13 },
+  { aside: 0.13, below: 0.13 },
+];
+const PROBE_RADIUS = 0.035;
+const HEAD_RADIUS = 0.36;
+const RAISED_ARM = 0.13;
+/** A head scarf keeps all that lies this near the throat, and what has its colours up to the larger distance. */
+const DRAPE = { sure: 0.19, farthest: 0.42 };
+const SAME_CLOTH = 42;
+
+/** Relabels as a hat, in place, any cloth on the head, and a head scarf with its drape. They are never taken off. */
+export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton): void {
+  const { ears, shoulders, elbows, wrists, unit } = skeleton;
+  const centre = midpoint(...ears);
+  const down = direction(centre, midShoulder(skeleton));
+  const depthOf = (at: Point) => dot(subtract(at, centre), down) / unit;
+  const onArm = (at: Point) =>
+    SIDES.some(
+      (side) => nearestOnLine([shoulders[side], elbows[side], wrists[side]], at).distance < RAISED_ARM * unit,
+    );
+  const markHat = ({ x, y }: Point) => (labels.data[y * labels.width + x] = Label.hat);
+
+  const onHead = pointsNear(labels, CLOTH, centre, HEAD_RADIUS * unit).filter(
+    (at) => depthOf(at) < 0 && !onArm(at),
+  );
+  const framesFace = FACE_FRAME.every(({ aside, below }) => {
+    const probe = move(move(centre, down, below * unit), perpendicular(down), aside * unit);
+    const count = (wanted: number[]) => pointsNear(labels, wanted, probe, PROBE_RADIUS * unit).length;
+    return count(CLOTH) > 2 * count([Label.hair]) + 0.3 * count([Label.skin, Label.background]);
+  });
+  for (const at of onHead) if (labels.data[at.y * labels.width + at.x] !== Label.accessory) markHat(at);
+  if (!framesFace) return;
+
+  const gapToScarf = paletteGap(photo, onHead);
+  const throat = move(centre, down, 0.2 * unit);
+  const drape = pointsNear(labels, CLOTH, throat, DRAPE.farthest * unit).filter(
+    (at) => depthOf(at) < 0.18 || gapToScarf(colorAt(photo, at)) < SAME_CLOTH,
+  );
+  [...drape, ...pointsNear(labels, CLOTH, throat, DRAPE.sure * unit)].forEach(markHat);
+}
