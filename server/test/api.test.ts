@@ -89,15 +89,18 @@ async function memberWithContent() {
 it('answers no request made from its OpenAPI document with a server error', async () => {
   const { paths, components } = (await server.anonymous.get('/openapi.json')).body;
   const failures = [];
+  let actor;
   for (const [path, operations] of Object.entries(paths)) {
     for (const [method, operation] of Object.entries(operations)) {
-      const { member, known } = await memberWithContent();
+      const { member, known } = (actor ??= await memberWithContent());
       const requests = requestsFor(path, operation, (schema) => valuesOf(schema, known, components));
       for (const { url, body } of fc.sample(requests, {
         seed: 10,
         numRuns: Number(process.env.FUZZ_RUNS ?? 15),
       })) {
         const { status } = await member[method](url, body);
+        // It may have deleted what the next operation needs, or signed out.
+        if (status === 204) actor = undefined;
         if (status >= 500) failures.push({ method, url, body, status });
       }
     }

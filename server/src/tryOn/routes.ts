@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import {
   fitSchema,
   IDEMPOTENCY_HEADER,
@@ -19,20 +18,7 @@ import { listTryOns } from './tryOns.ts';
 
 const USES_THE_ENGINE = { max: 120, timeWindow: '1 minute' };
 
-/** Aborts when the server starts to close, so that held answers do not keep it waiting. */
-function closingSignal(app: Routes): AbortSignal {
-  const closing = new AbortController();
-  setMaxListeners(0, closing.signal);
-  app.addHook('preClose', (done) => {
-    closing.abort();
-    done();
-  });
-  return closing.signal;
-}
-
 export function tryOnRoutes(app: Routes, ctx: Context): void {
-  const closing = closingSignal(app);
-
   app.post(
     '/tryons',
     {
@@ -71,7 +57,7 @@ export function tryOnRoutes(app: Routes, ctx: Context): void {
         response: { 200: tryOnSchema },
       },
     },
-    ({ member, params, query }) => pollTryOn(ctx, member.id, params.id, query, closing),
+    ({ member, params, query }) => pollTryOn(ctx, member.id, params.id, query, app.closing),
   );
 
   app.post(

@@ -10,10 +10,13 @@ import { runCommand, startProcess } from '../support/processes.ts';
 import { createStorage, temporaryFolder } from '../support/storage.ts';
 import { addBodyPhoto, follow, fromPhoto, startTryOn, tryOnToEnd } from '../support/tryOns.ts';
 
+// A file size limit stands in for a full disk below. Unlike a full disk it also sends a signal, which is fatal.
+const IGNORE_FILE_SIZE_SIGNAL = "--import=data:text/javascript,process.on('SIGXFSZ',()=>{})";
+
 let storage, server, ann, shirt;
 
 async function start() {
-  server = await startProcess(['serve'], storage.environment);
+  server = await startProcess(['serve'], { ...storage.environment, NODE_OPTIONS: IGNORE_FILE_SIZE_SIGNAL });
   ann = ann ? { ...ann, ...createClient(server.url, ann.token) } : await signUp(server.url);
 }
 
@@ -57,7 +60,6 @@ it('loses nothing to kill -9, and finishes the jobs that were cut off', async ()
   expect(await accountOf(ann)).toMatchObject({ credits: 180, ledgerSum: 180, freeTryOnsLeft: 0 });
 });
 
-// A file size limit of 0 makes every write fail, as on a full disk, and needs no privileges.
 it.runIf(process.platform === 'linux')('comes back by itself after the disk was full', async () => {
   const limitWrites = (bytes) => execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
   const before = await accountOf(ann);

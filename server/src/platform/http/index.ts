@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { AppError } from '../errors.ts';
 import { enforceAccess, type Authenticate } from './access.ts';
+import { drainOnClose } from './closing.ts';
 import { answerError, BODY_LIMIT_KILOBYTES } from './errorHandler.ts';
 import { describeApi } from './openApi.ts';
 import { limitRequests } from './rateLimits.ts';
@@ -61,6 +62,7 @@ export async function createHttp(ctx: Context, authenticate: Authenticate): Prom
     done();
   });
 
+  drainOnClose(app);
   await protect(app);
   await acceptSockets(app, ctx);
   enforceAccess(app, authenticate);

@@ -28,6 +28,10 @@ declare module 'fastify' {
     /** Who may call the route. The server does not start while a route leaves it out. */
     access: 'public' | 'member';
   }
+  interface FastifyInstance {
+    /** Aborts when the server starts to close, so that held answers do not keep it waiting. */
+    closing: AbortSignal;
+  }
   interface FastifyRequest {
     /** Set on routes whose access is `member`. */
     member: SignedIn;
