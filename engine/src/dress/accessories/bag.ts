@@ -4,9 +4,9 @@ import type { Cloth } from '../../garment/types.ts';
 import { SIDE_SIGN, move, point, similarity } from '../../geometry/index.ts';
 import { area, withLabels } from '../../image/index.ts';
 import { limbLength, sectionAt } from '../fit/anatomy.ts';
-import { labelsOf } from '../fit/worn.ts';
 import type { Part } from '../part.ts';
 import { spotOn, sticker } from './sticker.ts';
+import { labelsOf } from '../../body/view.ts';
 
 /** In body units. */
 const BAG_SIZE = 0.62;

@@ -5,7 +5,8 @@ import type { Look } from '../../types.ts';
 import type { Outfit } from '../outfit.ts';
 import type { Part } from '../part.ts';
 import { placeBag } from './bag.ts';
-import { placeGlasses, placeHat } from './head.ts';
+import { placeGlasses } from './glasses.ts';
+import { placeHat } from './hat.ts';
 import { placeShoes } from './shoes.ts';
 
 /** Each slot's parts, from back to front. */

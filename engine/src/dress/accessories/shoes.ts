@@ -14,6 +14,7 @@ import {
   perpendicular,
   point,
   scale,
+  smoothstep,
   type Point,
 } from '../../geometry/index.ts';
 import { newPlane } from '../../image/index.ts';
@@ -26,16 +27,18 @@ import { shadingMap } from '../shade/lighting.ts';
  * last, a row of arches from heel to toe, and the last is turned as the foot is.
  */
 
-const RINGS = linspace(0, 1, 24);
-const ARCH = linspace(0, Math.PI / 2, 8);
+// Rings crowd at both ends, where the last turns fastest.
+const RINGS = linspace(0, Math.PI, 28).map((angle) => (1 - Math.cos(angle)) / 2);
+// Each flank goes a little over the top, so that no seam opens there.
+const ARCH = linspace(0, 0.62 * Math.PI, 10);
 /** By share of the length from the heel: the last's half width and height, as shares of its length. */
 const LAST = {
-  stops: [0, 0.04, 0.15, 0.35, 0.5, 0.68, 0.85, 0.95, 1],
-  halfWidth: [0.03, 0.1, 0.14, 0.155, 0.175, 0.195, 0.165, 0.105, 0.03],
-  height: [0.33, 0.36, 0.36, 0.39, 0.33, 0.23, 0.17, 0.14, 0.1],
+  stops: [0, 0.04, 0.15, 0.35, 0.5, 0.68, 0.85, 0.94, 0.985, 1],
+  halfWidth: [0.02, 0.09, 0.13, 0.145, 0.165, 0.185, 0.165, 0.12, 0.065, 0],
+  height: [0.3, 0.32, 0.31, 0.35, 0.3, 0.21, 0.16, 0.13, 0.1, 0.06],
 };
 /** In body units. */
-const SHOE_LENGTH = 0.52;
+const SHOE_LENGTH = 0.5;
 const HEEL_TO_SOLE = 0.035;
 const BOOT_SHAFT = 1.5;
 /** How much a step towards the camera moves down the picture. */
@@ -50,7 +53,7 @@ function unwrapShoe({ cloth, heel, toe, view }: Shoe): Unwrap {
   const normal = perpendicular(direction(heel, toe));
   const up = view === 'side' && normal.y > 0 ? scale(normal, -1) : normal;
   // From above, the heel half shows the insole, so the whole last takes its cloth from the front half.
-  const spine = RINGS.map((share) => mix(heel, toe, lerp(view === 'side' ? 0.04 : 0.45, 0.96, share)));
+  const spine = RINGS.map((share) => mix(heel, toe, lerp(view === 'side' ? 0.04 : 0.5, 0.94, share)));
   const [above, below] = [up, scale(up, -1)].map((heading) =>
     blurSeries(
       spine.map((at) => clothEnd(cloth, at, heading, distance(heel, toe)) - 2),
@@ -79,6 +82,8 @@ function shapeLast(body: Figure, { ankle, heel, toe }: Foot, shoe: Shoe, shaft: 
     heel.y + HEEL_TO_SOLE * body.unit + 0.7 * forward.y * length,
   );
   const start = point(ankle.x - 0.24 * forward.x * length, soleY - forward.y * length);
+  // Whatever the foot does, the shoe reaches up to the ankle.
+  const collar = clamp((start.y - ankle.y) / (0.3 * length), shaft, 2);
   const unwrap = unwrapShoe(shoe);
 
   return (sideways > 0 ? [1, -1] : [-1, 1]).map((flank) => ({
@@ -87,12 +92,12 @@ function shapeLast(body: Figure, { ankle, heel, toe }: Foot, shoe: Shoe, shaft: 
       const [halfWidth, height] = [LAST.halfWidth, LAST.height].map(
         (sizes) => interpolate(share, LAST.stops, sizes) * length,
       );
-      const tall = height * interpolate(share, [0.35, 0.6], [shaft, 1]);
+      const tall = height * interpolate(share, [0.35, 0.6], [collar, 1]);
       return ARCH.map((angle) => {
         const onSole = move(
           move(start, forward, share * length),
           lateral,
-          flank * halfWidth * Math.cos(angle) ** 0.6,
+          flank * halfWidth * Math.sign(Math.cos(angle)) * Math.abs(Math.cos(angle)) ** 0.6,
         );
         const rise = Math.sin(angle);
         return {
@@ -105,7 +110,7 @@ function shapeLast(body: Figure, { ankle, heel, toe }: Foot, shoe: Shoe, shaft: 
     }),
     shading: shadingMap(
       { width: 8, height: 8 },
-      (across, along) => 0.12 * across + 0.35 * (along - 0.8) * towards,
+      (across, along) => 0.12 * across + 0.5 * (along - 0.8) * towards - 0.7 * smoothstep(-0.7, -1, across),
     ),
     creases: newPlane({ width: 1, height: 1 }),
     borrowsFrom: [],

@@ -1,13 +1,24 @@
 import { Label, type Figure } from '../../body/types.ts';
-import { SIDE_SIGN, blurSeries, interpolate, linspace, move, scale } from '../../geometry/index.ts';
-import { pick, type Mask } from '../../image/index.ts';
+import {
+  SIDE_SIGN,
+  blurSeries,
+  interpolate,
+  linspace,
+  move,
+  scale,
+  type Point,
+} from '../../geometry/index.ts';
+import { pick } from '../../image/index.ts';
 import { LEVEL, rowAt } from './anatomy.ts';
+import { labelsOf } from '../../body/view.ts';
 
 const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.belt];
 const TOPS: number[] = [Label.top, Label.outer];
 const PROBES = linspace(-0.7, 0.7, 9);
 
-export const labelsOf = ({ width, height, labels }: Figure): Mask => ({ width, height, data: labels });
+/** Whether the photo shows one of `labels` at most of the points. */
+export const showsAt = (body: Figure, points: Point[], labels: number[]): boolean =>
+  points.filter((at) => labels.includes(pick(labelsOf(body), at))).length > points.length / 2;
 
 function shareOfRow(body: Figure, level: number, wanted: number[]): number {
   const { centre, across, halfWidth } = rowAt(body, level);

@@ -1,7 +1,7 @@
 import type { Body, ColorPatch, MaskPatch } from '../../body/types.ts';
-import { type Box } from '../../geometry/index.ts';
-import { boundsOf, crop, type Pixels, type Plane } from '../../image/index.ts';
-import { allOf, under, type Stencil } from './patch.ts';
+import { smoothstep, type Box } from '../../geometry/index.ts';
+import { boundsOf, crop, planeOf, type Pixels, type Plane } from '../../image/index.ts';
+import { allOf, alphaOf, under, type Stencil } from './patch.ts';
 import { shadowOf } from './shadow.ts';
 
 export type LayerOptions = {
@@ -36,6 +36,19 @@ export class Canvas {
 
   paint(patch: ColorPatch, options: LayerOptions = {}): void {
     this.draw(patch, under(patch), options, patch, 4);
+  }
+
+  /** The shadow that something standing on the ground casts on it. */
+  shadeGround(patch: ColorPatch): void {
+    const { around, darkness } = shadowOf(this.body, patch, alphaOf(patch));
+    const black = { ...around, data: new Uint8Array(darkness.data.length * 4) };
+    this.blend(
+      around,
+      planeOf(around, (index, _, y) => darkness.data[index] * smoothstep(0.3, 0.7, y / around.height)),
+      black,
+      4,
+      0,
+    );
   }
 
   /** Brings the photo's own pixels to the front. */

@@ -10,7 +10,7 @@ import type { Lighting } from '../shade/lighting.ts';
 import { uncover } from '../uncover/index.ts';
 import { drawSleeves, layerArm, layerHand, layerOwnArms } from './arms.ts';
 import type { Canvas } from './canvas.ts';
-import { restoreFace } from './face.ts';
+import { layerHat, restoreFace } from './face.ts';
 import { layerBottoms, layerLegs } from './lower.ts';
 import { allOf, anyOf, outside, under } from './patch.ts';
 import { layerShoes } from './shoes.ts';
@@ -98,7 +98,7 @@ export function layerOutfit(
   for (const arm of body.arms) layerHand(canvas, body, arm, sleeves[arm.side]);
   canvas.restore(body.foreground.bag, { shadow: 0.4, shadowOnly: under(scene) });
   canvas.restore(body.foreground.head, { shadow: 0.55, shadowOnly: clothes });
-  paintAll(accessories.hat);
+  for (const hat of accessories.hat ?? []) layerHat(canvas, body, hat);
   restoreFace(canvas, body);
   paintAll(accessories.glasses);
 }

@@ -2,7 +2,7 @@ import { type ColorPatch, type Figure, type MaskPatch, type Patch } from '../../
 import { point, type Box, type Point } from '../../geometry/index.ts';
 import { blur, crop, newPlane, resize, toPlane, withLabels, type Plane } from '../../image/index.ts';
 import { coverage } from '../render/coverage.ts';
-import { labelsOf } from '../fit/worn.ts';
+import { labelsOf } from '../../body/view.ts';
 
 /** For each pixel of a box, the share of a layer that shows. */
 export type Stencil = (box: Box) => Plane;
@@ -89,3 +89,11 @@ export const labelled =
   (body: Figure, wanted: number[]): Stencil =>
   (box) =>
     toPlane(withLabels(crop(labelsOf(body), box), ...wanted));
+
+/** Spreads a stencil by about `rim` pixels, with a soft edge. */
+export const widened =
+  (stencil: Stencil, rim: number): Stencil =>
+  (box) => {
+    const plane = blur(stencil(box), rim);
+    return { ...plane, data: plane.data.map((share) => Math.min(1, 6 * share)) };
+  };
