@@ -4,6 +4,7 @@ import { torsoLength } from '../pose/people.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { ROWS_PER_TORSO, type Figure } from '../types.ts';
 import { hideHand, measureArm } from './arms.ts';
+import { standOnFloor } from './feet.ts';
 import { measureHead } from './head.ts';
 import { measureLeg } from './legs.ts';
 import { measureNeck, measureShoulders } from './shoulders.ts';
@@ -14,7 +15,8 @@ const DEPTH_EXAGGERATION = 2.6;
 const MAX_YAW = 1.1;
 const FAR_ARM_YAW = 0.7;
 
-export function measureFigure(labels: Mask, skeleton: Skeleton): Figure {
+export function measureFigure(labels: Mask, pose: Skeleton): Figure {
+  const skeleton = standOnFloor(labels, pose);
   const { unit, ankles, heels, toes } = skeleton;
   // The arms bound the trunk, and the trunk tells how stout the arms are.
   const averageArms = bothSides((side) => measureArm(labels, skeleton, side, 1));

@@ -1,25 +1,17 @@
 import { bothSides, direction, smoothstep } from '../../geometry/index.ts';
-import {
-  distanceTo,
-  intersect,
-  planeOf,
-  union,
-  withLabels,
-  type Mask,
-  type Pixels,
-} from '../../image/index.ts';
+import { distanceTo, intersect, planeOf, withLabels, type Mask, type Pixels } from '../../image/index.ts';
 import { soften } from '../edges.ts';
-import { armLabel, CLOTHES, LEGS } from '../labels.ts';
+import { armLabel, CLOTHES } from '../labels.ts';
 import { endOf, outlineOf } from '../measure/limb.ts';
 import { Label, type Arm, type Figure, type Foreground, type MaskPatch } from '../types.ts';
-import { inView, keepRows, maskPatch, nearMask, shapeIn, viewAround, type View } from '../view.ts';
+import { inView, maskPatch, nearMask, shapeIn, viewAround, type View } from '../view.ts';
 import { drawStrap } from './strap.ts';
 
 /** In body units. */
 const HAND_REACH = 0.36;
 const WRIST_FADE = 0.03;
 const CUFF_FADE = 0.012;
-const BELOW_ANKLE = 0.03;
+
 /** The outermost pixel of a cut-out has some of the old clothes' colour. */
 const INSET = 0.15;
 
@@ -32,16 +24,8 @@ export function cutForeground(photo: Pixels, figure: Figure, person: View, head:
     hands: bothSides((side) => cutHand(photo, figure, figure.arms[side])),
     bag: cut(bag, INSET),
     strap: drawStrap(person, figure, bag),
-    shoes: cut(shoeMask(person, figure), 0),
+    shoes: cut(withLabels(person.labels, Label.shoes), 0),
   };
-}
-
-function shoeMask({ labels, box, unit }: View, { legs }: Figure): Mask {
-  const ankleLevel = Math.max(...legs.map((leg) => endOf(leg).centre.y)) - box.top;
-  return union(
-    withLabels(labels, Label.shoes),
-    keepRows(withLabels(labels, ...LEGS), ankleLevel + BELOW_ANKLE * unit),
-  );
 }
 
 /** With its rings or its glove. */

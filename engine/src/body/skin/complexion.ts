@@ -26,11 +26,11 @@ export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLAC
 
 /**
  * How each region's colour differs from the same person's arms, and how well it predicts them, by area.
- * The hues are medians over CCP's photos. The brightness is half of theirs, as streets are darker near the ground.
+ * About half of the median differences in CCP's photos, whose streets are darker near the ground than rooms are.
  */
 export const REGIONS = {
   arms: { offset: [0, 0, 0], trust: 1 },
-  legs: { offset: [-0.15, -0.26, -0.34], trust: 0.3 },
+  legs: { offset: [-0.09, -0.15, -0.21], trust: 0.3 },
   chest: { offset: [-0.12, -0.18, -0.24], trust: 0.3 },
   face: { offset: [-0.12, -0.22, -0.26], trust: 0.5 },
 } satisfies Record<string, { offset: Triple; trust: number }>;

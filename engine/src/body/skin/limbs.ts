@@ -1,13 +1,4 @@
-import {
-  blurSeries,
-  bothSides,
-  centroid,
-  mix,
-  smoothstep,
-  valueAt,
-  type Pair,
-  type Point,
-} from '../../geometry/index.ts';
+import { blurSeries, bothSides, smoothstep, valueAt, type Pair, type Point } from '../../geometry/index.ts';
 import {
   distanceTo,
   maskOf,
@@ -23,8 +14,9 @@ import { Label, type Arm, type ColorPatch, type Figure, type Light, type Limb } 
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { labelsOf, viewOf, type View } from '../view.ts';
-import { limbChart, UNCHARTED, type Chart, type Cone } from './chart.ts';
+import { limbChart, UNCHARTED, type Chart } from './chart.ts';
 import { REGIONS, type Complexion } from './complexion.ts';
+import { hiddenFoot, withShoe, type HiddenFoot } from './foot.ts';
 import type { SkinMaps } from './maps.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
 import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
@@ -37,7 +29,7 @@ export type SkinSource = {
   maps: SkinMaps;
 };
 
-type Survey = { view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[] };
+type Survey = { view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[]; shoe?: HiddenFoot['shoe'] };
 
 /** In body units: room around the limb, and how far the old hem's shadow falls on real skin. */
 const KINDS = {
@@ -66,23 +58,25 @@ export function bareLimbs(source: SkinSource, kind: Kind): Pair<ColorPatch> {
   const surveys = bothSides((side) => survey(source, kind, limbs[side]));
   const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
-    const { view, chart, layers, swatches } = surveys[side];
+    const { view, chart, layers, swatches, shoe } = surveys[side];
     const texture = shadeSkin(maps[kind][side], complexion, KINDS[kind].offset, light.side);
     matchSwatches(matchSwatches(texture, together, PAIR_SCALES), swatches, OWN_SCALES);
     if (kind === 'arm') shapeArm(figure.arms[side], chart, layers, texture);
-    return paintSkin(view, chart, texture, layers, light.grain);
+    const patch = paintSkin(view, chart, texture, layers, light.grain);
+    return shoe ? withShoe(patch, shoe, figure) : patch;
   });
 }
 
 function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
   const { labelOf, margin, hemShadow } = KINDS[kind];
   const { unit } = figure;
+  const foot = kind === 'leg' ? hiddenFoot(photo, figure, limb) : undefined;
   const chart = limbChart(
     figure,
     limb,
     margin * unit,
-    extremityOf(figure, kind, limb),
-    kind === 'leg' ? instepOf(figure, limb) : undefined,
+    [...extremityOf(figure, kind, limb), ...(foot ? [foot.instep.centre] : [])],
+    foot?.instep,
   );
   const view = viewOf(photo, figure, chart.box);
   const [depth, across, along] = [chart.depth.data, chart.across.data, chart.along.data];
@@ -93,14 +87,17 @@ function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
     maskOf(
       skin,
       (index) =>
-        clothes[index] && depth[index] > 0 && Math.abs(across[index] - 0.5) < 0.25 && along[index] < 1,
+        clothes[index] &&
+        depth[index] > 0 &&
+        Math.abs(across[index] - 0.5) < 0.25 &&
+        along[index] < (kind === 'arm' ? 1 : 1.1),
     ),
   ).data;
   const inner = shrink(skin, 0.007 * unit).data;
   const clear = maskOf(
     skin,
     (index) =>
-      inner[index] && depth[index] > 0 && along[index] < 1.08 && toHem[index] > 0.45 * hemShadow * unit,
+      inner[index] && depth[index] > 0 && along[index] < 1.1 && toHem[index] > 0.45 * hemShadow * unit,
   );
   const drawn = drawnCoverage(view, chart, kind, limb);
   const trinkets = withLabels(view.labels, Label.accessory).data;
@@ -116,24 +113,20 @@ function survey({ photo, figure }: SkinSource, kind: Kind, limb: Limb): Survey {
     const unshaded = smoothstep(0.2 * fade * unit, fade * unit, toHem[index]);
     return soft[index] * (along[index] > 1 ? 1 - drawn.data[index] * (1 - unshaded) : unshaded);
   });
-  return { view, chart, layers: { drawn, real }, swatches: swatchesOf(view.picture, chart, clear, unit) };
+  return {
+    shoe: foot?.shoe,
+    view,
+    chart,
+    layers: { drawn, real },
+    swatches: swatchesOf(view.picture, chart, clear, unit),
+  };
 }
 
 /** The hand or the foot. */
 const extremityOf = (figure: Figure, kind: Kind, limb: Limb): Point[] =>
   pointsNear(labelsOf(figure), [KINDS[kind].labelOf(limb.side)], endOf(limb).centre, EXTREMITY * figure.unit);
 
-/** Long trousers hide the top of the foot, which must show once they are gone. It ends inside the shoe. */
-function instepOf(figure: Figure, leg: Limb): Cone | undefined {
-  const ankle = endOf(leg);
-  const middle = mix(figure.feet[leg.side].heel, figure.feet[leg.side].toe, 0.6);
-  const shoe = pointsNear(labelsOf(figure), [Label.shoes, legLabel(leg.side)], middle, 0.13 * figure.unit);
-  return shoe.length
-    ? { centre: mix(ankle.centre, centroid(shoe), 0.8), radius: 1.05 * ankle.radius }
-    : undefined;
-}
-
-/** Where the limb is bare, and past its end, the photo's outline holds; under clothes the drawn one does. */
+/** Where the limb is bare, and past the wrist, the photo's outline holds; under clothes the drawn one does. */
 function drawnCoverage(
   { labels }: View,
   { depth, along }: Chart,
@@ -148,8 +141,11 @@ function drawnCoverage(
   );
   return planeOf(labels, (index) => {
     if (depth.data[index] < -1) return 0;
-    const isOutlined =
-      along.data[index] > 1 ? 1 : Math.min(1, valueAt(bareness, along.data[index] * (sections.length - 1)));
+    const isOutlined = Math.min(
+      1,
+      valueAt(bareness, along.data[index] * (sections.length - 1)) +
+        (kind === 'arm' && along.data[index] > 1 ? 1 : 0),
+    );
     return (
       smoothstep(-0.9, 0.9, depth.data[index]) *
       smoothstep(0.85, 0.4, isOutlined * outside[index] + otherLimb[index])

@@ -28,7 +28,7 @@ const SWATCHES = 5000;
 const MOTTLE = { brightness: 0.017, blush: 0.016 };
 /** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
 const SHEEN = 0.06;
-const BLUSH_SHARES: Triple = [0.6, -0.4, -0.2];
+const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.55, hue: 0.4 };
 
