@@ -28,6 +28,7 @@ import { turn, wrap } from './drape.ts';
 import type { ProfileRow } from './profile.ts';
 import { onShoulder, type Shoulder } from './shoulder.ts';
 import type { UpperSize } from './size.ts';
+import { neckPins } from './neck.ts';
 
 /** Carries the garment's trunk onto the body. `across` runs from -1 to 1 between the side seams. */
 export type Placement = {
@@ -36,9 +37,7 @@ export type Placement = {
 };
 
 const MOST_BULGE = 1.36;
-const STIFFNESS = 0.02;
-/** In body units below the sides of the neck. */
-const NECKLINE_DEPTH = { least: 0.075, most: 0.36 };
+const STIFFNESS = 0.006;
 
 /** Row by row: each of the garment's rows is wrapped around one of the body's. */
 function placeByRows(body: Figure, rows: ProfileRow[], zoom: number): Placement {
@@ -73,49 +72,6 @@ function placeByRows(body: Figure, rows: ProfileRow[], zoom: number): Placement 
   };
 }
 
-/** Where the sides of the garment's neck, or its straps, rest on the shoulders. */
-function neckRests(
-  body: Figure,
-  garment: UpperGarment,
-  shoulders: Pair<Shoulder>,
-  zoom: number,
-): Pair<Point> {
-  const { sides, style } = garment.neck;
-  const own = (distance(...sides) / 2) * zoom;
-  const snug = body.neck.halfWidth * 1.18;
-  return bothSides((side) => {
-    const { top } = shoulders[side];
-    const tip = Math.abs(dot(subtract(top[top.length - 1], body.neck.base), body.torso[0].across));
-    const widest = style === 'wide' || !garment.sleeves ? lerp(snug, tip, 0.62) : snug * 1.25;
-    return onShoulder(body, shoulders[side], clamp(own * 0.9, snug, Math.max(snug, widest)));
-  });
-}
-
-function necklinePins(body: Figure, { neck }: UpperGarment, rests: Pair<Point>, zoom: number): Pin[] {
-  const [left, right] = neck.sides;
-  const shareOf = ({ x }: Point) => (x - left.x) / (right.x - left.x);
-  const depthOf = (at: Point) => at.y - lerp(left.y, right.y, shareOf(at));
-  const deepest = Math.max(1, ...neck.opening.map(depthOf));
-  const least = neck.style === 'roll' ? 0 : NECKLINE_DEPTH.least * body.unit;
-  const depth = clamp(deepest * zoom, least, NECKLINE_DEPTH.most * body.unit);
-  const stretch = Math.min(depth / deepest, 1.7 * zoom);
-  const toChest = subtract(
-    rowAt(body, 0.2).centre,
-    move(body.neck.base, body.neck.up, -0.2 * body.torsoLength),
-  );
-  return [0.25, 0.5, 0.75].map((share) => {
-    const at = neck.opening[Math.round(share * (neck.opening.length - 1))];
-    const drop = depthOf(at) * (depthOf(at) > 0 ? stretch : zoom);
-    const hung = move(mix(...rests, shareOf(at)), body.neck.up, -drop);
-    const turned = move(
-      hung,
-      body.torso[0].across,
-      0.5 * Math.sin(body.yaw) * clamp(drop, 0, 0.2 * body.unit),
-    );
-    return { at, value: move(turned, toChest, clamp(drop / (0.35 * body.unit), 0, 1)) };
-  });
-}
-
 /** Rows alone place the trunk; the yoke is then drawn onto this body's neck and shoulders. */
 export function placeTrunk(
   body: Figure,
@@ -145,11 +101,9 @@ export function placeTrunk(
       };
   const byRows = placeByRows(body, [yoke, ...profile], zoom);
 
-  const rests = neckRests(body, garment, shoulders, zoom);
   const pins: Pin[] = [
-    ...SIDES.map((side) => ({ at: garment.neck.sides[side], value: rests[side] })),
     ...(garment.sleeves ? SIDES.map((side) => ({ at: garment.shoulders[side], value: tips[side] })) : []),
-    ...necklinePins(body, garment, rests, zoom),
+    ...neckPins(body, garment, shoulders, zoom),
   ].map(({ at, value }) => ({ at, value: subtract(value, byRows.place(at).at) }));
   const stillBelow =
     Math.max(armpit.source.y, ...garment.neck.opening.map(({ y }) => y)) + 0.6 * garment.halfChest;

@@ -54,9 +54,12 @@ export function roundShoulder(
   return { top: curve.slice(0, parting + 1), cap: curve.slice(parting) };
 }
 
+/** How far a point lies to the right of the neck's axis. */
+export const fromNeckAxis = (body: Figure, at: Point): number => dot(subtract(at, body.neck.base), body.torso[0].across);
+
 /** The point of the shoulder's top that lies `reach` from the neck's axis; nearer than its start, it carries on. */
 export function onShoulder(body: Figure, { top }: Shoulder, reach: number): Point {
-  const reachOf = (at: Point) => Math.abs(dot(subtract(at, body.neck.base), body.torso[0].across));
+  const reachOf = (at: Point) => Math.abs(fromNeckAxis(body, at));
   const index = top.findIndex((at) => reachOf(at) >= reach);
   if (index < 0) return top[top.length - 1];
   const [from, to] = index ? [top[index - 1], top[index]] : top;

@@ -26,11 +26,12 @@ import type { ProfileRow } from './profile.ts';
 import type { Shoulder } from './shoulder.ts';
 import { RIM_INSET, placesOf, rippledEdge, shadingAt, withMargin } from './strip.ts';
 import { armpitOf, meetArm } from './armpit.ts';
+import { outlineYoke } from './yoke.ts';
 
 const HALF_COLUMNS = 20;
 /** The middle is there twice, so that the front can part. */
 const COLUMNS = [...linspace(-1, -1e-3, HALF_COLUMNS), ...linspace(1e-3, 1, HALF_COLUMNS)];
-const YOKE_ROWS = 24;
+const YOKE_ROWS = 28;
 const TRUNK_ROWS = 48;
 /** In body units. */
 const HEM_SAG = 0.06;
@@ -40,8 +41,6 @@ const RIPPLE = 0.011;
 const MARGIN = 0.05;
 /** In points of the outline. */
 const CORNER_ROUNDING = 0.9;
-/** How far to the side of the neck's rest a collar or hood may rise above the shoulder. */
-const COLLAR_ROOM = { crew: 0, wide: 0, v: 0, collar: 0.035, roll: 0.02, hood: 0.12 };
 
 export type Torso = { part: Part; armpits: Pair<Point>; neckline: Point[] };
 
@@ -87,51 +86,6 @@ function buildMesh(
   });
 }
 
-/** The outline of a sleeved yoke, from the left armpit to the right one, and of the room left for its neck. */
-function yokeOutlines(
-  body: Figure,
-  garment: UpperGarment,
-  { placement, shoulders }: Layout,
-  neckline: Point[],
-) {
-  const { up, base } = body.neck;
-  const { across } = body.torso[0];
-  const offset = (at: Point) => dot(subtract(at, base), across);
-  const room = COLLAR_ROOM[garment.neck.style] * body.unit;
-  const rests = bothSides((side) => placement.place(garment.neck.sides[side]).at);
-  const lowest = Math.min(...neckline.map((at) => dot(subtract(at, base), up))) - 0.04 * body.unit;
-  const tops = bothSides((side) => {
-    const clear =
-      Math.max(...[rests[side], ...neckline].map((at) => SIDE_SIGN[side] * offset(at))) +
-      room +
-      0.012 * body.unit;
-    const { top } = shoulders[side];
-    return top.filter((at, index) => SIDE_SIGN[side] * offset(at) > clear || index === top.length - 1);
-  });
-  const below = (at: Point) => move(move(base, across, offset(at)), up, lowest);
-  const above = (at: Point) => move(at, up, 0.4 * body.unit);
-  const [left, right] = [tops[0].toReversed(), tops[1]];
-  const [leftEnd, rightEnd] = [tops[0][0], tops[1][0]];
-  const collar = room
-    ? [leftEnd, above(leftEnd), above(rightEnd), rightEnd]
-    : [
-        ...shoulders[0].top.filter((at) => !left.includes(at)).reverse(),
-        above(midpoint(...rests)),
-        ...shoulders[1].top.filter((at) => !right.includes(at)),
-      ];
-  return {
-    solid: [...left, below(leftEnd), below(rightEnd), ...right],
-    trim: [...left, ...collar, ...right],
-  };
-}
-
-/** Straps end on the shoulder's line. */
-function strapRoom(body: Figure, { shoulders }: Layout): Point[] {
-  const [left, right] = bothSides((side) => shoulders[side].top);
-  const overhead = move(midpoint(left[0], right[0]), body.neck.up, 2 * distance(left[0], right[0]));
-  return [...left.toReversed(), overhead, ...right];
-}
-
 function frontGap(mesh: Mesh): Point[] {
   const [left, right] = [HALF_COLUMNS - 1, HALF_COLUMNS].map((column) => mesh.map((row) => row[column].at));
   const pastHem = (edge: Point[]) => [
@@ -154,7 +108,7 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
       return { ...vertex, at: point(vertex.at.x, vertex.at.y + wave) };
     }),
   );
-  const neckline = garment.neck.opening.map((at) => placement.place(at).at);
+  const neckline = smoothLine(garment.neck.opening.map((at) => placement.place(at).at), 0.7);
   // Without sleeves, the cut-out draws the armholes and hands over to the outline a little below them.
   const trunk = mesh.slice(YOKE_ROWS + (garment.sleeves ? 0 : 2));
   const [left, right] = bothSides((side) => {
@@ -163,23 +117,13 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   });
   const hem = placesOf(trunk[trunk.length - 1]).reverse();
   const lower = smoothLine([...right, ...hem.slice(1, -1), ...left.toReversed()], CORNER_ROUNDING);
-  const dip = move(neckline[neckline.length >> 1], body.neck.up, -0.05 * body.unit);
-  const yoke = garment.sleeves
-    ? yokeOutlines(body, garment, layout, neckline)
-    : { solid: dip.y > left[0].y ? [dip] : [], trim: strapRoom(body, layout) };
-  // The yoke runs on under each sleeve, so that no crack opens along the armhole.
-  const [underLeft, underRight] = bothSides((side) => {
-    const ends = [[left, right][side][0], layout.shoulders[side].cap[0]] as const;
-    const shift = SIDE_SIGN[side] * (garment.sleeves ? 0.015 : 0.04) * body.unit;
-    return [0.1, 0.75].map((share) => move(mix(...ends, share), body.torso[0].across, shift));
-  });
-  const around = (top: Point[]) => [...underLeft, ...top, ...underRight.toReversed(), ...lower];
+  const yoke = outlineYoke(body, garment, layout.shoulders, [left[0], right[0]], neckline);
   return {
     part: {
       cloth: garment.torso,
       mesh: withMargin(mesh, MARGIN * body.unit),
-      outline: garment.sleeves ? around(yoke.solid) : [...yoke.solid, ...lower],
-      trim: around(yoke.trim),
+      outline: [...yoke.outline, ...lower],
+      trim: [...yoke.trim, ...lower],
       gap: layout.open ? frontGap(mesh) : undefined,
       shading,
       creases,

@@ -43,7 +43,7 @@ export function layerArm(
   const visible = visiblePart(body, arm, clothes);
   const [armpit, cuff] = [BELOW_ARMPIT * body.unit, reach - CUFF_OVERLAP * body.unit];
   const bare = cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, reach ? armpit : 0.75 * armpit, FADE);
-  canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.8 });
+  canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.8, shadowOnly: outside(under(skin)) });
   for (const { patch } of sleeves) {
     canvas.paint(patch, {
       only: visible,

@@ -13,7 +13,7 @@ import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
 import { wornHemLevel } from '../fit/worn.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
-const BACK_DIM = -0.55;
+const BACK_DIM = -0.2;
 const BASE_LAYER_HEM = 0.86;
 
 /** Under sleeves, skin shows only through the neck's opening. */

@@ -1,0 +1,43 @@
+import type { Figure } from '../../body/types.ts';
+import type { NeckStyle, UpperGarment } from '../../garment/types.ts';
+import { SIDE_SIGN, bothSides, midpoint, mix, move, type Pair, type Point } from '../../geometry/index.ts';
+import { fromNeckAxis, onShoulder, type Shoulder } from './shoulder.ts';
+
+/** From the left armpit over the shoulders to the right one. See `Part` for the two kinds of outline. */
+export type Yoke = { outline: Point[]; trim: Point[] };
+
+/** In body units: how far beside the opening a collar or hood may rise above the shoulder. */
+const COLLAR_ROOM: Partial<Record<NeckStyle, number>> = { collar: 0.07, roll: 0.05, hood: 0.14 };
+/** The yoke runs on under a sleeve, so that no crack opens along the armhole. */
+const ARMHOLE_ROOM = { sleeved: 0.015, sleeveless: 0.04 };
+const OVERHEAD = 0.4;
+
+export function outlineYoke(body: Figure, garment: UpperGarment, shoulders: Pair<Shoulder>, armpits: Pair<Point>, neckline: Point[]): Yoke {
+  const { up } = body.neck;
+  const ends = [neckline[0], neckline[neckline.length - 1]];
+  const room = COLLAR_ROOM[garment.neck.style] ?? 0;
+  const overhead = (at: Point) => move(at, up, OVERHEAD * body.unit);
+
+  /** From the armpit up to where the shoulder comes within `clearance` of the opening. */
+  const flank = (side: 0 | 1, clearance: number): Point[] => {
+    const reach = SIDE_SIGN[side] * fromNeckAxis(body, ends[side]) + clearance * body.unit;
+    const { top, cap } = shoulders[side];
+    const shift = SIDE_SIGN[side] * ARMHOLE_ROOM[garment.sleeves ? 'sleeved' : 'sleeveless'] * body.unit;
+    const armhole = [0.1, 0.75].map((share) => move(mix(armpits[side], cap[0], share), body.torso[0].across, shift));
+    const shoulder = top.filter((at) => SIDE_SIGN[side] * fromNeckAxis(body, at) > reach).reverse();
+    return [...armhole, ...shoulder, onShoulder(body, shoulders[side], reach)];
+  };
+  const across = (clearance: number, middle: (left: Point, right: Point) => Point[]): Point[] => {
+    const [left, right] = bothSides((side) => flank(side, clearance));
+    return [...left, ...middle(left[left.length - 1], right[right.length - 1]), ...right.reverse()];
+  };
+
+  const collar = across(room, (left, right) => [overhead(left), overhead(right)]);
+  if (garment.sleeves) {
+    const outline = across(room ? room / 2 : 0.012, () => neckline);
+    return { outline, trim: room ? collar : outline };
+  }
+  // Without sleeves the cut-out draws straps and armholes, and a deep neckline has to stay open.
+  const dip = move(neckline[neckline.length >> 1], up, -0.05 * body.unit);
+  return { outline: dip.y > midpoint(...armpits).y ? [dip] : [], trim: collar };
+}
