@@ -1,7 +1,17 @@
 import type { Figure } from '../../body/types.ts';
 import type { NeckStyle, UpperGarment } from '../../garment/types.ts';
 import {
-  SIDES, bothSides, clamp, distance, lerp, mix, move, subtract, type Pair, type Pin, type Point,
+  SIDES,
+  bothSides,
+  clamp,
+  distance,
+  lerp,
+  mix,
+  move,
+  subtract,
+  type Pair,
+  type Pin,
+  type Point,
 } from '../../geometry/index.ts';
 import { rowAt } from './anatomy.ts';
 import { fromNeckAxis, onShoulder, type Shoulder } from './shoulder.ts';
@@ -15,7 +25,7 @@ type Sit = {
 };
 
 const SITS: Record<NeckStyle, Sit> = {
-  crew: { rest: [1.2, 1.4], rise: [0, 0.015], depth: [0.085, 0.16] },
+  crew: { rest: [1.2, 1.4], rise: [0, 0.015], depth: [0.095, 0.17] },
   v: { rest: [1.2, 1.5], rise: [0, 0.015], depth: [0.13, 0.34] },
   wide: { rest: [1.3, 2.3], rise: [0, 0.01], depth: [0.1, 0.36] },
   collar: { rest: [1.3, 1.5], rise: [0.03, 0.055], depth: [0.085, 0.3] },
@@ -28,7 +38,12 @@ const DEEPEST_LAPEL = 0.6;
 const FURTHEST_REST = 0.62;
 
 /** Pins the garment's neck to the wearer's: `value` is where each point of the garment goes. */
-export function neckPins(body: Figure, garment: UpperGarment, shoulders: Pair<Shoulder>, zoom: number): Pin[] {
+export function neckPins(
+  body: Figure,
+  garment: UpperGarment,
+  shoulders: Pair<Shoulder>,
+  zoom: number,
+): Pin[] {
   const { sides, opening, style } = garment.neck;
   const { up, halfWidth, base } = body.neck;
   const sit = SITS[style];
@@ -53,7 +68,7 @@ export function neckPins(body: Figure, garment: UpperGarment, shoulders: Pair<Sh
 
   // The opening goes round the neck, however narrow or wide it lay.
   const span = shareOf(ends[1]) - shareOf(ends[0]);
-  const snug = (2.04 * halfWidth) / distance(...rests);
+  const snug = (2.1 * halfWidth) / distance(...rests);
   const wantedSpan = sit.rise[0] > 0 ? snug * (style === 'hood' ? 1.1 : 1) : Math.max(span, snug);
   const toChest = subtract(rowAt(body, 0.2).centre, move(base, up, -0.2 * body.torsoLength));
   const along = [0, 0.15, 0.32, 0.5, 0.68, 0.85, 1].map((share) => {
@@ -61,7 +76,11 @@ export function neckPins(body: Figure, garment: UpperGarment, shoulders: Pair<Sh
     const drop = lerp(top, bottom, (depthOf(at) - highest) / (lowest - highest));
     const across = 0.5 + ((shareOf(at) - shareOf(ends[0])) / span - 0.5) * wantedSpan;
     const hung = move(mix(...rests, across), up, -drop);
-    const turned = move(hung, body.torso[0].across, 0.5 * Math.sin(body.yaw) * clamp(drop, 0, 0.2 * body.unit));
+    const turned = move(
+      hung,
+      body.torso[0].across,
+      0.5 * Math.sin(body.yaw) * clamp(drop, 0, 0.2 * body.unit),
+    );
     return { at, value: move(turned, toChest, clamp(drop / (0.35 * body.unit), 0, 1)) };
   });
   return [...SIDES.map((side) => ({ at: sides[side], value: rests[side] })), ...along];

@@ -1,18 +1,11 @@
 import { Label, type Figure } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
 import {
-  SIDE_SIGN,
   bothSides,
-  distance,
-  dot,
   linspace,
-  midpoint,
-  mix,
-  move,
   point,
   smoothLine,
   smoothstep,
-  subtract,
   type Pair,
   type Point,
 } from '../../geometry/index.ts';
@@ -108,7 +101,10 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
       return { ...vertex, at: point(vertex.at.x, vertex.at.y + wave) };
     }),
   );
-  const neckline = smoothLine(garment.neck.opening.map((at) => placement.place(at).at), 0.7);
+  const neckline = smoothLine(
+    garment.neck.opening.map((at) => placement.place(at).at),
+    0.7,
+  );
   // Without sleeves, the cut-out draws the armholes and hands over to the outline a little below them.
   const trunk = mesh.slice(YOKE_ROWS + (garment.sleeves ? 0 : 2));
   const [left, right] = bothSides((side) => {
@@ -117,7 +113,14 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   });
   const hem = placesOf(trunk[trunk.length - 1]).reverse();
   const lower = smoothLine([...right, ...hem.slice(1, -1), ...left.toReversed()], CORNER_ROUNDING);
-  const yoke = outlineYoke(body, garment, layout.shoulders, [left[0], right[0]], neckline);
+  const armpits = bothSides((side) => armpitOf(body, body.arms[side], [left, right][side][0]));
+  const yoke = outlineYoke(
+    body,
+    garment,
+    layout.shoulders,
+    garment.sleeves ? [left[0], right[0]] : armpits,
+    neckline,
+  );
   return {
     part: {
       cloth: garment.torso,
@@ -129,7 +132,7 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
       creases,
       borrowsFrom: [Label.top, Label.dress],
     },
-    armpits: bothSides((side) => armpitOf(body, body.arms[side], [left, right][side][0])),
+    armpits,
     neckline,
   };
 }

@@ -9,10 +9,16 @@ export type Yoke = { outline: Point[]; trim: Point[] };
 /** In body units: how far beside the opening a collar or hood may rise above the shoulder. */
 const COLLAR_ROOM: Partial<Record<NeckStyle, number>> = { collar: 0.07, roll: 0.05, hood: 0.14 };
 /** The yoke runs on under a sleeve, so that no crack opens along the armhole. */
-const ARMHOLE_ROOM = { sleeved: 0.015, sleeveless: 0.04 };
+const ARMHOLE_ROOM = { sleeved: 0.015, sleeveless: 0.012 };
 const OVERHEAD = 0.4;
 
-export function outlineYoke(body: Figure, garment: UpperGarment, shoulders: Pair<Shoulder>, armpits: Pair<Point>, neckline: Point[]): Yoke {
+export function outlineYoke(
+  body: Figure,
+  garment: UpperGarment,
+  shoulders: Pair<Shoulder>,
+  armpits: Pair<Point>,
+  neckline: Point[],
+): Yoke {
   const { up } = body.neck;
   const ends = [neckline[0], neckline[neckline.length - 1]];
   const room = COLLAR_ROOM[garment.neck.style] ?? 0;
@@ -23,7 +29,9 @@ export function outlineYoke(body: Figure, garment: UpperGarment, shoulders: Pair
     const reach = SIDE_SIGN[side] * fromNeckAxis(body, ends[side]) + clearance * body.unit;
     const { top, cap } = shoulders[side];
     const shift = SIDE_SIGN[side] * ARMHOLE_ROOM[garment.sleeves ? 'sleeved' : 'sleeveless'] * body.unit;
-    const armhole = [0.1, 0.75].map((share) => move(mix(armpits[side], cap[0], share), body.torso[0].across, shift));
+    const armhole = [0.1, 0.75].map((share) =>
+      move(mix(armpits[side], cap[0], share), body.torso[0].across, shift),
+    );
     const shoulder = top.filter((at) => SIDE_SIGN[side] * fromNeckAxis(body, at) > reach).reverse();
     return [...armhole, ...shoulder, onShoulder(body, shoulders[side], reach)];
   };

@@ -4,7 +4,9 @@ import { linearOf, srgbOf } from '../../image/index.ts';
 /** Even black cloth shines a little, which is all that shows its creases. */
 const SHEEN = 0.004;
 /** Above this, whites roll off instead of clipping. */
-const KNEE = 0.7;
+const KNEE = 0.78;
+/** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
+const WHITE_HEADROOM = 0.17;
 /** The standard deviation of `noiseAt`. */
 const NOISE_SPREAD = 0.41;
 
@@ -25,8 +27,9 @@ const exposureOf = ({ white }: Light): number => 1.06 * white ** 0.8;
 
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
+  const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
   const floor = (0.7 * light.black + SHEEN) * brightness * brightness * brightness;
-  const lit = linearOf(srgb) * brightness * exposureOf(light) * light.tint[channel] + floor;
+  const lit = reflected * brightness * exposureOf(light) * light.tint[channel] + floor;
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
 }
