@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { POST_UNDO_MINUTES } from '#contract';
 import { garmentPhoto } from '../../fixtures/garments.ts';
 import { plainPicture, useServer } from './support/index.ts';
-import { addItem, cardOf, idsOf, postPhoto } from './support/setCard.ts';
+import { addItem, cardOf, idsOf, postPhoto, redOverBlue } from './support/setCard.ts';
 import { addBodyPhoto, fromPhoto, tryOnToEnd } from './support/tryOns.ts';
 
 const server = useServer();
@@ -54,18 +54,6 @@ describe('stats', () => {
 });
 
 describe('the cover', () => {
-  const redOverBlue = async () =>
-    sharp(await plainPicture('#0000ff'))
-      .composite([
-        {
-          input: { create: { width: 600, height: 400, channels: 3, background: '#ff0000' } },
-          top: 0,
-          left: 0,
-        },
-      ])
-      .jpeg()
-      .toBuffer();
-
   it('publishes only the framed part, and drops the cover that it replaces', async () => {
     const [ann, ben] = await signUp(2);
     const url = await ann.upload(await redOverBlue());

@@ -11,6 +11,7 @@ import { Button } from '../components/common/Button';
 import { Picture } from '../components/common/Picture';
 import { Screen } from '../components/common/Screen';
 import { CardIdentity } from '../components/setCard/CardIdentity';
+import { CoverControlsPreview } from '../components/setCard/CoverControlsPreview';
 import { CropFrame } from '../components/setCard/CropFrame';
 import { UploadState } from '../components/setCard/UploadState';
 import { ZoomControl } from '../components/setCard/ZoomControl';
@@ -66,6 +67,7 @@ export function FramePictureScreen({ route }: StaticScreenProps<{ slot: CardPict
           {/* Measured on the server's copy, which is the one that gets cropped. */}
           {url && !aspect && <Picture url={url} onLoad={handleLoad} style={styles.unseen} />}
           {url && aspect && <CropFrame url={url} aspect={aspect} frame={frame} region={region} />}
+          {slot === 'cover' && <CoverControlsPreview />}
         </View>
         {slot === 'cover' && card && (
           <View aria-hidden style={styles.inert}>

@@ -1,5 +1,6 @@
+import sharp from 'sharp';
 import type { Item, NewItem, Page, PostDetail, SetCard } from '#contract';
-import { expectOk, type Answer, type Client, type TestMember } from './client.ts';
+import { expectOk, plainPicture, type Answer, type Client, type TestMember } from './client.ts';
 
 export const idsOf = ({ body }: Answer<Page<{ id: string }>>): string[] => body.items.map(({ id }) => id);
 
@@ -24,4 +25,15 @@ export async function addItem(member: Client, fields: Partial<NewItem> = {}, pic
     ...fields,
   };
   return expectOk(await member.post<Item>('/items', item));
+}
+
+/** Its upper half is red and its lower half blue, which tells what a crop took. */
+export async function redOverBlue(): Promise<Buffer> {
+  const upperHalf = await sharp(await plainPicture('#ff0000'))
+    .resize(600, 400)
+    .toBuffer();
+  return sharp(await plainPicture('#0000ff'))
+    .composite([{ input: upperHalf, top: 0, left: 0 }])
+    .jpeg()
+    .toBuffer();
 }

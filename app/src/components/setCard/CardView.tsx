@@ -50,11 +50,12 @@ export function CardView(props: Props) {
   const grid = useRef<FlashListRef<Post>>(null);
   useScrollToTop(grid);
 
-  const [tabsTop, setTabsTop] = useState(Infinity);
+  const [height, setHeight] = useState(0);
+  const [tabsTop, setTabsTop] = useState(coverHeight);
   const [isPinned, setPinned] = useState(false);
   const pinAt = tabsTop - barHeight;
   useAnimatedReaction(
-    () => offset.get() > pinAt,
+    () => offset.get() > pinAt + 1,
     (pinned, before) => pinned !== before && scheduleOnRN(setPinned, pinned),
   );
   const pulled = useAnimatedStyle(() => ({ transform: [{ translateY: pull.get() }] }));
@@ -83,7 +84,7 @@ export function CardView(props: Props) {
   );
 
   return (
-    <View style={styles.view}>
+    <View style={styles.view} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <MovingCover card={card} scroll={scroll} />
       <PullSurface scroll={scroll}>
         <Animated.View style={[styles.view, pulled]}>
@@ -108,10 +109,8 @@ export function CardView(props: Props) {
             overScrollMode="never"
             showsVerticalScrollIndicator={false}
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{
-              paddingHorizontal: MARGIN,
-              paddingBottom: items.length > 0 ? ADD_BUTTON_SPACE : space.sm,
-            }}
+            // Even a short gallery can scroll up to the tabs, so switching to it does not throw the page back.
+            contentContainerStyle={[styles.content, { minHeight: height + pinAt }]}
           />
         </Animated.View>
       </PullSurface>
@@ -128,6 +127,7 @@ export function CardView(props: Props) {
 
 const styles = StyleSheet.create({
   view: { flex: 1, overflow: 'hidden' },
+  content: { paddingHorizontal: MARGIN, paddingBottom: ADD_BUTTON_SPACE },
   header: { marginHorizontal: -MARGIN },
   overCover: {
     alignItems: 'flex-end',
