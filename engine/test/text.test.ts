@@ -24,6 +24,21 @@ describe('care labels', () => {
     expect(await readCareLabel(await careLabelPhoto(lines), 'fr')).toBe(lines.join('\n'));
   });
 
+  test('reads a close-up of two words', async () => {
+    const closeUp = sharp(await careLabelPhoto(['100% cotton'])).extract({
+      left: 360,
+      top: 460,
+      width: 280,
+      height: 80,
+    });
+    expect(await readCareLabel(await closeUp.toBuffer(), 'en')).toBe('100% cotton');
+  });
+
+  test('is not led astray by dotted cloth around the label', async () => {
+    const photo = await careLabelPhoto(CARE_TEXTS.en, { dotted: true, tilt: 4 });
+    expect(await readCareLabel(photo, 'en')).toBe(CARE_TEXTS.en.join('\n'));
+  });
+
   test('finds nothing on a blank label', async () => {
     expect(await readCareLabel(await careLabelPhoto([], { creased: true }), 'en')).toBe('');
   });

@@ -1,54 +1,24 @@
 import type { Language } from '#contract';
-import { median, padBox, sum } from '../geometry/index.ts';
+import { sum } from '../geometry/index.ts';
 import { channelOf, fromPixels, interleave, reduce, resize, toPixels, type Plane } from '../image/index.ts';
+import { findBlocks, type Block } from './blocks.ts';
 import { languagesOf } from './labelLanguages.ts';
-import { brightness, findInks, type Ink } from './marks.ts';
+import { brightness, findInks } from './marks.ts';
 import { readLines, type ReadLine } from './ocr.ts';
-import { boxAroundMarks, pageOf, print } from './page.ts';
-import { findRows, strengthOf, type Row } from './rows.ts';
+import { pageOf, print } from './page.ts';
 
-const WORKING_SIDE = 1400;
+/** One for a label some way off, one for a close-up. */
+const WORKING_SIDES = [1400, 450];
+/** Labels hang from side seams, so the text may run in either direction. */
+const TURNS = [0, 90];
 const CLOTH_REDUCTION = 3;
 const CLOTH_WINDOW = 17;
-const MIN_LETTERS = 4;
-const MIN_STRENGTH_SHARE = 0.45;
-/** In letter heights. Anything taller is the label's edge, a seam or a crease. */
-const MAX_MARK_HEIGHT = 2.2;
-const BLOCK_MARGIN = 1.5;
-const MIN_LINE_CONFIDENCE = 45;
-const UPRIGHT_CONFIDENCE = 70;
 
-/** A label's text, with its direction's claim to be the right one. */
-type Block = Row & { weight: number };
-
-const inkWeight = ({ letters }: Row): number => sum(letters.map(({ strength }) => strength ** 2));
-
-/** The rows of one ink together with the short words, dots and accents among them. */
-function blockOf(ink: Ink): Block | null {
-  const found = findRows(ink, MIN_LETTERS);
-  // The weave forms marks and even rows too, but far fainter ones.
-  const faintest = MIN_STRENGTH_SHARE * Math.max(...found.map(strengthOf));
-  const rows = found.filter((row) => strengthOf(row) >= faintest);
-  if (rows.length === 0) return null;
-
-  const letterHeight = median(rows.flatMap((row) => row.letters.map(({ height }) => height)));
-  const tilt = median(rows.flatMap((row) => row.letters.map(() => row.tilt)));
-  const area = padBox(
-    boxAroundMarks(rows.flatMap((row) => row.letters)),
-    BLOCK_MARGIN * letterHeight,
-    ink.contrast,
-  );
-  const letters = ink.marks.filter(
-    ({ left, top, width, height, strength }) =>
-      strength >= faintest / 2 &&
-      height <= MAX_MARK_HEIGHT * letterHeight &&
-      left >= area.left &&
-      left + width <= area.left + area.width &&
-      top >= area.top &&
-      top + height <= area.top + area.height,
-  );
-  return { ink, letters, letterHeight, tilt, weight: sum(rows.map(inkWeight)) };
-}
+const MAX_BLOCKS_TRIED = 5;
+const MIN_LINE_CONFIDENCE = 35;
+const SURE_CONFIDENCE = 70;
+/** The search ends once this share of a block's marks has been read as words. */
+const WELL_READ_SHARE = 0.4;
 
 /** A median, unlike a blur, follows the sharp shadow of a crease, which then does not pass for ink. */
 async function bareCloth(grey: Plane): Promise<Plane> {
@@ -60,38 +30,36 @@ async function bareCloth(grey: Plane): Promise<Plane> {
   );
 }
 
-/** Labels hang from side seams, so the text may run in either direction, and in either ink. */
-async function findBlock(photo: Uint8Array): Promise<Block | undefined> {
-  const inks = await Promise.all(
-    [0, 90].map(async (turn) => {
-      const grey = await brightness(photo, WORKING_SIDE, turn);
-      return findInks(grey, await bareCloth(grey));
+/** Likeliest first. */
+async function blocksIn(photo: Uint8Array): Promise<Block[]> {
+  const views = WORKING_SIDES.flatMap((side) =>
+    TURNS.map(async (turn) => {
+      const grey = await brightness(photo, side, turn);
+      return findInks(grey, await bareCloth(grey)).flatMap(findBlocks);
     }),
   );
-  return inks
-    .flat()
-    .flatMap((ink) => blockOf(ink) ?? [])
-    .sort((a, b) => b.weight - a.weight)[0];
+  return (await Promise.all(views)).flat().sort((a, b) => b.weight - a.weight);
 }
 
-type Reading = { page: Buffer; lines: ReadLine[]; confidence: number };
+type Reading = { page: Buffer; lines: ReadLine[] };
 
-async function readBlock(block: Row, language: Language): Promise<Reading> {
-  const page = await pageOf([await print(block)]);
-  const lines = await readLines(page, language);
-  const letters = sum(lines.map(({ text }) => text.length));
-  return {
-    page,
-    lines,
-    confidence: sum(lines.map(({ text, confidence }) => text.length * confidence)) / (letters || 1),
-  };
-}
+const lettersInWords = ({ text }: ReadLine): number => (text.match(/\p{L}{4,}/gu) ?? []).join('').length;
 
-async function readUpright(block: Row, language: Language): Promise<Reading> {
-  const asIs = await readBlock(block, language);
-  if (asIs.confidence >= UPRIGHT_CONFIDENCE) return asIs;
-  const turned = await readBlock({ ...block, tilt: block.tilt + Math.PI }, language);
-  return turned.confidence > asIs.confidence ? turned : asIs;
+/** Only reading tells text from a print or a weave, and upright from upside down. */
+async function bestReading(blocks: Block[], language: Language): Promise<Reading | undefined> {
+  let best = { reading: undefined as Reading | undefined, letters: 0 };
+  for (const block of blocks.slice(0, MAX_BLOCKS_TRIED)) {
+    for (const tilt of [block.tilt, block.tilt + Math.PI]) {
+      const page = await pageOf([await print({ ...block, tilt })]);
+      const lines = await readLines(page, language);
+      const letters = sum(
+        lines.filter(({ confidence }) => confidence >= SURE_CONFIDENCE).map(lettersInWords),
+      );
+      if (letters > best.letters) best = { reading: { page, lines }, letters };
+      if (letters >= WELL_READ_SHARE * block.letters.length) return best.reading;
+    }
+  }
+  return best.reading;
 }
 
 /** The Turkish model has no per cent sign, so shares such as `%100` are taken from the English reading. */
@@ -121,16 +89,15 @@ async function inOwnLanguages({ page, lines }: Reading, readIn: Language): Promi
     const line = await reread(lines[index], language);
     ownLines.push(language === 'tr' ? withShares(line, await reread(line, 'en')) : line);
   }
-  return ownLines;
+  return [...new Set(ownLines)];
 }
 
 /** The label's text, a line for each of its lines; empty when nothing is legible. */
 export async function readCareLabel(photo: Uint8Array, language: Language): Promise<string> {
-  const block = await findBlock(photo);
-  if (!block) return '';
-  const lines = await inOwnLanguages(await readUpright(block, language), language);
-  return lines
-    .filter(({ text, confidence }) => confidence >= MIN_LINE_CONFIDENCE && /[\p{L}\d]{2}/u.test(text))
+  const reading = await bestReading(await blocksIn(photo), language);
+  if (!reading) return '';
+  return (await inOwnLanguages(reading, language))
+    .filter(({ text, confidence }) => confidence >= MIN_LINE_CONFIDENCE && /\p{L}{3}|\d{2}/u.test(text))
     .map(({ text }) => text)
     .join('\n');
 }

@@ -10,7 +10,7 @@ const MARGIN = 20;
 /** This share of a mark's own strength is printed in full black, so that light and shadow even out. */
 const FULL_INK_SHARE = 0.8;
 
-export const boxAroundMarks = (marks: Mark[]): Box =>
+const boxAroundMarks = (marks: Mark[]): Box =>
   boxAround(
     marks.flatMap(({ left, top, width, height }) => [point(left, top), point(left + width, top + height)]),
   );
@@ -20,10 +20,12 @@ export async function print({ ink, letters, letterHeight, tilt }: Row): Promise<
   const { left, top, width, height } = boxAroundMarks(letters);
   const { data: contrast, width: rowLength } = ink.contrast;
   const data = new Uint8Array(width * height).fill(255);
-  for (const { pixels, strength } of letters) {
+  for (const { pixels, strength, top: markTop } of letters) {
+    // A mark is printed where its `top` says, which straightening may have changed. Its first pixel is in its top row.
+    const firstRow = Math.floor(pixels[0] / rowLength) - (markTop - top);
     const fullInk = FULL_INK_SHARE * strength;
     for (const index of pixels) {
-      const target = (Math.floor(index / rowLength) - top) * width + (index % rowLength) - left;
+      const target = (Math.floor(index / rowLength) - firstRow) * width + (index % rowLength) - left;
       data[target] = 255 * (1 - clamp(contrast[index] / fullInk, 0, 1));
     }
   }
