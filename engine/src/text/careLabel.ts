@@ -62,15 +62,14 @@ async function bestReading(blocks: Block[], language: Language): Promise<Reading
   return best.reading;
 }
 
-/** The Turkish model has no per cent sign, so shares such as `%100` are taken from the English reading. */
-function withShares(turkish: ReadLine, english: ReadLine): ReadLine {
-  const [words, others] = [turkish.text.split(' '), english.text.split(' ')];
-  if (words.length !== others.length) return turkish;
-  return {
-    ...turkish,
-    text: words.map((word, index) => (others[index].includes('%') ? others[index] : word)).join(' '),
-  };
-}
+const MISREAD_SHARE =
+  /(?<!\S)[9Y]\S(?=(100|\d\d?) (pamuk|pol[iy]|elastan|visko|yün|keten|akrilik|naylon|[iİ]pek|modal))/giu;
+
+/** The Turkish model has no per cent sign, and reads the one in `%100 pamuk` as two characters, such as `94`. */
+const withPerCentSigns = (line: ReadLine): ReadLine => ({
+  ...line,
+  text: line.text.replace(MISREAD_SHARE, '%'),
+});
 
 /** Each language's model knows only its own letters, so a line in another one is read again in that one. */
 async function inOwnLanguages({ page, lines }: Reading, readIn: Language): Promise<ReadLine[]> {
@@ -87,7 +86,7 @@ async function inOwnLanguages({ page, lines }: Reading, readIn: Language): Promi
     readIn,
   ).entries()) {
     const line = await reread(lines[index], language);
-    ownLines.push(language === 'tr' ? withShares(line, await reread(line, 'en')) : line);
+    ownLines.push(language === 'tr' ? withPerCentSigns(line) : line);
   }
   return [...new Set(ownLines)];
 }
