@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import type { CanvasObject } from '#contract';
 import { useItems } from './useItems';
 import { useOutfits } from './useOutfits';
-import { usePieceName } from './usePieceName';
 import { useTryOns } from './useTryOns';
 
 export const TRAY_KINDS = ['outfit', 'tryon', 'item'] as const;
@@ -16,8 +15,7 @@ export type TrayEntry = Pictured & { refType: TrayKind; refId: string; name: str
 
 /** What the member can put on a canvas. */
 export function useTrayEntries(refType: TrayKind) {
-  const { t, i18n } = useTranslation('rooms');
-  const nameOf = usePieceName();
+  const { t, i18n } = useTranslation(['rooms', 'wardrobe']);
   const lists = {
     outfit: useOutfits(),
     tryon: useTryOns(),
@@ -37,7 +35,7 @@ export function useTrayEntries(refType: TrayKind) {
     item: () =>
       lists.item.items.map((item) => ({
         refId: item.id,
-        name: nameOf(item),
+        name: t(`wardrobe:category.${item.category}`),
         photoUrl: null,
         pieces: [item],
       })),
