@@ -95,7 +95,7 @@ test('a new password sends other devices to Welcome, and logging out leaves noth
   await expect(page.getByTestId('toast')).toContainText('Password changed');
   expect((await login('a newer password')).status).toBe(200);
 
-  await button(other, '200 credits').click();
+  await other.reload();
   await expect(button(other, 'Get started')).toBeVisible();
 
   await button(page, 'Log out').click();

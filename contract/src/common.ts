@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+/** iOS prints UUIDs in upper case, which SQL would match and JavaScript would not. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const timeSchema = z.iso.datetime();
 
