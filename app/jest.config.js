@@ -5,7 +5,11 @@ const project = (platform) => ({
   roots: ['<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['<rootDir>/test/support/setup.js'],
-  moduleNameMapper: { '^#contract$': '<rootDir>/../contract/src/index.ts' },
+  moduleNameMapper: {
+    '^#contract$': '<rootDir>/../contract/src/index.ts',
+    // The source, as Metro takes it. Worklets in the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
   transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
     (pattern) => pattern.replace('(?!(', `(?!(${UNTRANSPILED}`),
   ),

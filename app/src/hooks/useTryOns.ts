@@ -31,7 +31,7 @@ export function useTryOn(id: string) {
   const client = useQueryClient();
   return useQuery({
     queryKey: tryOnKey(id),
-    queryFn: () => api.get<TryOn>(`/tryons/${id}`),
+    queryFn: () => api.get<TryOn>(`/tryons/${encodeURIComponent(id)}`),
     meta: { persist: false },
     initialData: () =>
       client

@@ -14,7 +14,7 @@ export type Resources = { [Name in keyof typeof namespaces]: (typeof namespaces)
 };
 
 export const resourcesFor = (language: Language) => ({
-  ...Object.fromEntries(Object.entries(namespaces).map(([name, texts]) => [name, texts[language] ?? {}])),
+  ...Object.fromEntries(Object.entries(namespaces).map(([name, texts]) => [name, texts[language]])),
   errors: errorTexts(language),
   wardrobe: wardrobeTexts(language),
 });

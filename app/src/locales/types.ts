@@ -1,4 +1,4 @@
 import type { Language } from '#contract';
 
-/** One namespace. English sets the keys and stands in for a language that lacks one. */
-export type Translations<English> = { en: English } & Partial<Record<Language, English>>;
+/** One namespace. English sets the keys, and a language that lacks one does not compile. */
+export type Translations<English> = Record<Language, English>;

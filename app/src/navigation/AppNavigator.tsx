@@ -48,7 +48,7 @@ const Navigation = createStaticNavigation(Stack);
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
 const linking = {
-  prefixes: [createURL('/'), serverUrl],
+  prefixes: [createURL('/', { scheme: 'tryonstyling' }), serverUrl],
   // A linked screen opens on top of the tabs, so there is always a way back.
   config: { path: APP_PATH, initialRouteName: 'Home' },
   ...(Platform.OS !== 'web' && { getInitialURL: incomingLink.get }),

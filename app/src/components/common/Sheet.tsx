@@ -7,7 +7,7 @@ import {
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '../../hooks/useDismissKey';
 import { colors, radius, space } from '../../styles/theme';
@@ -18,8 +18,6 @@ type Props = PropsWithChildren<{
   visible: boolean;
   onClose: () => void;
   title: string;
-  /** Leaves the screen undimmed, where the sheet changes what is behind it. */
-  clear?: boolean;
   /** Takes most of the screen, for children that bring their own `BottomSheetFlatList`. */
   tall?: boolean;
 }>;
@@ -27,23 +25,27 @@ type Props = PropsWithChildren<{
 const SLIDE = { duration: 240 };
 const TALL = ['75%'];
 
-const backdrop = (opacity: number) =>
-  function Backdrop(props: BottomSheetBackdropProps) {
-    return (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={opacity}
-        accessible={false}
-      />
-    );
-  };
-const DimBackdrop = backdrop(0.25);
-const ClearBackdrop = backdrop(0.01);
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.25}
+      accessible={false}
+    />
+  );
+}
+
+/** In a browser the Tab key then goes on into the sheet, not through the page behind it. */
+function takeFocus(view: View | null) {
+  if (Platform.OS !== 'web' || !view) return;
+  const element = view as unknown as HTMLElement;
+  if (!element.contains(document.activeElement)) element.focus({ preventScroll: true });
+}
 
 /** A bottom sheet as tall as its content, which scrolls once it fills the screen. */
-export function Sheet({ visible, onClose, title, clear, tall, children }: Props) {
+export function Sheet({ visible, onClose, title, tall, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // The sheet is drawn outside the navigator, so its content is handed this screen's navigation.
@@ -58,6 +60,11 @@ export function Sheet({ visible, onClose, title, clear, tall, children }: Props)
   }, [visible]);
 
   useDismissKey(visible, onClose);
+  // Left open, it would lie over the next screen.
+  useEffect(
+    () => (visible ? navigation?.addListener('blur', onClose) : undefined),
+    [visible, navigation, onClose],
+  );
 
   function handleDismiss() {
     if (!isPresented.current) return;
@@ -67,6 +74,8 @@ export function Sheet({ visible, onClose, title, clear, tall, children }: Props)
 
   const dialog = (
     <View
+      ref={takeFocus}
+      tabIndex={-1}
       role="dialog"
       aria-modal
       aria-label={title}
@@ -93,8 +102,8 @@ export function Sheet({ visible, onClose, title, clear, tall, children }: Props)
       animationConfigs={SLIDE}
       accessible={false}
       handleComponent={null}
-      backdropComponent={clear ? ClearBackdrop : DimBackdrop}
-      backgroundStyle={[styles.background, clear && styles.outlined]}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
       keyboardBlurBehavior="restore"
     >
       {tall ? (
@@ -113,8 +122,13 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.page,
   },
-  outlined: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
+  content: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   tall: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -10, marginBottom: -space.xs },
   title: { flex: 1 },

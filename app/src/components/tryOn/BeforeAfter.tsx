@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -11,8 +11,14 @@ import { Picture } from '../common/Picture';
 import { Touchable } from '../common/Touchable';
 import { PhotoTag } from './PhotoTag';
 
-type Props = { tryOn: TryOn; fit: 'cover' | 'contain'; /** Moves the line out of the way. */ showsResult: boolean };
+type Props = {
+  tryOn: TryOn;
+  fit: 'cover' | 'contain';
+  /** Moves the line out of the way. */ showsResult: boolean;
+};
 
+/** A look this new opens on the body photo and is then revealed. */
+const FRESH_MS = 2 * 60_000;
 const REVEAL = { duration: 650 };
 const FLIP = { duration: 350 };
 const HANDLE_REACH = TOUCH_SIZE / 2 + space.sm;
@@ -21,15 +27,20 @@ const HANDLE_REACH = TOUCH_SIZE / 2 + space.sm;
  * The result over the body photo, parted by a line that follows the finger. Both zoom as one; zoomed in, a drag
  * moves the picture unless it starts on the line. Tapping the handle flips between the two.
  */
-export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash }, fit, showsResult }: Props) {
+export function BeforeAfter({
+  tryOn: { resultUrl, beforeUrl, thumbhash, createdAt },
+  fit,
+  showsResult,
+}: Props) {
   const { t } = useTranslation('tryOn');
   const zoom = useZoom();
   const { size, camera } = zoom;
   const { frame, onLayout, moveBy, gesture } = useZoomGestures(zoom);
   const afterZoom = useZoomStyle(zoom);
   const beforeZoom = useZoomStyle(zoom);
+  const [isFresh] = useState(() => Date.now() - Date.parse(createdAt) < FRESH_MS);
   /** The share of the frame, from the left, that shows the body photo. */
-  const split = useSharedValue(1);
+  const split = useSharedValue(isFresh ? 1 : 0);
   const movesLine = useSharedValue(false);
   const isRevealed = useRef(false);
 
@@ -71,8 +82,16 @@ export function BeforeAfter({ tryOn: { resultUrl, beforeUrl, thumbhash }, fit, s
     <GestureDetector gesture={Gesture.Simultaneous(gesture, drag)}>
       <View ref={frame} onLayout={onLayout} testID="look" style={styles.frame}>
         <Animated.View style={[StyleSheet.absoluteFill, afterZoom]}>
+          {/* The small copy is usually at hand already, and offline it may be the only one. */}
           <Picture
-            url={resultUrl} thumbhash={thumbhash}
+            url={resultUrl}
+            size="thumb"
+            thumbhash={thumbhash}
+            fit={fit}
+            style={StyleSheet.absoluteFill}
+          />
+          <Picture
+            url={resultUrl}
             label={t('look.picture')}
             fit={fit}
             recyclingKey={null}

@@ -61,19 +61,21 @@ export function FitPanel({ pieces, fit, onAdjust, onDone }: Props) {
       <View style={styles.row}>
         <Button
           variant="secondary"
+          small
           label={t('fit.reset')}
           disabled={!isAdjusted}
           onPress={() => onAdjust({ ...DEFAULT_FIT, open: undefined })}
           style={styles.grow}
         />
-        <Button label={t('common:actions.done')} onPress={onDone} style={styles.grow} />
+        <Button small label={t('common:actions.done')} onPress={onDone} style={styles.grow} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  // As tall as the actions that it replaces, so the picture keeps its size.
+  panel: { gap: 6, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
 });
