@@ -8,6 +8,7 @@ import { cutForeground } from './scene/foreground.ts';
 import { headMask } from './scene/head.ts';
 import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';
+import { findScraps } from './scene/scraps.ts';
 import { measureComplexion } from './skin/complexion.ts';
 import { bareLimbs } from './skin/limbs.ts';
 import { loadSkinMaps } from './skin/maps.ts';
@@ -18,7 +19,7 @@ import { boundsAround, labelsOf, viewOf } from './view.ts';
 export { findFigure } from './figure.ts';
 
 /** In body units: the background around the person that the plate is painted from. */
-const SURROUNDINGS = 0.15;
+const SURROUNDINGS = 0.18;
 
 /** Everything about the person that a try-on needs. Rejects with a `Refusal` when the photo will not do. */
 export async function analyseBody(
@@ -35,6 +36,7 @@ export async function analyseBody(
 async function undress(photo: Pixels, figure: Figure): Promise<Body> {
   const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SURROUNDINGS * figure.unit));
   const head = headMask(view, figure);
+  const scraps = findScraps(view);
   const light = measureLight(photo, figure);
   const skin = {
     photo,
@@ -49,9 +51,9 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     pixels: photo.data,
     light,
     folds: await findFolds(view),
-    plate: paintPlate(view),
+    plate: paintPlate(view, scraps),
     bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLimbs(skin, 'leg') },
-    outfit: splitOutfit(view, figure, head),
+    outfit: splitOutfit(view, figure, head, scraps),
     foreground: cutForeground(photo, figure, view, head),
   };
 }

@@ -17,11 +17,10 @@ import { Label } from '../types.ts';
 import { colorAt, paletteGap } from './colors.ts';
 
 const CLOTH = [...CLOTHES, Label.hat, Label.accessory];
-/** In body units from the middle of the head: the crown, both temples and both sides of the jaw. */
+/** In body units from the middle of the head: both temples and both sides of the jaw. */
 const FACE_FRAME = [
-  { aside: 0, below: -0.19 },
-  { aside: -0.145, below: -0.03 },
-  { aside: 0.145, below: -0.03 },
+  { aside: -0.155, below: -0.03 },
+  { aside: 0.155, below: -0.03 },
   { aside: -0.13, below: 0.13 },
   { aside: 0.13, below: 0.13 },
 ];
@@ -50,7 +49,7 @@ export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton
   const framesFace = FACE_FRAME.every(({ aside, below }) => {
     const probe = move(move(centre, down, below * unit), perpendicular(down), aside * unit);
     const count = (wanted: number[]) => pointsNear(labels, wanted, probe, PROBE_RADIUS * unit).length;
-    return count(CLOTH) > 2 * count([Label.hair]) + 0.3 * count([Label.skin, Label.background]);
+    return count(CLOTH) > 2 * count([Label.hair]) + 0.2 * count([Label.skin, Label.background]);
   });
   for (const at of onHead) if (labels.data[at.y * labels.width + at.x] !== Label.accessory) markHat(at);
   if (!framesFace) return;

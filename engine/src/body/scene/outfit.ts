@@ -37,6 +37,7 @@ import {
 } from '../view.ts';
 import { continueCloth } from './cloth.ts';
 import { HALO } from './plate.ts';
+import { SCRAP_REACH } from './scraps.ts';
 
 /** Rows of the torso. */
 const ARMPIT = Math.round(0.3 * ROWS_PER_TORSO);
@@ -54,12 +55,18 @@ const SMALLEST_SKIRT = 0.1;
 const SMALLEST_SHIRT = 0.015;
 const SMALLEST_BELLY = 0.008;
 
-export function splitOutfit(view: View, figure: Figure, head: Mask): Outfit {
+export function splitOutfit(view: View, figure: Figure, head: Mask, scraps: Mask): Outfit {
   const { labels } = view;
   const { upper, lower } = splitAtWaist(view, figure, head);
+  const [upperScraps, lowerScraps] = shareOut(view, scraps, upper, lower);
   return {
-    upperArea: replacedArea(view, upper, without(withLabels(labels, Label.skin, ...ARMS), head), head),
-    lowerArea: replacedArea(view, lower, withLabels(labels, ...LEGS), head),
+    upperArea: replacedArea(
+      view,
+      union(upper, upperScraps),
+      without(withLabels(labels, Label.skin, ...ARMS), head),
+      head,
+    ),
+    lowerArea: replacedArea(view, union(lower, lowerScraps), withLabels(labels, ...LEGS), head),
     upper: nearMask(view, upper, 3, (near, part) => colorPatch(near, near.picture, soften(part, 0.1))),
     lower: continueCloth(view, lower, hiddenBottoms(view, figure, lower), 'up'),
     inner: innerTop(view, figure, upper),
@@ -102,11 +109,23 @@ function splitAtWaist(view: View, figure: Figure, head: Mask): { upper: Mask; lo
   );
   const trinkets = without(withLabels(labels, Label.accessory, Label.belt), head);
   const belts = keepRows(
-    without(trinkets, sleeves),
+    intersect(without(trinkets, sleeves), band(view, figure.torso, SLEEVE_EASE * unit)),
     waistLevel - (area(skirtOfDress) ? 0 : HIGHEST_BELT * unit),
   );
   const lower = union(bottoms, belts);
   return { lower, upper: without(union(withLabels(labels, ...CLOTHES), trinkets), lower, head) };
+}
+
+/** Each scrap goes with the half of the outfit that has more pixels around it. */
+function shareOut({ unit }: View, scraps: Mask, upper: Mask, lower: Mask): Pair<Mask> {
+  const { width } = scraps;
+  const reach = Math.round(SCRAP_REACH * unit);
+  const steps = [0.15, 0.5, 1, 1.3].flatMap((share) =>
+    [-1, 1, -width, width].map((step) => step * Math.round(share * reach)),
+  );
+  const count = ({ data }: Mask, index: number) => steps.filter((step) => data[index + step]).length;
+  const ofUpper = keepComponents(scraps, ({ pixels: [first] }) => count(upper, first) >= count(lower, first));
+  return [ofUpper, without(scraps, ofUpper)];
 }
 
 /** Reaches well into the background, where a halo would show, and barely into what stays. */

@@ -1,5 +1,5 @@
 import { lerp, smoothstep } from '../../geometry/index.ts';
-import { complement, grow, threshold } from '../../image/index.ts';
+import { complement, grow, threshold, union, type Mask } from '../../image/index.ts';
 import type { ColorPatch } from '../types.ts';
 import { colorPatch, type View } from '../view.ts';
 import { NO_SOURCE, reflect, smoothColors } from './mirror.ts';
@@ -20,9 +20,9 @@ const HEADINGS = [
 ] as const;
 
 /** What is behind the person. The surroundings are mirrored inwards, which continues kerbs, walls and floors. */
-export function paintPlate(view: View): ColorPatch {
+export function paintPlate(view: View, scraps: Mask): ColorPatch {
   const { picture, labels, unit } = view;
-  const hidden = grow(threshold(labels, 0), HALO * unit);
+  const hidden = grow(union(threshold(labels, 0), scraps), HALO * unit);
   const known = complement(hidden);
   const smooth = smoothColors(picture, known, SMOOTH_CELL * unit);
   const reflections = HEADINGS.map(({ towards, say }) => ({

@@ -44,6 +44,8 @@ const MAX_HUE_SHIFT = 0.2;
 /** On a typical arm, blue lies this far below green for each step that red lies above it. */
 const USUAL_YELLOWNESS = 0.75;
 const FLUSH_REMOVED = 0.7;
+/** A face that the camera overexposed must not leave the limbs without any shading. */
+const PALEST = Math.log(0.5);
 /** Log of red over blue. */
 const WARMEST = 1.45;
 /** Skin with less than this share of the face's warmth is tattooed. */
@@ -97,7 +99,9 @@ function unflushed(tone: Triple): Triple {
   const hue: Triple = [red - green - 0.5 * flush, 0, blue - green - 0.7 * flush];
   const warmth = hue[0] - hue[2];
   const strength = warmth > WARMEST ? lerp(WARMEST / warmth, 1, 0.35) : 1;
-  return perChannel((channel) => lumaOf(...tone) + strength * (hue[channel] - lumaOf(...hue)));
+  return perChannel(
+    (channel) => Math.min(lumaOf(...tone), PALEST) + strength * (hue[channel] - lumaOf(...hue)),
+  );
 }
 
 function readRegion({ data }: Pixels, pixels: number[]): Complexion {
