@@ -29,9 +29,12 @@ const PAIRED = [
   'legOuter',
   'legInner',
   'skirtHem',
+  'openingTop',
+  'openingMiddle',
 ] as const;
 const SINGLE = ['neckLow', 'waistFront', 'crotch'] as const;
 const SLEEVE_LENGTHS = ['none', 'short', 'long'] as const;
+const NECKS = ['round', 'v', 'collar', 'roll', 'hood'] as const;
 
 type PairedName = (typeof PAIRED)[number];
 type SingleName = (typeof SINGLE)[number];
@@ -54,6 +57,7 @@ export type Marking = {
   /** The mean probability that a main point lies close to where it was put. */
   certainty: number;
   sleeves: (typeof SLEEVE_LENGTHS)[number];
+  neck: (typeof NECKS)[number];
   /** For each sleeve, the probability that cloth belongs to it. */
   sleeveShares: Pair<Placed<Plane>>;
 };
@@ -70,7 +74,7 @@ export function planesOf({ data, dims: [, count, height, width] }: Floats): Plan
 }
 
 /** The centre of the heat around its highest cell, and how much of the heat lies there. */
-export function peakOf({ width, height, data }: Plane): { at: Point; mass: number } {
+function peakOf({ width, height, data }: Plane): { at: Point; mass: number } {
   const best = argMax(data);
   const [peakX, peakY] = [best % width, Math.floor(best / width)];
   let [mass, sumX, sumY] = [0, 0, 0];
@@ -118,6 +122,7 @@ export async function findLandmarks(
     landmarks: moveLandmarks(named(peaks.map(({ at }) => at)), invert(map)),
     certainty: mean(mainPeaks.map(({ mass }) => mass)),
     sleeves: SLEEVE_LENGTHS[argMax(output.sleeves.data)],
+    neck: NECKS[argMax(output.neck.data)],
     sleeveShares: bothSides((side) => ({ ...shares[side], map })),
   };
 }

@@ -30,7 +30,7 @@ export type Look = {
   extent: Point[];
 };
 
-const BACKBONE_SIZE = { width: 252, height: 252 };
+export const BACKBONE_SIZE = { width: 252, height: 252 };
 /** The cut-out network answers at half the size of the picture that it is given. */
 const DETAIL_SIZE = { width: 504, height: 504 };
 const CLOSE_MARGIN = 0.07;

@@ -4,15 +4,16 @@ import type { Features } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
 
 const SCENES = ['garment', 'person', 'nothing'] as const;
-type Scene = (typeof SCENES)[number];
+export type Scene = (typeof SCENES)[number];
 
 /** Logits, each list in the order of its names. */
 export type Recognition = Record<'scene' | 'turns' | 'type' | 'pattern', number[]>;
 
-export async function recognise(models: Models, { summary }: Features): Promise<Recognition> {
+export async function recognise(models: Models, { summary, tokens }: Features): Promise<Recognition> {
   const network = await models.network('tags.onnx');
   const { scene, turns, type, pattern } = await network({
     summary: { data: summary, dims: [1, summary.length] },
+    tokens,
   });
   return { scene: [...scene.data], turns: [...turns.data], type: [...type.data], pattern: [...pattern.data] };
 }

@@ -1,9 +1,104 @@
-import { linspace, midpoint, mix, move, type Pair, type Point } from '../../geometry/index.ts';
-import { DOWN } from './edges.ts';
+import {
+  bothSides,
+  distance,
+  interpolate,
+  linspace,
+  midpoint,
+  move,
+  point,
+  SIDE_SIGN,
+  type Pair,
+  type Point,
+  type Size,
+} from '../../geometry/index.ts';
+import { fillPolygon, grow, type Mask } from '../../image/index.ts';
+import { cutCloth } from '../cloth/cut.ts';
+import type { Landmarks, Marking } from '../perceive/landmarks.ts';
+import type { Cloth, Neck, NeckStyle } from '../types.ts';
+import { snapToOutline, UP } from './edges.ts';
+import type { Layout } from './layout.ts';
+import { traceOpening } from './opening.ts';
+import type { Trunk } from './trunk.ts';
 
-export function traceOpening(sides: Pair<Point>, lowest: Point): Point[] {
-  const depth = Math.max(4, lowest.y - midpoint(...sides).y);
-  return linspace(-1, 1, 31).map((across) =>
-    move(mix(...sides, (0.87 * across + 1) / 2), DOWN, depth * (1 - across ** 2) ** 0.7),
-  );
+// Lengths are in half chests.
+const SNAP_REACH = 0.1;
+const WIDEST_CREW = 1.05;
+const DEEPEST_CREW = 0.55;
+/** How far cloth may rise above the shoulder seams. Higher is a hanger's hook, or a hood that is laid out. */
+const RISE: Record<NeckStyle, number> = {
+  crew: 0.07,
+  wide: 0.05,
+  v: 0.07,
+  collar: 0.3,
+  roll: 0.36,
+  hood: 0.4,
+};
+const SHOULDER_SLACK = 0.07;
+const WIDEST_THIN_STRAP = 0.14;
+const STRAP_WIDTH = 0.055;
+/** The inside of a collar is in the shadow of the neck. */
+const INSIDE_BRIGHTNESS = 0.68;
+
+export const hasThinStraps = ({ neck, shoulder }: Landmarks, { halfChest }: Trunk): boolean =>
+  distance(neck[0], shoulder[0]) + distance(neck[1], shoulder[1]) < 2 * WIDEST_THIN_STRAP * halfChest;
+
+function styleOf(kind: Marking['neck'], { openingTop, neckLow }: Landmarks, halfChest: number): NeckStyle {
+  if (kind !== 'round') return kind;
+  const depth = neckLow.y - midpoint(...openingTop).y;
+  return distance(...openingTop) > WIDEST_CREW * halfChest || depth > DEEPEST_CREW * halfChest
+    ? 'wide'
+    : 'crew';
+}
+
+export function findNeck(layout: Layout, marks: Landmarks, marking: Marking, trunk: Trunk): Neck {
+  const { halfChest, shoulders } = trunk;
+  const style = styleOf(marking.neck, marks, halfChest);
+  const hangsFromStraps = marking.sleeves === 'none' && !standsUp(style);
+  const isThin = hangsFromStraps && hasThinStraps(marks, trunk);
+  const form = isThin ? 'straps' : style === 'v' || style === 'collar' ? 'pointed' : 'rounded';
+  const opening = traceOpening(layout.picture, marks, form, halfChest);
+  const sides = bothSides((side) => {
+    if (isThin) return move(endsOf(opening)[side], point(SIDE_SIGN[side], 0), (STRAP_WIDTH * halfChest) / 2);
+    const seam = snapToOutline(layout.silhouette, marks.neck[side], SNAP_REACH * halfChest);
+    return hangsFromStraps ? midpoint(seam, shoulders[side]) : seam;
+  });
+  return { style, sides, opening };
+}
+
+export const standsUp = (style: NeckStyle): boolean =>
+  style === 'collar' || style === 'roll' || style === 'hood';
+
+const endsOf = (line: Point[]): Pair<Point> => [line[0], line[line.length - 1]];
+
+export function aboveOpening(size: Size, { opening }: Neck): Mask {
+  const [left, right] = endsOf(opening);
+  return fillPolygon(size, [point(left.x, -1), ...opening, point(right.x, -1)]);
+}
+
+/** Whatever lies higher than shoulders and a collar can. */
+export function aboveCollar(size: Size, { style, sides }: Neck, { shoulders, halfChest }: Trunk): Mask {
+  const seams = [shoulders[0], ...sides, shoulders[1]].sort((a, b) => a.x - b.x);
+  const [xs, ys] = [seams.map(({ x }) => x), seams.map(({ y }) => y)];
+  const [middle, reach] = [midpoint(...sides).x, (style === 'hood' ? 0.75 : 0.62) * distance(...sides)];
+  const ceiling = linspace(-1, size.width, 120).map((x) => {
+    const dome = RISE[style] * Math.max(0, 1 - Math.abs((x - middle) / reach) ** 4);
+    return point(x, interpolate(x, xs, ys) - (SHOULDER_SLACK + dome) * halfChest);
+  });
+  return fillPolygon(size, [point(-1, -1), ...ceiling, point(size.width, -1)]);
+}
+
+/** Thin straps lie in loops, or are too fine for the cut-out, so they are drawn straight along the opening. */
+export function strapOutlines({ opening }: Neck, marks: Landmarks, { halfChest }: Trunk): Pair<Point[]> {
+  return bothSides((side) => {
+    const width = STRAP_WIDTH * halfChest;
+    const inner = [endsOf(opening)[side], move(marks.openingMiddle[side], UP, -2 * width)];
+    return [...inner, ...inner.toReversed().map((at) => move(at, point(SIDE_SIGN[side], 0), width))];
+  });
+}
+
+/** Made from the front's cloth alone, so that no tag or hanger comes along. */
+export function backOfCollar({ picture }: Layout, { opening }: Neck, front: Mask): Cloth {
+  const back = cutCloth(picture, grow(fillPolygon(picture, opening), 3), front);
+  const data = back.data.map((value, index) => (index % 4 === 3 ? value : value * INSIDE_BRIGHTNESS));
+  return { ...back, data };
 }

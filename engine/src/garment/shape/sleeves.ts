@@ -1,19 +1,27 @@
 import {
   bothSides,
+  cross,
   distance,
   lineLength,
+  median,
   midpoint,
-  point,
+  move,
+  perpendicular,
   resample,
+  SIDE_SIGN,
   smoothLine,
+  smoothSeries,
+  smoothstep,
+  subtract,
+  tangents,
   type Pair,
   type Point,
   type Side,
 } from '../../geometry/index.ts';
-import { area, fillPolygon, grow, intersect, shrink, union, type Mask } from '../../image/index.ts';
+import { area, fillPolygon, grow, intersect, union, type Mask } from '../../image/index.ts';
 import { cutCloth } from '../cloth/cut.ts';
 import type { Landmarks } from '../perceive/landmarks.ts';
-import type { Cloth, Sleeve, Strip } from '../types.ts';
+import type { Sleeve, Strip } from '../types.ts';
 import { hugOutline, snapToOutline, straightLine } from './edges.ts';
 import type { Layout } from './layout.ts';
 import type { Trunk } from './trunk.ts';
@@ -22,15 +30,21 @@ const ROWS = 25;
 const LEEWAY = { least: 0.6, most: 1.45 };
 // In half chests.
 const SNAP_REACH = 0.1;
-const SHORTEST_LONG = 1.35;
+const SHORTEST_LONG = 1.5;
 const WRIST_LENGTH = 2.4;
+/** A sleeve that hangs limp is narrower than this. Stretched around an arm, its pattern would smear. */
+const LEAST_WIDTH = 0.36;
+/** With less than this to see, a sleeve borrows cloth from the torso beside it. */
+const LEAST_OWN_WIDTH = 0.12;
 /** A sleeve that shows less than this share of its twin's area is folded, hidden or out of the picture. */
-const LEAST_OF_TWIN = 0.6;
+const LEAST_OF_TWIN = 0.55;
 
-type Traced = Strip & { seen: number };
+type Edges = Pick<Strip, 'outer' | 'inner'>;
 
-function traceSleeve(layout: Layout, marks: Landmarks, trunk: Trunk, own: Mask, side: Side): Traced {
-  const { picture, silhouette, pure } = layout;
+const outlineOf = (size: Mask, { outer, inner }: Edges): Mask =>
+  fillPolygon(size, [...outer, ...inner.toReversed()]);
+
+function traceEdges(silhouette: Mask, own: Mask, marks: Landmarks, trunk: Trunk, side: Side): Edges {
   const snap = (at: Point) => snapToOutline(silhouette, at, SNAP_REACH * trunk.halfChest);
   const curve = (...points: Point[]) => smoothLine(resample(points, ROWS), 1.5);
   const [armpit, cuffInner] = [trunk.sides[side][0], snap(marks.cuffInner[side])];
@@ -39,38 +53,49 @@ function traceSleeve(layout: Layout, marks: Landmarks, trunk: Trunk, own: Mask, 
   const middle = roughOuter.map((at, index) => midpoint(at, roughInner[index]));
   const outer = hugOutline(silhouette, roughOuter, middle, LEEWAY);
   const isLong = lineLength(outer) > SHORTEST_LONG * trunk.halfChest;
-  const inner = isLong ? hugOutline(own, roughInner, middle, LEEWAY) : straightLine(armpit, cuffInner, ROWS);
-  const between = fillPolygon(silhouette, [...outer, ...inner.toReversed()]);
-  const around = grow(between, 6);
-  const shape = union(shrink(between, 2), intersect(around, silhouette));
   return {
     outer,
-    inner,
-    cloth: cutCloth(picture, shape, intersect(pure, around)),
-    seen: area(intersect(between, own)),
+    inner: isLong ? hugOutline(own, roughInner, middle, LEEWAY) : straightLine(armpit, cuffInner, ROWS),
   };
 }
 
-function mirrorCloth(cloth: Cloth, axis: number): Cloth {
-  const { origin, width, height } = cloth;
-  const pixels = new Uint32Array(cloth.data.slice().buffer);
-  for (let y = 0; y < height; y++) pixels.subarray(y * width, (y + 1) * width).reverse();
-  return {
-    ...cloth,
-    origin: point(2 * axis - origin.x - width + 1, origin.y),
-    data: new Uint8Array(pixels.buffer),
-  };
+/** Square to the outer edge. */
+const widthsOf = ({ outer, inner }: Edges): number[] =>
+  tangents(outer).map((heading, row) => Math.abs(cross(subtract(inner[row], outer[row]), heading)));
+
+/** Moves the inner edge in until the sleeve is as wide as one that is laid flat. */
+function openedOut(edges: Edges, leastWidth: number, side: Side): Edges {
+  const headings = tangents(smoothLine(edges.outer, 4));
+  const lacking = smoothSeries(
+    widthsOf(edges).map((width, row) =>
+      Math.max(0, leastWidth * (1 - 0.25 * smoothstep(0, ROWS, row)) - width),
+    ),
+    2,
+  );
+  const inner = edges.inner.map((at, row) =>
+    move(at, perpendicular(headings[row]), -SIDE_SIGN[side] * lacking[row]),
+  );
+  return { outer: edges.outer, inner };
 }
 
-function mirrorStrip({ cloth, outer, inner }: Strip, axis: number): Strip {
-  const mirror = (line: Point[]) => line.map(({ x, y }) => point(2 * axis - x, y));
-  return { cloth: mirrorCloth(cloth, axis), outer: mirror(outer), inner: mirror(inner) };
+function cutSleeve(
+  { picture, silhouette, pure }: Layout,
+  traced: Edges,
+  halfChest: number,
+  side: Side,
+): Strip {
+  const edges = openedOut(traced, LEAST_WIDTH * halfChest, side);
+  const outline = outlineOf(silhouette, edges);
+  const around = grow(outline, 5);
+  const hasOwnCloth = median(widthsOf(traced)) > LEAST_OWN_WIDTH * halfChest;
+  const known = intersect(pure, hasOwnCloth ? grow(outlineOf(silhouette, traced), 3) : around);
+  return { ...edges, cloth: cutCloth(picture, union(outline, intersect(around, silhouette)), known) };
 }
 
 function reachOf(length: number, { halfChest, shoulders, sides }: Trunk): Sleeve['reach'] {
   if (length < SHORTEST_LONG * halfChest) return 'upperArm';
   const bodyLength = distance(shoulders[0], sides[0][sides[0].length - 1]);
-  return length > Math.min(WRIST_LENGTH * halfChest, 0.85 * bodyLength) ? 'wrist' : 'forearm';
+  return length > Math.min(WRIST_LENGTH * halfChest, 0.8 * bodyLength) ? 'wrist' : 'forearm';
 }
 
 /** `parts` holds the cloth that belongs to each sleeve. */
@@ -79,17 +104,19 @@ export function shapeSleeves(
   marks: Landmarks,
   trunk: Trunk,
   parts: Pair<Mask>,
+  hasPrint: boolean,
 ): Pair<Sleeve> {
-  const traced = bothSides((side) => traceSleeve(layout, marks, trunk, parts[side], side));
-  const axis = Math.round(midpoint(...trunk.shoulders).x);
-  const strips = bothSides((side) => {
-    const [own, twin] = [traced[side], traced[1 - side]];
-    return own.seen < LEAST_OF_TWIN * twin.seen ? mirrorStrip(twin, axis) : own;
+  const traced = bothSides((side) => traceEdges(layout.silhouette, parts[side], marks, trunk, side));
+  const seen = bothSides((side) => area(intersect(outlineOf(parts[side], traced[side]), parts[side])));
+  const strips = bothSides((side): Strip => {
+    const twin = side ? 0 : 1;
+    if (seen[side] >= LEAST_OF_TWIN * seen[twin])
+      return cutSleeve(layout, traced[side], trunk.halfChest, side);
+    // On the other arm the twin comes out mirrored, unless its edges swap, which lettering needs.
+    const { cloth, outer, inner } = cutSleeve(layout, traced[twin], trunk.halfChest, twin);
+    return hasPrint ? { cloth, outer: inner, inner: outer } : { cloth, outer, inner };
   });
   const length = Math.max(...strips.map(({ outer }) => lineLength(outer)));
   const reach = reachOf(length, trunk);
-  return bothSides((side) => {
-    const { cloth, outer, inner } = strips[side];
-    return { cloth, outer, inner, length, reach };
-  });
+  return bothSides((side) => ({ ...strips[side], length, reach }));
 }

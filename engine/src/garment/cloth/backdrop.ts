@@ -1,0 +1,50 @@
+import { clamp, linspace, mean, quantile } from '../../geometry/index.ts';
+import { LINEAR_OF_BYTE, lumaOf, type Pixels, type Triple } from '../../image/index.ts';
+
+const GRID = 48;
+/** A studio's backdrop is bright, and changes little from one spot of the border to the next; on a scale of 0 to 255. */
+const STUDIO = { leastBrightness: 200, mostGrain: 1.2 };
+const HIGHLIGHTS = 0.93;
+/** In linear light: what the brightest things in a well exposed photo come out as, and the most that is made up. */
+const WHITE = 0.8;
+const MOST_BRIGHTENING = 1.35;
+/** Highlights that are more coloured than this are a coloured thing, not a coloured light. */
+const STRONGEST_CAST = 0.45;
+const CAST_REMOVED = 0.7;
+
+function colorAt({ width, height, data }: Pixels, across: number, down: number): Triple {
+  const index = 3 * (Math.round(down * (height - 1)) * width + Math.round(across * (width - 1)));
+  return [data[index], data[index + 1], data[index + 2]];
+}
+
+/** Whether a shop took the photo, in which case its light and colours are right as they are. */
+export function isStudioPhoto(photo: Pixels): boolean {
+  const shades = linspace(0, 0.8, GRID).flatMap((down) =>
+    [0.01, 0.99].map((across) => lumaOf(...colorAt(photo, across, down))),
+  );
+  const steps = shades.slice(2).map((shade, index) => Math.abs(shade - shades[index]));
+  return quantile(shades, 0.25) > STUDIO.leastBrightness && quantile(steps, 0.75) < STUDIO.mostGrain;
+}
+
+/** Gains in linear light that undo a room's dim or coloured lamp, judged by the photo's highlights. */
+export function whiteBalance(photo: Pixels): Triple {
+  const places = linspace(0, 1, GRID);
+  const colors = places.flatMap((down) => places.map((across) => colorAt(photo, across, down)));
+  // Ranked by their weakest channel, white things come before brightly coloured ones.
+  const least = quantile(
+    colors.map((color) => Math.min(...color)),
+    HIGHLIGHTS,
+  );
+  const highlights = colors.filter((color) => Math.min(...color) >= least);
+  const light = [0, 1, 2].map(
+    (channel) => mean(highlights.map((color) => LINEAR_OF_BYTE[color[channel]])) + 0.01,
+  ) as Triple;
+  const cast = Math.log(Math.max(...light) / Math.min(...light));
+  const removed = CAST_REMOVED * clamp(2 - cast / STRONGEST_CAST, 0, 1);
+  const brightest = quantile(
+    colors.map((color) => LINEAR_OF_BYTE[Math.max(...color)]),
+    0.98,
+  );
+  const brightening = clamp(WHITE / brightest, 1, MOST_BRIGHTENING);
+  return light.map((channel) => brightening * (lumaOf(...light) / channel) ** removed) as Triple;
+}

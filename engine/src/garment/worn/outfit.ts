@@ -1,0 +1,93 @@
+import { CATEGORY_OF_TYPE, type Category, type GarmentType } from '#contract';
+import { findFigure } from '../../body/index.ts';
+import { classChances } from '../../body/parse/chances.ts';
+import { sharpenLabels } from '../../body/parse/sharpen.ts';
+import { Label, type Figure } from '../../body/types.ts';
+import {
+  area,
+  boundsOf,
+  keepComponents,
+  withLabels,
+  type Mask,
+  type Pixels,
+  type Stages,
+} from '../../image/index.ts';
+import type { Models } from '../../models/index.ts';
+
+/** One garment of a dressed person. */
+export type WornPiece = {
+  place: 'top' | 'bottom' | 'dress';
+  mask: Mask;
+  /** Whether the photo's edge cuts off the end by which the piece is known: a top's neck, a bottom's legs. */
+  isCropped: boolean;
+  mayBe(type: GarmentType): boolean;
+};
+
+export type Outfit = { pieces: WornPiece[]; figure: Figure | null };
+
+/** Of all the clothes in view: less is a glimpse of the next garment, or the parser's mistake. */
+const LEAST_SHARE = 0.14;
+const LEAST_FRAGMENT = 0.04;
+/** Of a piece's width: this much of it along the photo's edge means that it goes on beyond. */
+const CROPPED_SHARE = 0.5;
+/** A torso's length, as a share of the height of a photo that shows part of a person. */
+const CLOSE_UP_UNIT = 0.4;
+
+const isA = (category: Category) => (type: GarmentType) => CATEGORY_OF_TYPE[type] === category;
+
+/** The pose network needs a face, which shops often crop away; the parser alone does not. */
+async function labelsWithoutPose(models: Models, photo: Pixels): Promise<Mask> {
+  const chances = await classChances(models, photo, {
+    left: 0,
+    top: 0,
+    width: photo.width,
+    height: photo.height,
+  });
+  return sharpenLabels(chances, photo, CLOSE_UP_UNIT * photo.height);
+}
+
+function runsOffAt(mask: Mask, row: number): boolean {
+  const along = area({ ...mask, data: mask.data.subarray(row * mask.width, (row + 1) * mask.width) });
+  return along > CROPPED_SHARE * (boundsOf(mask)?.width ?? Infinity);
+}
+
+function piecesOf(labels: Mask): WornPiece[] {
+  const sizeOf = (...wanted: number[]) => area(withLabels(labels, ...wanted));
+  const [top, outer, dress, skirt, legwear] = [
+    Label.top,
+    Label.outer,
+    Label.dress,
+    Label.skirt,
+    Label.legwear,
+  ].map((label) => sizeOf(label));
+  const least = LEAST_SHARE * (top + outer + dress + skirt + legwear);
+  const piece = (place: WornPiece['place'], mayBe: WornPiece['mayBe'], ...wanted: number[]): WornPiece[] => {
+    const size = sizeOf(...wanted);
+    if (size <= least) return [];
+    const mask = keepComponents(
+      withLabels(labels, ...wanted),
+      ({ pixels }) => pixels.length > LEAST_FRAGMENT * size,
+    );
+    return [{ place, mask, mayBe, isCropped: runsOffAt(mask, place === 'bottom' ? mask.height - 3 : 2) }];
+  };
+  // What shows between a jacket's fronts stays with the jacket: there is too little of it to wear alone.
+  const above = [Label.top, Label.outer, Label.scarf];
+  if (dress > outer + top) return piece('dress', isA('dresses'), Label.dress, Label.belt, ...above);
+  const isSkirt = (type: GarmentType) => type === 'skirt';
+  const isTrousers = (type: GarmentType) => isA('bottoms')(type) && !isSkirt(type);
+  const isUpper = (type: GarmentType) => isA('tops')(type) || isA('outerwear')(type);
+  return [
+    ...piece('top', isUpper, Label.dress, ...above),
+    ...(skirt > legwear / 2
+      ? piece('bottom', isSkirt, Label.skirt)
+      : piece('bottom', isTrousers, Label.legwear, Label.skirt, Label.belt)),
+  ];
+}
+
+export async function findOutfit(models: Models, photo: Pixels, stages: Stages): Promise<Outfit> {
+  const figure = await findFigure(models, photo, stages);
+  const labels = figure
+    ? { width: photo.width, height: photo.height, data: figure.labels }
+    : await labelsWithoutPose(models, photo);
+  return { pieces: piecesOf(labels), figure };
+}

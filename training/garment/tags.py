@@ -1,0 +1,144 @@
+"""Step 5: fits linear probes for scene, turn, type and pattern, and writes engine/weights/tags.onnx."""
+
+import pickle
+from dataclasses import dataclass
+
+import numpy as np
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+
+from training.common.backbone import TOKEN_CHANNELS
+from training.common.paths import THREADS
+from training.garment.fitting import export
+from training.garment.names import CATEGORY_OF_TYPE, PATTERNS, SCENES, TYPES
+from training.garment.samples import SAMPLES_DIR, Truth
+
+GRID, BLOCK = 18, 384
+CATEGORIES = sorted(set(CATEGORY_OF_TYPE.values()))
+# The weight decay of each probe, and the names that it chooses between.
+PROBES = {
+    "scene": (1e-5, SCENES),
+    "turns": (2e-5, [0, 1, 2, 3]),
+    "type": (6e-6, TYPES),
+    "pattern": (2e-5, PATTERNS),
+}
+STRANGERS = 150
+
+
+def describe(summary: Tensor, tokens: Tensor) -> Tensor:
+    """The class token, and the mean of each block's tokens around the picture's middle, all of unit length."""
+    bell = (-(torch.linspace(-1, 1, GRID) ** 2) / 0.4).exp()
+    middle = (tokens * (bell[:, None] * bell)[..., None]).sum((1, 2)).view(len(tokens), -1, BLOCK)
+    return functional.normalize(torch.cat([summary[:, None, -BLOCK:], middle], 1), dim=2).flatten(1)
+
+
+class Probes(nn.Module):
+    def __init__(self, probes: list[nn.Linear]):
+        super().__init__()
+        self.probes = nn.ModuleList(probes)
+
+    def forward(self, summary: Tensor, tokens: Tensor) -> tuple[Tensor, ...]:
+        description = describe(summary, tokens)
+        return tuple(probe(description[:, : probe.in_features]) for probe in self.probes)
+
+
+@dataclass
+class Example:
+    description: Tensor
+    truth: Truth
+    validation: bool
+    is_photo: bool
+
+
+def load_examples() -> list[Example]:
+    examples = []
+    for path in sorted(SAMPLES_DIR.glob("*.pickle")):
+        sample = pickle.loads(path.read_bytes())
+        description = describe(torch.from_numpy(sample.summary)[None], torch.from_numpy(sample.tokens).float()[None])[0]
+        examples.append(Example(description, sample.truth, sample.validation, path.name.startswith("photo")))
+    return examples
+
+
+def strangers(examples: list[Example]) -> list[Example]:
+    """Descriptions that resemble nothing, as those of pets, food and rooms resemble none of the training pictures."""
+    noise = functional.normalize(torch.randn(STRANGERS, len(examples[0].description) // BLOCK, BLOCK), dim=2)
+    return [Example(description, Truth(scene="nothing", turns=None), False, False) for description in noise.flatten(1)]
+
+
+def accepted(name: str, truth: Truth) -> list:
+    return truth.types if name == "type" else [value for value in [getattr(truth, name)] if value is not None]
+
+
+def table(name: str, examples: list[Example]) -> tuple[Tensor, Tensor]:
+    """The descriptions, and for each which answers are right. Only the pattern needs more than the class token."""
+    known = [example for example in examples if accepted(name, example.truth)]
+    descriptions = torch.stack([example.description for example in known])
+    right = torch.tensor([[answer in accepted(name, example.truth) for answer in PROBES[name][1]] for example in known])
+    return descriptions if name == "pattern" else descriptions[:, :BLOCK], right
+
+
+def surprise(logits: Tensor, right: Tensor) -> Tensor:
+    return -logits.log_softmax(1).masked_fill(~right, -torch.inf).logsumexp(1)
+
+
+def minimise(parameters, loss_of) -> None:
+    optimiser = torch.optim.LBFGS(parameters, max_iter=250, line_search_fn="strong_wolfe")
+
+    def step() -> Tensor:
+        optimiser.zero_grad()
+        loss = loss_of()
+        loss.backward()
+        return loss
+
+    optimiser.step(step)
+
+
+def fit_probe(name: str, examples: list[Example]) -> nn.Linear:
+    descriptions, right = table(name, examples)
+    shares = right / right.sum(1, keepdim=True)
+    # Rare answers count for more, though not in full: they are rare in use too.
+    weights = shares @ shares.sum(0).rsqrt()
+    probe, decay = nn.Linear(descriptions.shape[1], right.shape[1]), PROBES[name][0]
+    minimise(
+        probe.parameters(),
+        lambda: (
+            (surprise(probe(descriptions), right) * weights).sum() / weights.sum() + decay * probe.weight.square().sum()
+        ),
+    )
+    return probe
+
+
+def calibrate(probe: nn.Linear, validation: list[Example]) -> None:
+    """Scales the type's logits so that a category's summed probability means what it says."""
+    descriptions, right = table("type", validation)
+    members = torch.tensor([[CATEGORY_OF_TYPE[type] == category for category in CATEGORIES] for type in TYPES]).float()
+    # A label that spans categories counts for the first of its types, as the evaluation counts it.
+    wanted = members[right.float().argmax(1)]
+    logits, scale = probe(descriptions).detach(), torch.ones(1, requires_grad=True)
+    minimise([scale], lambda: surprise(logits * scale, wanted @ members.T > 0).mean())
+    with torch.no_grad():
+        probe.weight *= scale
+        probe.bias *= scale
+        chances = probe(descriptions).softmax(1) @ members
+    share = (chances.argmax(1) == wanted.argmax(1)).float().mean()
+    print(f"category: {share:.1%} right at a mean confidence of {chances.amax(1).mean():.1%}")
+
+
+def main() -> None:
+    torch.manual_seed(0)
+    torch.set_num_threads(THREADS)
+    examples = load_examples()
+    training = [example for example in examples if not example.validation] + strangers(examples)
+    validation = [example for example in examples if example.validation]
+    probes = {name: fit_probe(name, training) for name in PROBES}
+    for name, probe in probes.items():
+        descriptions, right = table(name, validation)
+        print(f"{name}: {np.mean(right[range(len(right)), probe(descriptions).argmax(1)].numpy()):.1%} of {len(right)}")
+    calibrate(probes["type"], [example for example in validation if example.is_photo])
+    inputs = {"summary": (1, TOKEN_CHANNELS), "tokens": (1, GRID, GRID, TOKEN_CHANNELS)}
+    export(Probes(list(probes.values())), "tags.onnx", inputs, list(PROBES))
+
+
+if __name__ == "__main__":
+    main()
