@@ -56,9 +56,11 @@ describe('sessions', () => {
     expect((await logIn(user.email, 'crème brûlée'.normalize('NFD'))).status).toBe(200);
   });
 
-  it('ends at sign-out', async () => {
+  it('ends at sign-out, also for a client that calls every request JSON', async () => {
     const ann = await server.signUp();
-    expect((await ann.post('/auth/logout')).status).toBe(204);
+    expect((await ann.post('/auth/logout', undefined, { 'content-type': 'application/json' })).status).toBe(
+      204,
+    );
     expect((await ann.get('/me')).status).toBe(401);
   });
 

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
+import { writeBeside } from '../src/media/files.ts';
+import { discardPictures } from '../src/media/sweep.ts';
 import { DAY, HOUR } from '../src/platform/clock.ts';
 import { fileForm } from './support/client.ts';
 import { plainPicture, useServer } from './support/index.ts';
@@ -20,6 +22,14 @@ it('serves smaller renditions', async () => {
   const ann = await server.signUp();
   const { body } = await ann.get(`${await ann.upload()}?size=thumb`);
   expect(await sharp(body).metadata()).toMatchObject({ format: 'webp', width: 360, height: 480 });
+});
+
+it('keeps nothing that was being made from a picture when it was removed', async () => {
+  const ann = await server.signUp();
+  const [before, url] = [await storedFiles(server.ctx), await ann.upload()];
+  await discardPictures(server.ctx, [url]);
+  await writeBeside(server.ctx, url, 'thumb', await plainPicture());
+  expect(await storedFiles(server.ctx)).toEqual(before);
 });
 
 it('says what is wrong with an upload', async () => {

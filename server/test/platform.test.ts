@@ -10,6 +10,7 @@ import { createHttp } from '../src/platform/http/index.ts';
 import { startPeriodicWork } from '../src/platform/periodic.ts';
 import { PASSWORD } from './support/client.ts';
 import { useServer } from './support/index.ts';
+import { usesPostgres } from './support/storage.ts';
 
 const server = useServer({ RATE_LIMITS: 'on', TRUST_PROXY: '127.0.0.1' });
 
@@ -85,6 +86,15 @@ it('sends an event only when its transaction commits', async () => {
   await publish(server.ctx, channel, 'other topic', 'elsewhere');
   await inTransaction(server.ctx, (ctx) => publish(ctx, channel, 'topic', 'kept'));
   await expect.poll(() => heard).toEqual(['kept']);
+});
+
+it.runIf(usesPostgres)('gets both sides of a deadlock through', async () => {
+  const lockInOrder = (...keys) =>
+    inTransaction(server.ctx, async ({ db }) => {
+      for (const key of keys) await db.execute(sql`select pg_advisory_xact_lock(${key}), pg_sleep(0.2)`);
+      return 'committed';
+    });
+  expect(await Promise.all([lockInOrder(1, 2), lockInOrder(2, 1)])).toEqual(['committed', 'committed']);
 });
 
 it('runs periodic work once a period, however many processes there are', async () => {

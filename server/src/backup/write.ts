@@ -46,6 +46,6 @@ export async function writeBackup({ db, files }: Context, folder: string): Promi
   const tables = await db.transaction((db) => writeTables(db, folder), { isolationLevel: 'repeatable read' });
   const fileCount = await copyFiles(files, openDiskStore(filesPath(folder)), PICTURES_FOLDER);
   const manifest: Manifest = { migrations: knownMigrations().length, tables };
-  await writeFile(manifestPath(folder), JSON.stringify(manifest));
+  await writeFile(manifestPath(folder), `${JSON.stringify(manifest, null, 2)}\n`);
   return `Wrote ${tables.length} tables and ${fileCount} files to ${folder}`;
 }

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { idParamsSchema, mediaSchema, PICTURE_MAX_MEGABYTES, renditionQuerySchema } from '#contract';
@@ -15,20 +16,19 @@ const UPLOAD_LIMITS = {
   fieldSize: 1024,
 };
 
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    if (part) return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new AppError('picture_too_large', { max: PICTURE_MAX_MEGABYTES });
-    }
-  }
+function notAFile(): never {
   throw new AppError('invalid_request', { field: 'file', reason: 'Expected a multipart form with one file' });
 }
 
+async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+  const { file } = (await request.file().catch(notAFile)) ?? notAFile();
+  const bytes = await buffer(file).catch(notAFile);
+  if (file.truncated) throw new AppError('picture_too_large', { max: PICTURE_MAX_MEGABYTES });
+  return bytes;
+}
+
 export async function mediaRoutes(app: Routes, ctx: Context): Promise<void> {
-  await app.register(multipart, { limits: UPLOAD_LIMITS });
+  await app.register(multipart, { limits: UPLOAD_LIMITS, throwFileSizeLimit: false });
 
   app.post(
     '/media',
@@ -40,7 +40,7 @@ export async function mediaRoutes(app: Routes, ctx: Context): Promise<void> {
         response: { 200: mediaSchema },
       },
     },
-    async (request) => uploadPicture(ctx, request.member.id, await receiveFile(request)),
+    (request) => uploadPicture(ctx, request.member.id, () => receiveFile(request)),
   );
 
   app.get(

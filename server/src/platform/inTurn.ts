@@ -1,11 +1,11 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
-/** Makes work with the same key run one piece at a time, within this process. */
-export function createTurns() {
+/** Makes work with the same key take turns, `atOnce` pieces at a time, within this process. */
+export function createTurns(atOnce = 1) {
   const queues = new Map<string, { limit: LimitFunction; waiting: number }>();
 
   return async <Result>(key: string, work: () => Promise<Result>): Promise<Result> => {
-    const queue = queues.get(key) ?? { limit: pLimit(1), waiting: 0 };
+    const queue = queues.get(key) ?? { limit: pLimit(atOnce), waiting: 0 };
     queues.set(key, queue);
     queue.waiting += 1;
     try {

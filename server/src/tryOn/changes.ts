@@ -25,12 +25,12 @@ export async function adjustFit(ctx: Context, ownerId: string, id: string, fit: 
 
 /** Deleting one that has not finished cancels it, with a refund. */
 export async function deleteTryOn(ctx: Context, ownerId: string, id: string): Promise<void> {
-  const { pieces } = await getTryOn(ctx, ownerId, id);
+  await getTryOn(ctx, ownerId, id);
   const [deleted] = await inTransaction(ctx, async (ctx) => {
     await failTryOn(ctx, id, 'not_found');
     for (const feature of ctx.features) await feature.onDeleteContent?.(ctx, [id]);
     return ctx.db.delete(tryOns).where(isOwn(ownerId, id)).returning();
   });
-  const { resultUrl, garmentPhotoUrl } = found(deleted);
-  await discardPictures(ctx, [resultUrl, garmentPhotoUrl, ...pieces.map(({ imageUrl }) => imageUrl)]);
+  // The garment's photo is left to the sweep: it may still be picked in the app for another try.
+  await discardPictures(ctx, [found(deleted).resultUrl]);
 }

@@ -131,6 +131,15 @@ describe('a try-on', () => {
     expect((await accountOf(ann)).credits).toBe(credits);
   });
 
+  it('knows when its piece has been added to the closet', async () => {
+    const { id, pieces } = await tryOnToEnd(ann, fromPhoto(shirt));
+    const item = (await ann.post('/items', (await ann.post('/items/analyse', { url: shirt })).body)).body;
+    expect([pieces[0].itemId, (await ann.get(`/tryons/${id}`)).body.pieces[0].itemId]).toEqual([
+      null,
+      item.id,
+    ]);
+  });
+
   it('wears a closet outfit, lists what it left out, and outlives the items', async () => {
     async function addItem(type, fields = {}) {
       const url = await ann.upload(await garmentPhoto(type));

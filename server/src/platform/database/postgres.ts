@@ -2,10 +2,12 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { databaseCause } from '../errors.ts';
 import { OperatorError } from '../operatorError.ts';
 import { MIGRATIONS } from './migrations.ts';
 import type { Database, Db, Listener } from './types.ts';
 
+const DEADLOCK = '40P01';
 const RECONNECT_MILLISECONDS = 500;
 
 async function migrateAlone(settings: pg.ClientConfig): Promise<void> {
@@ -48,15 +50,22 @@ async function keepListening(settings: pg.ClientConfig, channel: string, listene
   };
 }
 
-/** drizzle's own transactions never give back a connection that breaks at BEGIN, which would drain the pool. */
 function onPool(pool: pg.Pool): Db {
   const db = drizzle({ client: pool, casing: 'snake_case' });
-  db.transaction = async (work, settings) => {
+
+  // drizzle's own transactions never give back a connection that breaks at BEGIN, which would drain the pool.
+  const attempt: typeof db.transaction = async (work, settings) => {
     const client = await pool.connect();
     return drizzle({ client, casing: 'snake_case' })
       .transaction(work, settings)
       .finally(() => client.release());
   };
+  // Deleting an account locks rows in no set order. PostgreSQL ends a deadlock by undoing one side, which goes again.
+  db.transaction = (work, settings) =>
+    attempt(work, settings).catch((error: unknown) => {
+      if (databaseCause(error).code !== DEADLOCK) throw error;
+      return attempt(work, settings);
+    });
   return db;
 }
 

@@ -1,14 +1,10 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { pathToFileURL } from 'node:url';
 import pLimit from 'p-limit';
 import { TRY_ON_TIME_LIMIT_SECONDS } from '#contract';
 import { Refusal, type Engine, type EngineOptions } from '#engine';
 import { AppError } from '../errors.ts';
 import type { Answer, Call } from './protocol.ts';
-
-const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 export type EngineProcess = Engine & {
   /** The same engine, with calls that are given up, by killing the process if need be, once `signal` aborts. */
@@ -19,8 +15,8 @@ export type EngineProcess = Engine & {
 };
 
 function spawn(options: EngineOptions): ChildProcess {
-  return fork(new URL('child.ts', import.meta.url), [JSON.stringify(options)], {
-    execArgv: ['--import', TYPESCRIPT_LOADER],
+  return fork(new URL('childEntry.js', import.meta.url), [JSON.stringify(options)], {
+    execArgv: [],
     serialization: 'advanced',
   });
 }

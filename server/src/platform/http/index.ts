@@ -8,6 +8,7 @@ import type { Context } from '../context.ts';
 import { AppError } from '../errors.ts';
 import { enforceAccess, type Authenticate } from './access.ts';
 import { drainOnClose } from './closing.ts';
+import { acceptEmptyBodies } from './emptyBodies.ts';
 import { answerError, BODY_LIMIT_KILOBYTES } from './errorHandler.ts';
 import { describeApi } from './openApi.ts';
 import { limitRequests } from './rateLimits.ts';
@@ -63,6 +64,7 @@ export async function createHttp(ctx: Context, authenticate: Authenticate): Prom
   });
 
   drainOnClose(app);
+  acceptEmptyBodies(app);
   await protect(app);
   await acceptSockets(app, ctx);
   enforceAccess(app, authenticate);
