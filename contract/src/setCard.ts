@@ -41,7 +41,7 @@ export const CARD_PICTURE_ASPECTS: Record<CardPicture, number> = { cover: 1.8, a
 const fraction = z.number().min(0).max(1);
 
 /** A part of a picture, in fractions of its width and height. */
-const cropRegionSchema = z.object({
+export const cropRegionSchema = z.object({
   left: fraction,
   top: fraction,
   width: fraction.positive(),

@@ -38,10 +38,13 @@ const onShare = ({ share }) => ({ params: { token: share.url.split('/').at(-1) }
 const crop = ({ garmentUrl }) => body({ url: garmentUrl, region: { ...WHOLE, width: 0.5 } });
 const onNewRoom = async ({ owner, guest }) => id(await roomOf([owner, guest]));
 
-async function onInviteToOwner({ owner, guest }) {
+/** The other member tries to decline it, which must leave it for the owner to accept. */
+async function onInviteToOwner({ owner, guest, other }) {
   await makeBuddies(owner, guest);
   await guest.post('/rooms', { name: 'Invited', buddyIds: [owner.id] });
-  return id((await owner.get('/rooms/invites')).body.items[0]);
+  const [invite] = (await owner.get('/rooms/invites')).body.items;
+  await other.delete(`/rooms/invites/${invite.id}`);
+  return id(invite);
 }
 
 /** Every route of the server, with a request that concerns the owner's things. */
@@ -160,7 +163,7 @@ export const RULES = {
   'GET /rooms/invites': signedIn(),
   'GET /rooms/invites/socket': { ...signedIn(), isSocket: true },
   'POST /rooms/invites/:id/accept': ownerOnly(onInviteToOwner),
-  // The id is a room's, so each caller declines only an invite of their own.
+  // Declining succeeds when there is nothing to decline.
   'DELETE /rooms/invites/:id': signedIn(onInviteToOwner),
   'POST /rooms/:id/invites': ownerOnly(async ({ owner, guest }) => {
     await makeBuddies(owner, guest);
