@@ -28,15 +28,15 @@ export type Hem = {
   designed: number[];
 };
 
-/** The hem's own edge is blurred with the floor. */
-const EDGE_INSET = 2;
+/** The hem's own edge is blurred with the floor, by this share of the cloth's width. */
+const EDGE_INSET = 0.012;
 
 export function traceHem(cloth: Cloth, straightHem: Point[], headings: Point[], reach: number): Hem {
   const ends = medianFilter(
     straightHem.map((at, column) => clothEnd(cloth, at, headings[column], reach)),
     1,
   );
-  const found = blurSeries(ends, 0.7).map((end) => end - EDGE_INSET);
+  const found = blurSeries(ends, 0.7).map((end) => end - EDGE_INSET * cloth.width);
   const mirrored = found.map((end, column) => {
     const twin = found[found.length - 1 - column];
     return lerp(Math.min(end, twin), Math.max(end, twin), 0.75);

@@ -36,8 +36,9 @@ const ROWS = 56;
 const FLAT_TO_ROUND = 0.68;
 /** In body units. */
 const SHORTEST = 0.17;
+const CUFF = 0.12;
 const CUFF_SAG = 0.028;
-const RIPPLE = 0.009;
+const RIPPLE = 0.011;
 const WORN_TOLERANCE = 0.022;
 
 function reachOf(body: Figure, arm: Arm, sleeve: Sleeve, zoom: number): number {
@@ -66,8 +67,9 @@ export function cutSleeve(
     const own = flat[sleeve.reach === 'upperArm' ? flat.length - 1 : row] * zoom * FLAT_TO_ROUND;
     // The cap lies on the shoulder, so slack only shows further down.
     const slack = smoothstep(0, 0.35 * body.unit, travelled);
-    const snug = radius + ease * lerp(0.35, 0.6, slack);
-    return lerp(snug, clamp(own, snug, snug * roomiest), slack);
+    const toCuff = sleeve.reach === 'wrist' ? smoothstep(0, CUFF * body.unit, reach - travelled) : 1;
+    const snug = radius + ease * lerp(0.35, 0.6, slack * toCuff);
+    return lerp(snug, clamp(own, snug, snug * roomiest), slack * lerp(0.55, 1, toCuff));
   });
   const smooth = smoothSeries(radii, 1.5);
   return {

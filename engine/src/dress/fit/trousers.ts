@@ -46,7 +46,7 @@ const AVERAGE_HALF_HIPS = 0.33;
 const PAST_ANKLE = 0.05;
 const WAIST_DIP = 0.025;
 const HEM_SAG = 0.03;
-const RIPPLE = 0.008;
+const RIPPLE = 0.011;
 const THIGH_GAP = 0.014;
 const WORN_TOLERANCE = 0.03;
 const LENGTH_PER_STEP = 0.09;
@@ -60,7 +60,7 @@ type Cut = { zoom: number; ease: number; waistLevel: number; widthScale: number 
 
 function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit: Fit): number {
   const crotch = (LEVEL.crotch - LEVEL.hips) * body.torsoLength;
-  const own = crotch + lineLength(garment.legs[limb.side].inner.slice(CROTCH_ROW)) * zoom;
+  const own = crotch + mean(garment.legs.map(({ inner }) => lineLength(inner.slice(CROTCH_ROW)))) * zoom;
   const [knee, ankle] = [jointDistance(limb), limbLength(limb)];
   const natural = {
     thigh: clamp(own, crotch + 0.12 * body.unit, knee),

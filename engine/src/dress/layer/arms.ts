@@ -44,6 +44,7 @@ export function layerArm(
   const [armpit, cuff] = [BELOW_ARMPIT * body.unit, reach - CUFF_OVERLAP * body.unit];
   const bare = cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, reach ? armpit : 0.75 * armpit, FADE);
   canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.8, shadowOnly: outside(under(skin)) });
+  canvas.restore(body.foreground.hands[arm.side]);
   for (const { patch } of sleeves) {
     canvas.paint(patch, {
       only: visible,
@@ -58,16 +59,12 @@ export function layerArm(
   }
 }
 
-/** Whatever the photo shows of a hand stays in front, except under its own cuff. */
+/** Whatever the photo shows of a hand stays in front, except by its own cuff, which shades it. */
 export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSleeve[]): void {
-  const wrist = inside(limbTube(arm, 0.7 * limbLength(arm), limbLength(arm) + 0.05 * body.unit, 2));
-  const cuffs = sleeves.map(({ patch }) => outside(allOf(under(patch), wrist)));
-  const beyondWrist = limbBeyond(body, arm, limbLength(arm) + 0.04 * body.unit, FADE);
-  canvas.restore(body.foreground.hands[arm.side], {
-    only: cuffs.length ? allOf(cuffs[0], ...cuffs.slice(1)) : undefined,
-    shadow: 0.35,
-    shadowOnly: beyondWrist,
-  });
+  const hasCuff = sleeves.some(({ reach }) => reach > 0.9 * limbLength(arm));
+  const hand = body.foreground.hands[arm.side];
+  const beyondWrist = limbBeyond(body, arm, limbLength(arm) + 0.06 * body.unit, FADE);
+  canvas.restore(hand, { only: hasCuff ? beyondWrist : undefined, shadow: 0.55, shadowOnly: allOf(beyondWrist, outside(under(hand))) });
 }
 
 /** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */

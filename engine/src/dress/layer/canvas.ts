@@ -24,8 +24,9 @@ export class Canvas {
 
   constructor(private readonly body: Body) {
     this.pixels = { width: body.width, height: body.height, channels: 3, data: new Uint8Array(body.pixels) };
-    this.figure = new Uint8Array(body.labels.length);
-    for (let index = 0; index < this.figure.length; index++) if (body.labels[index]) this.figure[index] = 255;
+    const { labels } = body;
+    const figure = (this.figure = new Uint8Array(labels.length));
+    for (let index = 0; index < figure.length; index++) if (labels[index]) figure[index] = 255;
   }
 
   /** Lays the scene over what is taken off. */
@@ -90,25 +91,19 @@ export class Canvas {
     }
   }
 
-  private blend(box: Box, alpha: Plane, source: ColorPatch, channels: 3 | 4, figure: number): void {
+  private blend(box: Box, { data: shares }: Plane, source: ColorPatch, channels: 3 | 4, figure: number): void {
     const { data, width } = this.pixels;
+    const [colors, figures] = [source.data, this.figure];
     for (let y = box.top, index = 0; y < box.top + box.height; y++) {
       let from = ((y - source.top) * source.width + box.left - source.left) * channels;
-      for (let x = 0, pixel = y * width + box.left; x < box.width; x++, index++, pixel++, from += channels) {
-        const share = alpha.data[index];
-        if (share < FAINTEST) continue;
-        if (share > 1 - FAINTEST) {
-          data[pixel * 3] = source.data[from];
-          data[pixel * 3 + 1] = source.data[from + 1];
-          data[pixel * 3 + 2] = source.data[from + 2];
-          this.figure[pixel] = figure;
-          continue;
-        }
-        for (let channel = 0; channel < 3; channel++) {
-          data[pixel * 3 + channel] +=
-            (source.data[from + channel] - data[pixel * 3 + channel]) * share + 0.5;
-        }
-        this.figure[pixel] += (figure - this.figure[pixel]) * share + 0.5;
+      for (let pixel = y * width + box.left, end = pixel + box.width; pixel < end; pixel++, from += channels) {
+        const share = (shares[index++] * 256 + 0.5) | 0;
+        if (share <= 0) continue;
+        const byte = pixel * 3;
+        data[byte] += ((colors[from] - data[byte]) * share + 128) >> 8;
+        data[byte + 1] += ((colors[from + 1] - data[byte + 1]) * share + 128) >> 8;
+        data[byte + 2] += ((colors[from + 2] - data[byte + 2]) * share + 128) >> 8;
+        figures[pixel] += ((figure - figures[pixel]) * share + 128) >> 8;
       }
     }
   }

@@ -10,7 +10,7 @@ export type Stencil = (box: Box) => Plane;
 /** The patch's last channel, its coverage, over any box. */
 export function alphaOf(patch: ColorPatch | MaskPatch, box: Box = patch): Plane {
   const plane = newPlane(box);
-  const channels = channelsOf(patch);
+  const [channels, bytes, shares] = [channelsOf(patch), patch.data, plane.data];
   const [left, right] = [
     Math.max(box.left, patch.left),
     Math.min(box.left + box.width, patch.left + patch.width),
@@ -22,12 +22,12 @@ export function alphaOf(patch: ColorPatch | MaskPatch, box: Box = patch): Plane 
   ) {
     let from = ((y - patch.top) * patch.width + left - patch.left + 1) * channels - 1;
     let to = (y - box.top) * box.width + left - box.left;
-    for (let x = left; x < right; x++, from += channels) plane.data[to++] = patch.data[from] / 255;
+    for (let x = left; x < right; x++, from += channels) shares[to++] = bytes[from] * (1 / 255);
   }
   return plane;
 }
 
-const channelsOf = ({ width, height, data }: Patch): number => data.length / (width * height);
+const channelsOf = ({ width, height, data }: Patch): number => (data.length === width * height ? 1 : 4);
 
 export const inside =
   (outline: readonly Point[]): Stencil =>

@@ -53,7 +53,15 @@ function drawTriangle({ fields, footprints }: Surface, box: Box, id: number, cor
   }
 }
 
-/** `borrowed` says how far the old clothes' creases apply at a vertex. */
+let scratch = new Float32Array(0);
+
+/** The largest allocation of a try-on by far; made anew for each part, it keeps the garbage collector busy. */
+function clearedFields(length: number): Float32Array {
+  if (scratch.length < length) scratch = new Float32Array(length);
+  return scratch.subarray(0, length).fill(0);
+}
+
+/** The surface is valid until the next call. `borrowed` says how far the old clothes' creases apply at a vertex. */
 export function rasterise(mesh: Mesh, box: Box, borrowed: (vertex: Vertex) => number): Surface {
   const corners = mesh.map((row) =>
     row.map((vertex) => ({
@@ -63,7 +71,7 @@ export function rasterise(mesh: Mesh, box: Box, borrowed: (vertex: Vertex) => nu
     })),
   );
   const surface = {
-    fields: new Float32Array(box.width * box.height * FIELDS),
+    fields: clearedFields(box.width * box.height * FIELDS),
     footprints: new Float32Array(mesh.length * mesh[0].length * 2 * 4),
   };
   let id = 0;

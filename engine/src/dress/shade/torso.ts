@@ -5,7 +5,7 @@ import type { ProfileRow } from '../fit/profile.ts';
 import { fluteAt, fluteDepth } from './flutes.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 import { donorAt } from './atlas.ts';
-import { foldShading, type Fold } from './folds.ts';
+import { foldShading, foldsShading, type Fold } from './folds.ts';
 
 const MAP = { width: 112, height: 144 };
 const UNDERARM_SHADOW = 0.25;
@@ -19,9 +19,9 @@ const TOP_LIGHT = {
 /** The trunk's usual half width in torso lengths, which makes folds keep their angles. */
 const HALF_WIDTH = 0.32;
 
-/** Cloth is pulled from the armpits and stacks up where it meets the hips. Rows are [from, to, width, depth]. */
-function tensionFolds(hem: number): Fold[] {
-  const rows = [
+/** Cloth is pulled from the armpits, and stacks up where it meets the hips. */
+const tensionFolds = (hem: number) =>
+  foldsShading([
     [-0.31, 0.3, -0.19, 0.06, 0.011, 0.26],
     [0.31, 0.29, 0.2, 0.08, 0.011, 0.22],
     [-0.33, 0.3, -0.12, 0.62, 0.02, 0.2],
@@ -30,15 +30,7 @@ function tensionFolds(hem: number): Fold[] {
     [-0.35, hem - 0.34, -0.02, hem - 0.17, 0.018, 0.24],
     [0.35, hem - 0.26, -0.1, hem - 0.1, 0.015, 0.24],
     [-0.35, hem - 0.19, -0.08, hem - 0.1, 0.011, 0.2],
-  ];
-  return rows.map(([fromX, fromY, toX, toY, width, depth]) => ({
-    from: point(fromX, fromY),
-    to: point(toX, toY),
-    width,
-    depth,
-    bow: 0.06,
-  }));
-}
+  ]);
 
 /** `span` is the levels at which `along` is 0 and 1. */
 export function shadeTorso(
@@ -61,13 +53,12 @@ export function shadeTorso(
       : 0;
   });
   const donor = thick ? atlas.thickTorso : atlas.thinTorso;
-  const folds = tensionFolds(lastCrease).map(foldShading);
+  const folds = tensionFolds(lastCrease);
   const creases = shadingMap(MAP, (across, along) => {
     const level = lerp(...span, along);
     const gain = smoothstep(0.08, 0.25, level) * smoothstep(lastCrease + 0.1, lastCrease - 0.1, level);
-    let depth = CREASE_GAIN * gain * donorAt(donor, 0.82 * across * litSide, (0.92 * level) / lastCrease);
-    for (const fold of folds) depth += fold(across * litSide * HALF_WIDTH, level);
-    return relief * depth;
+    const borrowed = CREASE_GAIN * gain * donorAt(donor, 0.82 * across * litSide, (0.92 * level) / lastCrease);
+    return relief * (borrowed + folds(across * litSide * HALF_WIDTH, level));
   });
   const shading = shadingMap(MAP, (across, along, index) => {
     const level = lerp(...span, along);
