@@ -6,13 +6,11 @@ import {
   bothSides,
   clamp,
   distance,
-  dot,
   indexOfValue,
   interpolate,
   lerp,
   linspace,
   midpoint,
-  mix,
   move,
   point,
   smoothstep,
@@ -26,7 +24,7 @@ import {
 import { levelNearShoulders, rowAt } from './anatomy.ts';
 import { turn, wrap } from './drape.ts';
 import type { ProfileRow } from './profile.ts';
-import { onShoulder, type Shoulder } from './shoulder.ts';
+import { type Shoulder } from './shoulder.ts';
 import type { UpperSize } from './size.ts';
 import { neckPins } from './neck.ts';
 

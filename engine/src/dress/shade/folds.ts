@@ -1,4 +1,4 @@
-import { smoothstep, subtract, magnitude, unit, type Point } from '../../geometry/index.ts';
+import { magnitude, point, smoothstep, subtract, unit, type Point } from '../../geometry/index.ts';
 
 /** A single fold that fades out towards both ends. */
 type Fold = { from: Point; to: Point; width: number; depth: number };

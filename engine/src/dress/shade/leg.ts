@@ -3,7 +3,7 @@ import { SIDE_SIGN, interpolate, lerp, smoothstep, type Pair } from '../../geome
 import { LEVEL, jointDistance, limbLength } from '../fit/anatomy.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 import { donorAt, JOINT } from './atlas.ts';
-import { stackingAt } from '../../body/folds.ts';
+import { stackingAt } from './folds.ts';
 
 const MAP = { width: 56, height: 256 };
 const CREASE_GAIN = 0.21;
@@ -25,8 +25,13 @@ export function shadeLeg(
   const creases = shadingMap(MAP, (across, along) => {
     const travelled = lerp(...span, along);
     const gain = smoothstep(0, 0.12 * body.unit, travelled);
-    const borrowed = donorAt(donor[limb.side], 0.05 + 0.72 * across, interpolate(travelled, bones, [0, JOINT, 1]));
-    const stacked = span[1] > bones[2] ? stackingAt(across, (travelled - span[1]) / (HEM_RADIUS * body.unit)) : 0;
+    const borrowed = donorAt(
+      donor[limb.side],
+      0.05 + 0.72 * across,
+      interpolate(travelled, bones, [0, JOINT, 1]),
+    );
+    const stacked =
+      span[1] > bones[2] ? stackingAt(across, (travelled - span[1]) / (HEM_RADIUS * body.unit)) : 0;
     return relief * (CREASE_GAIN * gain * borrowed + stacked);
   });
   const shading = shadingMap(MAP, (across, along, index) => {

@@ -4,7 +4,7 @@ import { jointDistance, limbBend, limbLength, sectionAt } from '../fit/anatomy.t
 import { SLEEVE_CAP } from '../fit/size.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 import { donorAt, JOINT } from './atlas.ts';
-import { stackingAt } from '../../body/folds.ts';
+import { stackingAt } from './folds.ts';
 
 const MAP = { width: 40, height: 192 };
 const CREASE_GAIN = 0.24;
@@ -26,7 +26,8 @@ export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, ligh
     const onArm = interpolate(travelled, bones, [0, JOINT, 1]);
     const gain = smoothstep(0, 0.35 * body.unit, travelled) * (1 + 0.5 * bend * bump(onArm, JOINT, 0.2));
     const borrowed = donorAt(arm.side ? atlas.rightSleeve : atlas.leftSleeve, 0.2 + 0.62 * across, onArm);
-    const stacked = reach > bones[1] ? stackingAt(across, (travelled - reach) / (CUFF_RADIUS * body.unit) + 0.5) : 0;
+    const stacked =
+      reach > bones[1] ? stackingAt(across, (travelled - reach) / (CUFF_RADIUS * body.unit) + 0.5) : 0;
     return relief * (CREASE_GAIN * gain * borrowed + stacked);
   });
   const shading = shadingMap(MAP, (across, along, index) => {

@@ -1,11 +1,11 @@
 import type { Figure } from '../../body/types.ts';
-import { interpolate, lerp, point, smoothstep, type Pair } from '../../geometry/index.ts';
+import { interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, rowAt } from '../fit/anatomy.ts';
 import type { ProfileRow } from '../fit/profile.ts';
 import { fluteAt, fluteDepth } from './flutes.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 import { donorAt } from './atlas.ts';
-import { foldShading, foldsShading, type Fold } from './folds.ts';
+import { foldsShading } from './folds.ts';
 
 const MAP = { width: 112, height: 144 };
 const UNDERARM_SHADOW = 0.25;
@@ -57,7 +57,8 @@ export function shadeTorso(
   const creases = shadingMap(MAP, (across, along) => {
     const level = lerp(...span, along);
     const gain = smoothstep(0.08, 0.25, level) * smoothstep(lastCrease + 0.1, lastCrease - 0.1, level);
-    const borrowed = CREASE_GAIN * gain * donorAt(donor, 0.82 * across * litSide, (0.92 * level) / lastCrease);
+    const borrowed =
+      CREASE_GAIN * gain * donorAt(donor, 0.82 * across * litSide, (0.92 * level) / lastCrease);
     return relief * (borrowed + folds(across * litSide * HALF_WIDTH, level));
   });
   const shading = shadingMap(MAP, (across, along, index) => {
