@@ -13,7 +13,7 @@ import { Screen } from '../components/common/Screen';
 import { useMe } from '../hooks/useMe';
 import { roomKeys, useJoinRoom, useRooms } from '../hooks/useRooms';
 import { api } from '../services/api';
-import { codeText, errorText } from '../services/errors';
+import { errorText } from '../services/errors';
 import { space } from '../styles/theme';
 
 type Props = StaticScreenProps<{ code: string }>;
@@ -54,14 +54,15 @@ export function InviteScreen({ route }: Props) {
         </EmptyState>
       );
     }
-    if (inviterId === me.id) return <EmptyState icon="card-giftcard" title={codeText('self_referral')} />;
+    if (inviterId === me.id)
+      return <EmptyState icon="card-giftcard" title={t('self_referral', { ns: 'errors' })} />;
 
     const bonus = t('invite.bonusPaid', { credits: REFERRAL_CREDITS });
     return (
       <EmptyState
         icon="card-giftcard"
         title={t('invite.referred', { name })}
-        message={me.referredBy === inviterId ? bonus : codeText('referral_for_new_members')}
+        message={me.referredBy === inviterId ? bonus : t('referral_for_new_members', { ns: 'errors' })}
         action={{ label: t('common:actions.done'), onPress: () => navigation.goBack() }}
       >
         <Button

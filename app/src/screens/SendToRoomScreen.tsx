@@ -13,7 +13,6 @@ import { RoomRow } from '../components/rooms/RoomRow';
 import { useAddToCanvas, useRooms } from '../hooks/useRooms';
 import type { TrayKind } from '../hooks/useTrayEntries';
 import { newId } from '../services/api';
-import { codeText } from '../services/errors';
 import { space } from '../styles/theme';
 
 /** `roomId` arrives from Create Room, and sends at once. */
@@ -60,7 +59,7 @@ export function SendToRoomScreen({ route }: Props) {
           label={t('send.note')}
           value={text}
           onChangeText={setText}
-          error={isTooLong ? codeText('message_too_long', { max: TEXT_LIMITS.message }) : undefined}
+          error={isTooLong ? t('message_too_long', { ns: 'errors', max: TEXT_LIMITS.message }) : undefined}
         />
       </View>
       <PagedGrid

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { idSchema, type Room, type RoomSnapshot } from '#contract';
 import { BackHeader } from '../components/common/BackHeader';
 import { EmptyState } from '../components/common/EmptyState';
@@ -9,7 +10,6 @@ import { RoomView } from '../components/rooms/RoomView';
 import { useIsOnline } from '../contexts/ConnectionContext';
 import { useLiveRoom } from '../hooks/useLiveRoom';
 import { useRooms } from '../hooks/useRooms';
-import { codeText } from '../services/errors';
 
 type Props = StaticScreenProps<{ roomId: string }>;
 
@@ -26,6 +26,7 @@ const outlineOf = (room: Room): RoomSnapshot => ({
 
 export function StyleRoomScreen({ route }: Props) {
   const { roomId } = route.params;
+  const { t } = useTranslation('errors');
   const live = useLiveRoom(roomId);
   const isOffline = !useIsOnline() || live.connection === 'offline';
   const rooms = useRooms();
@@ -34,7 +35,7 @@ export function StyleRoomScreen({ route }: Props) {
   if (live.connection === 'ended' || !idSchema.safeParse(roomId).success) {
     return (
       <Screen header={<BackHeader />}>
-        <EmptyState icon="lock-outline" title={codeText('room_unavailable')} />
+        <EmptyState icon="lock-outline" title={t('room_unavailable')} />
       </Screen>
     );
   }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Composer } from 'react-native-gifted-chat';
 import { fitsLimit, TEXT_LIMITS } from '#contract';
-import { codeText } from '../../services/errors';
 import { colors, fonts, radius, space, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -28,7 +27,7 @@ export function ChatComposer({ enabled, onSend }: Props) {
     <View style={styles.composer}>
       {isTooLong && (
         <AppText variant="caption" color="danger" role="alert">
-          {codeText('message_too_long', { max: TEXT_LIMITS.message })}
+          {t('message_too_long', { ns: 'errors', max: TEXT_LIMITS.message })}
         </AppText>
       )}
       <View style={styles.row}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ROOM_MAX_MEMBERS, type Room } from '#contract';
 import { useInviteBuddies } from '../../hooks/useRooms';
 import { useShareRoomLink } from '../../hooks/useShareRoomLink';
-import { codeText, errorText } from '../../services/errors';
+import { errorText } from '../../services/errors';
 import { showToast } from '../../services/notices';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -33,7 +33,7 @@ export function InviteSheet({ room, visible, onClose }: Props) {
   return (
     <Sheet visible={visible} onClose={onClose} title={t('invite.title')}>
       {room.members.length >= ROOM_MAX_MEMBERS ? (
-        <Notice message={codeText('room_full')} />
+        <Notice message={t('room_full', { ns: 'errors' })} />
       ) : (
         <>
           <OptionRow icon="link" title={t('invite.shareLink')} onPress={() => shareRoom(room)} />

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import type { CanvasEvent, RoomClient, RoomSnapshot, RoomState } from '#contract';
@@ -37,6 +38,7 @@ async function shareCanvas(canvas: View): Promise<void> {
 }
 
 export function RoomView({ client, content, connection, outbox, refusal }: Props) {
+  const { t } = useTranslation('errors');
   const { room, objects } = content;
   const canvas = useRef<View>(null);
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
@@ -85,7 +87,7 @@ export function RoomView({ client, content, connection, outbox, refusal }: Props
         <CanvasTools roomId={room.id} canvas={canvas} hidden={!editable || isTyping} />
         {!isOpen && (
           <View style={styles.margins}>
-            <Notice tone="info" message={codeText('room_closed')} />
+            <Notice tone="info" message={t('room_closed')} />
           </View>
         )}
         {isOpen && refusal && (
