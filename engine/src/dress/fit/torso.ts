@@ -126,7 +126,7 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
       cloth: garment.torso,
       mesh: withMargin(mesh, MARGIN * body.unit),
       outline: [...yoke.outline, ...lower],
-      trim: [...yoke.trim, ...lower],
+      trim: yoke.trim && [...yoke.trim, ...lower],
       gap: layout.open ? frontGap(mesh) : undefined,
       shading,
       creases,

@@ -1,7 +1,7 @@
 import type { Fit } from '#contract';
 import type { Figure } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
-import { bothSides, interpolate, type Pair, type Point } from '../../geometry/index.ts';
+import { bothSides, interpolate, mix, type Pair, type Point } from '../../geometry/index.ts';
 import type { Part } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { sectionAt } from './anatomy.ts';
@@ -25,6 +25,10 @@ export type FittedUpper = {
 
 /** In body units. */
 const EASE = { top: 0.018, dress: 0.012, outer: 0.036 };
+
+/** The back of a collar spans the opening, no higher than its ends. */
+const behindNeck = (neckline: Point[]): Point[] =>
+  neckline.map((at, index) => mix(at, neckline[neckline.length - 1 - index], -0.04));
 
 export function fitUpper(
   body: Figure,
@@ -65,6 +69,7 @@ export function fitUpper(
       ...part,
       cloth: garment.neck.back,
       outline: [],
+      trim: behindNeck(neckline),
       gap: undefined,
       borrowsFrom: [],
     },

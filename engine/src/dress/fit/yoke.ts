@@ -1,13 +1,24 @@
 import type { Figure } from '../../body/types.ts';
 import type { NeckStyle, UpperGarment } from '../../garment/types.ts';
-import { SIDE_SIGN, bothSides, midpoint, mix, move, type Pair, type Point } from '../../geometry/index.ts';
+import {
+  SIDE_SIGN,
+  bothSides,
+  cubicBezier,
+  dot,
+  midpoint,
+  mix,
+  move,
+  subtract,
+  type Pair,
+  type Point,
+} from '../../geometry/index.ts';
 import { fromNeckAxis, onShoulder, type Shoulder } from './shoulder.ts';
 
 /** From the left armpit over the shoulders to the right one. See `Part` for the two kinds of outline. */
-export type Yoke = { outline: Point[]; trim: Point[] };
+export type Yoke = { outline: Point[]; trim?: Point[] };
 
 /** In body units: how far beside the opening a collar or hood may rise above the shoulder. */
-const COLLAR_ROOM: Partial<Record<NeckStyle, number>> = { collar: 0.07, roll: 0.05, hood: 0.14 };
+const COLLAR_ROOM: Partial<Record<NeckStyle, number>> = { collar: 0.06, roll: 0.04, hood: 0.13 };
 /** The yoke runs on under a sleeve, so that no crack opens along the armhole. */
 const ARMHOLE_ROOM = { sleeved: 0.015, sleeveless: 0.012 };
 const OVERHEAD = 0.4;
@@ -40,12 +51,29 @@ export function outlineYoke(
     return [...left, ...middle(left[left.length - 1], right[right.length - 1]), ...right.reverse()];
   };
 
-  const collar = across(room, (left, right) => [overhead(left), overhead(right)]);
+  /** A collar or hood swells from the shoulder and comes down to the neck at the opening's end. */
+  const swell = (foot: Point, end: Point): Point[] => {
+    const rise = Math.max(0, dot(subtract(end, foot), up));
+    return cubicBezier(
+      [foot, move(mix(foot, end, 0.12), up, 0.75 * rise), move(mix(end, foot, 0.3), up, 0.4 * rise), end],
+      10,
+    );
+  };
+  const closed = (clearance: number) =>
+    across(clearance, (left, right) => [
+      ...swell(left, ends[0]),
+      ...neckline,
+      ...swell(right, ends[1]).reverse(),
+    ]);
+  const collar = across(room, (left, right) => [...swell(left, ends[0]), ...swell(right, ends[1]).reverse()]);
   if (garment.sleeves) {
-    const outline = across(room ? room / 2 : 0.012, () => neckline);
-    return { outline, trim: room ? collar : outline };
+    if (!room) return { outline: across(0.012, () => neckline) };
+    return { outline: closed(0.6 * room), trim: collar };
   }
   // Without sleeves the cut-out draws straps and armholes, and a deep neckline has to stay open.
   const dip = move(neckline[neckline.length >> 1], up, -0.05 * body.unit);
-  return { outline: dip.y > midpoint(...armpits).y ? [dip] : [], trim: collar };
+  return {
+    outline: dip.y > midpoint(...armpits).y ? [dip] : [],
+    trim: room ? collar : across(0, (left, right) => [overhead(left), overhead(right)]),
+  };
 }

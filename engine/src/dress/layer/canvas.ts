@@ -42,14 +42,15 @@ export class Canvas {
   /** The shadow that something standing on the ground casts on it. */
   shadeGround(patch: ColorPatch): void {
     const { around, darkness } = shadowOf(this.body, patch, alphaOf(patch));
-    const black = { ...around, data: new Uint8Array(darkness.data.length * 4) };
-    this.blend(
+    this.darken(
       around,
       planeOf(around, (index, _, y) => darkness.data[index] * smoothstep(0.3, 0.7, y / around.height)),
-      black,
-      4,
-      0,
     );
+  }
+
+  /** Takes a share of the light from each pixel of `box`. */
+  darken(box: Box, shares: Plane): void {
+    this.blend(box, shares, { ...box, data: new Uint8Array(shares.data.length * 4) }, 4, 255);
   }
 
   /** Brings the photo's own pixels to the front. */
@@ -91,12 +92,22 @@ export class Canvas {
     }
   }
 
-  private blend(box: Box, { data: shares }: Plane, source: ColorPatch, channels: 3 | 4, figure: number): void {
+  private blend(
+    box: Box,
+    { data: shares }: Plane,
+    source: ColorPatch,
+    channels: 3 | 4,
+    figure: number,
+  ): void {
     const { data, width } = this.pixels;
     const [colors, figures] = [source.data, this.figure];
     for (let y = box.top, index = 0; y < box.top + box.height; y++) {
       let from = ((y - source.top) * source.width + box.left - source.left) * channels;
-      for (let pixel = y * width + box.left, end = pixel + box.width; pixel < end; pixel++, from += channels) {
+      for (
+        let pixel = y * width + box.left, end = pixel + box.width;
+        pixel < end;
+        pixel++, from += channels
+      ) {
         const share = (shares[index++] * 256 + 0.5) | 0;
         if (share <= 0) continue;
         const byte = pixel * 3;

@@ -1,5 +1,5 @@
-import { type Body } from '../../body/types.ts';
-import { midpoint, move, type Point } from '../../geometry/index.ts';
+import { Label, type Body } from '../../body/types.ts';
+import { boxAround, midpoint, move, padBox, type Point } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import { fitBaseLayer } from '../fit/baseLayer.ts';
 import type { FittedOutfit } from '../fit/index.ts';
@@ -7,13 +7,15 @@ import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import type { Canvas } from './canvas.ts';
-import { anyOf, inside } from './patch.ts';
-import { limbBeyond, trunkOutline } from './zones.ts';
+import { allOf, anyOf, fadingInside, inside, labelled, outside, under } from './patch.ts';
+import { between, limbBeyond, trunkOutline } from './zones.ts';
 import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
 import { wornHemLevel } from '../fit/worn.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
 const BACK_DIM = -0.2;
+/** `reach` is in body units. */
+const OPENING_SHADE = { reach: 0.045, depth: 0.3 };
 const BASE_LAYER_HEM = 0.86;
 
 /** Under sleeves, skin shows only through the neck's opening. */
@@ -33,12 +35,27 @@ function neckZone(body: Body): Point[] {
   ];
 }
 
+/** Skin darkens as it goes down into the opening. */
+function shadeNeckOpening(canvas: Canvas, body: Body, neckline: Point[]): void {
+  const box = padBox(boxAround(neckline), OPENING_SHADE.reach * body.unit, body);
+  const ends = [neckline[neckline.length - 1], neckline[0]].flatMap((end, index) => {
+    const beside = move(end, body.torso[0].across, (index ? -1 : 1) * body.unit);
+    return index
+      ? [move(beside, body.neck.up, body.unit), beside]
+      : [beside, move(beside, body.neck.up, body.unit)];
+  });
+  const lit = fadingInside([...neckline, ...ends], 0.4 * OPENING_SHADE.reach * body.unit);
+  const { data } = allOf(outside(lit), under(body.bare.trunk))(box);
+  canvas.darken(box, { ...box, data: data.map((share) => OPENING_SHADE.depth * share) });
+}
+
 /** Everything behind the clothes' fronts: collars' backs, neck, chest and upper arms. */
 export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): void {
   for (const { back } of uppers.toReversed()) if (back) canvas.paint(renderPart(body, back, BACK_DIM));
   const hasSleeves = uppers.some(({ sleeves }) => sleeves);
   const zone = hasSleeves ? neckZone(body) : trunkOutline(body, -1, LEVEL.chest + 0.1, 3);
   canvas.paint(body.bare.trunk, { only: inside(zone) });
+  if (uppers[0].sleeves) shadeNeckOpening(canvas, body, uppers[0].neckline);
   for (const arm of body.arms) {
     const reach = Math.max(0, ...uppers.map(({ sleeves }) => sleeves?.[arm.side].reach ?? 0));
     if (reach > 2 * ARMPIT_DISTANCE * body.unit) continue;
@@ -59,5 +76,8 @@ export function layerBase(canvas: Canvas, body: Body, { top }: FittedOutfit, lig
 export function layerWornTop(canvas: Canvas, body: Body, outer: FittedUpper): void {
   const hem = Math.max(outer.hemLevel - 0.06, BASE_LAYER_HEM);
   const front = inside(trunkOutline(body, -0.25, Math.max(hem, wornHemLevel(body)), 0.6));
-  canvas.paint(body.outfit.inner, { only: anyOf(front, inside(trunkOutline(body, LEVEL.chest, hem, 1.1))) });
+  // The collar of a coat that was taken off does not stay around the neck.
+  const collarless = anyOf(labelled(body, [Label.top, Label.dress]), between(body, -0.04, 2));
+  const sides = inside(trunkOutline(body, LEVEL.chest, hem, 1.1));
+  canvas.paint(body.outfit.inner, { only: allOf(anyOf(front, sides), collarless) });
 }
