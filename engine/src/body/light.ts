@@ -5,7 +5,7 @@ import { Label, ROWS_PER_TORSO, type Figure, type Light } from './types.ts';
 import { labelsOf } from './view.ts';
 
 const SAMPLES = 20_000;
-const WHITE_RANGE = [0.45, 0.86] as const;
+const WHITE = { least: 0.45, most: 0.86, mostOverBrightest: 1.6 };
 const DARKEST_BLACK = 0.02;
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
 const TINT_SHARE = 0.3;
@@ -27,14 +27,7 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
   const levels = colors.map((color) => lumaOf(...color));
   const onPerson = levels.filter((_, at) => figure.labels[indexes[at]] !== Label.background);
   return {
-    white: clamp(
-      1.02 *
-        quantile(
-          colors.map((color) => Math.max(...color)),
-          0.98,
-        ),
-      ...WHITE_RANGE,
-    ),
+    white: whiteOf(colors),
     black: Math.min(quantile(onPerson, 0.005) || 0, DARKEST_BLACK),
     tint: tintOf(colors, levels),
     side: sideLight(photo, figure),
@@ -43,6 +36,15 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
       indexes.filter((index) => SKIN.includes(figure.labels[index])),
     ),
   };
+}
+
+/** The brightest things in view. When none of them is white, white is taken to be brighter, but a dim photo stays dim. */
+function whiteOf(colors: Triple[]): number {
+  const brightest = quantile(
+    colors.map((color) => Math.max(...color)),
+    0.98,
+  );
+  return clamp(brightest, Math.min(WHITE.least, WHITE.mostOverBrightest * brightest), WHITE.most);
 }
 
 function tintOf(colors: Triple[], levels: number[]): Triple {

@@ -165,7 +165,7 @@ export type Outfit = {
   /** What a new top and what new bottoms replace: clothes and bare limbs, with a margin. */
   upperArea: MaskPatch;
   lowerArea: MaskPatch;
-  /** Everything worn above the waist, as photographed. */
+  /** Everything worn above the waist, and the arms, as photographed. */
   upper: ColorPatch;
   /** The bottoms, continued up to the waist wherever something hid them. */
   lower: ColorPatch;

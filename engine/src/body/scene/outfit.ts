@@ -1,4 +1,12 @@
-import { indexOfValue, move, point, type Pair, type Point } from '../../geometry/index.ts';
+import {
+  bothSides,
+  indexOfValue,
+  move,
+  point,
+  SIDE_SIGN,
+  type Pair,
+  type Point,
+} from '../../geometry/index.ts';
 import {
   area,
   crop,
@@ -67,16 +75,20 @@ export function splitOutfit(view: View, figure: Figure, head: Mask, scraps: Mask
       head,
     ),
     lowerArea: replacedArea(view, union(lower, lowerScraps), withLabels(labels, ...LEGS), head),
-    upper: nearMask(view, upper, 3, (near, part) => colorPatch(near, near.picture, soften(part, 0.1))),
+    upper: nearMask(view, union(upper, withLabels(labels, ...ARMS)), 3, (near, part) =>
+      colorPatch(near, near.picture, soften(part, 0.1)),
+    ),
     lower: continueCloth(view, lower, hiddenBottoms(view, figure, lower), 'up'),
     inner: innerTop(view, figure, upper),
   };
 }
 
+const flanksOf = ({ centre, across, halfWidth }: TorsoRow, margin: number): Pair<Point> =>
+  bothSides((side) => move(centre, across, SIDE_SIGN[side] * (halfWidth + margin)));
+
 function band(view: View, rows: TorsoRow[], margin: number): Mask {
-  const flank = (sign: number): Point[] =>
-    rows.map(({ centre, across, halfWidth }) => move(centre, across, sign * (halfWidth + margin)));
-  return shapeIn(view, [...flank(-1), ...flank(1).reverse()]);
+  const [left, right] = bothSides((side) => rows.map((row) => flanksOf(row, margin)[side]));
+  return shapeIn(view, [...left, ...right.reverse()]);
 }
 
 const tubes = (view: View, [left, right]: Pair<Limb>, margin: number): Mask =>
@@ -174,7 +186,7 @@ function innerTop(person: View, { torso, shoulders }: Figure, wholeUpper: Mask):
   ]);
   const wholeTrunk = union(
     band(person, torso.slice(0, HIPS + 1), 0),
-    shapeIn(person, [...left, torso[4].centre, ...right.reverse()]),
+    shapeIn(person, [...left, ...flanksOf(torso[1], 0), ...right.reverse()]),
   );
   const box = boundsAround(wholeTrunk, 3);
   const [view, trunk] = [narrow(person, box), crop(wholeTrunk, box)];
