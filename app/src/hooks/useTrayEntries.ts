@@ -3,6 +3,7 @@ import type { CanvasObject } from '#contract';
 import { useItems } from './useItems';
 import { useOutfits } from './useOutfits';
 import { useTryOns } from './useTryOns';
+import { useWardrobeNames } from './useWardrobeNames';
 
 export const TRAY_KINDS = ['outfit', 'tryon', 'item'] as const;
 export type TrayKind = (typeof TRAY_KINDS)[number];
@@ -15,7 +16,8 @@ export type TrayEntry = Pictured & { refType: TrayKind; refId: string; name: str
 
 /** What the member can put on a canvas. */
 export function useTrayEntries(refType: TrayKind) {
-  const { t, i18n } = useTranslation(['rooms', 'wardrobe']);
+  const { t, i18n } = useTranslation('rooms');
+  const { pieceName } = useWardrobeNames();
   const lists = {
     outfit: useOutfits(),
     tryon: useTryOns(),
@@ -35,7 +37,7 @@ export function useTrayEntries(refType: TrayKind) {
     item: () =>
       lists.item.items.map((item) => ({
         refId: item.id,
-        name: t(`wardrobe:category.${item.category}`),
+        name: pieceName(item),
         photoUrl: null,
         pieces: [item],
       })),

@@ -27,7 +27,7 @@ type Props = {
 
 export function CanvasPiece(props: Props) {
   const { object, label, votes, canvas, layer, selected, editable, setback, onSelect, onMove } = props;
-  const { t } = useTranslation('rooms');
+  const { t } = useTranslation('tryOn');
   const { frame, move, resize } = usePlacementGestures({
     object,
     canvas,
@@ -56,7 +56,7 @@ export function CanvasPiece(props: Props) {
             allowFontScaling={false}
             style={styles.aiLabel}
           >
-            {t('room.aiLabel')}
+            {t('look.aiLabel')}
           </AppText>
         )}
         {selected && <View style={styles.outline} />}
