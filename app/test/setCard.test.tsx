@@ -113,7 +113,7 @@ it('shows the stats and the news, and refreshes on a long pull but not on a shor
   await pull(40);
   expect(get).not.toHaveBeenCalled();
   await pull(200);
-  expect(get.mock.calls.map(([url]) => url)).toEqual(['/setcards/mia', '/setcards/mia/posts']);
+  expect(get.mock.calls.map(([url]) => url)).toEqual(['/me', '/setcards/mia', '/setcards/mia/posts']);
   expect(felt).toHaveBeenCalledTimes(1);
 });
 

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { useServer } from './support/index.ts';
 import { makeBuddies } from './support/rooms.ts';
@@ -137,6 +139,10 @@ describe('reports', () => {
     const listing = await command('reports');
     expect(listing).toContain(`post by @${ann.user.handle}, reported by @${ben.user.handle}`);
     expect(listing).toContain(String.raw`"Buy\nnow \u001b[2J\u{9b}\u{202e}"`);
+
+    const file = join(server.ctx.config.DATA_DIR, 'reported.png');
+    await command('report-picture', await firstOpenId(), file);
+    expect(await sharp(file).metadata()).toMatchObject({ format: 'png', width: 600 });
 
     expect(await command('resolve-report', await firstOpenId(), 'remove')).toContain('Reports closed: 2');
     expect((await ben.get(`/posts/${post.id}`)).status).toBe(404);

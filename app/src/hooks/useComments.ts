@@ -74,7 +74,7 @@ export function useDeleteComment(postId: string) {
   const cache = useCommentCache(postId);
   return useMutation({
     mutationFn: (id: string) => api.delete(`/comments/${id}`),
-    onSuccess: (_answer, id) => cache.edit((comments) => comments.filter((comment) => comment.id !== id), -1),
+    onMutate: (id) => cache.edit((comments) => comments.filter((comment) => comment.id !== id), -1),
     onSettled: cache.refresh,
   });
 }

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Gallery, Member, Post, PostDetail, PostRequest } from '#contract';
 import { api, idempotent, newId } from '../services/api';
@@ -7,18 +8,47 @@ import { errorStatus } from '../services/errors';
 import { showToast } from '../services/notices';
 import { socialKeys } from '../services/socialKeys';
 import { dropPost, editPost, placePost } from './postCache';
-import { usePaged } from './usePaged';
-import { useRefetchOnFocus } from './useRefetchOnFocus';
+import { usePaged, type Pages } from './usePaged';
 import { cardPath } from './useSetCard';
 
 export const postPath = (id: string) => `/posts/${encodeURIComponent(id)}`;
 
+// A refetch asks for every loaded page again, one after another.
+const MOST_PAGES_REFETCHED = 2;
+
 export function useGallery(handle: string, gallery: Gallery) {
-  const posts = usePaged<Post>(socialKeys.gallery(handle, gallery), `${cardPath(handle)}/posts`, {
+  const client = useQueryClient();
+  const { items, query } = usePaged<Post>(socialKeys.gallery(handle, gallery), `${cardPath(handle)}/posts`, {
     params: { gallery },
   });
-  useRefetchOnFocus(posts.query.refetch);
-  return posts;
+
+  const trim = useCallback(
+    () =>
+      void client.setQueryData<Pages<Post>>(socialKeys.gallery(handle, gallery), (data) =>
+        data && data.pages.length > 1
+          ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+          : undefined,
+      ),
+    [client, handle, gallery],
+  );
+  // A gallery that is left starts at its top next time.
+  useEffect(() => trim, [trim]);
+
+  // Not for someone who comes back from a post far down the gallery.
+  useFocusEffect(
+    useCallback(() => {
+      const queryKey = socialKeys.gallery(handle, gallery);
+      const pages = client.getQueryData<Pages<Post>>(queryKey)?.pages.length ?? 0;
+      if (pages <= MOST_PAGES_REFETCHED) void client.refetchQueries({ queryKey }, { cancelRefetch: false });
+    }, [client, handle, gallery]),
+  );
+
+  function refresh() {
+    trim();
+    return query.refetch();
+  }
+
+  return { items, query, refresh };
 }
 
 export const useHighlights = (handle: string) =>

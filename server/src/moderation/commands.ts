@@ -1,5 +1,6 @@
-import { idSchema } from '#contract';
+import { isAbsolute } from 'node:path';
 import sharp from 'sharp';
+import { idSchema } from '#contract';
 import { membersById } from '../accounts/members.ts';
 import { readPicture } from '../media/pictures.ts';
 import type { Context } from '../platform/context.ts';
@@ -29,7 +30,7 @@ async function listReports(ctx: Context): Promise<string> {
     `${report.id}  ${report.createdAt.toISOString()}  ${report.reason}`,
     `  ${report.target} by ${handle(report.authorId)}, reported by ${handle(report.reporterId)}`,
     ...(report.text ? [`  ${quote(report.text)}`] : []),
-    ...(report.pictureUrl ? [`  picture: tryon-styling report-picture ${report.id} FILE.jpg`] : []),
+    ...(report.pictureUrl ? [`  picture: tryon-styling report-picture ${report.id} /path/to/file.jpg`] : []),
   ]);
   if (reports.length === MOST_LISTED) lines.push(`These are the oldest ${MOST_LISTED}.`);
   return lines.join('\n');
@@ -42,6 +43,8 @@ async function requireReport(ctx: Context, id: string): Promise<Report> {
 }
 
 async function savePictureOf(ctx: Context, id: string, file: string): Promise<string> {
+  // The command may be carried out by the running server, whose working directory is not the operator's.
+  if (!isAbsolute(file)) throw new OperatorError('Give the file as an absolute path.');
   const { pictureUrl } = await requireReport(ctx, id);
   if (!pictureUrl) throw new OperatorError('This report has no picture.');
   await sharp(await readPicture(ctx, pictureUrl))

@@ -63,7 +63,11 @@ export function PostPicture({ post, room, onDoubleTap }: Props) {
         />
         {post.gallery === 'tryon' && <PhotoTag text={t('tryOn:look.aiLabel')} style={styles.tag} />}
         <Animated.View style={[styles.heart, blooming]}>
-          <Icon name="favorite" size={HEART_SIZE} color="accent" />
+          {/* The light edge sets it off from clothes of any colour. */}
+          <Icon name="favorite" size={HEART_SIZE} color="page" />
+          <View style={styles.core}>
+            <Icon name="favorite" size={HEART_SIZE - 14} color="danger" />
+          </View>
         </Animated.View>
       </View>
     </GestureDetector>
@@ -73,5 +77,6 @@ export function PostPicture({ post, room, onDoubleTap }: Props) {
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.tile },
   tag: { top: space.sm, right: space.sm },
+  core: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   heart: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 });

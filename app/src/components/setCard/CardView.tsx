@@ -35,6 +35,8 @@ type Props = {
 
 const PostGrid = Animated.createAnimatedComponent(FlashList<Post>);
 
+// Most visits never scroll, so until one does, pictures are fetched for barely more than the screen.
+const FIRST_DRAW_DISTANCE = 40;
 const MARGIN = space.lg - space.xs;
 
 /** One scrolling page for a card, whoever looks at it: cover, identity, tabs that stay in reach, and the grid. */
@@ -44,8 +46,9 @@ export function CardView(props: Props) {
   const isOnline = useIsOnline();
   const primePost = usePrimePost();
   const { coverHeight, barHeight } = useCardLayout();
-  const { items, query } = useGallery(card.user.handle, gallery);
-  const scroll = useCardScroll(() => Promise.all([onRefresh(), query.refetch()]));
+  const { items, query, refresh } = useGallery(card.user.handle, gallery);
+  // Offline, a refetch would wait for the connection, with the dial turning all the while.
+  const scroll = useCardScroll(() => Promise.all(isOnline ? [onRefresh(), refresh()] : []));
   const { offset, pull } = scroll;
   const grid = useRef<FlashListRef<Post>>(null);
   useScrollToTop(grid);
@@ -92,6 +95,7 @@ export function CardView(props: Props) {
             ref={grid}
             data={items}
             numColumns={3}
+            drawDistance={isPinned ? undefined : FIRST_DRAW_DISTANCE}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <View style={styles.cell}>

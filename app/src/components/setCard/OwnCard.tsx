@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CARD_PICTURES, type CardPicture, type Gallery, type SetCard, type Stats } from '#contract';
 import { useNews } from '../../hooks/useActivity';
+import { useRefreshCredits } from '../../hooks/usePaidAction';
 import { holdPhoto } from '../../services/heldPhotos';
 import { radius } from '../../styles/theme';
 import type { LocalPhoto } from '../../types/photo';
@@ -30,6 +31,7 @@ type Props = {
 export function OwnCard({ card, onRefresh, leading }: Props) {
   const { t } = useTranslation(['setCard', 'common']);
   const navigation = useNavigation();
+  const refreshCredits = useRefreshCredits();
   const { activity, buddyRequests } = useNews();
   const news = activity + buddyRequests;
   const [chosen, setChosen] = useState<Gallery>();
@@ -40,6 +42,11 @@ export function OwnCard({ card, onRefresh, leading }: Props) {
     visible: sheet === name,
     onClose: () => setSheet((open) => (open === name ? undefined : open)),
   });
+
+  function handleRefresh() {
+    refreshCredits();
+    return onRefresh();
+  }
 
   function handleOpenStat(stat: keyof Stats) {
     if (stat === 'outfits') navigation.navigate('Outfits');
@@ -85,7 +92,7 @@ export function OwnCard({ card, onRefresh, leading }: Props) {
     <>
       <CardView
         card={card}
-        onRefresh={onRefresh}
+        onRefresh={handleRefresh}
         gallery={gallery}
         onSelectGallery={setChosen}
         bar={{
