@@ -15,13 +15,13 @@ export const closetErrors = {
   closet_full: {
     status: 409,
     en: 'A closet holds up to {{limit}} items. Delete one to add another.',
-    de: 'In einen Kleiderschrank passen bis zu {{limit}} Teile. Lösche eins, um ein neues hinzuzufügen.',
+    de: 'In einen Schrank passen bis zu {{limit}} Teile. Lösche eins, um ein neues hinzuzufügen.',
     es: 'En el armario caben hasta {{limit}} prendas. Elimina una para añadir otra.',
     fr: 'Un dressing contient jusqu’à {{limit}} pièces. Supprimes-en une pour en ajouter une autre.',
     it: 'L’armadio contiene fino a {{limit}} capi. Eliminane uno per aggiungerne un altro.',
     nl: 'In een kast passen maximaal {{limit}} items. Verwijder er een om een nieuw toe te voegen.',
-    pt: 'O guarda-roupa comporta até {{limit}} peças. Exclua uma para adicionar outra.',
-    tr: 'Bir dolap en fazla {{limit}} parça alır. Yenisini eklemek için birini sil.',
+    pt: 'O closet comporta até {{limit}} peças. Exclua uma para adicionar outra.',
+    tr: 'Bir gardırop en fazla {{limit}} parça alır. Yenisini eklemek için birini sil.',
   },
   no_label_text: {
     status: 422,
