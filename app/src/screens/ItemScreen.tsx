@@ -11,7 +11,6 @@ import { useIsOnline } from '../contexts/ConnectionContext';
 import { useDeleteItem, useItems, useUpdateItem } from '../hooks/useItems';
 import { useOpenTryOn } from '../hooks/useOpenTryOn';
 import { useWardrobeNames } from '../hooks/useWardrobeNames';
-import { codeText } from '../services/errors';
 import { confirm } from '../services/notices';
 
 export function ItemScreen({
@@ -19,7 +18,7 @@ export function ItemScreen({
     params: { id },
   },
 }: StaticScreenProps<{ id: string }>) {
-  const { t } = useTranslation(['closet', 'common']);
+  const { t } = useTranslation(['closet', 'common', 'errors']);
   const isOnline = useIsOnline();
   const openTryOn = useOpenTryOn();
   const { kindName } = useWardrobeNames();
@@ -34,7 +33,7 @@ export function ItemScreen({
     return (
       <Screen header={<BackHeader />}>
         {isGone ? (
-          <EmptyState icon="search-off" title={codeText('not_found')} />
+          <EmptyState icon="search-off" title={t('errors:not_found')} />
         ) : (
           <QueryFallback query={query} />
         )}

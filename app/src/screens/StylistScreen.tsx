@@ -14,11 +14,10 @@ import { CostNote } from '../components/stylist/CostNote';
 import { SuggestionCard } from '../components/stylist/SuggestionCard';
 import { useItems } from '../hooks/useItems';
 import { usePaidAction } from '../hooks/usePaidAction';
-import { codeText } from '../services/errors';
 import { space } from '../styles/theme';
 
 export function StylistScreen() {
-  const { t } = useTranslation(['closet', 'common']);
+  const { t } = useTranslation(['closet', 'common', 'errors']);
   const navigation = useNavigation();
   const { items, query } = useItems();
   const [occasion, setOccasion] = useState<Occasion>('casual');
@@ -49,7 +48,7 @@ export function StylistScreen() {
         />
         <CostNote action="stylist" />
       </View>
-      {lacksPieces && <Notice tone="info" message={codeText('no_outfit_possible')} action={toCloset} />}
+      {lacksPieces && <Notice tone="info" message={t('errors:no_outfit_possible')} action={toCloset} />}
       {!lacksPieces && !suggestions && (
         <EmptyState icon="style" title={t('stylist.intro')} message={t('stylist.introHint')} />
       )}
