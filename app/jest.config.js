@@ -15,4 +15,5 @@ const project = (platform) => ({
   ),
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+// A booted app leaves react-query's cache timers running, some of them for days.
+module.exports = { forceExit: true, projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -8,12 +8,14 @@ const DOUBLE_TAP_SCALE = 2.5;
 const WHEEL_SPEED = 0.004;
 
 type Camera = { scale: number; x: number; y: number };
-type Size = { width: number; height: number };
+/** `pictureWidth` exceeds `width` where the frame hides the picture's sides. */
+type Size = { width: number; height: number; pictureWidth: number };
 
-function keptInside({ scale, x, y }: Camera, { width, height }: Size): Camera {
+function keptInside({ scale, x, y }: Camera, { width, height, pictureWidth }: Size): Camera {
   'worklet';
-  const reach = (scale - 1) / 2;
-  return { scale, x: clamp(x, -width * reach, width * reach), y: clamp(y, -height * reach, height * reach) };
+  const reachX = (pictureWidth * scale - width) / 2;
+  const reachY = (height * (scale - 1)) / 2;
+  return { scale, x: clamp(x, -reachX, reachX), y: clamp(y, -reachY, reachY) };
 }
 
 /** The point under the fingers stays under them. */
@@ -28,7 +30,7 @@ function zoomedAt(camera: Camera, size: Size, factor: number, pointX: number, po
 
 /** A zoom and position that any number of equally sized frames can share. */
 export function useZoom() {
-  const size = useSharedValue<Size>({ width: 0, height: 0 });
+  const size = useSharedValue<Size>({ width: 0, height: 0, pictureWidth: 0 });
   const camera = useSharedValue<Camera>({ scale: 1, x: 0, y: 0 });
   return { size, camera };
 }
@@ -41,7 +43,7 @@ export const useZoomStyle = ({ camera }: Zoom) =>
   });
 
 /** Pinch, double tap and the mouse wheel for one frame. `moveBy` is for the frame's own drag gesture. */
-export function useZoomGestures({ size, camera }: Zoom) {
+export function useZoomGestures({ size, camera }: Zoom, pictureAspect = 0) {
   const frame = useRef<View>(null);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
@@ -76,8 +78,10 @@ export function useZoomGestures({ size, camera }: Zoom) {
   }, [camera, size]);
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    size.set({ width: layout.width, height: layout.height });
-    camera.set(keptInside(camera.get(), layout));
+    const { width, height } = layout;
+    const next = { width, height, pictureWidth: Math.max(width, height * pictureAspect) };
+    size.set(next);
+    camera.set(keptInside(camera.get(), next));
   }
 
   return { frame, onLayout, moveBy, gesture: Gesture.Simultaneous(pinch, doubleTap) };

@@ -42,7 +42,8 @@ export const createQueryClient = () =>
   });
 
 // A query whose refresh failed still holds what the member last saw.
-const isWorthKeeping = (query: Query) => query.state.data !== undefined && query.meta?.persist !== false;
+const isWorthKeeping = ({ state, meta }: Query) =>
+  state.data !== undefined && meta?.persist !== false && Date.now() - state.dataUpdatedAt < KEPT_MS;
 
 /** One member's server state, kept on the device for reading offline. */
 export function openAccountCache(user: User) {

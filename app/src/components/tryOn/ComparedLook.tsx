@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useWardrobeNames } from '../../hooks/useWardrobeNames';
 import { useTryOn } from '../../hooks/useTryOns';
 import { useZoomGestures, useZoomStyle, type Zoom } from '../../hooks/useZoom';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, PORTRAIT, radius, space } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Picture } from '../common/Picture';
@@ -19,7 +19,8 @@ export function ComparedLook({ id, zoom }: Props) {
   const navigation = useNavigation();
   const { pieceName } = useWardrobeNames();
   const query = useTryOn(id);
-  const { frame, onLayout, moveBy, gesture } = useZoomGestures(zoom);
+  const aspect = query.data?.aspect ?? PORTRAIT;
+  const { frame, onLayout, moveBy, gesture } = useZoomGestures(zoom, aspect);
   const zoomStyle = useZoomStyle(zoom);
   const drag = Gesture.Pan().onChange(({ changeX, changeY }) => moveBy(changeX, changeY));
   const name = query.data?.pieces.map(pieceName).join(', ');
@@ -29,7 +30,7 @@ export function ComparedLook({ id, zoom }: Props) {
       <GestureDetector gesture={Gesture.Simultaneous(gesture, drag)}>
         <View ref={frame} onLayout={onLayout} style={styles.frame}>
           {query.data ? (
-            <Animated.View style={[styles.fill, zoomStyle]}>
+            <Animated.View style={[styles.picture, { aspectRatio: aspect }, zoomStyle]}>
               <Picture
                 url={query.data.resultUrl}
                 thumbhash={query.data.thumbhash}
@@ -57,7 +58,8 @@ export function ComparedLook({ id, zoom }: Props) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: space.sm },
-  // Narrower than the photos: the frame gives up background at the sides to show each figure large.
-  frame: { aspectRatio: 0.42, overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.tile },
+  // Narrower than the photos: the frame gives up background at the sides to show each figure large, and a drag reaches them.
+  frame: { aspectRatio: 0.48, overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.tile },
+  picture: { height: '100%', alignSelf: 'center' },
   fill: { flex: 1 },
 });

@@ -19,12 +19,14 @@ const SWEEP = { duration: 1100, easing: Easing.inOut(Easing.quad) };
 export function WorkingVeil({ text }: Props) {
   const place = useSharedValue(4);
   useEffect(() => place.set(withRepeat(withTiming(96, SWEEP), -1, true)), [place]);
-  const sweep = useAnimatedStyle(() => ({ top: `${place.get()}%` }));
+  const sweep = useAnimatedStyle(() => ({ transform: [{ translateY: `${place.get()}%` }] }));
 
   return (
     <View style={styles.veil}>
       <BlurView intensity={24} tint="light" style={StyleSheet.absoluteFill} />
-      <Animated.View style={[styles.line, sweep]} />
+      <Animated.View style={[StyleSheet.absoluteFill, sweep]}>
+        <View style={styles.line} />
+      </Animated.View>
       {text !== undefined && <PhotoTag busy text={text} style={styles.tag} />}
     </View>
   );
@@ -33,9 +35,6 @@ export function WorkingVeil({ text }: Props) {
 const styles = StyleSheet.create({
   veil: { ...StyleSheet.absoluteFill, alignItems: 'center', pointerEvents: 'none' },
   line: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
     height: 2,
     backgroundColor: colors.accent,
     boxShadow: `0 0 14px 4px ${colors.accent}`,
