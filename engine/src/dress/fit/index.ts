@@ -23,9 +23,9 @@ export type FittedOutfit = {
 };
 
 /** How much of the added relief a garment goes without when its picture is already full of folds. */
-const OWN_FOLDS_SHARE = 0.55;
+const OWN_FOLDS_SHARE = 0.45;
 /** In body units: how far a layer stands off the one below. */
-const LAYER_GAP = { top: 0.006, outer: 0.016 };
+const LAYER_GAP = { top: 0.002, outer: 0.016 };
 const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'coat', 'cardigan'];
 const LOWEST_WAISTBAND = 0.86;
 
@@ -48,7 +48,9 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
 
   const waistLevel = bottom?.waistLevel ?? clamp(wornWaistLevel(body), LEVEL.waist, LOWEST_WAISTBAND);
   const tuckedAt = fit.tucked && outfit.top?.layer === 'top' ? waistLevel : undefined;
+  const seenFrom = newLegs || wearsDress(body) ? undefined : wornWaistLevel(body);
   const underTop: Underneath = {
+    seenFrom,
     halfWidthAt: (level) => (tuckedAt ? 0 : bottomWidth(level) + LAYER_GAP.top * body.unit),
     tuckedAt,
   };
@@ -56,6 +58,7 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
     outfit.top && fitUpper(body, outfit.top, { ...fit, open: false }, underTop, lightingOf(outfit.top));
 
   const underOuter: Underneath = {
+    seenFrom: top ? top.hemLevel : seenFrom,
     halfWidthAt: (level) =>
       Math.max(bottomWidth(level), top?.halfWidthAt(level) ?? 0) + LAYER_GAP.outer * body.unit,
   };

@@ -26,6 +26,8 @@ export type ProfileRow = {
 export type Underneath = {
   /** The half width of the layers below, in pixels; 0 where there are none. */
   halfWidthAt(level: number): number;
+  /** The level from which the bottoms that stay are real pixels, and not made up. */
+  seenFrom?: number;
   /** The waistband's level, when the garment is tucked in. */
   tuckedAt?: number;
 };

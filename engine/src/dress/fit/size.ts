@@ -26,9 +26,12 @@ const AVERAGE_BODY_HALF_CHEST = 0.3;
 /** From the shoulder's tip over the top of the arm, which the arm's own length leaves out. */
 export const SLEEVE_CAP = 0.08;
 /** Sleeveless garments are cut closer, and their armholes are narrower than the chest. */
-const SLEEVELESS_CHEST = 0.86;
+const SLEEVELESS_CHEST = 0.93;
 const LENGTH_PER_STEP = { top: 0.08, outer: 0.08, dress: 0.17 };
 const EASE_PER_STEP = 0.014;
+/** In levels. A length is only a guess, so a hem drops this far if that hides made-up cloth; a cropped one stays. */
+const LENGTH_LEEWAY = 0.08;
+const CROPPED = 0.8;
 const SHORTEST = { top: 0.62, outer: 0.62, dress: 1.42 };
 
 /** The gap between body and cloth, in pixels. */
@@ -55,7 +58,7 @@ function ownLength(body: Figure, garment: UpperGarment, height: number): number 
   return Math.sqrt(byChest * (height / sleeve.length) * Math.max(arm, 1.05));
 }
 
-export function sizeUpper(body: Figure, garment: UpperGarment, fit: Fit): UpperSize {
+export function sizeUpper(body: Figure, garment: UpperGarment, fit: Fit, seenFrom = 0): UpperSize {
   const [side] = garment.sides;
   const height = side[side.length - 1].y - midpoint(...garment.neck.sides).y;
   const own = ownLength(body, garment, height);
@@ -66,7 +69,8 @@ export function sizeUpper(body: Figure, garment: UpperGarment, fit: Fit): UpperS
 
   const neckLevel = levelNearShoulders(body, midpoint(body.shoulders[0].neck, body.shoulders[1].neck));
   const ankleLevel = levelAtHeight(body, Math.min(...body.feet.map(({ ankle }) => ankle.y)));
-  const natural = clamp(neckLevel + length / body.torsoLength, SHORTEST[garment.layer], ankleLevel);
+  const guessed = clamp(neckLevel + length / body.torsoLength, SHORTEST[garment.layer], ankleLevel);
+  const natural = guessed + (guessed > CROPPED ? clamp(seenFrom + 0.02 - guessed, 0, LENGTH_LEEWAY) : 0);
   const wanted = natural + fit.length * LENGTH_PER_STEP[garment.layer];
   return {
     zoom: ((natural - neckLevel) * body.torsoLength) / height,

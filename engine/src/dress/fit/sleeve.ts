@@ -1,8 +1,9 @@
 import type { Fit } from '#contract';
 import { Label, type Arm, type Figure } from '../../body/types.ts';
-import type { Sleeve } from '../../garment/types.ts';
+import { type Sleeve, type UpperGarment } from '../../garment/types.ts';
 import {
   clamp,
+  distance,
   dot,
   interpolate,
   lerp,
@@ -24,7 +25,6 @@ import { shadeSleeve } from '../shade/sleeve.ts';
 import { jointDistance, limbLength, sectionAt } from './anatomy.ts';
 import { followWorn } from './drape.ts';
 import { CAP_END, type Shoulder } from './shoulder.ts';
-import { SLEEVE_CAP } from './size.ts';
 import { halfWidths, placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
 import { ARMPIT_DISTANCE } from './armpit.ts';
 
@@ -35,15 +35,21 @@ const ROWS = 56;
 /** A flat sleeve's half width, as the radius of the tube that it opens into. */
 const FLAT_TO_ROUND = 0.68;
 /** In body units. */
-const SHORTEST = 0.17;
+const SHORTEST = 0.19;
+const TIP_ABOVE_JOINT = 0.035;
+const MOST_DROP = 0.1;
 const CUFF = 0.12;
 const CUFF_SAG = 0.028;
 const RIPPLE = 0.011;
 const WORN_TOLERANCE = 0.022;
 
-function reachOf(body: Figure, arm: Arm, sleeve: Sleeve, zoom: number): number {
+function reachOf(body: Figure, arm: Arm, garment: UpperGarment, sleeve: Sleeve, zoom: number): number {
   if (sleeve.reach === 'wrist') return limbLength(arm) - 0.01 * body.unit;
-  const own = sleeve.length * zoom - SLEEVE_CAP * body.unit;
+  // A shoulder seam that is wider than the wearer drops down the arm, and takes the sleeve with it.
+  const spare =
+    distance(...garment.shoulders) * zoom -
+    distance(body.shoulders[0].tip, body.shoulders[1].tip) / Math.max(0.6, Math.cos(body.yaw));
+  const own = sleeve.length * zoom + clamp(spare / 2, 0, MOST_DROP * body.unit) - TIP_ABOVE_JOINT * body.unit;
   const elbow = jointDistance(arm);
   return sleeve.reach === 'upperArm'
     ? clamp(own, SHORTEST * body.unit, 0.88 * elbow)
@@ -53,12 +59,11 @@ function reachOf(body: Figure, arm: Arm, sleeve: Sleeve, zoom: number): number {
 export function cutSleeve(
   body: Figure,
   arm: Arm,
+  garment: UpperGarment,
   sleeve: Sleeve,
-  zoom: number,
-  ease: number,
-  fit: Fit,
+  { zoom, ease, fit }: { zoom: number; ease: number; fit: Fit },
 ): SleeveCut {
-  const reach = reachOf(body, arm, sleeve, zoom);
+  const reach = reachOf(body, arm, garment, sleeve, zoom);
   const flat = halfWidths([sleeve.outer, sleeve.inner]);
   const stops = linspace(0, reach, flat.length);
   const roomiest = 1.28 + 0.08 * fit.ease;
@@ -68,7 +73,7 @@ export function cutSleeve(
     // The cap lies on the shoulder, so slack only shows further down.
     const slack = smoothstep(0, 0.35 * body.unit, travelled);
     const toCuff = sleeve.reach === 'wrist' ? smoothstep(0, CUFF * body.unit, reach - travelled) : 1;
-    const snug = radius + ease * lerp(0.35, 0.6, slack * toCuff);
+    const snug = radius + ease * lerp(0.35, sleeve.reach === 'upperArm' ? 0.9 : 0.6, slack * toCuff);
     return lerp(snug, clamp(own, snug, snug * roomiest), slack * lerp(0.55, 1, toCuff));
   });
   const smooth = smoothSeries(radii, 1.5);

@@ -37,13 +37,16 @@ export function fitUpper(
   underneath: Underneath,
   lighting: Lighting,
 ): FittedUpper {
-  const size = sizeUpper(body, garment, fit);
+  const size = sizeUpper(body, garment, fit, underneath.seenFrom);
   const { tuckedAt } = underneath;
   if (tuckedAt) size.hemLevel = Math.max(size.hemLevel, tuckedAt + 0.12);
   const ease = easeFor(body, fit, EASE[garment.layer]);
   const { sleeves } = garment;
   const cuts =
-    sleeves && bothSides((side) => cutSleeve(body, body.arms[side], sleeves[side], size.zoom, ease, fit));
+    sleeves &&
+    bothSides((side) =>
+      cutSleeve(body, body.arms[side], garment, sleeves[side], { zoom: size.zoom, ease, fit }),
+    );
   const shoulders = bothSides((side) =>
     roundShoulder(
       body,

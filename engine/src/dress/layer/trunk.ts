@@ -76,8 +76,8 @@ export function layerBase(canvas: Canvas, body: Body, { top }: FittedOutfit, lig
 export function layerWornTop(canvas: Canvas, body: Body, outer: FittedUpper): void {
   const hem = Math.max(outer.hemLevel - 0.06, BASE_LAYER_HEM);
   const front = inside(trunkOutline(body, -0.25, Math.max(hem, wornHemLevel(body)), 0.6));
-  // The collar of a coat that was taken off does not stay around the neck.
-  const collarless = anyOf(labelled(body, [Label.top, Label.dress]), between(body, -0.04, 2));
+  // Of a coat that was taken off, neither collar nor hem is left showing.
+  const collarless = anyOf(labelled(body, [Label.top, Label.dress]), between(body, -0.04, hem));
   const sides = inside(trunkOutline(body, LEVEL.chest, hem, 1.1));
   canvas.paint(body.outfit.inner, { only: allOf(anyOf(front, sides), collarless) });
 }

@@ -2,7 +2,7 @@ import type { Light } from '../../body/types.ts';
 import { linearOf, srgbOf } from '../../image/index.ts';
 
 /** Even black cloth shines a little, which is all that shows its creases. */
-const SHEEN = 0.004;
+const SHEEN = 0.0018;
 /** Above this, whites roll off instead of clipping. */
 const KNEE = 0.78;
 /** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
@@ -28,7 +28,7 @@ const exposureOf = ({ white }: Light): number => 1.06 * white ** 0.8;
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
-  const floor = (0.7 * light.black + SHEEN) * brightness * brightness * brightness;
+  const floor = (0.5 * light.black + SHEEN) * brightness * brightness * brightness;
   const lit = reflected * brightness * exposureOf(light) * light.tint[channel] + floor;
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);

@@ -9,11 +9,12 @@ import { foldsShading } from './folds.ts';
 
 const MAP = { width: 112, height: 144 };
 const UNDERARM_SHADOW = 0.25;
-const CREASE_GAIN = 0.13;
+const FOLD_GAIN = 1.3;
+const CREASE_GAIN = 0.15;
 /** Light from above, by level: bright on the shoulders and the top of the chest, dimmer below it. */
 const TOP_LIGHT = {
   levels: [-0.2, 0.05, 0.25, 0.5, 0.8, 1.1, 3],
-  values: [0.14, 0.1, 0.08, -0.08, -0.05, -0.04, -0.14],
+  values: [0.16, 0.12, 0.12, -0.11, -0.02, -0.1, -0.14],
 };
 
 /** The trunk's usual half width in torso lengths, which makes folds keep their angles. */
@@ -59,7 +60,7 @@ export function shadeTorso(
     const gain = smoothstep(0.08, 0.25, level) * smoothstep(lastCrease + 0.1, lastCrease - 0.1, level);
     const borrowed =
       CREASE_GAIN * gain * donorAt(donor, 0.82 * across * litSide, (0.92 * level) / lastCrease);
-    return relief * (borrowed + folds(across * litSide * HALF_WIDTH, level));
+    return relief * (borrowed + FOLD_GAIN * folds(across * litSide * HALF_WIDTH, level));
   });
   const shading = shadingMap(MAP, (across, along, index) => {
     const level = lerp(...span, along);
