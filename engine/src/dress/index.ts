@@ -7,17 +7,31 @@ import type { Look } from '../types.ts';
 import { fitOutfit, type FittedOutfit } from './fit/index.ts';
 import { Canvas } from './layer/canvas.ts';
 import { layerOutfit } from './layer/index.ts';
-import { sortOutfit } from './outfit.ts';
+import { sortOutfit, type Outfit } from './outfit.ts';
 
 export { loadCreaseAtlas } from './shade/atlas.ts';
 import { placeAccessories } from './accessories/index.ts';
 import { type CreaseAtlas } from './shade/atlas.ts';
+import { type Part } from './part.ts';
 
 function outlinesOf({ bottom, top, outer }: FittedOutfit) {
   const uppers = [top, outer].flatMap((upper) =>
     upper ? [upper.torso, ...(upper.sleeves ?? []).map(({ part }) => part)] : [],
   );
   return [...(bottom?.parts ?? []), ...uppers].map(({ outline = [] }) => [...outline, outline[0]]);
+}
+
+/** Pieces of which nothing shows under closed outerwear. */
+function coveredPieces(outfit: Outfit, { top, bottom, outer }: FittedOutfit): Garment[] {
+  if (!outer || outer.torso.gap) return [];
+  const lowestOf = (parts: Part[]) =>
+    Math.max(...parts.flatMap(({ outline = [] }) => outline.map(({ y }) => y)));
+  const hem = lowestOf([outer.torso]);
+  const showsTop = !outer.sleeves || ['collar', 'v', 'wide'].includes(outfit.outer?.neck.style ?? '');
+  return [
+    ...(outfit.top && top && !showsTop && lowestOf([top.torso]) < hem ? [outfit.top] : []),
+    ...(outfit.bottom && bottom && lowestOf(bottom.parts) < hem ? [outfit.bottom] : []),
+  ];
 }
 
 /** Puts the garments on the body. Refuses when none of them can be worn in this photo. */
@@ -35,6 +49,12 @@ export async function dressBody(
 
   const canvas = new Canvas(body);
   const fitted = fitOutfit(body, outfit, fit, atlas);
+  skipped.push(
+    ...coveredPieces(outfit, fitted).map((garment) => ({
+      index: garments.indexOf(garment),
+      reason: 'covered' as const,
+    })),
+  );
   await stages('fit', () => ({ pixels: canvas.pixels, lines: outlinesOf(fitted) }));
   layerOutfit(canvas, body, fitted, accessories.placed, {
     atlas,

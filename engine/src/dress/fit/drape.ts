@@ -1,4 +1,5 @@
-import { blurSeries, lerp, smoothstep } from '../../geometry/index.ts';
+import { SIDE_SIGN, blurSeries, lerp, point, smoothstep } from '../../geometry/index.ts';
+import { ROWS_PER_TORSO, type Figure } from '../../body/types.ts';
 
 /** Cloth bridges hollows: from one row to the next its width shrinks by `mostPerRow` at most. */
 export function hang(widths: readonly number[], mostPerRow: number): number[] {
@@ -37,3 +38,23 @@ export const turn = (across: number, yaw: number): number =>
 
 /** How far a hem has dropped, as a share of its sag: it is the front half of an ellipse. */
 export const hemCurve = (across: number): number => Math.sqrt(1 - 0.9 * Math.min(1, across * across)) - 0.7;
+
+/** In pixels for each pixel down: how fast a skirt can close in under a knee that pushes it out. */
+const SKIRT_TAPER = 0.07;
+
+/** The figure as a skirt or a coat meets it: below the hips each side falls straight from whatever sticks out. */
+export function underSkirt(body: Figure): Figure {
+  const legs = body.torso.slice(ROWS_PER_TORSO);
+  const [left, right] = SIDE_SIGN.map((sign) =>
+    hang(
+      legs.map(({ centre, halfWidth }) => sign * centre.x + halfWidth),
+      (SKIRT_TAPER * body.torsoLength) / ROWS_PER_TORSO,
+    ),
+  );
+  const hanging = legs.map(({ centre, across }, row) => ({
+    centre: point((right[row] - left[row]) / 2, centre.y),
+    across,
+    halfWidth: (right[row] + left[row]) / 2,
+  }));
+  return { ...body, torso: [...body.torso.slice(0, ROWS_PER_TORSO), ...hanging] };
+}

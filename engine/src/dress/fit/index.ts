@@ -11,6 +11,7 @@ import { fitTrousers, type FittedLower } from './trousers.ts';
 import { fitUpper, type FittedUpper } from './upper.ts';
 import { wearsDress, wornBottomsWidth, wornHemLevel, wornWaistLevel } from './worn.ts';
 import { type CreaseAtlas } from '../shade/atlas.ts';
+import { underSkirt } from './drape.ts';
 
 export type FittedOutfit = {
   bottom?: FittedLower;
@@ -36,13 +37,14 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
     relief: 1 - OWN_FOLDS_SHARE * folds,
     thick: THICK_TYPES.includes(type),
   });
+  const draped = underSkirt(body);
   const newLegs = Boolean(outfit.bottom) || outfit.top?.layer === 'dress';
 
   // New bottoms rise to meet a top that stays.
   const highestNeeded = outfit.top ? Infinity : wearsDress(body) ? LEVEL.waist : wornHemLevel(body) - 0.04;
   const bottom =
     outfit.bottom?.kind === 'skirt'
-      ? fitSkirt(body, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom))
+      ? fitSkirt(draped, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom))
       : outfit.bottom && fitTrousers(body, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom));
   const bottomWidth = bottom?.halfWidthAt ?? (newLegs ? () => 0 : wornBottomsWidth(body));
 
@@ -55,7 +57,7 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
     tuckedAt,
   };
   const top =
-    outfit.top && fitUpper(body, outfit.top, { ...fit, open: false }, underTop, lightingOf(outfit.top));
+    outfit.top && fitUpper(draped, outfit.top, { ...fit, open: false }, underTop, lightingOf(outfit.top));
 
   const underOuter: Underneath = {
     seenFrom: top ? top.hemLevel : seenFrom,
@@ -63,6 +65,7 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
       Math.max(bottomWidth(level), top?.halfWidthAt(level) ?? 0) + LAYER_GAP.outer * body.unit,
   };
   const outerFit = { ...fit, open: fit.open ?? Boolean(top) };
-  const outer = outfit.outer && fitUpper(body, outfit.outer, outerFit, underOuter, lightingOf(outfit.outer));
+  const outer =
+    outfit.outer && fitUpper(draped, outfit.outer, outerFit, underOuter, lightingOf(outfit.outer));
   return { bottom, top, outer, newLegs, tuckedAt };
 }

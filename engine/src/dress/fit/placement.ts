@@ -123,7 +123,7 @@ export function placeTrunk(
 }
 
 /** In body units, by level: how far each front edge of an open garment falls from the middle. */
-const OPEN_GAP = { levels: [-0.2, -0.02, 0.3, 0.9, 2], gaps: [0, 0.05, 0.075, 0.105, 0.14] };
+const OPEN_GAP = { levels: [-0.2, -0.02, 0.3, 0.9, 2], gaps: [0.045, 0.07, 0.085, 0.11, 0.14] };
 
 /** Slides both fronts towards their side seams. */
 export function wornOpen(body: Figure, closed: Placement): Placement {
