@@ -214,3 +214,27 @@ test('a card is shared as a picture, and as a link that survives sign-in', async
   await expect(bens.getByRole('heading', { name: 'Ann' })).toBeVisible();
   await expect(button(bens, 'Add buddy')).toBeVisible();
 });
+
+test('a full card fetches one screen of pictures, pages on, and keeps its tabs in reach', async ({
+  page,
+}) => {
+  const [ann, ben] = await Promise.all([newMember(), newMember()]);
+  for (let number = 1; number <= 33; number++) await postPhoto(ann, `Look ${number}`);
+  const fetched = new Set();
+  page.on('request', (request) => request.url().includes('/media/') && fetched.add(request.url()));
+  await page.setViewportSize({ width: 430, height: 932 });
+  await openAs(page, ben, `/app/u/${ann.user.handle}`);
+
+  await expect(tiles(page).nth(12)).toBeAttached();
+  await expect.poll(() => fetched.size).toBe(9);
+
+  await page.mouse.move(200, 700);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(button(page, 'Look 1, 0 likes')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await expect.poll(() => fetched.size).toBeGreaterThan(20);
+
+  await page.getByRole('tab', { name: 'My Outfits' }).click();
+  await expect(page.getByText('Nothing posted here yet')).toBeInViewport();
+});

@@ -1,13 +1,13 @@
 import { StackActions, useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Gallery, Post, SetCard } from '#contract';
 import { useIsOnline } from '../../contexts/ConnectionContext';
 import { useCardLayout } from '../../hooks/useCardLayout';
 import { useCardScroll } from '../../hooks/useCardScroll';
+import { GALLERY_COLUMNS, useGalleryPlace } from '../../hooks/useGalleryPlace';
 import { useGallery, usePrimePost } from '../../hooks/usePosts';
 import { space } from '../../styles/theme';
 import { ADD_BUTTON_SPACE } from '../closet/AddButton';
@@ -35,8 +35,6 @@ type Props = {
 
 const PostGrid = Animated.createAnimatedComponent(FlashList<Post>);
 
-// Most visits never scroll, so until one does, pictures are fetched for barely more than the screen.
-const FIRST_DRAW_DISTANCE = 40;
 const MARGIN = space.lg - space.xs;
 
 /** One scrolling page for a card, whoever looks at it: cover, identity, tabs that stay in reach, and the grid. */
@@ -53,14 +51,8 @@ export function CardView(props: Props) {
   const grid = useRef<FlashListRef<Post>>(null);
   useScrollToTop(grid);
 
-  const [height, setHeight] = useState(0);
-  const [tabsTop, setTabsTop] = useState(coverHeight);
-  const [isPinned, setPinned] = useState(false);
-  const pinAt = tabsTop - barHeight;
-  useAnimatedReaction(
-    () => offset.get() > pinAt + 1,
-    (pinned, before) => pinned !== before && scheduleOnRN(setPinned, pinned),
-  );
+  const place = useGalleryPlace(offset);
+  const { isPinned, pinAt } = place;
   const pulled = useAnimatedStyle(() => ({ transform: [{ translateY: pull.get() }] }));
 
   function handleSelect(next: Gallery) {
@@ -78,7 +70,7 @@ export function CardView(props: Props) {
   const waiting = isOnline && !query.error ? <BlankTiles /> : <QueryFallback query={query} />;
   const header = (
     <>
-      <View onLayout={({ nativeEvent }) => setTabsTop(nativeEvent.layout.height)}>
+      <View onLayout={place.onHeaderLayout}>
         <View style={[styles.overCover, { height: coverHeight }]}>{coverAction}</View>
         {identity}
       </View>
@@ -87,19 +79,19 @@ export function CardView(props: Props) {
   );
 
   return (
-    <View style={styles.view} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View style={styles.view} onLayout={place.onPageLayout}>
       <MovingCover card={card} scroll={scroll} />
       <PullSurface scroll={scroll}>
         <Animated.View style={[styles.view, pulled]}>
           <PostGrid
             ref={grid}
             data={items}
-            numColumns={3}
-            drawDistance={isPinned ? undefined : FIRST_DRAW_DISTANCE}
+            numColumns={GALLERY_COLUMNS}
+            extraData={place.sharpTiles}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
+            renderItem={({ item, index }) => (
               <View style={styles.cell}>
-                <PostTile post={item} onPress={() => handleOpen(item)} />
+                <PostTile post={item} blurred={index >= place.sharpTiles} onPress={() => handleOpen(item)} />
               </View>
             )}
             ListHeaderComponent={header}
@@ -113,8 +105,7 @@ export function CardView(props: Props) {
             overScrollMode="never"
             showsVerticalScrollIndicator={false}
             maintainVisibleContentPosition={{ disabled: true }}
-            // Even a short gallery can scroll up to the tabs, so switching to it does not throw the page back.
-            contentContainerStyle={[styles.content, { minHeight: height + pinAt }]}
+            contentContainerStyle={[styles.content, { minHeight: place.minHeight }]}
           />
         </Animated.View>
       </PullSurface>

@@ -7,9 +7,9 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { PostThumb } from './PostThumb';
 
-type Props = { post: Post; onPress: () => void };
+type Props = { post: Post; blurred: boolean; onPress: () => void };
 
-export function PostTile({ post, onPress }: Props) {
+export function PostTile({ post, blurred, onPress }: Props) {
   const { t, i18n } = useTranslation('setCard');
   const { gallery, caption, likeCount } = post;
 
@@ -20,7 +20,7 @@ export function PostTile({ post, onPress }: Props) {
       onPress={onPress}
       style={styles.tile}
     >
-      <PostThumb post={post} />
+      <PostThumb post={post} blurred={blurred} />
       {likeCount > 0 && (
         <View style={styles.likes}>
           <Icon name="favorite" size={12} color="onDark" />
