@@ -19,6 +19,8 @@ type TabName = keyof typeof ICONS;
 
 const LARGEST_BADGE = 9;
 
+const inkOf = (isCurrent: boolean) => (isCurrent ? 'ink' : 'muted');
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const badges: Partial<Record<TabName, number>> = { Rooms: useRoomsBadge(), SetCard: useSetCardBadge() };
@@ -29,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const name = route.name as TabName;
         const isCurrent = index === state.index;
         const badge = badges[name] ?? 0;
-        const ink = isCurrent ? 'ink' : 'muted';
+        const ink = inkOf(isCurrent);
 
         function handlePress() {
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

@@ -1,6 +1,9 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { LocalPhoto } from '../types/photo';
-import { mayBeTransparent, UPLOAD_QUALITY, uploadSize } from '../utils/uploadSize';
+import { UPLOAD_QUALITY, uploadSize } from '../utils/uploadSize';
+
+/** A cut-out must keep its transparency, which JPEG would turn black. */
+const mayBeTransparent = (mimeType = '') => !/jpe?g|hei[cf]/.test(mimeType);
 
 /** The photo as a multipart form: upright, no larger than the server keeps it, and without metadata. */
 export async function photoForm(photo: LocalPhoto): Promise<FormData> {

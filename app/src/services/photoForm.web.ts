@@ -1,5 +1,5 @@
 import type { LocalPhoto } from '../types/photo';
-import { mayBeTransparent, UPLOAD_QUALITY, uploadSize } from '../utils/uploadSize';
+import { UPLOAD_QUALITY, uploadSize } from '../utils/uploadSize';
 
 async function shrink(file: Blob): Promise<Blob> {
   // What this browser cannot read, such as HEIC, the server can, or else it says what is wrong with the file.
@@ -15,12 +15,15 @@ async function shrink(file: Blob): Promise<Blob> {
     resizeHeight: height,
     resizeQuality: 'high',
   });
-  canvas.getContext('2d')?.drawImage(resized, 0, 0);
+  const context = canvas.getContext('2d');
+  if (!context) return file;
+  context.drawImage(resized, 0, 0);
   bitmap.close();
-  return canvas.convertToBlob({
-    type: mayBeTransparent(file.type) ? 'image/png' : 'image/jpeg',
-    quality: UPLOAD_QUALITY,
-  });
+
+  // A cut-out keeps its transparency. The pixels are asked, since a file's type may be wrong.
+  const pixels = new Uint32Array(context.getImageData(0, 0, width, height).data.buffer);
+  const isOpaque = pixels.every((pixel) => pixel >>> 24 === 255);
+  return canvas.convertToBlob({ type: isOpaque ? 'image/jpeg' : 'image/png', quality: UPLOAD_QUALITY });
 }
 
 /** The photo as a multipart form, no larger than the server keeps it. */

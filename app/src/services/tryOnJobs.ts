@@ -18,6 +18,8 @@ export async function followTryOn(
     const params = { wait: POLL_WAIT_SECONDS, stage: tryOn.stage ?? undefined };
     tryOn = await api.get<TryOn>(`/tryons/${tryOn.id}`, { params, signal });
   }
+  // The picture loads while its screen is being built.
+  void preloadResult(tryOn);
   return tryOn;
 }
 

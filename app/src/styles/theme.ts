@@ -44,3 +44,5 @@ export const radius = { sm: 8, md: 12, lg: 20, round: 999 } as const;
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 480;
 export const PORTRAIT = 3 / 4;
+
+export const PRESS_FADE = { opacity: 0.55, inMs: 60, outMs: 260 } as const;

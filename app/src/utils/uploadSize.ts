@@ -6,6 +6,3 @@ export function uploadSize({ width, height }: { width: number; height: number })
   const scale = Math.min(1, PICTURE_MAX_SIDE / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
-
-/** A cut-out must keep its transparency, which JPEG would turn black. */
-export const mayBeTransparent = (mimeType = '') => !/jpe?g|hei[cf]/.test(mimeType);

@@ -1,11 +1,7 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-
-export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> & {
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-};
+import { PRESS_FADE } from '../../styles/theme';
+import type { TouchableProps } from '../../types/touchable';
 
 const FadingPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -17,8 +13,8 @@ export function Touchable({ style, ...rest }: TouchableProps) {
   return (
     <FadingPressable
       role="button"
-      onPressIn={() => opacity.set(withTiming(0.55, { duration: 60 }))}
-      onPressOut={() => opacity.set(withTiming(1, { duration: 260 }))}
+      onPressIn={() => opacity.set(withTiming(PRESS_FADE.opacity, { duration: PRESS_FADE.inMs }))}
+      onPressOut={() => opacity.set(withTiming(1, { duration: PRESS_FADE.outMs }))}
       style={[style, fade]}
       {...rest}
     />

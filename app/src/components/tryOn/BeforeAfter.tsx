@@ -82,14 +82,16 @@ export function BeforeAfter({
     <GestureDetector gesture={Gesture.Simultaneous(gesture, drag)}>
       <View ref={frame} onLayout={onLayout} testID="look" style={styles.frame}>
         <Animated.View style={[StyleSheet.absoluteFill, afterZoom]}>
-          {/* The small copy is usually at hand already, and offline it may be the only one. */}
-          <Picture
-            url={resultUrl}
-            size="thumb"
-            thumbhash={thumbhash}
-            fit={fit}
-            style={StyleSheet.absoluteFill}
-          />
+          {/* An older look's small copy is at hand already, and offline it may be the only one. */}
+          {!isFresh && (
+            <Picture
+              url={resultUrl}
+              size="thumb"
+              thumbhash={thumbhash}
+              fit={fit}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
           <Picture
             url={resultUrl}
             label={t('look.picture')}
