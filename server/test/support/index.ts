@@ -1,8 +1,8 @@
 import { afterAll, beforeAll } from 'vitest';
 import { startServer, type TestServer } from './server.ts';
 
-export { plainPicture, type Client, type TestMember } from './client.ts';
-export { startServer, type TestServer };
+export { plainPicture } from './client.ts';
+export { startServer };
 
 /** A server for the whole test file. It is filled in before the first test. */
 export function useServer(environment: NodeJS.ProcessEnv = {}): TestServer {
