@@ -10,7 +10,7 @@ import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';
 import { findScraps } from './scene/scraps.ts';
 import { measureComplexion } from './skin/complexion.ts';
-import { bareLimbs } from './skin/limbs.ts';
+import { bareArms, bareLegs } from './skin/limbs.ts';
 import { loadSkinMaps } from './skin/maps.ts';
 import { bareTrunk } from './skin/trunk.ts';
 import type { Body, Figure } from './types.ts';
@@ -45,14 +45,14 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     complexion: measureComplexion(view, head),
     maps: await loadSkinMaps(),
   };
-  const arms = bareLimbs(skin, 'arm');
+  const arms = bareArms(skin);
   return {
     ...figure,
     pixels: photo.data,
     light,
     folds: await findFolds(view),
     plate: paintPlate(view, scraps),
-    bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLimbs(skin, 'leg') },
+    bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLegs(skin) },
     outfit: splitOutfit(view, figure, head, scraps),
     foreground: cutForeground(photo, figure, view, head),
   };

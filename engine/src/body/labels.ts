@@ -10,7 +10,7 @@ export const LEGS = [legLabel(0), legLabel(1)];
 export const SKIN = [Label.skin, ...ARMS, ...LEGS];
 export const GARMENTS: number[] = [Label.top, Label.outer, Label.dress, Label.skirt, Label.legwear];
 export const CLOTHES = [...GARMENTS, Label.belt, Label.scarf];
-export const HEADWEAR = [Label.hair, Label.hat, Label.glasses];
+export const HEADWEAR: number[] = [Label.hair, Label.hat, Label.glasses];
 export const LABEL_COUNT = Label.leg + 2;
 
 /** Background outside the picture. */

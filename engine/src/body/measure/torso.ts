@@ -41,6 +41,12 @@ const USUAL_TRUNK = 0.3;
 const WIDEST = { inCoat: 1.14, otherwise: 1.6 };
 /** The share of the outline's width that is cloth and air. */
 const CLOTH_EASE = 0.025;
+/** As multiples of the usual half-width. An arm that hangs against the trunk stands in for its outline. */
+const NARROWEST = 0.65;
+const BESIDE_ARM = { least: 0.92, most: 1.25, touchingWithin: 1.5 };
+const ARM_SLACK = 0.05;
+/** The weight of a reading, by what bounded it. */
+const TRUST = { outline: 1, bareArm: 0.4, sleeve: 0.25, guess: 0.05 };
 const RIBS_OVER_SHOULDERS = 0.46;
 const HIPS_OVER_WAIST = 1.2;
 const TRUNK = [...CLOTHES, ...LEGS, Label.skin, Label.accessory, Label.hair];
@@ -48,39 +54,31 @@ const TRUNK = [...CLOTHES, ...LEGS, Label.skin, Label.accessory, Label.hair];
 /** The trunk down to the hips; `spanLegs` corrects the rows below. */
 export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Arm>): TorsoRow[] {
   const usual = usualTorso(skeleton);
-  const [left, right] = bothSides((side) => {
-    const readings = usual.map((row, index) => {
+  const readings = bothSides((side) =>
+    usual.map((row, index) => {
       const isMeasurable = index >= rowAt(ARMPIT) && index <= rowAt(CROTCH);
       return isMeasurable ? readSide(labels, row, scale(row.across, SIDE_SIGN[side]), arms[side]) : UNSEEN;
-    });
-    return readings;
-  });
-  const overall = meanReading([...left, ...right], 1, 1.5);
-  const [leftWidths, rightWidths] = [left, right].map((readings) => {
-    const ratios = medianFilter(smoothReadings(readings, 1.3, overall, 0.04), 2);
-    return ratios.map((ratio, index) => ratio * usual[index].halfWidth);
-  });
-  const widths = limitWidths(
-    labels,
-    usual,
-    usual.map((_, index) => (leftWidths[index] + rightWidths[index]) / 2),
+    }),
   );
-  // Up at the armpits a sleeve merges with the trunk, but the ribs always end inside the shoulder joints.
-  const ribs = RIBS_OVER_SHOULDERS * distance(...skeleton.shoulders);
-  widths.forEach(
-    (width, index) =>
-      (widths[index] = lerp(
-        Math.min(width, Math.max(ribs, usual[index].halfWidth)),
-        width,
-        smoothstep(ARMPIT, WAIST, DOWN_TORSO[index]),
-      )),
-  );
-  const centres = usual.map(({ centre, across }, index) =>
-    move(centre, across, (rightWidths[index] - leftWidths[index]) / 2),
-  );
+  const overall = meanReading(readings.flat(), 1, 1.5);
+  const [left, right] = readings.map((flank) => medianFilter(smoothReadings(flank, 1.3, overall, 0.04), 2));
+  const seen = usual.map(({ halfWidth }, index) => (halfWidth * (left[index] + right[index])) / 2);
+  const widths = limitRibs(usual, limitWidths(labels, usual, seen), distance(...skeleton.shoulders));
   return smoothRows(
-    usual.map(({ across }, index) => ({ centre: centres[index], across, halfWidth: widths[index] })),
+    usual.map(({ centre, across, halfWidth }, index) => ({
+      centre: move(centre, across, (halfWidth * (right[index] - left[index])) / 2),
+      across,
+      halfWidth: widths[index],
+    })),
   );
+}
+
+/** Up at the armpits a sleeve merges with the trunk, but the ribs always end inside the shoulder joints. */
+function limitRibs(usual: TorsoRow[], widths: number[], shoulderWidth: number): number[] {
+  return widths.map((width, index) => {
+    const ribs = Math.max(RIBS_OVER_SHOULDERS * shoulderWidth, usual[index].halfWidth);
+    return lerp(Math.min(width, ribs), width, smoothstep(ARMPIT, WAIST, DOWN_TORSO[index]));
+  });
 }
 
 function usualTorso(skeleton: Skeleton): TorsoRow[] {
@@ -109,13 +107,18 @@ function readSide(labels: Mask, { centre, halfWidth }: TorsoRow, outward: Point,
   const walk = reach(labels, TRUNK, move(centre, outward, start), outward, 1.3 * halfWidth);
   const free = (start + walk.length) / halfWidth;
   const toArm = distanceToArm(arm, centre, outward, 1.9 * halfWidth) / halfWidth;
-  if (free < 0.65 || toArm < 0.65) return UNSEEN;
-  if (walk.stop === Label.background && free <= toArm + 0.05) return { value: free - CLOTH_EASE, weight: 1 };
-  // An arm that hangs against the trunk hides a little of it.
-  if (walk.stop !== null && ARMS.includes(walk.stop))
-    return { value: Math.max(free, 0.92), weight: free > 0.85 ? 0.4 : 0.05 };
-  if (toArm < 1.5) return { value: clamp(toArm - 0.05, 0.92, 1.25), weight: 0.25 };
-  return walk.stop === null ? { value: 1.3, weight: 0.05 } : UNSEEN;
+  if (Math.min(free, toArm) < NARROWEST) return UNSEEN;
+  if (walk.stop === Label.background && free <= toArm + ARM_SLACK)
+    return { value: free - CLOTH_EASE, weight: TRUST.outline };
+  if (walk.stop !== null && ARMS.includes(walk.stop)) {
+    return {
+      value: Math.max(free, BESIDE_ARM.least),
+      weight: free > BESIDE_ARM.least - ARM_SLACK ? TRUST.bareArm : TRUST.guess,
+    };
+  }
+  if (toArm < BESIDE_ARM.touchingWithin)
+    return { value: clamp(toArm - ARM_SLACK, BESIDE_ARM.least, BESIDE_ARM.most), weight: TRUST.sleeve };
+  return walk.stop === null ? { value: BESIDE_ARM.most, weight: TRUST.guess } : UNSEEN;
 }
 
 function distanceToArm({ sections }: Arm, from: Point, heading: Point, limit: number): number {

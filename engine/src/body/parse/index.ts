@@ -8,7 +8,7 @@ import { classChances, type Chances } from './chances.ts';
 import { markHeadCovering } from './headCovering.ts';
 import { sharpenLabels } from './sharpen.ts';
 import { splitSkin } from './splitSkin.ts';
-import { dropStrays, tidyLabels } from './tidy.ts';
+import { tidyLabels } from './tidy.ts';
 
 /** In body units. Bags and wide skirts reach past the pose network's outline at the sides. */
 const SIDE_MARGIN = 0.2;
@@ -32,9 +32,7 @@ export async function parsePerson(
     chances = await classChances(models, photo, box);
   }
   const picture = await toPixels(fromPixels(photo).extract(box));
-  const inBox = tidyLabels(sharpenLabels(chances, picture, skeleton.unit), skeleton.unit);
-  dropStrays(inBox, box, skeleton);
-  paste(labels, inBox, box);
+  paste(labels, tidyLabels(sharpenLabels(chances, picture, skeleton.unit), box, skeleton), box);
   markHeadCovering(photo, labels, skeleton);
   markBeard(photo, labels, skeleton);
   splitSkin(labels, skeleton);

@@ -1,4 +1,5 @@
 import {
+  argMax,
   argMin,
   direction,
   distance,
@@ -10,10 +11,11 @@ import {
   SIDES,
   type Point,
 } from '../../geometry/index.ts';
-import { components, withLabels, type Mask } from '../../image/index.ts';
-import { armLabel, legLabel } from '../labels.ts';
+import type { Mask } from '../../image/index.ts';
+import { armLabel, ARMS, LABEL_COUNT, legLabel } from '../labels.ts';
 import { midHip, midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
+import { regionsOf, relabel } from './regions.ts';
 
 /** A chain of bones, and the half-width of the flesh around it in pixels. */
 type Part = { label: number; bones: Point[]; radius: number };
@@ -25,9 +27,12 @@ const HEAD_RADIUS = 0.17;
 const HAND_LENGTH = 0.27;
 /** As a share of the distance between the shoulders. */
 const TRUNK_RADIUS = 0.36;
-/** A patch of skin that lies this much on one part belongs to it whole. */
-const CLEAR_MAJORITY = 0.88;
-const BLOCK = 3;
+/** A patch of skin belongs to one part whole when less than this lies on others; the area is in square body units. */
+const STRAY_SKIN = { share: 0.12, area: 0.008 };
+/** As a share of the radius. */
+const WELL_INSIDE = 0.8;
+/** Pixels of a row that share one verdict. */
+const STRIDE = 4;
 
 function bodyParts(skeleton: Skeleton): Part[] {
   const { shoulders, elbows, wrists, indexFingers, littleFingers, hips, knees, ankles, toes, unit } =
@@ -53,33 +58,31 @@ function bodyParts(skeleton: Skeleton): Part[] {
 
 /** The parser knows one class of skin. This relabels, in place, the skin of each arm and leg. */
 export function splitSkin(labels: Mask, skeleton: Skeleton): void {
+  const { width, data } = labels;
   const parts = bodyParts(skeleton);
-  const owners = new Map<number, number>();
-  const ownerOf = (index: number): number => {
-    const [x, y] = [index % labels.width, Math.floor(index / labels.width)];
-    const block = index - (x % BLOCK) - (y % BLOCK) * labels.width;
-    const owner = owners.get(block) ?? nearestPart(parts, point(x, y));
-    owners.set(block, owner);
-    return owner;
-  };
-  for (const { pixels } of components(withLabels(labels, Label.skin))) {
-    const counts = new Map<number, number>();
-    for (const index of pixels) {
-      const owner = (labels.data[index] = ownerOf(index));
-      counts.set(owner, (counts.get(owner) ?? 0) + 1);
+  for (const region of regionsOf(labels).filter(({ label }) => label === Label.skin)) {
+    const counts = new Uint32Array(LABEL_COUNT);
+    for (const { start, end } of region.runs) {
+      const ownerAt = (index: number) => nearestPart(parts, point(index % width, Math.floor(index / width)));
+      for (let from = start; from < end; from += STRIDE) {
+        const to = Math.min(end, from + STRIDE);
+        const owner = ownerAt((from + to - 1) >> 1);
+        data.fill(owner, from, to);
+        counts[owner] += to - from;
+      }
     }
-    const [main, count] = [...counts].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
-    const isSmall = pixels.length - count < 0.008 * skeleton.unit ** 2;
-    if (isSmall && count > CLEAR_MAJORITY * pixels.length)
-      for (const index of pixels) labels.data[index] = main;
+    const main = argMax(counts);
+    const rest = region.area - counts[main];
+    if (rest < STRAY_SKIN.area * skeleton.unit ** 2 && rest < STRAY_SKIN.share * region.area)
+      relabel(labels, region, main);
   }
 }
 
 function nearestPart(parts: Part[], at: Point): number {
-  const gaps = parts.map(({ bones, radius }) => nearestOnLine(bones, at).distance / radius);
-  // Arms lie in front of the trunk, so their own width is theirs even over the spine.
-  const arm = parts.findIndex(
-    ({ label }, index) => label < Label.leg && label >= Label.arm && gaps[index] < 0.8,
-  );
-  return parts[arm >= 0 && gaps[arm] <= Math.min(gaps[0], gaps[2]) ? arm : argMin(gaps)].label;
+  const gaps = parts.map(({ label, bones, radius }) => {
+    const gap = nearestOnLine(bones, at).distance / radius;
+    // Arms lie in front of the rest, so what is well inside one is its own.
+    return ARMS.includes(label) && gap < WELL_INSIDE ? gap - WELL_INSIDE : gap;
+  });
+  return parts[argMin(gaps)].label;
 }

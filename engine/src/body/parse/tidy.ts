@@ -1,43 +1,54 @@
 import { argMax, type Box } from '../../geometry/index.ts';
-import { components, threshold, withLabels, type Mask } from '../../image/index.ts';
-import { GARMENTS, LABEL_COUNT } from '../labels.ts';
+import { threshold, type Mask } from '../../image/index.ts';
+import { GARMENTS, HEADWEAR, LABEL_COUNT } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
+import { regionsOf, relabel, type Region } from './regions.ts';
 
-/** Areas are in square body units. */
-const SPECK = 0.0012;
-const GARMENT_SPECK = 0.006;
-const SMALLEST_BAG = 0.03;
-const LOOSE_LOCK = 0.01;
+/** Areas are in square body units. Anything smaller belongs to what surrounds it. */
+const SMALLEST = { garment: 0.006, bag: 0.03, other: 0.0012, looseLock: 0.01 };
+/** As a share of the person: what is smaller and does not touch them is part of the scene. */
+const DETACHED_SHARE = 0.008;
 /** In body units below the eyes. */
 const JAW_DEPTH = 0.35;
-const DETACHED_SHARE = 0.008;
+/** From this many pixels to a body unit, edges are smoothed over two pixels. */
+const LARGE_UNIT = 300;
 
-/** Smooths ragged edges and gives specks to what surrounds them. Works in place. */
-export function tidyLabels(labels: Mask, unit: number): Mask {
-  smoothEdges(labels, unit > 300 ? 2 : 1);
-  const [person, ...detached] = components(threshold(labels, 0));
-  for (const { pixels } of detached) {
-    if (pixels.length < DETACHED_SHARE * person.pixels.length)
-      for (const index of pixels) labels.data[index] = Label.background;
+/** Smooths ragged edges and gives specks to what surrounds them, in place. `labels` covers `box` of the photo. */
+export function tidyLabels(labels: Mask, box: Box, skeleton: Skeleton): Mask {
+  smoothEdges(labels, skeleton.unit > LARGE_UNIT ? 2 : 1);
+  const [person, ...detached] = regionsOf(threshold(labels, 0))
+    .filter(({ label }) => label)
+    .sort((a, b) => b.area - a.area);
+  for (const region of detached)
+    if (region.area < DETACHED_SHARE * person.area) relabel(labels, region, Label.background);
+  for (const region of regionsOf(labels)) {
+    if (isStray(region, box, skeleton)) relabel(labels, region, surrounding(labels, region));
   }
-  absorbSpecks(labels, [Label.background, Label.hair, Label.skin, Label.shoes], SPECK * unit ** 2);
-  absorbSpecks(labels, GARMENTS, GARMENT_SPECK * unit ** 2);
-  absorbSpecks(labels, [Label.bag], SMALLEST_BAG * unit ** 2);
   return labels;
 }
 
-/** Shoes far from any foot and hair far from the head are really part of the clothes around them. */
-export function dropStrays(labels: Mask, box: Box, { ankles, eyes, unit }: Skeleton): void {
-  const indexAt = (y: number) => (y - box.top) * labels.width;
-  const footLevel = indexAt(Math.min(ankles[0].y, ankles[1].y));
-  const jawLevel = indexAt(eyes[0].y + JAW_DEPTH * unit);
-  absorb(labels, [Label.shoes], (pixels) => pixels.every((index) => index < footLevel));
-  absorb(
-    labels,
-    [Label.hair, Label.hat, Label.glasses],
-    (pixels) => pixels.length < LOOSE_LOCK * unit ** 2 && pixels.every((index) => index > jawLevel),
-  );
+/** Specks, shoes far from any foot and hair far from the head. */
+function isStray({ label, area, runs }: Region, box: Box, { ankles, eyes, unit }: Skeleton): boolean {
+  const size = area / unit ** 2;
+  const [top, bottom] = [runs[0], runs[runs.length - 1]].map(({ start }) => box.top + start / box.width);
+  if (label === Label.shoes && bottom < Math.min(ankles[0].y, ankles[1].y)) return true;
+  if (HEADWEAR.includes(label) && top > eyes[0].y + JAW_DEPTH * unit) return size < SMALLEST.looseLock;
+  if (GARMENTS.includes(label)) return size < SMALLEST.garment;
+  return size < (label === Label.bag ? SMALLEST.bag : SMALLEST.other);
+}
+
+function surrounding({ width, data }: Mask, { label, runs }: Region): number {
+  const votes = new Uint32Array(LABEL_COUNT);
+  for (const { start, end } of runs) {
+    for (let index = start; index < end; index++) {
+      for (const step of [-1, 1, -width, width]) votes[data[index + step] ?? label]++;
+    }
+  }
+  votes[label] = 0;
+  // A scrap of cloth that became background would be left in the picture.
+  votes[Label.background] = Math.min(1, votes[Label.background]);
+  return argMax(votes);
 }
 
 /** A majority vote among each edge pixel's neighbours. */
@@ -59,26 +70,6 @@ function smoothEdges({ width, height, data }: Mask, radius: number): void {
         for (let other = row - radius; other <= row + radius; other++) votes[before[other]]++;
       }
       data[index] = argMax(votes);
-    }
-  }
-}
-
-function absorbSpecks(labels: Mask, kinds: number[], smallest: number): void {
-  absorb(labels, kinds, (pixels) => pixels.length < smallest);
-}
-
-function absorb(labels: Mask, kinds: number[], isStray: (pixels: Int32Array) => boolean): void {
-  const { width, data } = labels;
-  for (const kind of kinds.filter((label) => data.includes(label))) {
-    for (const { pixels, touchesBorder } of components(withLabels(labels, kind))) {
-      if (touchesBorder || !isStray(pixels)) continue;
-      const votes = new Uint32Array(LABEL_COUNT);
-      for (const index of pixels) for (const step of [-1, 1, -width, width]) votes[data[index + step]]++;
-      votes[kind] = 0;
-      // A scrap of cloth that became background would be left in the picture.
-      if (kind !== Label.background) votes[Label.background] = Math.min(1, votes[Label.background]);
-      const surrounding = argMax(votes);
-      for (const index of pixels) data[index] = surrounding;
     }
   }
 }

@@ -14,7 +14,8 @@ import {
 import { soften } from '../edges.ts';
 import type { ColorPatch } from '../types.ts';
 import { boundsAround, colorPatch, narrow, type View } from '../view.ts';
-import { NO_SOURCE, reflect, smoothColors } from './mirror.ts';
+import { smoothColors } from './colorField.ts';
+import { NO_SOURCE, reflect } from './mirror.ts';
 
 /** In body units. Cloth next to what covered it lies in that thing's shadow, and is painted over too. */
 const SHADOW = 0.03;

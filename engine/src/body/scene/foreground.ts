@@ -1,14 +1,25 @@
 import { bothSides, direction, smoothstep } from '../../geometry/index.ts';
-import { distanceTo, intersect, planeOf, withLabels, type Mask, type Pixels } from '../../image/index.ts';
+import {
+  distanceTo,
+  intersect,
+  planeOf,
+  shrink,
+  type Plane,
+  withLabels,
+  type Mask,
+  type Pixels,
+} from '../../image/index.ts';
 import { soften } from '../edges.ts';
 import { armLabel, CLOTHES } from '../labels.ts';
 import { endOf, outlineOf } from '../measure/limb.ts';
 import { Label, type Arm, type Figure, type Foreground, type MaskPatch } from '../types.ts';
 import { inView, maskPatch, nearMask, shapeIn, viewAround, type View } from '../view.ts';
+import { mixtureAt, smoothColors } from './colorField.ts';
 import { drawStrap } from './strap.ts';
 
 /** In body units. */
 const HAND_REACH = 0.36;
+const STRANDS = 0.045;
 const WRIST_FADE = 0.03;
 const CUFF_FADE = 0.012;
 
@@ -20,12 +31,30 @@ export function cutForeground(photo: Pixels, figure: Figure, person: View, head:
     nearMask(person, mask, 3, (view, part) => maskPatch(view, soften(part, inset)));
   const bag = withLabels(person.labels, Label.bag);
   return {
-    head: cut(head, INSET),
+    head: nearMask(person, head, 2 * STRANDS * figure.unit, (view, part) =>
+      maskPatch(view, matteHair(view, part)),
+    ),
     hands: bothSides((side) => cutHand(photo, figure, figure.arms[side])),
     bag: cut(bag, INSET),
     strap: drawStrap(person, figure, bag),
     shoes: cut(withLabels(person.labels, Label.shoes), 0),
   };
+}
+
+/** Where hair lies on the old clothes, they show between its strands. The new ones must show there instead. */
+function matteHair({ picture, labels, unit }: View, head: Mask): Plane {
+  const coverage = soften(head, INSET);
+  const [hair, clothes] = [withLabels(labels, Label.hair), withLabels(labels, ...CLOTHES)];
+  const toClothes = distanceTo(clothes).data;
+  const hairColor = smoothColors(picture, shrink(hair, 0.3 * STRANDS * unit), STRANDS * unit);
+  const clothColor = smoothColors(picture, clothes, STRANDS * unit);
+  for (let index = 0; index < toClothes.length; index++) {
+    if (!hair.data[index] || toClothes[index] > STRANDS * unit) continue;
+    const mixture = mixtureAt(picture, index, clothColor, hairColor);
+    const atEdge = smoothstep(STRANDS * unit, 0.5 * STRANDS * unit, toClothes[index]);
+    if (mixture) coverage.data[index] *= 1 - atEdge * smoothstep(0.8, 0.35, mixture.share + mixture.stray);
+  }
+  return coverage;
 }
 
 /** With its rings or its glove. */

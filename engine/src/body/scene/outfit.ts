@@ -1,12 +1,4 @@
-import {
-  bothSides,
-  indexOfValue,
-  move,
-  point,
-  SIDE_SIGN,
-  type Pair,
-  type Point,
-} from '../../geometry/index.ts';
+import type { Pair } from '../../geometry/index.ts';
 import {
   area,
   crop,
@@ -21,17 +13,7 @@ import {
 } from '../../image/index.ts';
 import { feather, soften } from '../edges.ts';
 import { ARMS, CLOTHES, LEGS } from '../labels.ts';
-import { outlineOf } from '../measure/limb.ts';
-import {
-  Label,
-  ROWS_PER_TORSO,
-  type ColorPatch,
-  type Figure,
-  type Limb,
-  type MaskPatch,
-  type Outfit,
-  type TorsoRow,
-} from '../types.ts';
+import { Label, type Figure, type MaskPatch, type Outfit } from '../types.ts';
 import {
   boundsAround,
   colorPatch,
@@ -40,28 +22,17 @@ import {
   maskPatch,
   narrow,
   nearMask,
-  shapeIn,
   type View,
 } from '../view.ts';
-import { continueCloth } from './cloth.ts';
+import { innerTop, wholeBottoms } from './kept.ts';
 import { HALO } from './plate.ts';
 import { SCRAP_REACH } from './scraps.ts';
+import { band, CROTCH, HIPS, tubes, WAISTBAND } from './zones.ts';
 
-/** Rows of the torso. */
-const ARMPIT = Math.round(0.3 * ROWS_PER_TORSO);
-const WAISTBAND = Math.round(0.72 * ROWS_PER_TORSO);
-const HIPS = ROWS_PER_TORSO;
-const CROTCH = Math.round(1.22 * ROWS_PER_TORSO);
-const SHORTEST_SKIRT = Math.round(1.45 * ROWS_PER_TORSO);
-/** In body units, and square body units. */
+/** In body units. */
 const SLEEVE_EASE = 0.04;
-const TROUSER_EASE = 0.012;
 const WIDEST_FLARE = 0.22;
 const HIGHEST_BELT = 0.12;
-const COLLAR_HEIGHT = 0.06;
-const SMALLEST_SKIRT = 0.1;
-const SMALLEST_SHIRT = 0.015;
-const SMALLEST_BELLY = 0.008;
 
 export function splitOutfit(view: View, figure: Figure, head: Mask, scraps: Mask): Outfit {
   const { labels } = view;
@@ -78,21 +49,10 @@ export function splitOutfit(view: View, figure: Figure, head: Mask, scraps: Mask
     upper: nearMask(view, union(upper, withLabels(labels, ...ARMS)), 3, (near, part) =>
       colorPatch(near, near.picture, soften(part, 0.1)),
     ),
-    lower: continueCloth(view, lower, hiddenBottoms(view, figure, lower), 'up'),
+    lower: wholeBottoms(view, figure, lower),
     inner: innerTop(view, figure, upper),
   };
 }
-
-const flanksOf = ({ centre, across, halfWidth }: TorsoRow, margin: number): Pair<Point> =>
-  bothSides((side) => move(centre, across, SIDE_SIGN[side] * (halfWidth + margin)));
-
-function band(view: View, rows: TorsoRow[], margin: number): Mask {
-  const [left, right] = bothSides((side) => rows.map((row) => flanksOf(row, margin)[side]));
-  return shapeIn(view, [...left, ...right.reverse()]);
-}
-
-const tubes = (view: View, [left, right]: Pair<Limb>, margin: number): Mask =>
-  union(shapeIn(view, outlineOf(left, margin)), shapeIn(view, outlineOf(right, margin)));
 
 /** Wide sleeves hang below the arms, beside the hips. */
 function hangingSleeves(view: View, { torso, unit }: Figure): Mask {
@@ -100,7 +60,7 @@ function hangingSleeves(view: View, { torso, unit }: Figure): Mask {
   const skirt = band(
     view,
     [rows[0], { ...rows[1], halfWidth: rows[1].halfWidth + WIDEST_FLARE * unit }],
-    0.03 * unit,
+    SLEEVE_EASE * unit,
   );
   return without(band(view, rows, unit), skirt);
 }
@@ -155,55 +115,5 @@ function replacedArea(view: View, clothes: Mask, skin: Mask, head: Mask): MaskPa
   return maskPatch(
     near,
     feather(erased, (share) => Math.min(1, 1.5 * share)),
-  );
-}
-
-/** Where bottoms would show if the top, the arms and any bag were gone. */
-function hiddenBottoms(view: View, { torso, legs }: Figure, lower: Mask): Mask {
-  const { labels, unit } = view;
-  const isSkirt = area(withLabels(labels, Label.skirt, Label.dress)) > SMALLEST_SKIRT * unit ** 2;
-  const levels = torso.map(({ centre }) => inView(view, centre).y);
-  const hemLevel = Math.floor(lower.data.lastIndexOf(1) / labels.width);
-  const lastRow = isSkirt ? Math.max(SHORTEST_SKIRT, Math.floor(indexOfValue(levels, hemLevel)) - 1) : CROTCH;
-  const hips = band(view, torso.slice(WAISTBAND, lastRow + 1), 0.01 * unit);
-  const thighs = keepRows(
-    tubes(view, legs, TROUSER_EASE * unit),
-    0,
-    isSkirt ? 0 : Math.max(hemLevel, levels[SHORTEST_SKIRT]),
-  );
-  return intersect(
-    union(hips, thighs),
-    withLabels(labels, ...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair),
-  );
-}
-
-/** The innermost top, over the whole trunk. */
-function innerTop(person: View, { torso, shoulders }: Figure, wholeUpper: Mask): ColorPatch {
-  const { unit } = person;
-  const [left, right] = shoulders.map(({ neck, middle }) => [
-    move(neck, point(0, -1), COLLAR_HEIGHT * unit),
-    middle,
-  ]);
-  const wholeTrunk = union(
-    band(person, torso.slice(0, HIPS + 1), 0),
-    shapeIn(person, [...left, ...flanksOf(torso[1], 0), ...right.reverse()]),
-  );
-  const box = boundsAround(wholeTrunk, 3);
-  const [view, trunk] = [narrow(person, box), crop(wholeTrunk, box)];
-  const { labels } = view;
-  const upper = intersect(crop(wholeUpper, box), trunk);
-  const shirt = intersect(upper, withLabels(labels, Label.top, Label.dress));
-  const belly = intersect(withLabels(labels, Label.skin), band(view, torso.slice(WAISTBAND - 4, HIPS), 0));
-  const over = area(belly) > SMALLEST_BELLY * unit ** 2 ? [Label.outer] : CLOTHES;
-  const covered = intersect(trunk, withLabels(labels, ...over, Label.bag, Label.accessory));
-  const underArms = keepRows(
-    intersect(trunk, withLabels(labels, ...ARMS)),
-    inView(view, torso[ARMPIT].centre).y,
-  );
-  return continueCloth(
-    view,
-    area(shirt) > SMALLEST_SHIRT * unit ** 2 ? shirt : upper,
-    union(covered, underArms),
-    'down',
   );
 }

@@ -2,14 +2,15 @@ import { lerp, smoothstep } from '../../geometry/index.ts';
 import { complement, grow, threshold, union, type Mask } from '../../image/index.ts';
 import type { ColorPatch } from '../types.ts';
 import { colorPatch, type View } from '../view.ts';
-import { NO_SOURCE, reflect, smoothColors } from './mirror.ts';
+import { smoothColors } from './colorField.ts';
+import { reflect } from './mirror.ts';
 
 /** In body units. Old clothes tint the pixels next to them, so the background counts only from a margin away. */
 export const HALO = 0.018;
 const MIRROR_DEPTH = 0.2;
 const SMOOTH_CELL = 0.03;
 /** Deep inside the person, mirrored things would be recognised, so they fade into the smooth fill. */
-const FADE = { from: 0.05, to: 0.35, most: 0.55 };
+const FADE = { from: 0.05, to: 0.42, most: 0.95 };
 
 /** Most lines in a scene run level, so rows have more say than columns. */
 const HEADINGS = [
@@ -33,16 +34,18 @@ export function paintPlate(view: View, scraps: Mask): ColorPatch {
   const bytes = new Uint8ClampedArray(data);
   for (let index = 0; index < hidden.data.length; index++) {
     if (!hidden.data[index]) continue;
-    let [total, red, green, blue, nearest] = [0, 0, 0, 0, NO_SOURCE];
+    let total = 0;
+    let red = 0;
+    let green = 0;
+    let blue = 0;
     for (const { say, source, gap } of reflections) {
-      const weight = say / (gap[index] + 1) ** 2 / (gap[index] + 1);
+      const weight = say / (gap[index] * gap[index] * gap[index]);
       total += weight;
       red += weight * data[3 * source[index]];
       green += weight * data[3 * source[index] + 1];
       blue += weight * data[3 * source[index] + 2];
-      nearest = Math.min(nearest, gap[index]);
     }
-    const fade = FADE.most * smoothstep(FADE.from * unit, FADE.to * unit, nearest);
+    const fade = FADE.most * smoothstep(FADE.from * unit, FADE.to * unit, Math.cbrt(1 / total));
     const [x, y] = [index % width, Math.floor(index / width)];
     bytes[3 * index] = lerp(red / total, fade && smooth(0, x, y), fade);
     bytes[3 * index + 1] = lerp(green / total, fade && smooth(1, x, y), fade);

@@ -11,13 +11,12 @@ import {
 import { CLOTHES } from '../labels.ts';
 import { Label } from '../types.ts';
 import type { View } from '../view.ts';
-import { smoothColors } from './mirror.ts';
+import { mixtureAt, smoothColors } from './colorField.ts';
 
 /** In body units. */
 export const SCRAP_REACH = 0.11;
 const SMOOTH_CELL = 0.07;
-/** In bytes: below this, cloth and background cannot be told apart. */
-const LEAST_CONTRAST = 45;
+
 /** On the way from the background's colour to the cloth's: how far a scrap has come, next to the cloth and farthest off. */
 const LIKENESS = { near: 0.3, far: 0.7 };
 /** How far a scrap's colour may stray from that way, as a share of its length. */
@@ -25,7 +24,6 @@ const STRAY = 0.35;
 
 /** Fringes, straps and corners of the clothes that the parser left to the background, found by their colour. */
 export function findScraps({ picture, labels, unit }: View): Mask {
-  const { width, data } = picture;
   const reach = SCRAP_REACH * unit;
   const clothes = withLabels(labels, ...CLOTHES);
   const toClothes = distanceTo(clothes);
@@ -38,19 +36,9 @@ export function findScraps({ picture, labels, unit }: View): Mask {
   const scraps = newMask(labels);
   for (let index = 0; index < scraps.data.length; index++) {
     if (toClothes.data[index] > reach || labels.data[index] !== Label.background) continue;
-    const [x, y] = [index % width, Math.floor(index / width)];
-    let [contrast, towards, away] = [0, 0, 0];
-    for (let channel = 0; channel < 3; channel++) {
-      const scene = sceneColor(channel, x, y);
-      const [toCloth, toPixel] = [clothColor(channel, x, y) - scene, data[3 * index + channel] - scene];
-      contrast += toCloth ** 2;
-      towards += toCloth * toPixel;
-      away += toPixel ** 2;
-    }
-    const likeness = towards / contrast;
+    const mixture = mixtureAt(picture, index, sceneColor, clothColor);
     const needed = lerp(LIKENESS.near, LIKENESS.far, toClothes.data[index] / reach);
-    if (contrast > LEAST_CONTRAST ** 2 && likeness > needed && away / contrast - likeness ** 2 < STRAY ** 2)
-      scraps.data[index] = 1;
+    if (mixture && mixture.share > needed && mixture.stray < STRAY) scraps.data[index] = 1;
   }
   // What goes on past the reach is a thing in the scene that happens to have the cloth's colour.
   return keepComponents(

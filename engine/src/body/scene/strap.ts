@@ -6,6 +6,7 @@ import {
   dot,
   median,
   move,
+  nearestOnLine,
   perpendicular,
   point,
   type Point,
@@ -14,16 +15,26 @@ import { components, type Mask } from '../../image/index.ts';
 import { soften } from '../edges.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { endOf } from '../measure/limb.ts';
-import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
+import {
+  Label,
+  ROWS_PER_TORSO,
+  SECTIONS_PER_BONE,
+  type Arm,
+  type ColorPatch,
+  type Figure,
+} from '../types.ts';
 import { colorPatch, inView, nearMask, NOWHERE, shapeIn, type View } from '../view.ts';
 
 /** In body units. */
 const HALF_WIDTH = 0.011;
 const HAND_REACH = 0.28;
+const FORESHORTENED = 0.36;
 const STUB_LENGTH = 0.12;
 const OVERLAP = 0.03;
 /** In square body units: the most that the top of a bag can cover and still be the start of a strap. */
 const THIN_STUB = 0.007;
+/** The downward part of its direction. */
+const RAISED_FOREARM = 0.75;
 const SHADE = 0.8;
 
 /** A strap over the old clothes goes with them, so a bag that no hand holds gets a new one, up to the shoulder. */
@@ -34,7 +45,7 @@ export function drawStrap(view: View, figure: Figure, bags: Mask): ColorPatch {
   if (!bag) return none;
   // Components start at their topmost pixel.
   const top = point((bag.pixels[0] % box.width) + box.left, Math.floor(bag.pixels[0] / box.width) + box.top);
-  const isHeld = figure.arms.some((arm) => distance(endOf(arm).centre, top) < HAND_REACH * unit);
+  const isHeld = figure.arms.some((arm) => carries(arm, top, unit));
   const anchors = figure.shoulders.map(({ middle }) => middle);
   if (
     isHeld ||
@@ -64,6 +75,14 @@ export function drawStrap(view: View, figure: Figure, bags: Mask): ColorPatch {
       soften(part),
     );
   });
+}
+
+/** In the hand, or over a raised forearm. */
+function carries(arm: Arm, top: Point, unit: number): boolean {
+  const [elbow, wrist] = [arm.sections[SECTIONS_PER_BONE].centre, endOf(arm).centre];
+  const isRaised =
+    direction(elbow, wrist).y < RAISED_FOREARM || distance(elbow, wrist) < FORESHORTENED * unit;
+  return nearestOnLine(isRaised ? [elbow, wrist] : [wrist], top).distance < HAND_REACH * unit;
 }
 
 function ribbon(from: Point, to: Point, halfWidth: number): Point[] {

@@ -31,6 +31,7 @@ import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts
 import { shapeIn, viewAround } from '../view.ts';
 import { trunkChart, type Chart } from './chart.ts';
 import { REGIONS } from './complexion.ts';
+import { MIXED_EDGE } from './limbLayers.ts';
 import type { SkinSource } from './limbs.ts';
 import { paintSkin } from './paint.ts';
 import { neckRelief } from './relief.ts';
@@ -125,7 +126,7 @@ export function bareTrunk(
   const skin = union(withLabels(labels, Label.skin), shoulderSkin);
   const head = headMask(view, figure);
   const toCollar = distanceTo(without(withLabels(labels, ...CLOTHES), head)).data;
-  const inner = shrink(without(skin, head), 0.007 * unit).data;
+  const inner = shrink(without(skin, head), MIXED_EDGE * unit).data;
   const clear = maskOf(labels, (index) => inner[index] && toCollar[index] > 0.5 * COLLAR_SHADOW * unit);
   const texture = matchSwatches(
     shadeSkin(

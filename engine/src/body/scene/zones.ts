@@ -1,0 +1,23 @@
+import { bothSides, move, SIDE_SIGN, type Pair, type Point } from '../../geometry/index.ts';
+import { union, type Mask } from '../../image/index.ts';
+import { outlineOf } from '../measure/limb.ts';
+import { ROWS_PER_TORSO, type Limb, type TorsoRow } from '../types.ts';
+import { shapeIn, type View } from '../view.ts';
+
+/** Rows of the torso. */
+export const ARMPIT = Math.round(0.3 * ROWS_PER_TORSO);
+export const WAISTBAND = Math.round(0.72 * ROWS_PER_TORSO);
+export const HIPS = ROWS_PER_TORSO;
+export const CROTCH = Math.round(1.22 * ROWS_PER_TORSO);
+
+export const flanksOf = ({ centre, across, halfWidth }: TorsoRow, margin: number): Pair<Point> =>
+  bothSides((side) => move(centre, across, SIDE_SIGN[side] * (halfWidth + margin)));
+
+/** The trunk over some of its rows, `margin` pixels wider. */
+export function band(view: View, rows: TorsoRow[], margin: number): Mask {
+  const [left, right] = bothSides((side) => rows.map((row) => flanksOf(row, margin)[side]));
+  return shapeIn(view, [...left, ...right.reverse()]);
+}
+
+export const tubes = (view: View, [left, right]: Pair<Limb>, margin: number): Mask =>
+  union(shapeIn(view, outlineOf(left, margin)), shapeIn(view, outlineOf(right, margin)));

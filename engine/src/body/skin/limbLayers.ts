@@ -1,0 +1,110 @@
+import { blurSeries, smoothstep, valueAt } from '../../geometry/index.ts';
+import {
+  distanceTo,
+  newMask,
+  newPlane,
+  shrink,
+  withLabels,
+  type Mask,
+  type Plane,
+} from '../../image/index.ts';
+import { feather, soften } from '../edges.ts';
+import { CLOTHES } from '../labels.ts';
+import { Label, type Limb } from '../types.ts';
+import type { View } from '../view.ts';
+import { UNCHARTED, type Chart } from './chart.ts';
+import type { SkinLayers } from './paint.ts';
+
+export type LimbKind = {
+  labelOf: (side: Limb['side']) => number;
+  /** In body units: how far the old hem's shadow falls on real skin. */
+  hemShadow: number;
+  /** Along the limb: where drawing stops, and from where jewellery stays on. */
+  end: number;
+  jewelleryFrom: number;
+};
+
+/** In body units: this much of the skin's edge has other colours mixed in. */
+export const MIXED_EDGE = 0.007;
+/** Along the limb. Past this so little skin shows that the shadow under a cuff has to do. */
+const NEAR_END = 0.93;
+
+/** Which of a limb's pixels are drawn and which are the photo's, and the `clear` skin to take colours from. */
+export function limbLayers(
+  view: View,
+  chart: Chart,
+  limb: Limb,
+  kind: LimbKind,
+): SkinLayers & { clear: Mask } {
+  const { labels, unit } = view;
+  const [depth, along] = [chart.depth.data, chart.along.data];
+  const skin = withLabels(labels, kind.labelOf(limb.side));
+  const inner = shrink(skin, MIXED_EDGE * unit).data;
+  const toHem = distanceTo(clothesOn(labels, chart, kind)).data;
+  const drawn = drawnCoverage(labels, chart, limb, kind);
+  const real = soften(withJewellery(skin, labels, chart, kind), 0.08);
+  const clear = newMask(skin);
+  const shadow = kind.hemShadow * unit;
+  for (let index = 0; index < depth.length; index++) {
+    if (!real.data[index]) continue;
+    if (inner[index] && depth[index] > 0 && toHem[index] > 0.45 * shadow) clear.data[index] = 1;
+    const fade = along[index] > NEAR_END ? 0.4 * shadow : shadow;
+    const shaded = smoothstep(fade, 0.2 * fade, toHem[index]);
+    real.data[index] *= 1 - shaded * (along[index] > 1 ? drawn.data[index] : 1);
+  }
+  return { drawn, real, clear };
+}
+
+/** Only clothes that lie on the limb shade it; those beside it must not cost it its own skin. */
+function clothesOn(labels: Mask, { depth, across, along }: Chart, { end }: LimbKind): Mask {
+  const clothes = withLabels(labels, ...CLOTHES);
+  const { data } = clothes;
+  for (let index = 0; index < data.length; index++) {
+    if (
+      data[index] &&
+      !(depth.data[index] > 0 && Math.abs(across.data[index] - 0.5) < 0.25 && along.data[index] < end)
+    )
+      data[index] = 0;
+  }
+  return clothes;
+}
+
+function withJewellery(skin: Mask, labels: Mask, { depth, along }: Chart, { jewelleryFrom }: LimbKind): Mask {
+  const data = skin.data.slice();
+  for (let index = 0; index < data.length; index++) {
+    if (
+      labels.data[index] === Label.accessory &&
+      depth.data[index] > UNCHARTED &&
+      along.data[index] > jewelleryFrom
+    )
+      data[index] = 1;
+  }
+  return { ...skin, data };
+}
+
+/** Where the limb is bare, and past its end, the photo's outline holds; under clothes the drawn one does. */
+function drawnCoverage(
+  labels: Mask,
+  { depth, along }: Chart,
+  { side, sections }: Limb,
+  kind: LimbKind,
+): Plane {
+  const outside = feather(withLabels(labels, Label.background)).data;
+  const otherLimb = feather(withLabels(labels, kind.labelOf(side ? 0 : 1))).data;
+  const bareness = blurSeries(
+    sections.map(({ bare }) => (bare ? 2 : 0)),
+    1,
+  );
+  const drawn = newPlane(labels);
+  for (let index = 0; index < outside.length; index++) {
+    if (depth.data[index] < -1) continue;
+    const outlined =
+      along.data[index] > kind.end
+        ? 1
+        : Math.min(1, valueAt(bareness, along.data[index] * (sections.length - 1)));
+    drawn.data[index] =
+      smoothstep(-0.9, 0.9, depth.data[index]) *
+      smoothstep(0.85, 0.4, outlined * outside[index] + otherLimb[index]);
+  }
+  return drawn;
+}
