@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -9,9 +10,19 @@ import { readConfig } from '../../server/src/platform/config.ts';
 import { faceTest } from '../src/body/scene/head.ts';
 import { Label } from '../src/body/types.ts';
 import { rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
-import { linspace, move } from '../src/geometry/index.ts';
-import { area, boundsOf, decode, maskOf, pick, shrink, withLabels } from '../src/image/index.ts';
-import { openStore } from '../src/store/index.ts';
+import { distance, linspace, mix, move } from '../src/geometry/index.ts';
+import {
+  area,
+  boundsOf,
+  decode,
+  distanceTo,
+  maskOf,
+  pick,
+  shrink,
+  toPixels,
+  withLabels,
+} from '../src/image/index.ts';
+import { openStore, storeGarment } from '../src/store/index.ts';
 
 // Every piece has a hue of its own, so that a pixel tells whose it is.
 const HUES = {
@@ -193,6 +204,32 @@ describe('pieces that are not clothes, or cannot be worn', () => {
     expect(shoes.top).toBeGreaterThan(onLimb(body.legs[0], 0.9).y);
   });
 
+  test.each([
+    ['hat', '<path d="M20 200Q20 0 150 0T280 200Z"/>', ({ head }) => mix(head.centre, head.crown, 0.75)],
+    ['glasses', '<path d="M0 0H300V100H170V30H130V100H0Z"/>', ({ head }) => head.eyes[0]],
+    ['bag', '<path d="M140 0H160V40H300V200H0V40H140Z"/>', ({ arms }) => onLimb(arms[0], 1.45)],
+  ])('a %s goes where it is worn', async (type, shape, place) => {
+    const height = type === 'glasses' ? 100 : 200;
+    const drawing = Buffer.from(
+      `<svg width="300" height="${height}" fill="${colorOf('skirt')}">${shape}</svg>`,
+    );
+    const cloth = { ...(await toPixels(sharp(drawing))), origin: { x: 0, y: 0 } };
+    pieces[type] = await storeGarment({ kind: 'accessory', type, slot: type, cloth });
+    const shown = (await wear([type])).shown('skirt');
+    const { x, y } = place(body);
+    expect(pick(shown, { x, y }) || pick(shown, { x: 2 * body.head.centre.x - x, y })).toBe(1);
+  });
+
+  test('a photo that stops above the feet takes trousers, but no shoes', async () => {
+    const cropped = await normalisePhoto(await personPhoto({ cropped: 'feet' }));
+    const partial = await engine.prepareBody(cropped, { partial: true });
+    const { picture, skipped } = await engine.dress(partial, [pieces.trousers, pieces.sneakers]);
+    const pixels = await decode(picture);
+    const trousers = boundsOf(maskOf(pixels, (index) => Math.abs(hueAt(pixels, index) - HUES.trousers) < 12));
+    expect(skipped).toEqual([{ index: 1, reason: 'wrong_view' }]);
+    expect(bottomOf(trousers)).toBe(pixels.height);
+  });
+
   test('each one left out is named', async () => {
     expect((await wear(['dress', 'belt', 'trousers'])).skipped).toEqual([
       { index: 1, reason: 'not_wearable' },
@@ -216,4 +253,27 @@ describe('prepared data', () => {
   test('of the wrong kind is not mistaken for the right one', async () => {
     await expect(engine.dress(pieces.shirt, [pieces.shirt])).rejects.toThrow(/Expected a body/);
   });
+});
+
+describe.runIf(process.env.EVAL_PHOTOS)('on real people', () => {
+  test.each(['p011', 'p043', 'p055'])(
+    '%s keeps every pixel of the face under a whole outfit',
+    async (name) => {
+      const real = await normalisePhoto(await readFile(`${process.env.EVAL_PHOTOS}/people/${name}.jpg`));
+      const person = await engine.prepareBody(real);
+      const { head, pixels: before } = await openStore().body(person);
+      const { picture } = await engine.dress(
+        person,
+        [pieces.shirt, pieces.trousers, pieces.jacket],
+        DEFAULT_FIT,
+        'png',
+      );
+      const after = await decode(picture);
+      const changed = maskOf(after, (index) =>
+        [0, 1, 2].some((channel) => after.data[3 * index + channel] !== before[3 * index + channel]),
+      );
+      expect(area(changed)).toBeGreaterThan(0.05 * changed.data.length);
+      expect(pick(distanceTo(changed), head.nose)).toBeGreaterThan(0.8 * distance(head.nose, head.chin));
+    },
+  );
 });

@@ -10,7 +10,7 @@ import { labelsOf } from '../../body/view.ts';
 
 /** In body units. */
 const BAG_SIZE = 0.62;
-const WRIST_TO_GRIP = 0.13;
+const WRIST_TO_GRIP = 0.1;
 const OUTWARDS = 0.04;
 /** How straight down a forearm has to point to carry a bag. */
 const HANGING = 0.85;

@@ -41,7 +41,7 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
   const newLegs = Boolean(outfit.bottom) || outfit.top?.layer === 'dress';
 
   // New bottoms rise to meet a top that stays.
-  const highestNeeded = outfit.top ? Infinity : wearsDress(body) ? LEVEL.waist : wornHemLevel(body) - 0.04;
+  const highestNeeded = outfit.top ? Infinity : wearsDress(body) ? LEVEL.waist : wornHemLevel(body) - 0.07;
   const bottom =
     outfit.bottom?.kind === 'skirt'
       ? fitSkirt(draped, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom))

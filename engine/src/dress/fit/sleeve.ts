@@ -9,6 +9,7 @@ import {
   lerp,
   lineLength,
   linspace,
+  mix,
   move,
   nearestOnLine,
   pointAt,
@@ -20,7 +21,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Part } from '../part.ts';
-import type { Lighting } from '../shade/lighting.ts';
+import { bump, type Lighting } from '../shade/lighting.ts';
 import { shadeSleeve } from '../shade/sleeve.ts';
 import { jointDistance, limbLength, sectionAt } from './anatomy.ts';
 import { followWorn } from './drape.ts';
@@ -34,6 +35,8 @@ export type SleeveCut = { reach: number; radiusAt(travelled: number): number };
 const ROWS = 56;
 /** A flat sleeve's half width, as the radius of the tube that it opens into. */
 const FLAT_TO_ROUND = 0.68;
+/** The underarm is where a photo most often shows bed or shadow, and where a worn sleeve is least seen. */
+const UNDERARM_INSET = 0.22;
 /** In body units. */
 const SHORTEST = 0.19;
 const TIP_ABOVE_JOINT = 0.035;
@@ -143,7 +146,11 @@ export function fitSleeve(
     clamp((0.45 * body.unit) / end, 0, 1.6),
   );
 
-  const source: Edges = [resample(sleeve.inner, ROWS), resample(sleeve.outer, ROWS)];
+  const [flatInner, flatOuter] = [sleeve.inner, sleeve.outer].map((edge) => resample(edge, ROWS));
+  const source: Edges = [
+    flatInner.map((at, row) => mix(at, flatOuter[row], UNDERARM_INSET * bump(row / ROWS, 0.3, 0.45))),
+    flatOuter,
+  ];
   const mesh = tubeMesh(source, [smoothLine(inner, 1), outer], linspace(0, 1, ROWS), CUFF_SAG * body.unit);
   const { shading, creases } = shadeSleeve(body, arm, cut.reach, lighting);
   const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);

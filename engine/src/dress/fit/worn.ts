@@ -39,6 +39,11 @@ export const wearsDress = (body: Figure): boolean =>
 export const wornHemLevel = (body: Figure): number =>
   linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, TOPS) < 0.6) ?? 1.4;
 
+const LOWEST_TUCK = 0.78;
+
+/** Whether the photo's top ends at the waist, so that new bottoms close over it instead of going under it. */
+export const endsAtWaist = (body: Figure): boolean => wearsDress(body) || wornHemLevel(body) <= LOWEST_TUCK;
+
 /** A hem over bottoms that stay has to get around them. */
 export function wornBottomsWidth(body: Figure): (level: number) => number {
   const levels = linspace(LEVEL.waist, 2.2, 32);

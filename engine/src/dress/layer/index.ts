@@ -3,7 +3,7 @@ import type { PlacedAccessories } from '../accessories/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { FittedLower } from '../fit/trousers.ts';
-import { wearsDress, wornHemLevel } from '../fit/worn.ts';
+import { endsAtWaist, wornHemLevel } from '../fit/worn.ts';
 import type { Part } from '../part.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
@@ -15,14 +15,17 @@ import { layerBottoms, layerLegs } from './lower.ts';
 import { allOf, anyOf, outside, under } from './patch.ts';
 import { layerShoes } from './shoes.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
-import { aboveWaistband, between } from './zones.ts';
+import { aboveWaistband, between, wornSleeves } from './zones.ts';
 
 /** New bottoms under the person's own top. */
 function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
   canvas.paint(body.outfit.inner, { only: between(body, LEVEL.chest, bottom.waistLevel + 0.06) });
-  if (wearsDress(body)) {
+  if (endsAtWaist(body)) {
     layerBottoms(canvas, body, bottom);
-    canvas.paint(keptUpper, { shadow: 0.8, only: aboveWaistband(body, bottom.waistLevel) });
+    canvas.paint(keptUpper, {
+      shadow: 0.8,
+      only: anyOf(aboveWaistband(body, bottom.waistLevel), ...wornSleeves(body)),
+    });
     return;
   }
   // Where the top hangs over them, they may not stick out beside it.

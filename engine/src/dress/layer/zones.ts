@@ -42,3 +42,12 @@ export function limbBeyond(body: Figure, limb: Limb, travelled: number, fade = 0
   const outline = limbTube(limb, travelled, limbLength(limb) + 0.45 * body.unit, LIMB_ZONE);
   return fade ? fadingInside(outline, fade * body.unit) : inside(outline);
 }
+
+const SLEEVE_WIDTH = 1.35;
+
+/** Around each arm, as far down as the photo shows it clothed. */
+export const wornSleeves = ({ arms }: Figure): Stencil[] =>
+  arms.map((arm) => {
+    const cuff = arm.sections.find(({ bare }) => bare)?.distance ?? limbLength(arm);
+    return inside(limbTube(arm, 0, cuff, SLEEVE_WIDTH));
+  });

@@ -19,6 +19,7 @@ export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, ligh
   const outwards = stops.map((travelled) => sectionAt(arm, travelled).outward);
   const [upwards, rightwards] = [outwards.map(({ y }) => -y), outwards.map(({ x }) => x)];
   const bones = [0, jointDistance(arm), limbLength(arm)];
+  const hanging = smoothstep(0, 0.8, sectionAt(arm, 0.3 * body.unit).heading.y);
   const bend = Math.min(1, limbBend(arm));
 
   const creases = shadingMap(MAP, (across, along) => {
@@ -41,7 +42,7 @@ export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, ligh
     const side = light.side * valueAt(rightwards, row);
     const fromAbove =
       TOP_LIGHT * across * valueAt(upwards, row) + (0.14 * smoothstep(0.2, -0.08, down) * (across + 1)) / 2;
-    const underarm = UNDERARM_SHADOW * smoothstep(-0.45, -1, across) * bump(down, 0.33, 0.3);
+    const underarm = UNDERARM_SHADOW * hanging * smoothstep(-0.45, -1, across) * bump(down, 0.33, 0.3);
     return (
       -underarm +
       roundness(round, side) * lerp(0.6, 1, relief) +
