@@ -15,6 +15,8 @@ import {
 } from '../../geometry/index.ts';
 import {
   distanceTo,
+  grow,
+  intersect,
   maskOf,
   planeOf,
   shrink,
@@ -39,6 +41,8 @@ import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from '.
 
 /** In body units. */
 const COLLAR_SHADOW = 0.035;
+/** In pixels. */
+const HAIR_OVERLAP = 4;
 /** The trunk includes the arms down to this section, and its own rows from the armpits to the hips. */
 const SHOULDER_SECTIONS = 8;
 const ARMPIT_ROW = 6;
@@ -154,7 +158,8 @@ export function bareTrunk(
     labels,
     (index) => smoothstep(0.2, 0.8, inside.data[index]) * smoothstep(0.85, 0.4, outside[index]),
   );
-  const soft = soften(skin).data;
+  // The photo also goes on under the hair's soft edge, or drawn skin would outline it.
+  const soft = soften(union(skin, intersect(head, grow(skin, HAIR_OVERLAP)))).data;
   const real = planeOf(
     labels,
     (index) =>
