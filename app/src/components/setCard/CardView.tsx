@@ -96,7 +96,7 @@ export function CardView(props: Props) {
             )}
             ListHeaderComponent={header}
             ListHeaderComponentStyle={styles.header}
-            ListEmptyComponent={<>{query.data ? empty : waiting}</>}
+            ListEmptyComponent={<View>{query.data ? empty : waiting}</View>}
             ListFooterComponent={query.hasNextPage ? waiting : null}
             onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
             onEndReachedThreshold={1.5}
