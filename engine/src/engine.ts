@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { DEFAULT_FIT } from '#contract';
 import { analyseBody } from './body/index.ts';
 import { dressBody, loadCreaseAtlas } from './dress/index.ts';
@@ -8,6 +9,7 @@ import { EDITED_PICTURE_XMP } from './photo/index.ts';
 import { openStore, storeBody, storeGarment } from './store/index.ts';
 import { readBrand, readCareLabel } from './text/index.ts';
 import type { Engine, EngineOptions } from './types.ts';
+import { TOKEN_SIZE } from './models/backbone.ts';
 
 /** Full chroma keeps coloured prints sharp, and fitted Huffman tables would cost more time than they save bytes. */
 const ENCODING = {
@@ -15,8 +17,20 @@ const ENCODING = {
   png: { compressionLevel: 3 },
 };
 
-export async function createEngine({ modelsDir, threads, stagesDir }: EngineOptions): Promise<Engine> {
+const BLANK = { width: TOKEN_SIZE, height: TOKEN_SIZE, data: new Uint8Array(3 * TOKEN_SIZE ** 2) };
+
+export async function createEngine({
+  modelsDir,
+  threads,
+  preload,
+  stagesDir,
+}: EngineOptions): Promise<Engine> {
   const models = openModels(modelsDir, threads);
+  // A load that fails here is tried again, and reported, by the first call that needs it.
+  if (preload)
+    void Promise.allSettled([models.personDetector(), models.poseLandmarker(), models.features(BLANK)]);
+  // No picture is processed twice in the same way, so sharp's cache would only hold memory.
+  sharp.cache(false);
   const stages = stagesDir ? recordStages(stagesDir) : NO_STAGES;
   const store = openStore();
   const atlas = await loadCreaseAtlas();

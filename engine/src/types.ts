@@ -62,6 +62,8 @@ export type Engine = {
 export type EngineOptions = {
   modelsDir: string;
   threads?: number;
+  /** Starts loading the networks at once, so that the first photo does not wait for them. */
+  preload?: boolean;
   /** When set, each stage writes its picture there. */
   stagesDir?: string;
 };

@@ -208,7 +208,7 @@ describe('pieces that are not clothes, or cannot be worn', () => {
     ['hat', '<path d="M20 200Q20 0 150 0T280 200Z"/>', ({ head }) => mix(head.centre, head.crown, 0.75)],
     ['glasses', '<path d="M0 0H300V100H170V30H130V100H0Z"/>', ({ head }) => head.eyes[0]],
     ['bag', '<path d="M140 0H160V40H300V200H0V40H140Z"/>', ({ arms }) => onLimb(arms[0], 1.45)],
-  ])('a %s goes where it is worn', async (type, shape, place) => {
+  ])('%s: placed where it is worn', async (type, shape, place) => {
     const height = type === 'glasses' ? 100 : 200;
     const drawing = Buffer.from(
       `<svg width="300" height="${height}" fill="${colorOf('skirt')}">${shape}</svg>`,

@@ -17,7 +17,11 @@ export async function openContext(config: Config, features: Feature[], clock: Cl
   const events = await openEvents(database, log);
   const queues = features.flatMap((feature) => feature.queues ?? []);
   const jobs = await openJobs(database, queues, events, log);
-  const engine = openEngineProcess({ modelsDir: config.MODELS_DIR, threads: config.ENGINE_THREADS });
+  const engine = openEngineProcess({
+    modelsDir: config.MODELS_DIR,
+    threads: config.ENGINE_THREADS,
+    preload: true,
+  });
 
   async function close() {
     await jobs.close();
