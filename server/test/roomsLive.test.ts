@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { REACTION_KINDS, roomSocketPath, SOCKET_BURST } from '#contract';
 import { garmentPhoto } from '../../fixtures/garments.ts';
+import { DAY } from '../src/platform/clock.ts';
 import { useServer } from './support/index.ts';
 import { plainItem, postSelfie, roomOf } from './support/rooms.ts';
 import { enter, rawSocket, soon } from './support/roomVisits.ts';
@@ -73,6 +74,22 @@ test('a repeated placement adds nothing, and a deleted item leaves the canvas', 
   await ann.delete(`/outfits/${outfit.id}`);
   await soon(shown).toEqual([]);
   expect((await bob.get(bottom.imageUrl)).status).toBe(404);
+});
+
+test('a canvas keeps the picture that it was sent when the item gets another', async () => {
+  const room = await roomOf([ann, bob]);
+  const [top, bottom] = [await plainItem(ann), await plainItem(ann, 'bottoms')];
+  const [sent, newer] = [await ann.upload(), await ann.upload()];
+  await ann.patch(`/items/${top.id}`, { imageUrl: sent });
+  const { body: outfit } = await ann.post('/outfits', { name: 'Look', itemIds: [top.id, bottom.id] });
+  await ann.post(`/rooms/${room.id}/objects`, { refType: 'outfit', refId: outfit.id });
+  await ann.patch(`/items/${top.id}`, { imageUrl: newer });
+  server.clock.advance(2 * DAY);
+  await server.runPeriodic('sweep-unused-pictures');
+  expect([(await bob.get(sent)).status, (await bob.get(newer)).status]).toEqual([200, 404]);
+
+  await ann.delete(`/items/${top.id}`);
+  expect([(await bob.get(sent)).status, (await bob.get(bottom.imageUrl)).status]).toEqual([404, 200]);
 });
 
 test('a try-on is seen by the room that it was sent to, until it is deleted', async () => {

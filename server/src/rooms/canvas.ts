@@ -12,7 +12,7 @@ import { inOpenRoom, type Seat } from './access.ts';
 import { postMessage } from './chat.ts';
 import { announce } from './notices.ts';
 import { picturesOf } from './pictures.ts';
-import { canvasObjects } from './tables.ts';
+import { canvasObjects, canvasPieces } from './tables.ts';
 
 type ObjectRow = typeof canvasObjects.$inferSelect;
 
@@ -61,6 +61,11 @@ export const addObject = (ctx: Context, seat: Seat, request: NewCanvasObject): P
       .onConflictDoNothing()
       .returning();
     if (!row) throw new AppError('invalid_request', { field: 'id' });
+    if (row.pieces.length > 0) {
+      await ctx.db
+        .insert(canvasPieces)
+        .values(row.pieces.map((piece) => ({ ...piece, canvasObjectId: row.id })));
+    }
 
     const object = await announceObject(ctx, row);
     if (text) await postMessage(ctx, room, { senderId: seat.userId, text, attachmentRef: row.id });

@@ -1,14 +1,15 @@
-import { eq, inArray, or } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { lockRooms } from './access.ts';
 import { announceObject, dropObject } from './canvas.ts';
-import { hasPiece } from './pictures.ts';
-import { canvasObjects, rooms } from './tables.ts';
+import { objectsShowing } from './pictures.ts';
+import { canvasObjects, canvasPieces, rooms } from './tables.ts';
 
 /** Takes deleted items, outfits and try-ons off every canvas, in closed rooms too. */
 export async function withdrawContent(ctx: Context, ids: string[]): Promise<void> {
   const { db } = ctx;
-  const affected = or(inArray(canvasObjects.refId, ids), ...ids.map((itemId) => hasPiece({ itemId })));
+  const isDeletedPiece = inArray(canvasPieces.itemId, ids);
+  const affected = objectsShowing(ctx, isDeletedPiece, inArray(canvasObjects.refId, ids));
   await lockRooms(
     ctx,
     inArray(rooms.id, db.select({ id: canvasObjects.roomId }).from(canvasObjects).where(affected)),
@@ -23,4 +24,5 @@ export async function withdrawContent(ctx: Context, ids: string[]): Promise<void
       await announceObject(ctx, { ...object, pieces });
     }
   }
+  await db.delete(canvasPieces).where(isDeletedPiece);
 }

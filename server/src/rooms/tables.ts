@@ -94,7 +94,6 @@ export const canvasObjects = pgTable(
     index().on(table.roomId),
     index().on(table.refId),
     index().on(table.photoUrl),
-    index().using('gin', table.pieces.op('jsonb_path_ops')),
     index().on(table.addedBy),
     index().on(table.movedBy),
   ],
@@ -104,6 +103,17 @@ const objectColumn = () =>
   uuid()
     .notNull()
     .references(() => canvasObjects.id, { onDelete: 'cascade' });
+
+/** What an object's `pieces` refer to, as rows, which keep their pictures when an item gets another. */
+export const canvasPieces = pgTable(
+  'canvas_pieces',
+  { canvasObjectId: objectColumn(), itemId: uuid().notNull(), imageUrl: pictureColumn().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.canvasObjectId, table.itemId] }),
+    index().on(table.itemId),
+    index().on(table.imageUrl),
+  ],
+);
 
 export const reactions = pgTable(
   'reactions',
