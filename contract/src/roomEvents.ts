@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from './common.ts';
 import type { ErrorBody } from './errors/index.ts';
 import {
+  boundedScale,
   type CanvasObject,
   MAX_STARS,
   type Message,
@@ -27,8 +28,12 @@ export const FINAL_CLOSE_CODES = { signedOut: 4401, notMember: 4404 } as const;
 
 export const clientEventSchema = z.discriminatedUnion('type', [
   // The text's limit is checked apart, so that its refusal can name the message.
-  z.object({ type: z.literal('chat.send'), id: idSchema, text: z.string() }),
-  placementSchema.extend({ type: z.literal('canvas.move'), id: idSchema }),
+  z.object({ type: z.literal('chat.send'), id: idSchema.optional(), text: z.string() }),
+  placementSchema.extend({
+    type: z.literal('canvas.move'),
+    id: idSchema,
+    scale: z.number().positive().transform(boundedScale),
+  }),
   z.object({ type: z.literal('canvas.remove'), id: idSchema }),
   z.object({ type: z.literal('reaction.toggle'), canvasObjectId: idSchema, kind: z.enum(REACTION_KINDS) }),
   z.object({

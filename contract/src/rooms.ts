@@ -69,6 +69,9 @@ export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 export const messageTextSchema = textSchema(TEXT_LIMITS.message);
 
+export const boundedScale = (scale: number): number =>
+  Math.min(CANVAS_SCALE.max, Math.max(CANVAS_SCALE.min, scale));
+
 const fractionSchema = z.number().min(0).max(1);
 
 /** `x` and `y` put an object's centre as fractions of the canvas, so every screen size agrees. */

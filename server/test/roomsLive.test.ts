@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { REACTION_KINDS, roomSocketPath, SOCKET_BURST } from '#contract';
+import { CANVAS_SCALE, REACTION_KINDS, roomSocketPath, SOCKET_BURST } from '#contract';
 import { garmentPhoto } from '../../fixtures/garments.ts';
 import { DAY } from '../src/platform/clock.ts';
 import { useServer } from './support/index.ts';
@@ -40,6 +40,33 @@ test('members on different servers share the canvas, votes and chat', async () =
   expect((await enter(server, cat, room)).seen()).toEqual(here.seen());
   here.rate(selfie, 5);
   await soon(() => here.state().refusal?.code).toBe('not_rateable');
+});
+
+test('a message needs no id, and a scale out of range is brought into it', async () => {
+  const room = await roomOf([ann, bob]);
+  const { id } = await postSelfie(ann, room);
+  const host = await enter(server, ann, room);
+  const { socket } = await rawSocket(bob, roomSocketPath(room.id));
+  socket.send(JSON.stringify({ type: 'canvas.move', id, x: 0.2, y: 0.3, scale: 5, z: 1 }));
+  for (const text of ['Yes', 'Yes']) socket.send(JSON.stringify({ type: 'chat.send', text }));
+  await soon(host.texts).toEqual(['Yes', 'Yes']);
+  expect(host.seen().objects).toMatchObject([{ x: 0.2, y: 0.3, scale: CANVAS_SCALE.max }]);
+});
+
+test('a socket says nothing more once its member has signed out', async () => {
+  const dan = await server.signUp();
+  const room = await roomOf([ann, dan]);
+  const { socket, events } = await rawSocket(dan, roomSocketPath(room.id));
+  await soon(() => events.length).toBe(1);
+  // It has not read the server's close yet, as on a slow network.
+  socket.pause();
+  await dan.post('/auth/logout');
+  await sleep(200);
+  socket.send(JSON.stringify({ type: 'chat.send', text: 'Still here' }));
+  socket.resume();
+  expect((await once(socket, 'close'))[0]).toBe(4401);
+  await sleep(200);
+  expect((await ann.get(`/rooms/${room.id}/messages`)).body.items).toEqual([]);
 });
 
 test('nobody places what is not theirs, or reaches into another room', async () => {

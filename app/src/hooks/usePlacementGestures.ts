@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { CANVAS_SCALE, type CanvasObject } from '#contract';
+import { boundedScale, type CanvasObject } from '#contract';
 import { frameOf, keptInside, type Pose, type Size } from '../utils/canvasGeometry';
 
 type Options = {
@@ -39,8 +39,7 @@ export function usePlacementGestures({ object, canvas, enabled, setback, onSettl
 
   function adjust(change: Partial<Pose>) {
     const next = { ...latest.current, ...change };
-    const bounded = Math.min(CANVAS_SCALE.max, Math.max(CANVAS_SCALE.min, next.scale));
-    latest.current = keptInside({ ...next, scale: bounded }, canvas);
+    latest.current = keptInside({ ...next, scale: boundedScale(next.scale) }, canvas);
     pose.set(latest.current);
   }
 

@@ -9,6 +9,7 @@ import {
   SOCKET_EVENTS_PER_SECOND,
   TEXT_LIMITS,
 } from '#contract';
+import { newId } from '../../platform/columns.ts';
 import type { Context } from '../../platform/context.ts';
 import { AppError } from '../../platform/errors.ts';
 import type { Seat } from '../access.ts';
@@ -35,8 +36,9 @@ function parseText(written: string): string {
 async function perform(ctx: Context, seat: Seat, line: Line, event: ClientEvent): Promise<void> {
   switch (event.type) {
     case 'chat.send': {
-      const isNew = await sendMessage(ctx, seat, event.id, parseText(event.text));
-      if (!isNew) line.send({ type: 'chat.duplicate', id: event.id });
+      const { id = newId(), text } = event;
+      const isNew = await sendMessage(ctx, seat, id, parseText(text));
+      if (!isNew) line.send({ type: 'chat.duplicate', id });
       return;
     }
     case 'canvas.move':
@@ -62,6 +64,8 @@ export function takeActions(ctx: Context, seat: Seat, line: Line): void {
   allowance.content = SOCKET_BURST;
 
   line.socket.on('message', (frame: Buffer) => {
+    // Frames keep arriving until the client answers the close, which a signed-out one may put off.
+    if (line.socket.readyState !== line.socket.OPEN) return;
     const event = parseEvent(frame.toString());
     const id = event && 'id' in event ? event.id : undefined;
     if (!allowance.tryRemoveTokens(1)) {
