@@ -200,6 +200,13 @@ CREATE TABLE "canvas_objects" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "canvas_pieces" (
+	"canvas_object_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"image_url" text NOT NULL,
+	CONSTRAINT "canvas_pieces_canvas_object_id_item_id_pk" PRIMARY KEY("canvas_object_id","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"room_id" uuid NOT NULL,
@@ -382,6 +389,8 @@ ALTER TABLE "canvas_objects" ADD CONSTRAINT "canvas_objects_room_id_rooms_id_fk"
 ALTER TABLE "canvas_objects" ADD CONSTRAINT "canvas_objects_photo_url_pictures_url_fk" FOREIGN KEY ("photo_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "canvas_objects" ADD CONSTRAINT "canvas_objects_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "canvas_objects" ADD CONSTRAINT "canvas_objects_moved_by_users_id_fk" FOREIGN KEY ("moved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "canvas_pieces" ADD CONSTRAINT "canvas_pieces_canvas_object_id_canvas_objects_id_fk" FOREIGN KEY ("canvas_object_id") REFERENCES "public"."canvas_objects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "canvas_pieces" ADD CONSTRAINT "canvas_pieces_image_url_pictures_url_fk" FOREIGN KEY ("image_url") REFERENCES "public"."pictures"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_canvas_object_id_canvas_objects_id_fk" FOREIGN KEY ("canvas_object_id") REFERENCES "public"."canvas_objects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -443,9 +452,10 @@ CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");
 CREATE INDEX "canvas_objects_room_id_index" ON "canvas_objects" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "canvas_objects_ref_id_index" ON "canvas_objects" USING btree ("ref_id");--> statement-breakpoint
 CREATE INDEX "canvas_objects_photo_url_index" ON "canvas_objects" USING btree ("photo_url");--> statement-breakpoint
-CREATE INDEX "canvas_objects_pieces_index" ON "canvas_objects" USING gin ("pieces" jsonb_path_ops);--> statement-breakpoint
 CREATE INDEX "canvas_objects_added_by_index" ON "canvas_objects" USING btree ("added_by");--> statement-breakpoint
 CREATE INDEX "canvas_objects_moved_by_index" ON "canvas_objects" USING btree ("moved_by");--> statement-breakpoint
+CREATE INDEX "canvas_pieces_item_id_index" ON "canvas_pieces" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "canvas_pieces_image_url_index" ON "canvas_pieces" USING btree ("image_url");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "reactions_user_id_index" ON "reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "room_invites_invitee_id_id_index" ON "room_invites" USING btree ("invitee_id","id");--> statement-breakpoint

@@ -104,9 +104,22 @@ it('revokes Apple’s token after the account is deleted, even if Apple is down 
 
   provider.isDown = true;
   expect((await server.as(ada).delete('/me')).status).toBe(204);
-  await expect(server.runPeriodic('revoke-apple-tokens')).rejects.toThrow();
+  await server.runPeriodic('revoke-apple-tokens');
+  expect(provider.revoked).toEqual([]);
   provider.isDown = false;
   await server.runPeriodic('revoke-apple-tokens');
   await server.runPeriodic('revoke-apple-tokens');
   expect(provider.revoked).toEqual(['refresh-abc']);
+});
+
+it('goes on revoking after a token that Apple refuses', async () => {
+  for (const sub of ['refused', 'later']) {
+    const { body } = await signIn(await token({ ...APPLE, sub }), {
+      provider: 'apple',
+      authorizationCode: sub,
+    });
+    await server.as(body).delete('/me');
+  }
+  await server.runPeriodic('revoke-apple-tokens');
+  expect(provider.revoked.at(-1)).toBe('refresh-later');
 });

@@ -47,9 +47,17 @@ export async function queueAppleRevocation({ db }: Context, userId: string): Pro
   await db.insert(pendingRevocations).select(tokens).onConflictDoNothing();
 }
 
+async function revoke(ctx: Context, refreshToken: string): Promise<void> {
+  await callApple(ctx, 'revoke', { token: refreshToken, token_type_hint: 'refresh_token' });
+  await ctx.db.delete(pendingRevocations).where(eq(pendingRevocations.refreshToken, refreshToken));
+}
+
+/** A token that fails is kept for the next run, and does not hold up those behind it. */
 export async function revokeAppleTokens(ctx: Context): Promise<void> {
-  for (const { refreshToken } of await ctx.db.select().from(pendingRevocations)) {
-    await callApple(ctx, 'revoke', { token: refreshToken, token_type_hint: 'refresh_token' });
-    await ctx.db.delete(pendingRevocations).where(eq(pendingRevocations.refreshToken, refreshToken));
+  const pending = await ctx.db.select().from(pendingRevocations);
+  for (const { refreshToken } of pending) {
+    await revoke(ctx, refreshToken).catch((err: unknown) =>
+      ctx.log.error({ err }, 'An Apple token was not revoked'),
+    );
   }
 }

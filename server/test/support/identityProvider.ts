@@ -20,6 +20,7 @@ export async function startIdentityProvider() {
     };
     await jwtVerify(form.get('client_secret')!, developerKey.publicKey, expected);
     if (path.endsWith('/token')) return { refresh_token: `refresh-${form.get('code')}` };
+    if (form.get('token') === 'refresh-refused') return undefined;
     state.revoked.push(form.get('token')!);
     return {};
   }
