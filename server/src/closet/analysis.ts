@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { suggestStyle, type analysisRequestSchema, type ItemAnalysis, type Language } from '#contract';
+import { inMembersTurn } from '../garments/prepared.ts';
 import { readGarment } from '../garments/readGarment.ts';
 import { ownPicture, readPicture } from '../media/pictures.ts';
 import type { Context } from '../platform/context.ts';
@@ -14,7 +15,7 @@ async function readOwnPicture(ctx: Context, ownerId: string, url: string): Promi
 export async function suggestBrand(ctx: Context, ownerId: string, cutoutUrl: string): Promise<string | null> {
   const cutout = await readOwnPicture(ctx, ownerId, cutoutUrl);
   const ownBrands = (await brandTallies(ctx, ownerId)).map(({ brand }) => brand);
-  return ctx.engine.readBrand(cutout, ownBrands);
+  return inMembersTurn(ownerId, () => ctx.engine.readBrand(cutout, ownBrands));
 }
 
 /** An item is one piece, so of a dressed person's whole look the first is taken. */
@@ -40,7 +41,8 @@ export async function readCareLabel(
   owner: { id: string; language: Language },
   url: string,
 ): Promise<string> {
-  const text = await ctx.engine.readCareLabel(await readOwnPicture(ctx, owner.id, url), owner.language);
+  const photo = await readOwnPicture(ctx, owner.id, url);
+  const text = await inMembersTurn(owner.id, () => ctx.engine.readCareLabel(photo, owner.language));
   if (!text) throw new AppError('no_label_text');
   return text;
 }
