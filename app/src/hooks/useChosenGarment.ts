@@ -46,6 +46,7 @@ export function useChosenGarment() {
   const reading = query.data;
   const error = upload.error ?? (reading || isGone ? null : query.error);
   const isReading = choice !== undefined && !error && (!reading || query.isPlaceholderData);
+  const uploadedUrl = choice?.garmentSource === 'photo' ? choice.garmentRef : undefined;
   const isCorrected = Boolean(choice?.type ?? choice?.take);
 
   function recover() {
@@ -57,8 +58,8 @@ export function useChosenGarment() {
   return {
     choice,
     reading,
-    /** The photo as it was picked, shown until its cut-out is ready. */
-    photoUrl: upload.photo?.uri ?? (choice?.garmentSource === 'photo' ? choice.garmentRef : undefined),
+    /** Shown until the cut-out is ready. A refused one comes from the server, as a browser cannot draw HEIC. */
+    photoUrl: error ? (uploadedUrl ?? upload.photo?.uri) : (upload.photo?.uri ?? uploadedUrl),
     uploadProgress: upload.isPending ? upload.progress : undefined,
     isWorking: upload.isPending || isReading,
     isReady: reading !== undefined && !isReading && !upload.isPending,

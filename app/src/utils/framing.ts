@@ -8,6 +8,3 @@ export function frameWithin(room: Size, aspect: number): Size {
   const height = Math.min(room.height, room.width / (aspect * (1 - MOST_SIDE_CROP)));
   return { width: Math.round(Math.min(room.width, height * aspect)), height: Math.round(height) };
 }
-
-export const fillsFrame = (aspect: number, frameAspect: number): boolean =>
-  aspect >= frameAspect * 0.99 && aspect * (1 - MOST_SIDE_CROP) <= frameAspect;

@@ -14,8 +14,8 @@ import { colors, radius, space } from '../../styles/theme';
 import type { PhotoOrigin } from '../../types/photo';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+import { Picture } from '../common/Picture';
 import { Screen } from '../common/Screen';
-import { FullFigure } from './FullFigure';
 import { Tip } from './Tip';
 import { WorkingVeil } from './WorkingVeil';
 
@@ -44,7 +44,10 @@ export function BodyPhotoStep({ header, onAccepted }: Props) {
     if (photo) upload.start(photo);
   }
 
-  const shownUrl = upload.photo?.uri ?? bodyPhotoUrl;
+  // A refused photo is shown from the server, since a browser may be unable to draw the file itself.
+  const refusedUrl =
+    upload.error && upload.error === updateMe.error ? updateMe.variables?.bodyPhotoUrl : undefined;
+  const shownUrl = refusedUrl ?? upload.photo?.uri ?? bodyPhotoUrl;
   const isBlocked = upload.isPending || !isOnline;
   const retry = isPassing(upload.error)
     ? { label: t('common:actions.retry'), onPress: upload.retry }
@@ -79,7 +82,7 @@ export function BodyPhotoStep({ header, onAccepted }: Props) {
         style={[styles.frame, isDropTarget && styles.target]}
       >
         {shownUrl ? (
-          <FullFigure url={shownUrl} size="medium" />
+          <Picture url={shownUrl} size="medium" fit="contain" style={StyleSheet.absoluteFill} />
         ) : (
           <Image source={bodyGuide} contentFit="contain" accessibilityLabel="" style={styles.guide} />
         )}

@@ -23,7 +23,7 @@ export function ComparedLook({ id, zoom }: Props) {
   const { frame, onLayout, moveBy, gesture } = useZoomGestures(zoom, aspect);
   const zoomStyle = useZoomStyle(zoom);
   const drag = Gesture.Pan().onChange(({ changeX, changeY }) => moveBy(changeX, changeY));
-  const name = query.data?.pieces.map(pieceName).join(', ');
+  const name = query.data?.pieces.map(pieceName).join(' + ');
 
   return (
     <View style={styles.column}>

@@ -6,15 +6,24 @@ type Props = { url: string | null | undefined; size: Rendition; thumbhash?: stri
 
 const BACKDROP_BLUR = 12;
 
-/** Fills its parent with a photo, uncropped so that head and feet stay, on a blurred copy of itself. */
+/** Shows a photo's whole height, so head and feet stay. A wide one loses its sides; a blurred copy flanks a narrow one. */
 export function FullFigure({ url, size, thumbhash }: Props) {
   return (
     <>
-      <Picture url={url} size="thumb" thumbhash={thumbhash} blurRadius={BACKDROP_BLUR} style={styles.backdrop} />
-      <Picture url={url} size={size} fit="contain" style={StyleSheet.absoluteFill} />
+      <Picture
+        url={url}
+        size="thumb"
+        thumbhash={thumbhash}
+        blurRadius={BACKDROP_BLUR}
+        style={styles.backdrop}
+      />
+      <Picture url={url} size={size} fit="contain" style={styles.figure} />
     </>
   );
 }
 
-// A blur fades out at its edges, so they lie outside the frame.
-const styles = StyleSheet.create({ backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR } });
+const styles = StyleSheet.create({
+  // A blur fades out at its edges, so they lie outside the frame.
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR },
+  figure: { position: 'absolute', top: 0, bottom: 0, left: '-75%', right: '-75%' },
+});

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { TryOn } from '#contract';
 import { useWardrobeNames } from '../../hooks/useWardrobeNames';
 import { colors, PORTRAIT, radius } from '../../styles/theme';
-import { fillsFrame } from '../../utils/framing';
 import { Icon } from '../common/Icon';
 import { Picture } from '../common/Picture';
 import { Touchable } from '../common/Touchable';
@@ -32,7 +31,7 @@ export function LookTile({ tryOn, onPress, onLongPress, selected }: Props) {
       onLongPress={onLongPress}
       style={styles.tile}
     >
-      {fillsFrame(tryOn.aspect ?? PORTRAIT, PORTRAIT) ? (
+      {(tryOn.aspect ?? PORTRAIT) >= PORTRAIT ? (
         <Picture {...picture} style={StyleSheet.absoluteFill} />
       ) : (
         <FullFigure {...picture} />

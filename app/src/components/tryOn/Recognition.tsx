@@ -49,7 +49,7 @@ export function Recognition({ garment: { choice, reading, isWorking, correct }, 
       <View style={styles.line}>
         <Icon name="check-circle" size={18} color="muted" />
         <AppText variant="label" numberOfLines={2} aria-live="polite" style={styles.name}>
-          {name ?? pieces.map(pieceName).join(', ')}
+          {name ?? pieces.map(pieceName).join(' + ')}
         </AppText>
         {canCorrect && (
           <Button

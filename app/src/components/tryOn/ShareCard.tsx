@@ -45,10 +45,13 @@ export function ShareCard({ look, form, onReady, ref }: Props) {
   };
 
   const renderPane = (side: 'before' | 'after') => (
-    <View style={[styles.pane, form === 'story' ? frameWithin(STORY_ROOM, look.aspect ?? PORTRAIT) : styles.fill]}>
-      <Picture style={styles.fill}
+    <View
+      style={[styles.pane, form === 'story' ? frameWithin(STORY_ROOM, look.aspect ?? PORTRAIT) : styles.fill]}
+    >
+      <Picture
+        style={styles.fill}
         url={side === 'before' ? look.beforeUrl : look.resultUrl}
-        
+
         transition={0}
         onLoad={markDrawn(side)}
       />
@@ -65,7 +68,7 @@ export function ShareCard({ look, form, onReady, ref }: Props) {
       {form === 'story' && (
         <View style={styles.footer}>
           {pieces.map(({ imageUrl }, index) => (
-            <View key={index} style={[styles.piece, pieces.length > 2 && styles.smallPiece]}>
+            <View key={index} style={styles.piece}>
               <Picture
                 url={imageUrl}
                 size="thumb"
@@ -76,11 +79,7 @@ export function ShareCard({ look, form, onReady, ref }: Props) {
               />
             </View>
           ))}
-          <AppText
-            variant={handle.length + 4 * pieces.length > 22 ? 'caption' : 'strong'}
-            allowFontScaling={false}
-            style={styles.handle}
-          >
+          <AppText variant="strong" allowFontScaling={false} style={styles.handle}>
             {`@${handle}`}
           </AppText>
         </View>
@@ -100,9 +99,8 @@ const styles = StyleSheet.create({
   },
   pane: { overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.tile },
   tag: { top: space.md, left: space.md },
-  footer: { width: STORY_ROOM.width, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  footer: { width: STORY_ROOM.width, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   piece: { width: 60, height: 60, padding: 6, borderRadius: radius.md, backgroundColor: colors.page },
-  smallPiece: { width: 42, height: 52, padding: space.xs },
   fill: { flex: 1 },
-  handle: { flex: 1, textAlign: 'right' },
+  handle: { flexGrow: 1, textAlign: 'right' },
 });
