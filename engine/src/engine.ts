@@ -4,12 +4,12 @@ import { analyseBody } from './body/index.ts';
 import { dressBody, loadCreaseAtlas } from './dress/index.ts';
 import { readGarment } from './garment/index.ts';
 import { NO_STAGES, decode, fromPixels, recordStages } from './image/index.ts';
+import { TOKEN_SIZE } from './models/backbone.ts';
 import { openModels } from './models/index.ts';
 import { EDITED_PICTURE_XMP } from './photo/index.ts';
 import { openStore, storeBody, storeGarment } from './store/index.ts';
 import { readBrand, readCareLabel } from './text/index.ts';
 import type { Engine, EngineOptions } from './types.ts';
-import { TOKEN_SIZE } from './models/backbone.ts';
 
 /** Full chroma keeps coloured prints sharp, and fitted Huffman tables would cost more time than they save bytes. */
 const ENCODING = {

@@ -1,12 +1,12 @@
 import type { SkipReason } from '#contract';
 import { Label, type Figure } from '../../body/types.ts';
+import { labelsOf } from '../../body/view.ts';
 import type { Cloth } from '../../garment/types.ts';
 import { SIDE_SIGN, move, point, similarity } from '../../geometry/index.ts';
 import { area, withLabels } from '../../image/index.ts';
 import { limbLength, sectionAt } from '../fit/anatomy.ts';
 import type { Part } from '../part.ts';
 import { spotOn, sticker } from './sticker.ts';
-import { labelsOf } from '../../body/view.ts';
 
 /** In body units. */
 const BAG_SIZE = 0.62;

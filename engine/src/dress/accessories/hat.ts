@@ -1,5 +1,6 @@
 import type { SkipReason } from '#contract';
 import { Label, type Figure } from '../../body/types.ts';
+import { labelsOf } from '../../body/view.ts';
 import type { Cloth } from '../../garment/types.ts';
 import {
   SIDE_SIGN,
@@ -25,7 +26,6 @@ import { showsAt } from '../fit/worn.ts';
 import type { Part } from '../part.ts';
 import { roundness, shadingMap } from '../shade/lighting.ts';
 import { filledAt, spotOn, symmetry } from './sticker.ts';
-import { labelsOf } from '../../body/view.ts';
 
 const ROWS = linspace(0, 1, 20).map((share) => share ** 1.5);
 const COLUMNS = linspace(-1, 1, 13);

@@ -99,3 +99,6 @@ export function limbTube(limb: Limb, from: number, to: number, widen: number): P
     sections.map(({ centre, outward, radius }) => move(centre, outward, sign * widen * radius));
   return [...edge(1), ...edge(-1).reverse()];
 }
+
+/** How far down a leg a level of the trunk lies. */
+export const downLeg = (body: Figure, level: number): number => (level - LEVEL.hips) * body.torsoLength;

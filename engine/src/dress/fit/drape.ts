@@ -1,5 +1,5 @@
-import { SIDE_SIGN, blurSeries, lerp, point, smoothstep } from '../../geometry/index.ts';
 import { ROWS_PER_TORSO, type Figure } from '../../body/types.ts';
+import { SIDE_SIGN, blurSeries, lerp, point, smoothstep } from '../../geometry/index.ts';
 
 /** Cloth bridges hollows: from one row to the next its width shrinks by `mostPerRow` at most. */
 export function hang(widths: readonly number[], mostPerRow: number): number[] {

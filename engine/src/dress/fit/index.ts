@@ -3,15 +3,15 @@ import type { Body } from '../../body/types.ts';
 import type { Skirt, Trousers, UpperGarment } from '../../garment/types.ts';
 import { clamp } from '../../geometry/index.ts';
 import type { Outfit } from '../outfit.ts';
+import type { CreaseAtlas } from '../shade/atlas.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { LEVEL } from './anatomy.ts';
+import { underSkirt } from './drape.ts';
 import type { Underneath } from './profile.ts';
 import { fitSkirt } from './skirt.ts';
 import { fitTrousers, type FittedLower } from './trousers.ts';
 import { fitUpper, type FittedUpper } from './upper.ts';
 import { wearsDress, wornBottomsWidth, wornHemLevel, wornWaistLevel } from './worn.ts';
-import { type CreaseAtlas } from '../shade/atlas.ts';
-import { underSkirt } from './drape.ts';
 
 export type FittedOutfit = {
   bottom?: FittedLower;

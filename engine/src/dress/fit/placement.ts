@@ -23,10 +23,10 @@ import {
 } from '../../geometry/index.ts';
 import { levelNearShoulders, rowAt } from './anatomy.ts';
 import { turn, wrap } from './drape.ts';
-import type { ProfileRow } from './profile.ts';
-import { type Shoulder } from './shoulder.ts';
-import type { UpperSize } from './size.ts';
 import { neckPins } from './neck.ts';
+import type { ProfileRow } from './profile.ts';
+import type { Shoulder } from './shoulder.ts';
+import type { UpperSize } from './size.ts';
 
 /** Carries the garment's trunk onto the body. `across` runs from -1 to 1 between the side seams. */
 export type Placement = {

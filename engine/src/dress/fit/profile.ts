@@ -7,13 +7,14 @@ import {
   interpolate,
   lerp,
   linspace,
+  midpoint,
   smoothSeries,
   smoothstep,
 } from '../../geometry/index.ts';
 import { LEVEL, rowAt } from './anatomy.ts';
+import { halfBetweenArmpits } from './armpit.ts';
 import { hang } from './drape.ts';
 import type { UpperSize } from './size.ts';
-import { halfBetweenArmpits } from './armpit.ts';
 
 /** One row of the garment's trunk, and where it goes on the body. */
 export type ProfileRow = {
@@ -38,19 +39,60 @@ const FLARE_POWER = 0.7;
 /** How fast cloth may close in below the chest, in pixels for each pixel down, at the usual ease. */
 const TAPER = { top: 0.13, outer: 0.08, dress: 0.3 };
 const TAPER_PER_STEP = 1.6;
+/** How fast it may widen above something that sticks out. */
+const STEEPEST_FLARE = 0.35;
+/** A waist is marked when it is at most this wide for the chest, and this many levels from the body's. */
+const MARKED_WAIST = { width: 0.93, reach: 0.25, pull: 0.7 };
+/** The stretch of levels over which a width is drawn in, and how far. */
+const HEM_PINCH = { above: 0.14, below: 0.03, share: 0.8 };
+const TUCK_PINCH = { above: 0.1, below: 0.04, share: 0.85 };
+const ARMHOLE_BLEND = 0.3;
 
-/** A dress's marked waist goes to the body's waist. */
-function rowLevels(garment: UpperGarment, widths: number[], armpit: number, hem: number): number[] {
+function armpitLevel(body: Figure, garment: UpperGarment, size: UpperSize): number {
+  const drop = (garment.sides[0][0].y - midpoint(...garment.neck.sides).y) * size.zoom;
+  const [highest, lowest] = ARMPIT_LEVELS[garment.sleeves ? 'sleeved' : 'sleeveless'];
+  return clamp(size.neckLevel + drop / body.torsoLength, highest, lowest);
+}
+
+/** Evenly spaced, except that a dress's marked waist goes to the body's waist. */
+function naturalLevels(garment: UpperGarment, widths: number[], armpit: number, hem: number): number[] {
   const even = linspace(armpit, hem, widths.length);
   const waist = argMin(widths.slice(0, widths.length / 2));
-  const isMarked = garment.layer === 'dress' && waist > 1 && widths[waist] < 0.93 * widths[0];
-  if (!isMarked || Math.abs(even[waist] - LEVEL.waist) > 0.25) return even;
-  const levels = [armpit, lerp(even[waist], LEVEL.waist, 0.7), hem];
-  return smoothSeries(
-    widths.map((_, row) => interpolate(row, [0, waist, widths.length - 1], levels)),
-    1.5,
-  );
+  const isMarked = garment.layer === 'dress' && waist > 1 && widths[waist] < MARKED_WAIST.width * widths[0];
+  if (!isMarked || Math.abs(even[waist] - LEVEL.waist) > MARKED_WAIST.reach) return even;
+  const levels = [armpit, lerp(even[waist], LEVEL.waist, MARKED_WAIST.pull), hem];
+  const kinked = widths.map((_, row) => interpolate(row, [0, waist, widths.length - 1], levels));
+  return smoothSeries(kinked, 1.5);
 }
+
+/** Length is added or taken near the hem, as far as there is room, so that a print on the chest keeps its shape. */
+function withHemAt(levels: number[], hem: number): number[] {
+  const last = levels.length - 1;
+  const change = hem - levels[last];
+  const nearHem = clamp((0.7 * (levels[last] - levels[0])) / Math.max(1e-3, -change), 1, 2.5);
+  return levels.map((level, row) => level + change * (row / last) ** nearHem);
+}
+
+/** The least half widths: above the hips the body holds the cloth in, and below them the cut decides. */
+function neededWidths(
+  body: Figure,
+  flat: number[],
+  levels: number[],
+  ease: number,
+  underneath: Underneath,
+): number[] {
+  const chest = rowAt(body, LEVEL.chest).halfWidth + ease;
+  return smoothSeries(flat, 3).map((width, row) => {
+    const level = levels[row];
+    const around = Math.max(rowAt(body, level).halfWidth + 0.7 * ease, underneath.halfWidthAt(level));
+    const cut = chest * (width / flat[0]) ** FLARE_POWER;
+    const freedom = lerp(0.5, 1, smoothstep(LEVEL.waist, LEVEL.crotch, level));
+    return Math.max(around, lerp(around, cut, freedom));
+  });
+}
+
+const pinchAt = (level: number, edge: number, { above, below, share }: typeof HEM_PINCH): number =>
+  share * smoothstep(edge - above, edge + below, level);
 
 /** The trunk from the armpits to the hem: never narrower than the body, and wider where the cut is. */
 export function trunkProfile(
@@ -62,7 +104,7 @@ export function trunkProfile(
   underneath: Underneath,
 ): ProfileRow[] {
   const [left, right] = garment.sides;
-  const widths = smoothSeries(
+  const flat = smoothSeries(
     left.map((at, row) => (right[row].x - at.x) / 2),
     1.5,
   );
@@ -70,56 +112,29 @@ export function trunkProfile(
     left.map((at, row) => (right[row].x + at.x) / 2),
     4,
   );
-  const drop = (left[0].y - (garment.neck.sides[0].y + garment.neck.sides[1].y) / 2) * size.zoom;
-  const [highest, lowest] = ARMPIT_LEVELS[garment.sleeves ? 'sleeved' : 'sleeveless'];
-  const armpit = clamp(size.neckLevel + drop / body.torsoLength, highest, lowest);
-  const power = clamp(
-    (0.7 * (size.naturalHem - armpit)) / Math.max(1e-3, size.naturalHem - size.hemLevel),
-    1,
-    2.5,
-  );
-  const levels = rowLevels(garment, widths, armpit, size.naturalHem).map(
-    // Length is added or taken near the hem, so that a print on the chest keeps its shape.
-    (level, row) => level + (size.hemLevel - size.naturalHem) * (row / (widths.length - 1)) ** power,
-  );
+  const armpit = armpitLevel(body, garment, size);
+  const levels = withHemAt(naturalLevels(garment, flat, armpit, size.naturalHem), size.hemLevel);
 
-  const chest = rowAt(body, LEVEL.chest).halfWidth + ease;
-  const cut = smoothSeries(widths, 3).map((width) => chest * (width / widths[0]) ** FLARE_POWER);
-  const needed = levels.map((level, row) => {
-    const around = Math.max(rowAt(body, level).halfWidth + ease * 0.7, underneath.halfWidthAt(level));
-    // Above the hips the body holds the cloth in; below them the cut decides.
-    return Math.max(
-      around,
-      lerp(around, cut[row], lerp(0.5, 1, smoothstep(LEVEL.waist, LEVEL.crotch, level))),
-    );
-  });
+  const needed = neededWidths(body, flat, levels, ease, underneath);
   const rowHeight = ((size.hemLevel - armpit) * body.torsoLength) / levels.length;
   const taper = TAPER[garment.layer] / TAPER_PER_STEP ** fit.ease;
-  const fromBelow = hang(needed.toReversed(), 0.35 * rowHeight).reverse();
-  const hung = smoothSeries(hang(fromBelow, taper * rowHeight), 1.5);
-
-  // A hem is drawn in by its rib or its seam, and rounds towards what is under it.
-  levels.forEach(
-    (level, row) =>
-      (hung[row] = lerp(
-        hung[row],
-        needed[row],
-        0.8 * smoothstep(size.hemLevel - 0.14, size.hemLevel + 0.03, level),
-      )),
-  );
-
+  const flared = hang(needed.toReversed(), STEEPEST_FLARE * rowHeight).reverse();
+  const hung = smoothSeries(hang(flared, taper * rowHeight), 1.5);
   // An armhole has to start at the armpit, however far the chest reaches behind the arm.
   const excess = garment.sleeves ? 0 : Math.max(0, hung[0] - halfBetweenArmpits(body) - ease);
-  levels.forEach((level, row) => (hung[row] -= excess * smoothstep(armpit + 0.3, armpit, level)));
 
-  const { tuckedAt = Infinity } = underneath;
-  return levels.map((level, row) => ({
-    source: { y: left[row].y, centre: centres[row], halfWidth: widths[row] },
-    level,
-    halfWidth: lerp(
-      hung[row],
-      rowAt(body, level).halfWidth,
-      tuckedAt < level + 0.1 ? 0.85 * smoothstep(tuckedAt - 0.1, tuckedAt + 0.04, level) : 0,
-    ),
-  }));
+  const { tuckedAt } = underneath;
+  return levels.map((level, row) => {
+    const hemmed = lerp(hung[row], needed[row], pinchAt(level, size.hemLevel, HEM_PINCH));
+    const loose = hemmed - excess * smoothstep(armpit + ARMHOLE_BLEND, armpit, level);
+    return {
+      source: { y: left[row].y, centre: centres[row], halfWidth: flat[row] },
+      level,
+      halfWidth: lerp(
+        loose,
+        rowAt(body, level).halfWidth,
+        tuckedAt ? pinchAt(level, tuckedAt, TUCK_PINCH) : 0,
+      ),
+    };
+  });
 }

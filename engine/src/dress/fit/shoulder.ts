@@ -46,7 +46,12 @@ export function roundShoulder(
   });
   // Under a raised arm the tip is buried, and the line turns up before it.
   const isRaised = dot(subtract(arm[0], seam), up) > 0;
-  const corners = [move(neck, up, lift + NECK_RISE * body.unit), move(middle, up, lift), ...(isRaised ? [] : [seam]), ...arm];
+  const corners = [
+    move(neck, up, lift + NECK_RISE * body.unit),
+    move(middle, up, lift),
+    ...(isRaised ? [] : [seam]),
+    ...arm,
+  ];
   const count = Math.ceil(lineLength(corners) / (POINT_SPACING * body.unit));
   const curve = smoothLine(resample(corners, count), ROUNDING / POINT_SPACING);
   const nearest = Math.round(nearestOnLine(curve, seam).index);
@@ -55,7 +60,8 @@ export function roundShoulder(
 }
 
 /** How far a point lies to the right of the neck's axis. */
-export const fromNeckAxis = (body: Figure, at: Point): number => dot(subtract(at, body.neck.base), body.torso[0].across);
+export const fromNeckAxis = (body: Figure, at: Point): number =>
+  dot(subtract(at, body.neck.base), body.torso[0].across);
 
 /** The point of the shoulder's top that lies `reach` from the neck's axis; nearer than its start, it carries on. */
 export function onShoulder(body: Figure, { top }: Shoulder, reach: number): Point {

@@ -12,13 +12,13 @@ import {
 import type { Mesh, Part } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { shadeTorso } from '../shade/torso.ts';
+import { armpitOf, meetArm } from './armpit.ts';
 import { hemCurve } from './drape.ts';
 import { traceHem } from './hem.ts';
 import type { Placement } from './placement.ts';
 import type { ProfileRow } from './profile.ts';
 import type { Shoulder } from './shoulder.ts';
 import { RIM_INSET, placesOf, rippledEdge, shadingAt, withMargin } from './strip.ts';
-import { armpitOf, meetArm } from './armpit.ts';
 import { outlineYoke } from './yoke.ts';
 
 const HALF_COLUMNS = 20;

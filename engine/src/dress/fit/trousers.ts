@@ -1,34 +1,12 @@
 import type { Fit } from '#contract';
-import { Label, type Figure, type Limb } from '../../body/types.ts';
-import { CROTCH_ROW, type Leg, type Trousers } from '../../garment/types.ts';
-import {
-  SIDE_SIGN,
-  add,
-  blurSeries,
-  bothSides,
-  clamp,
-  distance,
-  interpolatePoint,
-  lerp,
-  lineLength,
-  linspace,
-  mean,
-  move,
-  point,
-  resample,
-  smoothLine,
-  smoothSeries,
-  smoothstep,
-  unit,
-  type Point,
-} from '../../geometry/index.ts';
+import type { Figure, Limb } from '../../body/types.ts';
+import { CROTCH_ROW, type Trousers } from '../../garment/types.ts';
+import { bothSides, clamp, distance, lerp, lineLength, mean } from '../../geometry/index.ts';
 import type { Part } from '../part.ts';
-import { shadeLeg } from '../shade/leg.ts';
 import type { Lighting } from '../shade/lighting.ts';
-import { LEVEL, jointDistance, limbLength, rowAt, sectionAt } from './anatomy.ts';
-import { followWorn, hang, turn } from './drape.ts';
+import { LEVEL, downLeg, jointDistance, limbLength, rowAt } from './anatomy.ts';
 import { easeFor } from './size.ts';
-import { halfWidths, placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
+import { fitLeg, type Cut } from './trouserLeg.ts';
 
 export type FittedLower = {
   parts: Part[];
@@ -38,28 +16,20 @@ export type FittedLower = {
   halfWidthAt(level: number): number;
 };
 
-const SEAT_ROWS = 16;
-const LEG_ROWS = 72;
 /** In body units. */
 const EASE = 0.012;
 const AVERAGE_HALF_HIPS = 0.33;
 const PAST_ANKLE = 0.05;
-const WAIST_DIP = 0.025;
-const HEM_SAG = 0.03;
-const RIPPLE = 0.011;
-const THIGH_GAP = 0.014;
-const WORN_TOLERANCE = 0.03;
 const LENGTH_PER_STEP = 0.09;
 /** How much wider than the wearer's hips the garment's hips appear in each kind of photo. */
 export const HIP_SPREAD = { flat: 1.3, filled: 1.08 };
-/** A leg up to this much wider than the wearer's clings to it. */
-const SLIM = 1.15;
+/** A leg opens into a circle and the seat into an oval, so the leg loses more of its flat width. */
+const LEG_ROUNDING = 0.85;
+const WIDTH_PER_STEP = 0.07;
 const WAIST_LEVELS = [0.66, 0.82] as const;
 
-type Cut = { zoom: number; ease: number; waistLevel: number; widthScale: number };
-
 function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit: Fit): number {
-  const crotch = (LEVEL.crotch - LEVEL.hips) * body.torsoLength;
+  const crotch = downLeg(body, LEVEL.crotch);
   const own = crotch + mean(garment.legs.map(({ inner }) => lineLength(inner.slice(CROTCH_ROW)))) * zoom;
   const [knee, ankle] = [jointDistance(limb), limbLength(limb)];
   const natural = {
@@ -69,119 +39,6 @@ function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit:
   }[garment.reach];
   const wanted = natural + fit.length * LENGTH_PER_STEP * body.unit;
   return clamp(wanted, crotch + 0.07 * body.unit, ankle + 0.1 * body.unit);
-}
-
-/** From the crotch to the hem, as inner and outer edge. */
-function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: Cut): Edges {
-  const stops = linspace((LEVEL.crotch - LEVEL.hips) * body.torsoLength, reach, LEG_ROWS);
-  const sections = stops.map((travelled) => sectionAt(limb, travelled));
-  const needed = sections.map(({ radius }, row) =>
-    Math.max(radius + cut.ease, Math.min(flat[row] * cut.widthScale, radius + 0.11 * body.unit)),
-  );
-  const radii = smoothSeries(hang(needed, 0.13 * (stops[1] - stops[0])), 3);
-  // A loose leg hangs straight instead of following the knee.
-  const [top, bottom] = [sections[0].centre.x, sections[LEG_ROWS - 1].centre.x];
-  const swings = sections.map(({ centre, radius }, row) => {
-    const slack = Math.max(0, radii[row] - radius - cut.ease);
-    return clamp(lerp(top, bottom, row / (LEG_ROWS - 1)) - centre.x, -slack, slack);
-  });
-  const edge = (sign: number, worn: (number | null)[]) => {
-    const widened = followWorn(radii, worn, WORN_TOLERANCE * body.unit);
-    return smoothSeries(swings, 4).map((swing, row) => {
-      const { centre, outward } = sections[row];
-      const levelled = unit(add(outward, point(SIDE_SIGN[limb.side] * 0.5, 0)));
-      return move(point(centre.x + swing, centre.y), levelled, sign * widened[row]);
-    });
-  };
-  return [
-    edge(
-      -1,
-      sections.map(({ wornInner }) => wornInner),
-    ),
-    edge(
-      1,
-      sections.map(({ wornOuter }) => wornOuter),
-    ),
-  ];
-}
-
-/** From the waist to the crotch, as the middle seam and the side. */
-function seatEdges(body: Figure, limb: Limb, cut: Cut): Edges {
-  const rows = linspace(cut.waistLevel, LEVEL.crotch, SEAT_ROWS + 1).map((level) => rowAt(body, level));
-  return [
-    rows.map(({ centre, across, halfWidth }, row) => {
-      const seam = move(centre, across, turn(0, body.yaw) * halfWidth * (1 - 0.6 * (row / SEAT_ROWS) ** 2));
-      return point(seam.x, seam.y + WAIST_DIP * body.unit * (1 - row / SEAT_ROWS));
-    }),
-    rows.map(({ centre, across, halfWidth }) =>
-      move(centre, across, SIDE_SIGN[limb.side] * (halfWidth + 0.7 * cut.ease)),
-    ),
-  ];
-}
-
-function joined(seat: Point[], leg: Point[], blendRows: number): Point[] {
-  return [...seat.slice(0, -1), ...startingAt(leg, seat[SEAT_ROWS], blendRows / (LEG_ROWS - 1))];
-}
-
-/** Thighs that nearly touch press their cloth together. */
-function touching(body: Figure, limb: Limb, inseam: Point[]): Point[] {
-  const centres = body.legs.map(({ sections }) => sections.map(({ centre }) => centre));
-  const heights = centres.map((line) => line.map(({ y }) => y));
-  const pushes = inseam.map(({ x, y }, row) => {
-    const middle = mean(centres.map((line, side) => interpolatePoint(y, heights[side], line).x));
-    const gap = SIDE_SIGN[limb.side] * (x - middle) + 1;
-    const widest = THIGH_GAP * body.unit * smoothstep(0.6 * inseam.length, SEAT_ROWS, row);
-    return row > SEAT_ROWS && gap > 0 && widest > 0 ? gap * smoothstep(2 * widest, widest, gap) : 0;
-  });
-  return blurSeries(pushes, 1.5).map((push, row) =>
-    point(inseam[row].x - SIDE_SIGN[limb.side] * push, inseam[row].y),
-  );
-}
-
-function fitLeg(body: Figure, limb: Limb, leg: Leg, reach: number, cut: Cut, lighting: Lighting): Part {
-  const spread = (edge: Point[]) => [
-    ...resample(edge.slice(0, CROTCH_ROW + 1), SEAT_ROWS + 1).slice(0, -1),
-    ...resample(edge.slice(CROTCH_ROW), LEG_ROWS),
-  ];
-  const source: Edges = [spread(leg.inner), spread(leg.outer)];
-  const flat = smoothSeries(halfWidths(source).slice(SEAT_ROWS), 3);
-  const [seat, below] = [seatEdges(body, limb, cut), legEdges(body, limb, flat, reach, cut)];
-  const blendRows = (LEG_ROWS * 0.4 * body.unit) / lineLength(below[0]);
-  const target: Edges = [
-    touching(body, limb, joined(seat[0], below[0], blendRows)),
-    smoothLine(joined(seat[1], below[1], blendRows), 2),
-  ];
-
-  const waist = (cut.waistLevel - LEVEL.hips) * body.torsoLength;
-  const crotch = (LEVEL.crotch - LEVEL.hips) * body.torsoLength;
-  const stops = [
-    ...linspace(waist, crotch, SEAT_ROWS + 1).slice(0, -1),
-    ...linspace(crotch, reach, LEG_ROWS),
-  ];
-  const along = stops.map((travelled) => (travelled - waist) / (reach - waist));
-  const mesh = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) =>
-    smoothstep(SEAT_ROWS / 2, SEAT_ROWS + blendRows / 2, row),
-  );
-  const slim =
-    flat[LEG_ROWS >> 1] * cut.widthScale < SLIM * sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
-  const { shading, creases } = shadeLeg(body, limb, [waist, reach], slim, lighting);
-  const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
-  // The two halves overlap along the middle seam, or the body would show through it.
-  const seam = target[0].slice(0, SEAT_ROWS + 1).map((at) => point(at.x - SIDE_SIGN[limb.side] * 1.5, at.y));
-  return {
-    cloth: leg.cloth,
-    mesh: withMargin(mesh, 2 * RIPPLE * body.unit + 2),
-    outline: [
-      ...seam,
-      ...edge(0).slice(SEAT_ROWS + 1),
-      ...placesOf(mesh[mesh.length - 1]),
-      ...edge(-1).reverse(),
-      ...placesOf(mesh[0]).reverse(),
-    ],
-    shading,
-    creases,
-    borrowsFrom: [Label.legwear],
-  };
 }
 
 /** `highestNeeded` is the level that the waistband has to reach, to meet what is worn above it. */
@@ -200,10 +57,9 @@ export function fitTrousers(
   const natural = clamp(LEVEL.crotch - rise / body.torsoLength, ...WAIST_LEVELS);
   const ease = easeFor(body, fit, EASE);
   const cut: Cut = {
-    zoom,
     ease,
     waistLevel: Math.max(Math.min(natural, highestNeeded), LEVEL.waist - 0.05),
-    widthScale: ((hips + ease) / flatHips) * (0.94 + 0.07 * fit.ease),
+    widthScale: ((hips + ease) / flatHips) * (LEG_ROUNDING + WIDTH_PER_STEP * fit.ease),
   };
   const reach = body.legs.map((limb) => reachOf(body, limb, garment, zoom, fit));
   return {

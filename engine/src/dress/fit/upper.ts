@@ -9,7 +9,8 @@ import { placeTrunk, wornOpen } from './placement.ts';
 import { trunkProfile, type Underneath } from './profile.ts';
 import { roundShoulder } from './shoulder.ts';
 import { easeFor, sizeUpper } from './size.ts';
-import { cutSleeve, fitSleeve } from './sleeve.ts';
+import { fitSleeve } from './sleeve.ts';
+import { cutSleeve } from './sleeveCut.ts';
 import { fitTorso } from './torso.ts';
 
 export type FittedUpper = {

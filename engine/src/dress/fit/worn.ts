@@ -1,4 +1,5 @@
 import { Label, type Figure } from '../../body/types.ts';
+import { labelsOf } from '../../body/view.ts';
 import {
   SIDE_SIGN,
   blurSeries,
@@ -10,7 +11,6 @@ import {
 } from '../../geometry/index.ts';
 import { pick } from '../../image/index.ts';
 import { LEVEL, rowAt } from './anatomy.ts';
-import { labelsOf } from '../../body/view.ts';
 
 const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.belt];
 const TOPS: number[] = [Label.top, Label.outer];

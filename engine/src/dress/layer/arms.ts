@@ -1,11 +1,12 @@
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
+import { boxAround, padBox } from '../../geometry/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
+import { SHADOW } from './shadow.ts';
 import { between, limbBeyond } from './zones.ts';
-import { boxAround, padBox } from '../../geometry/index.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; reach: number };
 
@@ -42,13 +43,14 @@ export function layerArm(
   const reach = Math.max(0, ...sleeves.map((sleeve) => sleeve.reach));
   const visible = visiblePart(body, arm, clothes);
   const [armpit, cuff] = [BELOW_ARMPIT * body.unit, reach - CUFF_OVERLAP * body.unit];
-  const bare = cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, reach ? armpit : 0.75 * armpit, FADE);
-  canvas.paint(skin, { only: allOf(bare, visible), shadow: 0.8, shadowOnly: outside(under(skin)) });
+  const bare =
+    cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, reach ? armpit : 0.75 * armpit, FADE);
+  canvas.paint(skin, { only: allOf(bare, visible), shadow: SHADOW.arm, shadowOnly: outside(under(skin)) });
   canvas.restore(body.foreground.hands[arm.side]);
   for (const { patch } of sleeves) {
     canvas.paint(patch, {
       only: visible,
-      shadow: 1,
+      shadow: SHADOW.cloth,
       shadowOnly: limbBeyond(body, arm, 0.7 * armpit, 2 * FADE),
     });
   }
@@ -64,15 +66,26 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
   const hasCuff = sleeves.some(({ reach }) => reach > 0.9 * limbLength(arm));
   const hand = body.foreground.hands[arm.side];
   const beyondWrist = limbBeyond(body, arm, limbLength(arm) + 0.06 * body.unit, FADE);
-  canvas.restore(hand, { only: hasCuff ? beyondWrist : undefined, shadow: 0.55, shadowOnly: allOf(beyondWrist, outside(under(hand))) });
+  canvas.restore(hand, {
+    only: hasCuff ? beyondWrist : undefined,
+    shadow: SHADOW.hand,
+    shadowOnly: allOf(beyondWrist, outside(under(hand))),
+  });
 }
 
 /** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */
 export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): void {
   for (const arm of body.arms.filter(({ far }) => !far)) {
     const tube = limbTube(arm, BELOW_ARMPIT * body.unit, limbLength(arm), withSleeves ? 1.2 : 1.7);
-    const parts = [Label.arm + arm.side, Label.accessory, ...(withSleeves ? [Label.top, Label.outer, Label.dress] : [])];
+    const parts = [
+      Label.arm + arm.side,
+      Label.accessory,
+      ...(withSleeves ? [Label.top, Label.outer, Label.dress] : []),
+    ];
     const shape = allOf(softened(labelled(body, parts), 0.7), inside(tube));
-    canvas.restoreIn(padBox(boxAround(tube), 0, body), shape, { shadow: 0.5, shadowOnly: between(body, LEVEL.chest, 3) });
+    canvas.restoreIn(padBox(boxAround(tube), 0, body), shape, {
+      shadow: SHADOW.hand,
+      shadowOnly: between(body, LEVEL.chest, 3),
+    });
   }
 }

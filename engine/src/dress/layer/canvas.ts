@@ -7,7 +7,7 @@ import { shadowOf } from './shadow.ts';
 export type LayerOptions = {
   /** Limits where the layer shows. */
   only?: Stencil;
-  /** From 0 to 1: how dark a shadow it casts on the body and clothes below it. */
+  /** One of `SHADOW`: it falls on the body and clothes below. */
   shadow?: number;
   /** Limits where that shadow falls. */
   shadowOnly?: Stencil;

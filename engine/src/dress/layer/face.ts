@@ -1,11 +1,12 @@
 import { Label, type Body } from '../../body/types.ts';
 import { boxAround, distance, mix, padBox, smoothstep } from '../../geometry/index.ts';
 import { planeOf } from '../../image/index.ts';
+import { placesOf } from '../fit/strip.ts';
+import type { Part } from '../part.ts';
+import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, labelled, widened } from './patch.ts';
-import { placesOf } from '../fit/strip.ts';
-import { renderPart } from '../render/index.ts';
-import { type Part } from '../part.ts';
+import { SHADOW } from './shadow.ts';
 
 /** In distances from nose to chin: the disc that is the photo's own, and where its edge has faded out. */
 const FACE = { exact: 0.88, faded: 0.98 };
@@ -27,5 +28,5 @@ export function layerHat(canvas: Canvas, body: Body, hat: Part): void {
   const [left, right] = [-3, 4].map((share) => mix(brim[0], brim[brim.length - 1], share));
   const above = inside([left, right, { ...right, y: -body.height }, { ...left, y: -body.height }]);
   canvas.erase(body.plate, allOf(widened(labelled(body, [Label.hair]), 0.008 * body.unit), above));
-  canvas.paint(renderPart(body, hat), { shadow: 1 });
+  canvas.paint(renderPart(body, hat), { shadow: SHADOW.cloth });
 }

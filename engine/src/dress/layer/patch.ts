@@ -1,8 +1,8 @@
-import { type ColorPatch, type Figure, type MaskPatch, type Patch } from '../../body/types.ts';
+import type { ColorPatch, Figure, MaskPatch, Patch } from '../../body/types.ts';
+import { labelsOf } from '../../body/view.ts';
 import { point, type Box, type Point } from '../../geometry/index.ts';
 import { blur, crop, newPlane, resize, toPlane, withLabels, type Plane } from '../../image/index.ts';
 import { coverage } from '../render/coverage.ts';
-import { labelsOf } from '../../body/view.ts';
 
 /** For each pixel of a box, the share of a layer that shows. */
 export type Stencil = (box: Box) => Plane;

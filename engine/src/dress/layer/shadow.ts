@@ -2,6 +2,18 @@ import type { Body } from '../../body/types.ts';
 import { padBox, type Box } from '../../geometry/index.ts';
 import { blur, newPlane, reduce, resize, type Plane } from '../../image/index.ts';
 
+/** How dark a shadow each kind of layer casts; the further it stands off the body, the darker. */
+export const SHADOW = {
+  strap: 0.4,
+  hand: 0.55,
+  hair: 0.55,
+  thing: 0.7,
+  arm: 0.8,
+  cloth: 1,
+  bottoms: 1.1,
+  outerwear: 1.2,
+};
+
 /** In body units: a wide shadow that falls away from the light, and a tight one where cloth touches. */
 const SOFT = { sigma: 0.022, drop: 0.018, depth: 0.4 };
 const CONTACT = { sigma: 0.006, drop: 0.002, depth: 0.36 };

@@ -1,16 +1,16 @@
 import { Label, type Body } from '../../body/types.ts';
 import { boxAround, midpoint, move, padBox, type Point } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
+import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
 import { fitBaseLayer } from '../fit/baseLayer.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { FittedUpper } from '../fit/upper.ts';
+import { wornHemLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, anyOf, fadingInside, inside, labelled, outside, under } from './patch.ts';
 import { between, limbBeyond, trunkOutline } from './zones.ts';
-import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
-import { wornHemLevel } from '../fit/worn.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
 const BACK_DIM = -0.2;

@@ -1,8 +1,8 @@
 import type { Figure, Limb } from '../../body/types.ts';
 import { linspace, move, point, type Point } from '../../geometry/index.ts';
 import { limbLength, limbTube, rowAt } from '../fit/anatomy.ts';
-import { fadingInside, inside, type Stencil } from './patch.ts';
 import { hemCurve } from '../fit/drape.ts';
+import { fadingInside, inside, type Stencil } from './patch.ts';
 
 /** The trunk between two levels, `widen` times as wide. */
 export function trunkOutline(body: Figure, from: number, to: number, widen: number): Point[] {

@@ -1,9 +1,9 @@
 import type { Figure, Limb } from '../../body/types.ts';
 import { SIDE_SIGN, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
-import { LEVEL, jointDistance, limbLength } from '../fit/anatomy.ts';
-import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
+import { LEVEL, downLeg, jointDistance, limbLength } from '../fit/anatomy.ts';
 import { donorAt, JOINT } from './atlas.ts';
 import { stackingAt } from './folds.ts';
+import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
 const MAP = { width: 56, height: 256 };
 const CREASE_GAIN = 0.21;
@@ -20,7 +20,7 @@ export function shadeLeg(
   { atlas, light, relief }: Lighting,
 ) {
   const bones = [0, jointDistance(limb), limbLength(limb)];
-  const crotch = (LEVEL.crotch - LEVEL.hips) * body.torsoLength;
+  const crotch = downLeg(body, LEVEL.crotch);
   const donor = slim ? [atlas.leftSlimLeg, atlas.rightSlimLeg] : [atlas.leftLooseLeg, atlas.rightLooseLeg];
   const creases = shadingMap(MAP, (across, along) => {
     const travelled = lerp(...span, along);

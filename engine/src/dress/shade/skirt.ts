@@ -1,9 +1,9 @@
 import type { Figure } from '../../body/types.ts';
 import { lerp, valueAt } from '../../geometry/index.ts';
 import { rowAt } from '../fit/anatomy.ts';
+import { donorAt } from './atlas.ts';
 import { fluteAt, fluteDepth } from './flutes.ts';
 import { roundness, shadingMap, type Lighting } from './lighting.ts';
-import { donorAt } from './atlas.ts';
 
 const MAP = { width: 128, height: 96 };
 const CREASE_GAIN = 0.1;

@@ -2,14 +2,16 @@ import type { Arm, Figure } from '../../body/types.ts';
 import { SIDE_SIGN, interpolate, lerp, linspace, smoothstep, valueAt } from '../../geometry/index.ts';
 import { jointDistance, limbBend, limbLength, sectionAt } from '../fit/anatomy.ts';
 import { SLEEVE_CAP } from '../fit/size.ts';
-import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 import { donorAt, JOINT } from './atlas.ts';
 import { stackingAt } from './folds.ts';
+import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
 const MAP = { width: 40, height: 192 };
 const CREASE_GAIN = 0.24;
 /** In body units. */
 const CUFF_RADIUS = 0.07;
+const SEAM_WIDTH = 0.016;
+const SEAM_SHADOW = 0.2;
 const UNDERARM_SHADOW = 0.6;
 const TOP_LIGHT = 0.3;
 
@@ -42,9 +44,11 @@ export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, ligh
     const side = light.side * valueAt(rightwards, row);
     const fromAbove =
       TOP_LIGHT * across * valueAt(upwards, row) + (0.14 * smoothstep(0.2, -0.08, down) * (across + 1)) / 2;
+    const seam = SEAM_SHADOW * smoothstep(SEAM_WIDTH * body.unit, 0, along * (reach - stops[0]));
     const underarm = UNDERARM_SHADOW * hanging * smoothstep(-0.45, -1, across) * bump(down, 0.33, 0.3);
     return (
-      -underarm +
+      -underarm -
+      seam +
       roundness(round, side) * lerp(0.6, 1, relief) +
       fromAbove +
       0.25 * light.side * SIDE_SIGN[arm.side] +

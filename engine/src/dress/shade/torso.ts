@@ -2,10 +2,10 @@ import type { Figure } from '../../body/types.ts';
 import { interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, rowAt } from '../fit/anatomy.ts';
 import type { ProfileRow } from '../fit/profile.ts';
-import { fluteAt, fluteDepth } from './flutes.ts';
-import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 import { donorAt } from './atlas.ts';
+import { fluteAt, fluteDepth } from './flutes.ts';
 import { foldsShading } from './folds.ts';
+import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
 const MAP = { width: 112, height: 144 };
 const UNDERARM_SHADOW = 0.25;

@@ -1,0 +1,89 @@
+import type { Body, ColorPatch } from '../../body/types.ts';
+import { LEVEL } from '../fit/anatomy.ts';
+import type { FittedOutfit } from '../fit/index.ts';
+import type { FittedLower } from '../fit/trousers.ts';
+import { endsAtWaist, wornHemLevel } from '../fit/worn.ts';
+import { renderPart } from '../render/index.ts';
+import type { Lighting } from '../shade/lighting.ts';
+import { drawSleeves, layerArm, layerOwnArms, type DrawnSleeve } from './arms.ts';
+import type { Canvas } from './canvas.ts';
+import { layerBottoms } from './lower.ts';
+import { allOf, anyOf, outside, under, type Stencil } from './patch.ts';
+import { SHADOW } from './shadow.ts';
+import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
+import { aboveWaistband, between, wornSleeves } from './zones.ts';
+
+/** New bottoms under the person's own top. */
+function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
+  canvas.paint(body.outfit.inner, { only: between(body, LEVEL.chest, bottom.waistLevel + 0.06) });
+  if (endsAtWaist(body)) {
+    layerBottoms(canvas, body, bottom);
+    canvas.paint(keptUpper, {
+      shadow: SHADOW.cloth,
+      only: anyOf(aboveWaistband(body, bottom.waistLevel), ...wornSleeves(body)),
+    });
+    return;
+  }
+  // Where the top hangs over them, they may not stick out beside it.
+  const beside = allOf(between(body, 0, wornHemLevel(body) - 0.03), outside(under(body.outfit.lowerArea)));
+  layerBottoms(canvas, body, bottom, outside(beside));
+  canvas.paint(keptUpper, { shadow: SHADOW.cloth });
+}
+
+/** Bottoms, top and outerwear, without their sleeves. Returns what was painted, innermost first. */
+function layerTrunk(
+  canvas: Canvas,
+  body: Body,
+  outfit: FittedOutfit,
+  keptLower: ColorPatch | null,
+): ColorPatch[] {
+  const { top, bottom, outer, tuckedAt } = outfit;
+  const painted: ColorPatch[] = [];
+  const paint: Canvas['paint'] = (patch, options) => {
+    canvas.paint(patch, options);
+    painted.push(patch);
+  };
+  if (bottom) painted.push(...layerBottoms(canvas, body, bottom));
+  else if (keptLower) paint(keptLower);
+  if (top)
+    paint(renderPart(body, top.torso), {
+      shadow: SHADOW.cloth,
+      only: tuckedAt ? aboveWaistband(body, tuckedAt) : undefined,
+    });
+  if (outer && !top) layerWornTop(canvas, body, outer);
+  if (outer) paint(renderPart(body, outer.torso), { shadow: SHADOW.outerwear });
+  return painted;
+}
+
+/** With a new top or sleeved outerwear. Returns where the trunk's clothes are, and each arm's sleeves. */
+export function layerNewTop(
+  canvas: Canvas,
+  body: Body,
+  outfit: FittedOutfit,
+  keptLower: ColorPatch | null,
+  lighting: Lighting,
+): { clothes: Stencil; sleeves: DrawnSleeve[][] } {
+  const uppers = [outfit.top, outfit.outer].filter((upper) => upper !== undefined);
+  layerSkin(canvas, body, uppers);
+  layerBase(canvas, body, outfit, lighting);
+  const [first, ...others] = layerTrunk(canvas, body, outfit, keptLower).map(under);
+  const clothes = anyOf(first, ...others);
+  const sleeves = body.arms.map((arm) => drawSleeves(body, arm, uppers));
+  // Of crossed arms, the one whose hand is tucked away lies underneath.
+  const arms = body.arms.toSorted((a, b) => Number(a.handVisible) - Number(b.handVisible));
+  for (const arm of arms) layerArm(canvas, body, arm, sleeves[arm.side], clothes);
+  canvas.paint(body.foreground.strap, { shadow: SHADOW.strap });
+  return { clothes, sleeves };
+}
+
+/** With the person's own top left on, over new bottoms or under a waistcoat. */
+export function layerOwnTop(
+  canvas: Canvas,
+  body: Body,
+  { bottom, outer }: FittedOutfit,
+  keptUpper: ColorPatch,
+): void {
+  if (bottom) layerUnderOwnTop(canvas, body, bottom, keptUpper);
+  if (outer) canvas.paint(renderPart(body, outer.torso), { shadow: SHADOW.outerwear });
+  if (bottom ?? outer) layerOwnArms(canvas, body, Boolean(outer));
+}
