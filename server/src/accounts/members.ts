@@ -24,6 +24,17 @@ export async function membersById(ctx: Context, ids: string[]): Promise<Map<stri
   return new Map((await withPlans(ctx, rows)).map((member) => [member.id, member]));
 }
 
+/** One query fewer than `membersById`. */
+export async function namesById(
+  { db }: Context,
+  ids: string[],
+): Promise<Map<string, Pick<Member, 'handle' | 'displayName'>>> {
+  const rows = ids.length
+    ? await db.select({ id, handle, displayName }).from(users).where(inArray(id, ids))
+    : [];
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
 export const memberById = async (ctx: Context, userId: string): Promise<Member> =>
   found((await membersById(ctx, [userId])).get(userId));
 

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Database, Db } from './database/types.ts';
 
@@ -25,6 +25,12 @@ export type Events = {
 
 const addressOf = (channel: { name: string }, topic: string) => `${channel.name}/${topic}`;
 
+/** `publish` as an expression, for a statement that works out the payload's JSON itself. */
+export const publication = (channel: { name: string }, topic: string, payload: SQL): SQL =>
+  sql`pg_notify(${POSTGRES_CHANNEL}, json_build_array(${addressOf(channel, topic)}::text, ${payload})::text)`;
+
+export const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::json`;
+
 /** Reaches every server when the transaction commits. PostgreSQL carries less than 8000 bytes. */
 export async function publish<Payload>(
   { db }: { db: Db },
@@ -32,8 +38,7 @@ export async function publish<Payload>(
   topic: string,
   payload: NoInfer<Payload>,
 ): Promise<void> {
-  const message = JSON.stringify([addressOf(channel, topic), payload]);
-  await db.execute(sql`select pg_notify(${POSTGRES_CHANNEL}, ${message})`);
+  await db.execute(sql`select ${publication(channel, topic, asJson(payload))}`);
 }
 
 export async function openEvents(database: Database, log: Logger): Promise<Events> {

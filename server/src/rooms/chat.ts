@@ -1,6 +1,6 @@
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import type { Message, Page } from '#contract';
-import { membersById } from '../accounts/members.ts';
+import { namesById } from '../accounts/members.ts';
 import { notBlocked } from '../moderation/blocks.ts';
 import { type Context, inTransaction } from '../platform/context.ts';
 import { inOpenRoom, isRoomOf, type Seat, visibleRoom } from './access.ts';
@@ -8,7 +8,7 @@ import { announce } from './notices.ts';
 import { messages, type RoomRow } from './tables.ts';
 
 async function describeMessages(ctx: Context, rows: (typeof messages.$inferSelect)[]): Promise<Message[]> {
-  const senders = await membersById(
+  const senders = await namesById(
     ctx,
     rows.map(({ senderId }) => senderId),
   );

@@ -1,45 +1,37 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { ReactionKind, RoomSnapshot } from '#contract';
 import type { Context } from '../platform/context.ts';
+import { queryRows } from '../platform/database/queryRows.ts';
 import { AppError, found } from '../platform/errors.ts';
 import { inOpenRoom, type Seat } from './access.ts';
 import { isObjectIn } from './canvas.ts';
 import { announce } from './notices.ts';
 import { canvasObjects, reactions, selfieRatings } from './tables.ts';
 
-async function objectIn({ db }: Context, roomId: string, id: string) {
-  const [object] = await db
-    .select({ refType: canvasObjects.refType, addedBy: canvasObjects.addedBy })
-    .from(canvasObjects)
-    .where(isObjectIn(roomId, id));
-  return found(object);
-}
-
 export const toggleReaction = (ctx: Context, seat: Seat, canvasObjectId: string, kind: ReactionKind) =>
   inOpenRoom(ctx, seat, async (ctx) => {
     const { roomId, userId } = seat;
-    await objectIn(ctx, roomId, canvasObjectId);
-    const reaction = { canvasObjectId, userId, kind };
-    const added = await ctx.db.insert(reactions).values(reaction).onConflictDoNothing().returning();
-    const active = added.length > 0;
-    if (!active) {
-      await ctx.db
-        .delete(reactions)
-        .where(
-          and(
-            eq(reactions.canvasObjectId, canvasObjectId),
-            eq(reactions.userId, userId),
-            eq(reactions.kind, kind),
-          ),
-        );
-    }
-    await announce(ctx, roomId, { type: 'reaction.changed', reaction: { roomId, ...reaction }, active });
+    // One statement, since reactions are the commonest event. No row means no such object in this room.
+    const [toggled] = await queryRows<{ active: boolean }>(
+      ctx.db,
+      sql`with object as (select id from ${canvasObjects} where ${isObjectIn(roomId, canvasObjectId)}),
+          taken_back as (
+            delete from ${reactions} using object
+            where canvas_object_id = object.id and user_id = ${userId} and kind = ${kind} returning kind),
+          given as (
+            insert into ${reactions} (canvas_object_id, user_id, kind)
+            select id, ${userId}, ${kind} from object where not exists (select from taken_back))
+          select not exists (select from taken_back) as active from object`,
+    );
+    const reaction = { roomId, canvasObjectId, userId, kind };
+    await announce(ctx, roomId, { type: 'reaction.changed', reaction, active: found(toggled).active });
   });
 
 /** A member's new rating replaces their earlier one. */
 export const rateSelfie = (ctx: Context, seat: Seat, canvasObjectId: string, stars: number) =>
   inOpenRoom(ctx, seat, async (ctx) => {
-    const { refType, addedBy } = await objectIn(ctx, seat.roomId, canvasObjectId);
+    const [object] = await ctx.db.select().from(canvasObjects).where(isObjectIn(seat.roomId, canvasObjectId));
+    const { refType, addedBy } = found(object);
     if (refType !== 'selfie' || addedBy === seat.userId) throw new AppError('not_rateable');
     const rating = { canvasObjectId, userId: seat.userId, stars };
     await ctx.db
