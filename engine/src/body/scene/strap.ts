@@ -9,10 +9,12 @@ import {
   nearestOnLine,
   perpendicular,
   point,
+  resample,
   type Point,
 } from '../../geometry/index.ts';
 import { components, type Mask } from '../../image/index.ts';
 import { soften } from '../edges.ts';
+import { labelAt } from '../labels.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { endOf } from '../measure/limb.ts';
 import {
@@ -59,6 +61,9 @@ export function drawStrap(view: View, figure: Figure, bags: Mask): ColorPatch {
   );
   const pointing = stub.length < THIN_STUB * unit ** 2 ? direction(centroid(stub), top) : point(0, -1);
   const shoulder = anchors[argMin(anchors.map((anchor) => -dot(direction(top, anchor), pointing)))];
+  const crossed = resample([top, shoulder], 20).map((at) => labelAt(labels, inView(view, at)));
+  // A strap that hangs beside the body is still in the picture.
+  if (crossed.filter((label) => label === Label.background).length > 2) return none;
   const band = shapeIn(
     view,
     ribbon(move(top, direction(shoulder, top), OVERLAP * unit), shoulder, HALF_WIDTH * unit),
