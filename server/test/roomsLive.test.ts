@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { CANVAS_SCALE, REACTION_KINDS, roomSocketPath, SOCKET_BURST } from '#contract';
 import { garmentPhoto } from '../../fixtures/garments.ts';
 import { DAY } from '../src/platform/clock.ts';
@@ -148,8 +148,11 @@ test('malformed, long, rapid and oversized events are refused without harming th
   await soon(() => host.texts().length + refused()).toBe(flood);
   expect(refused()).toBeGreaterThan(0);
 
+  const logged = vi.spyOn(process.stderr, 'write');
+  onTestFinished(() => logged.mockRestore());
   socket.send(chat('x'.repeat(100_000)));
   expect((await once(socket, 'close'))[0]).toBe(1009);
+  expect(logged.mock.calls.join()).not.toContain('"level":50');
   host.say('still here');
   await soon(() => host.texts().at(-1)).toBe('still here');
 });

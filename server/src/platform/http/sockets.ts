@@ -1,5 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import websocket, { type WebSocket } from '@fastify/websocket';
+import type { FastifyRequest } from 'fastify';
 import { BEARER_PROTOCOL, FINAL_CLOSE_CODES } from '#contract';
 import type { Context } from '../context.ts';
 import { defineChannel } from '../events.ts';
@@ -25,8 +26,16 @@ function keepAlive(socket: WebSocket): void {
   socket.once('close', () => clearInterval(timer));
 }
 
+/** `ws` has already closed a socket that broke the protocol or the size limit, with the code that says why. */
+function endAfterError(err: NodeJS.ErrnoException, socket: WebSocket, { log }: FastifyRequest): void {
+  if (err.code?.startsWith('WS_ERR_')) return log.info({ code: err.code }, 'A socket frame was refused');
+  log.error({ err }, 'A socket failed');
+  socket.terminate();
+}
+
 export async function acceptSockets(app: Routes, { events }: Context): Promise<void> {
   await app.register(websocket, {
+    errorHandler: endAfterError,
     // Agreeing on `bearer` keeps the token, which follows it, out of the answer.
     options: {
       maxPayload: MAX_MESSAGE_BYTES,
