@@ -13,6 +13,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254)
+  .refine((email) => !/[\p{Control}\p{Surrogate}]/u.test(email), 'Contains a control character')
   .pipe(z.email({ pattern: z.regexes.unicodeEmail }));
 export const passwordSchema = z.string().min(PASSWORD_LENGTH.min).max(PASSWORD_LENGTH.max);
 export const handleSchema = z

@@ -26,6 +26,17 @@ describe('signing up', () => {
     expect((await logIn('mara@EXAMPLE.com ')).body.user.handle).toBe('mara');
   });
 
+  it.each(['/auth/signup', '/auth/login'])(
+    'refuses a control character in the e-mail at %s',
+    async (path) => {
+      const account = { email: 'a\0b@example.com', password: 'a long password', handle: 'abc' };
+      expect((await server.anonymous.post(path, account)).body).toMatchObject({
+        code: 'invalid_request',
+        params: { field: 'email' },
+      });
+    },
+  );
+
   it('names the field that is not valid', async () => {
     const answer = await server.anonymous.post('/auth/signup', {
       email: 'a@example.com',
