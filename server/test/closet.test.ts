@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { CATEGORY_OF_TYPE } from '#contract';
 import { CARE_TEXTS, careLabelPhoto } from '../../fixtures/careLabel.ts';
 import { emptyScene, garmentPhoto } from '../../fixtures/garments.ts';
@@ -236,6 +236,19 @@ describe('with the engine', () => {
       ).body;
     expect(await read(CARE_TEXTS.de)).toEqual({ text: CARE_TEXTS.de.join('\n') });
     expect((await read([])).code).toBe('no_label_text');
+  });
+
+  test('one member’s readings wait for each other, and not in the engine’s queue', async () => {
+    const [ann, bob] = [await server.signUp(), await server.signUp({ language: 'tr' })];
+    const [annsUrl, bobsUrl] = [await ann.upload(), await bob.upload()];
+    const asked = vi.spyOn(server.ctx.engine, 'readCareLabel');
+    onTestFinished(() => asked.mockRestore());
+    const read = (member, url) => member.post('/items/read-care-label', { url });
+
+    const many = Array.from({ length: 4 }, () => read(ann, annsUrl));
+    await expect.poll(() => asked.mock.calls.length, { timeout: 30_000 }).toBeGreaterThan(0);
+    await Promise.all([...many, read(bob, bobsUrl)]);
+    expect(asked.mock.calls.map(([, language]) => language).slice(-2)).toEqual(['en', 'en']);
   });
 
   test('a shopping check lists what goes with the item for 2 credits', async () => {
