@@ -212,9 +212,13 @@ describe('with the engine', () => {
     expect((await sharp((await ann.get(analysis.imageUrl)).body).stats()).isOpaque).toBe(false);
 
     const { takes, ...suggested } = analysis;
-    expect((await ann.post('/items', analysis)).body).toMatchObject(suggested);
+    const { body: item } = await ann.post('/items', analysis);
+    expect(item).toMatchObject(suggested);
     const { body: bare } = await postItem(ann, { imageUrl: analysis.imageUrl });
     expect(bare).toMatchObject({ type: analysis.type, aiConfidence: analysis.aiConfidence });
+
+    for (const { id } of [bare, item]) await ann.delete(`/items/${id}`);
+    expect([(await ann.get(url)).status, (await ann.get(item.imageUrl)).status]).toEqual([404, 404]);
   });
 
   test('a photo with no garment is refused, and costs nothing', async () => {

@@ -105,7 +105,8 @@ export async function deleteItem(ctx: Context, ownerId: string, id: string): Pro
     const [row] = await ctx.db.delete(items).where(ownItem(ownerId, id)).returning();
     const { imageUrl, originalUrl } = found(row);
     await announceDeleted(ctx, [row.id, ...(await deleteEmptyOutfits(ctx, ownerId))]);
-    return [imageUrl, originalUrl];
+    // A photo keeps its cut-out, so the photo goes first.
+    return [originalUrl, imageUrl];
   });
   await discardPictures(ctx, pictures);
 }
