@@ -144,6 +144,18 @@ describe('parting', () => {
     expect((await cat.post('/reports', report)).status).toBe(404);
   });
 
+  test('a block takes the messages of someone who left out of an open chat', async () => {
+    const [host, guest] = [await server.signUp(), await server.signUp()];
+    const room = await roomOf([host, guest]);
+    const [hosting, visiting] = [await enter(server, host, room), await enter(server, guest, room)];
+    visiting.say('Ugly');
+    await soon(hosting.texts).toEqual(['Ugly']);
+    await guest.post(`/rooms/${room.id}/leave`);
+    await soon(() => hosting.seen().room.memberIds).toEqual([host.id]);
+    await host.put(`/blocks/${guest.id}`);
+    await soon(hosting.texts).toEqual([]);
+  });
+
   test('who blocks the owner leaves the room', async () => {
     const { host, guest, third, views } = await busyRoom();
     await guest.put(`/blocks/${host.id}`);

@@ -40,6 +40,9 @@ async function unseat(ctx: Context, room: RoomRow, userId: string): Promise<void
 export const leaveRoom = (ctx: Context, seat: Seat): Promise<void> =>
   inLockedRoom(ctx, seat, (ctx, room) => unseat(ctx, room, seat.userId));
 
+const roomsSpokenIn = ({ db }: Context, userId: string) =>
+  db.select({ id: messages.roomId }).from(messages).where(eq(messages.senderId, userId));
+
 /** The blocked member goes, except from a room of their own: nobody takes over a room by blocking its owner. */
 export async function separate(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
   // Locking the rooms of either makes a join that races with the block finish first, or see the block.
@@ -53,12 +56,22 @@ export async function separate(ctx: Context, blockerId: string, blockedId: strin
     await unseat(ctx, room, room.ownerId === blockedId ? blockerId : blockedId);
   }
   const pair = [blockerId, blockedId];
+  // What one of them said before leaving must go from the other's open chat too.
+  for (const [readerId, senderId] of [pair, pair.toReversed()]) {
+    const showsSender = and(
+      isRoomOf(ctx, rooms.id, readerId),
+      inArray(rooms.id, roomsSpokenIn(ctx, senderId)),
+    );
+    for (const room of await lockRooms(ctx, showsSender)) await announce(ctx, room.id);
+  }
   await withdrawInvites(ctx, and(inArray(roomInvites.inviterId, pair), inArray(roomInvites.inviteeId, pair)));
 }
 
 /** Rooms that the member left earlier still show their messages, so those are refreshed too. */
 export async function leaveEveryRoom(ctx: Context, userId: string): Promise<void> {
-  const spokenIn = ctx.db.select({ id: messages.roomId }).from(messages).where(eq(messages.senderId, userId));
-  const visited = await lockRooms(ctx, or(isRoomOf(ctx, rooms.id, userId), inArray(rooms.id, spokenIn)));
+  const visited = await lockRooms(
+    ctx,
+    or(isRoomOf(ctx, rooms.id, userId), inArray(rooms.id, roomsSpokenIn(ctx, userId))),
+  );
   for (const room of visited) await unseat(ctx, room, userId);
 }
