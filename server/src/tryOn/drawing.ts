@@ -6,7 +6,7 @@ import { savePicture } from '../media/pictures.ts';
 import { discardPictures } from '../media/sweep.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
-import type { Piece } from './sources.ts';
+import { keepRefusal, type Piece } from './sources.ts';
 import { tryOnPieces } from './tables.ts';
 
 /** A garment for each piece; a refusal in place of one that the engine could not make out. */
@@ -14,11 +14,6 @@ type Ingredients = { body: PreparedBody; garments: (PreparedGarment | Refusal)[]
 
 /** `skipped` has an entry for each piece. */
 type Drawing = { picture: Uint8Array; skipped: (SkipReason | null)[] };
-
-function keepRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  throw error;
-}
 
 type Subject = Pick<TryOn, 'ownerId' | 'beforeUrl'> & { pieces: Piece[] };
 

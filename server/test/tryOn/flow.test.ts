@@ -140,6 +140,16 @@ describe('a try-on', () => {
     ]);
   });
 
+  it('finds out what an item is that was saved from a plain photo', async () => {
+    const imageUrl = await ann.upload(await garmentPhoto('shorts'));
+    const item = (await ann.post('/items', { imageUrl, category: 'bottoms', color: 'blue' })).body;
+    const { status, pieces } = await tryOnToEnd(ann, { garmentSource: 'item', garmentRef: item.id });
+    expect({ status, pieces }).toMatchObject({
+      status: 'done',
+      pieces: [{ itemId: item.id, type: 'shorts' }],
+    });
+  });
+
   it('wears a closet outfit, lists what it left out, and outlives the items', async () => {
     async function addItem(type, fields = {}) {
       const url = await ann.upload(await garmentPhoto(type));
