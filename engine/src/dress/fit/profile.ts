@@ -35,7 +35,7 @@ export type Underneath = {
 
 const ARMPIT_LEVELS = { sleeved: [0.26, 0.36], sleeveless: [0.25, 0.38] } as const;
 /** A flare lies wider than it hangs. */
-const FLARE_POWER = 0.7;
+const FLARE_POWER = { top: 0.45, outer: 0.55, dress: 0.7 };
 /** How fast cloth may close in below the chest, in pixels for each pixel down, at the usual ease. */
 const TAPER = { top: 0.13, outer: 0.08, dress: 0.3 };
 const TAPER_PER_STEP = 1.6;
@@ -77,6 +77,7 @@ function withHemAt(levels: number[], hem: number): number[] {
 function neededWidths(
   body: Figure,
   flat: number[],
+  flarePower: number,
   levels: number[],
   ease: number,
   underneath: Underneath,
@@ -85,7 +86,7 @@ function neededWidths(
   return smoothSeries(flat, 3).map((width, row) => {
     const level = levels[row];
     const around = Math.max(rowAt(body, level).halfWidth + 0.7 * ease, underneath.halfWidthAt(level));
-    const cut = chest * (width / flat[0]) ** FLARE_POWER;
+    const cut = chest * (width / flat[0]) ** flarePower;
     const freedom = lerp(0.5, 1, smoothstep(LEVEL.waist, LEVEL.crotch, level));
     return Math.max(around, lerp(around, cut, freedom));
   });
@@ -115,7 +116,7 @@ export function trunkProfile(
   const armpit = armpitLevel(body, garment, size);
   const levels = withHemAt(naturalLevels(garment, flat, armpit, size.naturalHem), size.hemLevel);
 
-  const needed = neededWidths(body, flat, levels, ease, underneath);
+  const needed = neededWidths(body, flat, FLARE_POWER[garment.layer], levels, ease, underneath);
   const rowHeight = ((size.hemLevel - armpit) * body.torsoLength) / levels.length;
   const taper = TAPER[garment.layer] / TAPER_PER_STEP ** fit.ease;
   const flared = hang(needed.toReversed(), STEEPEST_FLARE * rowHeight).reverse();

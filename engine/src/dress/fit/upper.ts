@@ -25,7 +25,8 @@ export type FittedUpper = {
 };
 
 /** In body units. */
-const EASE = { top: 0.018, dress: 0.012, outer: 0.036 };
+const EASE = { top: 0.018, dress: 0.012, outer: 0.034 };
+const THICK_TOP_EASE = 0.03;
 
 /** The back of a collar spans the opening, no higher than its ends. */
 const behindNeck = (neckline: Point[]): Point[] =>
@@ -41,7 +42,11 @@ export function fitUpper(
   const size = sizeUpper(body, garment, fit, underneath.seenFrom);
   const { tuckedAt } = underneath;
   if (tuckedAt) size.hemLevel = Math.max(size.hemLevel, tuckedAt + 0.12);
-  const ease = easeFor(body, fit, EASE[garment.layer]);
+  const ease = easeFor(
+    body,
+    fit,
+    lighting.thick && garment.layer === 'top' ? THICK_TOP_EASE : EASE[garment.layer],
+  );
   const { sleeves } = garment;
   const cuts =
     sleeves &&

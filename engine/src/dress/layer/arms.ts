@@ -50,7 +50,7 @@ export function layerArm(
   for (const { patch } of sleeves) {
     canvas.paint(patch, {
       only: visible,
-      shadow: SHADOW.cloth,
+      shadow: SHADOW.sleeve,
       shadowOnly: limbBeyond(body, arm, 0.7 * armpit, 2 * FADE),
     });
   }

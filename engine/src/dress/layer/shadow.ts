@@ -8,10 +8,11 @@ export const SHADOW = {
   hand: 0.55,
   hair: 0.55,
   thing: 0.7,
-  arm: 0.8,
+  arm: 0.95,
   cloth: 1,
   bottoms: 1.1,
   outerwear: 1.2,
+  sleeve: 1.35,
 };
 
 /** In body units: a wide shadow that falls away from the light, and a tight one where cloth touches. */
