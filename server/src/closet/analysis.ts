@@ -1,27 +1,21 @@
 import type { z } from 'zod';
 import { suggestStyle, type analysisRequestSchema, type ItemAnalysis, type Language } from '#contract';
 import { inMembersTurn } from '../garments/prepared.ts';
-import { inMembersTurn } from '../garments/prepared.ts';
 import { readGarment } from '../garments/readGarment.ts';
 import { ownPicture, readPicture } from '../media/pictures.ts';
 import type { Context } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
 import { brandTallies } from './stats.ts';
 
-/** In the member's turn, so that one member's readings cannot keep the engine from everyone's try-ons. */
-async function readOwnPicture<Reading>(
-  ctx: Context,
-  ownerId: string,
-  url: string,
-  read: (picture: Uint8Array) => Promise<Reading>,
-): Promise<Reading> {
+async function readOwnPicture(ctx: Context, ownerId: string, url: string): Promise<Uint8Array> {
   await ownPicture(ctx, ownerId, url);
-  return inMembersTurn(ownerId, async () => read(await readPicture(ctx, url)));
+  return readPicture(ctx, url);
 }
 
 export async function suggestBrand(ctx: Context, ownerId: string, cutoutUrl: string): Promise<string | null> {
+  const cutout = await readOwnPicture(ctx, ownerId, cutoutUrl);
   const ownBrands = (await brandTallies(ctx, ownerId)).map(({ brand }) => brand);
-  return readOwnPicture(ctx, ownerId, cutoutUrl, (cutout) => ctx.engine.readBrand(cutout, ownBrands));
+  return inMembersTurn(ownerId, () => ctx.engine.readBrand(cutout, ownBrands));
 }
 
 /** An item is one piece, so of a dressed person's whole look the first is taken. */
