@@ -29,7 +29,7 @@ TYPES_OF_LABEL = {
     "Dress": ["dress"],
     "Hat": ["hat"],
     "Hoodie": ["hoodie"],
-    "Longsleeve": ["long_sleeve", "sweater", "blouse", "hoodie", "cardigan"],
+    "Longsleeve": ["long_sleeve", "sweater", "blouse", "hoodie"],
     "Outwear": ["jacket", "coat"],
     "Pants": ["jeans", "trousers", "joggers"],
     "Polo": ["polo"],

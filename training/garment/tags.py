@@ -1,7 +1,7 @@
 """Step 5: fits linear probes for scene, turn, type and pattern, and writes engine/weights/tags.onnx."""
 
 import pickle
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 import torch
@@ -20,7 +20,7 @@ CATEGORIES = sorted(set(CATEGORY_OF_TYPE.values()))
 PROBES = {
     "scene": (1e-5, SCENES),
     "turns": (2e-5, [0, 1, 2, 3]),
-    "type": (6e-6, TYPES),
+    "type": (1.5e-5, TYPES),
     "pattern": (2e-5, PATTERNS),
 }
 STRANGERS = 150
@@ -52,11 +52,15 @@ class Example:
 
 
 def load_examples() -> list[Example]:
-    examples = []
-    for path in sorted(SAMPLES_DIR.glob("*.pickle")):
+    examples, paths = [], sorted(SAMPLES_DIR.glob("*.pickle"))
+    # One block, since thousands of small tensors between large ones keep gigabytes from being freed.
+    descriptions = torch.empty(len(paths), BLOCK + TOKEN_CHANNELS)
+    for description, path in zip(descriptions, paths):
         sample = pickle.loads(path.read_bytes())
-        description = describe(torch.from_numpy(sample.summary)[None], torch.from_numpy(sample.tokens).float()[None])[0]
-        examples.append(Example(description, sample.truth, sample.validation, path.name.startswith("photo")))
+        summary, tokens = torch.from_numpy(sample.summary), torch.from_numpy(sample.tokens).float()
+        description[:] = describe(summary[None], tokens[None])[0]
+        truth = replace(sample.truth, alpha=None, points=None)
+        examples.append(Example(description, truth, sample.validation, path.name.startswith("photo")))
     return examples
 
 
@@ -72,7 +76,8 @@ def accepted(name: str, truth: Truth) -> list:
 
 def table(name: str, examples: list[Example]) -> tuple[Tensor, Tensor]:
     """The descriptions, and for each which answers are right. Only the pattern needs more than the class token."""
-    known = [example for example in examples if accepted(name, example.truth)]
+    # Staged pictures are all upright, and would teach that whatever is in a studio is.
+    known = [one for one in examples if accepted(name, one.truth) and (one.is_photo or name != "turns")]
     descriptions = torch.stack([example.description for example in known])
     right = torch.tensor([[answer in accepted(name, example.truth) for answer in PROBES[name][1]] for example in known])
     return descriptions if name == "pattern" else descriptions[:, :BLOCK], right

@@ -1,48 +1,20 @@
-import type { GarmentType, Take } from '#contract';
+import type { Take } from '#contract';
 import { NO_STAGES, type Stages } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { Refusal } from '../refusal.ts';
 import type { GarmentHints, Photo } from '../types.ts';
 import { isStudioPhoto } from './cloth/backdrop.ts';
-import { lookClosely, type Source } from './perceive/look.ts';
-import { likeliestPattern, likeliestType, type Recognition } from './perceive/recognise.ts';
 import { survey } from './perceive/survey.ts';
-import { preparePiece, type Piece, type Sighting } from './piece.ts';
+import { preparePiece, type Piece } from './piece.ts';
+import { sight } from './sighting.ts';
 import { openSource } from './source.ts';
-import { extentOf, turn } from './view.ts';
-import { isolate } from './worn/isolate.ts';
-import { findOutfit } from './worn/outfit.ts';
-import { choosePieces } from './worn/takes.ts';
+import { sightWorn } from './worn/index.ts';
 
 export type Reading = { pieces: Piece[]; takes: Take[]; take?: Take };
 
-function tagsOf(
-  looks: Recognition[],
-  told?: GarmentType,
-  mayBe?: (type: GarmentType) => boolean,
-): Sighting['tags'] {
-  const named = told ? { type: told, confidence: 1 } : likeliestType(looks, mayBe);
-  return { ...named, pattern: likeliestPattern(looks.slice(-1)) };
-}
-
-async function readWorn(
-  models: Models,
-  { photo }: Source,
-  hints: GarmentHints,
-  stages: Stages,
-): Promise<Reading | null> {
-  const outfit = await findOutfit(models, photo, stages);
-  if (!outfit.pieces.length) return null;
-  const { pieces: chosen, ...takes } = choosePieces(outfit.pieces, hints);
-  const pieces: Piece[] = [];
-  for (const { mask, mayBe } of chosen) {
-    const source = isolate(photo, mask);
-    const look = await lookClosely(models, source, extentOf(mask, turn(0)), turn(0));
-    const tags = tagsOf([look.recognition], chosen.length === 1 ? hints.type : undefined, mayBe);
-    pieces.push(await preparePiece(models, { source, look, angle: 0, tags, setting: 'worn' }, stages));
-  }
-  return { pieces, ...takes };
-}
+const POSSIBLE_WEARER = 0.04;
+/** Refusing a real garment does more harm than tagging something that is none. */
+const SURELY_NOTHING = 0.6;
 
 /** Finds what a photo offers to wear, and prepares it for dressing. Rejects with `Refusal`. */
 export async function readGarment(
@@ -52,11 +24,17 @@ export async function readGarment(
   stages: Stages = NO_STAGES,
 ): Promise<Reading> {
   const source = await openSource(photo);
-  const { scene, look, angle, looks } = await survey(models, source);
-  const worn = scene === 'person' && (await readWorn(models, source, hints, stages));
-  if (worn) return worn;
-  if (scene === 'nothing' || !look) throw new Refusal('no_garment');
+  const { chances, look, angle, looks } = await survey(models, source);
+  const wearer = chances.person > 0.5 ? 'certain' : 'possible';
+  const worn =
+    chances.person > POSSIBLE_WEARER &&
+    (await sightWorn(models, { photo: source.photo, clothes: look, wearer }, hints, stages));
+  if (worn) {
+    const pieces = await Promise.all(worn.sightings.map((sighting) => preparePiece(sighting, stages)));
+    return { pieces, takes: worn.takes, take: worn.take };
+  }
+  if (chances.nothing > SURELY_NOTHING || !look) throw new Refusal('no_garment');
   const setting = source.alpha || isStudioPhoto(source.photo) ? 'studio' : 'room';
-  const sighting = { source, look, angle, setting, tags: tagsOf(looks, hints.type) } as const;
-  return { pieces: [await preparePiece(models, sighting, stages)], takes: [] };
+  const sighting = await sight(models, { source, look, angle, setting }, { looks, told: hints.type });
+  return { pieces: [await preparePiece(sighting, stages)], takes: [] };
 }

@@ -26,7 +26,7 @@ const SAME_HUE = 0.07;
 const SAME_BRIGHTNESS = 1.0;
 /** Shares of the picture's longer side: shading narrower than the first is seams, wider than the second is the room. */
 const CREASE_SIGMA = 0.004;
-const ROOM_SIGMA = 0.05;
+const ROOM_SIGMA = 0.035;
 const ROOM_REMOVED = 0.85;
 /** The median depth of shading, in log brightness, from smooth cloth to cloth that is full of folds. */
 const FOLD_DEPTH = { smooth: 0.03, folded: 0.14 };

@@ -1,10 +1,18 @@
-import { CATEGORY_OF_TYPE, GARMENT_TYPES, PATTERNS, type GarmentType, type Pattern } from '#contract';
+import {
+  CATEGORIES,
+  CATEGORY_OF_TYPE,
+  GARMENT_TYPES,
+  PATTERNS,
+  type Category,
+  type GarmentType,
+  type Pattern,
+} from '#contract';
 import { argMax, mean, sum } from '../../geometry/index.ts';
 import type { Features } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
 
 const SCENES = ['garment', 'person', 'nothing'] as const;
-export type Scene = (typeof SCENES)[number];
+type Scene = (typeof SCENES)[number];
 
 /** Logits, each list in the order of its names. */
 export type Recognition = Record<'scene' | 'turns' | 'type' | 'pattern', number[]>;
@@ -32,30 +40,24 @@ const agreed = (looks: Recognition[], key: keyof Recognition): number[] =>
 export const chanceOf = (scene: Scene, looks: Recognition[]): number =>
   agreed(looks, 'scene')[SCENES.indexOf(scene)];
 
-/** The clockwise angle that stands the garment upright, and the probability that it does. */
-export function uprightAngle(look: Recognition): { angle: number; chance: number } {
-  const chances = softmax(look.turns);
-  const turns = argMax(chances);
-  return { angle: (turns * Math.PI) / 2, chance: chances[turns] };
-}
+/** The probabilities that 0 to 3 clockwise quarter turns stand the garment upright. */
+export const chancesOfTurns = ({ turns }: Recognition): number[] => softmax(turns);
+
+/** What else is known about each type, in log odds. */
+export type Evidence = (type: GarmentType) => number;
 
 /** The likeliest type of the likeliest category, and that category's probability. */
 export function likeliestType(
   looks: Recognition[],
-  allowed: (type: GarmentType) => boolean = () => true,
+  evidence: Evidence,
 ): { type: GarmentType; confidence: number } {
-  const chances = agreed(looks, 'type');
-  const candidates = GARMENT_TYPES.map((type, index) => ({ type, chance: chances[index] })).filter(
-    ({ type }) => allowed(type),
+  const chances = softmax(
+    agreed(looks, 'type').map((chance, index) => Math.log(chance) + evidence(GARMENT_TYPES[index])),
   );
-  const total = (some: typeof candidates) => sum(some.map(({ chance }) => chance));
-  const [best] = candidates
-    .map(({ type, chance }) => {
-      const siblings = candidates.filter((other) => CATEGORY_OF_TYPE[other.type] === CATEGORY_OF_TYPE[type]);
-      return { type, chance, confidence: total(siblings) / total(candidates) };
-    })
-    .sort((a, b) => b.confidence - a.confidence || b.chance - a.chance);
-  return { type: best.type, confidence: best.confidence };
+  const within = (category: Category) =>
+    chances.map((chance, index) => (CATEGORY_OF_TYPE[GARMENT_TYPES[index]] === category ? chance : 0));
+  const likeliest = within(CATEGORIES[argMax(CATEGORIES.map((category) => sum(within(category))))]);
+  return { type: GARMENT_TYPES[argMax(likeliest)], confidence: Math.min(1, sum(likeliest)) };
 }
 
 export const likeliestPattern = (looks: Recognition[]): Pattern => PATTERNS[argMax(agreed(looks, 'pattern'))];

@@ -1,45 +1,67 @@
+import { CATEGORY_OF_TYPE } from '#contract';
 import { argMax } from '../../geometry/index.ts';
 import type { Models } from '../../models/index.ts';
 import { turn } from '../view.ts';
 import { lookAtWhole, lookClosely, type Look, type Source } from './look.ts';
-import { chanceOf, uprightAngle, type Recognition, type Scene } from './recognise.ts';
+import { chanceOf, chancesOfTurns, likeliestType, type Recognition } from './recognise.ts';
 
 export type Survey = {
-  scene: Scene;
+  /** The probabilities that the photo shows a dressed person, and that it shows nothing to wear. */
+  chances: { person: number; nothing: number };
   /** The close look at the upright garment; none when nothing stands out from the backdrop. */
   look?: Look;
   /** The clockwise turn that stands it upright. */
   angle: number;
-  /** What every look recognised, the closest last. */
+  /** What was recognised by each look that saw it upright. */
   looks: Recognition[];
 };
 
-/** Turning a garment that was upright does more harm than leaving one on its side, which is rare. */
-const LEAST_CHANCE_TO_TURN = 0.6;
-/** Refusing a real garment does more harm than tagging something that is none. */
-const LEAST_CHANCE_OF_NOTHING = 0.6;
+const QUARTER = Math.PI / 2;
+const SURELY_UPRIGHT = 0.85;
+/** Most photos are upright as they come. */
+const OWN_ORIENTATION_ODDS = 4;
 
-function turnWanted({ recognition }: Look): number {
-  const { angle, chance } = uprightAngle(recognition);
-  return chance > LEAST_CHANCE_TO_TURN ? angle : 0;
+type Turned = { turns: number; look: Look };
+
+const chanceUpright = ({ look }: Turned): number => chancesOfTurns(look.recognition)[0];
+
+/** Shoes and accessories are photographed from every side, so only clothing has a right way up. */
+function hasRightWayUp({ recognition }: Look): boolean {
+  const category = CATEGORY_OF_TYPE[likeliestType([recognition], () => 0).type];
+  return chanceOf('garment', [recognition]) > 0.5 && category !== 'shoes' && category !== 'accessories';
 }
 
-function sceneOf(looks: Recognition[]): Scene {
-  if (chanceOf('nothing', looks) > LEAST_CHANCE_OF_NOTHING) return 'nothing';
-  const choices = ['garment', 'person'] as const;
-  return choices[argMax(choices.map((scene) => chanceOf(scene, looks)))];
+/** Tries the likeliest turn first, and the others only while none looks surely upright. */
+async function lookUpright(models: Models, source: Source, whole: Look): Promise<Turned> {
+  const chances = chancesOfTurns(whole.recognition);
+  const order = hasRightWayUp(whole) ? [0, 1, 2, 3].sort((a, b) => chances[b] - chances[a]) : [0];
+  const tried: Turned[] = [];
+  for (const turns of order) {
+    const turned = { turns, look: await lookClosely(models, source, whole.extent, turn(turns * QUARTER)) };
+    if (chanceUpright(turned) > SURELY_UPRIGHT) return turned;
+    tried.push(turned);
+  }
+  const odds = tried.map(
+    (one) => (chanceUpright(one) / (1 - chanceUpright(one))) * (one.turns ? 1 : OWN_ORIENTATION_ODDS),
+  );
+  return tried[argMax(odds)];
 }
 
-/** Looks at the whole photo, then closely at what stands out, and once more if that is still not upright. */
+const chancesOf = (looks: Recognition[]) => ({
+  person: chanceOf('person', looks),
+  nothing: chanceOf('nothing', looks),
+});
+
+/** Looks at the whole photo, then closely at what stands out in it. */
 export async function survey(models: Models, source: Source): Promise<Survey> {
   const whole = await lookAtWhole(models, source);
-  if (!whole.extent.length) return { scene: sceneOf([whole.recognition]), angle: 0, looks: [] };
-  let angle = turnWanted(whole);
-  let look = await lookClosely(models, source, whole.extent, turn(angle));
-  if (look.extent.length && turnWanted(look)) {
-    angle += turnWanted(look);
-    look = await lookClosely(models, source, look.extent, turn(angle));
-  }
-  const looks = [whole.recognition, look.recognition];
-  return { scene: sceneOf(looks), look: look.extent.length ? look : undefined, angle, looks };
+  if (!whole.extent.length) return { chances: chancesOf([whole.recognition]), angle: 0, looks: [] };
+  const { turns, look } = await lookUpright(models, source, whole);
+  const both = [whole.recognition, look.recognition];
+  return {
+    chances: chancesOf(both),
+    look: look.extent.length ? look : undefined,
+    angle: turns * QUARTER,
+    looks: turns ? [look.recognition] : both,
+  };
 }

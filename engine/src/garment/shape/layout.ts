@@ -2,7 +2,8 @@ import {
   add,
   boxAround,
   direction,
-  dot,
+  distance,
+  point,
   invert,
   midpoint,
   perpendicular,
@@ -41,10 +42,11 @@ export type Layout = {
 };
 
 /** Of the garment's longer side. The upper limit is about a long dress on the largest body photo. */
-const KEPT_SIZE = { least: 560, most: 900 };
+const KEPT_SIZE = { least: 500, most: 860 };
 const MARGIN = 0.04;
-/** The cosine beyond which slanted pairs are a misreading rather than perspective. */
-const MOST_SLANT = 0.97;
+/** In radians. A smaller tilt is the landmarks' own error; a greater slant is a misreading, not perspective. */
+const NOISE = 0.045;
+const MOST_SLANT = 0.25;
 /** In pixels of the photo: how far lens blur and compression carry the backdrop into the cloth. */
 const FRINGE = 1.5;
 const LEAST_FRINGE = 2;
@@ -55,9 +57,12 @@ const PINHOLE = 0.001;
 /** Makes the garment's long axis vertical and its left-right pairs horizontal. */
 export function levelling(landmarks: Landmarks, cut: Cut): Affine {
   const pairs = MAIN_PAIRS[cut].map((name) => landmarks[name]);
-  const down = direction(midpoint(...pairs[0]), midpoint(...pairs[pairs.length - 1]));
+  const axis = direction(midpoint(...pairs[0]), midpoint(...pairs[pairs.length - 1]));
+  const square = point(Math.round(axis.x), Math.round(axis.y));
+  const down = distance(axis, square) < NOISE ? square : axis;
   const measured = unit(pairs.map(([left, right]) => subtract(right, left)).reduce(add));
-  const across = dot(measured, perpendicular(down)) > MOST_SLANT ? measured : perpendicular(down);
+  const slant = distance(measured, perpendicular(down));
+  const across = slant > NOISE && slant < MOST_SLANT ? measured : perpendicular(down);
   return invert({ xx: across.x, xy: down.x, dx: 0, yx: across.y, yy: down.y, dy: 0 });
 }
 

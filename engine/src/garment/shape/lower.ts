@@ -13,6 +13,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import { fillPolygon, grow, intersect, ray, shrink, union, without, type Mask } from '../../image/index.ts';
+import { findClips } from '../cloth/clips.ts';
 import { cutCloth } from '../cloth/cut.ts';
 import type { Landmarks } from '../perceive/landmarks.ts';
 import { CROTCH_ROW, type Leg, type Skirt, type Trousers } from '../types.ts';
@@ -24,6 +25,9 @@ const ROWS = 40;
 const SNAP_REACH = 0.1;
 const DEEPEST_DIP = 0.3;
 const HEM_ROOM = 0.12;
+const LEAST_DROP = 0.1;
+/** In pixels. */
+const NARROWEST_WAIST = 30;
 
 type Waistband = { ends: Pair<Point>; front: Point; width: number; above: Mask };
 
@@ -40,19 +44,32 @@ function findWaistband(silhouette: Mask, { waist, waistFront }: Landmarks): Wais
   return { ends, front: move(midpoint(...ends), DOWN, dip), width, above };
 }
 
+function ownCloth({ picture, pure }: Layout, band: Waistband, mayHaveClips: boolean): Mask {
+  const front = without(pure, band.above);
+  return mayHaveClips ? without(front, findClips(picture, front, band.ends)) : front;
+}
+
+const hangsBelow = ({ front, width }: Waistband, points: Point[]): boolean =>
+  width > NARROWEST_WAIST && points.every(({ y }) => y > front.y + LEAST_DROP * width);
+
 const between = (a: Point[], b: Point[]): Point[] => a.map((at, index) => midpoint(at, b[index]));
 
-export function shapeSkirt(layout: Layout, landmarks: Landmarks): Pick<Skirt, 'cloth' | 'sides' | 'middle'> {
-  const { picture, silhouette, pure } = layout;
+export function shapeSkirt(
+  layout: Layout,
+  landmarks: Landmarks,
+  mayHaveClips: boolean,
+): Pick<Skirt, 'cloth' | 'sides' | 'middle'> | null {
+  const { picture, silhouette } = layout;
   const band = findWaistband(silhouette, landmarks);
   const hem = bothSides((side) =>
     snapToOutline(silhouette, landmarks.skirtHem[side], SNAP_REACH * band.width),
   );
+  if (!hangsBelow(band, hem)) return null;
   const seams = bothSides((side) => straightLine(band.ends[side], hem[side], ROWS));
   const inside = mix(band.front, midpoint(...hem), 0.7);
   const lowest = move(inside, DOWN, ray(silhouette, inside, DOWN, silhouette.height - inside.y));
   return {
-    cloth: cutCloth(picture, without(silhouette, band.above), without(pure, band.above)),
+    cloth: cutCloth(picture, without(silhouette, band.above), ownCloth(layout, band, mayHaveClips)),
     sides: bothSides((side) =>
       hugOutline(silhouette, seams[side], between(...seams), { least: 0.6, most: 1.45 }),
     ),
@@ -74,35 +91,37 @@ function legEdges(silhouette: Mask, waist: Point, front: Point, crotch: Point, h
   return { outer, inner: [...seam.slice(0, CROTCH_ROW), ...inseam] };
 }
 
-/** Of the length to the hips' width, for trousers that are laid flat. */
-const ANKLE_RATIO = 1.75;
-const CALF_RATIO = 1.4;
+/** Of the length to the hips' width, which is low because a photo from the foot of a bed shortens the legs. */
+const ANKLE_RATIO = 1.3;
 
-function reachOf([left, right]: Pair<Leg>, isShorts: boolean): Trousers['reach'] {
+function reachOfLong([left, right]: Pair<Leg>): Trousers['reach'] {
   const hips = distance(left.outer[CROTCH_ROW - 1], right.outer[CROTCH_ROW - 1]);
   const ratio = mean([left, right].map(({ outer }) => lineLength(outer))) / hips;
-  if (isShorts) return 'thigh';
-  return ratio > ANKLE_RATIO ? 'ankle' : ratio > CALF_RATIO ? 'calf' : 'thigh';
+
+  return ratio > ANKLE_RATIO ? 'ankle' : 'calf';
 }
 
 export function shapeTrousers(
-  { picture, silhouette, pure }: Layout,
+  layout: Layout,
   landmarks: Landmarks,
+  mayHaveClips: boolean,
   isShorts: boolean,
-): Pick<Trousers, 'legs' | 'reach'> {
+): Pick<Trousers, 'legs' | 'reach'> | null {
+  const { picture, silhouette } = layout;
   const band = findWaistband(silhouette, landmarks);
   const snap = (at: Point) => snapToOutline(silhouette, at, SNAP_REACH * band.width);
   const crotch = snap(landmarks.crotch);
-  const known = without(pure, band.above);
+  if (!hangsBelow(band, [crotch, ...landmarks.legOuter])) return null;
+  const known = ownCloth(layout, band, mayHaveClips);
   const legs = bothSides((side): Leg => {
     const hem: Pair<Point> = [snap(landmarks.legOuter[side]), snap(landmarks.legInner[side])];
     const { outer, inner } = legEdges(silhouette, band.ends[side], band.front, crotch, hem);
-    const between = fillPolygon(silhouette, [...outer, ...inner.toReversed()]);
+    const outline = fillPolygon(silhouette, [...outer, ...inner.toReversed()]);
     const belowHem = hem.map((at) => move(at, DOWN, HEM_ROOM * band.width));
     const hemRoom = fillPolygon(silhouette, [outer[ROWS - 4], ...belowHem, inner[ROWS - 4]]);
-    const own = intersect(union(grow(between, 4), hemRoom), silhouette);
-    const shape = without(union(own, shrink(between, 3)), band.above);
+    const own = intersect(union(grow(outline, 4), hemRoom), silhouette);
+    const shape = without(union(own, shrink(outline, 3)), band.above);
     return { outer, inner, cloth: cutCloth(picture, shape, known) };
   });
-  return { legs, reach: reachOf(legs, isShorts) };
+  return { legs, reach: isShorts ? 'thigh' : reachOfLong(legs) };
 }

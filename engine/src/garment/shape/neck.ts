@@ -15,9 +15,10 @@ import { fillPolygon, grow, type Mask } from '../../image/index.ts';
 import { cutCloth } from '../cloth/cut.ts';
 import type { Landmarks, Marking } from '../perceive/landmarks.ts';
 import type { Cloth, Neck, NeckStyle } from '../types.ts';
-import { snapToOutline, UP } from './edges.ts';
+import { snapToOutline } from './edges.ts';
 import type { Layout } from './layout.ts';
 import { traceOpening } from './opening.ts';
+import { hasThinStraps, STRAP_WIDTH } from './straps.ts';
 import type { Trunk } from './trunk.ts';
 
 // Lengths are in half chests.
@@ -34,13 +35,9 @@ const RISE: Record<NeckStyle, number> = {
   hood: 0.4,
 };
 const SHOULDER_SLACK = 0.07;
-const WIDEST_THIN_STRAP = 0.14;
-const STRAP_WIDTH = 0.055;
+
 /** The inside of a collar is in the shadow of the neck. */
 const INSIDE_BRIGHTNESS = 0.68;
-
-export const hasThinStraps = ({ neck, shoulder }: Landmarks, { halfChest }: Trunk): boolean =>
-  distance(neck[0], shoulder[0]) + distance(neck[1], shoulder[1]) < 2 * WIDEST_THIN_STRAP * halfChest;
 
 function styleOf(kind: Marking['neck'], { openingTop, neckLow }: Landmarks, halfChest: number): NeckStyle {
   if (kind !== 'round') return kind;
@@ -54,7 +51,7 @@ export function findNeck(layout: Layout, marks: Landmarks, marking: Marking, tru
   const { halfChest, shoulders } = trunk;
   const style = styleOf(marking.neck, marks, halfChest);
   const hangsFromStraps = marking.sleeves === 'none' && !standsUp(style);
-  const isThin = hangsFromStraps && hasThinStraps(marks, trunk);
+  const isThin = hangsFromStraps && hasThinStraps(layout.silhouette, marks, halfChest);
   const form = isThin ? 'straps' : style === 'v' || style === 'collar' ? 'pointed' : 'rounded';
   const opening = traceOpening(layout.picture, marks, form, halfChest);
   const sides = bothSides((side) => {
@@ -85,15 +82,6 @@ export function aboveCollar(size: Size, { style, sides }: Neck, { shoulders, hal
     return point(x, interpolate(x, xs, ys) - (SHOULDER_SLACK + dome) * halfChest);
   });
   return fillPolygon(size, [point(-1, -1), ...ceiling, point(size.width, -1)]);
-}
-
-/** Thin straps lie in loops, or are too fine for the cut-out, so they are drawn straight along the opening. */
-export function strapOutlines({ opening }: Neck, marks: Landmarks, { halfChest }: Trunk): Pair<Point[]> {
-  return bothSides((side) => {
-    const width = STRAP_WIDTH * halfChest;
-    const inner = [endsOf(opening)[side], move(marks.openingMiddle[side], UP, -2 * width)];
-    return [...inner, ...inner.toReversed().map((at) => move(at, point(SIDE_SIGN[side], 0), width))];
-  });
 }
 
 /** Made from the front's cloth alone, so that no tag or hanger comes along. */

@@ -30,8 +30,8 @@ const ROWS = 25;
 const LEEWAY = { least: 0.6, most: 1.45 };
 // In half chests.
 const SNAP_REACH = 0.1;
-const SHORTEST_LONG = 1.5;
-const WRIST_LENGTH = 2.4;
+const SHORTEST_WITH_INSEAM = 1.35;
+const WRIST_LENGTH = 2.1;
 /** A sleeve that hangs limp is narrower than this. Stretched around an arm, its pattern would smear. */
 const LEAST_WIDTH = 0.36;
 /** With less than this to see, a sleeve borrows cloth from the torso beside it. */
@@ -52,10 +52,10 @@ function traceEdges(silhouette: Mask, own: Mask, marks: Landmarks, trunk: Trunk,
   const roughInner = curve(armpit, marks.elbowInner[side], cuffInner);
   const middle = roughOuter.map((at, index) => midpoint(at, roughInner[index]));
   const outer = hugOutline(silhouette, roughOuter, middle, LEEWAY);
-  const isLong = lineLength(outer) > SHORTEST_LONG * trunk.halfChest;
+  const hasInseam = lineLength(outer) > SHORTEST_WITH_INSEAM * trunk.halfChest;
   return {
     outer,
-    inner: isLong ? hugOutline(own, roughInner, middle, LEEWAY) : straightLine(armpit, cuffInner, ROWS),
+    inner: hasInseam ? hugOutline(own, roughInner, middle, LEEWAY) : straightLine(armpit, cuffInner, ROWS),
   };
 }
 
@@ -92,10 +92,9 @@ function cutSleeve(
   return { ...edges, cloth: cutCloth(picture, union(outline, intersect(around, silhouette)), known) };
 }
 
-function reachOf(length: number, { halfChest, shoulders, sides }: Trunk): Sleeve['reach'] {
-  if (length < SHORTEST_LONG * halfChest) return 'upperArm';
+function reachOfLong(length: number, { halfChest, shoulders, sides }: Trunk): Sleeve['reach'] {
   const bodyLength = distance(shoulders[0], sides[0][sides[0].length - 1]);
-  return length > Math.min(WRIST_LENGTH * halfChest, 0.8 * bodyLength) ? 'wrist' : 'forearm';
+  return length > Math.min(WRIST_LENGTH * halfChest, 0.75 * bodyLength) ? 'wrist' : 'forearm';
 }
 
 /** `parts` holds the cloth that belongs to each sleeve. */
@@ -104,7 +103,7 @@ export function shapeSleeves(
   marks: Landmarks,
   trunk: Trunk,
   parts: Pair<Mask>,
-  hasPrint: boolean,
+  { isLong, hasPrint }: { isLong: boolean; hasPrint: boolean },
 ): Pair<Sleeve> {
   const traced = bothSides((side) => traceEdges(layout.silhouette, parts[side], marks, trunk, side));
   const seen = bothSides((side) => area(intersect(outlineOf(parts[side], traced[side]), parts[side])));
@@ -117,6 +116,6 @@ export function shapeSleeves(
     return hasPrint ? { cloth, outer: inner, inner: outer } : { cloth, outer, inner };
   });
   const length = Math.max(...strips.map(({ outer }) => lineLength(outer)));
-  const reach = reachOf(length, trunk);
+  const reach = isLong ? reachOfLong(length, trunk) : 'upperArm';
   return bothSides((side) => ({ ...strips[side], length, reach }));
 }

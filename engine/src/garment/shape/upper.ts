@@ -1,22 +1,24 @@
 import { bothSides, move, point, SIDE_SIGN, type Pair, type Point } from '../../geometry/index.ts';
-import { fillPolygon, grow, intersect, threshold, union, without, type Mask } from '../../image/index.ts';
-import { Refusal } from '../../refusal.ts';
+import {
+  area,
+  fillPolygon,
+  grow,
+  intersect,
+  threshold,
+  union,
+  without,
+  type Mask,
+} from '../../image/index.ts';
+
 import { cutCloth } from '../cloth/cut.ts';
-import { moveLandmarks, type Landmarks, type Marking } from '../perceive/landmarks.ts';
+import { moveLandmarks, type Marking } from '../perceive/landmarks.ts';
 import type { Neck, UpperGarment } from '../types.ts';
 import { reproject } from '../view.ts';
 import { DOWN } from './edges.ts';
 import type { Layout } from './layout.ts';
-import {
-  aboveCollar,
-  aboveOpening,
-  backOfCollar,
-  findNeck,
-  hasThinStraps,
-  standsUp,
-  strapOutlines,
-} from './neck.ts';
+import { aboveCollar, aboveOpening, backOfCollar, findNeck, standsUp } from './neck.ts';
 import { shapeSleeves } from './sleeves.ts';
+import { hasThinStraps, withDrawnStraps, withoutLoops } from './straps.ts';
 import { measureTrunk, type Trunk } from './trunk.ts';
 
 type UpperShape = Pick<UpperGarment, 'torso' | 'neck' | 'shoulders' | 'halfChest' | 'sides' | 'sleeves'>;
@@ -24,8 +26,6 @@ type UpperShape = Pick<UpperGarment, 'torso' | 'neck' | 'shoulders' | 'halfChest
 /** In pixels: the torso runs on under the sleeves and past its seams, so that no crack opens between parts. */
 const OVERLAP = 4;
 const NARROWEST_CHEST = 20;
-/** In half chests. */
-const STRAP_ROOT = 0.06;
 
 /** The outline between two edges that run downwards, each moved outwards by `by`. */
 const between = ([left, right]: Pair<Point[]>, by: number): Point[] => [
@@ -49,20 +49,12 @@ function trunkShape(silhouette: Mask, trunk: Trunk, neck: Neck, hasSleeves: bool
   return union(seen, fillPolygon(silhouette, between(solid, -1)));
 }
 
-function withStraightStraps(shape: Mask, marks: Landmarks, neck: Neck, trunk: Trunk): Mask {
-  const [left, right] = marks.openingMiddle.map((at) => move(at, DOWN, -STRAP_ROOT * trunk.halfChest));
-  const [start, end] = [point(-1, left.y), point(shape.width, right.y)];
-  const loops = fillPolygon(shape, [point(start.x, -1), start, left, right, end, point(end.x, -1)]);
-  const straps = strapOutlines(neck, marks, trunk).map((outline) => fillPolygon(shape, outline));
-  return union(without(shape, loops), ...straps);
-}
-
 export function shapeUpper(
   layout: Layout,
   marking: Marking,
   isDress: boolean,
   hasPrint: boolean,
-): UpperShape {
+): UpperShape | null {
   const { picture, silhouette, pure } = layout;
   const marks = moveLandmarks(marking.landmarks, picture.map);
   const sleeveParts =
@@ -72,19 +64,24 @@ export function shapeUpper(
   const body = sleeveParts ? without(silhouette, ...sleeveParts) : silhouette;
   const trunk = measureTrunk(silhouette, body, marks, isDress);
   const { shoulders, halfChest, sides } = trunk;
-  if (halfChest < NARROWEST_CHEST || trunk.hemCorner <= sides[0][0].y) throw new Refusal('garment_unclear');
+  if (halfChest < NARROWEST_CHEST || trunk.hemCorner <= sides[0][0].y) return null;
 
   const neck = findNeck(layout, marks, marking, trunk);
   const notWorn = union(aboveOpening(picture, neck), aboveCollar(picture, neck, trunk));
   const shape = without(trunkShape(silhouette, trunk, neck, Boolean(sleeveParts)), notWorn);
-  const isStrappy = !sleeveParts && !standsUp(neck.style) && hasThinStraps(marks, trunk);
+  if (!area(shape)) return null;
+  const hasStraps = !sleeveParts && !standsUp(neck.style);
+  const isLooped = hasStraps && hasThinStraps(silhouette, marks, halfChest);
+  const tidied = isLooped ? withoutLoops(shape, marks.openingMiddle, halfChest) : shape;
   const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn);
   return {
-    torso: cutCloth(picture, isStrappy ? withStraightStraps(shape, marks, neck, trunk) : shape, front),
+    torso: cutCloth(picture, hasStraps ? withDrawnStraps(tidied, neck.opening, halfChest) : shape, front),
     neck: standsUp(neck.style) ? { ...neck, back: backOfCollar(layout, neck, front) } : neck,
     shoulders,
     halfChest,
     sides,
-    sleeves: sleeveParts && shapeSleeves(layout, marks, trunk, sleeveParts, hasPrint),
+    sleeves:
+      sleeveParts &&
+      shapeSleeves(layout, marks, trunk, sleeveParts, { isLong: marking.sleeves === 'long', hasPrint }),
   };
 }

@@ -1,8 +1,10 @@
 import { CATEGORY_OF_TYPE, type Category, type GarmentType } from '#contract';
+import { showsPerson } from '../../body/check.ts';
 import { findFigure } from '../../body/index.ts';
 import { classChances } from '../../body/parse/chances.ts';
 import { sharpenLabels } from '../../body/parse/sharpen.ts';
-import { Label, type Figure } from '../../body/types.ts';
+import { Label } from '../../body/types.ts';
+import { labelsOf } from '../../body/view.ts';
 import {
   area,
   boundsOf,
@@ -23,13 +25,12 @@ export type WornPiece = {
   mayBe(type: GarmentType): boolean;
 };
 
-export type Outfit = { pieces: WornPiece[]; figure: Figure | null };
-
 /** Of all the clothes in view: less is a glimpse of the next garment, or the parser's mistake. */
 const LEAST_SHARE = 0.14;
 const LEAST_FRAGMENT = 0.04;
 /** Of a piece's width: this much of it along the photo's edge means that it goes on beyond. */
 const CROPPED_SHARE = 0.5;
+const EDGE_ROWS = 2;
 /** A torso's length, as a share of the height of a photo that shows part of a person. */
 const CLOSE_UP_UNIT = 0.4;
 
@@ -68,11 +69,22 @@ function piecesOf(labels: Mask): WornPiece[] {
       withLabels(labels, ...wanted),
       ({ pixels }) => pixels.length > LEAST_FRAGMENT * size,
     );
-    return [{ place, mask, mayBe, isCropped: runsOffAt(mask, place === 'bottom' ? mask.height - 3 : 2) }];
+    return [
+      {
+        place,
+        mask,
+        mayBe,
+        isCropped: runsOffAt(mask, place === 'bottom' ? mask.height - 1 - EDGE_ROWS : EDGE_ROWS),
+      },
+    ];
   };
   // What shows between a jacket's fronts stays with the jacket: there is too little of it to wear alone.
   const above = [Label.top, Label.outer, Label.scarf];
-  if (dress > outer + top) return piece('dress', isA('dresses'), Label.dress, Label.belt, ...above);
+  const isDressed = dress > outer + top;
+  // Without its top in view, what the parser takes for a dress is a skirt or shorts.
+  if (isDressed && runsOffAt(withLabels(labels, Label.dress, Label.top), EDGE_ROWS))
+    return piece('bottom', isA('bottoms'), Label.dress, Label.skirt, Label.legwear);
+  if (isDressed) return piece('dress', isA('dresses'), Label.dress, Label.belt, ...above);
   const isSkirt = (type: GarmentType) => type === 'skirt';
   const isTrousers = (type: GarmentType) => isA('bottoms')(type) && !isSkirt(type);
   const isUpper = (type: GarmentType) => isA('tops')(type) || isA('outerwear')(type);
@@ -84,10 +96,14 @@ function piecesOf(labels: Mask): WornPiece[] {
   ];
 }
 
-export async function findOutfit(models: Models, photo: Pixels, stages: Stages): Promise<Outfit> {
+export async function findOutfit(
+  models: Models,
+  photo: Pixels,
+  isSurelyWorn: boolean,
+  stages: Stages,
+): Promise<WornPiece[]> {
   const figure = await findFigure(models, photo, stages);
-  const labels = figure
-    ? { width: photo.width, height: photo.height, data: figure.labels }
-    : await labelsWithoutPose(models, photo);
-  return { pieces: piecesOf(labels), figure };
+  if (!figure) return isSurelyWorn ? piecesOf(await labelsWithoutPose(models, photo)) : [];
+  const labels = labelsOf(figure);
+  return isSurelyWorn || showsPerson(labels, figure.unit) ? piecesOf(labels) : [];
 }

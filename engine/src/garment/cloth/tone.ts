@@ -1,0 +1,36 @@
+import { median } from '../../geometry/index.ts';
+import { LINEAR_OF_BYTE, srgbOf, type Mask, type Pixels } from '../../image/index.ts';
+
+/** In linear light: black and white cloth as a shop photographs them. */
+const BLACK = 0.014;
+const WHITE = 0.78;
+const CORRECTED = 0.6;
+const MOST_GAIN = 1.5;
+const SAMPLING = 53;
+
+function medianOf({ data }: Pixels, mask: Mask, channel: number): number {
+  const values: number[] = [];
+  for (let index = 0; index < mask.data.length; index += SAMPLING)
+    if (mask.data[index]) values.push(data[3 * index + channel]);
+  return LINEAR_OF_BYTE[Math.round(median(values))];
+}
+
+/**
+ * A phone exposes for grey, so black cloth comes out charcoal or brown, and white cloth dull. Black is
+ * corrected by taking light away and white by a gain, which leaves a print of the opposite tone as it is.
+ */
+export function restoreTone(picture: Pixels, mask: Mask, tone: 'black' | 'white'): Pixels {
+  const curves = [0, 1, 2].map((channel) => {
+    const seen = medianOf(picture, mask, channel);
+    const veil = tone === 'black' ? CORRECTED * Math.max(0, seen - BLACK) : 0;
+    const gain = tone === 'white' ? Math.min(MOST_GAIN, Math.max(1, WHITE / seen) ** CORRECTED) : 1;
+    // The veil fades out below the cloth's own tone, so that its folds are not crushed.
+    return Uint8Array.from(
+      LINEAR_OF_BYTE,
+      (light) => 255 * srgbOf(gain * (light - veil * Math.min(1, light / (seen + 1e-6)))) + 0.5,
+    );
+  });
+  const data = new Uint8Array(picture.data.length);
+  for (let index = 0; index < data.length; index++) data[index] = curves[index % 3][picture.data[index]];
+  return { ...picture, data };
+}
