@@ -9,13 +9,8 @@ export const newMember = (fields?: Parameters<typeof signUp>[1]) => signUp(proce
 /** Opens the app already signed in. */
 export async function openAs(page: Page, member: TestMember, path = '/app') {
   await page.goto('/health');
-  await page.evaluate(
-    ({ token, user }) => {
-      localStorage.setItem('session.token', token);
-      localStorage.setItem('session.user', JSON.stringify(user));
-    },
-    { token: member.token, user: member.user },
-  );
+  await page.localStorage.setItem('session.token', member.token);
+  await page.localStorage.setItem('session.user', JSON.stringify(member.user));
   await page.goto(path);
 }
 
