@@ -30,8 +30,14 @@ class Graph:
     def weight(self, name: str) -> str:
         entry = self.header[name]
         start, end = entry["data_offsets"]
-        tensor = TensorProto(name=name, data_type=TensorProto.FLOAT, dims=entry["shape"], data_location=TensorProto.EXTERNAL)
-        for key, value in {"location": self.file_name, "offset": self.data_start + start, "length": end - start}.items():
+        tensor = TensorProto(
+            name=name, data_type=TensorProto.FLOAT, dims=entry["shape"], data_location=TensorProto.EXTERNAL
+        )
+        for key, value in {
+            "location": self.file_name,
+            "offset": self.data_start + start,
+            "length": end - start,
+        }.items():
             tensor.external_data.add(key=key, value=str(value))
         self.initializers[name] = tensor
         return name
@@ -72,7 +78,9 @@ def embed(graph: Graph) -> str:
     grid = graph.op("Transpose", graph.rows(positions, 1, 1 + POSITION_GRID**2))
     grid = graph.reshape(grid, 1, WIDTH, POSITION_GRID, POSITION_GRID)
     grid = graph.op("Resize", grid, "", "", graph.op("Shape", patches), mode="cubic", cubic_coeff_a=-0.75)
-    summary = graph.op("Add", graph.reshape(graph.weight("embeddings.cls_token"), 1, WIDTH), graph.rows(positions, 0, 1))
+    summary = graph.op(
+        "Add", graph.reshape(graph.weight("embeddings.cls_token"), 1, WIDTH), graph.rows(positions, 0, 1)
+    )
     tokens = graph.op("Transpose", graph.reshape(graph.op("Add", patches, grid), WIDTH, -1))
     return graph.op("Concat", summary, tokens, axis=0)
 

@@ -52,7 +52,9 @@ def plain_wall(image: np.ndarray, labels: np.ndarray, random: Generator) -> np.n
     wall = colour + 5 * smooth_noise(image.shape, 400, random)[..., None]
     if random.random() < 0.5:
         shadow = np.roll(labels != BACKGROUND, int(random.integers(-60, 60)), axis=1).astype(np.float32)
-        wall = wall * (1 - random.uniform(0.1, 0.4) * cv2.GaussianBlur(shadow, (0, 0), random.uniform(3, 14)))[..., None]
+        wall = (
+            wall * (1 - random.uniform(0.1, 0.4) * cv2.GaussianBlur(shadow, (0, 0), random.uniform(3, 14)))[..., None]
+        )
     return blend(image, labels == BACKGROUND, wall)
 
 

@@ -55,7 +55,9 @@ def crop(rgb: np.ndarray, labels: np.ndarray, crops: CropSet, random: Generator)
 
     def cut(image: np.ndarray) -> np.ndarray:
         image = np.ascontiguousarray(image)
-        return cv2.warpAffine(image, shift, (box_width, box_height), flags=cv2.INTER_NEAREST, borderMode=cv2.BORDER_REPLICATE)
+        return cv2.warpAffine(
+            image, shift, (box_width, box_height), flags=cv2.INTER_NEAREST, borderMode=cv2.BORDER_REPLICATE
+        )
 
     return resize(cut(rgb), *size), cv2.resize(cut(labels), size, interpolation=cv2.INTER_NEAREST_EXACT)
 

@@ -55,7 +55,9 @@ def near_edges(labels: Tensor) -> Tensor:
 def windows(batch: Tensor, corners: np.ndarray, cell: int) -> Tensor:
     """Cuts each item's last two axes, where a token spans `cell` entries."""
     side = WINDOW * cell
-    return torch.stack([item[..., top : top + side, left : left + side] for item, (top, left) in zip(batch, corners * cell)])
+    return torch.stack(
+        [item[..., top : top + side, left : left + side] for item, (top, left) in zip(batch, corners * cell)]
+    )
 
 
 def step_loss(parser: Parser, crops: Crops, chosen: np.ndarray, random: Generator) -> Tensor:

@@ -33,6 +33,9 @@ const CREASE_SIGMAS = { fine: 0.005, rough: 0.009, broad: 0.085 };
 const USUAL_DEPTH = 0.16;
 const PRINT_CONTRAST = 0.8;
 const PRINT_HUE = 0.09;
+const PRINT_MARGIN = 0.023;
+/** Cloth counts as plain below the first value and as patterned above the second. */
+const PLAIN = { texture: [0.08, 0.14], hue: [0.035, 0.06] } as const;
 
 type Creases = { shading: Plane; trust: Plane };
 
@@ -72,7 +75,8 @@ function addCreases(creases: Creases, rgb: Rgb, brightness: Plane, cloth: Mask, 
     ),
   );
   const plainness =
-    smoothstep(0.14, 0.08, texture) * smoothstep(0.06, 0.035, quantile(valuesIn(hue, cloth), 0.85));
+    (1 - smoothstep(...PLAIN.texture, texture)) *
+    (1 - smoothstep(...PLAIN.hue, quantile(valuesIn(hue, cloth), 0.85)));
   if (!plainness) return;
 
   const surroundings = maskedBlur(brightness, cloth, CREASE_SIGMAS.broad * unit).data;
@@ -83,7 +87,7 @@ function addCreases(creases: Creases, rgb: Rgb, brightness: Plane, cloth: Mask, 
       (Math.abs(brightness.data[index] - surroundings[index]) > PRINT_CONTRAST ||
         hue.data[index] > PRINT_HUE),
   );
-  const plain = without(cloth, grow(print, 0.023 * unit));
+  const plain = without(cloth, grow(print, PRINT_MARGIN * unit));
   if (!area(plain)) return;
   const near = maskedBlur(
     brightness,

@@ -40,20 +40,17 @@ export async function ensureFile(file: ModelFile, folder: string, onProgress?: O
 }
 
 async function whileLocked(target: string, work: () => Promise<void>): Promise<void> {
-  const release = await lockfile
-    .lock(target, {
-      realpath: false,
-      stale: STALE_LOCK_MS,
-      retries: 0,
-    })
-    .catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ELOCKED') throw error;
-      return lockfile.lock(target, { realpath: false, stale: STALE_LOCK_MS, retries: WAIT_FOR_LOCK });
-    });
+  // Losing the lock, as after a laptop's sleep, must not end the process: the checksum still guards the result.
+  const options = { realpath: false, stale: STALE_LOCK_MS, onCompromised: () => undefined };
+  // Only a lock that someone else holds is worth waiting for; an unwritable folder would be retried for ever.
+  const release = await lockfile.lock(target, options).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ELOCKED') throw error;
+    return lockfile.lock(target, { ...options, retries: WAIT_FOR_LOCK });
+  });
   try {
     await work();
   } finally {
-    await release();
+    await release().catch(() => undefined);
   }
 }
 

@@ -25,7 +25,7 @@ const FOOT_HALF_WIDTH = 0.15;
 /** How far the ankle is above the lowest point of a foot that is seen from the front. */
 const ANKLE_HEIGHT = 0.25;
 const FARTHEST_SHIFT = 0.1;
-const SMALLEST_SHOE = 0.002;
+export const SMALLEST_SHOE = 0.002;
 
 /** What shows of one foot or its shoe, from the ankle down. */
 export function footPoints(

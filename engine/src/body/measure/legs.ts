@@ -16,6 +16,7 @@ import { GARMENTS, legLabel, LEGS, reach } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, type Limb, type TorsoRow } from '../types.ts';
 import { FLESHINESS } from './arms.ts';
+import { SMALLEST_SHOE } from './feet.ts';
 import { bareCount, bendTowards, endOf, limbProfile, measureLimb } from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
@@ -31,6 +32,7 @@ const USUAL_HIP = 0.355;
 const HIDDEN_KNEE = { from: 0.52, to: 0.7 };
 const THIGH_SHARE = 0.52;
 const SHOE_SEARCH = 0.16;
+const SHOE_HALF_WIDTH = 0.12;
 const SHOE_OPENING = 0.06;
 const FARTHEST_SHIFT = 0.08;
 
@@ -71,9 +73,9 @@ function likelyKnee(labels: Mask, hip: Point, knee: Point, ankle: Point, unit: n
 function joinShoe(leg: Limb, labels: Mask, unit: number): Limb {
   const ankle = endOf(leg).centre;
   const shoe = pointsNear(labels, [Label.shoes, legLabel(leg.side)], ankle, SHOE_SEARCH * unit).filter(
-    ({ x }) => Math.abs(x - ankle.x) < 0.12 * unit,
+    ({ x }) => Math.abs(x - ankle.x) < SHOE_HALF_WIDTH * unit,
   );
-  if (shoe.length < 0.002 * unit ** 2) return leg;
+  if (shoe.length < SMALLEST_SHOE * unit ** 2) return leg;
   const opening = centroid(shoe.filter(({ y }) => y < shoe[0].y + SHOE_OPENING * unit));
   return bendTowards(
     leg,

@@ -24,10 +24,16 @@ type Range = { least: number; usual: number; most: number };
 
 /** All in body units. */
 const NECK_HALF_WIDTH = { least: 0.088, most: 0.15 };
+const COVERED_NECK = { least: 0.095, most: 0.135 };
+const FARTHEST_NECK_SHIFT = 0.04;
 const JOINT_TO_TIP: Range = { least: 0.05, usual: 0.082, most: 0.125 };
 const TIP_TO_MIDDLE: Range = { least: 0.03, usual: 0.055, most: 0.085 };
 const MIDDLE_TO_NECK = 0.045;
 const COAT_PADDING = 0.015;
+/** A covered neck's half-width, from the distance between the shoulders and the head's half-width. */
+const NECK_SHARES = { ofShoulders: 0.085, ofHead: 0.4 };
+/** How far the neck follows the head to one side. */
+const NECK_LEAN = 0.7;
 const SHOULDER = [...CLOTHES, ...SKIN, Label.accessory];
 
 export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck {
@@ -35,15 +41,20 @@ export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck 
   const across = direction(...shoulders);
   const up = perpendicular(across);
   const lean = dot(subtract(head.centre, midShoulder(skeleton)), across);
-  const base = move(midShoulder(skeleton), across, 0.7 * lean);
-  const usual = clamp(0.085 * distance(...shoulders) + 0.4 * head.halfWidth, 0.095 * unit, 0.135 * unit);
+  const base = move(midShoulder(skeleton), across, NECK_LEAN * lean);
+  const usual = clamp(
+    NECK_SHARES.ofShoulders * distance(...shoulders) + NECK_SHARES.ofHead * head.halfWidth,
+    COVERED_NECK.least * unit,
+    COVERED_NECK.most * unit,
+  );
   const throat = move(base, up, dot(subtract(head.chin, base), up) - 0.01 * unit);
   const [left, right] = SIDE_SIGN.map(
     (sign) => reach(labels, [Label.skin], throat, scale(across, sign), 0.2 * unit).length,
   );
   const seen = (left + right) / 2;
-  if (seen < 0.08 * unit || seen > NECK_HALF_WIDTH.most * unit) return { base, up, halfWidth: usual };
-  const offset = clamp((right - left) / 2, -0.04 * unit, 0.04 * unit);
+  if (seen < 0.9 * NECK_HALF_WIDTH.least * unit || seen > NECK_HALF_WIDTH.most * unit)
+    return { base, up, halfWidth: usual };
+  const offset = clamp((right - left) / 2, -FARTHEST_NECK_SHIFT * unit, FARTHEST_NECK_SHIFT * unit);
   return { base: move(base, across, offset), up, halfWidth: Math.max(NECK_HALF_WIDTH.least * unit, seen) };
 }
 

@@ -13,7 +13,7 @@ import {
 } from '../../geometry/index.ts';
 import { newMask, paste, type Pixels, type Triple } from '../../image/index.ts';
 import { GARMENTS, labelAt } from '../labels.ts';
-import { footPoints } from '../measure/feet.ts';
+import { footPoints, SMALLEST_SHOE } from '../measure/feet.ts';
 import { endOf } from '../measure/limb.ts';
 import { medianColor } from '../parse/colors.ts';
 import { Label, type ColorPatch, type Figure, type Limb } from '../types.ts';
@@ -30,7 +30,7 @@ export type HiddenFoot = {
 
 /** In body units, and square body units. */
 const WHOLE_SHOE = 0.014;
-const SOME_SHOE = 0.002;
+
 const SHOE_RADIUS = { heel: 0.06, toe: 0.082 };
 const HEEL_DROP = 0.1;
 const TOE_DROP = 0.215;
@@ -44,7 +44,7 @@ export function hiddenFoot(photo: Pixels, figure: Figure, leg: Limb): HiddenFoot
   const labels = labelsOf(figure);
   const { centre: ankle, radius } = endOf(leg);
   const seen = footPoints(labels, feet, leg.side, unit);
-  const isSeen = seen.length > SOME_SHOE * unit ** 2;
+  const isSeen = seen.length > SMALLEST_SHOE * unit ** 2;
   const isCovered = GARMENTS.includes(labelAt(labels, ankle));
   if (seen.length > WHOLE_SHOE * unit ** 2 || !isCovered) {
     return {
