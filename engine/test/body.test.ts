@@ -6,7 +6,7 @@ import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { checkedFigure } from '../src/body/figure.ts';
 import { analyseBody } from '../src/body/index.ts';
-import { labelAt } from '../src/body/labels.ts';
+import { labelAt, SKIN } from '../src/body/labels.ts';
 import { Label } from '../src/body/types.ts';
 import { labelsOf } from '../src/body/view.ts';
 import { distance, mean, move, point } from '../src/geometry/index.ts';
@@ -31,6 +31,11 @@ function bytesAt({ left, top, width, height, data }, { x, y }) {
 }
 const photoOf = ({ width, height, pixels }) => ({ left: 0, top: 0, width, height, data: pixels });
 const colorGap = (a, b) => Math.max(...[0, 1, 2].map((channel) => Math.abs(a[channel] - b[channel])));
+
+function meanColor(bytes, channels, isWanted) {
+  const pixels = Array.from({ length: bytes.length / channels }, (_, pixel) => pixel).filter(isWanted);
+  return [0, 1, 2].map((channel) => mean(pixels.map((pixel) => bytes[channels * pixel + channel])));
+}
 
 describe('the body check', () => {
   test.each([
@@ -114,14 +119,13 @@ describe('the body model', () => {
 
 test.each(['light', 'dark'])('covered limbs are drawn whole, in the tone of %s skin', async (skin) => {
   const body = await prepare({ skin, top: { color: '#3355aa', sleeves: 'long' } });
-  const cheek = bytesAt(photoOf(body), point(397, 142));
+  const real = meanColor(body.pixels, 3, (pixel) => SKIN.includes(body.labels[pixel]));
   const limbs = [...body.arms, ...body.legs];
   [...body.bare.arms, ...body.bare.legs].forEach((patch, index) => {
-    const colors = limbs[index].sections.slice(10).map(({ centre }) => bytesAt(patch, centre));
-    expect(Math.min(...colors.map((color) => color[3]))).toBeGreaterThan(240);
-    for (const channel of [0, 1, 2]) {
-      expect(Math.abs(mean(colors.map((color) => color[channel])) / cheek[channel] - 1)).toBeLessThan(0.18);
-    }
+    for (const { centre } of limbs[index].sections.slice(10))
+      expect(bytesAt(patch, centre)[3]).toBeGreaterThan(240);
+    const drawn = meanColor(patch.data, 4, (pixel) => patch.data[4 * pixel + 3] === 255);
+    for (const channel of [0, 1, 2]) expect(Math.abs(drawn[channel] / real[channel] - 1)).toBeLessThan(0.13);
   });
 });
 
