@@ -10,7 +10,7 @@ from training.common.layers import conv_block, upsample
 from training.garment.fitting import export, fit, stack, tokens_of
 from training.garment.samples import DETAIL_SIZE, Sample, load_samples
 
-STEPS, BATCH = 2200, 8
+STEPS, BATCH = 1500, 8
 GRID, WIDTH = 18, 128
 # The sharpening stage costs most and is local, so it trains on a window of this many tokens a side.
 WINDOW = 8

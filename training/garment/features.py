@@ -30,6 +30,10 @@ Recipe = tuple[str, bool, Callable[[Generator], Picture | None]]
 TAGS, LANDMARKS = read_labels("tags"), read_labels("landmarks")
 
 
+def validates(id: str) -> bool:
+    return zlib.crc32(id.encode()) % VALIDATION_EVERY == 0
+
+
 def truth_of(id: str, label: str) -> Truth:
     tags, marks = TAGS.get(id, {}), LANDMARKS.get(id, {})
     types = [tags["type"]] if "type" in tags else TYPES_OF_LABEL.get(label, [])
@@ -70,18 +74,11 @@ def nothing(image: np.ndarray | None) -> Picture | None:
 
 def garment_recipes(subjects: dict[str, Subject], floors: list[np.ndarray]) -> Iterator[Recipe]:
     for id, subject in subjects.items():
-        is_validation = zlib.crc32(id.encode()) % VALIDATION_EVERY == 0
-        marks = LANDMARKS.get(id, {})
-        rich = marks.get("checked") or "neck" in marks
-        # Close and as photographed, close and restaged, and from afar.
-        counts = (3, 2, 1) if rich and marks["cut"] == "upper" else (1, 1, 1) if rich or not marks else (1, 1, 0)
-        for kind, count in enumerate((1, 1, 0) if is_validation else counts):
-            for index in range(count):
-                yield (
-                    f"view-{id}-{kind}{index}",
-                    is_validation,
-                    partial(view, subject, kind < 2, floors if kind else None),
-                )
+        marks, is_validation = LANDMARKS.get(id, {}), validates(id)
+        yield f"view-{id}-00", is_validation, partial(view, subject, True, None)
+        yield f"view-{id}-10", is_validation, partial(view, subject, True, floors)
+        if not is_validation and marks.get("cut") == "upper" and (marks["checked"] or "neck" in marks):
+            yield f"view-{id}-01", False, partial(view, subject, True, None)
     for id in list(subjects)[:SHOP_PAGES]:
         yield f"page-{id}", False, partial(page, subjects[id], floors)
 
@@ -124,7 +121,7 @@ def recipes(folders: argparse.Namespace) -> Iterator[Recipe]:
     }
     floors = [floor for one in subjects.values() if (floor := staging.bare_floor(one.image, one.alpha)) is not None]
     for photo in list_photos(folders):
-        is_outlined_validation = photo.id in subjects and zlib.crc32(photo.id.encode()) % VALIDATION_EVERY == 0
+        is_outlined_validation = photo.id in subjects and validates(photo.id)
         yield f"photo-{photo.id}", photo.split == "validation" or is_outlined_validation, partial(turned_photo, photo)
     yield from other_recipes(folders, floors)
     yield from garment_recipes(subjects, floors)

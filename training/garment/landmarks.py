@@ -14,7 +14,7 @@ from training.garment.fitting import export, fit, stack, tokens_of
 from training.garment.names import NECKS, POINTS, SLEEVES
 from training.garment.samples import BACKBONE_SIZE, Sample, Truth, load_samples, to_backbone_size
 
-STEPS, BATCH = 2000, 12
+STEPS, BATCH = 1300, 12
 GRID, HEAT, WIDTH = 18, 72, 128
 HEAT_SIGMA = 1.0
 UNKNOWN = -100

@@ -2,6 +2,7 @@
 
 import pickle
 from dataclasses import dataclass, replace
+from typing import NamedTuple
 
 import numpy as np
 import torch
@@ -16,21 +17,34 @@ from training.garment.samples import SAMPLES_DIR, Truth
 
 GRID, BLOCK = 18, 384
 CATEGORIES = sorted(set(CATEGORY_OF_TYPE.values()))
-# The weight decay of each probe, and the names that it chooses between.
+# The parts of a description, in order: differences down and across, the class token, and four means.
+DESCRIPTION = 7 * BLOCK
+CLASS_TOKEN, WITH_LAYOUT, WITH_TEXTURE = slice(2 * BLOCK, 3 * BLOCK), slice(3 * BLOCK), slice(2 * BLOCK, None)
+
+
+class Probe(NamedTuple):
+    answers: list
+    reads: slice
+    weight_decay: float
+
+
 PROBES = {
-    "scene": (1e-5, SCENES),
-    "turns": (2e-5, [0, 1, 2, 3]),
-    "type": (1.5e-5, TYPES),
-    "pattern": (2e-5, PATTERNS),
+    "scene": Probe(SCENES, CLASS_TOKEN, 1e-5),
+    "turns": Probe([0, 1, 2, 3], WITH_LAYOUT, 4e-5),
+    "type": Probe(TYPES, CLASS_TOKEN, 1.5e-5),
+    "pattern": Probe(PATTERNS, WITH_TEXTURE, 2e-5),
 }
 STRANGERS = 150
 
 
 def describe(summary: Tensor, tokens: Tensor) -> Tensor:
-    """The class token, and the mean of each block's tokens around the picture's middle, all of unit length."""
-    bell = (-(torch.linspace(-1, 1, GRID) ** 2) / 0.4).exp()
+    """How the last block's tokens change down and across, its class token, and each block's mean around the middle."""
+    ramp = torch.linspace(-1, 1, GRID)
+    bell = (-(ramp**2) / 0.4).exp()
+    slopes = torch.stack([(ramp * bell.sqrt())[:, None] * bell, bell[:, None] * ramp * bell.sqrt()]).flatten(1)
+    layout = slopes @ tokens.flatten(1, 2)[..., -BLOCK:]
     middle = (tokens * (bell[:, None] * bell)[..., None]).sum((1, 2)).view(len(tokens), -1, BLOCK)
-    return functional.normalize(torch.cat([summary[:, None, -BLOCK:], middle], 1), dim=2).flatten(1)
+    return functional.normalize(torch.cat([layout, summary[:, None, -BLOCK:], middle], 1), dim=2).flatten(1)
 
 
 class Probes(nn.Module):
@@ -40,7 +54,7 @@ class Probes(nn.Module):
 
     def forward(self, summary: Tensor, tokens: Tensor) -> tuple[Tensor, ...]:
         description = describe(summary, tokens)
-        return tuple(probe(description[:, : probe.in_features]) for probe in self.probes)
+        return tuple(layer(description[:, probe.reads]) for layer, probe in zip(self.probes, PROBES.values()))
 
 
 @dataclass
@@ -54,7 +68,7 @@ class Example:
 def load_examples() -> list[Example]:
     examples, paths = [], sorted(SAMPLES_DIR.glob("*.pickle"))
     # One block, since thousands of small tensors between large ones keep gigabytes from being freed.
-    descriptions = torch.empty(len(paths), BLOCK + TOKEN_CHANNELS)
+    descriptions = torch.empty(len(paths), DESCRIPTION)
     for description, path in zip(descriptions, paths):
         sample = pickle.loads(path.read_bytes())
         summary, tokens = torch.from_numpy(sample.summary), torch.from_numpy(sample.tokens).float()
@@ -64,9 +78,9 @@ def load_examples() -> list[Example]:
     return examples
 
 
-def strangers(examples: list[Example]) -> list[Example]:
+def strangers() -> list[Example]:
     """Descriptions that resemble nothing, as those of pets, food and rooms resemble none of the training pictures."""
-    noise = functional.normalize(torch.randn(STRANGERS, len(examples[0].description) // BLOCK, BLOCK), dim=2)
+    noise = functional.normalize(torch.randn(STRANGERS, DESCRIPTION // BLOCK, BLOCK), dim=2)
     return [Example(description, Truth(scene="nothing", turns=None), False, False) for description in noise.flatten(1)]
 
 
@@ -75,12 +89,14 @@ def accepted(name: str, truth: Truth) -> list:
 
 
 def table(name: str, examples: list[Example]) -> tuple[Tensor, Tensor]:
-    """The descriptions, and for each which answers are right. Only the pattern needs more than the class token."""
+    """The descriptions, and for each which answers are right."""
     # Staged pictures are all upright, and would teach that whatever is in a studio is.
     known = [one for one in examples if accepted(name, one.truth) and (one.is_photo or name != "turns")]
     descriptions = torch.stack([example.description for example in known])
-    right = torch.tensor([[answer in accepted(name, example.truth) for answer in PROBES[name][1]] for example in known])
-    return descriptions if name == "pattern" else descriptions[:, :BLOCK], right
+    right = torch.tensor(
+        [[answer in accepted(name, example.truth) for answer in PROBES[name].answers] for example in known]
+    )
+    return descriptions[:, PROBES[name].reads], right
 
 
 def surprise(logits: Tensor, right: Tensor) -> Tensor:
@@ -104,7 +120,7 @@ def fit_probe(name: str, examples: list[Example]) -> nn.Linear:
     shares = right / right.sum(1, keepdim=True)
     # Rare answers count for more, though not in full: they are rare in use too.
     weights = shares @ shares.sum(0).rsqrt()
-    probe, decay = nn.Linear(descriptions.shape[1], right.shape[1]), PROBES[name][0]
+    probe, decay = nn.Linear(descriptions.shape[1], right.shape[1]), PROBES[name].weight_decay
     minimise(
         probe.parameters(),
         lambda: (
@@ -134,7 +150,7 @@ def main() -> None:
     torch.manual_seed(0)
     torch.set_num_threads(THREADS)
     examples = load_examples()
-    training = [example for example in examples if not example.validation] + strangers(examples)
+    training = [example for example in examples if not example.validation] + strangers()
     validation = [example for example in examples if example.validation]
     probes = {name: fit_probe(name, training) for name in PROBES}
     for name, probe in probes.items():
