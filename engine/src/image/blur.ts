@@ -52,20 +52,3 @@ export function maskedBlur(plane: Plane, weights: Grid, sigma: number): Plane {
   for (let index = 0; index < weight.length; index++) total.data[index] /= weight[index] + 1e-5;
   return total;
 }
-
-/** He's guided filter: smooths `input` while moving its edges to those of `guide` with a variance above `epsilon`. */
-export function guidedFilter(guide: Plane, input: Grid, sigma: number, epsilon: number): Plane {
-  const [meanGuide, meanInput] = [blur(guide, sigma).data, blur(input, sigma).data];
-  const { data: meanSquare } = blur(multiply(guide, guide), sigma);
-  const { data: meanProduct } = blur(multiply(guide, input), sigma);
-  const [slope, offset] = [newPlane(guide), newPlane(guide)];
-  for (let index = 0; index < meanGuide.length; index++) {
-    const variance = meanSquare[index] - meanGuide[index] ** 2;
-    slope.data[index] = (meanProduct[index] - meanGuide[index] * meanInput[index]) / (variance + epsilon);
-    offset.data[index] = meanInput[index] - slope.data[index] * meanGuide[index];
-  }
-  const result = multiply(blur(slope, sigma), guide);
-  const { data: meanOffset } = blur(offset, sigma);
-  for (let index = 0; index < meanOffset.length; index++) result.data[index] += meanOffset[index];
-  return result;
-}

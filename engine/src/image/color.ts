@@ -31,14 +31,6 @@ export function toLinear(rgb: Rgb): Rgb {
   });
 }
 
-export function toSrgb(rgb: Rgb): Rgb {
-  return rgbOf((channel) => {
-    const [{ data }, srgb] = [rgb[channel], newPlane(rgb[channel])];
-    for (let index = 0; index < data.length; index++) srgb.data[index] = srgbOf(data[index]);
-    return srgb;
-  });
-}
-
 export function luma([red, green, blue]: Rgb): Plane {
   const plane = newPlane(red);
   for (let index = 0; index < plane.data.length; index++) {

@@ -58,6 +58,3 @@ export const shrink = (mask: Mask, radius: number): Mask =>
 
 /** Drops specks and threads. */
 export const opening = (mask: Mask, radius: number): Mask => grow(shrink(mask, radius), radius);
-
-/** Bridges cracks and small holes. */
-export const closing = (mask: Mask, radius: number): Mask => shrink(grow(mask, radius), radius);

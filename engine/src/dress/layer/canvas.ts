@@ -24,9 +24,12 @@ export class Canvas {
 
   constructor(private readonly body: Body) {
     this.pixels = { width: body.width, height: body.height, channels: 3, data: new Uint8Array(body.pixels) };
-    const { labels } = body;
+    const { labels, plate, width } = body;
     const figure = (this.figure = new Uint8Array(labels.length));
-    for (let index = 0; index < figure.length; index++) if (labels[index]) figure[index] = 255;
+    for (let y = plate.top; y < plate.top + plate.height; y++) {
+      for (let pixel = y * width + plate.left, end = pixel + plate.width; pixel < end; pixel++)
+        if (labels[pixel]) figure[pixel] = 255;
+    }
   }
 
   /** Lays the scene over what is taken off. */

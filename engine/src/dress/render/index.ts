@@ -1,12 +1,13 @@
 import { FOLD_SCALE, type Body, type ColorPatch } from '../../body/types.ts';
 import { boxAround, padBox, smoothstep, type Box } from '../../geometry/index.ts';
 import { blur, maskOf, pick, planeOf, type Plane } from '../../image/index.ts';
-import { placesOf, shadingAt } from '../fit/strip.ts';
+import { placesOf } from '../fit/strip.ts';
 import type { Part, Vertex } from '../part.ts';
 import { coverage } from './coverage.ts';
 import { exposureRow, exposureTable, grainAt } from './exposure.ts';
 import { FIELDS, Field, rasterise } from './raster.ts';
 import { Texture } from './texture.ts';
+import { Relief } from './relief.ts';
 
 /** In pixels. */
 const MESH_EDGE_SIGMA = 0.8;
@@ -45,6 +46,8 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
   const solid = (part.outline ? coverage(box, part.outline) : meshCoverage(box, fields)).data;
   const trim = part.trim ? coverage(box, part.trim).data : solid;
   const gap = part.gap && coverage(box, part.gap).data;
+  const relief = new Relief(part);
+  const shiftPerShade = CREASE_SHIFT * body.unit;
   const texture = new Texture(part.cloth);
   const exposure = exposureTable(body.light);
   const bytes = new Uint8ClampedArray(box.width * box.height * 4);
@@ -55,15 +58,15 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const record = index * FIELDS;
       const triangle = fields[record + Field.triangle] | 0;
       if (!triangle) continue;
-      const across = fields[record + Field.across];
-      const along = fields[record + Field.along];
-      const borrowed = fields[record + Field.borrowed] * oldCrease(body, x, y);
-      const shift = CREASE_SHIFT * body.unit * (borrowed + shadingAt(part.creases, across, along));
+      const trust = fields[record + Field.borrowed];
+      const borrowed = trust > 0 ? trust * oldCrease(body, x, y) : 0;
+      relief.read(fields[record + Field.across], fields[record + Field.along]);
+      const shift = shiftPerShade * (borrowed + relief.crease);
       const sourceX = fields[record + Field.sourceX] + shift * footprints[triangle * 4 + 2];
       const sourceY = fields[record + Field.sourceY] + shift * footprints[triangle * 4 + 3];
       const color = texture.read(sourceX, sourceY, footprints, triangle);
 
-      const row = exposureRow(shadingAt(part.shading, across, along) + borrowed + dim);
+      const row = exposureRow(relief.shade + borrowed + dim);
       const grain = grainAt(x, y, body.light);
       bytes[index * 4] = exposure[row + (color & 255)] + grain;
       bytes[index * 4 + 1] = exposure[row + 256 + ((color >> 8) & 255)] + grain;

@@ -22,9 +22,21 @@ const slopes = { right: new Float64Array(BLENDED_FIELDS), down: new Float64Array
 const crossingAt = (from: Corner, to: Corner, y: number): number =>
   from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y || 1);
 
-function drawTriangle({ fields, footprints }: Surface, box: Box, id: number, corners: Corner[]): void {
-  const [top, middle, bottom] = corners.sort((a, b) => a.y - b.y);
-  const [x1, y1, x2, y2] = [middle.x - top.x, middle.y - top.y, bottom.x - top.x, bottom.y - top.y];
+function drawTriangle(
+  { fields, footprints }: Surface,
+  box: Box,
+  id: number,
+  a: Corner,
+  b: Corner,
+  c: Corner,
+): void {
+  const top = a.y < b.y ? (a.y < c.y ? a : c) : b.y < c.y ? b : c;
+  const bottom = a.y < b.y ? (b.y < c.y ? c : b) : a.y < c.y ? c : a;
+  const middle = a !== top && a !== bottom ? a : b !== top && b !== bottom ? b : c;
+  const x1 = middle.x - top.x;
+  const y1 = middle.y - top.y;
+  const x2 = bottom.x - top.x;
+  const y2 = bottom.y - top.y;
   const area = x1 * y2 - x2 * y1;
   if (Math.abs(area) < SLACK) return;
   const { right, down } = slopes;
@@ -34,22 +46,24 @@ function drawTriangle({ fields, footprints }: Surface, box: Box, id: number, cor
     right[field] = (toMiddle * y2 - toBottom * y1) / area;
     down[field] = (toBottom * x1 - toMiddle * x2) / area;
   }
-  footprints.set(
-    [right[Field.sourceX], right[Field.sourceY], down[Field.sourceX], down[Field.sourceY]],
-    id * 4,
-  );
+  footprints[id * 4] = right[Field.sourceX];
+  footprints[id * 4 + 1] = right[Field.sourceY];
+  footprints[id * 4 + 2] = down[Field.sourceX];
+  footprints[id * 4 + 3] = down[Field.sourceY];
 
   for (let y = Math.max(0, Math.ceil(top.y)); y <= bottom.y && y < box.height; y++) {
     const long = crossingAt(top, bottom, y);
     const short = y < middle.y ? crossingAt(top, middle, y) : crossingAt(middle, bottom, y);
-    const last = Math.min(box.width - 1, Math.max(long, short) + SLACK);
-    for (let x = Math.max(0, Math.ceil(Math.min(long, short) - SLACK)); x <= last; x++) {
-      const record = (y * box.width + x) * FIELDS;
-      for (let field = 0; field < BLENDED_FIELDS; field++) {
-        fields[record + field] = top.values[field] + right[field] * (x - top.x) + down[field] * (y - top.y);
-      }
-      fields[record + Field.triangle] = id;
+    const first = Math.max(0, Math.ceil(Math.min(long, short) - SLACK));
+    const last = Math.min(box.width - 1, Math.floor(Math.max(long, short) + SLACK));
+    const start = (y * box.width + first) * FIELDS;
+    const end = (y * box.width + last) * FIELDS;
+    for (let field = 0; field < BLENDED_FIELDS; field++) {
+      const step = right[field];
+      let value = top.values[field] + step * (first - top.x) + down[field] * (y - top.y);
+      for (let record = start; record <= end; record += FIELDS, value += step) fields[record + field] = value;
     }
+    for (let record = start; record <= end; record += FIELDS) fields[record + Field.triangle] = id;
   }
 }
 
@@ -78,8 +92,8 @@ export function rasterise(mesh: Mesh, box: Box, borrowed: (vertex: Vertex) => nu
   for (let row = 1; row < corners.length; row++) {
     const [above, below] = [corners[row - 1], corners[row]];
     for (let column = 1; column < above.length; column++) {
-      drawTriangle(surface, box, ++id, [above[column - 1], above[column], below[column - 1]]);
-      drawTriangle(surface, box, ++id, [above[column], below[column], below[column - 1]]);
+      drawTriangle(surface, box, ++id, above[column - 1], above[column], below[column - 1]);
+      drawTriangle(surface, box, ++id, above[column], below[column], below[column - 1]);
     }
   }
   return surface;

@@ -13,7 +13,7 @@ function mixPacked(from: number, to: number, share: number): number {
 }
 
 const tapsFor = (x: number, y: number): number =>
-  Math.min(MOST_TAPS, (Math.sqrt(x * x + y * y) * 0.7 + 0.9) | 0) || 1;
+  x * x + y * y < 2.5 ? 1 : Math.min(MOST_TAPS, (Math.sqrt(x * x + y * y) * 0.7 + 0.9) | 0);
 
 /** Reads a cloth's pixels. A colour is one number: red in its lowest byte, then green, blue and alpha. */
 export class Texture {
@@ -34,6 +34,7 @@ export class Texture {
     const downY = footprints[triangle * 4 + 3];
     const columns = tapsFor(rightX, rightY);
     const rows = tapsFor(downX, downY);
+    if (columns + rows === 2) return this.tap(x, y);
     let average = 0;
     for (let row = 0, taps = 0; row < rows; row++) {
       const down = (row + 0.5) / rows - 0.5;

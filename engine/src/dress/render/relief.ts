@@ -1,0 +1,48 @@
+import { clamp } from '../../geometry/index.ts';
+import { resize } from '../../image/index.ts';
+import type { Part } from '../part.ts';
+
+/** Reads a part's shading and its creases in one go, since every pixel needs both at the same place. */
+export class Relief {
+  shade = NaN;
+  crease = NaN;
+  private readonly width: number;
+  private readonly height: number;
+  /** Shading and crease in turn, with a spare row and column so that no read needs a bounds check. */
+  private readonly pairs: Float32Array;
+
+  constructor({ shading, creases }: Part) {
+    const { width, height } = shading;
+    const matched = resize(creases, shading).data;
+    [this.width, this.height] = [width, height];
+    this.pairs = new Float32Array(2 * (width * (height + 1) + 1));
+    for (let index = 0; index < matched.length; index++) {
+      this.pairs[2 * index] = shading.data[index];
+      this.pairs[2 * index + 1] = matched[index];
+    }
+  }
+
+  read(across: number, along: number): void {
+    const { width, height, pairs } = this;
+    const x = clamp((across + 1) / 2, 0, 1) * (width - 1);
+    const y = clamp(along, 0, 1) * (height - 1);
+    const right = x - (x | 0);
+    const down = y - (y | 0);
+    const upper = 2 * ((y | 0) * width + (x | 0));
+    const lower = upper + 2 * width;
+    const lowerRight = right * down;
+    const upperRight = right - lowerRight;
+    const lowerLeft = down - lowerRight;
+    const upperLeft = 1 - right - lowerLeft;
+    this.shade =
+      pairs[upper] * upperLeft +
+      pairs[upper + 2] * upperRight +
+      pairs[lower] * lowerLeft +
+      pairs[lower + 2] * lowerRight;
+    this.crease =
+      pairs[upper + 1] * upperLeft +
+      pairs[upper + 3] * upperRight +
+      pairs[lower + 1] * lowerLeft +
+      pairs[lower + 3] * lowerRight;
+  }
+}
