@@ -26,7 +26,7 @@ export type FittedUpper = {
 
 /** In body units. */
 const EASE = { top: 0.018, dress: 0.012, outer: 0.034 };
-const THICK_TOP_EASE = 0.03;
+const THICK_TOP_EASE = 0.026;
 
 /** The back of a collar spans the opening, no higher than its ends. */
 const behindNeck = (neckline: Point[]): Point[] =>
