@@ -88,12 +88,13 @@ export const postDetailSchema = postSchema
   .meta({ id: 'PostDetail' });
 export type PostDetail = z.infer<typeof postDetailSchema>;
 
-const captionSchema = textSchema(TEXT_LIMITS.caption).nullish();
-
-export const postRequestSchema = z.discriminatedUnion('gallery', [
-  z.object({ gallery: z.literal('style'), mediaUrl: mediaUrlSchema, caption: captionSchema }),
-  z.object({ gallery: z.enum(['tryon', 'outfits']), refId: idSchema, caption: captionSchema }),
-]);
+/** `refId` names a try-on or an outfit for its own gallery. Without one, `mediaUrl` is posted as it is. */
+export const postRequestSchema = z.object({
+  gallery: z.enum(GALLERIES),
+  refId: idSchema.nullish(),
+  mediaUrl: mediaUrlSchema.nullish(),
+  caption: textSchema(TEXT_LIMITS.caption).nullish(),
+});
 export type PostRequest = z.infer<typeof postRequestSchema>;
 
 export const postPatchSchema = z.object({ caption: textSchema(TEXT_LIMITS.caption).nullable() });

@@ -87,6 +87,17 @@ describe('posts', () => {
     expect(idsOf(await galleryOf(ann, 'gallery=tryon'))).toEqual([]);
   });
 
+  it.each([
+    ['style', 'mediaUrl'],
+    ['tryon', 'refId'],
+    ['outfits', 'refId'],
+  ])('takes a picture alone for the %s gallery, and otherwise asks for %s', async (gallery, field) => {
+    const [ann] = await signUp(1);
+    const post = { gallery, refId: null, mediaUrl: await ann.upload() };
+    expect((await ann.post('/posts', post)).body).toMatchObject(post);
+    expect((await ann.post('/posts', { gallery })).body).toMatchObject({ params: { field } });
+  });
+
   it('makes one post of a repeated request', async () => {
     const [ann] = await signUp(1);
     const request = { gallery: 'style', mediaUrl: await ann.upload() };

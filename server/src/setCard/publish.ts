@@ -3,7 +3,7 @@ import type { Media, PostDetail, PostPiece, PostRequest } from '#contract';
 import { piecesById, piecesToWear } from '../closet/pieces.ts';
 import { ownPicture, readPicture, requireStorageRoom, savePicture } from '../media/pictures.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { found } from '../platform/errors.ts';
+import { AppError, found } from '../platform/errors.ts';
 import { finishedTryOn } from '../tryOn/tryOns.ts';
 import { drawCollage } from './drawing.ts';
 import { getPost } from './posts.ts';
@@ -37,14 +37,11 @@ async function outfitContent(ctx: Context, ownerId: string, refId: string): Prom
 }
 
 async function contentOf(ctx: Context, ownerId: string, request: PostRequest): Promise<Content> {
-  switch (request.gallery) {
-    case 'style':
-      return { picture: await ownPicture(ctx, ownerId, request.mediaUrl), pieces: [] };
-    case 'tryon':
-      return tryOnContent(ctx, ownerId, request.refId);
-    case 'outfits':
-      return outfitContent(ctx, ownerId, request.refId);
-  }
+  const { gallery, refId, mediaUrl } = request;
+  if (refId && gallery === 'tryon') return tryOnContent(ctx, ownerId, refId);
+  if (refId && gallery === 'outfits') return outfitContent(ctx, ownerId, refId);
+  if (mediaUrl) return { picture: await ownPicture(ctx, ownerId, mediaUrl), pieces: [] };
+  throw new AppError('invalid_request', { field: gallery === 'style' ? 'mediaUrl' : 'refId' });
 }
 
 /** A repeated `requestKey` gives the first post back. */
