@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { POST_UNDO_MINUTES } from '#contract';
 import { garmentPhoto } from '../../fixtures/garments.ts';
+import { inTransaction } from '../src/platform/context.ts';
+import { removeComment } from '../src/setCard/comments.ts';
 import { plainPicture, useServer } from './support/index.ts';
 import { addItem, cardOf, idsOf, postPhoto, redOverBlue } from './support/setCard.ts';
+import { usesPostgres } from './support/storage.ts';
 import { addBodyPhoto, fromPhoto, tryOnToEnd } from './support/tryOns.ts';
 
 const server = useServer();
@@ -240,6 +244,20 @@ describe('likes and comments', () => {
     }
     await ben.delete('/me');
     expect((await ann.get(`/posts/${id}`)).body).toMatchObject({ likeCount: 1, commentCount: 1 });
+  });
+
+  it.runIf(usesPostgres)('counts a comment once that is deleted while its author leaves', async () => {
+    const [ann, ben] = await signUp(2);
+    const { id } = await postPhoto(ann);
+    const comment = (await ben.post(`/posts/${id}/comments`, { text: 'Hi' })).body;
+    let leaving;
+    await inTransaction(server.ctx, async (ctx) => {
+      await removeComment(ctx, comment.id);
+      leaving = ben.delete('/me');
+      await sleep(500);
+    });
+    await leaving;
+    expect((await ann.get(`/posts/${id}`)).body.commentCount).toBe(0);
   });
 
   it('tells the owner, and leaves unread what came after the entry last seen', async () => {

@@ -36,16 +36,19 @@ export async function addToCount({ db }: Context, postId: string, counter: Count
     .where(eq(posts.id, postId));
 }
 
-/** Takes a leaving member's likes and comments off the counts of other members' posts. */
+/** Removes a leaving member's likes and comments. Counting what it removed, it never repeats a racing removal. */
 export async function uncountMember({ db }: Context, userId: string): Promise<void> {
   for (const [counter, table] of Object.entries(COUNTED)) {
+    const removed = db
+      .$with('removed')
+      .as(db.delete(table).where(eq(table.userId, userId)).returning({ postId: table.postId }));
     const leaving = db
-      .select({ postId: table.postId, total: count().as('total') })
-      .from(table)
-      .where(eq(table.userId, userId))
-      .groupBy(table.postId)
+      .select({ postId: removed.postId, total: count().as('total') })
+      .from(removed)
+      .groupBy(removed.postId)
       .as('leaving');
     await db
+      .with(removed)
       .update(posts)
       .set({ [counter]: sql`${posts[counter as Counter]} - ${leaving.total}` })
       .from(leaving)
