@@ -39,7 +39,7 @@ export type Outfit = z.infer<typeof outfitSchema>;
 
 export const newOutfitSchema = z.object({
   name: textSchema(TEXT_LIMITS.name).min(1),
-  itemIds: z.array(idSchema.toLowerCase()).min(1).max(OUTFIT_MAX_ITEMS),
+  itemIds: z.array(idSchema).min(1).max(OUTFIT_MAX_ITEMS),
   occasion: z.enum(OCCASIONS).nullish(),
   source: z.enum(OUTFIT_SOURCES).default('manual'),
 });

@@ -1,16 +1,11 @@
-import { sql } from 'drizzle-orm';
-import { inTransaction, type Context } from '../platform/context.ts';
+import { type Context, underLock } from '../platform/context.ts';
 
 /** One member's changes take turns, so that racing ones neither pass the limit nor leave an empty outfit. */
 export const changeCloset = <Result>(
   ctx: Context,
   ownerId: string,
   change: (ctx: Context) => Promise<Result>,
-) =>
-  inTransaction(ctx, async (ctx) => {
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('closet'), hashtext(${ownerId}))`);
-    return change(ctx);
-  });
+) => underLock(ctx, `closet ${ownerId}`, change);
 
 /** Tells other features, inside the transaction, that these items and outfits are gone. */
 export async function announceDeleted(ctx: Context, ids: string[]): Promise<void> {

@@ -2,7 +2,7 @@ import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Member, Page, PageQuery } from '#contract';
 import { memberById } from '../accounts/members.ts';
 import { pageOfMembers } from '../accounts/memberPages.ts';
-import { inTransaction, type Context } from '../platform/context.ts';
+import { type Context, underLock } from '../platform/context.ts';
 import { queryRows } from '../platform/database/queryRows.ts';
 import { AppError } from '../platform/errors.ts';
 import { keyset } from '../platform/paging.ts';
@@ -42,12 +42,8 @@ export function betweenMembers<Result>(
   [memberId, otherId]: [string, string],
   change: (ctx: Context) => Promise<Result>,
 ): Promise<Result> {
-  const pair = [memberId, otherId].map((id) => id.toLowerCase()).sort();
-  if (pair[0] === pair[1]) throw new AppError('not_with_yourself');
-  return inTransaction(ctx, async (ctx) => {
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${pair.join()}, 0))`);
-    return change(ctx);
-  });
+  if (memberId === otherId) throw new AppError('not_with_yourself');
+  return underLock(ctx, `members ${[memberId, otherId].sort().join()}`, change);
 }
 
 export const block = (ctx: Context, blockerId: string, otherId: string): Promise<void> =>

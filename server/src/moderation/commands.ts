@@ -1,4 +1,3 @@
-import { isAbsolute } from 'node:path';
 import sharp from 'sharp';
 import { idSchema } from '#contract';
 import { membersById } from '../accounts/members.ts';
@@ -43,8 +42,6 @@ async function requireReport(ctx: Context, id: string): Promise<Report> {
 }
 
 async function savePictureOf(ctx: Context, id: string, file: string): Promise<string> {
-  // The command may be carried out by the running server, whose working directory is not the operator's.
-  if (!isAbsolute(file)) throw new OperatorError('Give the file as an absolute path.');
   const { pictureUrl } = await requireReport(ctx, id);
   if (!pictureUrl) throw new OperatorError('This report has no picture.');
   await sharp(await readPicture(ctx, pictureUrl))

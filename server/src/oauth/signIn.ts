@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { foldText, HANDLE_LENGTH, signUpSchema, type OauthSignIn, type Session } from '#contract';
 import { openSession } from '../accounts/sessions.ts';
 import { createAccount } from '../accounts/signUp.ts';
-import { inTransaction, type Context } from '../platform/context.ts';
+import { type Context, underLock } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
 import { fetchAppleRefreshToken } from './apple.ts';
 import { verifyIdToken } from './idToken.ts';
@@ -46,9 +46,8 @@ export async function signInWithProvider(ctx: Context, request: OauthSignIn): Pr
       : undefined;
   const displayName = request.displayName || signUpSchema.shape.displayName.safeParse(name).data;
 
-  const userId = await inTransaction(ctx, async (ctx) => {
-    // Two first sign-ins at once must make one account.
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${subject}))`);
+  // Two first sign-ins at once must make one account.
+  const userId = await underLock(ctx, `identity ${provider} ${subject}`, async (ctx) => {
     const isThis = and(eq(identities.provider, provider), eq(identities.subject, subject));
     const [known] = await ctx.db.select().from(identities).where(isThis);
     if (known) {

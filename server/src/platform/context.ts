@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
@@ -27,3 +28,10 @@ export type Context = {
  */
 export const inTransaction = <Result>(ctx: Context, work: (ctx: Context) => Promise<Result>) =>
   ctx.db.transaction((db) => work({ ...ctx, db }));
+
+/** Transactions that name the same lock take turns, on all servers. */
+export const underLock = <Result>(ctx: Context, name: string, work: (ctx: Context) => Promise<Result>) =>
+  inTransaction(ctx, async (ctx) => {
+    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+    return work(ctx);
+  });

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { type Page, type PageQuery, type Room, ROOM_MAX_MEMBERS, type RoomInvite } from '#contract';
-import { membersById } from '../accounts/members.ts';
+import { pageOfMembers } from '../accounts/memberPages.ts';
 import { relationsWith } from '../buddies/relations.ts';
 import { type Context, inTransaction } from '../platform/context.ts';
 import { AppError, found } from '../platform/errors.ts';
@@ -30,22 +30,19 @@ export const inviteBuddies = (ctx: Context, seat: Seat, buddyIds: string[]): Pro
 export async function listInvites(ctx: Context, userId: string, query: PageQuery): Promise<Page<RoomInvite>> {
   const page = keyset(roomInvites.id, query);
   const rows = await ctx.db
-    .select({ ...getTableColumns(roomInvites), roomName: rooms.name })
+    .select({ ...getTableColumns(roomInvites), roomName: rooms.name, memberId: roomInvites.inviterId })
     .from(roomInvites)
     .innerJoin(rooms, eq(rooms.id, roomInvites.roomId))
     .where(and(eq(roomInvites.inviteeId, userId), page.where))
     .orderBy(page.orderBy)
     .limit(page.limit);
-  const { items, nextCursor } = page.of(rows);
-  const inviters = await membersById(
-    ctx,
-    items.map(({ inviterId }) => inviterId),
-  );
-  const invites = items.flatMap(({ id, roomId, roomName, inviterId, createdAt }) => {
-    const inviter = inviters.get(inviterId);
-    return inviter ? { id, roomId, roomName, inviter, createdAt: createdAt.toISOString() } : [];
-  });
-  return { items: invites, nextCursor };
+  return pageOfMembers(ctx, page.of(rows), (inviter, { id, roomId, roomName, createdAt }) => ({
+    id,
+    roomId,
+    roomName,
+    inviter,
+    createdAt: createdAt.toISOString(),
+  }));
 }
 
 const inviteTo = (userId: string, inviteId: string) =>
