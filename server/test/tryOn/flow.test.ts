@@ -141,12 +141,12 @@ describe('a try-on', () => {
   });
 
   it('finds out what an item is that was saved from a plain photo', async () => {
-    const imageUrl = await ann.upload(await garmentPhoto('shorts'));
+    const imageUrl = await ann.upload(await garmentPhoto('skirt'));
     const item = (await ann.post('/items', { imageUrl, category: 'bottoms', color: 'blue' })).body;
     const { status, pieces } = await tryOnToEnd(ann, { garmentSource: 'item', garmentRef: item.id });
     expect({ status, pieces }).toMatchObject({
       status: 'done',
-      pieces: [{ itemId: item.id, type: 'shorts' }],
+      pieces: [{ itemId: item.id, type: 'skirt' }],
     });
   });
 
