@@ -1,4 +1,4 @@
-"""Glasses and belts drawn at random, since the photo sets show neither on its own."""
+"""Glasses, belts and bags drawn at random, since the photo sets show none of them on its own."""
 
 import cv2
 import numpy as np
@@ -8,6 +8,7 @@ from training.garment.samples import DETAIL_SIZE as SIZE
 from training.garment.staging import smooth_noise
 
 MIDDLE = SIZE // 2
+METALS = [[205, 205, 210, 255], [205, 170, 90, 255]]
 
 
 def paint(random: Generator, brightest: float) -> list[float]:
@@ -42,7 +43,7 @@ def glasses(random: Generator) -> tuple[np.ndarray, np.ndarray]:
 
 def belt(random: Generator) -> tuple[np.ndarray, np.ndarray]:
     sheet = np.zeros((SIZE, SIZE, 4), np.uint8)
-    leather, metal = paint(random, 170), [[205, 205, 210, 255], [205, 170, 90, 255]][random.integers(2)]
+    leather, metal = paint(random, 170), METALS[random.integers(2)]
     half, depth = int(random.integers(14, 40)), int(random.choice([1, 40, 60, 90]))
     inside = [value * 0.6 + 30 for value in leather[:3]] + [255]
     for start, colour in ((180, inside), (0, leather)):
@@ -53,4 +54,27 @@ def belt(random: Generator) -> tuple[np.ndarray, np.ndarray]:
     cv2.line(sheet, (x - 6, y), (x + 42, y), metal, 6, cv2.LINE_AA)
     for hole in (-60, -85, -110, -135):
         cv2.circle(sheet, (x + hole, y - depth * hole**2 // 90000), 4, (15, 12, 10, 255), -1, cv2.LINE_AA)
+    return finished(sheet, random)
+
+
+def bag(random: Generator) -> tuple[np.ndarray, np.ndarray]:
+    sheet = np.zeros((SIZE, SIZE, 4), np.uint8)
+    leather, metal = paint(random, 255), METALS[random.integers(2)]
+    seam = [value * 0.55 for value in leather[:3]] + [255]
+    half, top, bottom = int(random.integers(120, 200)), int(random.integers(170, 240)), 450
+    narrow = int(half * random.uniform(0.75, 1.05))
+    handle = (int(narrow * random.uniform(0.4, 0.9)), int(random.integers(60, 160)))
+    strap = metal if random.random() < 0.35 else seam
+    cv2.ellipse(sheet, (MIDDLE, top), handle, 0, 180, 360, strap, int(random.integers(5, 16)), cv2.LINE_AA)
+    body = np.int32([[-narrow, top], [narrow, top], [half, bottom], [-half, bottom]]) + [MIDDLE, 0]
+    cv2.fillPoly(sheet, [body], leather, cv2.LINE_AA)
+    cv2.polylines(sheet, [body], True, leather, int(random.integers(8, 40)), cv2.LINE_AA)
+    flap_end = int(top + (bottom - top) * random.uniform(0.35, 0.75))
+    flap = np.int32([[-narrow, top], [-narrow, flap_end - 14], [0, flap_end], [narrow, flap_end - 14], [narrow, top]])
+    for inset, width in ((0, 4), (10, 1)):
+        cv2.polylines(sheet, [flap - np.sign(flap) * inset + [MIDDLE, 0]], False, seam, width, cv2.LINE_AA)
+    clasp = random.integers(12, 32, 2)
+    for colour, width in ((metal, -1), (seam, 2)):
+        cv2.rectangle(sheet, [MIDDLE, flap_end] - clasp, [MIDDLE, flap_end] + clasp, colour, width)
+    cv2.circle(sheet, (MIDDLE, flap_end), 7, seam, 2, cv2.LINE_AA)
     return finished(sheet, random)

@@ -104,7 +104,7 @@ def other_recipes(folders: argparse.Namespace, floors: list[np.ndarray]) -> Iter
     for index, piece in enumerate(street.pieces(folders.photos / "parsing")):
         yield f"piece-{index}", False, partial(view, piece, index % 2 == 0, floors)
     for index in range(DRAWINGS):
-        for name in ("glasses", "belt"):
+        for name in ("glasses", "belt", "bag"):
             yield f"{name}-{index}", False, partial(drawn, name)
     for index in range(WEARERS):
         yield f"worn-{index}", index % VALIDATION_EVERY == 0, partial(worn, index)

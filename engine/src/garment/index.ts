@@ -4,6 +4,7 @@ import type { Models } from '../models/index.ts';
 import { Refusal } from '../refusal.ts';
 import type { GarmentHints, Photo } from '../types.ts';
 import { isStudioPhoto } from './cloth/backdrop.ts';
+import { likeliestType } from './perceive/recognise.ts';
 import { survey } from './perceive/survey.ts';
 import { preparePiece, type Piece } from './piece.ts';
 import { sight } from './sighting.ts';
@@ -15,6 +16,8 @@ export type Reading = { pieces: Piece[]; takes: Take[]; take?: Take };
 const POSSIBLE_WEARER = 0.04;
 /** Refusing a real garment does more harm than tagging something that is none. */
 const SURELY_NOTHING = 0.6;
+/** An accessory can be unlike every training photo and still be clearly of one category; a cat or a sofa is not. */
+const SURE_TYPE = 0.8;
 
 /** Finds what a photo offers to wear, and prepares it for dressing. Rejects with `Refusal`. */
 export async function readGarment(
@@ -33,7 +36,8 @@ export async function readGarment(
     const pieces = await Promise.all(worn.sightings.map((sighting) => preparePiece(sighting, stages)));
     return { pieces, takes: worn.takes, take: worn.take };
   }
-  if (chances.nothing > SURELY_NOTHING || !look) throw new Refusal('no_garment');
+  if (!look || (chances.nothing > SURELY_NOTHING && likeliestType(looks).confidence < SURE_TYPE))
+    throw new Refusal('no_garment');
   const setting = source.alpha || isStudioPhoto(source.photo) ? 'studio' : 'room';
   const sighting = await sight(models, { source, look, angle, setting }, { looks, told: hints.type });
   return { pieces: [await preparePiece(sighting, stages)], takes: [] };

@@ -49,7 +49,7 @@ export type Evidence = (type: GarmentType) => number;
 /** The likeliest type of the likeliest category, and that category's probability. */
 export function likeliestType(
   looks: Recognition[],
-  evidence: Evidence,
+  evidence: Evidence = () => 0,
 ): { type: GarmentType; confidence: number } {
   const chances = softmax(
     agreed(looks, 'type').map((chance, index) => Math.log(chance) + evidence(GARMENT_TYPES[index])),

@@ -27,17 +27,22 @@ const chanceUpright = ({ look }: Turned): number => chancesOfTurns(look.recognit
 
 /** Shoes and accessories are photographed from every side, so only clothing has a right way up. */
 function hasRightWayUp({ recognition }: Look): boolean {
-  const category = CATEGORY_OF_TYPE[likeliestType([recognition], () => 0).type];
+  const category = CATEGORY_OF_TYPE[likeliestType([recognition]).type];
   return chanceOf('garment', [recognition]) > 0.5 && category !== 'shoes' && category !== 'accessories';
 }
 
 /** Tries the likeliest turn first, and the others only while none looks surely upright. */
 async function lookUpright(models: Models, source: Source, whole: Look): Promise<Turned> {
   const chances = chancesOfTurns(whole.recognition);
-  const order = hasRightWayUp(whole) ? [0, 1, 2, 3].sort((a, b) => chances[b] - chances[a]) : [0];
+  const order = [0, 1, 2, 3].sort((a, b) => chances[b] - chances[a]);
+  const lookTurned = async (turns: number) => ({
+    turns,
+    look: await lookClosely(models, source, whole.extent, turn(turns * QUARTER)),
+  });
   const tried: Turned[] = [];
   for (const turns of order) {
-    const turned = { turns, look: await lookClosely(models, source, whole.extent, turn(turns * QUARTER)) };
+    const turned = await lookTurned(turns);
+    if (!tried.length && !hasRightWayUp(turned.look)) return turns ? lookTurned(0) : turned;
     if (chanceUpright(turned) > SURELY_UPRIGHT) return turned;
     tried.push(turned);
   }

@@ -13,6 +13,8 @@ const SAME_COLOR = 0.07;
 const LIGHTNESS_WEIGHT = 0.45;
 /** People name cloth by how it looks where the light falls on it. */
 const LIT_QUANTILE = 0.62;
+/** The smaller this is, the more the lit side of a glossy garment counts against its shadows. */
+const LIT_BIAS = 0.8;
 const LEAST_MAIN_SHARE = 0.45;
 const LEAST_ACCENT_SHARE = 0.07;
 const LEAST_ACCENTS = 3;
@@ -44,7 +46,7 @@ const isSame = (one: Oklab, other: Oklab): boolean =>
 function mainGroup(colors: Oklab[]): Oklab[] {
   const seeds = colors.filter((_, index) => index % Math.ceil(colors.length / SEEDS) === 0);
   const groups = seeds.map((seed) => colors.filter((color) => isSame(color, seed)));
-  return groups[argMax(groups.map(({ length }) => length))];
+  return groups[argMax(groups.map(({ length }, index) => length * (LIT_BIAS + seeds[index].l)))];
 }
 
 function countAccents(colors: Oklab[]): number {
