@@ -35,7 +35,7 @@ const SITS: Record<NeckStyle, Sit> = {
 /** A lapel opens far lower than a shirt's collar, since there is a top under it. */
 const DEEPEST_LAPEL = 0.6;
 /** How far along the shoulder a strap or a wide neck may slip. */
-const FURTHEST_REST = 0.62;
+const FURTHEST_REST = { sleeved: 0.62, sleeveless: 0.42 };
 
 /** Pins the garment's neck to the wearer's: `value` is where each point of the garment goes. */
 export function neckPins(
@@ -49,7 +49,11 @@ export function neckPins(
   const sit = SITS[style];
   const [least, most] = sit.rest.map((share) => share * halfWidth);
   const reaches = bothSides((side) => {
-    const furthest = lerp(least, Math.abs(fromNeckAxis(body, shoulders[side].cap[0])), FURTHEST_REST);
+    const furthest = lerp(
+      least,
+      Math.abs(fromNeckAxis(body, shoulders[side].cap[0])),
+      FURTHEST_REST[garment.sleeves ? 'sleeved' : 'sleeveless'],
+    );
     const widest = garment.sleeves ? Math.min(most, furthest) : furthest;
     return clamp(0.45 * distance(...sides) * zoom, least, Math.max(least, widest));
   });

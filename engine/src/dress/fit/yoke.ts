@@ -68,7 +68,10 @@ export function outlineYoke(
   const collar = across(room, (left, right) => [...swell(left, ends[0]), ...swell(right, ends[1]).reverse()]);
   if (garment.sleeves) {
     if (!room) return { outline: across(0.012, () => neckline) };
-    return { outline: closed(0.6 * room), trim: collar };
+    // A collar's points are its design, while a hood or a roll is soft and lay however it fell.
+    return garment.neck.style === 'collar'
+      ? { outline: closed(0.6 * room), trim: collar }
+      : { outline: closed(0.8 * room) };
   }
   // Without sleeves the cut-out draws straps and armholes, and a deep neckline has to stay open.
   const dip = move(neckline[neckline.length >> 1], up, -0.05 * body.unit);

@@ -1,5 +1,5 @@
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
-import { boxAround, padBox } from '../../geometry/index.ts';
+import { SIDE_SIGN, boxAround, padBox } from '../../geometry/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
@@ -10,6 +10,8 @@ import { between, limbBeyond } from './zones.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; reach: number };
 
+/** Radians. */
+const TURNED = 0.4;
 /** In body units. */
 const CUFF_OVERLAP = 0.035;
 const FADE = 0.015;
@@ -76,7 +78,10 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
 /** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */
 export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): void {
   for (const arm of body.arms.filter(({ far }) => !far)) {
-    const tube = limbTube(arm, BELOW_ARMPIT * body.unit, limbLength(arm), withSleeves ? 1.2 : 1.7);
+    // A sleeve cannot be told from the top's front, so an upper arm counts only when a turn puts it before the chest.
+    const isNear = SIDE_SIGN[arm.side] * body.yaw < -TURNED;
+    const from = withSleeves && !isNear ? jointDistance(arm) : BELOW_ARMPIT * body.unit;
+    const tube = limbTube(arm, from, limbLength(arm), withSleeves ? 1.15 : 1.7);
     const parts = [
       Label.arm + arm.side,
       Label.accessory,

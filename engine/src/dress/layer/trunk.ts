@@ -53,8 +53,10 @@ function shadeNeckOpening(canvas: Canvas, body: Body, neckline: Point[]): void {
 export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): void {
   for (const { back } of uppers.toReversed()) if (back) canvas.paint(renderPart(body, back, BACK_DIM));
   const hasSleeves = uppers.some(({ sleeves }) => sleeves);
-  const zone = hasSleeves ? neckZone(body) : trunkOutline(body, -1, LEVEL.chest + 0.1, 3);
-  canvas.paint(body.bare.trunk, { only: inside(zone) });
+  const shoulders = hasSleeves
+    ? []
+    : [between(body, -1, LEVEL.armpit), inside(trunkOutline(body, 0, LEVEL.chest + 0.1, 0.92))];
+  canvas.paint(body.bare.trunk, { only: anyOf(inside(neckZone(body)), ...shoulders) });
   if (uppers[0].sleeves) shadeNeckOpening(canvas, body, uppers[0].neckline);
   for (const arm of body.arms) {
     const reach = Math.max(0, ...uppers.map(({ sleeves }) => sleeves?.[arm.side].reach ?? 0));
