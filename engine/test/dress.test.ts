@@ -1,7 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import fc from 'fast-check';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { DEFAULT_FIT, FIT_STEPS } from '#contract';
 import { normalisePhoto, openEngine } from '#engine';
 import { garmentPhoto } from '../../fixtures/garments.ts';
@@ -125,6 +127,13 @@ describe('a try-on', () => {
     }
   });
 
+  test('writes each stage’s picture when asked', async () => {
+    const stagesDir = await mkdtemp(join(tmpdir(), 'stages-'));
+    onTestFinished(() => rm(stagesDir, { recursive: true }));
+    await (await openEngine({ modelsDir: stagesDir, stagesDir })).dress(prepared, [pieces.dress]);
+    expect((await readdir(stagesDir)).sort()).toEqual(['01-fit.png', '02-look.png']);
+  });
+
   test('does not mirror a print', async () => {
     const { pixels } = await wear(['printed']);
     const whiteAcross = (from, to) =>
@@ -235,6 +244,15 @@ describe('pieces that are not clothes, or cannot be worn', () => {
       { index: 1, reason: 'not_wearable' },
       { index: 2, reason: 'no_room' },
     ]);
+  });
+
+  test('a top that closed outerwear hides is named as covered', async () => {
+    const jacket = await openStore().garment(pieces.jacket);
+    pieces.parka = await storeGarment({ ...jacket, type: 'coat', neck: { ...jacket.neck, style: 'roll' } });
+    expect((await wear(['t_shirt', 'parka'], { open: false })).skipped).toEqual([
+      { index: 0, reason: 'covered' },
+    ]);
+    expect((await wear(['t_shirt', 'parka'], { open: true })).skipped).toEqual([]);
   });
 
   test('the photo never comes back unchanged', async () => {

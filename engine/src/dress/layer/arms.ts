@@ -90,7 +90,7 @@ export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): 
     const shape = allOf(softened(labelled(body, parts), 0.7), inside(tube));
     canvas.restoreIn(padBox(boxAround(tube), 0, body), shape, {
       shadow: SHADOW.hand,
-      shadowOnly: between(body, LEVEL.chest, 3),
+      shadowOnly: withSleeves ? between(body, LEVEL.chest, 3) : under(body.outfit.lowerArea),
     });
   }
 }

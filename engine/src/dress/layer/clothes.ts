@@ -15,7 +15,10 @@ import { aboveWaistband, between, wornSleeves } from './zones.ts';
 
 /** New bottoms under the person's own top. */
 function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
-  canvas.paint(body.outfit.inner, { only: between(body, LEVEL.chest, bottom.waistLevel + 0.06) });
+  const replaced = under(body.outfit.lowerArea);
+  canvas.paint(body.outfit.inner, {
+    only: allOf(replaced, between(body, LEVEL.chest, bottom.waistLevel + 0.06)),
+  });
   if (endsAtWaist(body)) {
     layerBottoms(canvas, body, bottom);
     canvas.paint(keptUpper, {
@@ -25,9 +28,9 @@ function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptU
     return;
   }
   // Where the top hangs over them, they may not stick out beside it.
-  const beside = allOf(between(body, 0, wornHemLevel(body) - 0.03), outside(under(body.outfit.lowerArea)));
+  const beside = allOf(between(body, 0, wornHemLevel(body) - 0.03), outside(replaced));
   layerBottoms(canvas, body, bottom, outside(beside));
-  canvas.paint(keptUpper, { shadow: SHADOW.cloth });
+  canvas.paint(keptUpper, { shadow: SHADOW.cloth, shadowOnly: replaced });
 }
 
 /** Bottoms, top and outerwear, without their sleeves. Returns what was painted, innermost first. */

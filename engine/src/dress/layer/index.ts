@@ -22,7 +22,7 @@ export function layerOutfit(
   accessories: PlacedAccessories,
   lighting: Lighting,
 ): void {
-  const { top, bottom, outer, newLegs } = outfit;
+  const { top, outer, newLegs } = outfit;
   // A waistcoat alone goes over the person's own top, sleeves and all.
   const newTop = Boolean(top ?? outer?.sleeves);
   const paintAll = (parts: Part[] = []) =>
@@ -30,7 +30,7 @@ export function layerOutfit(
   const { scene, keptLower, keptUpper } = uncover(body, { upper: newTop, lower: newLegs });
   canvas.erase(scene);
 
-  if (newLegs) layerLegs(canvas, body, bottom);
+  if (newLegs) layerLegs(canvas, body, outfit);
   if (accessories.shoes) layerShoes(canvas, body, accessories.shoes, newLegs);
   else if (newLegs) canvas.restore(body.foreground.shoes);
 

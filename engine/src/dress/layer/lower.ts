@@ -1,5 +1,5 @@
 import type { Body, ColorPatch } from '../../body/types.ts';
-import { SIDES } from '../../geometry/index.ts';
+import { SIDES, padBox, smoothstep } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedLower } from '../fit/trousers.ts';
 import { renderPart } from '../render/index.ts';
@@ -7,6 +7,9 @@ import type { Canvas } from './canvas.ts';
 import { anyOf, fadingInside, outside, under, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { limbBeyond, trunkOutline } from './zones.ts';
+import { type Part } from '../part.ts';
+import { type FittedOutfit } from '../fit/index.ts';
+import { planeOf } from '../../image/index.ts';
 
 /** In body units: skin starts this far inside a hem, so that none shows beside the cloth higher up. */
 const HEM_OVERLAP = 0.05;
@@ -14,12 +17,29 @@ const HEM_OVERLAP = 0.05;
 /** Of two legs, the one whose foot stands higher in the picture is further away. */
 const backToFront = ({ feet }: Body) => (feet[0].toe.y > feet[1].toe.y ? SIDES.toReversed() : SIDES);
 
-export function layerLegs(canvas: Canvas, body: Body, bottom?: FittedLower): void {
+/** A skirt keeps the light from the legs far below its hem. `reach` is in body units. */
+const SKIRT_SHADE = { reach: 0.26, depth: 0.26 };
+
+function shadeBelow(canvas: Canvas, body: Body, skirt: Part, leg: ColorPatch): void {
+  const hem = Math.max(...(skirt.outline ?? []).map(({ y }) => y));
+  const reach = SKIRT_SHADE.reach * body.unit;
+  const band = padBox({ ...leg, top: Math.round(hem - reach), height: Math.round(2 * reach) }, 0, body);
+  const { data: skin } = under(leg)(band);
+  const fading = (y: number) => smoothstep(hem + reach, hem - 0.3 * reach, band.top + y);
+  canvas.darken(
+    band,
+    planeOf(band, (index, _, y) => SKIRT_SHADE.depth * skin[index] * fading(y)),
+  );
+}
+
+export function layerLegs(canvas: Canvas, body: Body, { top, bottom }: FittedOutfit): void {
+  const skirt = bottom ? (bottom.reach ? undefined : bottom.parts[0]) : top?.torso;
   for (const side of backToFront(body)) {
     const reach = bottom?.reach?.[side];
     const only =
       reach === undefined ? undefined : limbBeyond(body, body.legs[side], reach - HEM_OVERLAP * body.unit);
     canvas.paint(body.bare.legs[side], { only });
+    if (skirt) shadeBelow(canvas, body, skirt, body.bare.legs[side]);
   }
 }
 

@@ -26,4 +26,4 @@ export function fluteAt(across: number, drop: number, sideLight: number): number
 
 /** How deep the folds are, in log brightness, for cloth that is `spare` times as wide as the body under it. */
 export const fluteDepth = (spare: number, drop: number): number =>
-  (0.1 + 0.3 * smoothstep(1.03, 1.45, spare)) * smoothstep(0, 0.7, drop);
+  (0.16 + 0.3 * smoothstep(1.03, 1.45, spare)) * smoothstep(0, 0.6, drop);
