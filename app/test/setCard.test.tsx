@@ -25,6 +25,7 @@ const card = setCardSchema.parse({
   relation: 'self',
   palette: ['navy'],
   coverThumbhash: null,
+  showsTryOn: false,
   latestGallery: 'style',
 });
 const post = postDetailSchema.parse({

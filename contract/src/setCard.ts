@@ -23,6 +23,8 @@ export const setCardSchema = z
     /** The closet's main colours, commonest first. The default cover is drawn from them. */
     palette: z.array(z.enum(COLORS)),
     coverThumbhash: z.string().nullable(),
+    /** The cover or the avatar is cut from a try-on, so a shared picture of the card says so. */
+    showsTryOn: z.boolean(),
     /** The gallery with the newest post, where a visit starts. */
     latestGallery: z.enum(GALLERIES).nullable(),
   })

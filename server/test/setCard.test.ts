@@ -74,6 +74,7 @@ describe('the cover', () => {
     expect((await cardOf(ann, ben)).body).toMatchObject({
       user: { coverUrl: lower },
       coverThumbhash: expect.any(String),
+      showsTryOn: false,
     });
   });
 });
@@ -145,6 +146,7 @@ describe('posts', () => {
     const post = (await ann.post('/posts', { gallery: 'tryon', refId: tryOn.id })).body;
     await ann.delete(`/tryons/${tryOn.id}`);
 
+    expect((await cardOf(ann, ben)).body.showsTryOn).toBe(true);
     expect(post).toMatchObject({ mediaUrl: tryOn.resultUrl, pieces: [{ category: 'tops' }] });
     const seen = await Promise.all(
       [post.mediaUrl, post.pieces[0].imageUrl, bodyPhotoUrl].map((url) => ben.get(url)),

@@ -65,8 +65,16 @@ export async function ownPicture({ db }: Context, ownerId: string, url: string):
   return found(media);
 }
 
-export async function describePictures({ db }: Context, urls: string[]): Promise<Map<string, Media>> {
-  const rows = urls.length ? await db.select(MEDIA).from(pictures).where(inArray(pictures.url, urls)) : [];
+export async function describePictures(
+  { db }: Context,
+  urls: string[],
+): Promise<Map<string, Media & { edited: boolean }>> {
+  const rows = urls.length
+    ? await db
+        .select({ ...MEDIA, edited: pictures.edited })
+        .from(pictures)
+        .where(inArray(pictures.url, urls))
+    : [];
   return new Map(rows.map((media) => [media.url, media]));
 }
 

@@ -10,19 +10,23 @@ import { latestGallery } from './posts.ts';
 /** The stats are counted on each visit, so nothing has to keep them up to date. */
 export async function getCard(ctx: Context, viewerId: string, handle: string): Promise<SetCard> {
   const user = await cardOwner(ctx, viewerId, handle);
-  const [{ outfits, brands, colors }, buddies, relation, gallery, [cover]] = await Promise.all([
+  const [{ outfits, brands, colors }, buddies, relation, gallery, portraits] = await Promise.all([
     closetStats(ctx, user.id),
     countRelated(ctx, user.id, 'buddies'),
     relationWith(ctx, viewerId, user.id),
     latestGallery(ctx, user.id),
-    describePictures(ctx, user.coverUrl ? [user.coverUrl] : []).then((pictures) => [...pictures.values()]),
+    describePictures(
+      ctx,
+      [user.coverUrl, user.avatarUrl].flatMap((url) => url ?? []),
+    ),
   ]);
   return {
     user,
     stats: { outfits, buddies, brands },
     relation,
     palette: colors,
-    coverThumbhash: cover?.thumbhash ?? null,
+    coverThumbhash: portraits.get(user.coverUrl ?? '')?.thumbhash ?? null,
+    showsTryOn: [...portraits.values()].some(({ edited }) => edited),
     latestGallery: gallery,
   };
 }
