@@ -13,7 +13,7 @@ export const relatedMemberSchema = memberSchema
 export type RelatedMember = z.infer<typeof relatedMemberSchema>;
 
 /** `GET /members?q=` finds handles that start with the text. A leading @ is ignored. */
-export const memberSearchSchema = pageQuerySchema.extend({ q: textSchema(TEXT_LIMITS.name) });
+export const memberSearchSchema = pageQuerySchema.extend({ q: textSchema(TEXT_LIMITS.name).default('') });
 
 /** `GET /buddies?relation=` lists one's buddies, or the requests that one sent or received. */
 export const BUDDY_LISTS = ['buddies', 'sent', 'received'] as const satisfies Relation[];

@@ -103,6 +103,12 @@ describe('posts', () => {
     expect((await ann.post('/posts', { gallery })).body).toMatchObject({ params: { field } });
   });
 
+  it('takes an empty parameter as none', async () => {
+    const [ann] = await signUp(1);
+    const { id } = await postPhoto(ann);
+    expect(idsOf(await galleryOf(ann, 'gallery=&limit=&cursor='))).toEqual([id]);
+  });
+
   it('makes one post of a repeated request', async () => {
     const [ann] = await signUp(1);
     const request = { gallery: 'style', mediaUrl: await ann.upload() };

@@ -8,7 +8,7 @@ import type { Context } from '../context.ts';
 import { AppError } from '../errors.ts';
 import { enforceAccess, type Authenticate } from './access.ts';
 import { drainOnClose } from './closing.ts';
-import { acceptEmptyBodies } from './emptyBodies.ts';
+import { acceptEmptyBodies, ignoreEmptyParameters } from './emptyInput.ts';
 import { answerError, BODY_LIMIT_KILOBYTES } from './errorHandler.ts';
 import { describeApi } from './openApi.ts';
 import { limitRequests } from './rateLimits.ts';
@@ -65,6 +65,7 @@ export async function createHttp(ctx: Context, authenticate: Authenticate): Prom
 
   drainOnClose(app);
   acceptEmptyBodies(app);
+  ignoreEmptyParameters(app);
   await protect(app);
   await acceptSockets(app, ctx);
   enforceAccess(app, authenticate);

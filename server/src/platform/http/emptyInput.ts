@@ -7,3 +7,13 @@ export function acceptEmptyBodies(app: Routes): void {
     done();
   });
 }
+
+/** Forms and URL templates send `?gallery=` for a filter that is not set. */
+export function ignoreEmptyParameters(app: Routes): void {
+  app.addHook('preValidation', (request, _reply, done) => {
+    request.query = Object.fromEntries(
+      Object.entries(request.query ?? {}).filter(([, value]) => value !== ''),
+    );
+    done();
+  });
+}
