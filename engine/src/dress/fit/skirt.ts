@@ -16,7 +16,6 @@ import {
   resample,
   smoothLine,
   smoothSeries,
-  smoothstep,
   subtract,
   type Point,
 } from '../../geometry/index.ts';
@@ -43,8 +42,8 @@ const WAIST_LEVEL = 0.66;
 const SHORTEST_LEVEL = 1.36;
 const FLARE_POWER = 0.6;
 const FLARE_PER_STEP = 0.06;
-/** In levels. */
-const RELEASE = 0.4;
+/** In pixels for each pixel down. */
+const STEEPEST_FLARE = { held: 0.17, free: 0.42 };
 const BULGE = 1.2;
 
 /** A place on the flat skirt, whose rows are arcs through both sides and the middle. */
@@ -84,10 +83,12 @@ export function fitSkirt(
   const ease = easeFor(body, fit, EASE);
   const around = levels.map((level, row) => rowAt(body, level).halfWidth + ease * Math.min(1, 0.4 + row / 8));
   // A top that stays and hangs over the skirt holds its flare in.
-  const heldTo = Number.isFinite(highestNeeded) ? highestNeeded : 0;
+  const heldTo = Number.isFinite(highestNeeded) ? highestNeeded : waistLevel;
+  const held = interpolate(heldTo, levels, around);
   const needed = around.map((width, row) => {
     const cut = around[0] * (flat[row] / flat[0]) ** (FLARE_POWER + FLARE_PER_STEP * fit.ease);
-    return lerp(width, Math.max(width, cut), smoothstep(heldTo, heldTo + RELEASE, levels[row]));
+    const steepest = heldTo > LEVEL.hips - 0.2 ? STEEPEST_FLARE.held : STEEPEST_FLARE.free;
+    return Math.max(width, Math.min(cut, held + steepest * (levels[row] - heldTo) * body.torsoLength));
   });
   const widths = smoothSeries(hang(needed, 0.06 * (levels[1] - levels[0]) * body.torsoLength), 2);
   const { shading, creases, flutes } = shadeSkirt(body, levels, widths, lighting);

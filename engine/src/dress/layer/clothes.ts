@@ -8,10 +8,10 @@ import type { Lighting } from '../shade/lighting.ts';
 import { drawSleeves, layerArm, layerOwnArms, type DrawnSleeve } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
-import { allOf, anyOf, outside, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, under, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
-import { aboveWaistband, between, wornSleeves } from './zones.ts';
+import { aboveWaistband, between, outFromUnder, wornSleeves } from './zones.ts';
 
 /** New bottoms under the person's own top. */
 function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
@@ -28,8 +28,7 @@ function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptU
     return;
   }
   // Where the top hangs over them, they may not stick out beside it.
-  const beside = allOf(between(body, 0, wornHemLevel(body) - 0.03), outside(replaced));
-  layerBottoms(canvas, body, bottom, outside(beside));
+  layerBottoms(canvas, body, bottom, anyOf(replaced, outFromUnder(body, wornHemLevel(body))));
   canvas.paint(keptUpper, { shadow: SHADOW.cloth, shadowOnly: replaced });
 }
 

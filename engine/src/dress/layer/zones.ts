@@ -51,3 +51,15 @@ export const wornSleeves = ({ arms }: Figure): Stencil[] =>
     const cuff = arm.sections.find(({ bare }) => bare)?.distance ?? limbLength(arm);
     return inside(limbTube(arm, 0, cuff, SLEEVE_WIDTH));
   });
+
+/** By levels below a hem: how wide cloth that comes out from under it can be, for the trunk's width. */
+const FUNNEL = { drops: [-0.3, -0.06, 0.04, 0.2, 0.5, 0.8, 4], widths: [0.85, 0.93, 1.02, 1.2, 1.9, 4, 4] };
+
+export function outFromUnder(body: Figure, hemLevel: number): Stencil {
+  const edge = (sign: number) =>
+    FUNNEL.drops.map((drop, index) => {
+      const { centre, across, halfWidth } = rowAt(body, hemLevel + drop);
+      return move(centre, across, sign * FUNNEL.widths[index] * halfWidth);
+    });
+  return inside([...edge(-1), ...edge(1).reverse()]);
+}
