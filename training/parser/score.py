@@ -29,4 +29,4 @@ def score(parser: Path, crops: dict[str, np.ndarray]) -> dict[str, float]:
         known = truth != ccp.SUIT
         np.add.at(confusion, (truth[known], predicted[known]), 1)
     by_class = overlap(confusion)
-    return {"mean": round(by_class.mean(), 1), **dict(zip(ccp.CLASSES, by_class.round(1).tolist()))}
+    return {"mean": round(float(by_class.mean()), 1), **dict(zip(ccp.CLASSES, by_class.round(1).tolist()))}

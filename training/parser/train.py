@@ -1,6 +1,7 @@
 """Fits the person parser and writes engine/weights/parser.onnx."""
 
 import argparse
+import math
 from pathlib import Path
 
 import numpy as np
@@ -16,9 +17,10 @@ from training.parser.features import TRAINING_SETS, VALIDATION_SET, cached
 from training.parser.network import Parser
 from training.parser.score import score
 
-EPOCHS = 8
+EPOCHS = 7
 BATCH = 8
 LEARNING_RATE = 5e-3
+WARM_UP_STEPS = 80
 CHANNEL_DROPOUT = 0.15
 # The sharpening stage costs most and is local, so it trains on a window of this many tokens a side.
 WINDOW = 14
@@ -85,13 +87,19 @@ def step_loss(parser: Parser, crops: Crops, chosen: np.ndarray, random: Generato
     return fine_loss + 0.7 * coarse_loss
 
 
+def rate_share(step: int, steps: int) -> float:
+    """A short warm-up, the full rate for a tenth of the run, then half a cosine down to nothing."""
+    decayed = max(0, step / steps - 0.1) / 0.9
+    return min(1, (step + 4) / WARM_UP_STEPS) * (1 + math.cos(math.pi * decayed)) / 2
+
+
 def fit(sets: list[Crops]) -> Parser:
     torch.manual_seed(0)
     random = np.random.default_rng(0)
     parser = Parser().to(memory_format=torch.channels_last)
     optimiser = torch.optim.AdamW(parser.parameters(), LEARNING_RATE, weight_decay=0.08)
     steps = EPOCHS * len(batches(sets, random))
-    schedule = torch.optim.lr_scheduler.OneCycleLR(optimiser, LEARNING_RATE, total_steps=steps, pct_start=0.1)
+    schedule = torch.optim.lr_scheduler.LambdaLR(optimiser, lambda step: rate_share(step, steps))
     for epoch in range(EPOCHS):
         losses = []
         for crops, chosen in batches(sets, random):

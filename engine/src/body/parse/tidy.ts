@@ -1,12 +1,12 @@
 import { argMax, type Box } from '../../geometry/index.ts';
 import { threshold, type Mask } from '../../image/index.ts';
-import { GARMENTS, HEADWEAR, LABEL_COUNT } from '../labels.ts';
+import { CLOTHES, HEADWEAR, LABEL_COUNT } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
 import { regionsOf, relabel, type Region } from './regions.ts';
 
 /** Areas are in square body units. Anything smaller belongs to what surrounds it. */
-const SMALLEST = { garment: 0.006, bag: 0.03, other: 0.0012, looseLock: 0.01 };
+const SMALLEST = { garment: 0.006, bag: 0.03, other: 0.0012, looseLock: 0.01, coatTail: 0.05 };
 /** As a share of the person: what is smaller and does not touch them is part of the scene. */
 const DETACHED_SHARE = 0.008;
 /** In body units below the eyes. */
@@ -28,13 +28,15 @@ export function tidyLabels(labels: Mask, box: Box, skeleton: Skeleton): Mask {
   return labels;
 }
 
-/** Specks, shoes far from any foot and hair far from the head. */
-function isStray({ label, area, runs }: Region, box: Box, { ankles, eyes, unit }: Skeleton): boolean {
+/** Specks, and what is far from its place: shoes from the feet, hair from the head, a top from the trunk. */
+function isStray({ label, area, runs }: Region, box: Box, { ankles, hips, eyes, unit }: Skeleton): boolean {
   const size = area / unit ** 2;
   const [top, bottom] = [runs[0], runs[runs.length - 1]].map(({ start }) => box.top + start / box.width);
   if (label === Label.shoes && bottom < Math.min(ankles[0].y, ankles[1].y)) return true;
   if (HEADWEAR.includes(label) && top > eyes[0].y + JAW_DEPTH * unit) return size < SMALLEST.looseLock;
-  if (GARMENTS.includes(label)) return size < SMALLEST.garment;
+  if ((label === Label.top || label === Label.outer) && top > Math.min(hips[0].y, hips[1].y))
+    return size < SMALLEST.coatTail;
+  if (CLOTHES.includes(label) && label !== Label.belt) return size < SMALLEST.garment;
   return size < (label === Label.bag ? SMALLEST.bag : SMALLEST.other);
 }
 

@@ -79,9 +79,12 @@ function splitAtWaist(view: View, figure: Figure, head: Mask): { upper: Mask; lo
     union(withLabels(labels, Label.skirt, Label.legwear), skirtOfDress),
     ({ pixels }) => pixels.some((index) => index > hipStart),
   );
-  const trinkets = without(withLabels(labels, Label.accessory, Label.belt), head);
+  const onTrunk = band(view, figure.torso, SLEEVE_EASE * unit);
+  // What is held out in a hand, or hangs from an ear, is no part of the outfit.
+  const jewellery = intersect(withLabels(labels, Label.accessory), union(onTrunk, sleeves));
+  const trinkets = without(union(jewellery, withLabels(labels, Label.belt)), head);
   const belts = keepRows(
-    intersect(without(trinkets, sleeves), band(view, figure.torso, SLEEVE_EASE * unit)),
+    intersect(without(trinkets, sleeves), onTrunk),
     waistLevel - (area(skirtOfDress) ? 0 : HIGHEST_BELT * unit),
   );
   const lower = union(bottoms, belts);

@@ -1,4 +1,4 @@
-import { clamp, smoothstep, type Size } from '../../geometry/index.ts';
+import { clamp, mean, smoothstep, type Size } from '../../geometry/index.ts';
 import {
   blur,
   newPlane,
@@ -62,14 +62,17 @@ export function shadeSkin(
     form,
     (cell) => SHEEN * smoothstep(0, 0.45, form.data[cell] + 1.5 * detail.data[cell]) ** 2,
   ).data;
+  const lit = Math.exp(0.4 * tone[0]);
   return rgbOf((channel) => {
-    const base = tone[channel] + offset[channel];
+    // The measured tone has its sheen in it already, and adding it twice would lighten dark skin.
+    const measured = Math.exp(tone[channel] + offset[channel]);
+    const base = Math.log(Math.max(measured - lit * mean(sheen), measured / 2));
     return planeOf(form, (cell) => {
       const color =
         base +
         response[channel] * shading.data[cell] +
         BLUSH_SHARES[channel] * (blush.data[cell] + MOTTLE.blush * flush[cell]);
-      return Math.log(Math.exp(color) + sheen[cell] * Math.exp(0.4 * tone[0]));
+      return Math.log(Math.exp(color) + lit * sheen[cell]);
     });
   });
 }

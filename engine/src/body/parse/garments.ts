@@ -1,0 +1,35 @@
+import type { Mask } from '../../image/index.ts';
+import { LABEL_COUNT } from '../labels.ts';
+import { midHip, type Skeleton } from '../pose/skeleton.ts';
+import { Label } from '../types.ts';
+
+/** Bands across the picture, in body units below the hips. */
+const SEAT = { from: -0.1, to: 0.15 };
+const UPPER_THIGH = { from: 0.15, to: 0.32 };
+const KNEES = { from: 0.55, to: 0.9 };
+
+/** The parser has no sense of where the hips are. This corrects, in place, the kinds of garment that it mixes up. */
+export function settleGarments({ width, data }: Mask, skeleton: Skeleton): void {
+  const countIn = ({ from, to }: typeof SEAT) => {
+    const [start, end] = [from, to].map(
+      (depth) => width * Math.max(0, Math.round(midHip(skeleton).y + depth * skeleton.unit)),
+    );
+    const counts = new Uint32Array(LABEL_COUNT);
+    for (const label of data.subarray(start, end)) counts[label]++;
+    return counts;
+  };
+  const merge = (label: number, into: number) => {
+    for (let index = data.indexOf(label); index >= 0; index = data.indexOf(label, index + 1))
+      data[index] = into;
+  };
+  const [seat, thighs, knees] = [SEAT, UPPER_THIGH, KNEES].map(countIn);
+  const isTopOverThighs =
+    thighs[Label.top] > thighs[Label.skirt] + thighs[Label.legwear] + thighs[Label.outer] / 4;
+  const hasBareKnees = knees[Label.leg] + knees[Label.leg + 1] > knees[Label.legwear] + knees[Label.skirt];
+  if (isTopOverThighs && hasBareKnees) {
+    merge(Label.top, Label.dress);
+    merge(Label.skirt, Label.dress);
+  } else if (seat[Label.legwear] > 2 * seat[Label.skirt]) {
+    merge(Label.skirt, Label.legwear);
+  }
+}
