@@ -125,7 +125,7 @@ test.each(['light', 'dark'])('covered limbs are drawn whole, in the tone of %s s
     for (const { centre } of limbs[index].sections.slice(10))
       expect(bytesAt(patch, centre)[3]).toBeGreaterThan(240);
     const drawn = meanColor(patch.data, 4, (pixel) => patch.data[4 * pixel + 3] === 255);
-    for (const channel of [0, 1, 2]) expect(Math.abs(drawn[channel] / real[channel] - 1)).toBeLessThan(0.13);
+    for (const channel of [0, 1, 2]) expect(Math.abs(drawn[channel] / real[channel] - 1)).toBeLessThan(0.1);
   });
 });
 
