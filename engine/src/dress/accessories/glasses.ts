@@ -1,16 +1,17 @@
 import type { SkipReason } from '#contract';
 import { Label, type Figure } from '../../body/types.ts';
 import type { Cloth } from '../../garment/types.ts';
-import { midpoint, similarity, smoothstep } from '../../geometry/index.ts';
-import { showsAt } from '../fit/worn.ts';
+import { linspace, midpoint, mix, similarity, smoothstep } from '../../geometry/index.ts';
 import type { Part } from '../part.ts';
 import { spotOn, sticker, symmetry } from './sticker.ts';
+import { pick } from '../../image/index.ts';
+import { labelsOf } from '../../body/view.ts';
 
 /** Radians. */
 const MOST_YAW = 0.45;
 const LEAST_SYMMETRY = 0.8;
 /** In half widths of the skull. */
-const GLASSES_WIDTH = 1.95;
+const GLASSES_WIDTH = 2.12;
 /** Glasses that are taller than this for their width were photographed at an angle or with open arms. */
 const TALLEST_GLASSES = 0.5;
 
@@ -28,7 +29,9 @@ function withClearLenses(cloth: Cloth): Cloth {
 
 export function placeGlasses(body: Figure, cloth: Cloth): Part | SkipReason {
   const { eyes, halfWidth, yaw } = body.head;
-  if (showsAt(body, eyes, [Label.glasses, Label.accessory])) return 'no_room';
+  // Behind clear lenses the eyes are labelled as skin, so the whole line of the frame is looked at.
+  const frame = linspace(-0.5, 1.5, 15).map((share) => mix(...eyes, share));
+  if (frame.filter((at) => pick(labelsOf(body), at) === Label.glasses).length > 2) return 'no_room';
   const isFrontal = symmetry(cloth) >= LEAST_SYMMETRY && cloth.height <= TALLEST_GLASSES * cloth.width;
   if (!isFrontal || Math.abs(yaw) > MOST_YAW) return 'wrong_view';
   const zoom = (GLASSES_WIDTH * halfWidth) / cloth.width;

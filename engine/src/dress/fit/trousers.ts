@@ -26,7 +26,7 @@ export const HIP_SPREAD = { flat: 1.3, filled: 1.08 };
 /** A leg opens into a circle and the seat into an oval, so the leg loses more of its flat width. */
 const LEG_ROUNDING = 0.85;
 const WIDTH_PER_STEP = 0.07;
-const WAIST_LEVELS = [0.66, 0.82] as const;
+const WAIST_LEVELS = [0.7, 0.82] as const;
 
 function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit: Fit): number {
   const crotch = downLeg(body, LEVEL.crotch);

@@ -27,6 +27,8 @@ export type FittedUpper = {
 /** In body units. */
 const EASE = { top: 0.018, dress: 0.012, outer: 0.034 };
 const THICK_TOP_EASE = 0.026;
+/** The share of the ease by which cloth stands off the shoulder; a looser fit rests on it all the same. */
+const SHOULDER_LIFT = 0.4;
 
 /** The back of a collar spans the opening, no higher than its ends. */
 const behindNeck = (neckline: Point[]): Point[] =>
@@ -42,11 +44,8 @@ export function fitUpper(
   const size = sizeUpper(body, garment, fit, underneath.seenFrom);
   const { tuckedAt } = underneath;
   if (tuckedAt) size.hemLevel = Math.max(size.hemLevel, tuckedAt + 0.12);
-  const ease = easeFor(
-    body,
-    fit,
-    lighting.thick && garment.layer === 'top' ? THICK_TOP_EASE : EASE[garment.layer],
-  );
+  const usualEase = lighting.thick && garment.layer === 'top' ? THICK_TOP_EASE : EASE[garment.layer];
+  const ease = easeFor(body, fit, usualEase);
   const { sleeves } = garment;
   const cuts =
     sleeves &&
@@ -57,7 +56,7 @@ export function fitUpper(
     roundShoulder(
       body,
       side,
-      0.4 * ease,
+      SHOULDER_LIFT * Math.min(ease, usualEase * body.unit),
       cuts?.[side].radiusAt ?? ((travelled) => sectionAt(body.arms[side], travelled).radius),
     ),
   );
