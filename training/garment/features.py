@@ -100,8 +100,8 @@ def other_recipes(folders: argparse.Namespace, floors: list[np.ndarray]) -> Iter
             return nothing(staging.shop_page(blank, blank[..., 0], random)[0] if index % 2 else blank)
         return nothing(floors[random.integers(len(floors))])
 
-    people = ccp.photos(folders.photos / "parsing", "train")
-    for index, piece in enumerate(street.pieces(folders.photos / "parsing")):
+    people = ccp.photos(folders.ccp, "train")
+    for index, piece in enumerate(street.pieces(folders.ccp)):
         yield f"piece-{index}", False, partial(view, piece, index % 2 == 0, floors)
     for index in range(DRAWINGS):
         for name in ("glasses", "belt", "bag"):

@@ -30,14 +30,13 @@ def parse_folders(description: str) -> argparse.Namespace:
     arguments = argparse.ArgumentParser(description=description)
     arguments.add_argument("large_set", type=Path, help="a checkout of alexeygrigorev/clothing-dataset")
     arguments.add_argument("small_set", type=Path, help="a checkout of alexeygrigorev/clothing-dataset-small")
-    arguments.add_argument("photos", type=Path, help="the evaluation photos, with CCP in parsing/")
+    arguments.add_argument("ccp", type=Path, help="folder with CCP's photos/ and masks/")
     return arguments.parse_args()
 
 
 def held_back_ids(folders: argparse.Namespace) -> set[str]:
     """The small set's test split, and the photos that `npm run eval` scores."""
-    with open(folders.photos / "garments/amateur/index.csv") as index:
-        scored = {Path(row["source_path"]).stem for row in csv.DictReader(index) if row["split"] != "train"}
+    scored = set((Path(__file__).parent / "labels" / "held-back.txt").read_text().split())
     return scored | {path.stem for path in folders.small_set.glob("test/*/*.jpg")}
 
 

@@ -1,6 +1,7 @@
 """One training picture with its features and whatever is known about it, cached as a file."""
 
 import pickle
+from collections.abc import Callable
 from dataclasses import dataclass, field
 from pathlib import Path
 
@@ -55,6 +56,6 @@ def save_sample(backbone: Backbone, path: Path, picture: np.ndarray, truth: Trut
     path.write_bytes(pickle.dumps(Sample(truth, validation, summary.copy(), tokens.astype(np.float16), jpeg)))
 
 
-def load_samples(wanted) -> list[Sample]:
+def load_samples(wanted: Callable[[Sample], bool]) -> list[Sample]:
     every = (pickle.loads(path.read_bytes()) for path in sorted(SAMPLES_DIR.glob("*.pickle")))
     return [sample for sample in every if wanted(sample)]

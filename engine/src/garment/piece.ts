@@ -1,4 +1,5 @@
 import { CATEGORY_OF_TYPE, type Color, type GarmentType } from '#contract';
+import { transform } from '../geometry/index.ts';
 import { fromPixels, type Stages } from '../image/index.ts';
 import type { GarmentTags } from '../types.ts';
 import { whiteBalance } from './cloth/backdrop.ts';
@@ -7,6 +8,7 @@ import { evenLight } from './cloth/light.ts';
 import { restoreTone } from './cloth/tone.ts';
 import { moveLandmarks, type Marking } from './perceive/landmarks.ts';
 import { shapeAccessory } from './shape/accessory.ts';
+import { withoutHanger } from './shape/hanger.ts';
 import { layOut, levelling, type Layout } from './shape/layout.ts';
 import { shapeSkirt, shapeTrousers } from './shape/lower.ts';
 import { withStraps } from './shape/straps.ts';
@@ -68,14 +70,23 @@ function shapeClothing(
   return shape && { kind: 'trousers', ...common, ...shape };
 }
 
+async function layOutPiece({ source, look, angle, marked }: Sighting, marking?: Marking): Promise<Layout> {
+  if (!marked || !marking) return layOut(source, look, turn(angle));
+  const { landmarks, sleeves } = marking;
+  const level = levelling(marked.marking.landmarks, marked.cut);
+  if (marked.cut === 'upper' && sleeves === 'none')
+    return layOut(source, { ...look, extent: [...look.extent, ...landmarks.openingTop] }, level);
+  const layout = await layOut(source, look, level);
+  const tops = landmarks[marked.cut === 'upper' ? 'neck' : 'waist'].map(
+    (at) => transform(layout.picture.map, at).y,
+  );
+  return source.alpha ? layout : withoutHanger(layout, Math.min(...tops));
+}
+
 export async function preparePiece(sighting: Sighting, stages: Stages): Promise<Piece> {
-  const { source, look, angle, tags, marked } = sighting;
+  const { tags, marked } = sighting;
   const marking = marked?.cut === 'upper' ? withStraps(marked.marking) : marked?.marking;
-  const straighten = marked ? levelling(marked.marking.landmarks, marked.cut) : turn(angle);
-  const strapEnds =
-    marking?.sleeves === 'none' && marked?.cut === 'upper' ? marking.landmarks.openingTop : [];
-  const asTaken = await layOut(source, { ...look, extent: [...look.extent, ...strapEnds] }, straighten);
-  const { layout, folds, color } = relit(asTaken, sighting);
+  const { layout, folds, color } = relit(await layOutPiece(sighting, marking), sighting);
   const whole = cutCloth(layout.picture, layout.silhouette, layout.pure);
   const encoding = fromPixels(whole).webp(CUTOUT_WEBP).toBuffer();
   // Clothing whose shape is unclear still belongs in the closet; a look names it as a piece that it cannot draw.

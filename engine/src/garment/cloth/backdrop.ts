@@ -2,8 +2,8 @@ import { clamp, linspace, mean, quantile } from '../../geometry/index.ts';
 import { LINEAR_OF_BYTE, lumaOf, type Pixels, type Triple } from '../../image/index.ts';
 
 const GRID = 48;
-/** A studio's backdrop is bright, and changes little from one spot of the border to the next; on a scale of 0 to 255. */
-const STUDIO = { leastBrightness: 200, mostGrain: 1.2 };
+/** A studio's backdrop is bright and even, and changes little from one spot of the border to the next; on a scale of 0 to 255. */
+const STUDIO = { leastBrightness: 200, mostGrain: 0.8, mostSpread: 24 };
 const HIGHLIGHTS = 0.93;
 /** In linear light: what the brightest things in a well exposed photo come out as, and the most that is made up. */
 const WHITE = 0.8;
@@ -23,7 +23,12 @@ export function isStudioPhoto(photo: Pixels): boolean {
     [0.01, 0.99].map((across) => lumaOf(...colorAt(photo, across, down))),
   );
   const steps = shades.slice(2).map((shade, index) => Math.abs(shade - shades[index]));
-  return quantile(shades, 0.25) > STUDIO.leastBrightness && quantile(steps, 0.75) < STUDIO.mostGrain;
+  const [darker, lighter] = [quantile(shades, 0.15), quantile(shades, 0.9)];
+  return (
+    darker > STUDIO.leastBrightness &&
+    lighter - darker < STUDIO.mostSpread &&
+    quantile(steps, 0.75) < STUDIO.mostGrain
+  );
 }
 
 /** Gains in linear light that undo a room's dim or coloured lamp, judged by the photo's highlights. */

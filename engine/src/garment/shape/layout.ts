@@ -5,6 +5,7 @@ import {
   distance,
   point,
   invert,
+  mean,
   midpoint,
   perpendicular,
   subtract,
@@ -17,14 +18,16 @@ import {
 import {
   area,
   channelOf,
-  fillHoles,
+  complement,
   grow,
   keepComponents,
   shrink,
   threshold,
   union,
   without,
+  type Component,
   type Mask,
+  type Plane,
   type Pixels,
 } from '../../image/index.ts';
 import { Refusal } from '../../refusal.ts';
@@ -52,7 +55,8 @@ const FRINGE = 1.5;
 const LEAST_FRINGE = 2;
 /** Shares of the garment's area. */
 const SPECK = 0.02;
-const PINHOLE = 0.001;
+const PINHOLE = 0.0005;
+const SURE_GAP = 0.22;
 
 /** Makes the garment's long axis vertical and its left-right pairs horizontal. */
 export function levelling(landmarks: Landmarks, cut: Cut): Affine {
@@ -75,12 +79,20 @@ function keptFrame(extent: Point[], straighten: Affine) {
   return { frame: frameAround(extent, straighten, MARGIN, size), zoom };
 }
 
-function tidy(rough: Mask): Mask {
+/** Drops specks, and fills holes that are tiny or that the network was in two minds about, such as dark folds. */
+function tidy(rough: Mask, chance: Plane): Mask {
   const size = area(rough);
-  return fillHoles(
-    keepComponents(rough, ({ pixels }) => pixels.length > SPECK * size),
-    PINHOLE * size,
-  );
+  const isGap = ({ pixels, touchesBorder }: Component) =>
+    touchesBorder ||
+    (pixels.length > PINHOLE * size &&
+      mean(Float32Array.from(pixels, (index) => chance.data[index])) < SURE_GAP);
+  const main = keepComponents(rough, ({ pixels }) => pixels.length > SPECK * size);
+  return complement(keepComponents(complement(main), isGap));
+}
+
+function cutOut(picture: Placed<Pixels>, look: Look): Mask {
+  const chance = reproject(look.silhouette, picture);
+  return tidy(sharpenSilhouette(picture, chance), chance);
 }
 
 /** Drops the outermost pixels, except in straps and laces that would vanish with them. */
@@ -92,9 +104,7 @@ function withoutFringe(silhouette: Mask, fringe: number): Mask {
 export async function layOut({ photo, alpha }: Source, look: Look, straighten: Affine): Promise<Layout> {
   const { frame, zoom } = keptFrame(look.extent, straighten);
   const picture = await viewOf(photo, frame);
-  const silhouette = alpha
-    ? threshold(channelOf(await viewOf(alpha, frame, 0), 0))
-    : tidy(sharpenSilhouette(picture, reproject(look.silhouette, frame)));
+  const silhouette = alpha ? threshold(channelOf(await viewOf(alpha, frame, 0), 0)) : cutOut(picture, look);
   const pure = withoutFringe(silhouette, Math.max(LEAST_FRINGE, FRINGE * zoom));
   if (!area(pure)) throw new Refusal('garment_unclear');
   return { picture, silhouette, pure };

@@ -26,6 +26,9 @@ type UpperShape = Pick<UpperGarment, 'torso' | 'neck' | 'shoulders' | 'halfChest
 /** In pixels: the torso runs on under the sleeves and past its seams, so that no crack opens between parts. */
 const OVERLAP = 4;
 const NARROWEST_CHEST = 20;
+// In half chests.
+const SEAM_ROOM = 0.15;
+const SLEEVE_SHADOW = 0.1;
 
 /** The outline between two edges that run downwards, each moved outwards by `by`. */
 const between = ([left, right]: Pair<Point[]>, by: number): Point[] => [
@@ -47,6 +50,12 @@ function trunkShape(silhouette: Mask, trunk: Trunk, neck: Neck, hasSleeves: bool
   });
   const seen = intersect(silhouette, fillPolygon(silhouette, between(bounds, OVERLAP)));
   return union(seen, fillPolygon(silhouette, between(solid, -1)));
+}
+
+/** A sleeve that lies across the torso hides it, and casts a shadow on it. */
+function underFoldedSleeves(sleeves: Pair<Mask>, { sides, halfChest }: Trunk): Mask {
+  const inner = fillPolygon(sleeves[0], between(sides, -SEAM_ROOM * halfChest));
+  return grow(intersect(union(...sleeves), inner), SLEEVE_SHADOW * halfChest);
 }
 
 export function shapeUpper(
@@ -73,7 +82,8 @@ export function shapeUpper(
   const hasStraps = !sleeveParts && !standsUp(neck.style);
   const isLooped = hasStraps && hasThinStraps(silhouette, marks, halfChest);
   const tidied = isLooped ? withoutLoops(shape, marks.openingMiddle, halfChest) : shape;
-  const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn);
+  const hidden = sleeveParts ? [underFoldedSleeves(sleeveParts, trunk)] : [];
+  const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn, ...hidden);
   return {
     torso: cutCloth(picture, hasStraps ? withDrawnStraps(tidied, neck.opening, halfChest) : shape, front),
     neck: standsUp(neck.style) ? { ...neck, back: backOfCollar(layout, neck, front) } : neck,

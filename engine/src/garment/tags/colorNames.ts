@@ -17,7 +17,7 @@ function magenta({ lightness, chroma }: Tone): Color {
 }
 
 function rose({ lightness, chroma }: Tone): Color {
-  if (lightness < 0.43) return 'burgundy';
+  if (lightness < (chroma < 0.09 ? 0.52 : 0.43)) return 'burgundy';
   return lightness < 0.55 && chroma > 0.12 ? 'red' : 'pink';
 }
 
