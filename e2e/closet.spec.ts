@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { CARE_TEXTS, careLabelPhoto } from '../fixtures/careLabel.ts';
 import { emptyScene, garmentPhoto } from '../fixtures/garments.ts';
+import { personPhoto } from '../fixtures/person.ts';
 import { chooseFile, expect, newMember, openAs, test } from './support/test.ts';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -84,6 +85,18 @@ test('acceptance 4: the stylist builds three business outfits from owned items f
   await cards.first().getByRole('button', { name: 'Try On' }).click();
   await expect(page.getByRole('tab', { name: 'Try-On' })).toHaveAttribute('aria-selected', 'true');
   expect((await member.get('/outfits')).body.items).toMatchObject([{ source: 'ai', occasion: 'business' }]);
+  await page.goBack();
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('suggestions');
+  await page.reload();
+  await expect(cards).toHaveCount(3);
+  await member.post('/rooms', { name: 'Friday', buddyIds: [] });
+  await cards.last().getByRole('button', { name: 'Send to Room' }).click();
+  await button(page, /Friday/).click();
+  await expect(page.getByRole('button', { name: /^Outfit from/ })).toBeVisible();
+  await page.goBack();
+  await page.getByRole('tab', { name: 'SetCard' }).click();
+  await expect(button(page, '2 Outfits')).toBeVisible();
 });
 
 test('the closet is read and searched with its pictures while the server is out of reach', async ({
@@ -103,7 +116,6 @@ test('the closet is read and searched with its pictures while the server is out 
   await expect(page.getByText('Blazer')).toBeVisible();
   await context.setOffline(true);
   await button(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Closet' }).click();
   await expect(page.getByText('Offline', { exact: true }).filter({ visible: true }).first()).toBeVisible();
   await expect.poll(shownPictures).toBe(5);
 
@@ -154,9 +166,27 @@ test('a shopping check lists matches with their reasons, and leads to a try-on',
   await pickPhoto(page, 'Scan an item', await garmentPhoto('t_shirt', { color: '#c62828' }));
 
   await expect(button(page, /^Trousers/)).toContainText('Red stands out against navy.');
-  expect((await member.get('/me')).body.credits).toBe(198);
   await button(page, 'Try On').click();
-  await expect(page.getByRole('tab', { name: 'Try-On' })).toHaveAttribute('aria-selected', 'true');
+  await expect(button(page, 'Not right?').locator('..')).toContainText(/T-shirt.*Red/);
+
+  await page.getByRole('tab', { name: 'Closet' }).click();
+  await button(page, 'Shopping Check').click();
+  await expect(button(page, /^Trousers/)).toBeVisible();
+  expect((await member.get('/me')).body.credits).toBe(198);
+});
+
+test('a piece is added from where it is missing, and a dressed person gives their top or bottom', async ({
+  page,
+}) => {
+  await openAs(page, await newMember(), '/app/try-on/item');
+  await pickPhoto(page, 'Add a piece', await personPhoto({ top: { color: '#c62828', sleeves: 'short' } }));
+  await expect(button(page, 'Category: Tops')).toBeVisible();
+  await button(page, 'Use the bottom instead').click();
+  await expect(button(page, 'Category: Bottoms')).toBeVisible();
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Closet item' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: /^Bottoms\s*1/ })).toBeVisible();
 });
 
 test('a photo outlives a failed analysis, and can be kept as it is', async ({ page }) => {

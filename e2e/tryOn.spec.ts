@@ -142,6 +142,48 @@ test('a look can be compared with before, zoomed, refitted for free and added to
   await expect(page.getByText('In your closet', { exact: true })).toBeVisible();
 });
 
+test('a look goes to the SetCard and to a room, and Back returns to it each time', async ({ page }) => {
+  const member = await readyMember();
+  const look = await tryOnToEnd(member, fromPhoto(await member.upload(await redShirt())));
+  await openAs(page, member, `/app/looks/${look.id}`);
+
+  await button(page, 'Post to SetCard').click();
+  await button(page, 'Post').click();
+  await button(page, 'View').click();
+  await expect(page.getByRole('img', { name: /^Post by/ })).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText('T-shirt');
+  await page.goBack();
+
+  await button(page, 'Send to Room').click();
+  await button(page, 'Send to a new room').click();
+  await page.getByRole('textbox', { name: 'Room name' }).fill('Friday');
+  await button(page, 'Create Room').click();
+  await expect(page.getByTestId('canvas-object')).toHaveText('AI try-on');
+  await page.goBack();
+  await expect(lookPicture(page)).toBeVisible();
+});
+
+test('a card with a try-on is shared once its pictures load, and a failed one can be tried again', async ({
+  page,
+}) => {
+  const member = await readyMember();
+  const look = await tryOnToEnd(member, fromPhoto(await member.upload(await redShirt())));
+  await member.post('/posts', { gallery: 'tryon', refId: look.id });
+  await member.put('/me/cover', { url: look.resultUrl, region: { left: 0, top: 0, width: 1, height: 0.4 } });
+  await page.route('**/media/**', (route) => route.abort());
+  await openAs(page, member, '/app/setcard');
+
+  await button(page, 'Share SetCard').click();
+  await expect(page.getByRole('alert')).toContainText('A picture didn’t load.');
+  await expect(button(page, 'Share picture')).toBeDisabled();
+  await page.unroute('**/media/**');
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('dialog').getByText('AI try-on')).toHaveCount(1);
+
+  const poster = await downloaded(page, () => button(page, 'Share picture').click());
+  expect(await redShare(poster.bytes, { top: 0.7, height: 0.29 })).toBeGreaterThan(0.005);
+});
+
 test('history compares two looks, and deletes them only once the chance to undo has passed', async ({
   page,
 }) => {

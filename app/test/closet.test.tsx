@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { itemAnalysisSchema } from '#contract';
 import { LanguageProvider } from '../src/contexts/LanguageContext';
 import { NewItemScreen } from '../src/screens/NewItemScreen';
+import { holdPhoto } from '../src/services/heldPhotos';
 import { api } from '../src/services/api';
 import { readCareLabel } from '../src/services/careLabel';
 import { toFormValues, toItemFields, understoodPrice } from '../src/utils/itemForm';
@@ -47,7 +48,10 @@ function renderNewItem() {
   const client = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
   });
-  const routes = [{ name: 'Closet' }, { name: 'NewItem', params: { uri: 'file:///shirt.jpg' } }];
+  const routes = [
+    { name: 'Closet' },
+    { name: 'NewItem', params: { picture: holdPhoto({ uri: 'file:///shirt.jpg' }) } },
+  ];
   render(
     <GestureHandlerRootView>
       <QueryClientProvider client={client}>

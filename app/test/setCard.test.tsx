@@ -121,7 +121,7 @@ it('shows the stats and the news, and refreshes on a long pull but not on a shor
 it('saves the part of a picture that was pinched and dragged into the frame', async () => {
   put.mockReturnValue(new Promise(() => {}));
   await show(FramePictureScreen, { slot: 'avatar', picture: post.mediaUrl });
-  const measured = screen.UNSAFE_getAllByType(Image).find(({ props }) => props.onLoad);
+  const measured = screen.UNSAFE_getAllByType(Image).at(-1);
   await act(async () => measured.props.onLoad({ source: { width: 1000, height: 1000 } }));
 
   await perform('crop-pinch', { scale: 1, focalX: 0, focalY: 0 }, { scale: 2, focalX: 0, focalY: 0 });

@@ -36,3 +36,18 @@ export const editPages =
       ...data,
       pages: data.pages.map((page, index) => ({ ...page, items: edit(page.items, index) })),
     };
+
+/** For `setQueryData`: drops all but the first page, so that a long scroll does not make every later refresh as long. */
+export const firstPageOnly = <Entry>(data: Pages<Entry> | undefined): Pages<Entry> | undefined =>
+  data && data.pages.length > 1
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : undefined;
+
+/** Does nothing for a list that arrives whole. */
+export function loadNextPage(query: {
+  isFetching: boolean;
+  hasNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}) {
+  if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+}

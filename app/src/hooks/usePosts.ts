@@ -8,7 +8,7 @@ import { errorStatus } from '../services/errors';
 import { showToast } from '../services/notices';
 import { socialKeys } from '../services/socialKeys';
 import { dropPost, editPost, placePost } from './postCache';
-import { usePaged, type Pages } from './usePaged';
+import { firstPageOnly, usePaged, type Pages } from './usePaged';
 import { cardPath } from './useSetCard';
 
 export const postPath = (id: string) => `/posts/${encodeURIComponent(id)}`;
@@ -23,12 +23,7 @@ export function useGallery(handle: string, gallery: Gallery) {
   });
 
   const trim = useCallback(
-    () =>
-      void client.setQueryData<Pages<Post>>(socialKeys.gallery(handle, gallery), (data) =>
-        data && data.pages.length > 1
-          ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-          : undefined,
-      ),
+    () => void client.setQueryData<Pages<Post>>(socialKeys.gallery(handle, gallery), firstPageOnly),
     [client, handle, gallery],
   );
   // A gallery that is left starts at its top next time.

@@ -21,7 +21,8 @@ export function useSourcePicture(source: string | undefined) {
   });
   useEffect(() => start(), [source]);
 
-  return { ...upload, url: stored ?? upload.result?.url, preview: stored ?? photo?.uri };
+  const url = upload.photo ? upload.result?.url : stored;
+  return { ...upload, url, preview: (upload.photo ?? photo)?.uri ?? stored };
 }
 
 export type SourcePicture = ReturnType<typeof useSourcePicture>;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { CanvasObject } from '#contract';
 import { useItems } from './useItems';
 import { useOutfits } from './useOutfits';
+import { loadNextPage } from './usePaged';
 import { useTryOns } from './useTryOns';
 import { useWardrobeNames } from './useWardrobeNames';
 
@@ -44,10 +45,7 @@ export function useTrayEntries(refType: TrayKind) {
   }[refType]();
 
   const { query } = lists[refType];
-  function loadMore() {
-    // The closet arrives whole; the other lists come in pages.
-    if ('hasNextPage' in query && query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
+  const loadMore = () => loadNextPage(query);
 
   return { entries: entries.map((entry): TrayEntry => ({ ...entry, refType })), query, loadMore };
 }

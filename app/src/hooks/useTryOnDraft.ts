@@ -1,7 +1,7 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { TryOn } from '#contract';
 import type { GarmentChoice } from '../types/tryOn';
+import { useKept } from './useKept';
 
 type Draft = {
   garment?: GarmentChoice;
@@ -9,15 +9,10 @@ type Draft = {
   job?: TryOn;
 };
 
-const DRAFT_KEY = ['tryOnDraft'];
-
-/** What stands on the Try-On screen. It lives in the account's cache, so it outlasts a restart. */
+/** What stands on the Try-On screen. */
 export function useTryOnDraft() {
-  const client = useQueryClient();
-  const { data } = useQuery<Draft>({ queryKey: DRAFT_KEY, queryFn: skipToken });
-  const update = useCallback(
-    (change: Draft) => void client.setQueryData<Draft>(DRAFT_KEY, (draft) => ({ ...draft, ...change })),
-    [client],
-  );
-  return [data ?? {}, update] as const;
+  const [draft, keep] = useKept<Draft>('tryOnDraft');
+  const update = useCallback((change: Draft) => keep((kept) => ({ ...kept, ...change })), [keep]);
+
+  return [draft ?? {}, update] as const;
 }

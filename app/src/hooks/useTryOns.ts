@@ -8,7 +8,7 @@ import { showError, showToast } from '../services/notices';
 import { queryRoots } from '../services/queryKeys';
 import { isRunning } from '../services/tryOnJobs';
 import { createStore } from '../utils/store';
-import { editPages, usePaged, type Pages } from './usePaged';
+import { editPages, firstPageOnly, usePaged, type Pages } from './usePaged';
 
 const listKey = [...queryRoots.tryOns, 'list'];
 const tryOnKey = (id: string) => [...queryRoots.tryOns, 'one', id];
@@ -61,13 +61,8 @@ export function rememberTryOn(client: QueryClient, tryOn: TryOn) {
   if (wasFetching) void client.invalidateQueries({ queryKey: listKey });
 }
 
-/** Drops all but the first page, so that a long scroll does not make every later refresh as long. */
-export function trimHistory(client: QueryClient) {
-  client.setQueryData<Pages<TryOn>>(
-    listKey,
-    (list) => list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) },
-  );
-}
+export const trimHistory = (client: QueryClient): void =>
+  void client.setQueryData<Pages<TryOn>>(listKey, firstPageOnly);
 
 async function deleteForGood(client: QueryClient, ids: string[]) {
   const outcomes = await Promise.allSettled(ids.map((id) => api.delete(`/tryons/${id}`)));

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createStaticNavigation, DefaultTheme, getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,8 @@ import { TabBar } from './TabBar';
 
 const Home = createBottomTabNavigator({
   initialRouteName: 'TryOn',
-  backBehavior: 'initialRoute',
+  // Back returns to the tab that led here. A browser's history also counts repeated visits.
+  backBehavior: Platform.OS === 'web' ? 'fullHistory' : 'history',
   screenOptions: { headerShown: false },
   tabBar: (props) => <TabBar {...props} />,
   screens: { Closet: closetTab, Stylist: stylistTab, TryOn: tryOnTab, Rooms: roomsTab, SetCard: setCardTab },
@@ -47,10 +48,25 @@ const Navigation = createStaticNavigation(Stack);
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
+const SCREENS_OF_TAB = {
+  Closet: Object.keys(closetScreens),
+  Rooms: ['CreateRoom', 'StyleRoom'],
+  SetCard: Object.keys({ ...setCardScreens, ...accountScreens }),
+};
+
+/** After a link or a reload, Back leads to the tab that the screen belongs to. */
+const stateFromPath: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const opened = state?.routes[1];
+  const tab = opened && Object.entries(SCREENS_OF_TAB).find(([, names]) => names.includes(opened.name))?.[0];
+  return tab ? { ...state, routes: [{ name: 'Home', state: { routes: [{ name: tab }] } }, opened] } : state;
+};
+
 const linking = {
   prefixes: [createURL('/', { scheme: 'tryonstyling' }), serverUrl],
   // A linked screen opens on top of the tabs, so there is always a way back.
   config: { path: APP_PATH, initialRouteName: 'Home' },
+  getStateFromPath: stateFromPath,
   ...(Platform.OS !== 'web' && { getInitialURL: incomingLink.get }),
 };
 

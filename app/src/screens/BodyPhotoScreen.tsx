@@ -4,21 +4,16 @@ import { BackHeader } from '../components/common/BackHeader';
 import { IconButton } from '../components/common/IconButton';
 import { BodyPhotoStep } from '../components/tryOn/BodyPhotoStep';
 import { useMe, useUpdateMe } from '../hooks/useMe';
-import { confirm } from '../services/notices';
+import { confirmDeletion } from '../services/notices';
 
 export function BodyPhotoScreen() {
-  const { t } = useTranslation(['tryOn', 'common']);
+  const { t } = useTranslation('tryOn');
   const navigation = useNavigation();
   const { bodyPhotoUrl } = useMe();
   const updateMe = useUpdateMe();
 
   async function handleDelete() {
-    const agreed = await confirm({
-      title: t('body.delete.title'),
-      message: t('body.delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    });
+    const agreed = await confirmDeletion(t('body.delete.title'), t('body.delete.message'));
     if (agreed) updateMe.mutate({ bodyPhotoUrl: null }, { onSuccess: () => navigation.goBack() });
   }
 

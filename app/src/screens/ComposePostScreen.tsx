@@ -2,10 +2,10 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LIMITS, type PostDetail } from '#contract';
-import { OnlineButton } from '../components/closet/OnlineButton';
 import { AppText } from '../components/common/AppText';
 import { BackHeader } from '../components/common/BackHeader';
 import { Field } from '../components/common/Field';
+import { OnlineButton } from '../components/common/OnlineButton';
 import { Screen } from '../components/common/Screen';
 import { OutfitPreview, PhotoPreview, TryOnPreview } from '../components/post/DraftPreview';
 import { UploadState } from '../components/setCard/UploadState';

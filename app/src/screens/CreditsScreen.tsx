@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { InviteButton } from '../components/buddies/InviteButton';
 import { AppText } from '../components/common/AppText';
 import { BackHeader } from '../components/common/BackHeader';
 import { Notice } from '../components/common/Notice';
@@ -35,6 +36,9 @@ export function CreditsScreen() {
         </>
       )}
       {plans && <Notice tone="info" message={t(plans.length > 0 ? 'billing.free' : 'billing.off')} />}
+      <View style={styles.invite}>
+        <InviteButton />
+      </View>
       <AppText variant="strong" role="heading">
         {t('ledger.title')}
       </AppText>
@@ -56,5 +60,6 @@ export function CreditsScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  invite: { gap: space.sm },
   packs: { flexDirection: 'row', gap: space.sm },
 });

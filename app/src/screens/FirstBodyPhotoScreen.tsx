@@ -24,6 +24,7 @@ export function FirstBodyPhotoScreen() {
 const styles = StyleSheet.create({
   header: {
     minHeight: 60,
+    paddingVertical: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.lg,

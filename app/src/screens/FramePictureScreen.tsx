@@ -21,7 +21,7 @@ import { useSetCard, useSetCardPicture } from '../hooks/useSetCard';
 import { useSourcePicture } from '../hooks/useSourcePicture';
 import { haptics } from '../services/haptics';
 import { colors, radius, space } from '../styles/theme';
-import { widestRegion } from '../utils/cropRegion';
+import { headRegion, widestRegion } from '../utils/cropRegion';
 
 const AVATAR_SHARE_OF_WIDTH = 0.78;
 
@@ -41,8 +41,13 @@ export function FramePictureScreen({ route }: StaticScreenProps<{ slot: CardPict
   const { url } = picture;
 
   function handleLoad({ source }: ImageLoadEventData) {
-    region.set(widestRegion(source.width / source.height, CARD_PICTURE_ASPECTS[slot]));
-    setAspect(source.width / source.height);
+    const shape = source.width / source.height;
+    // A picture that was not just picked is one of the member's looks.
+    const isFigure = !picture.photo;
+    region.set(
+      slot === 'avatar' && isFigure ? headRegion(shape) : widestRegion(shape, CARD_PICTURE_ASPECTS[slot]),
+    );
+    setAspect(shape);
   }
 
   function handleSaved() {

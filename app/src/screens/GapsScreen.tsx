@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '#contract';
@@ -8,27 +7,24 @@ import { EmptyState } from '../components/common/EmptyState';
 import { QueryFallback } from '../components/common/QueryFallback';
 import { Screen } from '../components/common/Screen';
 import { GapRow } from '../components/stylist/GapRow';
+import { useAddPiece } from '../hooks/useAddPiece';
 import { useGaps } from '../hooks/useGaps';
 import { errorCode, errorText } from '../services/errors';
 import { space } from '../styles/theme';
 
 export function GapsScreen() {
   const { t } = useTranslation(['closet', 'wardrobe']);
-  const navigation = useNavigation();
+  const addPiece = useAddPiece();
   const query = useGaps();
 
   function renderContent() {
     if (errorCode(query.error) === 'too_few_items') {
-      const toCloset = {
-        label: t('add.title'),
-        onPress: () => navigation.navigate('Home', { screen: 'Closet' }, { pop: true }),
-      };
       return (
         <EmptyState
           icon="checklist"
           title={errorText(query.error)}
           message={t('gaps.tooFewHint')}
-          action={toCloset}
+          action={addPiece.action}
         />
       );
     }
@@ -53,6 +49,7 @@ export function GapsScreen() {
   return (
     <Screen scroll header={<BackHeader title={t('gaps.title')} />}>
       {renderContent()}
+      {addPiece.sheet}
     </Screen>
   );
 }

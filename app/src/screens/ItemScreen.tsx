@@ -4,14 +4,14 @@ import { ItemForm } from '../components/closet/ItemForm';
 import { BackHeader } from '../components/common/BackHeader';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
+import { OnlineButton } from '../components/common/OnlineButton';
 import { QueryFallback } from '../components/common/QueryFallback';
 import { Screen } from '../components/common/Screen';
-import { OnlineButton } from '../components/closet/OnlineButton';
 import { useIsOnline } from '../contexts/ConnectionContext';
 import { useDeleteItem, useItems, useUpdateItem } from '../hooks/useItems';
 import { useOpenTryOn } from '../hooks/useOpenTryOn';
 import { useWardrobeNames } from '../hooks/useWardrobeNames';
-import { confirm } from '../services/notices';
+import { confirmDeletion } from '../services/notices';
 
 export function ItemScreen({
   route: {
@@ -42,8 +42,7 @@ export function ItemScreen({
   }
 
   const handleDelete = async (leave: () => void) => {
-    const question = { title: t('item.deleteTitle'), message: t('item.deleteMessage') };
-    if (await confirm({ ...question, confirmLabel: t('common:actions.delete'), destructive: true })) {
+    if (await confirmDeletion(t('item.deleteTitle'), t('item.deleteMessage'))) {
       remove.mutate(item, { onSuccess: leave });
     }
   };

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fitsLimit, OUTFIT_MAX_ITEMS, TEXT_LIMITS, type Item, type Occasion } from '#contract';
 import { ItemGrid } from '../components/closet/ItemGrid';
 import { OccasionPills } from '../components/closet/OccasionPills';
-import { OnlineButton } from '../components/closet/OnlineButton';
 import { BackHeader } from '../components/common/BackHeader';
 import { Collage } from '../components/common/Collage';
 import { EmptyState } from '../components/common/EmptyState';
 import { Field } from '../components/common/Field';
+import { OnlineButton } from '../components/common/OnlineButton';
 import { Screen } from '../components/common/Screen';
 import { Sheet } from '../components/common/Sheet';
+import { useAddPiece } from '../hooks/useAddPiece';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useSaveOutfit } from '../hooks/useOutfits';
 import { showToast } from '../services/notices';
@@ -19,7 +19,7 @@ import { space } from '../styles/theme';
 
 export function OutfitBuilderScreen() {
   const { t } = useTranslation(['closet', 'common']);
-  const navigation = useNavigation();
+  const addPiece = useAddPiece();
   const save = useSaveOutfit();
   const [chosen, setChosen] = useState<Item[]>([]);
   const [isNaming, setNaming] = useState(false);
@@ -39,10 +39,6 @@ export function OutfitBuilderScreen() {
 
   const handleSave = () =>
     save.mutate({ name: name.trim() || t('builder.defaultName'), itemIds, occasion }, { onSuccess: leave });
-  const toCloset = {
-    label: t('add.title'),
-    onPress: () => navigation.navigate('Home', { screen: 'Closet' }, { pop: true }),
-  };
 
   const footer = (
     <View style={styles.footer}>
@@ -61,7 +57,7 @@ export function OutfitBuilderScreen() {
       <ItemGrid
         onPick={handlePick}
         selectedIds={itemIds}
-        empty={<EmptyState icon="checkroom" title={t('grid.empty')} action={toCloset} />}
+        empty={<EmptyState icon="checkroom" title={t('grid.empty')} action={addPiece.action} />}
       />
       <Sheet visible={isNaming} onClose={() => setNaming(false)} title={t('stylist.save')}>
         <Field
@@ -83,6 +79,7 @@ export function OutfitBuilderScreen() {
           onPress={handleSave}
         />
       </Sheet>
+      {addPiece.sheet}
     </Screen>
   );
 }

@@ -1,19 +1,19 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OnlineButton } from '../components/closet/OnlineButton';
 import { PieceRow } from '../components/closet/PieceRow';
 import { AppText } from '../components/common/AppText';
 import { BackHeader } from '../components/common/BackHeader';
 import { Button } from '../components/common/Button';
 import { Collage } from '../components/common/Collage';
 import { IconButton } from '../components/common/IconButton';
+import { OnlineButton } from '../components/common/OnlineButton';
 import { QueryFallback } from '../components/common/QueryFallback';
 import { Screen } from '../components/common/Screen';
 import { useIsOnline } from '../contexts/ConnectionContext';
 import { useOpenTryOn } from '../hooks/useOpenTryOn';
 import { useDeleteOutfit, useOutfit } from '../hooks/useOutfits';
-import { confirm } from '../services/notices';
+import { confirmDeletion } from '../services/notices';
 
 export function OutfitScreen({
   route: {
@@ -28,8 +28,7 @@ export function OutfitScreen({
   const remove = useDeleteOutfit();
 
   async function handleDelete() {
-    const question = { title: t('outfits.deleteTitle'), message: t('outfits.deleteMessage') };
-    if (await confirm({ ...question, confirmLabel: t('common:actions.delete'), destructive: true })) {
+    if (await confirmDeletion(t('outfits.deleteTitle'), t('outfits.deleteMessage'))) {
       remove.mutate(id, { onSuccess: () => navigation.goBack() });
     }
   }

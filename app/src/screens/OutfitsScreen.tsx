@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ADD_BUTTON_SPACE, AddButton } from '../components/closet/AddButton';
 import { OutfitGrid } from '../components/closet/OutfitGrid';
+import { ADD_BUTTON_SPACE, AddButton } from '../components/common/AddButton';
 import { BackHeader } from '../components/common/BackHeader';
 import { Screen } from '../components/common/Screen';
 import { useOutfits } from '../hooks/useOutfits';

@@ -1,21 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Outfit } from '#contract';
 import { OutfitGrid } from '../components/closet/OutfitGrid';
 import { BackHeader } from '../components/common/BackHeader';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
+import { useOpenTryOn } from '../hooks/useOpenTryOn';
 
 export function PickOutfitScreen() {
   const { t } = useTranslation(['tryOn', 'closet']);
   const navigation = useNavigation();
 
-  const handlePick = ({ id }: Outfit) =>
-    navigation.navigate(
-      'Home',
-      { screen: 'TryOn', params: { garmentSource: 'outfit', garmentRef: id } },
-      { pop: true },
-    );
+  const openTryOn = useOpenTryOn();
+
   const build = (
     <IconButton
       icon="add"
@@ -26,7 +22,7 @@ export function PickOutfitScreen() {
 
   return (
     <Screen header={<BackHeader title={t('source.outfit')} actions={build} />}>
-      <OutfitGrid onPick={handlePick} />
+      <OutfitGrid onPick={({ id }) => openTryOn('outfit', id)} />
     </Screen>
   );
 }

@@ -9,11 +9,12 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Field } from '../components/common/Field';
 import { PagedGrid } from '../components/common/PagedGrid';
 import { Screen } from '../components/common/Screen';
+import { ObjectPicture } from '../components/rooms/ObjectPicture';
 import { RoomRow } from '../components/rooms/RoomRow';
 import { useAddToCanvas, useRooms } from '../hooks/useRooms';
-import type { TrayKind } from '../hooks/useTrayEntries';
+import { useTrayEntries, type TrayKind } from '../hooks/useTrayEntries';
 import { newId } from '../services/api';
-import { space } from '../styles/theme';
+import { colors, radius, space } from '../styles/theme';
 
 /** `roomId` arrives from Create Room, and sends at once. */
 type Props = StaticScreenProps<{ refType: TrayKind; refId: string; roomId?: string }>;
@@ -23,6 +24,7 @@ export function SendToRoomScreen({ route }: Props) {
   const { t } = useTranslation('rooms');
   const navigation = useNavigation();
   const { items, query } = useRooms();
+  const entry = useTrayEntries(refType).entries.find((candidate) => candidate.refId === refId);
   const sending = useAddToCanvas();
   const [text, setText] = useState('');
   const isTooLong = !fitsLimit(text.trim(), TEXT_LIMITS.message);
@@ -55,12 +57,15 @@ export function SendToRoomScreen({ route }: Props) {
   return (
     <Screen header={<BackHeader title={t('send.title')} />} footer={footer}>
       <View style={styles.note}>
-        <Field
-          label={t('send.note')}
-          value={text}
-          onChangeText={setText}
-          error={isTooLong ? t('message_too_long', { ns: 'errors', max: TEXT_LIMITS.message }) : undefined}
-        />
+        {entry && <ObjectPicture of={entry} style={styles.picture} />}
+        <View style={styles.field}>
+          <Field
+            label={t('send.note')}
+            value={text}
+            onChangeText={setText}
+            error={isTooLong ? t('message_too_long', { ns: 'errors', max: TEXT_LIMITS.message }) : undefined}
+          />
+        </View>
       </View>
       <PagedGrid
         columns={1}
@@ -80,5 +85,7 @@ export function SendToRoomScreen({ route }: Props) {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  note: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  picture: { width: 57, height: 76, borderRadius: radius.sm, backgroundColor: colors.tile },
+  field: { flex: 1 },
 });

@@ -1,36 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canMakeOutfit, type Occasion, type Suggestions } from '#contract';
 import { OccasionPills } from '../components/closet/OccasionPills';
-import { OnlineButton } from '../components/closet/OnlineButton';
 import { AppText } from '../components/common/AppText';
+import { CostNote } from '../components/common/CostNote';
 import { EmptyState } from '../components/common/EmptyState';
 import { Notice } from '../components/common/Notice';
+import { OnlineButton } from '../components/common/OnlineButton';
 import { Screen } from '../components/common/Screen';
 import { TabHeader } from '../components/common/TabHeader';
-import { CostNote } from '../components/stylist/CostNote';
 import { SuggestionCard } from '../components/stylist/SuggestionCard';
+import { useAddPiece } from '../hooks/useAddPiece';
 import { useItems } from '../hooks/useItems';
+import { useKept } from '../hooks/useKept';
 import { usePaidAction } from '../hooks/usePaidAction';
 import { space } from '../styles/theme';
 
 export function StylistScreen() {
   const { t } = useTranslation(['closet', 'common', 'errors']);
-  const navigation = useNavigation();
+  const addPiece = useAddPiece();
   const { items, query } = useItems();
-  const [occasion, setOccasion] = useState<Occasion>('casual');
-  // Kept apart from the request, so that a failed one does not take paid outfits off the screen.
-  const [suggestions, setSuggestions] = useState<Suggestions>();
+  // They are paid for, so neither a restart nor a failed request takes them off the screen.
+  const [suggestions, setSuggestions] = useKept<Suggestions>('suggestions');
+  const [occasion, setOccasion] = useState<Occasion>(suggestions?.outfits[0]?.occasion ?? 'casual');
   const generate = usePaidAction<{ occasion: Occasion }, Suggestions>('/stylist', {
     onSuccess: setSuggestions,
   });
+  const isOwned = (itemId: string) => items.some(({ id }) => id === itemId);
+  const outfits = suggestions?.outfits.filter(({ itemIds }) => itemIds.every(isOwned)) ?? [];
   const lacksPieces = query.isSuccess && !canMakeOutfit(items);
-  const toCloset = {
-    label: t('add.title'),
-    onPress: () => navigation.navigate('Home', { screen: 'Closet' }),
-  };
 
   return (
     <Screen scroll header={<TabHeader title={t('common:tabs.Stylist')} />}>
@@ -48,14 +47,19 @@ export function StylistScreen() {
         />
         <CostNote action="stylist" />
       </View>
-      {lacksPieces && <Notice tone="info" message={t('errors:no_outfit_possible')} action={toCloset} />}
-      {!lacksPieces && !suggestions && (
+      {lacksPieces && (
+        <Notice tone="info" message={t('errors:no_outfit_possible')} action={addPiece.action} />
+      )}
+      {!lacksPieces && outfits.length === 0 && (
         <EmptyState icon="style" title={t('stylist.intro')} message={t('stylist.introHint')} />
       )}
-      {suggestions?.shortfall && <Notice tone="info" message={t(`stylist.${suggestions.shortfall}`)} />}
-      {suggestions?.outfits.map((suggestion) => (
+      {outfits.length > 0 && suggestions?.shortfall && (
+        <Notice tone="info" message={t(`stylist.${suggestions.shortfall}`)} />
+      )}
+      {outfits.map((suggestion) => (
         <SuggestionCard key={suggestion.itemIds.join()} suggestion={suggestion} />
       ))}
+      {addPiece.sheet}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { createStore } from '../utils/store';
 import { reportError } from './crashReports';
 import { ApiError, errorText } from './errors';
+import { i18n } from './i18n';
 
 export type Toast = {
   message: string;
@@ -68,3 +69,6 @@ export function choose(question: Question): Promise<Choice> {
 }
 
 export const confirm = async (question: Question) => (await choose(question)) === 'confirm';
+
+export const confirmDeletion = (title: string, message?: string) =>
+  confirm({ title, message, confirmLabel: i18n.t('actions.delete'), destructive: true });

@@ -2,8 +2,9 @@ import type { CropRegion } from '#contract';
 
 export const MAX_ZOOM = 4;
 
-// Faces are usually in the upper part of a tall photo, so the crop starts there.
-const START_FROM_TOP = 0.15;
+// In a full-length photo the head is just under the top edge, so the crop starts there.
+const START_FROM_TOP = 0.02;
+const HEAD_ZOOM = 2;
 
 /** A point or a distance in fractions of the frame that shows the region. */
 type FramePoint = { x: number; y: number };
@@ -53,3 +54,7 @@ export function zoomed(region: CropRegion, zoom: number, focus: FramePoint): Cro
     height,
   });
 }
+
+/** Where a round frame starts on a full-length picture: on the head and shoulders. */
+export const headRegion = (pictureAspect: number): CropRegion =>
+  zoomed(widestRegion(pictureAspect, 1), HEAD_ZOOM, { x: 0.5, y: 0 });

@@ -33,7 +33,8 @@ export function ClosetTools() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
   tool: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: space.xs,

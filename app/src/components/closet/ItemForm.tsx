@@ -11,11 +11,11 @@ import {
   type ItemDraft,
   type ItemFields,
 } from '../../utils/itemForm';
+import { OnlineButton } from '../common/OnlineButton';
 import { Pill, PillRow } from '../common/Pill';
 import { Screen } from '../common/Screen';
 import { ItemField } from './ItemField';
 import { LabelScanner } from './LabelScanner';
-import { OnlineButton } from './OnlineButton';
 import { PhotoStage } from './PhotoStage';
 import { PriceFields } from './PriceFields';
 import { TagRows } from './TagRows';

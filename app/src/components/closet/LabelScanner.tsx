@@ -2,16 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readCareLabel, readsLabelsOnDevice } from '../../services/careLabel';
-import { errorText, isPassing } from '../../services/errors';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { ErrorNotice } from '../common/ErrorNotice';
+import { OnlineButton } from '../common/OnlineButton';
 import { PhotoSourceSheet } from '../common/PhotoSourceSheet';
-import { OnlineButton } from './OnlineButton';
 
 type Props = { onRead: (text: string) => void };
 
 export function LabelScanner({ onRead }: Props) {
-  const { t } = useTranslation(['closet', 'common']);
+  const { t } = useTranslation('closet');
   const [isChoosing, setChoosing] = useState(false);
   const {
     mutate,
@@ -24,14 +23,10 @@ export function LabelScanner({ onRead }: Props) {
     meta: { inlineError: true },
   });
   const ScanButton = readsLabelsOnDevice() ? Button : OnlineButton;
-  const retry =
-    photo && isPassing(error)
-      ? { label: t('common:actions.retry'), onPress: () => mutate(photo) }
-      : undefined;
 
   return (
     <>
-      {error && <Notice message={errorText(error)} action={retry} />}
+      <ErrorNotice error={error} onRetry={() => photo && mutate(photo)} />
       <ScanButton
         variant="secondary"
         icon="document-scanner"

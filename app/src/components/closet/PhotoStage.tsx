@@ -1,8 +1,8 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../contexts/ConnectionContext';
 import { colors, radius, space } from '../../styles/theme';
-import { AppText } from '../common/AppText';
 import { Picture } from '../common/Picture';
+import { WorkingVeil } from '../common/WorkingVeil';
 
 type Props = {
   url: string | undefined;
@@ -10,8 +10,6 @@ type Props = {
   /** What is being done to the photo, which is blurred meanwhile. */
   work?: string;
 };
-
-const WORK_BLUR = 12;
 
 export function PhotoStage({ url, label, work }: Props) {
   // Only the grid's size is sure to be on the device.
@@ -24,17 +22,10 @@ export function PhotoStage({ url, label, work }: Props) {
         size={size}
         fit="contain"
         label={label}
-        blurRadius={work ? WORK_BLUR : 0}
+
         style={styles.picture}
       />
-      {work !== undefined && (
-        <View role="status" style={styles.status}>
-          <ActivityIndicator color={colors.onDark} aria-hidden />
-          <AppText variant="label" color="onDark" style={styles.words}>
-            {work}
-          </AppText>
-        </View>
-      )}
+      {work !== undefined && <WorkingVeil text={work} />}
     </View>
   );
 }
@@ -49,17 +40,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   picture: { flex: 1 },
-  status: {
-    position: 'absolute',
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    maxWidth: '90%',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.round,
-    backgroundColor: colors.veil,
-  },
-  words: { flexShrink: 1 },
 });

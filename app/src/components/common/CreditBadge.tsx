@@ -7,8 +7,10 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+type Props = { /** For a screen that shows the Premium badge elsewhere. */ balanceOnly?: boolean };
+
 /** The balance, and the Premium badge. It opens Credits & Premium. */
-export function CreditBadge() {
+export function CreditBadge({ balanceOnly }: Props) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { credits, plan } = useMe();
@@ -21,7 +23,7 @@ export function CreditBadge() {
       onPress={() => navigation.navigate('Credits')}
       style={styles.target}
     >
-      {isPremium && (
+      {isPremium && !balanceOnly && (
         <View style={[styles.badge, styles.premium]}>
           <AppText variant="caption" color="accent">
             {t('credits.premium')}

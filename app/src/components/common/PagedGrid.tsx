@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Paged } from '../../hooks/usePaged';
+import { loadNextPage, type Paged } from '../../hooks/usePaged';
 import { space } from '../../styles/theme';
 import { QueryFallback } from './QueryFallback';
 
@@ -40,10 +40,6 @@ export function PagedGrid<Entry extends object>(props: Props<Entry>) {
     void query.refetch().finally(() => setRefreshing(false));
   }
 
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
-  }
-
   return (
     <FlashList
       data={items}
@@ -52,9 +48,13 @@ export function PagedGrid<Entry extends object>(props: Props<Entry>) {
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={<View style={!header && styles.empty}>{query.data === undefined ? <QueryFallback query={query} /> : empty}</View>}
+      ListEmptyComponent={
+        <View style={!header && styles.empty}>
+          {query.data === undefined ? <QueryFallback query={query} /> : empty}
+        </View>
+      }
       ListFooterComponent={query.hasNextPage ? <QueryFallback query={query} /> : null}
-      onEndReached={handleEndReached}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1.5}
       refreshing={isRefreshing}
       onRefresh={handleRefresh}

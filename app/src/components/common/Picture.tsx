@@ -1,6 +1,8 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image, type ImageLoadEventData, type ImageProps } from 'expo-image';
+import { use, useId, useLayoutEffect } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Rendition } from '#contract';
+import { PictureWatchContext } from '../../contexts/PictureWatchContext';
 import { usePictureSource } from '../../hooks/usePictureSource';
 import { Icon } from './Icon';
 
@@ -32,6 +34,19 @@ export function Picture({
   ...rest
 }: Props) {
   const { source, failed } = usePictureSource(url, size);
+  const report = use(PictureWatchContext);
+  const id = useId();
+
+  useLayoutEffect(() => {
+    if (!report || !url) return;
+    report(id, failed ? 'failed' : 'loading');
+    return () => report(id, 'gone');
+  }, [report, id, url, failed]);
+
+  function handleLoad(event: ImageLoadEventData) {
+    report?.(id, 'drawn');
+    onLoad?.(event);
+  }
 
   return (
     <View
@@ -50,7 +65,8 @@ export function Picture({
         transition={transition}
         loading="eager"
         // With no source, a browser reports the placeholder as loaded.
-        onLoad={source && onLoad}
+        onLoad={source && handleLoad}
+        onError={() => report?.(id, 'failed')}
         // A browser would start dragging the picture instead of passing the gesture on.
         draggable={false}
         accessibilityLabel=""

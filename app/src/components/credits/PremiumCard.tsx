@@ -41,7 +41,9 @@ export function PremiumCard({ plan }: Props) {
       <AppText variant="heading" role="heading">
         {t('common:credits.premium')}
       </AppText>
-      <AppText variant="small">{t('premium.benefits', { credits: PREMIUM_CREDITS })}</AppText>
+      <AppText variant="small" style={styles.benefits}>
+        {t('premium.benefits', { credits: PREMIUM_CREDITS })}
+      </AppText>
       {me.plan === 'premium' && (
         <AppText variant="label">{t(renews ? 'premium.renews' : 'premium.ends', { date })}</AppText>
       )}
@@ -72,6 +74,7 @@ export function PremiumCard({ plan }: Props) {
 }
 
 const styles = StyleSheet.create({
+  benefits: { marginBottom: space.xs },
   card: {
     gap: space.sm,
     padding: space.lg,

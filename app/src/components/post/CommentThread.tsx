@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Comment, Member } from '#contract';
 import { useComments, type ShownComment } from '../../hooks/useComments';
 import { useMe } from '../../hooks/useMe';
+import { loadNextPage } from '../../hooks/usePaged';
 import { space } from '../../styles/theme';
 import { EmptyState } from '../common/EmptyState';
 import { QueryFallback } from '../common/QueryFallback';
@@ -43,7 +44,7 @@ export function CommentThread({ postId, draft, onOpenAuthor, onAct }: Props) {
         )}
         ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
         ListFooterComponent={query.hasNextPage ? <QueryFallback query={query} /> : null}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        onEndReached={() => loadNextPage(query)}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={styles.content}

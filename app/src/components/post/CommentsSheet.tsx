@@ -4,7 +4,7 @@ import type { Comment, Member, Post } from '#contract';
 import { useDeleteComment } from '../../hooks/useComments';
 import { useMe } from '../../hooks/useMe';
 import { useOpenMember } from '../../hooks/useOpenMember';
-import { confirm } from '../../services/notices';
+import { confirmDeletion } from '../../services/notices';
 import { OptionRow } from '../common/OptionRow';
 import { Sheet } from '../common/Sheet';
 import { ReportSheet } from '../moderation/ReportSheet';
@@ -13,7 +13,7 @@ import { CommentThread } from './CommentThread';
 type Props = { post: Post; visible: boolean; onClose: () => void };
 
 export function CommentsSheet({ post, visible, onClose }: Props) {
-  const { t } = useTranslation(['setCard', 'common']);
+  const { t } = useTranslation('setCard');
   const me = useMe();
   const openMember = useOpenMember();
   const deleteComment = useDeleteComment(post.id);
@@ -27,12 +27,7 @@ export function CommentsSheet({ post, visible, onClose }: Props) {
 
   async function handleDelete(comment: Comment) {
     setChosen(null);
-    const question = {
-      title: t('comments.deleteQuestion'),
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) deleteComment.mutate(comment.id);
+    if (await confirmDeletion(t('comments.deleteQuestion'))) deleteComment.mutate(comment.id);
   }
 
   const handleAct = (comment: Comment) =>

@@ -3,7 +3,7 @@ import { useOutfit } from '../../hooks/useOutfits';
 import { useTryOn } from '../../hooks/useTryOns';
 import { colors, PORTRAIT, radius } from '../../styles/theme';
 import { Collage } from '../common/Collage';
-import { FullFigure } from '../tryOn/FullFigure';
+import { FullFigure } from '../common/FullFigure';
 
 export function PhotoPreview({ url, thumbhash }: { url?: string | null; thumbhash?: string | null }) {
   return (

@@ -12,8 +12,8 @@ import Animated, {
 import type { PostDetail } from '#contract';
 import { colors, radius, space } from '../../styles/theme';
 import { Icon } from '../common/Icon';
+import { PhotoTag } from '../common/PhotoTag';
 import { Picture } from '../common/Picture';
-import { PhotoTag } from '../tryOn/PhotoTag';
 
 type Props = { post: PostDetail; room: { width: number; height: number }; onDoubleTap: () => void };
 
@@ -76,7 +76,7 @@ export function PostPicture({ post, room, onDoubleTap }: Props) {
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.tile },
-  tag: { top: space.sm, right: space.sm },
+  tag: { bottom: space.sm, left: space.sm },
   core: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   heart: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 });

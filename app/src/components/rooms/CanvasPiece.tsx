@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -7,7 +6,7 @@ import { usePlacementGestures } from '../../hooks/usePlacementGestures';
 import { colors, radius, TOUCH_SIZE } from '../../styles/theme';
 import type { Pose, Size } from '../../utils/canvasGeometry';
 import type { Votes } from '../../utils/roomVotes';
-import { AppText } from '../common/AppText';
+import { AiMark } from '../common/AiMark';
 import { Icon } from '../common/Icon';
 import { ObjectPicture } from './ObjectPicture';
 import { VoteBadges } from './VoteBadges';
@@ -27,7 +26,7 @@ type Props = {
 
 export function CanvasPiece(props: Props) {
   const { object, label, votes, canvas, layer, selected, editable, setback, onSelect, onMove } = props;
-  const { t } = useTranslation('tryOn');
+
   const { frame, move, resize } = usePlacementGestures({
     object,
     canvas,
@@ -48,17 +47,7 @@ export function CanvasPiece(props: Props) {
         >
           <ObjectPicture of={object} size="medium" style={styles.fill} />
         </Pressable>
-        {object.refType === 'tryon' && (
-          <AppText
-            variant="caption"
-            color="onDark"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.aiLabel}
-          >
-            {t('look.aiLabel')}
-          </AppText>
-        )}
+        {object.refType === 'tryon' && <AiMark />}
         {selected && <View style={styles.outline} />}
         <VoteBadges votes={votes} />
         {selected && editable && (
@@ -85,18 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     pointerEvents: 'none',
   },
-  aiLabel: {
-    position: 'absolute',
-    top: 3,
-    left: 3,
-    paddingHorizontal: 3,
-    fontSize: 9,
-    lineHeight: 13,
-    borderRadius: 4,
-    overflow: 'hidden',
-    backgroundColor: colors.veil,
-    pointerEvents: 'none',
-  },
+
   handle: {
     position: 'absolute',
     right: 0,

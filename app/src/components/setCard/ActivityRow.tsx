@@ -47,7 +47,13 @@ export function ActivityRow({ entry }: { entry: Activity }) {
             </AppText>
           </View>
         </View>
-        <Picture url={post.mediaUrl} thumbhash={post.thumbhash} size="thumb" style={styles.picture} />
+        <Picture
+          url={post.mediaUrl}
+          thumbhash={post.thumbhash}
+          size="thumb"
+          contentPosition="top"
+          style={styles.picture}
+        />
       </Touchable>
     </View>
   );

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HIGHLIGHT_COUNT, type Post, type SetCard } from '#contract';
 import { colors, fonts, PORTRAIT, radius, space } from '../../styles/theme';
+import { AiMark } from '../common/AiMark';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Cover } from './Cover';
 import { PostThumb } from './PostThumb';
 import { STAT_NAMES } from './StatsPanel';
 
-type Props = { card: SetCard; looks: Post[]; onPictureLoad: (url: string) => void; ref: Ref<View> };
+type Props = { card: SetCard; looks: Post[]; ref: Ref<View> };
 
 export const POSTER_WIDTH = 270;
 const COVER_HEIGHT = 150;
@@ -23,14 +24,14 @@ export const posterHeight = (looks: Post[]): number =>
 const FIXED = { allowFontScaling: false, numberOfLines: 1 };
 
 /** The card as it is shared: cover, name, stats and best looks. */
-export function CardPoster({ card, looks, onPictureLoad, ref }: Props) {
-  const { t, i18n } = useTranslation(['setCard', 'tryOn']);
+export function CardPoster({ card, looks, ref }: Props) {
+  const { t, i18n } = useTranslation('setCard');
   const { user, stats } = card;
 
   return (
     <View ref={ref} collapsable={false} style={[styles.poster, { height: posterHeight(looks) }]}>
       <View style={styles.cover}>
-        <Cover card={card} transition={0} onLoad={() => user.coverUrl && onPictureLoad(user.coverUrl)} />
+        <Cover card={card} transition={0} />
       </View>
       <View style={styles.words}>
         <View style={styles.who}>
@@ -62,12 +63,8 @@ export function CardPoster({ card, looks, onPictureLoad, ref }: Props) {
       <View style={styles.looks}>
         {looks.map((look) => (
           <View key={look.id} style={styles.look}>
-            <PostThumb post={look} transition={0} onLoad={() => onPictureLoad(look.mediaUrl)} />
-            {look.gallery === 'tryon' && (
-              <AppText {...FIXED} variant="caption" color="onDark" style={styles.mark}>
-                {t('tryOn:look.aiLabel')}
-              </AppText>
-            )}
+            <PostThumb post={look} />
+            {look.gallery === 'tryon' && <AiMark />}
           </View>
         ))}
       </View>
@@ -99,16 +96,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.sm,
     backgroundColor: colors.tile,
-  },
-  mark: {
-    position: 'absolute',
-    left: 3,
-    bottom: 3,
-    paddingHorizontal: space.xs,
-    overflow: 'hidden',
-    borderRadius: space.xs,
-    fontSize: 7,
-    lineHeight: 12,
-    backgroundColor: colors.veil,
   },
 });

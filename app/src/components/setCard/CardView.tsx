@@ -8,9 +8,10 @@ import { useIsOnline } from '../../contexts/ConnectionContext';
 import { useCardLayout } from '../../hooks/useCardLayout';
 import { useCardScroll } from '../../hooks/useCardScroll';
 import { GALLERY_COLUMNS, useGalleryPlace } from '../../hooks/useGalleryPlace';
+import { loadNextPage } from '../../hooks/usePaged';
 import { useGallery, usePrimePost } from '../../hooks/usePosts';
 import { space } from '../../styles/theme';
-import { ADD_BUTTON_SPACE } from '../closet/AddButton';
+import { ADD_BUTTON_SPACE } from '../common/AddButton';
 import { QueryFallback } from '../common/QueryFallback';
 import { BlankTiles } from './BlankTiles';
 import { CardBar } from './CardBar';
@@ -98,7 +99,7 @@ export function CardView(props: Props) {
             ListHeaderComponentStyle={styles.header}
             ListEmptyComponent={<View>{query.data ? empty : waiting}</View>}
             ListFooterComponent={query.hasNextPage ? waiting : null}
-            onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+            onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={1.5}
             onScroll={scroll.onScroll}
             scrollEventThrottle={16}

@@ -6,7 +6,7 @@ import { colors } from '../../styles/theme';
 import { Picture } from '../common/Picture';
 import { TartanCover } from './TartanCover';
 
-type Props = Pick<ImageProps, 'onLoad' | 'transition'> & { card: SetCard };
+type Props = Pick<ImageProps, 'transition'> & { card: SetCard };
 
 export function Cover({ card, ...picture }: Props) {
   const { t } = useTranslation('setCard');

@@ -8,7 +8,7 @@ import { useRefreshCredits } from '../../hooks/usePaidAction';
 import { holdPhoto } from '../../services/heldPhotos';
 import { radius } from '../../styles/theme';
 import type { LocalPhoto } from '../../types/photo';
-import { AddButton } from '../closet/AddButton';
+import { AddButton } from '../common/AddButton';
 import { Button } from '../common/Button';
 import { CreditBadge } from '../common/CreditBadge';
 import { IconButton } from '../common/IconButton';
@@ -102,7 +102,7 @@ export function OwnCard({ card, onRefresh, leading }: Props) {
               {bell}
             </>
           ),
-          trailing: <CreditBadge />,
+          trailing: <CreditBadge balanceOnly />,
         }}
         coverAction={
           <CoverButton icon="photo-camera" label={t('cover.change')} onPress={() => setSheet('cover')} />

@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { setCardPath, type SetCard } from '#contract';
+import { PictureWatchContext } from '../../contexts/PictureWatchContext';
+import { usePictureWatch } from '../../hooks/usePictureWatch';
 import { useHighlights } from '../../hooks/usePosts';
 import { showError } from '../../services/notices';
 import { captureView } from '../../services/pictureFiles';
@@ -10,6 +12,7 @@ import { serverUrl } from '../../services/serverUrl';
 import { shareLink, sharePicture } from '../../services/share';
 import { colors, radius, space } from '../../styles/theme';
 import { Button } from '../common/Button';
+import { PicturesMissing } from '../common/PicturesMissing';
 import { CardPoster, POSTER_WIDTH, posterHeight } from './CardPoster';
 
 type Props = { card: SetCard; onShared: () => void };
@@ -18,14 +21,12 @@ const PIXELS_PER_POINT = 4;
 
 /** The poster, and the two ways to pass a card on. */
 export function ShareCardOptions({ card, onShared }: Props) {
-  const { t } = useTranslation('setCard');
-  const { handle, coverUrl } = card.user;
+  const { t } = useTranslation(['setCard', 'tryOn']);
+  const { handle } = card.user;
   const { items: looks, query } = useHighlights(handle);
   const poster = useRef<View>(null);
 
-  const [loaded, setLoaded] = useState<string[]>([]);
-  const pictures = [coverUrl, ...looks.map(({ mediaUrl }) => mediaUrl)];
-  const isDrawn = !query.isLoading && pictures.every((url) => !url || loaded.includes(url));
+  const watch = usePictureWatch();
 
   const picture = useMutation({
     mutationFn: async (view: View) => {
@@ -44,18 +45,17 @@ export function ShareCardOptions({ card, onShared }: Props) {
   return (
     <>
       <View style={styles.frame}>
-        <CardPoster
-          ref={poster}
-          card={card}
-          looks={looks}
-          onPictureLoad={(url) => setLoaded((urls) => [...urls, url])}
-        />
+        <PictureWatchContext key={watch.attempt} value={watch.report}>
+          <CardPoster ref={poster} card={card} looks={looks} />
+        </PictureWatchContext>
       </View>
       <View style={styles.buttons}>
+        {watch.hasFailed && <PicturesMissing onRetry={watch.retry} />}
         <Button
           icon="ios-share"
-          label={t('share.picture')}
-          loading={!isDrawn || picture.isPending}
+          label={t('tryOn:share.picture')}
+          disabled={watch.hasFailed}
+          loading={query.isLoading || watch.isLoading || picture.isPending}
           onPress={() => poster.current && picture.mutate(poster.current)}
         />
         <Button icon="link" variant="secondary" label={t('share.link')} onPress={() => void handleLink()} />

@@ -2,14 +2,21 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  interpolate,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import type { TryOn } from '#contract';
 import { useZoom, useZoomGestures, useZoomStyle } from '../../hooks/useZoom';
 import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
 import { Icon } from '../common/Icon';
+import { PhotoTag } from '../common/PhotoTag';
 import { Picture } from '../common/Picture';
 import { Touchable } from '../common/Touchable';
-import { PhotoTag } from './PhotoTag';
 
 type Props = {
   tryOn: TryOn;
@@ -21,6 +28,7 @@ type Props = {
 const FRESH_MS = 2 * 60_000;
 const REVEAL = { duration: 650 };
 const FLIP = { duration: 350 };
+const LABEL_FADE = [0.7, 0.85];
 const HANDLE_REACH = TOUCH_SIZE / 2 + space.sm;
 
 /**
@@ -66,13 +74,12 @@ export function BeforeAfter({
       else moveBy(changeX, changeY);
     });
 
+  // In whole points: at fractions, Chromium leaves traces of the line on the picture.
+  const hidden = useDerivedValue(() => Math.round((1 - split.get()) * size.get().width));
   // The window slides one way and its content the other, so the body photo stays put without a new layout.
-  const windowStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (split.get() - 1) * size.get().width }],
-  }));
-  const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (1 - split.get()) * size.get().width }],
-  }));
+  const windowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -hidden.get() }] }));
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: hidden.get() }] }));
+  const labelStyle = useAnimatedStyle(() => ({ opacity: interpolate(split.get(), LABEL_FADE, [1, 0]) }));
   const handleStyle = useAnimatedStyle(() => {
     const { width } = size.get();
     return { transform: [{ translateX: clamp(split.get() * width, HANDLE_REACH, width - HANDLE_REACH) }] };
@@ -102,7 +109,9 @@ export function BeforeAfter({
             style={styles.layer}
           />
         </Animated.View>
-        <PhotoTag text={t('look.aiLabel')} style={styles.afterTag} />
+        <Animated.View style={[styles.afterLabel, labelStyle]}>
+          <PhotoTag text={t('look.aiLabel')} style={styles.afterTag} />
+        </Animated.View>
         {hasBefore && (
           <>
             <Animated.View testID="before" style={[styles.window, windowStyle]}>
@@ -136,6 +145,7 @@ const styles = StyleSheet.create({
   window: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   line: { position: 'absolute', top: 0, bottom: 0, right: 0, width: 2, backgroundColor: colors.page },
   beforeTag: { top: space.sm, left: space.sm },
+  afterLabel: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   afterTag: { top: space.sm, right: space.sm },
   handlePlace: { position: 'absolute', top: '66%', left: -TOUCH_SIZE / 2 },
   handle: { padding: 10, borderRadius: radius.round, backgroundColor: colors.page },

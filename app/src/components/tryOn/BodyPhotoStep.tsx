@@ -8,16 +8,15 @@ import { useMe, useUpdateMe } from '../../hooks/useMe';
 import { usePhotoDrop } from '../../hooks/usePhotoDrop';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { usePickPhoto } from '../../hooks/usePickPhoto';
-import { errorText, isPassing } from '../../services/errors';
 import { haptics } from '../../services/haptics';
 import { colors, radius, space } from '../../styles/theme';
 import type { PhotoOrigin } from '../../types/photo';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { Picture } from '../common/Picture';
 import { Screen } from '../common/Screen';
+import { WorkingVeil } from '../common/WorkingVeil';
 import { Tip } from './Tip';
-import { WorkingVeil } from './WorkingVeil';
 
 type Props = { header: ReactNode; onAccepted: () => void };
 
@@ -49,15 +48,13 @@ export function BodyPhotoStep({ header, onAccepted }: Props) {
     upload.error && upload.error === updateMe.error ? updateMe.variables?.bodyPhotoUrl : undefined;
   const shownUrl = refusedUrl ?? upload.photo?.uri ?? bodyPhotoUrl;
   const isBlocked = upload.isPending || !isOnline;
-  const retry = isPassing(upload.error)
-    ? { label: t('common:actions.retry'), onPress: upload.retry }
-    : undefined;
+
   const progress =
     upload.progress < 1 ? t('uploading', { percent: Math.round(upload.progress * 100) }) : t('body.checking');
 
   const footer = (
     <>
-      {upload.error && <Notice message={errorText(upload.error)} action={retry} />}
+      <ErrorNotice error={upload.error} onRetry={upload.retry} />
       <Button
         icon="photo-camera"
         label={t('common:photo.camera')}

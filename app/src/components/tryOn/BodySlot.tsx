@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
-import { FullFigure } from './FullFigure';
+import { FullFigure } from '../common/FullFigure';
+import { WorkingVeil } from '../common/WorkingVeil';
 import { Slot } from './Slot';
-import { WorkingVeil } from './WorkingVeil';
 
 type Props = { isWorking: boolean };
 

@@ -4,8 +4,8 @@ import type { ChosenGarment } from '../../hooks/useChosenGarment';
 import { colors } from '../../styles/theme';
 import { Collage } from '../common/Collage';
 import { Picture } from '../common/Picture';
+import { WorkingVeil } from '../common/WorkingVeil';
 import { Slot } from './Slot';
-import { WorkingVeil } from './WorkingVeil';
 
 type Props = { garment: ChosenGarment; isDropTarget: boolean; disabled: boolean; onPress: () => void };
 
@@ -31,7 +31,8 @@ export function GarmentSlot({ garment, isDropTarget, disabled, onPress }: Props)
       label={label}
       prompt={prompt}
       highlighted={isDropTarget}
-      working={isWorking} disabled={disabled}
+      working={isWorking}
+      disabled={disabled}
       onPress={onPress}
     >
       {reading ? (

@@ -5,8 +5,8 @@ import { quote } from '#contract';
 import { useIsOnline } from '../../contexts/ConnectionContext';
 import { useMe } from '../../hooks/useMe';
 import { space } from '../../styles/theme';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { CostNote } from '../common/CostNote';
 
 type Props = { isReady: boolean; onGenerate: () => void };
 
@@ -16,8 +16,7 @@ export function GenerateButton({ isReady, onGenerate }: Props) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const me = useMe();
-  const { credits, usesFreeTry } = quote('tryon', me);
-  const isShort = credits > me.credits;
+  const isShort = quote('tryon', me).credits > me.credits;
 
   function renderButton() {
     if (!isOnline)
@@ -35,19 +34,10 @@ export function GenerateButton({ isReady, onGenerate }: Props) {
     return <Button disabled={!isReady} icon="auto-fix-high" label={t('generate')} onPress={onGenerate} />;
   }
 
-  function describeCost() {
-    if (usesFreeTry)
-      return me.freeTryOnsLeft > 1 ? t('cost.freeTry', { left: me.freeTryOnsLeft }) : t('cost.lastFreeTry');
-    if (credits === 0) return t('cost.premium');
-    return isShort ? t('cost.short', { credits, balance: me.credits }) : t('cost.credits', { credits });
-  }
-
   return (
     <View style={styles.block}>
       {renderButton()}
-      <AppText variant="caption" color="muted" centered>
-        {describeCost()}
-      </AppText>
+      <CostNote action="tryon" />
     </View>
   );
 }

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { TryOn } from '#contract';
 import { useWardrobeNames } from '../../hooks/useWardrobeNames';
 import { colors, PORTRAIT, radius } from '../../styles/theme';
+import { FullFigure } from '../common/FullFigure';
 import { Icon } from '../common/Icon';
 import { Picture } from '../common/Picture';
 import { Touchable } from '../common/Touchable';
-import { FullFigure } from './FullFigure';
 
 type Props = {
   tryOn: TryOn;

@@ -9,12 +9,13 @@ import { colors, PORTRAIT, radius, space } from '../../styles/theme';
 import type { Look } from '../../types/tryOn';
 import { frameWithin } from '../../utils/framing';
 import { BackHeader } from '../common/BackHeader';
+import { FigureBackdrop } from '../common/FullFigure';
 import { IconButton } from '../common/IconButton';
+import { PhotoTag } from '../common/PhotoTag';
 import { Screen } from '../common/Screen';
 import { BeforeAfter } from './BeforeAfter';
 import { FitPanel } from './FitPanel';
 import { LookActions } from './LookActions';
-import { PhotoTag } from './PhotoTag';
 
 type Props = { look: Look };
 
@@ -27,6 +28,14 @@ export function LookView({ look }: Props) {
   const [isFullScreen, setFullScreen] = useState(false);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   useDismissKey(isFullScreen, () => setFullScreen(false));
+
+  const photo = frameWithin(room, look.aspect ?? PORTRAIT);
+  // A narrow photo gets margins, so that the labels and buttons stand beside the figure and not on it.
+  const frame = {
+    ...photo,
+    width: Math.max(photo.width, Math.floor(Math.min(room.width, photo.height * PORTRAIT))),
+  };
+  const hasMargins = frame.width > photo.width;
 
   function handleDelete() {
     navigation.goBack();
@@ -49,17 +58,29 @@ export function LookView({ look }: Props) {
 
   return (
     <Screen header={!isFullScreen && header}>
-      <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={[styles.room, isFullScreen && styles.wholeRoom]}><View style={isFullScreen ? StyleSheet.absoluteFill : [styles.frame, frameWithin(room, look.aspect ?? PORTRAIT)]}>
-        <BeforeAfter tryOn={look} fit={isFullScreen ? 'contain' : 'cover'} showsResult={isAdjusting} />
-        {isRedrawing && <PhotoTag busy text={t('fit.redrawing')} style={styles.status} />}
-        <IconButton
-          icon={isFullScreen ? 'close-fullscreen' : 'open-in-full'}
-          label={t(isFullScreen ? 'look.leaveFullScreen' : 'look.fullScreen')}
-          fill="page"
-          onPress={() => setFullScreen(!isFullScreen)}
-          style={styles.expand}
-        />
-      </View></View>
+      <View
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+        style={[styles.room, isFullScreen && styles.wholeRoom]}
+      >
+        <View style={isFullScreen ? StyleSheet.absoluteFill : [styles.frame, frame]}>
+          {hasMargins && !isFullScreen && (
+            <FigureBackdrop url={look.beforeUrl ?? look.resultUrl} thumbhash={look.thumbhash} />
+          )}
+          <BeforeAfter
+            tryOn={look}
+            fit={isFullScreen || hasMargins ? 'contain' : 'cover'}
+            showsResult={isAdjusting}
+          />
+          {isRedrawing && <PhotoTag busy text={t('fit.redrawing')} style={styles.status} />}
+          <IconButton
+            icon={isFullScreen ? 'close-fullscreen' : 'open-in-full'}
+            label={t(isFullScreen ? 'look.leaveFullScreen' : 'look.fullScreen')}
+            fill="page"
+            onPress={() => setFullScreen(!isFullScreen)}
+            style={styles.expand}
+          />
+        </View>
+      </View>
       {!isFullScreen && panel}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useRef, type Ref } from 'react';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
@@ -6,13 +6,13 @@ import { colors, PORTRAIT, radius, space } from '../../styles/theme';
 import type { Look, ShareForm } from '../../types/tryOn';
 import { frameWithin } from '../../utils/framing';
 import { AppText } from '../common/AppText';
+import { PhotoTag } from '../common/PhotoTag';
 import { Picture } from '../common/Picture';
-import { PhotoTag } from './PhotoTag';
 
 type Props = {
   look: Look;
   form: ShareForm;
-  /** Every picture on the card is drawn. */ onReady: () => void;
+
   ref?: Ref<View>;
 };
 
@@ -33,28 +33,16 @@ export function cardSize(look: Look, form: ShareForm) {
   return { width: 2 * paneWidth(look) + 3 * MARGIN, height: PANE_HEIGHT + 2 * MARGIN };
 }
 
-export function ShareCard({ look, form, onReady, ref }: Props) {
+export function ShareCard({ look, form, ref }: Props) {
   const { t } = useTranslation('tryOn');
   const { handle } = useMe();
   const pieces = look.pieces.slice(0, MOST_PIECES);
-  const pictureCount = { photo: 1, beforeAfter: 2, story: 1 + pieces.length }[form];
-  const drawn = useRef(new Set<string>());
-
-  const markDrawn = (name: string) => () => {
-    if (drawn.current.add(name).size === pictureCount) onReady();
-  };
 
   const renderPane = (side: 'before' | 'after') => (
     <View
       style={[styles.pane, form === 'story' ? frameWithin(STORY_ROOM, look.aspect ?? PORTRAIT) : styles.fill]}
     >
-      <Picture
-        style={styles.fill}
-        url={side === 'before' ? look.beforeUrl : look.resultUrl}
-
-        transition={0}
-        onLoad={markDrawn(side)}
-      />
+      <Picture style={styles.fill} url={side === 'before' ? look.beforeUrl : look.resultUrl} transition={0} />
       {form !== 'photo' && (
         <PhotoTag text={t(side === 'before' ? 'look.before' : 'look.aiLabel')} style={styles.tag} />
       )}
@@ -74,7 +62,7 @@ export function ShareCard({ look, form, onReady, ref }: Props) {
                 size="thumb"
                 fit="contain"
                 transition={0}
-                onLoad={markDrawn(`piece${index}`)}
+
                 style={styles.fill}
               />
             </View>
@@ -92,13 +80,15 @@ const styles = StyleSheet.create({
   photo: {},
   beforeAfter: { flexDirection: 'row', gap: MARGIN, padding: MARGIN, backgroundColor: colors.page },
   story: {
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: space.md,
     paddingHorizontal: space.xl,
     paddingVertical: 48,
     backgroundColor: colors.accentSoft,
   },
   pane: { overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.tile },
-  tag: { top: space.md, left: space.md },
+  tag: { bottom: space.md, left: space.md },
   footer: { width: STORY_ROOM.width, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   piece: { width: 60, height: 60, padding: 6, borderRadius: radius.md, backgroundColor: colors.page },
   fill: { flex: 1 },

@@ -2,6 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PictureWatchContext } from '../../contexts/PictureWatchContext';
+import { usePictureWatch } from '../../hooks/usePictureWatch';
 import { useSaveLook } from '../../hooks/useSaveLook';
 import { haptics } from '../../services/haptics';
 import { captureView, downloadPicture } from '../../services/pictureFiles';
@@ -10,6 +12,7 @@ import { space } from '../../styles/theme';
 import type { Look, ShareForm } from '../../types/tryOn';
 import { lookFileName } from '../../utils/lookFileName';
 import { Button } from '../common/Button';
+import { PicturesMissing } from '../common/PicturesMissing';
 import { CARD_PIXEL_RATIO, cardSize, ShareCard } from './ShareCard';
 import { ShareFormOption } from './ShareFormOption';
 
@@ -19,8 +22,7 @@ type Props = { look: Look };
 export function ShareForms({ look }: Props) {
   const { t } = useTranslation(['tryOn', 'common']);
   const [form, setForm] = useState<ShareForm>('photo');
-  // The plain photo is the server's own file, so it waits for no drawing.
-  const [readyForms, setReadyForms] = useState<ShareForm[]>(['photo']);
+  const watch = usePictureWatch();
   const chosenCard = useRef<View>(null);
   const forms: ShareForm[] = look.beforeUrl ? ['photo', 'beforeAfter', 'story'] : ['photo', 'story'];
   const name = lookFileName(look, form);
@@ -36,7 +38,8 @@ export function ShareForms({ look }: Props) {
 
   const save = useSaveLook();
   const share = useMutation({ mutationFn: async () => sharePicture(await makeFile(), name) });
-  const isReady = readyForms.includes(form);
+  // The plain photo is the server's own file, so it waits for no drawing.
+  const isReady = form === 'photo' || !(watch.isLoading || watch.hasFailed);
 
   function handleChoose(next: ShareForm) {
     haptics.select();
@@ -54,15 +57,13 @@ export function ShareForms({ look }: Props) {
             selected={option === form}
             onPress={() => handleChoose(option)}
           >
-            <ShareCard
-              ref={option === form ? chosenCard : undefined}
-              look={look}
-              form={option}
-              onReady={() => setReadyForms((ready) => [...ready, option])}
-            />
+            <PictureWatchContext key={watch.attempt} value={watch.report}>
+              <ShareCard ref={option === form ? chosenCard : undefined} look={look} form={option} />
+            </PictureWatchContext>
           </ShareFormOption>
         ))}
       </View>
+      {watch.hasFailed && <PicturesMissing onRetry={watch.retry} />}
       <View style={styles.row}>
         <Button
           variant="secondary"

@@ -53,7 +53,7 @@ export function WornPieces({ tryOn: { pieces, garmentSource, garmentRef } }: Pro
             label={t('look.closet')}
             spokenLabel={t('look.addToCloset')}
             onPress={() =>
-              navigation.navigate('ItemForm', { url: garmentRef, take: TAKE_OF[piece.category] })
+              navigation.navigate('NewItem', { picture: garmentRef, take: TAKE_OF[piece.category] })
             }
           />
         )}

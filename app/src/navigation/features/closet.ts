@@ -1,7 +1,7 @@
 import { ClosetScreen } from '../../screens/ClosetScreen';
 import { GapsScreen } from '../../screens/GapsScreen';
 import { ItemScreen } from '../../screens/ItemScreen';
-import { NewItemScreen, UploadedItemScreen } from '../../screens/NewItemScreen';
+import { NewItemScreen } from '../../screens/NewItemScreen';
 import { OutfitBuilderScreen } from '../../screens/OutfitBuilderScreen';
 import { OutfitScreen } from '../../screens/OutfitScreen';
 import { OutfitsScreen } from '../../screens/OutfitsScreen';
@@ -12,9 +12,7 @@ export const closetTab = { screen: ClosetScreen, linking: 'closet' };
 export const stylistTab = { screen: StylistScreen, linking: 'stylist' };
 
 export const closetScreens = {
-  // No link leads here, since a link must not choose a file to upload.
-  NewItem: { screen: NewItemScreen },
-  ItemForm: { screen: UploadedItemScreen, linking: 'closet/add' },
+  NewItem: { screen: NewItemScreen, linking: 'closet/add' },
   Item: { screen: ItemScreen, linking: 'closet/item/:id' },
   Gaps: { screen: GapsScreen, linking: 'closet/gaps' },
   ShoppingCheck: { screen: ShoppingCheckScreen, linking: 'closet/shopping-check' },

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, space } from '../../styles/theme';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 type Props = { text: string; busy?: boolean; style?: StyleProp<ViewStyle> };
 

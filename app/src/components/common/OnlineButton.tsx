@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../contexts/ConnectionContext';
-import { Button } from '../common/Button';
+import { Button } from './Button';
 
 /** A button for something that takes the server. Offline it is off, and says why. */
 export function OnlineButton(props: ComponentProps<typeof Button>) {

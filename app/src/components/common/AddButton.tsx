@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../styles/theme';
-import { IconButton } from '../common/IconButton';
+import { IconButton } from './IconButton';
 
 type Props = { label: string; onPress: () => void };
 
