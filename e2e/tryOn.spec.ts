@@ -178,7 +178,7 @@ test('a card with a try-on is shared once its pictures load, and a failed one ca
   await expect(button(page, 'Share picture')).toBeDisabled();
   await page.unroute('**/media/**');
   await button(page, 'Try again').click();
-  await expect(page.getByRole('dialog').getByText('AI try-on')).toHaveCount(1);
+  await expect(page.getByRole('dialog').getByText('AI try-on')).toHaveCount(2);
 
   const poster = await downloaded(page, () => button(page, 'Share picture').click());
   expect(await redShare(poster.bytes, { top: 0.7, height: 0.29 })).toBeGreaterThan(0.005);

@@ -32,6 +32,7 @@ export function CardPoster({ card, looks, ref }: Props) {
     <View ref={ref} collapsable={false} style={[styles.poster, { height: posterHeight(looks) }]}>
       <View style={styles.cover}>
         <Cover card={card} transition={0} />
+        {card.showsTryOn && <AiMark style={styles.coverMark} />}
       </View>
       <View style={styles.words}>
         <View style={styles.who}>
@@ -74,6 +75,7 @@ export function CardPoster({ card, looks, ref }: Props) {
 
 const styles = StyleSheet.create({
   poster: { width: POSTER_WIDTH, backgroundColor: colors.page },
+  coverMark: { right: 6, bottom: 6 },
   cover: { height: COVER_HEIGHT, overflow: 'hidden' },
   words: { height: WORDS_HEIGHT, paddingHorizontal: space.md, gap: 6 },
   who: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, marginTop: -22 },
