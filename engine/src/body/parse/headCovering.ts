@@ -5,6 +5,7 @@ import {
   move,
   nearestOnLine,
   perpendicular,
+  SIDE_SIGN,
   SIDES,
   subtract,
   type Point,
@@ -17,13 +18,9 @@ import { Label } from '../types.ts';
 import { colorAt, paletteGap } from './colors.ts';
 
 const CLOTH = [...CLOTHES, Label.hat, Label.accessory];
-/** In body units from the middle of the head: both temples and both sides of the jaw. */
-const FACE_FRAME = [
-  { aside: -0.155, below: -0.03 },
-  { aside: 0.155, below: -0.03 },
-  { aside: -0.13, below: 0.13 },
-  { aside: 0.13, below: 0.13 },
-];
+/** In body units from the middle of the head. */
+const TEMPLE = { aside: 0.155, below: -0.03 };
+const JAW = { aside: 0.13, below: 0.13 };
 const PROBE_RADIUS = 0.035;
 const HEAD_RADIUS = 0.36;
 const RAISED_ARM = 0.13;
@@ -46,11 +43,14 @@ export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton
   const onHead = pointsNear(labels, CLOTH, centre, HEAD_RADIUS * unit).filter(
     (at) => depthOf(at) < 0 && !onArm(at),
   );
-  const framesFace = FACE_FRAME.every(({ aside, below }) => {
-    const probe = move(move(centre, down, below * unit), perpendicular(down), aside * unit);
-    const count = (wanted: number[]) => pointsNear(labels, wanted, probe, PROBE_RADIUS * unit).length;
-    return count(CLOTH) > 2 * count([Label.hair]) + 0.2 * count([Label.skin, Label.background]);
-  });
+  const coveredSides = ({ aside, below }: typeof JAW) =>
+    SIDE_SIGN.filter((sign) => {
+      const probe = move(move(centre, down, below * unit), perpendicular(down), sign * aside * unit);
+      const count = (wanted: number[]) => pointsNear(labels, wanted, probe, PROBE_RADIUS * unit).length;
+      return count(CLOTH) > 2 * count([Label.hair]) + 0.2 * count([Label.skin, Label.background]);
+    }).length;
+  // A loosely worn scarf shows hair at one temple.
+  const framesFace = coveredSides(JAW) === 2 && coveredSides(TEMPLE) >= 1;
   for (const at of onHead) if (labels.data[at.y * labels.width + at.x] !== Label.accessory) markHat(at);
   if (!framesFace) return;
 

@@ -4,6 +4,8 @@ import type { Mask } from '../../image/index.ts';
 export type Reflection = { source: Int32Array; gap: Uint16Array };
 
 export const NO_SOURCE = 0xffff;
+/** A sliver that has been repeated this often is a streak, and counts as twice as far away. */
+const REPEATS = 4;
 
 /**
  * Reflects the known pixels into the gaps that follow them in one direction.
@@ -33,7 +35,7 @@ export function reflect(
       } else if (edge >= 0) {
         const phase = past++ % (2 * run);
         source[index] = edge - step * (phase < run ? phase : 2 * run - 1 - phase);
-        gap[index] = past;
+        gap[index] = Math.min(NO_SOURCE - 1, past + (past * past) / (REPEATS * run));
       }
     }
   }
