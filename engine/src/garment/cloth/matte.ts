@@ -17,9 +17,12 @@ const CELL = 6;
 const SURE = 0.97;
 /** Colour distances, on a scale of 0 to 255, between which colour goes from no say to its full say. */
 const CONTRAST = { faint: 18, clear: 60 };
-const COLOR_WEIGHT = 0.75;
+/** A pixel this far from every mix of cloth and backdrop is a third thing, such as a trim, and is the network's to judge. */
+const THIRD_COLOR = { faint: 20, clear: 50 };
+const FULL_DOUBT = 0.3;
+const COLOR_WEIGHT = 0.65;
 /** Slightly inside the edge, where no backdrop is mixed into the cloth. */
-const EDGE_LEVEL = 0.56;
+const EDGE_LEVEL = 0.53;
 
 /** The mean colour of the pixels that are surely cloth (or surely not), spread over every cell. */
 function localColors(picture: Pixels, chance: Plane, ofCloth: boolean): Rgb {
@@ -55,14 +58,23 @@ export function sharpenSilhouette(picture: Pixels, chance: Plane): Mask {
     const y = (Math.floor(index / picture.width) + 0.5) / CELL - 0.5;
     let along = 0;
     let span = 1e-3;
+    let apart = 0;
     for (let channel = 0; channel < 3; channel++) {
       const behind = sample(backdrop[channel], x, y);
       const difference = sample(cloth[channel], x, y) - behind;
-      along += (picture.data[3 * index + channel] - behind) * difference;
+      const offset = picture.data[3 * index + channel] - behind;
+      along += offset * difference;
+      apart += offset * offset;
       span += difference * difference;
     }
-    const say = COLOR_WEIGHT * smoothstep(CONTRAST.faint, CONTRAST.clear, Math.sqrt(span));
-    score.data[index] = lerp(prior, clamp(along / span, 0, 1), say);
+    const share = clamp(along / span, 0, 1);
+    const unexplained = Math.sqrt(Math.max(0, apart - 2 * share * along + share * share * span));
+    const say =
+      COLOR_WEIGHT *
+      smoothstep(CONTRAST.faint, CONTRAST.clear, Math.sqrt(span)) *
+      smoothstep(THIRD_COLOR.clear, THIRD_COLOR.faint, unexplained) *
+      smoothstep(0, FULL_DOUBT, Math.min(prior, 1 - prior));
+    score.data[index] = lerp(prior, share, say);
   }
   return threshold(blur(score, 1.5), EDGE_LEVEL);
 }
