@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '#contract';
+import { useAddPiece } from '../components/closet/useAddPiece';
 import { AppText } from '../components/common/AppText';
 import { BackHeader } from '../components/common/BackHeader';
 import { EmptyState } from '../components/common/EmptyState';
 import { QueryFallback } from '../components/common/QueryFallback';
 import { Screen } from '../components/common/Screen';
 import { GapRow } from '../components/stylist/GapRow';
-import { useAddPiece } from '../hooks/useAddPiece';
 import { useGaps } from '../hooks/useGaps';
 import { errorCode, errorText } from '../services/errors';
 import { space } from '../styles/theme';

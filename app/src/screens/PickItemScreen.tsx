@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ItemGrid } from '../components/closet/ItemGrid';
+import { useAddPiece } from '../components/closet/useAddPiece';
 import { BackHeader } from '../components/common/BackHeader';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
-import { useAddPiece } from '../hooks/useAddPiece';
 import { useOpenTryOn } from '../hooks/useOpenTryOn';
 
 export function PickItemScreen() {

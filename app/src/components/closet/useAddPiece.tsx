@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PhotoSourceSheet } from '../components/common/PhotoSourceSheet';
-import { useIsOnline } from '../contexts/ConnectionContext';
-import { holdPhoto } from '../services/heldPhotos';
-import { showToast } from '../services/notices';
+import { useIsOnline } from '../../contexts/ConnectionContext';
+import { holdPhoto } from '../../services/heldPhotos';
+import { showToast } from '../../services/notices';
+import { PhotoSourceSheet } from '../common/PhotoSourceSheet';
 
 /** "Add a piece" from any screen, which the member comes back to. The screen renders `sheet`. */
 export function useAddPiece() {
