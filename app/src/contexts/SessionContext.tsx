@@ -76,6 +76,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
           key={account.id}
           client={account.cache.client}
           persistOptions={account.cache.persistOptions}
+          // The last changes before a restart may not have been written, so nothing restored counts as fresh.
+          onSuccess={() => account.cache.client.invalidateQueries({ refetchType: 'none' })}
         >
           {children}
         </PersistQueryClientProvider>
