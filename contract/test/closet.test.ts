@@ -123,3 +123,13 @@ test('a collage gives each piece a box of its own inside the frame', () => {
     { seed: 7 },
   );
 });
+
+test.each([
+  ['$20', 'CAD', 'CAD'],
+  ['$20', 'EUR', 'USD'],
+  ['US$ 20', 'CAD', 'USD'],
+  ['€ 20', 'CAD', 'EUR'],
+  ['20', 'CAD', 'CAD'],
+])('%s with %s chosen is in %s', (text, chosen, currency) => {
+  expect(parsePrice(text, 'en', chosen)).toEqual({ amount: 20, currency });
+});

@@ -80,12 +80,10 @@ export const toFormValues = (draft: ItemDraft, language: Language): ItemFormValu
 
 type TypedPrice = Pick<ItemFormValues, 'price' | 'currency'>;
 
-/** A sign typed with the amount, as in `€ 20`, overrules the currency field. */
 function readPrice(typed: TypedPrice, language: Language): Pick<Item, 'price' | 'currency'> {
-  const price = parsePrice(typed.price, language);
   const code = typed.currency.trim().toUpperCase();
-  if (!price) return { price: null, currency: null };
-  return { price: price.amount, currency: price.currency ?? (CURRENCY_CODE.test(code) ? code : null) };
+  const price = parsePrice(typed.price, language, CURRENCY_CODE.test(code) ? code : null);
+  return { price: price?.amount ?? null, currency: price?.currency ?? null };
 }
 
 export const toItemFields = (values: ItemFormValues, language: Language) => ({

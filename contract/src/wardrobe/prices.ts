@@ -21,6 +21,11 @@ const CURRENCY_OF_SIGN: Record<string, string> = {
   '₹': 'INR',
 };
 
+const OTHER_CURRENCIES_OF_SIGN: Record<string, string[] | undefined> = {
+  $: ['ARS', 'AUD', 'BRL', 'CAD', 'CLP', 'COP', 'HKD', 'MXN', 'NZD', 'SGD', 'TWD', 'UYU'],
+  '¥': ['CNY'],
+};
+
 const WRITTEN_PRICE = /^([\p{L}\p{Sc}]*) ?([\d.,' ]*\d)(?:[.,][-–]?)? ?([\p{L}\p{Sc}]*)$/u;
 const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/;
 const STORABLE = new RegExp(`^\\d{1,${PRICE_DIGITS.whole}}(\\.\\d{1,${PRICE_DIGITS.decimals}})?$`);
@@ -29,14 +34,20 @@ export const isStorablePrice = (amount: number): boolean => STORABLE.test(String
 
 const decimalMark = (language: Language): string => (language === 'en' ? '.' : ',');
 
-/** Reads a price as people type it; null when it is none. The language only decides cases like `1.299`. */
-export function parsePrice(text: string, language: Language): Price | null {
+/**
+ * Reads a price as people type it; null when it is none. The language only decides cases like `1.299`.
+ * A typed sign, as in `€ 20`, overrules the `chosen` currency unless that is written with the same sign.
+ */
+export function parsePrice(text: string, language: Language, chosen: string | null = null): Price | null {
   const tidy = text.normalize('NFKC').replace(/’/g, "'").replace(/\s+/g, ' ').trim().toUpperCase();
   const [, before = '', digits = '', after = ''] = WRITTEN_PRICE.exec(tidy) ?? [];
   if (!digits || (before && after)) return null;
 
   const sign = before || after;
-  const currency = CURRENCY_OF_SIGN[sign] ?? (CURRENCY_CODE.test(sign) ? sign : null);
+  const keepsChosen = !sign || OTHER_CURRENCIES_OF_SIGN[sign]?.includes(chosen ?? '');
+  const currency = keepsChosen
+    ? chosen
+    : (CURRENCY_OF_SIGN[sign] ?? (CURRENCY_CODE.test(sign) ? sign : null));
   if (sign && !currency) return null;
 
   const amount = parseAmount(digits, language);

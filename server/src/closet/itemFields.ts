@@ -17,9 +17,12 @@ export type ItemChanges = z.output<typeof itemPatchSchema>;
 type ItemFields = ItemChanges &
   Required<Pick<ItemChanges, 'imageUrl' | 'category' | 'color' | 'pattern' | 'style'>>;
 
-function readPrice(price: ItemChanges['price'], language: Language): Price | null {
+function readPrice({ price, currency }: ItemChanges, language: Language): Price | null {
   if (price === undefined || price === null || price === '') return null;
-  const read = typeof price === 'string' ? parsePrice(price, language) : { amount: price, currency: null };
+  const read =
+    typeof price === 'string'
+      ? parsePrice(price, language, currency || null)
+      : { amount: price, currency: null };
   if (!read || !isStorablePrice(read.amount)) throw new AppError('invalid_price');
   return read;
 }
@@ -32,7 +35,7 @@ export function itemColumns(fields: ItemFields, language: Language) {
     style: canonicalStyle(fields.style),
     brand: fields.brand || null,
   };
-  const price = readPrice(fields.price, language);
+  const price = readPrice(fields, language);
   return {
     imageUrl,
     category,
