@@ -25,11 +25,17 @@ function packed({ data }: Mask): Int32Array {
   return words;
 }
 
-const combining = (merge: (into: Int32Array, other: Int32Array) => void) => (first: Mask, ...others: Mask[]): Mask => {
-  const words = packed(first);
-  for (const other of others) merge(words, packed(other));
-  return { width: first.width, height: first.height, data: new Uint8Array(words.buffer, 0, first.data.length) };
-};
+const combining =
+  (merge: (into: Int32Array, other: Int32Array) => void) =>
+  (first: Mask, ...others: Mask[]): Mask => {
+    const words = packed(first);
+    for (const other of others) merge(words, packed(other));
+    return {
+      width: first.width,
+      height: first.height,
+      data: new Uint8Array(words.buffer, 0, first.data.length),
+    };
+  };
 
 export const union = combining((into, other) => {
   for (let index = 0; index < into.length; index++) into[index] |= other[index];

@@ -14,7 +14,9 @@ const VARIANTS = {
 
 // A disabled main button stays easy to read, since its label may say what it is waiting for.
 const DISABLED = {
- primary: { fill: colors.tile, ink: 'muted' }, other: { fill: colors.tile, ink: 'faint' } } as const;
+  primary: { fill: colors.tile, ink: 'muted' },
+  other: { fill: colors.tile, ink: 'faint' },
+} as const;
 
 type Props = {
   label: string;
