@@ -5,6 +5,8 @@ import type { Config } from '../config.ts';
 import type { FileStore } from './types.ts';
 
 export function openS3Store(config: Config, Bucket: string): FileStore {
+  // The SDK is pinned to a release that runs on Node 20, so its notice about later ones does not apply.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = new S3({
     endpoint: config.S3_ENDPOINT,
     region: config.S3_REGION,
