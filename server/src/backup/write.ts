@@ -1,5 +1,4 @@
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { readdir } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import { PICTURES_FOLDER } from '../media/files.ts';
 import type { Context } from '../platform/context.ts';
@@ -7,6 +6,7 @@ import { queryRows } from '../platform/database/queryRows.ts';
 import type { Db } from '../platform/database/types.ts';
 import { copyFiles } from '../platform/files/copy.ts';
 import { openDiskStore } from '../platform/files/disk.ts';
+import { makeFolder, writeWhole } from '../platform/files/durable.ts';
 import { OperatorError } from '../platform/operatorError.ts';
 import {
   filesPath,
@@ -30,22 +30,18 @@ async function* linesOf(db: Db, table: string): AsyncIterable<string> {
 
 async function writeTables(db: Db, folder: string): Promise<string[]> {
   const tables = await tableNames(db);
-  for (const table of tables) {
-    const path = tablePath(folder, table);
-    await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-    await writeFile(path, linesOf(db, table));
-  }
+  for (const table of tables) await writeWhole(tablePath(folder, table), linesOf(db, table));
   return tables;
 }
 
 export async function writeBackup({ db, files }: Context, folder: string): Promise<string> {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await makeFolder(folder);
   if ((await readdir(folder)).length) throw new OperatorError(`${folder} is not empty. Name a new folder.`);
 
   // One snapshot for all tables. Files follow, since a picture is stored before anything points at it.
   const tables = await db.transaction((db) => writeTables(db, folder), { isolationLevel: 'repeatable read' });
   const fileCount = await copyFiles(files, openDiskStore(filesPath(folder)), PICTURES_FOLDER);
   const manifest: Manifest = { migrations: knownMigrations().length, tables };
-  await writeFile(manifestPath(folder), `${JSON.stringify(manifest, null, 2)}\n`);
+  await writeWhole(manifestPath(folder), `${JSON.stringify(manifest, null, 2)}\n`);
   return `Wrote ${tables.length} tables and ${fileCount} files to ${folder}`;
 }

@@ -1,7 +1,8 @@
-import { mkdir, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import lockfile from 'proper-lockfile';
+import { makeFolder } from '../files/durable.ts';
 import { OperatorError } from '../operatorError.ts';
 
 // The holder touches its lock every second. A long query can delay that, so only a much older lock is taken over.
@@ -17,7 +18,7 @@ function unlessLocked(error: NodeJS.ErrnoException): undefined {
  * that is being touched is refused at once. Returns the way to unlock.
  */
 export async function lockDataDir(dataDir: string): Promise<() => Promise<void>> {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  await makeFolder(dataDir);
   const lockfilePath = join(dataDir, 'lock');
   const touchedAt = () =>
     stat(lockfilePath).then(

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { makeFolder, syncFolder, writeWhole } from './durable.ts';
 import type { FileStore } from './types.ts';
 
 // Pictures stop short of filling the disk, so that the database beside them can still record deletions.
@@ -8,17 +8,6 @@ const SPARE_BYTES = 100 * 1024 * 1024;
 
 function unlessMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
-}
-
-async function writeWhole(path: string, bytes: Uint8Array): Promise<void> {
-  const draft = `${path}.${randomUUID()}`;
-  try {
-    await writeFile(draft, bytes, { flush: true });
-    await rename(draft, path);
-  } catch (error) {
-    await rm(draft, { force: true });
-    throw error;
-  }
 }
 
 export function openDiskStore(root: string): FileStore {
@@ -32,14 +21,18 @@ export function openDiskStore(root: string): FileStore {
 
   return {
     async write(key, bytes) {
-      const path = join(root, key);
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await makeFolder(root);
       const { bavail, bsize } = await statfs(root);
       if (bavail * bsize < SPARE_BYTES) throw new Error(`The disk that holds ${root} is nearly full`);
-      await writeWhole(path, bytes);
+      await writeWhole(join(root, key), bytes);
     },
     read: (key) => readFile(join(root, key)).catch(unlessMissing),
-    removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
+    async removeFolder(folder) {
+      const path = join(root, folder);
+      await rm(path, { recursive: true, force: true });
+      // Otherwise a power cut could bring back a deleted photo, with no row to find it by.
+      await syncFolder(dirname(path)).catch(unlessMissing);
+    },
     list,
   };
 }
