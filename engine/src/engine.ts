@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { DEFAULT_FIT } from '#contract';
 import { analyseBody } from './body/index.ts';
-import { dressBody, loadCreaseAtlas } from './dress/index.ts';
+import { dressBody, loadCreaseAtlas, planOutfit } from './dress/index.ts';
 import { readGarment } from './garment/index.ts';
 import { NO_STAGES, decode, fromPixels, recordStages } from './image/index.ts';
 import { TOKEN_SIZE } from './models/backbone.ts';
@@ -9,7 +9,7 @@ import { openModels } from './models/index.ts';
 import { EDITED_PICTURE_XMP } from './photo/index.ts';
 import { openStore, storeBody, storeGarment } from './store/index.ts';
 import { readBrand, readCareLabel } from './text/index.ts';
-import type { Engine, EngineOptions } from './types.ts';
+import type { Engine, EngineOptions, PreparedBody, PreparedGarment } from './types.ts';
 
 /** Full chroma keeps coloured prints sharp, and fitted Huffman tables would cost more time than they save bytes. */
 const ENCODING = {
@@ -34,6 +34,8 @@ export async function createEngine({
   const stages = stagesDir ? recordStages(stagesDir) : NO_STAGES;
   const store = openStore();
   const atlas = await loadCreaseAtlas();
+  const open = (body: PreparedBody, garments: PreparedGarment[]) =>
+    Promise.all([store.body(body), Promise.all(garments.map(store.garment))]);
   return {
     async prepareBody(photo, options = {}) {
       return storeBody(await analyseBody(models, await decode(photo), options, stages), photo);
@@ -47,16 +49,16 @@ export async function createEngine({
       return { ...reading, pieces: await Promise.all(stored) };
     },
     async dress(preparedBody, preparedGarments, fit = DEFAULT_FIT, format = 'jpeg') {
-      const [body, garments] = await Promise.all([
-        store.body(preparedBody),
-        Promise.all(preparedGarments.map(store.garment)),
-      ]);
+      const [body, garments] = await open(preparedBody, preparedGarments);
       const { pixels, skipped } = await dressBody(body, garments, fit, atlas, stages);
       const picture = await fromPixels(pixels)
         .withXmp(EDITED_PICTURE_XMP)
         .toFormat(format, ENCODING[format])
         .toBuffer();
       return { picture, skipped };
+    },
+    async requireWearable(preparedBody, preparedGarments) {
+      planOutfit(...(await open(preparedBody, preparedGarments)));
     },
     readBrand,
     readCareLabel,

@@ -3,7 +3,7 @@ import type { Engine, EngineOptions } from './types.ts';
 export { ModelDownloadError } from './models/download.ts';
 export * from './models/ensure.ts';
 export * from './photo/index.ts';
-export { Refusal } from './refusal.ts';
+export { orRefusal, Refusal } from './refusal.ts';
 export type * from './types.ts';
 export { ENGINE_VERSION } from './version.ts';
 

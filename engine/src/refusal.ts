@@ -7,3 +7,10 @@ export class Refusal extends Error {
     this.name = 'Refusal';
   }
 }
+
+/** For callers to whom a refusal is a result. Any other error is still thrown. */
+export const orRefusal = <Result>(work: Promise<Result>): Promise<Result | Refusal> =>
+  work.catch((error: unknown) => {
+    if (error instanceof Refusal) return error;
+    throw error;
+  });

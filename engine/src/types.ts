@@ -53,6 +53,8 @@ export type Engine = {
   prepareBody(photo: Photo, options?: { partial?: boolean }): Promise<PreparedBody>;
   prepareGarment(photo: Photo, hints?: GarmentHints): Promise<GarmentReading>;
   dress(body: PreparedBody, garments: PreparedGarment[], fit?: Fit, format?: LookFormat): Promise<Look>;
+  /** Refuses what `dress` would refuse, without drawing. */
+  requireWearable(body: PreparedBody, garments: PreparedGarment[]): Promise<void>;
   /** Reads a piece's `cutout` and matches it to known brands and `ownBrands`; null when unsure. */
   readBrand(cutout: Uint8Array, ownBrands: string[]): Promise<string | null>;
   /** The label's text, in any of the 8 languages; `language` is the likeliest. */

@@ -34,7 +34,16 @@ function coveredPieces(outfit: Outfit, { top, bottom, outer }: FittedOutfit): Ga
   ];
 }
 
-/** Puts the garments on the body. Refuses when none of them can be worn in this photo. */
+/** Finds each garment its place. Refuses when none of them can be worn in this photo. */
+export function planOutfit(body: Body, garments: readonly Garment[]) {
+  const { outfit, skipped } = sortOutfit(garments);
+  const accessories = placeAccessories(body, outfit);
+  skipped.push(...accessories.skipped);
+  if (skipped.length === garments.length) throw new Refusal('nothing_to_wear');
+  return { outfit, accessories, skipped };
+}
+
+/** Puts the garments on the body. */
 export async function dressBody(
   body: Body,
   garments: readonly Garment[],
@@ -42,11 +51,7 @@ export async function dressBody(
   atlas: CreaseAtlas,
   stages: Stages = NO_STAGES,
 ): Promise<{ pixels: Pixels; skipped: Look['skipped'] }> {
-  const { outfit, skipped } = sortOutfit(garments);
-  const accessories = placeAccessories(body, outfit);
-  skipped.push(...accessories.skipped);
-  if (skipped.length === garments.length) throw new Refusal('nothing_to_wear');
-
+  const { outfit, accessories, skipped } = planOutfit(body, garments);
   const canvas = new Canvas(body);
   const fitted = fitOutfit(body, outfit, fit, atlas);
   skipped.push(

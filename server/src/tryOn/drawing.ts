@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import type { Fit, SkipReason, TryOn } from '#contract';
-import { Refusal, type PreparedBody, type PreparedGarment } from '#engine';
+import { orRefusal, Refusal, type PreparedBody, type PreparedGarment } from '#engine';
 import { preparedBody, preparedGarment } from '../garments/prepared.ts';
 import { savePicture } from '../media/pictures.ts';
 import { discardPictures } from '../media/sweep.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
-import { keepRefusal, type Piece } from './sources.ts';
+import type { Piece } from './sources.ts';
 import { tryOnPieces } from './tables.ts';
 
 /** A garment for each piece; a refusal in place of one that the engine could not make out. */
@@ -21,17 +21,22 @@ export async function prepare(ctx: Context, { ownerId, beforeUrl, pieces }: Subj
   if (!beforeUrl) throw new AppError('body_photo_gone');
   const [body, ...garments] = await Promise.all([
     preparedBody(ctx, ownerId, beforeUrl),
-    ...pieces.map((piece) => preparedGarment(ctx, ownerId, piece).catch(keepRefusal)),
+    ...pieces.map((piece) => orRefusal(preparedGarment(ctx, ownerId, piece))),
   ]);
   return { body, garments };
 }
 
 /** One piece that cannot be read does not spoil an outfit: it is left out, like those that the engine skips. */
-export async function draw({ engine }: Context, { body, garments }: Ingredients, fit: Fit): Promise<Drawing> {
+export function usableGarments({ garments }: Ingredients): PreparedGarment[] {
   const usable = garments.filter((garment): garment is PreparedGarment => !(garment instanceof Refusal));
   const refusal = garments.find((garment) => garment instanceof Refusal);
   if (refusal && !usable.length) throw refusal;
+  return usable;
+}
 
+export async function draw({ engine }: Context, ingredients: Ingredients, fit: Fit): Promise<Drawing> {
+  const { body, garments } = ingredients;
+  const usable = usableGarments(ingredients);
   const { picture, skipped } = await engine.dress(body, usable, fit);
   const reasonFor = (garment: PreparedGarment) =>
     skipped.find(({ index }) => usable[index] === garment)?.reason ?? null;

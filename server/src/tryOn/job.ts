@@ -1,5 +1,5 @@
 import type { Context } from '../platform/context.ts';
-import { AppError } from '../platform/errors.ts';
+import { AppError, found } from '../platform/errors.ts';
 import { toAppError } from '../platform/toAppError.ts';
 import { draw, keep, prepare } from './drawing.ts';
 import { advance, failTryOn, millisecondsLeft } from './progress.ts';
@@ -11,8 +11,8 @@ type Row = typeof tryOns.$inferSelect;
 
 /** Stops a job that is out of time, or that was ended or deleted meanwhile: a late result loses to the refund. */
 async function moveOn(ctx: Context, { id, createdAt }: Row, change: Partial<Row>): Promise<void> {
-  if (millisecondsLeft(ctx, createdAt) <= 0 || !(await advance(ctx, id, change)))
-    throw new AppError('timed_out');
+  if (millisecondsLeft(ctx, createdAt) <= 0) throw new AppError('timed_out');
+  found(await advance(ctx, id, change));
 }
 
 async function work(ctx: Context, job: Row): Promise<void> {

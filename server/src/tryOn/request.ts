@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
 import {
-  DEFAULT_FIT,
   fitSchema,
   MAX_UNFINISHED_TRY_ONS,
   TRY_ON_TIME_LIMIT_SECONDS,
@@ -14,7 +13,7 @@ import { requireStorageRoom } from '../media/pictures.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
 import type { Queue } from '../platform/jobs.ts';
-import { draw, prepare } from './drawing.ts';
+import { prepare, usableGarments } from './drawing.ts';
 import { piecesOf, type Piece } from './sources.ts';
 import { isUnfinished, tryOnPieces, tryOns } from './tables.ts';
 import { getTryOn } from './tryOns.ts';
@@ -57,7 +56,7 @@ const place = (ctx: Context, { call, request, beforeUrl, pieces }: Order): Promi
     return id;
   });
 
-/** Only drawing tells whether shoes or accessories have a place on this photo. If none has, that is a refusal. */
+/** Shoes and accessories may have no place on this photo. If none has, that is a refusal, before anything is paid. */
 async function requireSomethingToWear(
   ctx: Context,
   ownerId: string,
@@ -66,7 +65,9 @@ async function requireSomethingToWear(
 ): Promise<void> {
   if (pieces.some(({ category }) => category !== 'shoes' && category !== 'accessories')) return;
   const ingredients = await prepare(ctx, { ownerId, beforeUrl, pieces });
-  await inMembersTurn(ownerId, () => draw(ctx, ingredients, DEFAULT_FIT));
+  await inMembersTurn(ownerId, () =>
+    ctx.engine.requireWearable(ingredients.body, usableGarments(ingredients)),
+  );
 }
 
 export async function requestTryOn(

@@ -6,17 +6,12 @@ import {
   type TryOnPiece,
   type TryOnRequest,
 } from '#contract';
-import { type GarmentTags, Refusal } from '#engine';
+import { type GarmentTags, orRefusal, Refusal } from '#engine';
 import { piecesToWear } from '../closet/pieces.ts';
 import { cutoutTags } from '../garments/cutoutTags.ts';
 import { readGarment } from '../garments/readGarment.ts';
 import type { Context } from '../platform/context.ts';
 import { found } from '../platform/errors.ts';
-
-export function keepRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  throw error;
-}
 
 export type Piece = Omit<TryOnPiece, 'skipped'>;
 
@@ -28,7 +23,7 @@ async function readingOf(ctx: Context, ownerId: string, piece: OutfitPiece): Pro
   const tags = await cutoutTags(ctx, imageUrl);
   if (tags || type) return tags && { ...tags, imageUrl };
   const take = category === 'bottoms' ? 'bottom' : undefined;
-  const reading = await readGarment(ctx, ownerId, imageUrl, { take }).catch(keepRefusal);
+  const reading = await orRefusal(readGarment(ctx, ownerId, imageUrl, { take }));
   return reading instanceof Refusal ? undefined : reading.pieces.find((read) => read.category === category);
 }
 

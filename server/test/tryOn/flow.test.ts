@@ -40,7 +40,9 @@ describe('refusals', () => {
     const sandals = { ...fromPhoto(await ann.upload(await garmentPhoto('shoes'))), type: 'sandals' };
     expect(await ask(bob, fromPhoto(await bob.upload()))).toBe('body_photo_required');
     expect(await ask(ann, fromPhoto(await ann.upload(await emptyScene())))).toBe('no_garment');
+    const drawings = vi.spyOn(server.ctx.engine, 'dress');
     expect(await ask(ann, sandals)).toBe('nothing_to_wear');
+    expect(drawings).not.toHaveBeenCalled();
     expect(await ask(ann, fromPhoto(await bob.upload()))).toBe('not_found');
     expect(await ask(ann, { garmentSource: 'item', garmentRef: shirt })).toBe('not_found');
     expect(await accountOf(ann)).toMatchObject({ credits: 200, freeTryOnsLeft: 2 });

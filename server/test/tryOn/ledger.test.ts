@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { COSTS, FREE_TRY_ONS, MAX_UNFINISHED_TRY_ONS, TRY_ON_TIME_LIMIT_SECONDS } from '#contract';
 import { garmentPhoto } from '../../../fixtures/garments.ts';
 import { personPhoto } from '../../../fixtures/person.ts';
@@ -61,6 +61,15 @@ describe('a job that fails', () => {
     await tryOnToEnd(bob, bob.shirt);
     expect((await ann.get(`/tryons/${tryOn.id}`)).body).toMatchObject({ status: 'failed', resultUrl: null });
     expect((await accountOf(ann)).credits).toBe(200);
+  });
+
+  it('is refunded, and logs no error, when the member cancels it', async () => {
+    const logError = vi.spyOn(server.ctx.log, 'error');
+    await ann.delete(`/tryons/${(await stuckTryOn(ann)).id}`);
+    signalEngine('SIGCONT');
+    await tryOnToEnd(bob, bob.shirt);
+    expect((await accountOf(ann)).credits).toBe(200);
+    expect(logError).not.toHaveBeenCalled();
   });
 
   it('kills an engine that hangs past its deadline', async () => {

@@ -66,6 +66,7 @@ export function openEngineProcess(options: EngineOptions): EngineProcess {
       prepareBody: remote('prepareBody'),
       prepareGarment: remote('prepareGarment'),
       dress: remote('dress'),
+      requireWearable: remote('requireWearable'),
       readBrand: remote('readBrand'),
       readCareLabel: remote('readCareLabel'),
       until,
