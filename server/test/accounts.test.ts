@@ -18,6 +18,15 @@ describe('signing up', () => {
     });
   });
 
+  it('takes null for a field that may be left out, unless null has a meaning', async () => {
+    const ann = await server.signUp({ handle: 'nulls', displayName: null, language: null, inviteCode: null });
+    expect(ann.user).toMatchObject({ displayName: 'nulls', language: 'en', referredBy: null });
+    await ann.patch('/me', { avatarUrl: await ann.upload() });
+    const { body } = await ann.patch('/me', { avatarUrl: null, displayName: null });
+    expect(body).toMatchObject({ avatarUrl: null, displayName: 'nulls' });
+    await expect(server.signUp({ password: null })).rejects.toThrow('"field":"password"');
+  });
+
   it('ignores case and spaces in e-mail and handle', async () => {
     await server.signUp({ handle: ' Mara ', email: ' Mara@Example.com ' });
     const again = (fields) => server.anonymous.post('/auth/signup', { password: PASSWORD, ...fields });

@@ -2,10 +2,11 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { writeBeside } from '../src/media/files.ts';
 import { discardPictures } from '../src/media/sweep.ts';
+import { uploadPicture } from '../src/media/upload.ts';
 import { DAY, HOUR } from '../src/platform/clock.ts';
 import { fileForm } from './support/client.ts';
 import { plainPicture, useServer } from './support/index.ts';
-import { storedFiles } from './support/inspect.ts';
+import { storedFiles, tablesMentioning } from './support/inspect.ts';
 
 const server = useServer({ MEMBER_STORAGE_MB: '1' });
 
@@ -30,6 +31,14 @@ it('keeps nothing that was being made from a picture when it was removed', async
   await discardPictures(server.ctx, [url]);
   await writeBeside(server.ctx, url, 'thumb', await plainPicture());
   expect(await storedFiles(server.ctx)).toEqual(before);
+});
+
+it('keeps nothing of an upload whose account was deleted while it arrived', async () => {
+  const [ann, before] = [await server.signUp(), await storedFiles(server.ctx)];
+  const upload = uploadPicture(server.ctx, ann.id, () => ann.delete('/me').then(() => plainPicture()));
+  await expect(upload).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await storedFiles(server.ctx)).toEqual(before);
+  expect(await tablesMentioning(server.ctx, ann.id)).toEqual([]);
 });
 
 it('says what is wrong with an upload', async () => {

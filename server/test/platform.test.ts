@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
-import { HOUR, MINUTE } from '../src/platform/clock.ts';
+import { DAY, HOUR, MINUTE } from '../src/platform/clock.ts';
 import { readConfig } from '../src/platform/config.ts';
 import { inTransaction } from '../src/platform/context.ts';
 import { queryRows } from '../src/platform/database/queryRows.ts';
@@ -63,6 +63,21 @@ describe('rate limits', () => {
     expect((await logIn(peer, PASSWORD, '192.0.2.2')).status).toBe(200);
     server.clock.advance(15 * MINUTE);
     expect((await logIn(peer, PASSWORD, '192.0.2.1')).status).toBe(200);
+  });
+
+  it('cap the sign-ups that one member’s invites bring from one address in a day', async () => {
+    const host = await server.signUp();
+    const { inviteCode } = (await host.post('/rooms', { name: 'Party' })).body;
+    const invite = () => server.signUp({ inviteCode: host.user.referralCode });
+    await Promise.all(Array.from({ length: 20 }, invite));
+    await expect(server.signUp({ inviteCode })).rejects.toThrow('too_many_invitees');
+    expect((await host.get('/me')).body.credits).toBe(2200);
+
+    const elsewhere = { email: 'far@example.com', password: PASSWORD, handle: 'far', inviteCode };
+    const answer = await server.anonymous.post('/auth/signup', elsewhere, { 'x-forwarded-for': '192.0.2.9' });
+    expect(answer.body.user.credits).toBe(300);
+    server.clock.advance(DAY);
+    expect((await invite()).user.credits).toBe(300);
   });
 
   it('count for each member, and say when to try again', async () => {

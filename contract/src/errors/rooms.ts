@@ -78,6 +78,17 @@ export const roomsErrors = {
     pt: 'Este código de convite não é válido. Confira ou peça um novo link.',
     tr: 'Bu davet kodu geçersiz. Kontrol et veya yeni bir bağlantı iste.',
   },
+  too_many_invitees: {
+    status: 429,
+    en: '{{max}} people on your network have already used this invite today. Try again tomorrow or on another network.',
+    de: 'Heute haben schon {{max}} Personen aus deinem Netzwerk diese Einladung genutzt. Versuch es morgen oder in einem anderen Netzwerk.',
+    es: 'Hoy ya han usado esta invitación {{max}} personas de tu red. Prueba mañana o desde otra red.',
+    fr: '{{max}} personnes de ton réseau ont déjà utilisé cette invitation aujourd’hui. Réessaie demain ou sur un autre réseau.',
+    it: 'Oggi {{max}} persone della tua rete hanno già usato questo invito. Riprova domani o da un’altra rete.',
+    nl: 'Vandaag hebben al {{max}} mensen op jouw netwerk deze uitnodiging gebruikt. Probeer het morgen of op een ander netwerk.',
+    pt: '{{max}} pessoas da sua rede já usaram este convite hoje. Tente amanhã ou em outra rede.',
+    tr: 'Bugün ağındaki {{max}} kişi bu daveti zaten kullandı. Yarın ya da başka bir ağdan tekrar dene.',
+  },
   self_referral: {
     status: 422,
     en: 'You can’t use your own invite code.',

@@ -16,7 +16,7 @@ export function authRoutes(app: Routes, ctx: Context): void {
       config: { access: 'public', rateLimit: PER_ADDRESS },
       schema: { summary: 'Create an account', body: signUpSchema, response: { 200: sessionSchema } },
     },
-    ({ body }) => signUp(ctx, body),
+    (request) => signUp(ctx, request.body, addressOf(request)),
   );
 
   app.post(

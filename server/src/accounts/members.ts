@@ -1,4 +1,4 @@
-import { eq, inArray, like, sql } from 'drizzle-orm';
+import { eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import { foldText, handleSchema, type Member, type User } from '#contract';
 import { plansOf, walletOf } from '../credits/wallet.ts';
 import type { Context } from '../platform/context.ts';
@@ -71,6 +71,10 @@ export async function getUser(ctx: Context, userId: string): Promise<User> {
     createdAt: createdAt.toISOString(),
   };
 }
+
+/** The member's id, or null once they are deleted. A deletion waits for the statement that uses this. */
+export const idWhileMember = (userId: string): SQL =>
+  sql`(select ${id} from ${users} where ${id} = ${userId} for key share)`;
 
 export const hasMembers = async (ctx: Context): Promise<boolean> =>
   (await selectMembers(ctx).limit(1)).length > 0;

@@ -13,6 +13,8 @@ type NewAccount = {
   displayName?: string;
   language?: Language;
   inviteCode?: string;
+  /** The client's, for rate limits. */
+  address: string;
   email?: string;
   passwordHash?: string;
 };
@@ -24,7 +26,10 @@ function explainConflict(error: unknown): never {
 }
 
 /** Returns the new member's id. */
-export const createAccount = (ctx: Context, { inviteCode, ...account }: NewAccount): Promise<string> =>
+export const createAccount = (
+  ctx: Context,
+  { inviteCode, address, ...account }: NewAccount,
+): Promise<string> =>
   inTransaction(ctx, async (ctx) => {
     const userId = newId();
     await ctx.db.insert(users).values({
@@ -37,11 +42,19 @@ export const createAccount = (ctx: Context, { inviteCode, ...account }: NewAccou
     });
     await openWallet(ctx, userId);
     for (const feature of ctx.features)
-      await feature.onSignUp?.(ctx, { userId, inviteCode: inviteCode || undefined });
+      await feature.onSignUp?.(ctx, { userId, inviteCode: inviteCode || undefined, address });
     return userId;
   }).catch(explainConflict);
 
-export async function signUp(ctx: Context, { password, ...account }: SignUp): Promise<Session> {
-  const userId = await createAccount(ctx, { ...account, passwordHash: await hashPassword(password) });
+export async function signUp(
+  ctx: Context,
+  { password, ...account }: SignUp,
+  address: string,
+): Promise<Session> {
+  const userId = await createAccount(ctx, {
+    ...account,
+    address,
+    passwordHash: await hashPassword(password),
+  });
   return openSession(ctx, userId);
 }

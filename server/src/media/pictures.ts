@@ -3,6 +3,7 @@ import { and, eq, inArray, sum } from 'drizzle-orm';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { Media } from '#contract';
+import { idWhileMember } from '../accounts/members.ts';
 import type { Context } from '../platform/context.ts';
 import { AppError, found } from '../platform/errors.ts';
 import { ORIGINAL, readBeside, writeBeside } from './files.ts';
@@ -39,15 +40,19 @@ export async function savePicture(ctx: Context, ownerId: string, bytes: Uint8Arr
   ]);
   const media = { url: `/media/${randomUUID()}`, width, height, thumbhash };
   // The row goes first: after a crash the sweep finds a row without files, but not files without a row.
-  await ctx.db.insert(pictures).values({
-    ...media,
-    ownerId,
-    contentType: `image/${format}`,
-    bytes: bytes.length,
-    edited: xmp !== undefined,
-    createdAt: ctx.clock.now(),
-  });
+  const [row] = await ctx.db
+    .insert(pictures)
+    .values({
+      ...media,
+      ownerId: idWhileMember(ownerId),
+      contentType: `image/${format}`,
+      bytes: bytes.length,
+      edited: xmp !== undefined,
+      createdAt: ctx.clock.now(),
+    })
+    .returning({ ownerId: pictures.ownerId });
   try {
+    if (!row.ownerId) throw new AppError('unauthorized');
     await writeBeside(ctx, media.url, ORIGINAL, bytes);
   } catch (error) {
     await discardPictures(ctx, [media.url]);

@@ -1,5 +1,6 @@
 import { oauthNonceSchema, oauthProvidersSchema, oauthSignInSchema, sessionSchema } from '#contract';
 import type { Context } from '../platform/context.ts';
+import { addressOf } from '../platform/http/rateLimits.ts';
 import type { Routes } from '../platform/http/routes.ts';
 import { issueNonce } from './nonces.ts';
 import { offeredProviders } from './providers.ts';
@@ -40,6 +41,6 @@ export function oauthRoutes(app: Routes, ctx: Context): void {
         response: { 200: sessionSchema },
       },
     },
-    ({ body }) => signInWithProvider(ctx, body),
+    (request) => signInWithProvider(ctx, request.body, addressOf(request)),
   );
 }

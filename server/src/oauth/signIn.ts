@@ -20,7 +20,7 @@ function suggestHandle(name = ''): string {
   );
 }
 
-async function createWithFreeHandle(ctx: Context, request: OauthSignIn): Promise<string> {
+async function createWithFreeHandle(ctx: Context, request: OauthSignIn, address: string): Promise<string> {
   const { displayName, language, inviteCode } = request;
   try {
     return await createAccount(ctx, {
@@ -28,15 +28,21 @@ async function createWithFreeHandle(ctx: Context, request: OauthSignIn): Promise
       displayName,
       language,
       inviteCode,
+      address,
     });
   } catch (error) {
-    if (error instanceof AppError && error.code === 'handle_taken') return createWithFreeHandle(ctx, request);
+    if (error instanceof AppError && error.code === 'handle_taken')
+      return createWithFreeHandle(ctx, request, address);
     throw error;
   }
 }
 
 /** A member is known by provider and subject. The token's e-mail is never read, so it cannot link accounts. */
-export async function signInWithProvider(ctx: Context, request: OauthSignIn): Promise<Session> {
+export async function signInWithProvider(
+  ctx: Context,
+  request: OauthSignIn,
+  address: string,
+): Promise<Session> {
   const { provider, idToken, authorizationCode } = request;
   const { sub: subject, nonce, name } = await verifyIdToken(ctx, provider, idToken);
   if (!(await spendNonce(ctx, nonce))) throw new AppError('id_token_invalid');
@@ -54,7 +60,7 @@ export async function signInWithProvider(ctx: Context, request: OauthSignIn): Pr
       if (refreshToken) await ctx.db.update(identities).set({ refreshToken }).where(isThis);
       return known.userId;
     }
-    const userId = await createWithFreeHandle(ctx, { ...request, displayName });
+    const userId = await createWithFreeHandle(ctx, { ...request, displayName }, address);
     await ctx.db.insert(identities).values({ provider, subject, userId, refreshToken });
     return userId;
   });

@@ -30,7 +30,7 @@ export type FeatureOf<Context> = {
   reportable?: Partial<Record<ReportTarget, Reportable<Context>>>;
 
   // These run inside the transaction of the change that they tell of, and undo it by throwing.
-  onSignUp?(ctx: Context, signUp: { userId: string; inviteCode?: string }): Promise<unknown>;
+  onSignUp?(ctx: Context, signUp: { userId: string; inviteCode?: string; address: string }): Promise<unknown>;
   onBlock?(ctx: Context, block: { blockerId: string; blockedId: string }): Promise<unknown>;
   /** Before these items, outfits or try-ons are deleted. */
   onDeleteContent?(ctx: Context, ids: string[]): Promise<unknown>;

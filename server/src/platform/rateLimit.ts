@@ -1,4 +1,5 @@
 import { eq, lte, sql } from 'drizzle-orm';
+import type { ErrorCode } from '#contract';
 import { addSeconds } from './clock.ts';
 import type { Context } from './context.ts';
 import { AppError } from './errors.ts';
@@ -23,13 +24,17 @@ export async function countAttempt({ db, clock }: Context, key: string, seconds:
   return { attempts: window.attempts, millisecondsLeft: window.endsAt.getTime() - now.getTime() };
 }
 
-export const rateLimited = (max: number, millisecondsLeft: number) =>
-  new AppError('rate_limited', { max, seconds: Math.ceil(millisecondsLeft / 1000) });
+export const rateLimited = (max: number, millisecondsLeft: number, code: ErrorCode = 'rate_limited') =>
+  new AppError(code, { max, seconds: Math.ceil(millisecondsLeft / 1000) });
 
-export async function limitRate(ctx: Context, key: string, limit: { max: number; seconds: number }) {
+export async function limitRate(
+  ctx: Context,
+  key: string,
+  limit: { max: number; seconds: number; code?: ErrorCode },
+) {
   if (!ctx.config.RATE_LIMITS) return;
   const { attempts, millisecondsLeft } = await countAttempt(ctx, key, limit.seconds);
-  if (attempts > limit.max) throw rateLimited(limit.max, millisecondsLeft);
+  if (attempts > limit.max) throw rateLimited(limit.max, millisecondsLeft, limit.code);
 }
 
 export const forgetAttempts = ({ db }: Context, key: string) =>

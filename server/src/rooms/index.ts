@@ -16,8 +16,8 @@ export const rooms: Feature = {
   },
   reportable: { message: { find: findMessage, remove: removeMessage } },
   showsPicture: isOnCanvasOf,
-  async onSignUp(ctx, { userId, inviteCode }) {
-    if (inviteCode) await welcomeInvitee(ctx, userId, inviteCode);
+  async onSignUp(ctx, { userId, inviteCode, address }) {
+    if (inviteCode) await welcomeInvitee(ctx, userId, inviteCode, address);
   },
   onBlock: (ctx, { blockerId, blockedId }) => separate(ctx, blockerId, blockedId),
   onDeleteContent: withdrawContent,

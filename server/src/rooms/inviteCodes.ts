@@ -1,13 +1,17 @@
 import { eq } from 'drizzle-orm';
-import { type InvitePreview, REFERRAL_CREDITS, type Room } from '#contract';
+import { INVITEES_PER_ADDRESS_AND_DAY, type InvitePreview, REFERRAL_CREDITS, type Room } from '#contract';
 import { memberById } from '../accounts/members.ts';
 import { findReferrer, setReferrer } from '../accounts/referrals.ts';
 import { grant } from '../credits/wallet.ts';
+import { DAY } from '../platform/clock.ts';
 import { type Context, inTransaction } from '../platform/context.ts';
 import { AppError } from '../platform/errors.ts';
+import { limitRate } from '../platform/rateLimit.ts';
 import { lockRooms } from './access.ts';
 import { admit, describeRoom } from './members.ts';
 import { type RoomRow, rooms } from './tables.ts';
+
+const INVITEE_LIMIT = { max: INVITEES_PER_ADDRESS_AND_DAY, seconds: DAY, code: 'too_many_invitees' } as const;
 
 /** A room's code counts as its owner's invitation. Any other code must be a member's referral code. */
 async function inviterBehind(ctx: Context, code: string, room: RoomRow | undefined): Promise<string> {
@@ -41,9 +45,15 @@ export const joinByCode = (ctx: Context, userId: string, code: string): Promise<
   });
 
 /** Pays both sides and seats the newcomer. A full or closed room costs them neither account nor bonus. */
-export async function welcomeInvitee(ctx: Context, userId: string, code: string): Promise<void> {
+export async function welcomeInvitee(
+  ctx: Context,
+  userId: string,
+  code: string,
+  address: string,
+): Promise<void> {
   const [room] = await lockRooms(ctx, eq(rooms.inviteCode, code));
   const inviterId = await inviterBehind(ctx, code, room);
+  await limitRate(ctx, `invitees ${inviterId} ${address}`, INVITEE_LIMIT);
   if (await setReferrer(ctx, userId, inviterId)) {
     const bonus = { credits: REFERRAL_CREDITS, reason: 'referral', refId: userId } as const;
     await grant(ctx, { ...bonus, userId: inviterId });

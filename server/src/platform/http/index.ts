@@ -8,7 +8,7 @@ import type { Context } from '../context.ts';
 import { AppError } from '../errors.ts';
 import { enforceAccess, type Authenticate } from './access.ts';
 import { drainOnClose } from './closing.ts';
-import { acceptEmptyBodies, ignoreEmptyParameters } from './emptyInput.ts';
+import { acceptEmptyBodies, ignoreEmptyParameters, ignoreNullFields } from './emptyInput.ts';
 import { answerError, BODY_LIMIT_KILOBYTES } from './errorHandler.ts';
 import { describeApi } from './openApi.ts';
 import { limitRequests } from './rateLimits.ts';
@@ -66,6 +66,7 @@ export async function createHttp(ctx: Context, authenticate: Authenticate): Prom
   drainOnClose(app);
   acceptEmptyBodies(app);
   ignoreEmptyParameters(app);
+  ignoreNullFields(app);
   await protect(app);
   await acceptSockets(app, ctx);
   enforceAccess(app, authenticate);
