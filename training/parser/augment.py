@@ -1,20 +1,12 @@
-"""Makes street-fashion photos stand in for what CCP lacks: dark skin, large builds, tattoos and plain walls."""
+"""Makes street-fashion photos stand in for what CCP lacks: dark skin, large builds, tattoos, gloves and plain walls."""
 
 import cv2
 import numpy as np
 from numpy.random import Generator
 
+from training.common.images import blend, smooth_noise
 from training.parser.ccp import BACKGROUND, CLOTHES, HAIR, SKIN, SUIT
-
-
-def blend(image: np.ndarray, mask: np.ndarray, colour: np.ndarray) -> np.ndarray:
-    alpha = cv2.GaussianBlur(mask.astype(np.float32), (0, 0), 0.7)[..., None]
-    return image * (1 - alpha) + colour * alpha
-
-
-def smooth_noise(shape: tuple[int, ...], cell: int, random: Generator) -> np.ndarray:
-    coarse = random.standard_normal((shape[0] // cell + 2, shape[1] // cell + 2)).astype(np.float32)
-    return cv2.resize(coarse, (shape[1], shape[0]), interpolation=cv2.INTER_CUBIC)
+from training.parser.gloves import add_gloves
 
 
 def darken_skin(image: np.ndarray, labels: np.ndarray, random: Generator) -> np.ndarray:
@@ -74,6 +66,8 @@ def augment(rgb: np.ndarray, labels: np.ndarray, random: Generator) -> tuple[np.
     for chance, change in ((0.12, add_tattoos), (0.4, darken_skin), (0.3, dye_clothes), (0.45, plain_wall)):
         if random.random() < chance:
             image = change(image, labels, random).clip(0, 255).astype(np.float32)
+    if random.random() < 0.45:
+        image, labels = add_gloves(image, labels, random)
     if random.random() < 0.45:
         image, labels = enlarge_build(image, labels, random)
     if random.random() < 0.04:

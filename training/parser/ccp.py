@@ -26,7 +26,7 @@ CCP_LABELS = {
     "scarf": [37],
 }
 CLASSES = list(CCP_LABELS)
-BACKGROUND, HAIR, SKIN, TOP, OUTER, DRESS, SKIRT, LEGWEAR = range(8)
+BACKGROUND, HAIR, SKIN, TOP, OUTER, DRESS, SKIRT, LEGWEAR, SHOES, BAG, ACCESSORY = range(11)
 CLOTHES = (TOP, OUTER, DRESS, SKIRT, LEGWEAR)
 # CCP gives a suit's jacket and its trousers or skirt one label, so the loss accepts any of the three.
 SUIT = len(CLASSES)
