@@ -16,6 +16,7 @@ type Ingredients = { body: PreparedBody; garments: (PreparedGarment | Refusal)[]
 type Drawing = { picture: Uint8Array; skipped: (SkipReason | null)[] };
 
 type Subject = Pick<TryOn, 'ownerId' | 'beforeUrl'> & { pieces: Piece[] };
+type Drawn = Pick<TryOn, 'id' | 'ownerId' | 'pieces'>;
 
 export async function prepare(ctx: Context, { ownerId, beforeUrl, pieces }: Subject): Promise<Ingredients> {
   if (!beforeUrl) throw new AppError('body_photo_gone');
@@ -46,7 +47,7 @@ export async function draw({ engine }: Context, ingredients: Ingredients, fit: F
   };
 }
 
-async function markSkipped({ db }: Context, { id, pieces }: TryOn, { skipped }: Drawing): Promise<void> {
+async function markSkipped({ db }: Context, { id, pieces }: Drawn, { skipped }: Drawing): Promise<void> {
   for (const [position, reason] of skipped.entries()) {
     if (reason === pieces[position].skipped) continue;
     await db
@@ -59,7 +60,7 @@ async function markSkipped({ db }: Context, { id, pieces }: TryOn, { skipped }: 
 /** Stores the picture and has `attach` put it on the try-on. If that throws, nothing is left behind. */
 export async function keep(
   ctx: Context,
-  tryOn: TryOn,
+  tryOn: Drawn,
   drawing: Drawing,
   attach: (ctx: Context, resultUrl: string) => Promise<void>,
 ): Promise<void> {

@@ -1,28 +1,46 @@
+import type { TryOnStage } from '#contract';
 import type { Context } from '../platform/context.ts';
 import { AppError, found } from '../platform/errors.ts';
 import { toAppError } from '../platform/toAppError.ts';
 import { draw, keep, prepare } from './drawing.ts';
 import { advance, failTryOn, millisecondsLeft } from './progress.ts';
 import { tryOnQueue } from './request.ts';
-import { isUnfinished, tryOns } from './tables.ts';
-import { getTryOn } from './tryOns.ts';
+import { isUnfinished, tryOns, type TryOnRow } from './tables.ts';
+import { storedPieces } from './tryOns.ts';
 
-type Row = typeof tryOns.$inferSelect;
+/** A stage is announced once it has lasted this long. Nobody would see a shorter one, and telling takes time. */
+const BLINK_MILLISECONDS = 60;
 
-/** Stops a job that is out of time, or that was ended or deleted meanwhile: a late result loses to the refund. */
-async function moveOn(ctx: Context, { id, createdAt }: Row, change: Partial<Row>): Promise<void> {
+/** Throws for a job that is out of time, or that was ended or deleted meanwhile: a late result loses to the refund. */
+async function finish(ctx: Context, { id, createdAt }: TryOnRow, resultUrl: string): Promise<void> {
   if (millisecondsLeft(ctx, createdAt) <= 0) throw new AppError('timed_out');
-  found(await advance(ctx, id, change));
+  found(await advance(ctx, id, { status: 'done', stage: null, resultUrl }));
 }
 
-async function work(ctx: Context, job: Row): Promise<void> {
-  const tryOn = await getTryOn(ctx, job.ownerId, job.id);
+async function during<Result>(ctx: Context, id: string, stage: TryOnStage, work: Promise<Result>) {
+  let announcing: Promise<unknown> | undefined;
+  // If this fails, so does the step that ends the job, which reports it.
+  const timer = setTimeout(
+    () => (announcing = advance(ctx, id, { stage }).catch(() => undefined)),
+    BLINK_MILLISECONDS,
+  );
+  try {
+    return await work;
+  } finally {
+    clearTimeout(timer);
+    await announcing;
+  }
+}
+
+async function work(ctx: Context, job: TryOnRow): Promise<void> {
+  const tryOn = { ...job, pieces: await storedPieces(ctx, [job.id]) };
   const ingredients = await prepare(ctx, tryOn);
-  await moveOn(ctx, job, { stage: 'fitting' });
-  const drawing = await draw(ctx, ingredients, tryOn.fit);
-  await moveOn(ctx, job, { stage: 'finishing' });
-  await keep(ctx, tryOn, drawing, (ctx, resultUrl) =>
-    moveOn(ctx, job, { status: 'done', stage: null, resultUrl }),
+  const drawing = await during(ctx, job.id, 'fitting', draw(ctx, ingredients, job.fit));
+  await during(
+    ctx,
+    job.id,
+    'finishing',
+    keep(ctx, tryOn, drawing, (ctx, resultUrl) => finish(ctx, job, resultUrl)),
   );
 }
 

@@ -3,16 +3,16 @@ import { TRY_ON_TIME_LIMIT_SECONDS, type ErrorCode, type TryOn, type TryOnStage 
 import { refund } from '../credits/charges.ts';
 import { addSeconds } from '../platform/clock.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { defineChannel, publish } from '../platform/events.ts';
-import { isUnfinished, tryOns } from './tables.ts';
-import { getTryOn } from './tryOns.ts';
+import { asJson, defineChannel, publication } from '../platform/events.ts';
+import { isUnfinished, tryOns, type TryOnRow } from './tables.ts';
+import { ownRow, toTryOn } from './tryOns.ts';
 
 /** The topic is the try-on's id. */
 const progressed = defineChannel('try-on');
 
 /** The limit runs from the request, so time in the queue counts. */
-export const millisecondsLeft = ({ clock }: Context, createdAt: Date | string): number =>
-  addSeconds(new Date(createdAt), TRY_ON_TIME_LIMIT_SECONDS).getTime() - clock.now().getTime();
+export const millisecondsLeft = ({ clock }: Context, createdAt: Date): number =>
+  addSeconds(createdAt, TRY_ON_TIME_LIMIT_SECONDS).getTime() - clock.now().getTime();
 
 /** Changes a job unless it has ended, which is what makes it end once. Returns the row if it did. */
 export async function advance(ctx: Context, id: string, change: Partial<typeof tryOns.$inferInsert>) {
@@ -20,9 +20,8 @@ export async function advance(ctx: Context, id: string, change: Partial<typeof t
     .update(tryOns)
     .set(change)
     .where(and(eq(tryOns.id, id), isUnfinished))
-    .returning();
-  if (changed.length) await publish(ctx, progressed, id, null);
-  return changed.at(0);
+    .returning({ row: tryOns, announced: publication(progressed, id, asJson(null)) });
+  return changed.at(0)?.row;
 }
 
 export const failTryOn = (ctx: Context, id: string, error: ErrorCode): Promise<void> =>
@@ -40,13 +39,13 @@ export async function failOverdue(ctx: Context): Promise<void> {
   for (const { id } of overdue) await failTryOn(ctx, id, 'timed_out');
 }
 
-const hasEnded = ({ status }: TryOn) => status === 'done' || status === 'failed';
+const hasEnded = ({ status }: TryOnRow) => status === 'done' || status === 'failed';
 
-async function currentTryOn(ctx: Context, ownerId: string, id: string): Promise<TryOn> {
-  const tryOn = await getTryOn(ctx, ownerId, id);
-  if (hasEnded(tryOn) || millisecondsLeft(ctx, tryOn.createdAt) > 0) return tryOn;
+async function currentRow(ctx: Context, ownerId: string, id: string): Promise<TryOnRow> {
+  const row = await ownRow(ctx, ownerId, id);
+  if (hasEnded(row) || millisecondsLeft(ctx, row.createdAt) > 0) return row;
   await failTryOn(ctx, id, 'timed_out');
-  return getTryOn(ctx, ownerId, id);
+  return ownRow(ctx, ownerId, id);
 }
 
 type Poll = { wait: number; stage?: TryOnStage };
@@ -66,10 +65,11 @@ export async function pollTryOn(
   const timer = setTimeout(wake, wait * 1000);
   closing.addEventListener('abort', wake);
   try {
-    const tryOn = await currentTryOn(ctx, ownerId, id);
-    if (!wait || closing.aborted || hasEnded(tryOn) || tryOn.stage !== (stage ?? null)) return tryOn;
+    const row = await currentRow(ctx, ownerId, id);
+    if (!wait || closing.aborted || hasEnded(row) || row.stage !== (stage ?? null))
+      return await toTryOn(ctx, row);
     await woken;
-    return await currentTryOn(ctx, ownerId, id);
+    return await toTryOn(ctx, await currentRow(ctx, ownerId, id));
   } finally {
     unsubscribe();
     clearTimeout(timer);

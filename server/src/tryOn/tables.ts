@@ -47,6 +47,8 @@ export const tryOns = pgTable(
   ],
 );
 
+export type TryOnRow = typeof tryOns.$inferSelect;
+
 /** Written as the index's own condition, so that the planner can use that index. */
 export const isUnfinished = sql`${tryOns.status} in ('queued', 'processing')`;
 

@@ -5,21 +5,16 @@ import { describePictures } from '../media/pictures.ts';
 import type { Context } from '../platform/context.ts';
 import { AppError, found } from '../platform/errors.ts';
 import { keyset } from '../platform/paging.ts';
-import { tryOnPieces, tryOns } from './tables.ts';
+import { tryOnPieces, tryOns, type TryOnRow } from './tables.ts';
 
-type Row = typeof tryOns.$inferSelect;
+export const storedPieces = ({ db }: Context, tryOnIds: string[]) =>
+  db.select().from(tryOnPieces).where(inArray(tryOnPieces.tryOnId, tryOnIds)).orderBy(tryOnPieces.position);
 
-async function piecesIn(ctx: Context, rows: Row[]) {
-  const pieces = await ctx.db
-    .select()
-    .from(tryOnPieces)
-    .where(
-      inArray(
-        tryOnPieces.tryOnId,
-        rows.map(({ id }) => id),
-      ),
-    )
-    .orderBy(tryOnPieces.position);
+async function piecesIn(ctx: Context, rows: TryOnRow[]) {
+  const pieces = await storedPieces(
+    ctx,
+    rows.map(({ id }) => id),
+  );
   // A piece from a new photo may have been added to the closet since.
   const added = await itemIdsByImage(
     ctx,
@@ -28,7 +23,7 @@ async function piecesIn(ctx: Context, rows: Row[]) {
   return pieces.map((piece) => ({ ...piece, itemId: piece.itemId ?? added.get(piece.imageUrl) ?? null }));
 }
 
-async function toTryOns(ctx: Context, rows: Row[]): Promise<TryOn[]> {
+async function toTryOns(ctx: Context, rows: TryOnRow[]): Promise<TryOn[]> {
   if (!rows.length) return [];
   const results = await describePictures(
     ctx,
@@ -50,10 +45,15 @@ async function toTryOns(ctx: Context, rows: Row[]): Promise<TryOn[]> {
 
 export const isOwn = (ownerId: string, id: string) => and(eq(tryOns.id, id), eq(tryOns.ownerId, ownerId));
 
-export async function getTryOn(ctx: Context, ownerId: string, id: string): Promise<TryOn> {
-  const [tryOn] = await toTryOns(ctx, await ctx.db.select().from(tryOns).where(isOwn(ownerId, id)));
-  return found(tryOn);
+export async function ownRow({ db }: Context, ownerId: string, id: string): Promise<TryOnRow> {
+  const [row] = await db.select().from(tryOns).where(isOwn(ownerId, id));
+  return found(row);
 }
+
+export const toTryOn = async (ctx: Context, row: TryOnRow): Promise<TryOn> => (await toTryOns(ctx, [row]))[0];
+
+export const getTryOn = async (ctx: Context, ownerId: string, id: string): Promise<TryOn> =>
+  toTryOn(ctx, await ownRow(ctx, ownerId, id));
 
 export async function finishedTryOn(
   ctx: Context,
