@@ -104,9 +104,9 @@ describe('the body model', () => {
   test('keeps the face and the hands in front, and real skin as it is', () => {
     const { nose, chin } = body.head;
     for (const heading of [point(1, 0), point(-1, 0), point(0, 1), point(0, -1)]) {
-      expect(bytesAt(body.foreground.head, move(nose, heading, 0.8 * distance(nose, chin)))).toEqual([255]);
+      expect(bytesAt(body.foreground.head, move(nose, heading, 0.8 * distance(nose, chin)))[3]).toBe(255);
     }
-    expect(bytesAt(body.foreground.hands[1], point(507, 520))).toEqual([255]);
+    expect(bytesAt(body.foreground.hands[1], point(507, 520))[3]).toBe(255);
     const forearm = body.arms[0].sections[30].centre;
     expect(bytesAt(body.bare.arms[0], forearm)).toEqual([...bytesAt(photoOf(body), forearm), 255]);
   });
@@ -133,9 +133,9 @@ test.each(['light', 'dark'])('covered limbs are drawn whole, in the tone of %s s
 test('a head scarf stays on, with its drape', async () => {
   const { foreground } = await prepare({ headScarf: '#7a3b5e', top: { color: '#3355aa', sleeves: 'long' } });
   for (const at of [point(375, 60), point(330, 150), point(375, 205), point(375, 260)]) {
-    expect(bytesAt(foreground.head, at)).toEqual([255]);
+    expect(bytesAt(foreground.head, at)[3]).toBe(255);
   }
-  expect(bytesAt(foreground.head, point(375, 320))).toEqual([0]);
+  expect(bytesAt(foreground.head, point(375, 320))[3]).toBe(0);
 });
 
 describe.runIf(process.env.EVAL_PHOTOS)('on real photos', () => {

@@ -1,9 +1,11 @@
-import { NO_STAGES, type Pixels } from '../image/index.ts';
+import { NO_STAGES, withLabels, without, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { checkedFigure } from './figure.ts';
 import { findFolds } from './folds.ts';
+import { CLOTHES } from './labels.ts';
 import { measureLight } from './light.ts';
 import { barePicture } from './pictures.ts';
+import { sortBags } from './scene/bags.ts';
 import { cutForeground } from './scene/foreground.ts';
 import { headMask } from './scene/head.ts';
 import { splitOutfit } from './scene/outfit.ts';
@@ -13,13 +15,13 @@ import { measureComplexion } from './skin/complexion.ts';
 import { bareArms, bareLegs } from './skin/limbs.ts';
 import { loadSkinMaps } from './skin/maps.ts';
 import { bareTrunk } from './skin/trunk.ts';
-import type { Body, Figure } from './types.ts';
-import { boundsAround, labelsOf, viewOf } from './view.ts';
+import { Label, type Body, type Figure } from './types.ts';
+import { boundsAround, labelsOf, opaqueIn, viewOf } from './view.ts';
 
 export { findFigure } from './figure.ts';
 
 /** In body units: the background around the person that the plate is painted from. */
-const SURROUNDINGS = 0.18;
+const SURROUNDINGS = 0.32;
 
 /** Everything about the person that a try-on needs. Rejects with a `Refusal` when the photo will not do. */
 export async function analyseBody(
@@ -36,7 +38,10 @@ export async function analyseBody(
 async function undress(photo: Pixels, figure: Figure): Promise<Body> {
   const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SURROUNDINGS * figure.unit));
   const head = headMask(view, figure);
-  const scraps = findScraps(view);
+  const bags = sortBags(view, figure);
+  const foreground = cutForeground(photo, figure, view, head, bags);
+  const shed = without(withLabels(view.labels, ...CLOTHES, Label.bag), bags.kept);
+  const scraps = findScraps(view, shed);
   const light = measureLight(photo, figure);
   const skin = {
     photo,
@@ -51,9 +56,9 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     pixels: photo.data,
     light,
     folds: await findFolds(view),
-    plate: paintPlate(view, scraps),
+    plate: paintPlate(view, figure, scraps),
     bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLegs(skin) },
-    outfit: splitOutfit(view, figure, head, scraps),
-    foreground: cutForeground(photo, figure, view, head),
+    outfit: splitOutfit(view, figure, opaqueIn(view, foreground.head), shed, scraps),
+    foreground,
   };
 }

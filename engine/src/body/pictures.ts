@@ -1,7 +1,7 @@
 import { lerp, move } from '../geometry/index.ts';
 import type { Pixels, StagePicture } from '../image/index.ts';
 import { outlineOf } from './measure/limb.ts';
-import { Label, type Body, type Figure, type Patch } from './types.ts';
+import { Label, type Body, type ColorPatch, type Figure } from './types.ts';
 
 /** In the order of `Label`. */
 const LABEL_COLORS = [
@@ -34,15 +34,13 @@ export function figurePicture(photo: Pixels, { torso, arms, legs, shoulders, hea
 /** The plate and the drawn skin, with the old clothes left on the trunk and the hips. */
 export function barePicture({ width, height, pixels, plate, bare, outfit, foreground }: Body): StagePicture {
   const data = pixels.slice();
-  const lay = (patch: Patch) => {
-    const channels = patch.data.length / (patch.width * patch.height);
+  const lay = (patch: ColorPatch) => {
     for (let index = 0; index < patch.width * patch.height; index++) {
       const target =
         3 * ((patch.top + Math.floor(index / patch.width)) * width + patch.left + (index % patch.width));
-      const alpha = patch.data[channels * (index + 1) - 1] / 255;
+      const alpha = patch.data[4 * index + 3] / 255;
       for (let channel = 0; channel < 3; channel++) {
-        const color = channels === 4 ? patch.data[4 * index + channel] : pixels[target + channel];
-        data[target + channel] = lerp(data[target + channel], color, alpha);
+        data[target + channel] = lerp(data[target + channel], patch.data[4 * index + channel], alpha);
       }
     }
   };

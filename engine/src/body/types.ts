@@ -149,15 +149,15 @@ export type BareSkin = {
   legs: Pair<ColorPatch>;
 };
 
-/** Parts of the photo that stay in front of new clothes. */
+/** Parts of the photo that stay in front of new clothes. Their soft edges are rid of the old clothes' colours. */
 export type Foreground = {
   /** Face, hair, beard and headwear. */
-  head: MaskPatch;
-  hands: Pair<MaskPatch>;
-  bag: MaskPatch;
+  head: ColorPatch;
+  hands: Pair<ColorPatch>;
+  bag: ColorPatch;
   /** Drawn for a bag that hangs from the shoulder; it goes under the bag and the hair. */
   strap: ColorPatch;
-  shoes: MaskPatch;
+  shoes: ColorPatch;
 };
 
 /** The clothes worn now, for a try-on that replaces only some of them. */

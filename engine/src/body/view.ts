@@ -1,9 +1,12 @@
-import { boxAround, padBox, point, type Box, type Point } from '../geometry/index.ts';
+import { boxAround, linspace, move, padBox, point, type Box, type Point } from '../geometry/index.ts';
 import {
   boundsOf,
   crop,
   fillPolygon,
   interleave,
+  maskOf,
+  newMask,
+  paste,
   type Grid,
   type Mask,
   type Pixels,
@@ -61,6 +64,14 @@ export const shapeIn = (view: View, outline: Point[]): Mask =>
     outline.map((at) => inView(view, at)),
   );
 
+export const discIn = (view: View, centre: Point, radius: number): Mask =>
+  shapeIn(
+    view,
+    linspace(0, 2 * Math.PI, 24).map((angle) =>
+      move(centre, point(Math.cos(angle), Math.sin(angle)), radius),
+    ),
+  );
+
 export function maskPatch({ box }: View, coverage: Grid): MaskPatch {
   const bounds = boundsAround(coverage, 0);
   const { data } = interleave([crop(coverage, bounds)]);
@@ -83,6 +94,12 @@ export function colorPatch(view: View, picture: Pixels, coverage: Grid): ColorPa
     data[4 * index + 3] = alpha[index];
   }
   return { ...place, data };
+}
+
+/** Where a patch that lies within the view covers all. */
+export function opaqueIn({ box }: View, patch: ColorPatch): Mask {
+  const opaque = maskOf(patch, (index) => patch.data[4 * index + 3] === 255);
+  return paste(newMask(box), opaque, { ...patch, left: patch.left - box.left, top: patch.top - box.top });
 }
 
 /** Runs `draw` on the surroundings of `mask` alone, which is mostly empty. */

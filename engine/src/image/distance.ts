@@ -58,3 +58,6 @@ export const shrink = (mask: Mask, radius: number): Mask =>
 
 /** Drops specks and threads. */
 export const opening = (mask: Mask, radius: number): Mask => grow(shrink(mask, radius), radius);
+
+/** Fills cracks and notches. */
+export const closing = (mask: Mask, radius: number): Mask => shrink(grow(mask, radius), radius);

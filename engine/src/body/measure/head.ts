@@ -40,10 +40,13 @@ export function measureHead(labels: Mask, { eyes, ears, mouth, nose, unit }: Ske
   ).length;
   const noseOffset = dot(subtract(nose, betweenEars), across);
   const halfEars = distance(...ears) / 2;
+  // A collar that the chin sinks into is no part of the face.
+  const toCollar = reach(labels, [Label.skin, Label.accessory, ...HEADWEAR], lips, down, unit).length;
+  const toChin = within(0.72 * distance(betweenEyes, lips), MOUTH_TO_CHIN);
   return {
     centre,
     crown: move(centre, down, -within(toCrown, EYES_TO_CROWN)),
-    chin: move(lips, down, within(0.72 * distance(betweenEyes, lips), MOUTH_TO_CHIN)),
+    chin: move(lips, down, clamp(toCollar, 0.7 * toChin, toChin)),
     nose: plain(nose),
     eyes: [plain(eyes[0]), plain(eyes[1])],
     ears: [plain(ears[0]), plain(ears[1])],

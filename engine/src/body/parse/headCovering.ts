@@ -43,21 +43,32 @@ export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton
   const onHead = pointsNear(labels, CLOTH, centre, HEAD_RADIUS * unit).filter(
     (at) => depthOf(at) < 0 && !onArm(at),
   );
-  const coveredSides = ({ aside, below }: typeof JAW) =>
+  const probeAt = ({ aside, below }: typeof JAW, sign: number) =>
+    move(move(centre, down, below * unit), perpendicular(down), sign * aside * unit);
+  const coveredSides = (place: typeof JAW) =>
     SIDE_SIGN.filter((sign) => {
-      const probe = move(move(centre, down, below * unit), perpendicular(down), sign * aside * unit);
-      const count = (wanted: number[]) => pointsNear(labels, wanted, probe, PROBE_RADIUS * unit).length;
+      const count = (wanted: number[]) =>
+        pointsNear(labels, wanted, probeAt(place, sign), PROBE_RADIUS * unit).length;
       return count(CLOTH) > 2 * count([Label.hair]) + 0.2 * count([Label.skin, Label.background]);
     }).length;
   // A loosely worn scarf shows hair at one temple.
-  const framesFace = coveredSides(JAW) === 2 && coveredSides(TEMPLE) >= 1;
+  const gapToScarf = paletteGap(
+    photo,
+    onHead.filter((at) => depthOf(at) < TEMPLE.below),
+  );
+  const isScarf = (at: Point) => gapToScarf(colorAt(photo, at)) < SAME_CLOTH;
+  // A hat above a high collar frames the face too, but in two kinds of cloth.
+  const byJaw = SIDE_SIGN.flatMap((sign) =>
+    pointsNear(labels, CLOTH, probeAt(JAW, sign), PROBE_RADIUS * unit),
+  );
+  const framesFace =
+    coveredSides(JAW) === 2 && coveredSides(TEMPLE) >= 1 && byJaw.filter(isScarf).length > 0.3 * byJaw.length;
   for (const at of onHead) if (labels.data[at.y * labels.width + at.x] !== Label.accessory) markHat(at);
   if (!framesFace) return;
 
-  const gapToScarf = paletteGap(photo, onHead);
   const throat = move(centre, down, 0.2 * unit);
   const drape = pointsNear(labels, CLOTH, throat, DRAPE.farthest * unit).filter(
-    (at) => depthOf(at) < 0.18 || gapToScarf(colorAt(photo, at)) < SAME_CLOTH,
+    (at) => depthOf(at) < 0.18 || isScarf(at),
   );
   [...drape, ...pointsNear(labels, CLOTH, throat, DRAPE.sure * unit)].forEach(markHat);
 }

@@ -5,6 +5,7 @@ import type { Pose } from '../pose/landmarks.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { markBeard } from './beard.ts';
 import { classChances, type Chances } from './chances.ts';
+import { cleanSkin } from './cleanSkin.ts';
 import { settleGarments } from './garments.ts';
 import { markHeadCovering } from './headCovering.ts';
 import { sharpenLabels } from './sharpen.ts';
@@ -36,6 +37,7 @@ export async function parsePerson(
   paste(labels, tidyLabels(sharpenLabels(chances, picture, skeleton.unit), box, skeleton), box);
   markHeadCovering(photo, labels, skeleton);
   markBeard(photo, labels, skeleton);
+  cleanSkin(photo, labels, skeleton);
   splitSkin(labels, skeleton);
   settleGarments(labels, skeleton);
   return labels;

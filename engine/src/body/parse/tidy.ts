@@ -23,7 +23,8 @@ export function tidyLabels(labels: Mask, box: Box, skeleton: Skeleton): Mask {
   for (const region of detached)
     if (region.area < DETACHED_SHARE * person.area) relabel(labels, region, Label.background);
   for (const region of regionsOf(labels)) {
-    if (isStray(region, box, skeleton)) relabel(labels, region, surrounding(labels, region));
+    if (isStray(region, box, skeleton))
+      relabel(labels, region, surrounding(labels, region) ?? Label.background);
   }
   return labels;
 }
@@ -40,7 +41,8 @@ function isStray({ label, area, runs }: Region, box: Box, { ankles, hips, eyes, 
   return size < (label === Label.bag ? SMALLEST.bag : SMALLEST.other);
 }
 
-function surrounding({ width, data }: Mask, { label, runs }: Region): number {
+/** The commonest label next to a region, of those `among`; null when none of them touches it. */
+export function surrounding({ width, data }: Mask, { label, runs }: Region, among?: number[]): number | null {
   const votes = new Uint32Array(LABEL_COUNT);
   for (const { start, end } of runs) {
     for (let index = start; index < end; index++) {
@@ -50,7 +52,8 @@ function surrounding({ width, data }: Mask, { label, runs }: Region): number {
   votes[label] = 0;
   // A scrap of cloth that became background would be left in the picture.
   votes[Label.background] = Math.min(1, votes[Label.background]);
-  return argMax(votes);
+  const counted = among ? votes.map((count, other) => (among.includes(other) ? count : 0)) : votes;
+  return counted.some(Boolean) ? argMax(counted) : null;
 }
 
 /** A majority vote among each edge pixel's neighbours. */

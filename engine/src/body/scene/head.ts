@@ -17,7 +17,7 @@ const NEAR_FACE: number[] = [Label.skin, Label.accessory];
 /** As a share of the way from nose to chin: this much of the face is kept whatever its labels say. */
 const FACE_CORE = 0.8;
 /** In pixels: room for the cut-out's edge to fade in. */
-const SOFT_EDGE = 2;
+const SOFT_EDGE = 1;
 /** In half-widths of the head. */
 const HEAD_REACH = 2.6;
 

@@ -3,6 +3,7 @@ import {
   area,
   crop,
   distanceTo,
+  grow,
   intersect,
   keepComponents,
   newMask,
@@ -12,7 +13,7 @@ import {
   type Mask,
 } from '../../image/index.ts';
 import { feather, soften } from '../edges.ts';
-import { ARMS, CLOTHES, LEGS } from '../labels.ts';
+import { ARMS, HEADWEAR, LEGS } from '../labels.ts';
 import { Label, type Figure, type MaskPatch, type Outfit } from '../types.ts';
 import {
   boundsAround,
@@ -24,6 +25,7 @@ import {
   nearMask,
   type View,
 } from '../view.ts';
+import { HAIR_EDGE } from './hair.ts';
 import { innerTop, wholeBottoms } from './kept.ts';
 import { HALO } from './plate.ts';
 import { SCRAP_REACH } from './scraps.ts';
@@ -34,14 +36,18 @@ const SLEEVE_EASE = 0.04;
 const WIDEST_FLARE = 0.22;
 const HIGHEST_BELT = 0.12;
 
-export function splitOutfit(view: View, figure: Figure, head: Mask, scraps: Mask): Outfit {
+export function splitOutfit(view: View, figure: Figure, head: Mask, shed: Mask, scraps: Mask): Outfit {
   const { labels } = view;
-  const { upper, lower } = splitAtWaist(view, figure, head);
+  const { upper, lower } = splitAtWaist(view, figure, head, shed);
   const [upperScraps, lowerScraps] = shareOut(view, scraps, upper, lower);
+  const seenThrough = intersect(
+    without(withLabels(labels, ...HEADWEAR), head),
+    grow(upper, HAIR_EDGE.inwards * view.unit),
+  );
   return {
     upperArea: replacedArea(
       view,
-      union(upper, upperScraps),
+      union(upper, upperScraps, seenThrough),
       without(withLabels(labels, Label.skin, ...ARMS), head),
       head,
     ),
@@ -66,7 +72,7 @@ function hangingSleeves(view: View, { torso, unit }: Figure): Mask {
 }
 
 /** A dress counts as a top down to the waist, sleeves included, and as a skirt from there. */
-function splitAtWaist(view: View, figure: Figure, head: Mask): { upper: Mask; lower: Mask } {
+function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): { upper: Mask; lower: Mask } {
   const { labels, unit } = view;
   const [waistLevel, hipLevel] = [WAISTBAND, HIPS].map((row) => inView(view, figure.torso[row].centre).y);
   const sleeves = tubes(view, figure.arms, SLEEVE_EASE * unit);
@@ -87,8 +93,8 @@ function splitAtWaist(view: View, figure: Figure, head: Mask): { upper: Mask; lo
     intersect(without(trinkets, sleeves), onTrunk),
     waistLevel - (area(skirtOfDress) ? 0 : HIGHEST_BELT * unit),
   );
-  const lower = union(bottoms, belts);
-  return { lower, upper: without(union(withLabels(labels, ...CLOTHES), trinkets), lower, head) };
+  const lower = intersect(union(bottoms, belts), union(shed, trinkets));
+  return { lower, upper: without(union(shed, trinkets), lower, head) };
 }
 
 /** Each scrap goes with the half of the outfit that has more pixels around it. */

@@ -1,14 +1,5 @@
 import { lerp } from '../../geometry/index.ts';
-import {
-  distanceTo,
-  keepComponents,
-  newMask,
-  threshold,
-  withLabels,
-  without,
-  type Mask,
-} from '../../image/index.ts';
-import { CLOTHES } from '../labels.ts';
+import { distanceTo, keepComponents, newMask, threshold, without, type Mask } from '../../image/index.ts';
 import { Label } from '../types.ts';
 import type { View } from '../view.ts';
 import { mixtureAt, smoothColors } from './colorField.ts';
@@ -23,9 +14,8 @@ const LIKENESS = { near: 0.3, far: 0.7 };
 const STRAY = 0.35;
 
 /** Fringes, straps and corners of the clothes that the parser left to the background, found by their colour. */
-export function findScraps({ picture, labels, unit }: View): Mask {
+export function findScraps({ picture, labels, unit }: View, clothes: Mask): Mask {
   const reach = SCRAP_REACH * unit;
-  const clothes = withLabels(labels, ...CLOTHES);
   const toClothes = distanceTo(clothes);
   const clothColor = smoothColors(picture, clothes, SMOOTH_CELL * unit);
   const sceneColor = smoothColors(

@@ -1,7 +1,7 @@
-import type { Body, ColorPatch, MaskPatch } from '../../body/types.ts';
+import type { Body, ColorPatch } from '../../body/types.ts';
 import { smoothstep, type Box } from '../../geometry/index.ts';
 import { boundsOf, crop, planeOf, type Pixels, type Plane } from '../../image/index.ts';
-import { allOf, alphaOf, under, type Stencil } from './patch.ts';
+import { allOf, alphaOf, under, withPhotoPixels, type Stencil } from './patch.ts';
 import { shadowOf } from './shadow.ts';
 
 export type LayerOptions = {
@@ -56,9 +56,9 @@ export class Canvas {
     this.blend(box, shares, { ...box, data: new Uint8Array(shares.data.length * 4) }, 4, 255);
   }
 
-  /** Brings the photo's own pixels to the front. */
-  restore(mask: MaskPatch, options: LayerOptions = {}): void {
-    this.restoreIn(mask, under(mask), options);
+  /** Brings a cut-out of the photo to the front. Where it is opaque, the pixels are exactly the photo's. */
+  restore(cutOut: ColorPatch, options: LayerOptions = {}): void {
+    this.paint(withPhotoPixels(this.body, cutOut), options);
   }
 
   restoreIn(box: Box, stencil: Stencil, options: LayerOptions = {}): void {

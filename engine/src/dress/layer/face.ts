@@ -9,7 +9,7 @@ import { allOf, inside, labelled, widened } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 
 /** In distances from nose to chin: the disc that is the photo's own, and where its edge has faded out. */
-const FACE = { exact: 0.88, faded: 0.98 };
+const FACE = { exact: 0.81, faded: 0.86 };
 
 /** The parser may take a beard or a shadow for clothes, so the face is put back whatever its labels say. */
 export function restoreFace(canvas: Canvas, body: Body): void {

@@ -40,7 +40,11 @@ export function layerOutfit(
   paintAll(accessories.bag);
   for (const arm of body.arms) layerHand(canvas, body, arm, dressed?.sleeves[arm.side] ?? []);
   canvas.restore(body.foreground.bag, { shadow: SHADOW.strap, shadowOnly: under(scene) });
-  canvas.restore(body.foreground.head, { shadow: SHADOW.hair, shadowOnly: dressed?.clothes ?? under(scene) });
+  canvas.restore(body.foreground.head, {
+    only: (top ?? outer) ? undefined : under(scene),
+    shadow: SHADOW.hair,
+    shadowOnly: dressed?.clothes ?? under(scene),
+  });
   for (const hat of accessories.hat ?? []) layerHat(canvas, body, hat);
   restoreFace(canvas, body);
   paintAll(accessories.glasses);

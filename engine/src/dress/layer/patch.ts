@@ -1,4 +1,4 @@
-import type { ColorPatch, Figure, MaskPatch, Patch } from '../../body/types.ts';
+import type { Body, ColorPatch, Figure, MaskPatch, Patch } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import { point, type Box, type Point } from '../../geometry/index.ts';
 import { blur, crop, newPlane, resize, toPlane, withLabels, type Plane } from '../../image/index.ts';
@@ -28,6 +28,22 @@ export function alphaOf(patch: ColorPatch | MaskPatch, box: Box = patch): Plane 
 }
 
 const channelsOf = ({ width, height, data }: Patch): number => (data.length === width * height ? 1 : 4);
+
+/** Storage blurs a patch's colours a little, so its opaque pixels are read from the photo again. */
+export function withPhotoPixels({ pixels, width }: Body, patch: ColorPatch): ColorPatch {
+  const data = patch.data.slice();
+  for (let y = 0, byte = 0; y < patch.height; y++) {
+    for (
+      let x = 0, from = 3 * ((patch.top + y) * width + patch.left);
+      x < patch.width;
+      x++, byte += 4, from += 3
+    ) {
+      if (data[byte + 3] < 255) continue;
+      for (let channel = 0; channel < 3; channel++) data[byte + channel] = pixels[from + channel];
+    }
+  }
+  return { ...patch, data };
+}
 
 export const inside =
   (outline: readonly Point[]): Stencil =>

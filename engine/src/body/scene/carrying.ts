@@ -1,0 +1,77 @@
+import { argMin, direction, distance, move, nearestOnLine, type Point } from '../../geometry/index.ts';
+import { ARMS } from '../labels.ts';
+import { endOf } from '../measure/limb.ts';
+import { pointsNear } from '../measure/nearby.ts';
+import { Label, ROWS_PER_TORSO, SECTIONS_PER_BONE, type Arm, type Figure } from '../types.ts';
+import { labelsOf } from '../view.ts';
+
+/** Points of a bag, with and without its handles, from the top down. */
+export type Outline = { whole: Point[]; body: Point[] };
+/** What hangs a bag from a shoulder, or by its handles from a hand or forearm. */
+export type Strap = Outline & { anchor: Point; isHandle: boolean };
+
+/** In body units, and square body units. */
+const PALM = 0.1;
+const GRIP = 0.17;
+const ABOVE_WRIST = 0.22;
+const HANDLES = { longest: 0.5, aside: 0.22 };
+const FORESHORTENED = 0.36;
+const FARTHEST_FROM_SHOULDER = 0.4;
+const BELOW_HIPS = 0.15;
+const SMALLEST_HAND = 0.003;
+/** The downward part of its direction. */
+const RAISED_FOREARM = 0.75;
+
+const elbowOf = ({ sections }: Arm): Point => sections[SECTIONS_PER_BONE].centre;
+
+export const palmOf = (arm: Arm, unit: number): Point =>
+  move(endOf(arm).centre, direction(elbowOf(arm), endOf(arm).centre), PALM * unit);
+
+const touches = (points: Point[], at: Point, reach: number) =>
+  points.some((other) => distance(at, other) < reach);
+
+/** Without such a bag, the arm would end in a stump. */
+export const hidesHand = (figure: Figure, { body }: Outline): boolean =>
+  figure.arms.some((arm) => {
+    const { unit } = figure;
+    const palm = palmOf(arm, unit);
+    const hand = pointsNear(labelsOf(figure), [...ARMS, Label.accessory], palm, GRIP * unit);
+    return arm.handVisible && hand.length < SMALLEST_HAND * unit ** 2 && touches(body, palm, PALM * unit);
+  });
+
+export const isInHand = ({ arms, unit }: Figure, { whole, body }: Outline): boolean =>
+  arms.some(
+    (arm) =>
+      arm.handVisible &&
+      touches(whole, palmOf(arm, unit), GRIP * unit) &&
+      body[0].y > endOf(arm).centre.y - ABOVE_WRIST * unit,
+  );
+
+/** Null when there is nothing above the bag to hang it from. */
+export function strapFor({ arms, shoulders, torso, unit }: Figure, outline: Outline): Strap | null {
+  const [top] = outline.whole;
+  const hook = arms
+    .flatMap((arm) => hookOn(arm, top, unit) ?? [])
+    .find(
+      (at) =>
+        at.y < outline.body[0].y &&
+        distance(at, top) < HANDLES.longest * unit &&
+        Math.abs(at.x - top.x) < HANDLES.aside * unit,
+    );
+  if (hook) return { ...outline, anchor: hook, isHandle: true };
+  const asides = shoulders.map(({ middle }) => Math.abs(middle.x - top.x));
+  const anchor = shoulders[argMin(asides)].middle;
+  const hangs = top.y > anchor.y - PALM * unit && top.y < torso[ROWS_PER_TORSO].centre.y + BELOW_HIPS * unit;
+  return hangs && Math.min(...asides) < FARTHEST_FROM_SHOULDER * unit
+    ? { ...outline, anchor, isHandle: false }
+    : null;
+}
+
+/** A raised forearm carries a bag anywhere along it, and a lowered arm in its hand. */
+function hookOn(arm: Arm, top: Point, unit: number): Point | null {
+  const [elbow, wrist] = [elbowOf(arm), endOf(arm).centre];
+  if (direction(elbow, wrist).y > RAISED_FOREARM && distance(elbow, wrist) > FORESHORTENED * unit)
+    return arm.handVisible ? palmOf(arm, unit) : null;
+  const forearm = arm.sections.slice(SECTIONS_PER_BONE + 3).map(({ centre }) => centre);
+  return forearm[Math.round(nearestOnLine(forearm, top).index)];
+}

@@ -1,0 +1,88 @@
+import type { Size } from '../../../geometry/index.ts';
+import { distanceTo, maskOf, threshold, type Mask, type Pixels } from '../../../image/index.ts';
+
+/** Red, green, blue and roughness, without which a smooth patch would be the best match for any texture. */
+export const CHANNELS = 4;
+/** Patches reach this many cells from their middle. */
+export const RADIUS = 3;
+
+/** Which pixels show the surface, which of those may be copied, and which are to be painted. */
+export type Job = { known: Mask; usable: Mask; wanted: Mask };
+
+/** The picture in cells of `cell` pixels. `sources` marks the middles of the patches that may be copied. */
+export type Level = Size & {
+  cell: number;
+  values: Float32Array;
+  known: Uint8Array;
+  wanted: Uint8Array;
+  usable: Uint8Array;
+  sources: Uint8Array;
+};
+
+const ROUGHNESS_SAY = 1.6;
+
+type Cells = Omit<Level, 'sources'>;
+
+function blank(size: Size, factor: number, cell: number): Cells {
+  const [width, height] = [Math.ceil(size.width / factor), Math.ceil(size.height / factor)];
+  const flags = (value: number) => new Uint8Array(width * height).fill(value);
+  const values = new Float32Array(CHANNELS * width * height);
+  return { width, height, cell, values, known: flags(1), usable: flags(1), wanted: flags(0) };
+}
+
+function withSources(cells: Cells): Level {
+  const barred = maskOf(
+    cells,
+    (index, x, y) => !cells.usable[index] || !x || !y || x === cells.width - 1 || y === cells.height - 1,
+  );
+  return { ...cells, sources: threshold(distanceTo(barred), 1.38 * RADIUS).data };
+}
+
+export function finestLevel({ width, height, data }: Pixels, job: Job, cell: number): Level {
+  const cells = blank({ width, height }, cell, cell);
+  const { values, known, usable, wanted } = cells;
+  const counts = new Uint16Array(known.length);
+  for (let y = 0, index = 0; y < height; y++) {
+    const row = Math.floor(y / cell) * cells.width;
+    for (let x = 0; x < width; x++, index++) {
+      const target = row + ((x / cell) | 0);
+      known[target] &= job.known.data[index];
+      usable[target] &= job.usable.data[index];
+      wanted[target] |= job.wanted.data[index];
+      if (!known[target]) continue;
+      counts[target]++;
+      for (let channel = 0; channel < 3; channel++)
+        values[CHANNELS * target + channel] += data[3 * index + channel];
+      const green = 3 * index + 1;
+      const across = x && job.known.data[index - 1] ? Math.abs(data[green] - data[green - 3]) : 0;
+      const down = y && job.known.data[index - width] ? Math.abs(data[green] - data[green - 3 * width]) : 0;
+      values[CHANNELS * target + 3] += ROUGHNESS_SAY * (across + down);
+    }
+  }
+  return withSources(averaged(cells, counts));
+}
+
+export function coarser(fine: Level): Level {
+  const cells = blank(fine, 2, 2 * fine.cell);
+  const counts = new Uint16Array(cells.known.length);
+  for (let y = 0, index = 0; y < fine.height; y++) {
+    for (let x = 0; x < fine.width; x++, index++) {
+      const target = (y >> 1) * cells.width + (x >> 1);
+      cells.usable[target] &= fine.usable[index];
+      cells.wanted[target] |= fine.wanted[index];
+      if (!fine.known[index]) continue;
+      counts[target]++;
+      for (let channel = 0; channel < CHANNELS; channel++)
+        cells.values[CHANNELS * target + channel] += fine.values[CHANNELS * index + channel];
+    }
+  }
+  return withSources(
+    averaged({ ...cells, known: Uint8Array.from(counts, (count) => Number(count > 1)) }, counts),
+  );
+}
+
+function averaged(cells: Cells, counts: Uint16Array): Cells {
+  const { values } = cells;
+  for (let entry = 0; entry < values.length; entry++) values[entry] /= counts[(entry / CHANNELS) | 0] || 1;
+  return cells;
+}
