@@ -1,5 +1,6 @@
 import {
   argMin,
+  bothSides,
   centroid,
   direction,
   dot,
@@ -10,25 +11,25 @@ import {
   quantile,
   SIDE_SIGN,
   subtract,
+  type Pair,
   type Point,
-  type Side,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
 import { armLabel, ARMS, CLOTHES, labelAt } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
-import { Label, SECTIONS_PER_BONE, type Arm, type TorsoRow } from '../types.ts';
-import { bareCount, bendTowards, endOf, limbProfile, measureLimb } from './limb.ts';
+import { Label, SECTIONS_PER_BONE, type Arm, type Limb, type TorsoRow } from '../types.ts';
+import { bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
   [0, 0.25, 0.6, 0.95, 1.25, 1.6, 1.9, 2],
-  [0.084, 0.088, 0.082, 0.071, 0.075, 0.061, 0.048, 0.049],
+  [0.08, 0.082, 0.074, 0.066, 0.072, 0.057, 0.045, 0.047],
 );
 /** How far the muscles put its middle outside the bone. */
-const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.012, 0.007, -0.002, 0.006, 0]);
-/** Wrists and ankles gain less with the build than the rest of a limb. */
-export const FLESHINESS = limbProfile([0, 0.7, 1.3, 2], [1, 1, 0.8, 0.45]);
+const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.012, 0.005, -0.003, 0.005, 0]);
+/** How fast each section grows with the build: the upper arm most, the wrist least. */
+const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1, 0.6]);
 
 /** In body units, and square body units. */
 const PALM = 0.06;
@@ -39,21 +40,28 @@ const BEHIND_HIP = 0.075;
 const FARTHEST_FROM_HIP = 0.3;
 const CROSSED_WITHIN = 0.24;
 
-export function measureArm(labels: Mask, skeleton: Skeleton, side: Side, build: number): Arm {
+export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pair<Arm> {
   const { shoulders, elbows, wrists, unit } = skeleton;
-  const limb = measureLimb(labels, {
-    side,
-    joints: [shoulders[side], elbows[side], wrists[side]],
-    radii: ARM_RADII.map((radius, index) => radius * unit * build ** FLESHINESS[index]),
-    bulges: ARM_BULGES.map((bulge) => bulge * unit),
-    skin: [armLabel(side), Label.accessory],
-    covering: CLOTHES,
-  });
+  const limbs = measureLimbs(
+    labels,
+    bothSides((side) => ({
+      side,
+      joints: [shoulders[side], elbows[side], wrists[side]],
+      radii: ARM_RADII.map((radius, index) => radius * unit * build ** FLESHINESS[index]),
+      bulges: ARM_BULGES.map((bulge) => bulge * unit),
+      skin: [armLabel(side), Label.accessory],
+      covering: CLOTHES,
+    })),
+  );
+  return bothSides((side) => withHand(labels, limbs[side], unit));
+}
+
+function withHand(labels: Mask, limb: Limb, unit: number): Arm {
   const wrist = endOf(limb).centre;
   const palm = move(wrist, direction(limb.sections[SECTIONS_PER_BONE].centre, wrist), PALM * unit);
   const near = (wanted: number[]) => pointsNear(labels, wanted, palm, HAND_SEARCH * unit);
   const isEnough = (points: Point[]) => points.length > SMALLEST_HAND * unit ** 2;
-  const hand = near([armLabel(side)]);
+  const hand = near([armLabel(limb.side)]);
   // Clasped hands may both have got the other arm's label, and a bag may hide the hand that holds it.
   const handVisible = isEnough(near([...ARMS, Label.accessory])) || labelAt(labels, palm) === Label.bag;
   const arm = { ...limb, handVisible, behind: false, far: false };

@@ -3,10 +3,11 @@ import type { Mask } from '../../image/index.ts';
 import { torsoLength } from '../pose/people.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { ROWS_PER_TORSO, type Figure } from '../types.ts';
-import { hideHand, measureArm } from './arms.ts';
+import { hideHand, measureArms } from './arms.ts';
+import { bulkOf, underCoat } from './coat.ts';
 import { standOnFloor } from './feet.ts';
 import { measureHead } from './head.ts';
-import { measureLeg } from './legs.ts';
+import { measureLegs } from './legs.ts';
 import { measureNeck, measureShoulders } from './shoulders.ts';
 import { buildOf, measureTorso, spanLegs } from './torso.ts';
 
@@ -16,16 +17,16 @@ const MAX_YAW = 1.1;
 const FAR_ARM_YAW = 0.7;
 
 export function measureFigure(labels: Mask, pose: Skeleton): Figure {
-  const skeleton = standOnFloor(labels, pose);
+  const head = measureHead(labels, pose);
+  const bulk = bulkOf(labels, pose);
+  const skeleton = underCoat(standOnFloor(labels, pose), head, bulk);
   const { unit, ankles, heels, toes } = skeleton;
   // The arms bound the trunk, and the trunk tells how stout the arms are.
-  const averageArms = bothSides((side) => measureArm(labels, skeleton, side, 1));
-  const trunk = measureTorso(labels, skeleton, averageArms);
+  const trunk = measureTorso(labels, skeleton, measureArms(labels, skeleton, 1), bulk);
   const build = buildOf(trunk, unit);
-  const legs = bothSides((side) => measureLeg(labels, skeleton, side, trunk[ROWS_PER_TORSO], build));
+  const legs = measureLegs(labels, skeleton, trunk[ROWS_PER_TORSO], build);
   const torso = spanLegs(trunk, legs);
-  const arms = bothSides((side) => measureArm(labels, skeleton, side, build));
-  const head = measureHead(labels, skeleton);
+  const arms = measureArms(labels, skeleton, build);
   const neck = measureNeck(labels, skeleton, head);
   const yaw = yawOf(skeleton);
   const plain = ({ x, y }: Point) => point(x, y);
@@ -36,7 +37,7 @@ export function measureFigure(labels: Mask, pose: Skeleton): Figure {
     unit,
     torso,
     torsoLength: torsoLength(skeleton),
-    shoulders: measureShoulders(labels, skeleton, neck),
+    shoulders: measureShoulders(labels, skeleton, neck, head, bulk),
     neck,
     head,
     arms: bothSides((side) => ({

@@ -1,4 +1,5 @@
 import {
+  bothSides,
   centroid,
   clamp,
   lerp,
@@ -8,6 +9,7 @@ import {
   SIDE_SIGN,
   smoothstep,
   sum,
+  type Pair,
   type Point,
   type Side,
 } from '../../geometry/index.ts';
@@ -15,57 +17,65 @@ import type { Mask } from '../../image/index.ts';
 import { GARMENTS, legLabel, LEGS, reach } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, type Limb, type TorsoRow } from '../types.ts';
-import { FLESHINESS } from './arms.ts';
 import { SMALLEST_SHOE } from './feet.ts';
-import { bareCount, bendTowards, endOf, limbProfile, measureLimb } from './limb.ts';
+import { bareCount, bendTowards, endOf, limbProfile, measureLimbs, type LimbGuess } from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
 /** An average leg's radius, and the half-width of the hips above it, in body units. */
 const LEG_RADII = limbProfile(
   [0, 0.3, 0.6, 0.9, 1.08, 1.32, 1.6, 1.85, 2],
-  [0.176, 0.163, 0.137, 0.107, 0.099, 0.11, 0.085, 0.056, 0.06],
+  [0.17, 0.156, 0.131, 0.104, 0.097, 0.108, 0.084, 0.054, 0.058],
 );
 /** How far the muscles put its middle outside the bone. */
-const LEG_BULGES = limbProfile([0, 0.5, 0.9, 1.3, 1.7, 2], [0, 0, -0.008, 0.014, 0.007, 0]);
-const USUAL_HIP = 0.355;
+const LEG_BULGES = limbProfile([0, 0.5, 0.9, 1.3, 1.7, 2], [0, 0, -0.007, 0.018, 0.012, 0]);
+/** What a turn of the leg adds to that, for each unit by which the toes lie outside the heel: the calf is at the back. */
+const TURNED_BULGES = limbProfile([0, 0.8, 1, 1.35, 1.7, 2], [0, 0.03, 0, -0.085, -0.045, 0]);
+const TURNED_KNEE = 0.17;
+/** How fast each section grows with the build. */
+const FLESHINESS = limbProfile([0, 0.7, 1.3, 2], [1, 1, 0.8, 0.45]);
+const USUAL_HIP = 0.345;
 /** The width of cloth across the knee at which its place becomes a guess. */
-const HIDDEN_KNEE = { from: 0.52, to: 0.7 };
+const HIDDEN_KNEE = { from: 0.45, to: 0.7 };
 const THIGH_SHARE = 0.52;
 const SHOE_SEARCH = 0.16;
 const SHOE_HALF_WIDTH = 0.12;
 const SHOE_OPENING = 0.06;
 const FARTHEST_SHIFT = 0.08;
 
-export function measureLeg(
-  labels: Mask,
-  skeleton: Skeleton,
-  side: Side,
-  hips: TorsoRow,
-  build: number,
-): Limb {
-  const { knees, ankles, unit } = skeleton;
-  const girth = clamp(lerp(hips.halfWidth / (USUAL_HIP * unit), build, 0.5), 0.9, 1.5);
+export function measureLegs(labels: Mask, skeleton: Skeleton, hips: TorsoRow, build: number): Pair<Limb> {
+  const legs = measureLimbs(
+    labels,
+    bothSides((side) => guessLeg(labels, skeleton, side, hips, build)),
+  );
+  return bothSides((side) =>
+    bareCount(legs[side], 1.45, 1.8) ? legs[side] : joinShoe(legs[side], labels, skeleton.unit),
+  );
+}
+
+function guessLeg(labels: Mask, skeleton: Skeleton, side: Side, hips: TorsoRow, build: number): LimbGuess {
+  const { knees, ankles, heels, toes, unit } = skeleton;
+  const turn = toes[side].x - heels[side].x;
+  const girth = clamp(lerp(hips.halfWidth / (USUAL_HIP * unit), build, 0.5), 0.96, 1.5);
   const radii = LEG_RADII.map((radius, index) => radius * unit * girth ** FLESHINESS[index]);
   const root = move(
     hips.centre,
     hips.across,
     SIDE_SIGN[side] * Math.max(hips.halfWidth - radii[0], 0.8 * radii[0]),
   );
-  const leg = measureLimb(labels, {
+  const straight = move(mix(root, ankles[side], THIGH_SHARE), point(1, 0), TURNED_KNEE * turn);
+  return {
     side,
-    joints: [root, likelyKnee(labels, root, knees[side], ankles[side], unit), ankles[side]],
+    joints: [root, likelyKnee(labels, knees[side], straight, unit), ankles[side]],
     radii,
-    bulges: LEG_BULGES.map((bulge) => bulge * unit),
+    bulges: LEG_BULGES.map((bulge, index) => bulge * unit + TURNED_BULGES[index] * SIDE_SIGN[side] * turn),
     skin: [legLabel(side)],
     covering: [Label.legwear, Label.shoes, ...LEGS],
-  });
-  return bareCount(leg, 1.45, 1.8) ? leg : joinShoe(leg, labels, unit);
+  };
 }
 
 /** Under a skirt or wide trousers the pose network only guesses, and people mostly stand with straight legs. */
-function likelyKnee(labels: Mask, hip: Point, knee: Point, ankle: Point, unit: number): Point {
+function likelyKnee(labels: Mask, knee: Point, straight: Point, unit: number): Point {
   const width = sum(SIDE_SIGN.map((sign) => reach(labels, GARMENTS, knee, point(sign, 0), unit).length));
-  const straight = mix(hip, ankle, THIGH_SHARE);
   return mix(knee, straight, 0.7 * smoothstep(HIDDEN_KNEE.from * unit, HIDDEN_KNEE.to * unit, width));
 }
 

@@ -1,6 +1,7 @@
 import {
   arcLengths,
   blurSeries,
+  bothSides,
   lerp,
   clamp,
   interpolate,
@@ -15,6 +16,7 @@ import {
   smoothSeries,
   smoothstep,
   tangents,
+  type Pair,
   type Point,
   type Side,
 } from '../../geometry/index.ts';
@@ -46,18 +48,36 @@ export type LimbGuess = {
 /** Distances from the bone to the outer and the inner edge; null where that edge does not show. */
 type Edges = { outer: number | null; inner: number | null };
 type Sighting = { worn: Edges; bare: { radius: number; offset: number } | null };
+type Survey = { bone: Point[]; outwards: Point[]; sightings: Sighting[] };
 
 /** All as multiples of the expected radius. */
 const FARTHEST_EDGE = 2.3;
 const BARE_RANGE = [0.62, 1.7];
-const LOOSEST_FIT = 1.5;
+const LOOSEST_FIT = 1.9;
 /** Cloth that fits is this much wider than the limb inside it. */
 const CLOTH_EASE = 1.08;
 /** Nearer the trunk than this, a limb has no outline of its own. */
 const FIRST_FREE = 0.25;
+/** Past this, hands and feet widen the outline. */
+const LAST_TELLING = 1.7;
+/** With this many bare sections, they have half the say in the girth of the covered ones. */
+const GIRTH_DOUBT = 8;
 const JOINT_ROUNDING = 1.6;
 
-export function measureLimb(labels: Mask, guess: LimbGuess): Limb {
+/** A covered limb takes after the bare parts of the pair. */
+export function measureLimbs(labels: Mask, guesses: Pair<LimbGuess>): Pair<Limb> {
+  const surveys = bothSides((side) => survey(labels, guesses[side]));
+  const ratios = surveys.flatMap(({ sightings }, side) =>
+    sightings.flatMap(({ bare }, index) =>
+      bare && ALONG_LIMB[index] < LAST_TELLING ? [bare.radius / guesses[side].radii[index]] : [],
+    ),
+  );
+  const trust = ratios.length / (ratios.length + GIRTH_DOUBT);
+  const girth = trust ? lerp(1, clamp(median(ratios), 0.88, 1.5), trust) : 1;
+  return bothSides((side) => fitLimb(guesses[side], surveys[side], girth));
+}
+
+function survey(labels: Mask, guess: LimbGuess): Survey {
   const bone = smoothLine(
     ALONG_LIMB.map((along) => pointAt(guess.joints, along)),
     JOINT_ROUNDING,
@@ -67,7 +87,11 @@ export function measureLimb(labels: Mask, guess: LimbGuess): Limb {
   sightings.forEach((sighting, index) => {
     if (!sightings[index - 1]?.bare && !sightings[index + 1]?.bare) sighting.bare = null;
   });
-  const radii = estimateRadii(sightings, guess.radii);
+  return { bone, outwards, sightings };
+}
+
+function fitLimb(guess: LimbGuess, { bone, outwards, sightings }: Survey, girth: number): Limb {
+  const radii = estimateRadii(sightings, guess.radii, girth);
   const readings = sightings.map((sighting, index) =>
     offsetReading(sighting, radii[index], guess.bulges[index]),
   );
@@ -117,10 +141,7 @@ function sight(labels: Mask, guess: LimbGuess, at: Point, outward: Point, index:
 }
 
 /** Bare skin decides. Under clothes the limb follows its own bare parts, and stays inside what is worn. */
-function estimateRadii(sightings: Sighting[], expected: number[]): number[] {
-  const bareRatios = sightings.flatMap(({ bare }, index) => (bare ? [bare.radius / expected[index]] : []));
-  const trust = Math.min(1, bareRatios.length / 10);
-  const girth = trust ? 1 + trust * (clamp(median(bareRatios), 0.85, 1.5) - 1) : 1;
+function estimateRadii(sightings: Sighting[], expected: number[], girth: number): number[] {
   const readings = sightings.map(({ worn, bare }, index): Reading => {
     if (bare) return { value: bare.radius / expected[index], weight: 1 };
     if (worn.outer === null || worn.inner === null) return { value: girth, weight: 0.08 };
@@ -136,9 +157,11 @@ function offsetReading({ worn, bare }: Sighting, radius: number, bulge: number):
   if (worn.inner !== null) {
     // Loose cloth hangs as it likes, and says little about where the limb is.
     const looseness = (worn.outer + worn.inner) / 2 / radius;
-    return { value: (worn.outer - worn.inner) / 2, weight: smoothstep(1.7, 1.2, looseness) };
+    const followed = bulge * smoothstep(1.35, 1.05, looseness);
+    return { value: (worn.outer - worn.inner) / 2 - followed, weight: smoothstep(1.7, 1.2, looseness) ** 2 };
   }
-  return { value: clamp(0, worn.outer - LOOSEST_FIT * radius, worn.outer - radius - 1), weight: 0.4 };
+  const room = worn.outer - bulge;
+  return { value: clamp(0, room - LOOSEST_FIT * radius, room - CLOTH_EASE * radius), weight: 0.4 };
 }
 
 /** Moves the limb's end by `shift`, and its lower half ever less towards the joint. */

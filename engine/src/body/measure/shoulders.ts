@@ -5,6 +5,7 @@ import {
   direction,
   distance,
   dot,
+  lerp,
   midpoint,
   move,
   perpendicular,
@@ -16,7 +17,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { CLOTHES, labelAt, reach, SKIN } from '../labels.ts';
+import { CLOTHES, reach, SKIN } from '../labels.ts';
 import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label, type Head, type Neck, type ShoulderLine } from '../types.ts';
 
@@ -26,10 +27,15 @@ type Range = { least: number; usual: number; most: number };
 const NECK_HALF_WIDTH = { least: 0.088, most: 0.15 };
 const COVERED_NECK = { least: 0.095, most: 0.135 };
 const FARTHEST_NECK_SHIFT = 0.04;
-const JOINT_TO_TIP: Range = { least: 0.05, usual: 0.082, most: 0.125 };
+const JOINT_TO_TIP: Range = { least: 0.05, usual: 0.076, most: 0.115 };
 const TIP_TO_MIDDLE: Range = { least: 0.03, usual: 0.055, most: 0.085 };
 const MIDDLE_TO_NECK = 0.045;
-const COAT_PADDING = 0.015;
+const PADDING = { cloth: 0.005, coat: 0.02 };
+/** The neck meets the shoulder at least this far below the chin, unless the head is bowed or the shoulder raised. */
+const BELOW_CHIN = 0.035;
+const FLATTEST_RISE = 0.022;
+/** How far a coat's outline gives way to the usual one. */
+const COAT_DOUBT = 0.6;
 /** A covered neck's half-width, from the distance between the shoulders and the head's half-width. */
 const NECK_SHARES = { ofShoulders: 0.085, ofHead: 0.4 };
 /** How far the neck follows the head to one side. */
@@ -58,20 +64,26 @@ export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck 
   return { base: move(base, across, offset), up, halfWidth: Math.max(NECK_HALF_WIDTH.least * unit, seen) };
 }
 
-export function measureShoulders(labels: Mask, skeleton: Skeleton, neck: Neck): Pair<ShoulderLine> {
+export function measureShoulders(
+  labels: Mask,
+  skeleton: Skeleton,
+  neck: Neck,
+  head: Head,
+  bulk: number,
+): Pair<ShoulderLine> {
   const { shoulders, unit } = skeleton;
   const { base, up, halfWidth } = neck;
   const across = direction(...shoulders);
   const toOutline = (from: Point, heading: Point): number | null => {
     const { length, stop } = reach(labels, SHOULDER, from, heading, 0.3 * unit);
     if (stop !== Label.background || length === 0) return null;
-    const isPadded = labelAt(labels, move(from, heading, length - 2)) === Label.outer;
-    return length / unit - (isPadded ? COAT_PADDING : 0);
+    return length / unit - lerp(PADDING.cloth, PADDING.coat, bulk);
   };
   const diagonals = bothSides((side) => normalised(add(up, scale(across, 0.8 * SIDE_SIGN[side]))));
   const tipReaches = settle(
     bothSides((side) => toOutline(shoulders[side], diagonals[side])),
     JOINT_TO_TIP,
+    bulk,
   );
   const tips = bothSides((side) => move(shoulders[side], diagonals[side], tipReaches[side] * unit));
   const heights = bothSides((side) => dot(subtract(tips[side], base), up));
@@ -83,11 +95,19 @@ export function measureShoulders(labels: Mask, skeleton: Skeleton, neck: Neck): 
       return outline === null ? null : outline - heights[side] / unit;
     }),
     TIP_TO_MIDDLE,
+    bulk,
   );
   return bothSides((side) => {
-    const middleHeight = heights[side] + rises[side] * unit;
+    const seen = heights[side] + rises[side] * unit;
+    const highest = dot(subtract(head.chin, base), up) - BELOW_CHIN * unit;
+    const excess = clamp(
+      seen + MIDDLE_TO_NECK * unit - highest,
+      0,
+      2 * (MIDDLE_TO_NECK - FLATTEST_RISE) * unit,
+    );
+    const middleHeight = Math.max(seen - excess / 2, heights[side] + FLATTEST_RISE * unit);
     return {
-      neck: move(neckSides[side], up, middleHeight + MIDDLE_TO_NECK * unit),
+      neck: move(neckSides[side], up, middleHeight + MIDDLE_TO_NECK * unit - excess / 2),
       middle: move(halfways[side], up, middleHeight),
       tip: tips[side],
     };
@@ -95,8 +115,9 @@ export function measureShoulders(labels: Mask, skeleton: Skeleton, neck: Neck): 
 }
 
 /** A shoulder under hair or a strap borrows from the other one. */
-function settle(readings: Pair<number | null>, { least, usual, most }: Range): Pair<number> {
-  return bothSides((side) =>
-    clamp(readings[side] ?? ((readings[1 - side] ?? usual) + usual) / 2, least, most),
-  );
+function settle(readings: Pair<number | null>, { least, usual, most }: Range, bulk: number): Pair<number> {
+  return bothSides((side) => {
+    const reading = clamp(readings[side] ?? ((readings[1 - side] ?? usual) + usual) / 2, least, most);
+    return lerp(reading, Math.min(reading, usual), COAT_DOUBT * bulk);
+  });
 }

@@ -33,18 +33,22 @@ const DOWN_TORSO = linspace(0, 3, 3 * ROWS_PER_TORSO + 1);
 const rowAt = (down: number) => Math.round(down * ROWS_PER_TORSO);
 const [ARMPIT, WAIST, HIPS, CROTCH] = [0.3, 0.62, 1, 1.2];
 /** An average trunk's half-width, as a share of the distance between the shoulder joints. */
-const USUAL_SHAPE = { stops: [0, ARMPIT, WAIST, HIPS, CROTCH], widths: [0.46, 0.44, 0.41, 0.5, 0.51] };
+const USUAL_SHAPE = { stops: [0, ARMPIT, WAIST, HIPS, CROTCH], widths: [0.46, 0.44, 0.405, 0.5, 0.51] };
 /** In body units. */
 const USUAL_SHOULDERS = 0.66;
-const USUAL_TRUNK = 0.3;
-/** A coat says little about the body in it, so it may add at most this much. */
-const WIDEST = { inCoat: 1.14, otherwise: 1.6 };
+const USUAL_TRUNK = 0.295;
+/** As a multiple of the usual half-width. */
+const WIDEST = 1.6;
+/** A coat's shape says nothing of the body in it, but one wider than the `usual` tells of a larger build. */
+const COAT = { usual: 1.1, body: 1.04, telling: 0.6, leastKept: 0.2 };
 /** The share of the outline's width that is cloth and air. */
 const CLOTH_EASE = 0.025;
 /** As multiples of the usual half-width. An arm that hangs against the trunk stands in for its outline. */
 const NARROWEST = 0.65;
 const BESIDE_ARM = { least: 0.92, most: 1.25, touchingWithin: 1.5 };
 const ARM_SLACK = 0.05;
+/** A hanging arm touches the ribs and the hips, but clears the waist. */
+const WAIST_GAP = { stops: [ARMPIT, WAIST, HIPS], gaps: [0, 0.1, 0] };
 /** The weight of a reading, by what bounded it. */
 const TRUST = { outline: 1, bareArm: 0.4, sleeve: 0.25, guess: 0.05 };
 const RIBS_OVER_SHOULDERS = 0.46;
@@ -52,16 +56,24 @@ const HIPS_OVER_WAIST = 1.2;
 const TRUNK = [...CLOTHES, ...LEGS, Label.skin, Label.accessory, Label.hair];
 
 /** The trunk down to the hips; `spanLegs` corrects the rows below. */
-export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Arm>): TorsoRow[] {
+export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Arm>, bulk: number): TorsoRow[] {
   const usual = usualTorso(skeleton);
   const readings = bothSides((side) =>
     usual.map((row, index) => {
       const isMeasurable = index >= rowAt(ARMPIT) && index <= rowAt(CROTCH);
-      return isMeasurable ? readSide(labels, row, scale(row.across, SIDE_SIGN[side]), arms[side]) : UNSEEN;
+      const gap = interpolate(DOWN_TORSO[index], WAIST_GAP.stops, WAIST_GAP.gaps);
+      return isMeasurable
+        ? readSide(labels, row, scale(row.across, SIDE_SIGN[side]), arms[side], gap)
+        : UNSEEN;
     }),
   );
   const overall = meanReading(readings.flat(), 1, 1.5);
-  const [left, right] = readings.map((flank) => medianFilter(smoothReadings(flank, 1.3, overall, 0.04), 2));
+  const inCoat = COAT.body + COAT.telling * Math.max(0, overall - COAT.usual);
+  const [left, right] = readings.map((flank) =>
+    medianFilter(smoothReadings(flank, 1.3, overall, 0.04), 2).map((width) =>
+      lerp(width, Math.min(width, inCoat), bulk * (1 - COAT.leastKept)),
+    ),
+  );
   const seen = usual.map(({ halfWidth }, index) => (halfWidth * (left[index] + right[index])) / 2);
   const widths = limitRibs(usual, limitWidths(labels, usual, seen), distance(...skeleton.shoulders));
   return smoothRows(
@@ -102,7 +114,13 @@ function usualTorso(skeleton: Skeleton): TorsoRow[] {
 }
 
 /** The trunk's half-width on one side, as a multiple of the usual one. */
-function readSide(labels: Mask, { centre, halfWidth }: TorsoRow, outward: Point, arm: Arm): Reading {
+function readSide(
+  labels: Mask,
+  { centre, halfWidth }: TorsoRow,
+  outward: Point,
+  arm: Arm,
+  gap: number,
+): Reading {
   const start = 0.5 * halfWidth;
   const walk = reach(labels, TRUNK, move(centre, outward, start), outward, 1.3 * halfWidth);
   const free = (start + walk.length) / halfWidth;
@@ -117,7 +135,7 @@ function readSide(labels: Mask, { centre, halfWidth }: TorsoRow, outward: Point,
     };
   }
   if (toArm < BESIDE_ARM.touchingWithin)
-    return { value: clamp(toArm - ARM_SLACK, BESIDE_ARM.least, BESIDE_ARM.most), weight: TRUST.sleeve };
+    return { value: clamp(toArm - ARM_SLACK - gap, BESIDE_ARM.least, BESIDE_ARM.most), weight: TRUST.sleeve };
   return walk.stop === null ? { value: BESIDE_ARM.most, weight: TRUST.guess } : UNSEEN;
 }
 
@@ -129,15 +147,11 @@ function distanceToArm({ sections }: Arm, from: Point, heading: Point, limit: nu
   return limit;
 }
 
-/** Coats and skirts stand off the body, and their shape must not pass to new clothes. */
+/** Skirts and long tops stand off the body, and their shape must not pass to new clothes. */
 function limitWidths(labels: Mask, usual: TorsoRow[], widths: number[]): number[] {
   const flankIs = ({ centre, across, halfWidth }: TorsoRow, kinds: number[]) =>
     SIDE_SIGN.some((sign) => kinds.includes(labelAt(labels, move(centre, across, 0.7 * sign * halfWidth))));
-  const inCoat =
-    usual.slice(rowAt(ARMPIT), rowAt(WAIST) + 2).filter((row) => flankIs(row, [Label.outer])).length > 4;
-  const limited = widths.map((width, index) =>
-    Math.min(width, usual[index].halfWidth * (inCoat ? WIDEST.inCoat : WIDEST.otherwise)),
-  );
+  const limited = widths.map((width, index) => Math.min(width, usual[index].halfWidth * WIDEST));
   if (!flankIs(usual[rowAt(1.1)], [Label.dress, Label.skirt, Label.outer, Label.top])) return limited;
   const waist = mean(limited.slice(rowAt(0.5), rowAt(0.75)));
   const hips = Math.max(HIPS_OVER_WAIST * waist, 1.03 * usual[rowAt(HIPS)].halfWidth);
@@ -159,7 +173,7 @@ function smoothRows(rows: TorsoRow[]): TorsoRow[] {
 /** How much stouter than average the limbs are likely to be. */
 export function buildOf(torso: TorsoRow[], unit: number): number {
   const trunk = mean(torso.slice(rowAt(0.35), rowAt(0.9)).map(({ halfWidth }) => halfWidth));
-  return clamp(lerp(1, trunk / (USUAL_TRUNK * unit), 0.85), 0.9, 1.45);
+  return clamp(lerp(1, trunk / (USUAL_TRUNK * unit), 0.85), 0.97, 1.45);
 }
 
 /** Below the hips a skirt must clear the legs, whatever was worn before. */
