@@ -14,18 +14,21 @@ import {
   area,
   blur,
   boundsOf,
+  complement,
   components,
   distanceTo,
   fill,
   fillHoles,
   fillPolygon,
   grow,
+  intersect,
   linearOf,
   maskOf,
   pick,
   planeOf,
   shrink,
   srgbOf,
+  threshold,
 } from '../src/image/index.ts';
 
 const SIZE = { width: 120, height: 100 };
@@ -50,6 +53,22 @@ describe('pictures', () => {
       fc.property(fc.nat(119), fc.nat(99), (x, y) => {
         const exact = distance(point(x, y), CENTRE);
         expect(Math.abs(pick(distances, point(x, y)) - exact)).toBeLessThanOrEqual(0.05 * exact);
+      }),
+      seeded,
+    );
+  });
+
+  test('growing and shrinking agree with distances, and parts add up to the whole, on any mask', () => {
+    const size = { width: 13, height: 9 };
+    const masks = fc.array(fc.nat(3), { minLength: 117, maxLength: 117 });
+    fc.assert(
+      fc.property(masks, fc.nat(2), fc.constantFrom(0, 1, 1.5, 2.7, 5, 30), (values, level, radius) => {
+        const mask = maskOf(size, (index) => values[index] > level);
+        expect(grow(mask, radius)).toEqual(complement(threshold(distanceTo(mask), radius)));
+        expect(shrink(mask, radius)).toEqual(threshold(distanceTo(complement(mask)), radius));
+        const parts = components(mask).map(({ pixels }) => maskOf(size, (index) => pixels.includes(index)));
+        expect(sum(parts.map(area))).toBe(sum(mask.data));
+        for (const part of parts) expect(intersect(grow(part, 1), mask)).toEqual(part);
       }),
       seeded,
     );

@@ -6,21 +6,37 @@ import { reduce, resize } from './resize.ts';
 const REDUCED_SIGMA = 1.2;
 const KERNEL_SIGMAS = 2.5;
 
+/** The widest kernel that `blurLine` takes; `REDUCED_SIGMA` keeps every blur within it. */
+const RADIUS = 6;
+
+/** `line` has `RADIUS` spare values at each end. The taps are written out, which is twice as fast as a loop. */
+function blurLine(line: Float32Array, weights: Float64Array, target: Plane, column: number): void {
+  const { width, data } = target;
+  const isWide = weights[4] > 0;
+  for (let at = RADIUS, index = column; at < line.length - RADIUS; at++, index += width) {
+    let total =
+      weights[0] * line[at] +
+      weights[1] * (line[at - 1] + line[at + 1]) +
+      weights[2] * (line[at - 2] + line[at + 2]) +
+      weights[3] * (line[at - 3] + line[at + 3]);
+    if (isWide) {
+      total +=
+        weights[4] * (line[at - 4] + line[at + 4]) +
+        weights[5] * (line[at - 5] + line[at + 5]) +
+        weights[6] * (line[at - 6] + line[at + 6]);
+    }
+    data[index] = total;
+  }
+}
+
 /** Blurs along rows and writes them as columns, so that two calls blur both ways. */
 function blurAndTranspose({ width, height, data }: Grid, weights: Float64Array): Plane {
-  const radius = weights.length - 1;
   const turned = newPlane({ width: height, height: width });
-  const line = new Float32Array(width + 2 * radius);
-  const target = turned.data;
+  const line = new Float32Array(width + 2 * RADIUS);
   for (let y = 0; y < height; y++) {
-    line.set(data.subarray(y * width, (y + 1) * width), radius);
-    line.fill(line[radius], 0, radius).fill(line[radius + width - 1], radius + width);
-    for (let centre = radius, index = y; centre < radius + width; centre++, index += height) {
-      let total = line[centre] * weights[0];
-      for (let tap = 1; tap <= radius; tap++)
-        total += (line[centre - tap] + line[centre + tap]) * weights[tap];
-      target[index] = total;
-    }
+    line.set(data.subarray(y * width, (y + 1) * width), RADIUS);
+    line.fill(line[RADIUS], 0, RADIUS).fill(line[RADIUS + width - 1], RADIUS + width);
+    blurLine(line, weights, turned, y);
   }
   return turned;
 }
@@ -35,8 +51,34 @@ export function blur(grid: Grid, sigma: number): Plane {
     return resize(blur(reduce(grid, factor), rest), grid, 1 / factor);
   }
   const radius = Math.max(1, Math.round(KERNEL_SIGMAS * sigma));
-  const weights = Float64Array.from(gaussianKernel(sigma, radius).slice(radius));
+  const weights = new Float64Array(RADIUS + 1);
+  weights.set(gaussianKernel(sigma, radius).slice(radius));
   return blurAndTranspose(blurAndTranspose(grid, weights), weights);
+}
+
+/** A narrow blur of the pixels at `indexes` alone, such as those along an outline. */
+export function blurAt(
+  { width, height, data }: Grid,
+  indexes: ArrayLike<number>,
+  sigma: number,
+): Float32Array {
+  const radius = Math.round(2 * sigma);
+  const weights = Float64Array.from(gaussianKernel(sigma, radius));
+  const blurred = new Float32Array(indexes.length);
+  for (let place = 0; place < indexes.length; place++) {
+    const y = (indexes[place] / width) | 0;
+    const x = indexes[place] - y * width;
+    let total = 0;
+    for (let down = -radius; down <= radius; down++) {
+      const row = Math.min(height - 1, Math.max(0, y + down)) * width;
+      let along = 0;
+      for (let across = -radius; across <= radius; across++)
+        along += weights[across + radius] * data[row + Math.min(width - 1, Math.max(0, x + across))];
+      total += weights[down + radius] * along;
+    }
+    blurred[place] = total;
+  }
+  return blurred;
 }
 
 export function multiply(a: Grid, b: Grid): Plane {

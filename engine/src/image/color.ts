@@ -3,7 +3,7 @@ import { newPlane, rgbOf, type Plane, type Rgb } from './grid.ts';
 /** Red, green and blue, from 0 to 1. */
 export type Triple = [number, number, number];
 
-const GAMMA = 2.2;
+export const GAMMA = 2.2;
 const TABLE_STEPS = 4096;
 
 /** Linear light for each 8-bit sRGB value. */

@@ -1,6 +1,5 @@
-import { padBox } from '../geometry/index.ts';
-import { crop, newMask, newPlane, paste, type Mask, type Plane } from './grid.ts';
-import { boundsOf, complement, threshold } from './mask.ts';
+import { newMask, newPlane, type Mask, type Plane } from './grid.ts';
+import { fillRuns, runsOf } from './runs.ts';
 
 const FAR = 1e4;
 // Borgefors' 3x3 chamfer steps, which stay within 4.5% of the straight line.
@@ -35,26 +34,64 @@ function sweep({ width, height, data }: Plane, step: 1 | -1): void {
 /** Each pixel's distance to the nearest pixel of the mask: 0 on it. */
 export function distanceTo(mask: Mask): Plane {
   const plane = newPlane(mask);
-  for (let index = 0; index < mask.data.length; index++) plane.data[index] = mask.data[index] ? 0 : FAR;
+  const gaps = runsOf(mask, false);
+  for (let run = 0; run < gaps.length; run += 2) plane.data.fill(FAR, gaps[run], gaps[run + 1]);
   sweep(plane, 1);
   sweep(plane, -1);
   return plane;
 }
 
-/** Runs `change` on the mask's surroundings only, since masks are mostly empty. */
-function nearby(mask: Mask, margin: number, change: (part: Mask) => Mask): Mask {
-  const bounds = boundsOf(mask);
-  if (!bounds) return newMask(mask);
-  const box = padBox(bounds, margin, mask);
-  return paste(newMask(mask), change(crop(mask, box)), box);
+/** How far a disc reaches to either side, for each row from its middle outwards. */
+function discReaches(radius: number, rows: number): number[] {
+  const slant = DIAGONAL - STRAIGHT;
+  const length = Math.min(rows, Math.floor(radius / STRAIGHT) + 1);
+  return Array.from({ length }, (_, row) =>
+    Math.floor(Math.min((radius - slant * row) / STRAIGHT, (radius - STRAIGHT * row) / slant)),
+  );
 }
 
-export const grow = (mask: Mask, radius: number): Mask =>
-  nearby(mask, radius / STRAIGHT, (part) => complement(threshold(distanceTo(part), radius)));
+/** Adds a stretch to a row's sorted list of stretches, joining those that it meets. */
+function addStretch(row: number[], start: number, end: number): void {
+  let first = 0;
+  while (first < row.length && row[first + 1] < start) first += 2;
+  if (first === row.length || row[first] > end) return void row.splice(first, 0, start, end);
+  let last = first;
+  while (last + 2 < row.length && row[last + 2] <= end) last += 2;
+  row[first] = Math.min(row[first], start);
+  row[first + 1] = Math.max(row[last + 1], end);
+  if (last > first) row.splice(first + 2, last - first);
+}
+
+/** Spreads the pixels that are on (or off) by `radius`, as `distanceTo` measures it. */
+function spread(mask: Mask, on: boolean, radius: number): Mask {
+  const { width, height } = mask;
+  const runs = runsOf(mask, on);
+  const reaches = discReaches(Math.max(0, radius), height);
+  const rows = Array.from({ length: height }, (): number[] => []);
+  for (let run = 0; run < runs.length; run += 2) {
+    const y = (runs[run] / width) | 0;
+    const start = runs[run] - y * width;
+    const end = runs[run + 1] - y * width;
+    const lastRow = Math.min(height - 1, y + reaches.length - 1);
+    for (let row = Math.max(0, y - reaches.length + 1); row <= lastRow; row++) {
+      const reach = reaches[Math.abs(row - y)] | 0;
+      addStretch(
+        rows[row],
+        Math.max(0, start - reach) + row * width,
+        Math.min(width, end + reach) + row * width,
+      );
+    }
+  }
+  const result = newMask(mask);
+  if (!on) result.data.fill(1);
+  for (const row of rows) fillRuns(result, row, Number(on));
+  return result;
+}
+
+export const grow = (mask: Mask, radius: number): Mask => spread(mask, true, radius);
 
 /** The picture's border does not count as an edge. */
-export const shrink = (mask: Mask, radius: number): Mask =>
-  nearby(mask, 1, (part) => threshold(distanceTo(complement(part)), radius));
+export const shrink = (mask: Mask, radius: number): Mask => spread(mask, false, radius);
 
 /** Drops specks and threads. */
 export const opening = (mask: Mask, radius: number): Mask => grow(shrink(mask, radius), radius);

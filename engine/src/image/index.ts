@@ -8,3 +8,5 @@ export * from './mask.ts';
 export * from './pixels.ts';
 export * from './resize.ts';
 export * from './stages.ts';
+export * from './runs.ts';
+export * from './warpPixels.ts';

@@ -1,5 +1,6 @@
 import { move, point, type Box, type Point, type Size } from '../geometry/index.ts';
 import { newMask, pick, type Grid, type Mask } from './grid.ts';
+import { fillRuns, indexesIn, lengthOfRuns, runsOf } from './runs.ts';
 
 export function threshold(grid: Grid, level = 0.5): Mask {
   const mask = newMask(grid);
@@ -49,13 +50,15 @@ export const without = combining((into, other) => {
   for (let index = 0; index < into.length; index++) into[index] &= ~other[index];
 });
 
-export const complement = (mask: Mask): Mask => withLabels(mask, 0);
+export const complement = (mask: Mask): Mask => fillRuns(newMask(mask), runsOf(mask, false));
 
-export function area({ data }: Mask): number {
-  let count = 0;
-  for (let index = 0; index < data.length; index++) count += data[index];
-  return count;
-}
+export const area = (mask: Mask): number => lengthOfRuns(runsOf(mask));
+
+const pointAt = ({ width }: Size, index: number): Point => point(index % width, Math.floor(index / width));
+
+/** The first and last pixel of each run, which is enough to find the mask's bounds at any angle. */
+export const endsOfRuns = (mask: Mask): Point[] =>
+  runsOf(mask).map((index, place) => pointAt(mask, index - (place % 2)));
 
 /** The box around every pixel above `level`; null when there is none. */
 export function boundsOf({ width, height, data }: Grid, level = 0): Box | null {
@@ -75,12 +78,7 @@ export function boundsOf({ width, height, data }: Grid, level = 0): Box | null {
   return top < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
-export function pointsIn({ width, data }: Mask): Point[] {
-  const points: Point[] = [];
-  for (let index = 0; index < data.length; index++)
-    if (data[index]) points.push(point(index % width, Math.floor(index / width)));
-  return points;
-}
+export const pointsIn = (mask: Mask): Point[] => Array.from(indexesIn(mask), (index) => pointAt(mask, index));
 
 /** The distance from `from` along the unit `heading` to the first pixel outside the mask, at most `limit`. */
 export function ray(mask: Mask, from: Point, heading: Point, limit: number): number {

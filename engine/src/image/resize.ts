@@ -1,5 +1,5 @@
 import { clamp, invert, type Affine, type Size } from '../geometry/index.ts';
-import { newMask, newPlane, sample, type Grid, type Mask, type Plane } from './grid.ts';
+import { newMask, newPlane, sample, toPlane, type Grid, type Mask, type Plane } from './grid.ts';
 
 /** Averages blocks of `factor` by `factor` pixels. */
 export function reduce(grid: Grid, factor: number): Plane {
@@ -18,33 +18,74 @@ export function reduce(grid: Grid, factor: number): Plane {
   return small;
 }
 
+function stretchRow(row: Float32Array, lefts: Int32Array, shares: Float32Array, line: Float32Array): void {
+  for (let x = 0; x < line.length; x++) {
+    const left = lefts[x];
+    line[x] = row[left] + (row[left + 1] - row[left]) * shares[x];
+  }
+}
+
+function mixRows(
+  upper: Float32Array,
+  lower: Float32Array,
+  share: number,
+  target: Float32Array,
+  start: number,
+) {
+  for (let x = 0; x < upper.length; x++) target[start + x] = upper[x] + (lower[x] - upper[x]) * share;
+}
+
 /** Bilinear. `step` is the source pixels that each new pixel spans; past 2, `reduce` first. */
 export function resize(grid: Grid, size: Size, step?: number): Plane {
-  const taps = (from: number, to: number) =>
-    Float32Array.from({ length: to }, (_, at) => clamp((at + 0.5) * (step ?? from / to) - 0.5, 0, from - 1));
-  const [columns, rows] = [taps(grid.width, size.width), taps(grid.height, size.height)];
-  const { width, data } = grid;
-  const resized = newPlane(size);
-  const line = new Float32Array(width + 1);
-  for (let y = 0, index = 0; y < size.height; y++) {
-    const [above, below, down] = [Math.floor(rows[y]) * width, Math.ceil(rows[y]) * width, rows[y] % 1];
-    for (let x = 0; x < width; x++) line[x] = data[above + x] + (data[below + x] - data[above + x]) * down;
-    for (let x = 0; x < size.width; x++, index++) {
-      const left = columns[x] | 0;
-      resized.data[index] = line[left] + (line[left + 1] - line[left]) * (columns[x] - left);
+  const { width, height, data } = grid;
+  const placeOf = (at: number, from: number, to: number) =>
+    clamp((at + 0.5) * (step ?? from / to) - 0.5, 0, from - 1);
+  const lefts = new Int32Array(size.width).map((_, x) => placeOf(x, width, size.width));
+  const shares = new Float32Array(size.width).map((_, x) => placeOf(x, width, size.width) - lefts[x]);
+  const row = new Float32Array(width + 1);
+  // The two source rows in use, stretched: the even one and the odd one.
+  const lines = [0, 1].map(() => ({ y: -1, values: new Float32Array(size.width) }));
+  const stretched = (y: number) => {
+    const line = lines[y % 2];
+    if (line.y !== y) {
+      row.set(data.subarray(y * width, (y + 1) * width));
+      stretchRow(row, lefts, shares, line.values);
+      line.y = y;
     }
+    return line.values;
+  };
+  const resized = newPlane(size);
+  for (let y = 0; y < size.height; y++) {
+    const place = placeOf(y, height, size.height);
+    const above = Math.floor(place);
+    mixRows(stretched(above), stretched(Math.ceil(place)), place - above, resized.data, y * size.width);
   }
   return resized;
 }
 
+function warpRow(source: Plane, { xx, xy, dx, yx, yy, dy }: Affine, target: Plane, row: number): void {
+  const { width, height, data } = source;
+  const warped = target.data;
+  let x = xy * row + dx;
+  let y = yy * row + dy;
+  for (let index = row * target.width, end = index + target.width; index < end; index++, x += xx, y += yx) {
+    if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) {
+      warped[index] = sample(source, x, y);
+      continue;
+    }
+    const above = (y | 0) * width + (x | 0);
+    const below = above + width;
+    const across = x - (x | 0);
+    const upper = data[above] + (data[above + 1] - data[above]) * across;
+    const lower = data[below] + (data[below + 1] - data[below]) * across;
+    warped[index] = upper + (lower - upper) * (y - (y | 0));
+  }
+}
+
 /** `map` takes the grid's points to the result's. Bilinear; the border is repeated outwards. */
 export function warp(grid: Grid, map: Affine, size: Size): Plane {
-  const { xx, xy, dx, yx, yy, dy } = invert(map);
-  const warped = newPlane(size);
-  for (let y = 0, index = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x++, index++)
-      warped.data[index] = sample(grid, xx * x + xy * y + dx, yx * x + yy * y + dy);
-  }
+  const [source, back, warped] = [toPlane(grid), invert(map), newPlane(size)];
+  for (let row = 0; row < size.height; row++) warpRow(source, back, warped, row);
   return warped;
 }
 
