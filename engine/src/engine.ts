@@ -1,15 +1,17 @@
+import { hash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { DEFAULT_FIT } from '#contract';
 import { analyseBody } from './body/index.ts';
 import { dressBody, loadCreaseAtlas, planOutfit } from './dress/index.ts';
-import { readGarment } from './garment/index.ts';
+import { analyseGarment, readGarment, shapePieces, type Analysis } from './garment/index.ts';
 import { NO_STAGES, decode, fromPixels, recordStages } from './image/index.ts';
 import { TOKEN_SIZE } from './models/backbone.ts';
 import { openModels } from './models/index.ts';
 import { EDITED_PICTURE_XMP } from './photo/index.ts';
 import { openStore, storeBody, storeGarment } from './store/index.ts';
 import { readBrand, readCareLabel } from './text/index.ts';
-import type { Engine, EngineOptions, PreparedBody, PreparedGarment } from './types.ts';
+import type { Engine, EngineOptions, GarmentHints, Photo, PreparedBody, PreparedGarment } from './types.ts';
 
 /** Full chroma keeps coloured prints sharp, and fitted Huffman tables would cost more time than they save bytes. */
 const ENCODING = {
@@ -18,6 +20,10 @@ const ENCODING = {
 };
 
 const BLANK = { width: TOKEN_SIZE, height: TOKEN_SIZE, data: new Uint8Array(3 * TOKEN_SIZE ** 2) };
+
+/** Each holds a few megabytes until it is prepared, which is usually the next call. */
+const WAITING_ANALYSES = 6;
+const keyOf = (photo: Photo, { take, type }: GarmentHints) => [hash('sha1', photo), take, type].join();
 
 export async function createEngine({
   modelsDir,
@@ -33,6 +39,7 @@ export async function createEngine({
   sharp.cache(false);
   const stages = stagesDir ? recordStages(stagesDir) : NO_STAGES;
   const store = openStore();
+  const analyses = new LRUCache<string, Analysis>({ max: WAITING_ANALYSES });
   const atlas = await loadCreaseAtlas();
   const open = (body: PreparedBody, garments: PreparedGarment[]) =>
     Promise.all([store.body(body), Promise.all(garments.map(store.garment))]);
@@ -40,8 +47,18 @@ export async function createEngine({
     async prepareBody(photo, options = {}) {
       return storeBody(await analyseBody(models, await decode(photo), options, stages), photo);
     },
+    async analyseGarment(photo, hints = {}) {
+      const analysis = await analyseGarment(models, photo, hints, stages);
+      analyses.set(keyOf(photo, hints), analysis);
+      return { ...analysis, pieces: analysis.pieces.map(({ cutout, tags }) => ({ cutout, tags })) };
+    },
     async prepareGarment(photo, hints = {}) {
-      const { pieces, ...reading } = await readGarment(models, photo, hints, stages);
+      const key = keyOf(photo, hints);
+      const analysis = analyses.get(key);
+      analyses.delete(key);
+      const { pieces, ...reading } = await (analysis
+        ? shapePieces(analysis, stages)
+        : readGarment(models, photo, hints, stages));
       const stored = pieces.map(async ({ garment, ...piece }) => ({
         ...piece,
         prepared: await storeGarment(garment),

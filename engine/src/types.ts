@@ -16,12 +16,13 @@ export type GarmentTags = {
   confidence: number;
 };
 
-export type GarmentPiece = {
-  prepared: PreparedGarment;
+export type AnalysedPiece = {
   /** The piece alone, upright and cropped, as WebP with alpha. */
   cutout: Uint8Array;
   tags: GarmentTags;
 };
+
+export type GarmentPiece = AnalysedPiece & { prepared: PreparedGarment };
 
 export type GarmentHints = {
   take?: Take;
@@ -29,9 +30,9 @@ export type GarmentHints = {
   type?: GarmentType;
 };
 
-export type GarmentReading = {
+export type GarmentReading<Piece = GarmentPiece> = {
   /** One piece, or several for the whole look of a dressed person. */
-  pieces: GarmentPiece[];
+  pieces: Piece[];
   /** What a photo of a dressed person offers; empty for a garment alone. */
   takes: Take[];
   take?: Take;
@@ -51,6 +52,9 @@ export type Look = {
 export type Engine = {
   /** With `partial`, a photo that stops short of the feet is accepted. */
   prepareBody(photo: Photo, options?: { partial?: boolean }): Promise<PreparedBody>;
+  /** The quick part of `prepareGarment`: the same cut-outs and tags. */
+  analyseGarment(photo: Photo, hints?: GarmentHints): Promise<GarmentReading<AnalysedPiece>>;
+  /** Carries on from a recent `analyseGarment` with the same arguments, if there was one. */
   prepareGarment(photo: Photo, hints?: GarmentHints): Promise<GarmentReading>;
   dress(body: PreparedBody, garments: PreparedGarment[], fit?: Fit, format?: LookFormat): Promise<Look>;
   /** Refuses what `dress` would refuse, without drawing. */

@@ -1,17 +1,24 @@
 import type { Take } from '#contract';
-import { NO_STAGES, type Stages } from '../image/index.ts';
+import { fromPixels, NO_STAGES, type Stages } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { Refusal } from '../refusal.ts';
-import type { GarmentHints, Photo } from '../types.ts';
+import type { GarmentHints, GarmentTags, Photo } from '../types.ts';
 import { isStudioPhoto } from './cloth/backdrop.ts';
 import { likeliestType } from './perceive/recognise.ts';
 import { survey } from './perceive/survey.ts';
-import { preparePiece, type Piece } from './piece.ts';
-import { sight } from './sighting.ts';
+import { cutOutPiece, pictureOf, type FlatPiece } from './piece.ts';
+import { shapeGarment } from './shape/index.ts';
+import { sight, type Sighting } from './sighting.ts';
 import { openSource } from './source.ts';
+import { pictureOfParts } from './stages.ts';
+import type { Garment } from './types.ts';
 import { sightWorn } from './worn/index.ts';
 
-export type Reading = { pieces: Piece[]; takes: Take[]; take?: Take };
+type Offer<Piece> = { pieces: Piece[]; takes: Take[]; take?: Take };
+export type Analysis = Offer<FlatPiece & { cutout: Uint8Array }>;
+export type Reading = Offer<{ garment: Garment; cutout: Uint8Array; tags: GarmentTags }>;
+
+const CUTOUT_WEBP = { quality: 88, effort: 0 };
 
 const POSSIBLE_WEARER = 0.04;
 /** Refusing a real garment does more harm than tagging something that is none. */
@@ -19,26 +26,56 @@ const SURELY_NOTHING = 0.6;
 /** An accessory can be unlike every training photo and still be clearly of one category; a cat or a sofa is not. */
 const SURE_TYPE = 0.8;
 
-/** Finds what a photo offers to wear, and prepares it for dressing. Rejects with `Refusal`. */
-export async function readGarment(
+async function findPieces(
   models: Models,
   photo: Photo,
-  hints: GarmentHints = {},
-  stages: Stages = NO_STAGES,
-): Promise<Reading> {
+  hints: GarmentHints,
+  stages: Stages,
+): Promise<Offer<Sighting>> {
   const source = await openSource(photo);
   const { chances, look, angle, looks } = await survey(models, source);
   const wearer = chances.person > 0.5 ? 'certain' : 'possible';
   const worn =
     chances.person > POSSIBLE_WEARER &&
     (await sightWorn(models, { photo: source.photo, clothes: look, wearer }, hints, stages));
-  if (worn) {
-    const pieces = await Promise.all(worn.sightings.map((sighting) => preparePiece(sighting, stages)));
-    return { pieces, takes: worn.takes, take: worn.take };
-  }
+  if (worn) return { pieces: worn.sightings, takes: worn.takes, take: worn.take };
   if (!look || (chances.nothing > SURELY_NOTHING && likeliestType(looks).confidence < SURE_TYPE))
     throw new Refusal('no_garment');
   const setting = source.alpha || isStudioPhoto(source.photo) ? 'studio' : 'room';
   const sighting = await sight(models, { source, look, angle, setting }, { looks, told: hints.type });
-  return { pieces: [await preparePiece(sighting, stages)], takes: [] };
+  return { pieces: [sighting], takes: [] };
 }
+
+/** Finds, cuts out and tags what a photo offers to wear. Rejects with `Refusal`. */
+export async function analyseGarment(
+  models: Models,
+  photo: Photo,
+  hints: GarmentHints = {},
+  stages: Stages = NO_STAGES,
+): Promise<Analysis> {
+  const found = await findPieces(models, photo, hints, stages);
+  const pieces = found.pieces.map(async (sighting) => {
+    const piece = await cutOutPiece(sighting);
+    const pixels = pictureOf(piece);
+    await stages('garment-cutout', () => ({ pixels }));
+    return { ...piece, cutout: await fromPixels(pixels).webp(CUTOUT_WEBP).toBuffer() };
+  });
+  return { ...found, pieces: await Promise.all(pieces) };
+}
+
+/** Cuts the analysed pieces into the parts that dressing needs. */
+export async function shapePieces(analysis: Analysis, stages: Stages = NO_STAGES): Promise<Reading> {
+  const pieces = analysis.pieces.map(async (piece) => {
+    const garment = shapeGarment(piece);
+    await stages('garment-parts', () => pictureOfParts(garment, piece.layout.picture));
+    return { garment, cutout: piece.cutout, tags: piece.tags };
+  });
+  return { ...analysis, pieces: await Promise.all(pieces) };
+}
+
+export const readGarment = async (
+  models: Models,
+  photo: Photo,
+  hints?: GarmentHints,
+  stages?: Stages,
+): Promise<Reading> => shapePieces(await analyseGarment(models, photo, hints, stages), stages);

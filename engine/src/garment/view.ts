@@ -5,6 +5,7 @@ import {
   padBox,
   point,
   similarity,
+  subtract,
   transform,
   type Affine,
   type Box,
@@ -13,9 +14,10 @@ import {
 } from '../geometry/index.ts';
 import {
   fromPixels,
-  pointsIn,
+  endsOfRuns,
   toPixels,
   warp,
+  warpPixels,
   type Grid,
   type Mask,
   type Pixels,
@@ -68,49 +70,37 @@ export const reproject = (grid: Placed<Grid>, { width, height, map }: Frame): Pl
   map,
 });
 
-/** The ends of each of the mask's rows, in the photo: enough to frame it at any angle. */
+/** The ends of the mask's runs, in the photo: enough to frame it at any angle. */
 export function extentOf(mask: Mask, map: Affine): Point[] {
   const toPhoto = invert(map);
-  return pointsIn(mask)
-    .filter((at, index, all) => all[index - 1]?.y !== at.y || all[index + 1]?.y !== at.y)
-    .map((at) => transform(toPhoto, at));
+  return endsOfRuns(mask).map((at) => transform(toPhoto, at));
 }
 
-function resample(source: Pixels, map: Affine, { width, height }: Size, outside: number): Pixels {
-  const { xx, xy, dx, yx, yy, dy } = invert(map);
-  const { data: from, channels } = source;
-  const [lastX, lastY] = [source.width - 1, source.height - 1];
-  const data = new Uint8Array(width * height * channels).fill(outside);
-  for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      const x = xx * column + xy * row + dx;
-      const y = yx * column + yy * row + dy;
-      if (x < 0 || y < 0 || x >= lastX || y >= lastY) continue;
-      const across = x - (x | 0);
-      const down = y - (y | 0);
-      let above = ((y | 0) * source.width + (x | 0)) * channels;
-      let below = above + source.width * channels;
-      let target = (row * width + column) * channels;
-      for (let channel = 0; channel < channels; channel++, above++, below++) {
-        const upper = from[above] + (from[above + channels] - from[above]) * across;
-        const lower = from[below] + (from[below + channels] - from[below]) * across;
-        data[target++] = upper + (lower - upper) * down + 0.5;
-      }
-    }
-  }
-  return { width, height, channels, data };
+const isSquare = ({ xx, xy, yx, yy }: Affine): boolean =>
+  Math.min(Math.hypot(xy, yx), Math.hypot(xx, yy)) < 1e-9;
+
+/** The nearest map that takes whole pixels to whole pixels. */
+function snapped(map: Affine, from: Size): Affine {
+  const [xx, xy, yx, yy] = [map.xx, map.xy, map.yx, map.yy].map(Math.round);
+  const middle = point(from.width / 2, from.height / 2);
+  const shift = subtract(transform(map, middle), transform({ xx, xy, dx: 0, yx, yy, dy: 0 }, middle));
+  return { xx, xy, dx: Math.round(shift.x), yx, yy, dy: Math.round(shift.y) };
 }
 
-/** The photo as `frame` sees it. */
+/** The photo as `frame` sees it. A frame that is square to the photo moves by under a pixel, to stay sharp. */
 export async function viewOf(photo: Pixels, frame: Frame, outside = OUTSIDE_GREY): Promise<Placed<Pixels>> {
   const { width, height, map } = frame;
   const corners = [point(0, 0), point(width, 0), point(0, height), point(width, height)];
   const region = padBox(boxAround(corners.map((at) => transform(invert(map), at))), 2, photo);
+  const oversampling = isSquare(map) ? 1 : OVERSAMPLING;
   const size = {
-    width: Math.ceil(region.width * Math.hypot(map.xx, map.yx) * OVERSAMPLING),
-    height: Math.ceil(region.height * Math.hypot(map.xy, map.yy) * OVERSAMPLING),
+    width: Math.max(1, Math.round(region.width * Math.hypot(map.xx, map.yx) * oversampling)),
+    height: Math.max(1, Math.round(region.height * Math.hypot(map.xy, map.yy) * oversampling)),
   };
   const scaling = fromPixels(photo).extract(region).resize(size.width, size.height, { fit: 'fill' });
   const scaled = await toPixels(photo.channels === 1 ? scaling.extractChannel(0) : scaling);
-  return { ...resample(scaled, chain(invert(stretch(region, size)), map), frame, outside), map };
+  const toScaled = stretch(region, size);
+  const exact = chain(invert(toScaled), map);
+  const rest = isSquare(map) ? snapped(exact, size) : exact;
+  return { ...warpPixels(scaled, rest, frame, outside), map: chain(toScaled, rest) };
 }

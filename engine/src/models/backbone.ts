@@ -20,15 +20,17 @@ export type Features = {
   rgb: Floats;
 };
 
+const [NORMAL_RED, NORMAL_GREEN, NORMAL_BLUE] = IMAGENET_MEAN.map((mean, channel) =>
+  Float32Array.from({ length: 256 }, (_, byte) => (byte / 255 - mean) / IMAGENET_DEVIATION[channel]),
+);
+
 export function normalisedPlanes({ width, height, data }: RgbBytes): Floats {
   const area = width * height;
   const planes = new Float32Array(3 * area);
-  for (let channel = 0; channel < 3; channel++) {
-    const mean = IMAGENET_MEAN[channel];
-    const deviation = IMAGENET_DEVIATION[channel];
-    for (let pixel = 0; pixel < area; pixel++) {
-      planes[channel * area + pixel] = (data[3 * pixel + channel] / 255 - mean) / deviation;
-    }
+  for (let pixel = 0; pixel < area; pixel++) {
+    planes[pixel] = NORMAL_RED[data[3 * pixel]];
+    planes[area + pixel] = NORMAL_GREEN[data[3 * pixel + 1]];
+    planes[2 * area + pixel] = NORMAL_BLUE[data[3 * pixel + 2]];
   }
   return { data: planes, dims: [1, 3, height, width] };
 }

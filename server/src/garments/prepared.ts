@@ -43,7 +43,7 @@ async function bestSource({ db }: Context, cutoutUrl: string) {
   return pieces > 1 ? { url: cutoutUrl } : { url: cutout.photoUrl, take: cutout.take ?? undefined };
 }
 
-/** Stored when the piece was read. It is prepared again after a change of its type or of the engine. */
+/** Stored just after the piece was read. It is prepared again after a change of its type or of the engine. */
 export const preparedGarment = (
   ctx: Context,
   ownerId: string,

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { GarmentPreview } from '#contract';
-import { ENGINE_VERSION, type GarmentHints, type GarmentPiece, type GarmentTags } from '#engine';
+import { ENGINE_VERSION, type AnalysedPiece, type GarmentHints, type GarmentTags, type Photo } from '#engine';
 import { writeBeside } from '../media/files.ts';
 import { ownPicture, readPicture, requireStorageRoom, savePicture } from '../media/pictures.ts';
 import type { Context } from '../platform/context.ts';
@@ -41,10 +41,21 @@ async function findSuitable(
   return unhinted && confirms(hints, unhinted) ? unhinted : findReading(ctx, url, hints);
 }
 
-async function storePiece(ctx: Context, ownerId: string, { cutout, prepared, tags }: GarmentPiece) {
+async function storePiece(ctx: Context, ownerId: string, { cutout, tags }: AnalysedPiece) {
   const { url } = await savePicture(ctx, ownerId, cutout);
-  await writeBeside(ctx, url, garmentFile(tags.type), prepared);
   return { url, tags };
+}
+
+/** Nobody waits for this. A try-on that comes sooner takes its turn after it, and one that finds nothing makes it anew. */
+function prepareAfterwards(ctx: Context, ownerId: string, photo: Photo, hints: GarmentHints, urls: string[]) {
+  const prepare = async () => {
+    const { pieces } = await ctx.engine.prepareGarment(photo, hints);
+    for (const [position, { tags, prepared }] of pieces.entries())
+      await writeBeside(ctx, urls[position], garmentFile(tags.type), prepared);
+  };
+  inMembersTurn(ownerId, prepare).catch((err: unknown) =>
+    ctx.log.warn({ err }, 'A garment was left unprepared'),
+  );
 }
 
 async function makeReading(
@@ -53,12 +64,8 @@ async function makeReading(
   photoUrl: string,
   hints: GarmentHints,
 ): Promise<StoredReading> {
-  await requireStorageRoom(ctx, ownerId);
-  const {
-    pieces,
-    takes,
-    take = null,
-  } = await ctx.engine.prepareGarment(await readPicture(ctx, photoUrl), hints);
+  const [photo] = await Promise.all([readPicture(ctx, photoUrl), requireStorageRoom(ctx, ownerId)]);
+  const { pieces, takes, take = null } = await ctx.engine.analyseGarment(photo, hints);
   const stored = await Promise.all(pieces.map((piece) => storePiece(ctx, ownerId, piece)));
   await ctx.db
     .insert(cutouts)
@@ -73,10 +80,17 @@ async function makeReading(
       })),
     )
     .onConflictDoNothing();
+  prepareAfterwards(
+    ctx,
+    ownerId,
+    photo,
+    hints,
+    stored.map(({ url }) => url),
+  );
   return { pieces: stored.map(({ url, tags }) => ({ ...tags, imageUrl: url })), takes, take };
 }
 
-/** Finds, cuts out and prepares what a member's photo shows. The engine reads each photo once. */
+/** Cuts out what a member's photo shows, and starts preparing it. The engine reads each photo once. */
 export async function readGarment(
   ctx: Context,
   ownerId: string,

@@ -52,7 +52,7 @@ describe('refusals', () => {
 
 describe('a try-on', () => {
   it('uses the free tries, then 20 credits, and has the engine read each photo once', async () => {
-    const reads = vi.spyOn(server.ctx.engine, 'prepareGarment');
+    const steps = ['analyseGarment', 'prepareGarment'].map((step) => vi.spyOn(server.ctx.engine, step));
     const preview = (await ann.post('/garments/preview', { url: shirt })).body;
     expect(preview).toMatchObject({ pieces: [{ category: 'tops', color: 'red' }], takes: [], take: null });
 
@@ -74,7 +74,7 @@ describe('a try-on', () => {
     ]);
     expect(await accountOf(ann)).toMatchObject({ credits: 180, ledgerSum: 180, freeTryOnsLeft: 0 });
     expect(await allPages(ann, '/tryons', 2)).toEqual(tryOns.toReversed());
-    expect(reads).toHaveBeenCalledOnce();
+    for (const step of steps) expect(step).toHaveBeenCalledOnce();
     await grant(server.ctx, {
       userId: ann.id,
       credits: 1000,

@@ -9,7 +9,8 @@ import {
   planeOf,
   resize,
   rgbOf,
-  srgbOf,
+  runsOf,
+  GAMMA,
   valuesIn,
   type Mask,
   type Pixels,
@@ -61,12 +62,20 @@ function findShading(picture: Pixels, pure: Mask): Shading {
   return { creases: blur(rest, CREASE_SIGMA * longer), room, inside };
 }
 
-function applyGains(picture: Pixels, logGain: Plane, balance: Triple): Pixels {
-  const gains = resize({ ...logGain, data: logGain.data.map(Math.exp) }, picture, 1 / STEP).data;
-  const data = new Uint8Array(picture.data.length);
-  for (let pixel = 0, index = 0; pixel < gains.length; pixel++) {
-    for (let channel = 0; channel < 3; channel++, index++) {
-      data[index] = 255 * srgbOf(LINEAR_OF_BYTE[picture.data[index]] * gains[pixel] * balance[channel]) + 0.5;
+/** Light is a plain power of the bytes, so a gain in light is a gain in bytes. Only the `cloth` is changed. */
+function applyGains(picture: Pixels, cloth: Mask, logGain: Plane, balance: Triple): Pixels {
+  const gains = logGain.data.map((gain) => Math.exp(gain / GAMMA));
+  const [red, green, blue] = balance.map((gain) => gain ** (1 / GAMMA));
+  const from = picture.data;
+  const data = new Uint8Array(from);
+  const pixelGains = resize({ ...logGain, data: gains }, picture, 1 / STEP).data;
+  const runs = runsOf(cloth);
+  for (let run = 0; run < runs.length; run += 2) {
+    for (let pixel = runs[run], end = runs[run + 1]; pixel < end; pixel++) {
+      const index = 3 * pixel;
+      data[index] = Math.min(255, (from[index] * pixelGains[pixel] * red + 0.5) | 0);
+      data[index + 1] = Math.min(255, (from[index + 1] * pixelGains[pixel] * green + 0.5) | 0);
+      data[index + 2] = Math.min(255, (from[index + 2] * pixelGains[pixel] * blue + 0.5) | 0);
     }
   }
   return { ...picture, data };
@@ -83,7 +92,7 @@ export function evenLight(
   smoothing: number,
 ): { picture: Pixels; folds: number } {
   if (!smoothing)
-    return { picture: applyGains(picture, newPlane({ width: 1, height: 1 }), balance), folds: 0.3 };
+    return { picture: applyGains(picture, pure, newPlane({ width: 1, height: 1 }), balance), folds: 0.3 };
   const { creases, room, inside } = findShading(picture, pure);
   const logGain = planeOf(
     room,
@@ -91,7 +100,7 @@ export function evenLight(
   );
   const depth = (1 - smoothing) * quantile(valuesIn(creases, inside).map(Math.abs), 0.75);
   return {
-    picture: applyGains(picture, logGain, balance),
+    picture: applyGains(picture, pure, logGain, balance),
     folds: clamp(smoothstep(FOLD_DEPTH.smooth, FOLD_DEPTH.folded, depth), 0, 1),
   };
 }

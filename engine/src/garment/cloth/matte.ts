@@ -1,19 +1,19 @@
 import { clamp, lerp, smoothstep } from '../../geometry/index.ts';
 import {
-  blur,
+  blurAt,
+  newMask,
   fillRgb,
   newPlane,
   rgbOf,
-  sample,
-  threshold,
   type Mask,
   type Pixels,
   type Plane,
   type Rgb,
 } from '../../image/index.ts';
 
-/** Local colours are averaged over cells of this many pixels a side. */
-const CELL = 6;
+/** Local colours are averaged over cells of this many pixels a side, from every third pixel. */
+const CELL = 9;
+const STRIDE = 3;
 const SURE = 0.97;
 /** Colour distances, on a scale of 0 to 255, between which colour goes from no say to its full say. */
 const CONTRAST = { faint: 18, clear: 60 };
@@ -23,58 +23,90 @@ const FULL_DOUBT = 0.3;
 const COLOR_WEIGHT = 0.65;
 /** Slightly inside the edge, where no backdrop is mixed into the cloth. */
 const EDGE_LEVEL = 0.53;
+const EDGE_SIGMA = 1.5;
 
-/** The mean colour of the pixels that are surely cloth (or surely not), spread over every cell. */
-function localColors(picture: Pixels, chance: Plane, ofCloth: boolean): Rgb {
-  const size = { width: Math.ceil(picture.width / CELL), height: Math.ceil(picture.height / CELL) };
-  const [sums, counts] = [rgbOf(() => newPlane(size)), newPlane(size)];
-  const [{ data: reds }, { data: greens }, { data: blues }] = sums;
-  for (let y = 0; y < picture.height; y += 2) {
-    for (let x = 0; x < picture.width; x += 2) {
-      const index = y * picture.width + x;
-      if ((ofCloth ? chance.data[index] : 1 - chance.data[index]) < SURE) continue;
-      const cell = ((y / CELL) | 0) * size.width + ((x / CELL) | 0);
-      reds[cell] += picture.data[3 * index];
-      greens[cell] += picture.data[3 * index + 1];
-      blues[cell] += picture.data[3 * index + 2];
-      counts.data[cell]++;
-    }
+type ColorSums = { sums: Rgb; counts: Plane };
+
+function sumRow(picture: Pixels, chance: Plane, y: number, cloth: ColorSums, backdrop: ColorSums): void {
+  const { width, data } = picture;
+  const firstCell = ((y / CELL) | 0) * cloth.counts.width;
+  for (let x = 1; x < width; x += STRIDE) {
+    const index = y * width + x;
+    const prior = chance.data[index];
+    if (prior < SURE && prior > 1 - SURE) continue;
+    const { sums, counts } = prior > 0.5 ? cloth : backdrop;
+    const cell = firstCell + ((x / CELL) | 0);
+    sums[0].data[cell] += data[3 * index];
+    sums[1].data[cell] += data[3 * index + 1];
+    sums[2].data[cell] += data[3 * index + 2];
+    counts.data[cell]++;
   }
-  counts.data.forEach((count, cell) => {
-    for (const { data } of sums) data[cell] /= count || 1;
-    counts.data[cell] = count / (CELL / 2) ** 2;
-  });
+}
+
+function averaged({ sums, counts }: ColorSums): Rgb {
+  for (let cell = 0; cell < counts.data.length; cell++) {
+    const count = counts.data[cell] || 1;
+    for (let channel = 0; channel < 3; channel++) sums[channel].data[cell] /= count;
+    counts.data[cell] /= (CELL / STRIDE) ** 2;
+  }
   return fillRgb(sums, counts);
 }
 
-/** Moves the network's soft edge to where the picture's colour turns from the cloth's into the backdrop's. */
-export function sharpenSilhouette(picture: Pixels, chance: Plane): Mask {
-  const [cloth, backdrop] = [localColors(picture, chance, true), localColors(picture, chance, false)];
-  const score = newPlane(chance);
-  for (let index = 0; index < score.data.length; index++) {
-    const prior = (score.data[index] = chance.data[index]);
-    if (prior >= SURE || prior <= 1 - SURE) continue;
-    const x = ((index % picture.width) + 0.5) / CELL - 0.5;
-    const y = (Math.floor(index / picture.width) + 0.5) / CELL - 0.5;
-    let along = 0;
-    let span = 1e-3;
-    let apart = 0;
-    for (let channel = 0; channel < 3; channel++) {
-      const behind = sample(backdrop[channel], x, y);
-      const difference = sample(cloth[channel], x, y) - behind;
-      const offset = picture.data[3 * index + channel] - behind;
-      along += offset * difference;
-      apart += offset * offset;
-      span += difference * difference;
-    }
-    const share = clamp(along / span, 0, 1);
-    const unexplained = Math.sqrt(Math.max(0, apart - 2 * share * along + share * share * span));
-    const say =
-      COLOR_WEIGHT *
-      smoothstep(CONTRAST.faint, CONTRAST.clear, Math.sqrt(span)) *
-      smoothstep(THIRD_COLOR.clear, THIRD_COLOR.faint, unexplained) *
-      smoothstep(0, FULL_DOUBT, Math.min(prior, 1 - prior));
-    score.data[index] = lerp(prior, share, say);
+/** The mean colours of the pixels that are surely cloth and surely not, each spread over every cell. */
+function localColors(picture: Pixels, chance: Plane): Rgb[] {
+  const size = { width: Math.ceil(picture.width / CELL), height: Math.ceil(picture.height / CELL) };
+  const [cloth, backdrop] = [0, 1].map(() => ({ sums: rgbOf(() => newPlane(size)), counts: newPlane(size) }));
+  for (let y = 1; y < picture.height; y += STRIDE) sumRow(picture, chance, y, cloth, backdrop);
+  return [cloth, backdrop].map(averaged);
+}
+
+/** The network's chance, moved towards the share of the cloth's colour in the pixel where that is telling. */
+function judged(picture: Pixels, index: number, prior: number, cloth: Rgb, backdrop: Rgb): number {
+  const cell = ((index / picture.width / CELL) | 0) * cloth[0].width + (((index % picture.width) / CELL) | 0);
+  let along = 0;
+  let span = 1e-3;
+  let apart = 0;
+  for (let channel = 0; channel < 3; channel++) {
+    const behind = backdrop[channel].data[cell];
+    const difference = cloth[channel].data[cell] - behind;
+    const offset = picture.data[3 * index + channel] - behind;
+    along += offset * difference;
+    apart += offset * offset;
+    span += difference * difference;
   }
-  return threshold(blur(score, 1.5), EDGE_LEVEL);
+  const share = clamp(along / span, 0, 1);
+  const unexplained = Math.sqrt(Math.max(0, apart - 2 * share * along + share * share * span));
+  const say =
+    COLOR_WEIGHT *
+    smoothstep(CONTRAST.faint, CONTRAST.clear, Math.sqrt(span)) *
+    smoothstep(THIRD_COLOR.clear, THIRD_COLOR.faint, unexplained) *
+    smoothstep(0, FULL_DOUBT, Math.min(prior, 1 - prior));
+  return lerp(prior, share, say);
+}
+
+/** Marks the pixels that are surely cloth, and returns those in doubt. */
+function sortOut({ data }: Plane, cloth: Mask): number[] {
+  const doubtful: number[] = [];
+  const sure = cloth.data;
+  for (let index = 0; index < data.length; index++) {
+    if (data[index] >= SURE) sure[index] = 1;
+    else if (data[index] > 1 - SURE) doubtful.push(index);
+  }
+  return doubtful;
+}
+
+/**
+ * Moves the network's soft edge to where the picture's colour turns from the cloth's into the backdrop's.
+ * `chance` is changed with it.
+ */
+export function sharpenSilhouette(picture: Pixels, chance: Plane): Mask {
+  const [cloth, backdrop] = localColors(picture, chance);
+  const silhouette = newMask(chance);
+  const doubtful = sortOut(chance, silhouette);
+  for (const index of doubtful)
+    chance.data[index] = judged(picture, index, chance.data[index], cloth, backdrop);
+  blurAt(chance, doubtful, EDGE_SIGMA).forEach((score, place) => {
+    if (score > EDGE_LEVEL) silhouette.data[doubtful[place]] = 1;
+  });
+  return silhouette;
 }

@@ -31,6 +31,11 @@ export function restoreTone(picture: Pixels, mask: Mask, tone: 'black' | 'white'
     );
   });
   const data = new Uint8Array(picture.data.length);
-  for (let index = 0; index < data.length; index++) data[index] = curves[index % 3][picture.data[index]];
+  const [red, green, blue] = curves;
+  for (let index = 0; index < data.length; index += 3) {
+    data[index] = red[picture.data[index]];
+    data[index + 1] = green[picture.data[index + 1]];
+    data[index + 2] = blue[picture.data[index + 2]];
+  }
   return { ...picture, data };
 }

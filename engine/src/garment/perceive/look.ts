@@ -6,7 +6,9 @@ import {
   keepComponents,
   largest,
   multiply,
+  reduce,
   resizePixels,
+  type Mask,
   threshold,
   type Pixels,
   type Plane,
@@ -38,6 +40,11 @@ const CLOSE_MARGIN = 0.07;
 const SMALLEST_COMPANION = 0.3;
 const SOFT_EDGE = 3;
 
+export function mainParts(solid: Mask): Mask {
+  const smallest = SMALLEST_COMPANION * area(largest(solid));
+  return keepComponents(solid, ({ size }) => size >= smallest);
+}
+
 async function predictSilhouette(models: Models, { tokens }: Features, detail: Pixels): Promise<Plane> {
   const network = await models.network('cutout.onnx');
   return planesOf((await network({ tokens, rgb: normalisedPlanes(detail) })).garment)[0];
@@ -45,18 +52,17 @@ async function predictSilhouette(models: Models, { tokens }: Features, detail: P
 
 async function look(models: Models, { photo, alpha }: Source, frame: Frame): Promise<Look> {
   const detail = await viewOf(photo, resized(frame, DETAIL_SIZE));
+  const { map } = resized(detail, BACKBONE_SIZE);
   const features = await models.features(await resizePixels(detail, BACKBONE_SIZE));
   const everything = alpha
-    ? channelOf(await viewOf(alpha, frame, 0), 0)
+    ? reduce(channelOf(await viewOf(alpha, resized(frame, DETAIL_SIZE), 0), 0), 2)
     : await predictSilhouette(models, features, detail);
-  const solid = threshold(everything);
-  const smallest = SMALLEST_COMPANION * area(largest(solid));
-  const main = keepComponents(solid, ({ pixels }) => pixels.length >= smallest);
+  const main = mainParts(threshold(everything));
   return {
     features,
     recognition: await recognise(models, features),
-    silhouette: { ...multiply(everything, grow(main, SOFT_EDGE)), map: frame.map },
-    extent: extentOf(main, frame.map),
+    silhouette: { ...multiply(everything, grow(main, SOFT_EDGE)), map },
+    extent: extentOf(main, map),
   };
 }
 

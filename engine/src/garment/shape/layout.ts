@@ -17,7 +17,6 @@ import {
 } from '../../geometry/index.ts';
 import {
   area,
-  channelOf,
   complement,
   grow,
   keepComponents,
@@ -81,12 +80,12 @@ function keptFrame(extent: Point[], straighten: Affine) {
 
 /** Drops specks, and fills holes that are tiny or that the network was in two minds about, such as dark folds. */
 function tidy(rough: Mask, chance: Plane): Mask {
-  const size = area(rough);
-  const isGap = ({ pixels, touchesBorder }: Component) =>
-    touchesBorder ||
-    (pixels.length > PINHOLE * size &&
-      mean(Float32Array.from(pixels, (index) => chance.data[index])) < SURE_GAP);
-  const main = keepComponents(rough, ({ pixels }) => pixels.length > SPECK * size);
+  const whole = area(rough);
+  const isGap = (hole: Component) =>
+    hole.touchesBorder ||
+    (hole.size > PINHOLE * whole &&
+      mean(Float32Array.from(hole.pixels, (index) => chance.data[index])) < SURE_GAP);
+  const main = keepComponents(rough, ({ size }) => size > SPECK * whole);
   return complement(keepComponents(complement(main), isGap));
 }
 
@@ -104,7 +103,7 @@ function withoutFringe(silhouette: Mask, fringe: number): Mask {
 export async function layOut({ photo, alpha }: Source, look: Look, straighten: Affine): Promise<Layout> {
   const { frame, zoom } = keptFrame(look.extent, straighten);
   const picture = await viewOf(photo, frame);
-  const silhouette = alpha ? threshold(channelOf(await viewOf(alpha, frame, 0), 0)) : cutOut(picture, look);
+  const silhouette = alpha ? threshold(await viewOf(alpha, frame, 0), 127) : cutOut(picture, look);
   const pure = withoutFringe(silhouette, Math.max(LEAST_FRINGE, FRINGE * zoom));
   if (!area(pure)) throw new Refusal('garment_unclear');
   return { picture, silhouette, pure };

@@ -67,7 +67,7 @@ function piecesOf(labels: Mask): WornPiece[] {
     if (size <= least) return [];
     const mask = keepComponents(
       withLabels(labels, ...wanted),
-      ({ pixels }) => pixels.length > LEAST_FRAGMENT * size,
+      (fragment) => fragment.size > LEAST_FRAGMENT * size,
     );
     return [
       {

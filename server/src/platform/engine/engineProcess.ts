@@ -11,6 +11,7 @@ export type EngineProcess = Engine & {
   until(signal: AbortSignal): EngineProcess;
   /** Starts the process unless it runs, and returns its id. */
   start(): number | undefined;
+  /** For good: calls that still wait fail, and start no other process. */
   stop(): void;
 };
 
@@ -49,6 +50,7 @@ async function ask(child: ChildProcess, call: Call, deadline: AbortSignal): Prom
 export function openEngineProcess(options: EngineOptions): EngineProcess {
   const inTurn = pLimit(1);
   let child: ChildProcess | undefined;
+  let isStopped = false;
 
   const running = () => (child = child && isAlive(child) ? child : spawn(options));
 
@@ -58,12 +60,14 @@ export function openEngineProcess(options: EngineOptions): EngineProcess {
         const deadline = signal ?? AbortSignal.timeout(TRY_ON_TIME_LIMIT_SECONDS * 1000);
         return inTurn(() => {
           if (deadline.aborted) throw new AppError('timed_out');
+          if (isStopped) throw new AppError('engine_failed');
           return ask(running(), { method, args }, deadline);
         });
       }) as Engine[Method];
 
     return {
       prepareBody: remote('prepareBody'),
+      analyseGarment: remote('analyseGarment'),
       prepareGarment: remote('prepareGarment'),
       dress: remote('dress'),
       requireWearable: remote('requireWearable'),
@@ -71,7 +75,10 @@ export function openEngineProcess(options: EngineOptions): EngineProcess {
       readCareLabel: remote('readCareLabel'),
       until,
       start: () => running().pid,
-      stop: () => void child?.kill('SIGKILL'),
+      stop() {
+        isStopped = true;
+        child?.kill('SIGKILL');
+      },
     };
   }
 

@@ -1,0 +1,37 @@
+import { CATEGORY_OF_TYPE } from '#contract';
+import { cutCloth } from '../cloth/cut.ts';
+import { moveLandmarks, type Marking } from '../perceive/landmarks.ts';
+import type { FlatPiece } from '../piece.ts';
+import type { Garment } from '../types.ts';
+import { shapeAccessory } from './accessory.ts';
+import { shapeSkirt, shapeTrousers } from './lower.ts';
+import { shapeUpper } from './upper.ts';
+
+/** Null when the landmarks make no garment, as with one that is folded or rolled up. */
+function shapeClothing({ layout, tags, setting, folds }: FlatPiece, marking: Marking): Garment | null {
+  const { type, pattern } = tags;
+  const common = { type, folds, shown: setting === 'room' ? 'flat' : 'filled' } as const;
+  const category = CATEGORY_OF_TYPE[type];
+  if (category !== 'bottoms') {
+    const layer = category === 'dresses' ? 'dress' : category === 'outerwear' ? 'outer' : 'top';
+    const shape = shapeUpper(layout, marking, layer === 'dress', pattern === 'graphic');
+    return shape && { kind: 'upper', layer, ...common, ...shape };
+  }
+  const marks = moveLandmarks(marking.landmarks, layout.picture.map);
+  const mayHaveClips = setting === 'room' && pattern === 'plain';
+  if (type === 'skirt') {
+    const shape = shapeSkirt(layout, marks, mayHaveClips);
+    return shape && { kind: 'skirt', ...common, ...shape };
+  }
+  const shape = shapeTrousers(layout, marks, mayHaveClips, type === 'shorts');
+  return shape && { kind: 'trousers', ...common, ...shape };
+}
+
+/** Clothing whose shape is unclear still belongs in the closet; a look names it as a piece that it cannot draw. */
+export function shapeGarment(piece: FlatPiece): Garment {
+  const { layout, marking, tags } = piece;
+  return (
+    (marking && shapeClothing(piece, marking)) ??
+    shapeAccessory(layout, cutCloth(layout.picture, layout.silhouette, layout.pure), tags.type)
+  );
+}
