@@ -50,7 +50,7 @@ export function barePicture({ width, height, pixels, plate, bare, outfit, foregr
     ...bare.legs,
     shoes,
     bare.trunk,
-    outfit.lower,
+    ...outfit.lower,
     outfit.inner,
     ...bare.arms,
     ...hands,

@@ -167,8 +167,8 @@ export type Outfit = {
   lowerArea: MaskPatch;
   /** Everything worn above the waist, and the arms, as photographed. */
   upper: ColorPatch;
-  /** The bottoms, continued up to the waist wherever something hid them. */
-  lower: ColorPatch;
+  /** The bottoms, continued up to the waist wherever something hid them: legwear, then a skirt. */
+  lower: ColorPatch[];
   /** The innermost top on the trunk alone, continued under a coat and, if it was tucked in, down to the hips. */
   inner: ColorPatch;
 };

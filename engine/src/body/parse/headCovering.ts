@@ -11,7 +11,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Mask, Pixels } from '../../image/index.ts';
-import { CLOTHES } from '../labels.ts';
+import { CLOTHES, GARMENTS, labelAt } from '../labels.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
@@ -51,7 +51,6 @@ export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton
         pointsNear(labels, wanted, probeAt(place, sign), PROBE_RADIUS * unit).length;
       return count(CLOTH) > 2 * count([Label.hair]) + 0.2 * count([Label.skin, Label.background]);
     }).length;
-  // A loosely worn scarf shows hair at one temple.
   const gapToScarf = paletteGap(
     photo,
     onHead.filter((at) => depthOf(at) < TEMPLE.below),
@@ -61,8 +60,12 @@ export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton
   const byJaw = SIDE_SIGN.flatMap((sign) =>
     pointsNear(labels, CLOTH, probeAt(JAW, sign), PROBE_RADIUS * unit),
   );
+  const isCollar = (at: Point) => GARMENTS.includes(labelAt(labels, at)) && !isScarf(at);
+  // A loosely worn scarf shows hair at one temple.
   const framesFace =
-    coveredSides(JAW) === 2 && coveredSides(TEMPLE) >= 1 && byJaw.filter(isScarf).length > 0.3 * byJaw.length;
+    coveredSides(JAW) === 2 &&
+    coveredSides(TEMPLE) >= 1 &&
+    byJaw.filter(isCollar).length < 0.7 * byJaw.length;
   for (const at of onHead) if (labels.data[at.y * labels.width + at.x] !== Label.accessory) markHat(at);
   if (!framesFace) return;
 

@@ -1,8 +1,10 @@
 import { smoothstep } from '../../geometry/index.ts';
 import {
   area,
+  complement,
   crop,
   distanceTo,
+  grow,
   intersect,
   shrink,
   threshold,
@@ -10,60 +12,50 @@ import {
   without,
   type Mask,
   type Pixels,
+  type Plane,
 } from '../../image/index.ts';
 import { soften } from '../edges.ts';
 import type { ColorPatch } from '../types.ts';
 import { boundsAround, colorPatch, narrow, type View } from '../view.ts';
-import { smoothColors } from './colorField.ts';
-import { NO_SOURCE, reflect } from './mirror.ts';
+import { inpaint, type Surface } from './inpaint/index.ts';
 
 /** In body units. Cloth next to what covered it lies in that thing's shadow, and is painted over too. */
-const SHADOW = 0.03;
+const SHADOW = 0.04;
 const EDGE = 0.012;
-const PATTERN_DEPTH = 0.3;
-const SMOOTH_CELL = 0.06;
-const LEAST_CLEAR_AREA = 0.003;
+const LEAST_CLEAR_AREA = 0.004;
+const CLOTH: Surface = { grain: 'upright', cell: 0.007 };
+/** Cloth darkens where it turns away at its outline. */
+const ROUNDING = { reach: 0.09, depth: 0.26 };
 /** For bottoms that are wholly hidden: a plain dark cloth. */
 const UNKNOWN_CLOTH = [44, 46, 54];
 
-type Heading = 'up' | 'down';
-
-/** Extends the visible `cloth` over `hidden`, with its own colour and weave. `towards` is where most is missing. */
-export function continueCloth(view: View, cloth: Mask, hidden: Mask, towards: Heading): ColorPatch {
+/** Extends the visible `cloth` over `hidden`, with its own colour and weave. It is shaded towards `seams` too. */
+export function continueCloth(view: View, cloth: Mask, hidden: Mask, seams?: Mask): ColorPatch {
   const box = boundsAround(union(cloth, hidden), 3);
   const near = narrow(view, box);
   const seen = crop(cloth, box);
   const missing = without(crop(hidden, box), seen);
-  const picture = area(missing) ? paintMissing(near, seen, missing, towards) : near.picture;
-  return colorPatch(near, picture, soften(union(seen, missing)));
+  const whole = union(seen, missing);
+  if (!area(missing)) return colorPatch(near, near.picture, soften(whole));
+  const toOutline = distanceTo(complement(seams ? without(whole, crop(seams, box)) : whole));
+  return colorPatch(near, paintMissing(near, seen, missing, toOutline), soften(whole));
 }
 
-function paintMissing({ picture, unit }: View, cloth: Mask, missing: Mask, towards: Heading): Pixels {
+function paintMissing({ picture, unit }: View, cloth: Mask, missing: Mask, toOutline: Plane): Pixels {
   const toMissing = distanceTo(missing);
   const clear = intersect(shrink(cloth, EDGE * unit), threshold(toMissing, SHADOW * unit));
   const known = area(clear) > LEAST_CLEAR_AREA * unit ** 2 ? clear : cloth;
-  const smooth = area(known)
-    ? smoothColors(picture, known, SMOOTH_CELL * unit)
-    : (channel: number) => UNKNOWN_CLOTH[channel];
-  const [lengthwise, leftwards, rightwards] = ([towards, 'left', 'right'] as const).map((heading) =>
-    reflect(known, heading, PATTERN_DEPTH * unit),
-  );
-  const { width } = picture;
-  const bytes = new Uint8ClampedArray(picture.data);
-  for (let index = 0; index < known.data.length; index++) {
-    if (toMissing.data[index] >= SHADOW * unit || known.data[index]) continue;
-    const share = smoothstep(SHADOW * unit, 0.4 * SHADOW * unit, toMissing.data[index]);
-    const sideways = leftwards.gap[index] < rightwards.gap[index] ? leftwards : rightwards;
-    const nearest = 2 * sideways.gap[index] < lengthwise.gap[index] ? sideways : lengthwise;
-    const source = nearest.source[index];
-    for (let channel = 0; channel < 3; channel++) {
-      const weave =
-        nearest.gap[index] === NO_SOURCE
-          ? 0
-          : picture.data[3 * source + channel] - smooth(channel, source % width, Math.floor(source / width));
-      const painted = smooth(channel, index % width, Math.floor(index / width)) + weave;
-      bytes[3 * index + channel] += (painted - bytes[3 * index + channel]) * share;
-    }
+  const wanted = without(grow(missing, SHADOW * unit), known);
+  const painted = area(known)
+    ? inpaint(picture, { known, usable: known, wanted }, CLOTH, unit).data
+    : picture.data.map((_, byte) => UNKNOWN_CLOTH[byte % 3]);
+  const data = picture.data.slice();
+  for (let index = 0; index < wanted.data.length; index++) {
+    if (!wanted.data[index]) continue;
+    const share = smoothstep(SHADOW * unit, 0.55 * SHADOW * unit, toMissing.data[index]);
+    const light = 1 - ROUNDING.depth * Math.max(0, 1 - toOutline.data[index] / (ROUNDING.reach * unit)) ** 2;
+    for (let byte = 3 * index; byte < 3 * index + 3; byte++)
+      data[byte] += Math.round((light * painted[byte] - data[byte]) * share);
   }
-  return { ...picture, data: new Uint8Array(bytes.buffer) };
+  return { ...picture, data };
 }

@@ -25,8 +25,9 @@ import {
   nearMask,
   type View,
 } from '../view.ts';
+import { wholeBottoms } from './bottoms.ts';
 import { HAIR_EDGE } from './hair.ts';
-import { innerTop, wholeBottoms } from './kept.ts';
+import { innerTop } from './innerTop.ts';
 import { HALO } from './plate.ts';
 import { SCRAP_REACH } from './scraps.ts';
 import { band, CROTCH, HIPS, tubes, WAISTBAND } from './zones.ts';

@@ -1,14 +1,14 @@
 import { complement, grow, threshold, union, without, type Mask } from '../../image/index.ts';
-import { endOf } from '../measure/limb.ts';
 import type { ColorPatch, Figure } from '../types.ts';
 import { colorPatch, discIn, type View } from '../view.ts';
+import { palmOf } from './carrying.ts';
 import { inpaint, type Surface } from './inpaint/index.ts';
 import { hangHairBehind } from './nape.ts';
 
 /** In body units. Old clothes tint the pixels next to them, so the background counts only from a margin away. */
 export const HALO = 0.018;
 /** What a hand holds may pass for background, and must not be repeated. */
-const HELD_REACH = 0.3;
+const HELD_REACH = 0.22;
 const SCENE: Surface = { grain: 'level', cell: 0.01 };
 
 /** What is behind the person, pieced together from their surroundings. */
@@ -16,7 +16,7 @@ export function paintPlate(view: View, figure: Figure, scraps: Mask): ColorPatch
   const { picture, labels, unit } = view;
   const hidden = grow(union(threshold(labels, 0), scraps), HALO * unit);
   const known = complement(hidden);
-  const hands = figure.arms.map((arm) => discIn(view, endOf(arm).centre, HELD_REACH * unit));
+  const hands = figure.arms.map((arm) => discIn(view, palmOf(arm, unit), HELD_REACH * unit));
   const scene = inpaint(picture, { known, usable: without(known, ...hands), wanted: hidden }, SCENE, unit);
   hangHairBehind(scene, view, figure);
   return colorPatch(view, scene, hidden);

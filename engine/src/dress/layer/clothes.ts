@@ -33,12 +33,7 @@ function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptU
 }
 
 /** Bottoms, top and outerwear, without their sleeves. Returns what was painted, innermost first. */
-function layerTrunk(
-  canvas: Canvas,
-  body: Body,
-  outfit: FittedOutfit,
-  keptLower: ColorPatch | null,
-): ColorPatch[] {
+function layerTrunk(canvas: Canvas, body: Body, outfit: FittedOutfit, keptLower: ColorPatch[]): ColorPatch[] {
   const { top, bottom, outer, tuckedAt } = outfit;
   const painted: ColorPatch[] = [];
   const paint: Canvas['paint'] = (patch, options) => {
@@ -46,7 +41,7 @@ function layerTrunk(
     painted.push(patch);
   };
   if (bottom) painted.push(...layerBottoms(canvas, body, bottom));
-  else if (keptLower) paint(keptLower);
+  for (const patch of keptLower) paint(patch);
   if (top)
     paint(renderPart(body, top.torso), {
       shadow: SHADOW.cloth,
@@ -62,7 +57,7 @@ export function layerNewTop(
   canvas: Canvas,
   body: Body,
   outfit: FittedOutfit,
-  keptLower: ColorPatch | null,
+  keptLower: ColorPatch[],
   lighting: Lighting,
 ): { clothes: Stencil; sleeves: DrawnSleeve[][] } {
   const uppers = [outfit.top, outfit.outer].filter((upper) => upper !== undefined);

@@ -9,7 +9,7 @@ import { layerHand } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerNewTop, layerOwnTop } from './clothes.ts';
 import { layerHat, restoreFace } from './face.ts';
-import { layerLegs } from './lower.ts';
+import { layerLegs, layerUncoveredLegs } from './lower.ts';
 import { under } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { layerShoes } from './shoes.ts';
@@ -31,8 +31,9 @@ export function layerOutfit(
   canvas.erase(scene);
 
   if (newLegs) layerLegs(canvas, body, outfit);
+  else if (newTop) layerUncoveredLegs(canvas, body);
   if (accessories.shoes) layerShoes(canvas, body, accessories.shoes, newLegs);
-  else if (newLegs) canvas.restore(body.foreground.shoes);
+  else canvas.restore(body.foreground.shoes, { only: newLegs ? undefined : under(scene) });
 
   if (keptUpper) layerOwnTop(canvas, body, outfit, keptUpper);
   const dressed = newTop ? layerNewTop(canvas, body, outfit, keptLower, lighting) : undefined;

@@ -1,10 +1,10 @@
 import type { Body, ColorPatch } from '../../body/types.ts';
-import { SIDES, padBox, smoothstep } from '../../geometry/index.ts';
+import { SIDES, padBox, point, smoothstep } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedLower } from '../fit/trousers.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { anyOf, fadingInside, outside, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, fadingInside, inside, outside, under, widened, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { limbBeyond, trunkOutline } from './zones.ts';
 import { type Part } from '../part.ts';
@@ -41,6 +41,21 @@ export function layerLegs(canvas: Canvas, body: Body, { top, bottom }: FittedOut
     canvas.paint(body.bare.legs[side], { only });
     if (skirt) shadeBelow(canvas, body, skirt, body.bare.legs[side]);
   }
+}
+
+/** A long coat may have hidden some of the legs below the bottoms that stay. */
+export function layerUncoveredLegs(canvas: Canvas, body: Body): void {
+  const { lower, upperArea } = body.outfit;
+  const hem = Math.max(...lower.map(({ top, height }) => top + height)) - 3 * HEM_OVERLAP * body.unit;
+  const belowHem = inside([
+    point(0, hem),
+    point(body.width, hem),
+    point(body.width, body.height),
+    point(0, body.height),
+  ]);
+  if (upperArea.top + upperArea.height < hem) return;
+  for (const side of backToFront(body))
+    canvas.paint(body.bare.legs[side], { only: allOf(widened(under(upperArea), 1), belowHem) });
 }
 
 export function layerBottoms(

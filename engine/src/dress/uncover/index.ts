@@ -8,7 +8,7 @@ export type Uncovered = {
   scene: ColorPatch;
   /** The halves that stay, to be layered with the new clothes. */
   keptUpper: ColorPatch | null;
-  keptLower: ColorPatch | null;
+  keptLower: ColorPatch[];
 };
 
 export function uncover({ plate, outfit }: Body, { upper, lower }: Replaced): Uncovered {
@@ -17,7 +17,7 @@ export function uncover({ plate, outfit }: Body, { upper, lower }: Replaced): Un
   const scene = { ...plate, data };
   if (upper) reveal(scene, plate, outfit.upperArea);
   if (lower) reveal(scene, plate, outfit.lowerArea);
-  return { scene, keptUpper: upper ? null : outfit.upper, keptLower: lower ? null : outfit.lower };
+  return { scene, keptUpper: upper ? null : outfit.upper, keptLower: lower ? [] : outfit.lower };
 }
 
 function reveal(scene: ColorPatch, plate: ColorPatch, area: MaskPatch): void {

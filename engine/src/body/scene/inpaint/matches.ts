@@ -12,6 +12,8 @@ const MOST_TINT = 10;
 const TINT_FORGIVEN = 0.8;
 /** The cost, in squared bytes, of fetching a patch from one body unit away. */
 const TRAVEL = { withGrain: 40, againstGrain: 1500 };
+/** A patch costs this much more for each fair share of uses, or the plainest one would be repeated everywhere. */
+const REUSE = 0.3;
 const FIRST_TRIES = 30;
 
 /** PatchMatch (Barnes et al., 2009): for a grid of patches over the wanted cells, the known patch most like each. */
@@ -23,6 +25,8 @@ export class Matches {
   private readonly nodes: number[] = [];
   private readonly says: Float32Array;
   private readonly travel: number[];
+  private readonly places: number[] = [];
+  private readonly uses: Float32Array;
   private draws = 0;
   private best = 0;
 
@@ -48,15 +52,16 @@ export class Matches {
           1;
     }
     isNeeded.forEach((needed, node) => needed && this.nodes.push(node));
+    this.uses = new Float32Array(known.length);
+    level.sources.forEach((isSource, index) => isSource && this.places.push(index));
     const costs = [TRAVEL.withGrain, TRAVEL.againstGrain].map((cost) => cost * (cell / unit) ** 2);
     this.travel = grain === 'level' ? costs : costs.reverse();
   }
 
   /** Starts from the coarser level's matches, and from random ones where those do not hold. */
   start(coarse?: Matches): void {
-    const { width, sources } = this.level;
-    const places: number[] = [];
-    sources.forEach((isSource, index) => isSource && places.push(index));
+    const { places } = this;
+    const { width } = this.level;
     for (const node of this.nodes) {
       const [column, row] = [node % this.columns, Math.floor(node / this.columns)];
       this.best = Infinity;
@@ -68,6 +73,7 @@ export class Matches {
         const place = places[Math.floor(((this.random() + 1) / 2) * places.length)];
         this.consider(node, (place % width) - STRIDE * column, Math.floor(place / width) - STRIDE * row);
       }
+      this.count(node, 1);
     }
   }
 
@@ -76,6 +82,7 @@ export class Matches {
     const { shifts, columns } = this;
     for (const node of this.nodes.reverse()) {
       this.best = Infinity;
+      this.count(node, -1);
       this.consider(node, shifts[2 * node], shifts[2 * node + 1]);
       for (const other of [node - 1, node + 1, node - columns, node + columns]) {
         if (shifts[2 * other] !== shifts[2 * node] || shifts[2 * other + 1] !== shifts[2 * node + 1])
@@ -85,6 +92,7 @@ export class Matches {
         const right = shifts[2 * node] + Math.round(span * this.random());
         this.consider(node, right, shifts[2 * node + 1] + Math.round(span * this.random()));
       }
+      this.count(node, 1);
     }
   }
 
@@ -113,6 +121,12 @@ export class Matches {
   }
 
   private random = (): number => noiseAt(++this.draws);
+
+  private count(node: number, change: number): void {
+    const x = STRIDE * (node % this.columns) + this.shifts[2 * node];
+    const y = STRIDE * Math.floor(node / this.columns) + this.shifts[2 * node + 1];
+    this.uses[y * this.level.width + x] += change / (1 + this.nodes.length / this.places.length);
+  }
 
   private consider(node: number, right: number, down: number): void {
     const { width, height, values, sources } = this.level;
@@ -144,7 +158,8 @@ export class Matches {
       }
     }
     const forgiven = savedBy(reds / weight) + savedBy(greens / weight) + savedBy(blues / weight);
-    const cost = squares / weight - TINT_FORGIVEN * forgiven + travel;
+    const wear = 1 + REUSE * this.uses[(y + down) * width + x + right];
+    const cost = wear * (squares / weight - TINT_FORGIVEN * forgiven) + travel;
     if (cost >= this.best) return;
     this.best = cost;
     this.shifts[2 * node] = right;

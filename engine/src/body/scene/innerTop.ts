@@ -1,35 +1,15 @@
-import { indexOfValue, move, point } from '../../geometry/index.ts';
+import { move, point } from '../../geometry/index.ts';
 import { area, crop, intersect, union, withLabels, type Mask } from '../../image/index.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
-import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
+import { Label, type ColorPatch, type Figure } from '../types.ts';
 import { boundsAround, inView, keepRows, narrow, shapeIn, type View } from '../view.ts';
 import { continueCloth } from './cloth.ts';
-import { ARMPIT, band, CROTCH, flanksOf, HIPS, tubes, WAISTBAND } from './zones.ts';
+import { ARMPIT, band, flanksOf, HIPS, WAISTBAND } from './zones.ts';
 
-const SHORTEST_SKIRT = Math.round(1.45 * ROWS_PER_TORSO);
 /** In body units, and square body units. */
-const TROUSER_EASE = 0.012;
 const COLLAR_HEIGHT = 0.06;
-const SMALLEST_SKIRT = 0.1;
 const SMALLEST_SHIRT = 0.015;
 const SMALLEST_BELLY = 0.008;
-
-/** The bottoms as they would show if the top, the arms and any bag were gone. */
-export function wholeBottoms(view: View, { torso, legs }: Figure, lower: Mask): ColorPatch {
-  const { labels, unit } = view;
-  const isSkirt = area(withLabels(labels, Label.skirt, Label.dress)) > SMALLEST_SKIRT * unit ** 2;
-  const levels = torso.map(({ centre }) => inView(view, centre).y);
-  const hemLevel = Math.floor(lower.data.lastIndexOf(1) / labels.width);
-  const lastRow = isSkirt ? Math.max(SHORTEST_SKIRT, Math.floor(indexOfValue(levels, hemLevel)) - 1) : CROTCH;
-  const hips = band(view, torso.slice(WAISTBAND, lastRow + 1), TROUSER_EASE * unit);
-  const thighs = keepRows(
-    tubes(view, legs, TROUSER_EASE * unit),
-    0,
-    isSkirt ? 0 : Math.max(hemLevel, levels[SHORTEST_SKIRT]),
-  );
-  const covering = withLabels(labels, ...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair);
-  return continueCloth(view, lower, intersect(union(hips, thighs), covering), 'up');
-}
 
 /** The innermost top, over the whole trunk. */
 export function innerTop(person: View, { torso, shoulders }: Figure, wholeUpper: Mask): ColorPatch {
@@ -49,7 +29,7 @@ export function innerTop(person: View, { torso, shoulders }: Figure, wholeUpper:
   const shirt = intersect(upper, withLabels(labels, Label.top, Label.dress));
   const belly = intersect(withLabels(labels, Label.skin), band(view, torso.slice(WAISTBAND - 4, HIPS), 0));
   const over = area(belly) > SMALLEST_BELLY * unit ** 2 ? [Label.outer] : CLOTHES;
-  const covered = intersect(trunk, withLabels(labels, ...over, Label.bag, Label.accessory));
+  const covered = intersect(trunk, withLabels(labels, ...over, Label.bag, Label.accessory, Label.hair));
   const underArms = keepRows(
     intersect(trunk, withLabels(labels, ...ARMS)),
     inView(view, torso[ARMPIT].centre).y,
@@ -58,6 +38,5 @@ export function innerTop(person: View, { torso, shoulders }: Figure, wholeUpper:
     view,
     area(shirt) > SMALLEST_SHIRT * unit ** 2 ? shirt : upper,
     union(covered, underArms),
-    'down',
   );
 }

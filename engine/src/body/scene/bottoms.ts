@@ -1,0 +1,148 @@
+import {
+  bothSides,
+  indexOfValue,
+  interpolate,
+  move,
+  point,
+  quantile,
+  scale,
+  SIDE_SIGN,
+  smoothSeries,
+  type Point,
+} from '../../geometry/index.ts';
+import {
+  area,
+  blur,
+  crop,
+  grow,
+  intersect,
+  threshold,
+  union,
+  withLabels,
+  without,
+  type Mask,
+} from '../../image/index.ts';
+import { ARMS, CLOTHES, labelAt, LEGS, reach } from '../labels.ts';
+import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure, type Limb } from '../types.ts';
+import { boundsAround, inView, keepRows, narrow, shapeIn, type View } from '../view.ts';
+import { continueCloth } from './cloth.ts';
+import { band, CROTCH, HIPS, WAISTBAND } from './zones.ts';
+
+/** In body units, and square body units. */
+const EASE = 0.014;
+const WIDEST_EASE = 0.12;
+const FARTHEST_EDGE = 1;
+const HEM_DIP = 0.025;
+const FRINGE = 0.05;
+const SMALLEST_SKIRT = 0.06;
+const SHORTEST = Math.round(1.45 * ROWS_PER_TORSO);
+const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
+const COVERING = [...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair];
+
+/** The bottoms as they would show if the top, the arms and any bag were gone: legwear first, then a skirt over it. */
+export function wholeBottoms(person: View, figure: Figure, wholeLower: Mask): ColorPatch[] {
+  const { unit } = person;
+  const waist = inView(person, figure.torso[WAISTBAND - 3].centre).y;
+  const box = boundsAround(keepRows(threshold(person.labels, 0), waist), 3);
+  const [view, lower] = [narrow(person, box), crop(wholeLower, box)];
+  const legwear = intersect(lower, withLabels(view.labels, Label.legwear));
+  const skirt = without(lower, legwear);
+  /** What pokes out of the likely shape beside a coat is the coat's own edge. */
+  const complete = (seen: Mask, shape: Mask, seams?: Mask) => {
+    const covering = without(withLabels(view.labels, ...COVERING), seen);
+    const fringe = without(
+      grow(intersect(covering, withLabels(view.labels, Label.outer, Label.bag)), FRINGE * unit),
+      shape,
+    );
+    return continueCloth(view, without(seen, fringe), intersect(shape, grow(covering, 2)), seams);
+  };
+  const legs = figure.legs.map((leg) => trouserLeg(view, leg, legwear));
+  const hemRow = lastRowOf(legwear);
+  const overThighs = area(intersect(skirt, band(view, figure.torso.slice(HIPS, KNEES), 0)));
+  if (overThighs > Math.max(SMALLEST_SKIRT * unit ** 2, area(legwear) / 7)) {
+    const shape = skirtShape(view, figure, skirt);
+    const tights = without(keepRows(union(legs[0], legs[1]), lastRowOf(shape) - 0.1 * unit, hemRow), skirt);
+    return [...(area(legwear) ? [complete(legwear, tights)] : []), complete(skirt, without(shape, legwear))];
+  }
+  const hips = band(view, figure.torso.slice(WAISTBAND, CROTCH + 1), EASE * unit);
+  const showsLegs = area(withLabels(view.labels, ...LEGS)) > SMALLEST_SKIRT * unit ** 2;
+  const hem = showsLegs ? Math.max(hemRow, inView(view, figure.torso[SHORTEST].centre).y) : Infinity;
+  const shape = threshold(blur(keepRows(union(hips, ...legs), 0, hem), EASE * unit));
+  const inseam = figure.torso.slice(HIPS + 2, SHORTEST + 8).map((row) => ({ ...row, halfWidth: 0 }));
+  return [
+    complete(
+      without(lower, withLabels(view.labels, Label.skirt, Label.dress)),
+      shape,
+      band(view, inseam, 0.7),
+    ),
+  ];
+}
+
+const lastRowOf = ({ data, width }: Mask): number => Math.floor(data.lastIndexOf(1) / width);
+
+/** From `from` along `heading` to where `cloth` ends against the scene; null when something else hides its edge. */
+function edgeOf(view: View, cloth: Mask, from: Point, heading: Point): number | null {
+  const start = inView(view, from);
+  const { length, stop } = reach(view.labels, COVERING, start, heading, FARTHEST_EDGE * view.unit);
+  const isOwn = labelAt(cloth, move(start, heading, Math.max(0, length - EASE * view.unit)));
+  return stop === Label.background && isOwn ? length : null;
+}
+
+/** Fills the gaps in a series of readings from those around them. The first is always known. */
+function bridged(readings: (number | null)[]): number[] {
+  const stops = readings.flatMap((reading, index) => (reading === null ? [] : [index]));
+  const known = readings.filter((reading) => reading !== null);
+  return smoothSeries(
+    readings.map((_, index) => (known.length > 1 ? interpolate(index, stops, known) : known[0])),
+    1.2,
+  );
+}
+
+/** As loose where it is hidden as where it shows. */
+function trouserLeg(view: View, { sections }: Limb, legwear: Mask): Mask {
+  const { unit } = view;
+  const [outer, inner] = SIDE_SIGN.map((sign) => {
+    const eases = sections.map(({ centre, outward, radius }, index) => {
+      if (!index) return EASE * unit;
+      const edge = edgeOf(view, legwear, centre, scale(outward, sign));
+      return edge === null || edge - radius > WIDEST_EASE * unit
+        ? null
+        : Math.max(edge - radius, -EASE * unit);
+    });
+    return bridged(eases).map((ease, index) => {
+      const { centre, outward, radius } = sections[index];
+      return move(centre, outward, sign * (radius + ease));
+    });
+  });
+  return shapeIn(view, [...outer, ...inner.reverse()]);
+}
+
+/** It hangs straight from the hips to wherever its edge shows, and its hem goes on level. */
+function skirtShape(view: View, { torso }: Figure, skirt: Mask): Mask {
+  const { unit, box } = view;
+  const lowest = Array.from({ length: skirt.width }, () => 0);
+  skirt.data.forEach((isSkirt, index) => {
+    if (isSkirt) lowest[index % skirt.width] = box.top + Math.floor(index / skirt.width);
+  });
+  const levels = torso.map(({ centre }) => centre.y);
+  const hem = Math.max(levels[SHORTEST], quantile(lowest.filter(Boolean), 0.7) + HEM_DIP * unit);
+  const rows = torso.slice(WAISTBAND, Math.ceil(indexOfValue(levels, hem)) + 1);
+  const [left, right] = bothSides((side) => {
+    const heading = point(SIDE_SIGN[side], 0);
+    const shown = rows.map(({ centre }) => edgeOf(view, skirt, centre, heading));
+    const edges = rows.map(({ centre, halfWidth }, index) => {
+      const edge = index + WAISTBAND > HIPS ? shown[index] : halfWidth + EASE * unit;
+      return edge === null ? null : centre.x + heading.x * edge;
+    });
+    return bridged(edges).map((x, index) => {
+      const { centre, halfWidth } = rows[index];
+      const aside = Math.max(heading.x * (x - centre.x), halfWidth + EASE * unit);
+      return point(centre.x + heading.x * aside, Math.min(centre.y, hem - HEM_DIP * unit));
+    });
+  });
+  const ends = [left, right].map((flank) => flank[flank.length - 1].x);
+  const dip = [0.15, 0.35, 0.65, 0.85].map((share) =>
+    point(ends[0] + share * (ends[1] - ends[0]), hem - HEM_DIP * unit * (2 * share - 1) ** 2),
+  );
+  return shapeIn(view, [...left, ...dip, ...right.reverse()]);
+}
