@@ -123,6 +123,8 @@ test('sign-in explains mistakes, keeps what was typed, and then follows the open
 }) => {
   const { user } = await newMember();
   await page.goto('/app/looks');
+  await button(page, 'Get started').click();
+  await page.goBack();
   await signUp(page, user.handle);
   await expect(page.getByRole('alert')).toContainText('handle is taken');
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Gallery, Member, Post, PostDetail, PostRequest } from '#contract';
 import { api, idempotent, newId } from '../services/api';
 import { errorStatus } from '../services/errors';
-import { showToast } from '../services/notices';
+import { showToast, undoAction } from '../services/notices';
 import { socialKeys } from '../services/socialKeys';
 import { dropPost, editPost, placePost } from './postCache';
 import { firstPageOnly, usePaged, type Pages } from './usePaged';
@@ -97,7 +97,7 @@ export function useEditCaption(id: string) {
 
 /** The post leaves its gallery at once. The server keeps it for a while, so Undo brings back its likes too. */
 export function useDeletePost() {
-  const { t } = useTranslation(['setCard', 'common']);
+  const { t } = useTranslation('setCard');
   const client = useQueryClient();
 
   const restore = useMutation({
@@ -113,8 +113,7 @@ export function useDeletePost() {
     },
     onSuccess: (_answer, id) => {
       dropPost(client, id);
-      const undo = { label: t('common:actions.undo'), onPress: () => restore.mutate(id) };
-      showToast({ message: t('post.deleted'), action: undo });
+      showToast({ message: t('post.deleted'), action: undoAction(() => restore.mutate(id)) });
     },
     onSettled: () => {
       void client.invalidateQueries({ queryKey: socialKeys.postLists });

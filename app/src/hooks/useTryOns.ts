@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TryOn } from '#contract';
 import { api } from '../services/api';
 import { errorStatus } from '../services/errors';
-import { showError, showToast } from '../services/notices';
+import { showError, showToast, undoAction } from '../services/notices';
 import { queryRoots } from '../services/queryKeys';
 import { isRunning } from '../services/tryOnJobs';
 import { createStore } from '../utils/store';
@@ -84,7 +84,7 @@ async function deleteForGood(client: QueryClient, ids: string[]) {
 
 /** Hides looks at once, and deletes them when the chance to undo has passed. */
 export function useDeleteTryOns() {
-  const { t } = useTranslation(['tryOn', 'common']);
+  const { t } = useTranslation('tryOn');
   const client = useQueryClient();
 
   return (ids: string[]) => {
@@ -92,7 +92,7 @@ export function useDeleteTryOns() {
     hiddenIds.set([...hiddenIds.get(), ...ids]);
     showToast({
       message: t('history.deleted', { count: ids.length }),
-      action: { label: t('common:actions.undo'), onPress: unhide },
+      action: undoAction(unhide),
       onExpire: () => void deleteForGood(client, ids).finally(unhide),
     });
   };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
-import { colors, fonts, radius, space } from '../styles/theme';
+import { colors, fonts, radius, space, TEXT_SCALE } from '../styles/theme';
 import { useRoomsBadge } from './features/rooms';
 import { useSetCardBadge } from './features/setCard';
 
@@ -51,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               variant="caption"
               color={ink}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={TEXT_SCALE.bar}
               style={isCurrent && styles.current}
             >
               {t(`tabs.${name}`)}

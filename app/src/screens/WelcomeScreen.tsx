@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FREE_TRY_ONS, REFERRAL_CREDITS, SIGN_UP_CREDITS } from '#contract';
@@ -16,6 +16,7 @@ import { useLanguage } from '../contexts/LanguageContext';
 import { LANGUAGE_NAMES } from '../data/languageNames';
 import { useDismissKey } from '../hooks/useDismissKey';
 import { usePendingInviteCode } from '../hooks/usePendingInviteCode';
+import { stopBack } from '../services/backStop';
 import { space } from '../styles/theme';
 
 export function WelcomeScreen() {
@@ -24,7 +25,9 @@ export function WelcomeScreen() {
   const inviteCode = usePendingInviteCode();
   const [mode, setMode] = useState<EmailMode | null>(null);
   const [isChoosingLanguage, setChoosingLanguage] = useState(false);
-  useDismissKey(mode !== null, () => setMode(null));
+  const showsForm = mode !== null;
+  useDismissKey(showsForm, () => setMode(null));
+  useEffect(() => (showsForm ? stopBack(() => setMode(null)) : undefined), [showsForm]);
 
   if (mode) {
     const back = <IconButton icon="arrow-back" label={t('actions.back')} onPress={() => setMode(null)} />;

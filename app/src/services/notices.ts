@@ -6,7 +6,7 @@ import { i18n } from './i18n';
 export type Toast = {
   message: string;
   tone?: 'plain' | 'error';
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; isUndo?: boolean };
   /** Runs when the toast leaves without its action being taken: the moment to make a deletion final. */
   onExpire?: () => void;
 };
@@ -50,6 +50,8 @@ export function showToast(toast: Toast) {
     toast.action || toast.tone === 'error' ? TOAST_WITH_ACTION_MS : TOAST_MS,
   );
 }
+
+export const undoAction = (onPress: () => void) => ({ label: i18n.t('actions.undo'), onPress, isUndo: true });
 
 export function showError(error: unknown) {
   if (!(error instanceof ApiError)) reportError(error);

@@ -37,6 +37,9 @@ export const textStyles = {
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** How far text follows the system's size: in bars of fixed height, in boxes of fixed width, and elsewhere. */
+export const TEXT_SCALE = { bar: 1.15, box: 1.3, free: 1.8 } as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, md: 12, lg: 20, round: 999 } as const;
 

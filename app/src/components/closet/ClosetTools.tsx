@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -21,7 +21,7 @@ export function ClosetTools() {
       {TOOLS.map(({ route, icon, title }) => (
         <Touchable key={route} onPress={() => navigation.navigate(route)} style={styles.tool}>
           <Icon name={icon} size={20} />
-          <AppText variant="caption" centered>
+          <AppText variant="caption" centered maxFontSizeMultiplier={TEXT_SCALE.box}>
             {t(title)}
           </AppText>
         </Touchable>

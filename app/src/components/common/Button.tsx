@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -54,7 +54,13 @@ export function Button({
     >
       {loading && <ActivityIndicator color={colors[ink]} aria-hidden />}
       {icon && !loading && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
-      <AppText variant={small ? 'label' : 'strong'} color={ink} centered style={styles.label}>
+      <AppText
+        variant={small ? 'label' : 'strong'}
+        color={ink}
+        centered
+        maxFontSizeMultiplier={small ? TEXT_SCALE.box : TEXT_SCALE.free}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -25,14 +25,16 @@ export function CreditBadge({ balanceOnly }: Props) {
     >
       {isPremium && !balanceOnly && (
         <View style={[styles.badge, styles.premium]}>
-          <AppText variant="caption" color="accent">
+          <AppText variant="caption" color="accent" maxFontSizeMultiplier={TEXT_SCALE.bar}>
             {t('credits.premium')}
           </AppText>
         </View>
       )}
       <View style={styles.badge}>
         <Icon name="toll" size={18} />
-        <AppText variant="label">{credits.toLocaleString(i18n.language)}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={TEXT_SCALE.bar}>
+          {credits.toLocaleString(i18n.language)}
+        </AppText>
       </View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, fonts, radius, space } from '../../styles/theme';
+import { colors, fonts, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -38,6 +38,7 @@ export function Field({ label, hideLabel, error, hint, icon, trailing, inSheet, 
         <Input
           aria-label={label}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={TEXT_SCALE.free}
           {...input}
           onFocus={(event) => {
             setFocused(true);

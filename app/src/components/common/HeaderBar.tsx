@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, TOUCH_SIZE } from '../../styles/theme';
+import { space, TEXT_SCALE, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
 
 type Props = { title?: string; leading?: ReactNode; actions?: ReactNode };
@@ -9,7 +9,14 @@ export function HeaderBar({ title, leading, actions }: Props) {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{leading}</View>
-      <AppText variant="heading" role="heading" centered numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="heading"
+        role="heading"
+        centered
+        numberOfLines={1}
+        maxFontSizeMultiplier={TEXT_SCALE.bar}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={[styles.side, styles.actions]}>{actions}</View>

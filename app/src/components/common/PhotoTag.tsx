@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from './AppText';
 
 type Props = { text: string; busy?: boolean; style?: StyleProp<ViewStyle> };
@@ -12,7 +12,7 @@ export function PhotoTag({ text, busy, style }: Props) {
       <AppText
         variant="caption"
         color="onDark"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={TEXT_SCALE.bar}
         selectable={false}
         style={styles.text}
       >

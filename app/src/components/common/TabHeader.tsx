@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../styles/theme';
+import { space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from './AppText';
 import { CreditBadge } from './CreditBadge';
 
@@ -9,7 +9,13 @@ type Props = { title: string; actions?: ReactNode };
 export function TabHeader({ title, actions }: Props) {
   return (
     <View style={styles.header}>
-      <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="title"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={TEXT_SCALE.bar}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {actions}

@@ -1,8 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, AppState, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { expireToast, takeToastAction, toastStore } from '../../services/notices';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import { expireToast, takeToastAction, toastStore, type Toast } from '../../services/notices';
 import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -10,6 +10,13 @@ import { Touchable } from './Touchable';
 
 const ABOVE_TAB_BAR = 80;
 const BELOW_HEADER = 64;
+const BETWEEN_HEADER_BUTTONS = { left: TOUCH_SIZE + space.sm, right: TOUCH_SIZE + space.sm };
+
+/** Undo lies within the thumb's reach, and an error has room to explain. News covers only the screen's title. */
+function placeFor({ action, tone }: Toast, { top, bottom }: EdgeInsets): ViewStyle {
+  if (action?.isUndo) return { bottom: bottom + ABOVE_TAB_BAR };
+  return tone === 'error' ? { top: top + BELOW_HEADER } : { top: top + space.xs, ...BETWEEN_HEADER_BUTTONS };
+}
 
 /** Draws the toast that `showToast` is showing. */
 export function ToastHost() {
@@ -26,11 +33,8 @@ export function ToastHost() {
     return () => subscription.remove();
   }, [toast]);
 
-  // An action belongs within the thumb's reach. Plain news goes up top, clear of buttons and the keyboard.
-  const edge = toast?.action ? { bottom: insets.bottom + ABOVE_TAB_BAR } : { top: insets.top + BELOW_HEADER };
-
   return (
-    <View aria-live="polite" style={[styles.place, edge]}>
+    <View aria-live="polite" style={[styles.place, toast && placeFor(toast, insets)]}>
       {toast && (
         <Animated.View
           key={toast.message}
@@ -61,12 +65,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     borderRadius: radius.md,
     backgroundColor: colors.chip,
     pointerEvents: 'box-none',
   },
   compact: { alignSelf: 'center', maxWidth: '100%' },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14, pointerEvents: 'none' },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md, pointerEvents: 'none' },
   action: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -7,7 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useCardLayout } from '../../hooks/useCardLayout';
-import { colors, space } from '../../styles/theme';
+import { colors, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 
 type Props = { title: string; offset: SharedValue<number>; leading: ReactNode; trailing?: ReactNode };
@@ -36,7 +36,7 @@ export function CardBar({ title, offset, leading, trailing }: Props) {
       <Animated.View style={[styles.fill, fill]} />
       {leading}
       <Animated.View aria-hidden style={[styles.name, name]}>
-        <AppText variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="strong" numberOfLines={1} maxFontSizeMultiplier={TEXT_SCALE.box}>
           {title}
         </AppText>
       </Animated.View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GALLERIES, type Gallery } from '#contract';
 import { haptics } from '../../services/haptics';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
@@ -31,7 +31,7 @@ export function GalleryTabs({ current, onSelect, hidden }: Props) {
             variant="label"
             color={gallery === current ? 'ink' : 'muted'}
             centered
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={TEXT_SCALE.box}
             style={styles.name}
           >
             {t(`gallery.name.${gallery}`)}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '#contract';
-import { colors, PORTRAIT, radius, space } from '../../styles/theme';
+import { colors, PORTRAIT, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -24,7 +24,7 @@ export function PostTile({ post, blurred, onPress }: Props) {
       {likeCount > 0 && (
         <View style={styles.likes}>
           <Icon name="favorite" size={12} color="onDark" />
-          <AppText variant="caption" color="onDark" maxFontSizeMultiplier={1.3}>
+          <AppText variant="caption" color="onDark" maxFontSizeMultiplier={TEXT_SCALE.box}>
             {likeCount.toLocaleString(i18n.language)}
           </AppText>
         </View>

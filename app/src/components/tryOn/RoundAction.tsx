@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -12,7 +12,7 @@ export function RoundAction({ icon, label, onPress, loading }: Props) {
       <View style={styles.disc}>
         {loading ? <ActivityIndicator color={colors.ink} aria-hidden /> : <Icon name={icon} size={22} />}
       </View>
-      <AppText variant="caption" centered maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" centered maxFontSizeMultiplier={TEXT_SCALE.box}>
         {label}
       </AppText>
     </Touchable>

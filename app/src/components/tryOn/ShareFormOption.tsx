@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, fonts, radius, space } from '../../styles/theme';
+import { colors, fonts, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
@@ -41,6 +41,7 @@ export function ShareFormOption({ label, size, selected, onPress, children }: Pr
         color={selected ? 'ink' : 'muted'}
         centered
         numberOfLines={1}
+        maxFontSizeMultiplier={TEXT_SCALE.bar}
         style={selected && styles.chosen}
       >
         {label}

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, PORTRAIT, radius, space } from '../../styles/theme';
+import { colors, PORTRAIT, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -28,7 +28,13 @@ export function Slot({ title, label, onPress, prompt, highlighted, working, disa
             <View style={styles.disc}>
               <Icon name={prompt.icon} size={26} />
             </View>
-            <AppText variant="label" color="muted" centered style={styles.prompt}>
+            <AppText
+              variant="label"
+              color="muted"
+              centered
+              maxFontSizeMultiplier={TEXT_SCALE.box}
+              style={styles.prompt}
+            >
               {prompt.text}
             </AppText>
           </>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Category, TryOn, TryOnPiece } from '#contract';
 import { useItems } from '../../hooks/useItems';
 import { useWardrobeNames } from '../../hooks/useWardrobeNames';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Picture } from '../common/Picture';
@@ -38,10 +38,10 @@ export function WornPieces({ tryOn: { pieces, garmentSource, garmentRef } }: Pro
           <Picture url={piece.imageUrl} size="thumb" fit="contain" style={styles.cutout} />
         </View>
         <View style={styles.words}>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={TEXT_SCALE.box}>
             {pieceName(piece)}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
+          <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={TEXT_SCALE.box}>
             {note}
           </AppText>
         </View>
