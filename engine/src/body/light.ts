@@ -27,7 +27,10 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
   const levels = colors.map((color) => lumaOf(...color));
   const onPerson = levels.filter((_, at) => figure.labels[indexes[at]] !== Label.background);
   return {
-    white: whiteOf(colors),
+    white: Math.max(
+      whiteOf(colors),
+      whiteOf(colors.filter((_, at) => SKIN.includes(figure.labels[indexes[at]]))),
+    ),
     black: Math.min(quantile(onPerson, 0.005) || 0, DARKEST_BLACK),
     tint: tintOf(colors, levels),
     side: sideLight(photo, figure),

@@ -26,7 +26,7 @@ import { LEVEL, levelAtHeight, rowAt } from './anatomy.ts';
 import { hang, hemCurve, turn, wrap } from './drape.ts';
 import { traceHem } from './hem.ts';
 import { easeFor } from './size.ts';
-import { RIM_INSET, placesOf, rippledEdge, shadingAt, withMargin } from './strip.ts';
+import { RIM_INSET, placesOf, rippledEdge, hemWaves, withMargin } from './strip.ts';
 import { HIP_SPREAD, type FittedLower } from './trousers.ts';
 
 const ROWS = 48;
@@ -35,7 +35,7 @@ const COLUMNS = linspace(-1, 1, 41);
 const EASE = 0.012;
 const AVERAGE_HALF_WAIST = 0.26;
 const SAG = { waist: 0.03, hem: 0.07 };
-const HEM_WAVE = 0.06;
+const HEM_WAVE = 0.08;
 const RIPPLE = 0.005;
 const LENGTH_PER_STEP = 0.16;
 const WAIST_LEVEL = 0.66;
@@ -91,22 +91,24 @@ export function fitSkirt(
     return Math.max(width, Math.min(cut, held + steepest * (levels[row] - heldTo) * body.torsoLength));
   });
   const widths = smoothSeries(hang(needed, 0.06 * (levels[1] - levels[0]) * body.torsoLength), 2);
-  const { shading, creases, flutes } = shadeSkirt(body, levels, widths, lighting);
+  const { shading, creases } = shadeSkirt(body, levels, widths, lighting);
 
   const hemPoints = COLUMNS.map((column) => flatAt(column * 0.9, ROWS - 1));
   const headings = COLUMNS.map((column, index) =>
     direction(flatAt(column * 0.9, ROWS - 6), hemPoints[index]),
   );
   const hem = traceHem(garment.cloth, hemPoints, headings, 0.2 * lineLength(garment.middle));
+  const waves = hemWaves(
+    creases,
+    COLUMNS.map((column) => turn(wrap(column, BULGE), body.yaw)),
+  );
   const mesh: Mesh = levels.map((level, row) => {
     const { centre, across: sideways } = rowAt(body, level);
     const along = row / (ROWS - 1);
     return COLUMNS.map((column, index) => {
       const across = turn(wrap(column, BULGE), body.yaw);
       const at = move(centre, sideways, across * widths[row]);
-      const drop =
-        lerp(SAG.waist, SAG.hem, along) * hemCurve(across) +
-        HEM_WAVE * along ** 3 * shadingAt(flutes, across, along);
+      const drop = lerp(SAG.waist, SAG.hem, along) * hemCurve(across) + HEM_WAVE * along ** 3 * waves[index];
       const source = move(flatAt(column * RIM_INSET, row), headings[index], along ** 2 * hem.found[index]);
       return { at: point(at.x, at.y + drop * body.unit), source, across, along };
     });

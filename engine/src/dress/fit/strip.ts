@@ -1,4 +1,5 @@
 import {
+  blurSeries,
   direction,
   distance,
   dot,
@@ -72,25 +73,43 @@ export const columnOf = (mesh: Mesh, column: 0 | -1): Vertex[] =>
   mesh.map((row) => row[column ? row.length - 1 : 0]);
 export const placesOf = (vertices: readonly Vertex[]): Point[] => vertices.map(({ at }) => at);
 
-export const shadingAt = (shading: Plane, across: number, along: number): number =>
+const shadingAt = (shading: Plane, across: number, along: number): number =>
   sample(shading, ((across + 1) / 2) * (shading.width - 1), along * (shading.height - 1));
 
 /** Where creases are read for the outline: just inside it, since they fade at the very edge. */
 const RIPPLE_ACROSS = 0.7;
+/** In rows or columns of a mesh: broader shading is light, and does not move an edge. */
+const BROADEST_RIPPLE = 4;
+
+function finerThan(values: number[], sigma: number): number[] {
+  const broad = blurSeries(values, sigma);
+  return values.map((value, index) => value - broad[index]);
+}
+
+/** For each column: ridges hang lower at the hem than furrows, which lie further back. */
+export const hemWaves = (creases: Plane, columns: number[]): number[] =>
+  finerThan(
+    columns.map((across) => shadingAt(creases, 0.9 * across, 0.96)),
+    BROADEST_RIPPLE,
+  );
 
 /** One side of the mesh, pushed out where a ridge of `creases` meets it and pulled in at a furrow. */
 export function rippledEdge(mesh: Mesh, column: 0 | -1, creases: Plane, depth: number): Point[] {
   const edge = columnOf(mesh, column);
   const opposite = columnOf(mesh, column ? 0 : -1);
   const headings = tangents(placesOf(edge));
-  const rippled = edge.map(({ at, across, along }, row) => {
+  const heights = finerThan(
+    edge.map(({ across, along }) => shadingAt(creases, across * RIPPLE_ACROSS, along)),
+    BROADEST_RIPPLE,
+  );
+  const rippled = edge.map(({ at }, row) => {
     const normal = perpendicular(headings[row]);
     const outward = scale(normal, Math.sign(dot(normal, direction(opposite[row].at, at))));
     const isEnd = row === 0 || row === edge.length - 1;
-    const height = Math.tanh(3 * shadingAt(creases, across * RIPPLE_ACROSS, along));
+    const height = Math.tanh(4 * heights[row]);
     return isEnd ? at : move(at, outward, depth * height);
   });
-  return smoothLine(rippled, 0.6);
+  return smoothLine(rippled, 0.45);
 }
 
 /** Half the distance between facing points, measured square to the strip. */

@@ -18,7 +18,7 @@ import { traceHem } from './hem.ts';
 import type { Placement } from './placement.ts';
 import type { ProfileRow } from './profile.ts';
 import type { Shoulder } from './shoulder.ts';
-import { RIM_INSET, placesOf, rippledEdge, shadingAt, withMargin } from './strip.ts';
+import { RIM_INSET, placesOf, rippledEdge, hemWaves, withMargin } from './strip.ts';
 import { outlineYoke } from './yoke.ts';
 
 const HALF_COLUMNS = 20;
@@ -28,7 +28,7 @@ const YOKE_ROWS = 28;
 const TRUNK_ROWS = 48;
 /** In body units. */
 const HEM_SAG = 0.06;
-const HEM_WAVE = 0.05;
+const HEM_WAVE = 0.07;
 const HEM_TILT = 0.009;
 const RIPPLE = 0.011;
 const MARGIN = 0.05;
@@ -91,12 +91,16 @@ function frontGap(mesh: Mesh): Point[] {
 export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, lighting: Lighting): Torso {
   const { profile, placement } = layout;
   const span: Pair<number> = [-0.3, profile[profile.length - 1].level];
-  const { shading, creases, flutes } = shadeTorso(body, profile, span, layout.tuckedAt, lighting);
-  const mesh = buildMesh(body, garment, layout, span).map((row) =>
-    row.map((vertex) => {
+  const { shading, creases } = shadeTorso(body, profile, span, layout.tuckedAt, lighting);
+  const even = buildMesh(body, garment, layout, span);
+  const waves = hemWaves(
+    creases,
+    even[even.length - 1].map(({ across }) => across),
+  );
+  const mesh = even.map((row) =>
+    row.map((vertex, column) => {
       const { across, along } = vertex;
-      const unevenness =
-        HEM_WAVE * shadingAt(flutes, across, along) + HEM_TILT * Math.sin(3.4 * across + 0.6);
+      const unevenness = HEM_WAVE * waves[column] + HEM_TILT * Math.sin(3.4 * across + 0.6);
       const wave = body.unit * Math.max(0, along) ** 4 * unevenness;
       return { ...vertex, at: point(vertex.at.x, vertex.at.y + wave) };
     }),

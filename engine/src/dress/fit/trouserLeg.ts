@@ -41,8 +41,6 @@ const WORN_TOLERANCE = 0.03;
 const SEAT_BLEND = 0.4;
 /** How fast a leg may narrow, in pixels for each pixel down. */
 const TAPER = 0.13;
-/** A leg up to this much wider than the wearer's clings to it. */
-const SLIM = 1.15;
 
 /** From the crotch to the hem, as inner and outer edge. */
 function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: Cut): Edges {
@@ -142,9 +140,9 @@ export function fitLeg(
   const mesh = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) =>
     smoothstep(SEAT_ROWS / 2, SEAT_ROWS + blendRows / 2, row),
   );
-  const slim =
-    flat[LEG_ROWS >> 1] * cut.widthScale < SLIM * sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
-  const { shading, creases } = shadeLeg(body, limb, [waist, reach], slim, lighting);
+  const spare =
+    (flat[LEG_ROWS >> 1] * cut.widthScale) / sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
+  const { shading, creases } = shadeLeg(body, limb, [waist, reach], spare, lighting);
   const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
   // The two halves overlap along the middle seam, or the body would show through it.
   const seam = target[0].slice(0, SEAT_ROWS + 1).map((at) => point(at.x - SIDE_SIGN[limb.side] * 1.5, at.y));

@@ -1,8 +1,11 @@
 import type { Light } from '../../body/types.ts';
+import { lerp } from '../../geometry/index.ts';
 import { linearOf, srgbOf } from '../../image/index.ts';
 
 /** Even black cloth shines a little, which is all that shows its creases. */
 const SHEEN = 0.0018;
+/** Light bounces about in the folds of pale cloth, so its shadows are weaker, and those of coloured cloth richer. */
+const CONTRAST = { black: 1.4, white: 0.85 };
 /** Above this, whites roll off instead of clipping. */
 const KNEE = 0.78;
 /** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
@@ -23,13 +26,14 @@ export const grainAt = (x: number, y: number, { grain }: Light): number =>
   (noiseAt(x, y) * grain * 255) / NOISE_SPREAD;
 
 /** Garment photos show white a little under full brightness too, so only a dim photo dims the cloth much. */
-const exposureOf = ({ white }: Light): number => 1.06 * white ** 0.8;
+const exposureOf = ({ white }: Light): number => white ** 0.8;
 
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
   const floor = (0.5 * light.black + SHEEN) * brightness * brightness * brightness;
-  const lit = reflected * brightness * exposureOf(light) * light.tint[channel] + floor;
+  const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.sqrt(reflected));
+  const lit = reflected * shaded * exposureOf(light) * light.tint[channel] + floor;
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
 }

@@ -3,25 +3,38 @@ import { crop, planeOf, sample, toPixels, type Plane } from '../../image/index.t
 import { readWeights } from '../../models/onnx.ts';
 
 export const DONORS = [
-  'thinTorso',
+  'fittedTorso',
+  'stiffTorso',
+  'looseTorso',
   'thickTorso',
-  'leftSleeve',
-  'rightSleeve',
+  'tuckedTorso',
+  'softTorso',
+  'looseShortSleeve',
+  'stiffShortSleeve',
+  'softShortSleeve',
+  'knitSleeve',
+  'wovenSleeve',
+  'bentSleeve',
+  'leftStraightLeg',
+  'rightStraightLeg',
   'leftSlimLeg',
   'rightSlimLeg',
-  'leftLooseLeg',
-  'rightLooseLeg',
-  'skirt',
+  'leftWideLeg',
+  'rightWideLeg',
+  'leftShortLeg',
+  'rightShortLeg',
+  'straightSkirt',
+  'longSkirt',
+  'flaredSkirt',
+  'fullSkirt',
 ] as const;
 
-/** The creases of real worn clothes, laid flat, in standard deviations of log brightness. */
+/** The light and shade of real worn clothes, laid flat, in standard deviations of log brightness. */
 export type CreaseAtlas = Record<(typeof DONORS)[number], Plane>;
 
 /** The file holds one grey tile for each donor, side by side. */
-export const TILE = { width: 128, height: 256 };
+export const TILE = { width: 96, height: 256 };
 export const LEVELS_PER_DEVIATION = 32;
-/** How far down a limb's tile the elbow or knee lies. */
-export const JOINT = 0.54;
 
 export async function loadCreaseAtlas(): Promise<CreaseAtlas> {
   const { width, height, data } = await toPixels(sharp(await readWeights('creases.png')).extractChannel(0));
@@ -36,3 +49,17 @@ export async function loadCreaseAtlas(): Promise<CreaseAtlas> {
 /** A donor's crease at `across` (-1 to 1) and `along` (0 to 1). */
 export const donorAt = (donor: Plane, across: number, along: number): number =>
   sample(donor, ((across + 1) / 2) * (donor.width - 1), along * (donor.height - 1));
+
+/** A furrow shades itself, so a deep one is darker than its depth alone would make it. */
+export const deepened = (shade: number): number =>
+  shade < 0 ? shade * (0.8 - 1.1 * Math.max(shade, -0.8)) : shade;
+
+/** Donors and their gains: the log brightness that each adds for one of its standard deviations. */
+export type Mix = Partial<Record<keyof CreaseAtlas, number>>;
+
+export function mixAt(atlas: CreaseAtlas, mix: Mix, across: number, along: number): number {
+  let total = 0;
+  let donor: keyof Mix;
+  for (donor in mix) total += (mix[donor] ?? 0) * donorAt(atlas[donor], across, along);
+  return deepened(total);
+}

@@ -1,38 +1,53 @@
 import type { Figure, Limb } from '../../body/types.ts';
 import { SIDE_SIGN, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, downLeg, jointDistance, limbLength } from '../fit/anatomy.ts';
-import { donorAt, JOINT } from './atlas.ts';
+import { mixAt, type Mix } from './atlas.ts';
 import { stackingAt } from './folds.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
 const MAP = { width: 56, height: 256 };
-const CREASE_GAIN = 0.21;
+/** How many times as wide as the knee a leg is as it comes to cling, and to hang free. */
+const SLIM = [1.25, 1.05] as const;
+const WIDE = [1.45, 1.9] as const;
+/** How far down the donors' tiles waist, crotch, knee and hem lie. */
+const RUNGS = { short: [0, 0.5, 1], long: [0, 0.2, 0.6, 1] };
 /** In body units. */
 const HEM_RADIUS = 0.11;
-const CROTCH_SHADOW = 0.3;
+const CROTCH_SHADOW = 0.4;
 
 /** `span` is the stretch of the leg from waist to hem; `across` runs from the inseam to the side. */
 export function shadeLeg(
   body: Figure,
   limb: Limb,
   span: Pair<number>,
-  slim: boolean,
+  spare: number,
   { atlas, light, relief }: Lighting,
 ) {
   const bones = [0, jointDistance(limb), limbLength(limb)];
   const crotch = downLeg(body, LEVEL.crotch);
-  const donor = slim ? [atlas.leftSlimLeg, atlas.rightSlimLeg] : [atlas.leftLooseLeg, atlas.rightLooseLeg];
+  const isShort = span[1] < 1.1 * bones[1];
+  const wide = smoothstep(...WIDE, spare);
+  const slim = smoothstep(...SLIM, spare);
+  const name = limb.side ? 'right' : 'left';
+  const mix: Mix = isShort
+    ? { [`${name}ShortLeg`]: 0.15 }
+    : {
+        [`${name}SlimLeg`]: 0.2 * slim,
+        [`${name}StraightLeg`]: 0.24 * (1 - wide) * (1 - 0.6 * slim),
+        [`${name}WideLeg`]: (0.1 + 0.22 * wide) * (1 - slim),
+      };
   const creases = shadingMap(MAP, (across, along) => {
     const travelled = lerp(...span, along);
-    const gain = smoothstep(0, 0.12 * body.unit, travelled);
-    const borrowed = donorAt(
-      donor[limb.side],
-      0.05 + 0.72 * across,
-      interpolate(travelled, bones, [0, JOINT, 1]),
-    );
+    const down = isShort
+      ? interpolate(travelled, [span[0], crotch, span[1]], RUNGS.short)
+      : interpolate(travelled, [span[0], crotch, bones[1], Math.max(bones[2], span[1])], RUNGS.long);
+    const folds =
+      smoothstep(-0.15 * body.unit, 0.12 * body.unit, travelled) * mixAt(atlas, mix, 0.88 * across, down);
     const stacked =
-      span[1] > bones[2] ? stackingAt(across, (travelled - span[1]) / (HEM_RADIUS * body.unit)) : 0;
-    return relief * (CREASE_GAIN * gain * borrowed + stacked);
+      span[1] > bones[2]
+        ? (1 - wide) * stackingAt(across, (travelled - span[1]) / (HEM_RADIUS * body.unit))
+        : 0;
+    return relief * (folds + stacked);
   });
   const shading = shadingMap(MAP, (across, along, index) => {
     const belowCrotch = (lerp(...span, along) - crotch) / body.unit;

@@ -22,12 +22,12 @@ export const shadingMap = (
 ): Plane =>
   planeOf(size, (index, x, y) => value((2 * x) / (size.width - 1) - 1, y / (size.height - 1), index));
 
-const EDGE_FALLOFF = 0.62;
+const EDGE_FALLOFF = 0.5;
 
 /** A cylinder darkens towards its edges, and more on the side away from the light. */
 export function roundness(across: number, sideLight: number): number {
   const squared = across * across;
-  return 0.18 - EDGE_FALLOFF * squared * (0.6 + 0.4 * squared) + 0.95 * sideLight * across;
+  return 0.06 - EDGE_FALLOFF * squared * (0.6 + 0.4 * squared) + 0.95 * sideLight * across;
 }
 
 /** A smooth bump that is 1 at `centre` and 0 at `radius` from it. */

@@ -1,12 +1,10 @@
 import type { Figure } from '../../body/types.ts';
-import { lerp, valueAt } from '../../geometry/index.ts';
+import { lerp } from '../../geometry/index.ts';
 import { rowAt } from '../fit/anatomy.ts';
-import { donorAt } from './atlas.ts';
-import { fluteAt, fluteDepth } from './flutes.ts';
+import { hangingShade } from './hanging.ts';
 import { roundness, shadingMap, type Lighting } from './lighting.ts';
 
-const MAP = { width: 128, height: 96 };
-const CREASE_GAIN = 0.1;
+const MAP = { width: 112, height: 112 };
 
 export function shadeSkirt(
   body: Figure,
@@ -14,21 +12,17 @@ export function shadeSkirt(
   widths: number[],
   { atlas, light, relief }: Lighting,
 ) {
-  const spare = levels.map((level, row) => widths[row] / rowAt(body, level).halfWidth);
-  const flutes = shadingMap(MAP, (across, along) => {
-    const row = along * (levels.length - 1);
-    const drop = valueAt(levels, row) - levels[0];
-    return relief * fluteDepth(valueAt(spare, row), drop) * fluteAt(across, drop, light.side);
-  });
-  const creases = shadingMap(
-    MAP,
-    (across, along, index) =>
-      flutes.data[index] + CREASE_GAIN * relief * donorAt(atlas.skirt, 0.9 * across, 0.1 + 0.8 * along),
+  const hem = levels.length - 1;
+  const hanging = hangingShade(
+    atlas,
+    widths[hem] / rowAt(body, levels[hem]).halfWidth,
+    levels[hem] - levels[0],
   );
+  const creases = shadingMap(MAP, (across, along) => relief * hanging(across, along));
   const shading = shadingMap(
     MAP,
     (across, along, index) =>
-      roundness(across, light.side) * lerp(0.6, 1, relief) - 0.08 * along + creases.data[index],
+      roundness(across, light.side) * lerp(0.6, 1, relief) + 0.06 - 0.22 * along + creases.data[index],
   );
-  return { shading, creases, flutes };
+  return { shading, creases };
 }

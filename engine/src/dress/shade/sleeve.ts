@@ -1,13 +1,38 @@
 import type { Arm, Figure } from '../../body/types.ts';
-import { SIDE_SIGN, interpolate, lerp, linspace, smoothstep, valueAt } from '../../geometry/index.ts';
+import {
+  SIDE_SIGN,
+  interpolate,
+  lerp,
+  linspace,
+  smoothstep,
+  valueAt,
+  type Pair,
+} from '../../geometry/index.ts';
 import { jointDistance, limbBend, limbLength, sectionAt } from '../fit/anatomy.ts';
 import { SLEEVE_CAP } from '../fit/size.ts';
-import { donorAt, JOINT } from './atlas.ts';
+import { donorAt, mixAt, type Mix } from './atlas.ts';
 import { stackingAt } from './folds.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
 const MAP = { width: 40, height: 192 };
-const CREASE_GAIN = 0.24;
+/** By side, so that the two arms never crease alike. */
+const SHORT: Pair<Mix> = [
+  { looseShortSleeve: 0.15, stiffShortSleeve: 0.13 },
+  { looseShortSleeve: 0.12, softShortSleeve: 0.1 },
+];
+const LONG: Record<'thin' | 'thick', Pair<Mix>> = {
+  thin: [
+    { wovenSleeve: 0.15, knitSleeve: 0.13 },
+    { wovenSleeve: 0.13, bentSleeve: 0.14 },
+  ],
+  thick: [
+    { knitSleeve: 0.2, wovenSleeve: 0.08 },
+    { bentSleeve: 0.19, knitSleeve: 0.09 },
+  ],
+};
+const BEND_GAIN = 0.1;
+/** How far down a long sleeve's tile the elbow lies. */
+const ELBOW = 0.54;
 /** In body units. */
 const CUFF_RADIUS = 0.07;
 const SEAM_WIDTH = 0.016;
@@ -16,7 +41,12 @@ const UNDERARM_SHADOW = 0.6;
 const TOP_LIGHT = 0.3;
 
 /** `across` runs from the inner edge to the outer one. */
-export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, light, relief }: Lighting) {
+export function shadeSleeve(
+  body: Figure,
+  arm: Arm,
+  reach: number,
+  { atlas, light, relief, thick }: Lighting,
+) {
   const stops = linspace(-SLEEVE_CAP * body.unit, reach, MAP.height);
   const outwards = stops.map((travelled) => sectionAt(arm, travelled).outward);
   const [upwards, rightwards] = [outwards.map(({ y }) => -y), outwards.map(({ x }) => x)];
@@ -24,14 +54,16 @@ export function shadeSleeve(body: Figure, arm: Arm, reach: number, { atlas, ligh
   const hanging = smoothstep(0, 0.8, sectionAt(arm, 0.3 * body.unit).heading.y);
   const bend = Math.min(1, limbBend(arm));
 
+  const isShort = reach < bones[1];
+  const mix = isShort ? SHORT[arm.side] : LONG[thick ? 'thick' : 'thin'][arm.side];
   const creases = shadingMap(MAP, (across, along) => {
     const travelled = lerp(stops[0], reach, along);
-    const onArm = interpolate(travelled, bones, [0, JOINT, 1]);
-    const gain = smoothstep(0, 0.35 * body.unit, travelled) * (1 + 0.5 * bend * bump(onArm, JOINT, 0.2));
-    const borrowed = donorAt(arm.side ? atlas.rightSleeve : atlas.leftSleeve, 0.2 + 0.62 * across, onArm);
+    const down = isShort ? along : interpolate(travelled, [stops[0], bones[1], bones[2]], [0, ELBOW, 0.96]);
+    const folds = mixAt(atlas, mix, 0.88 * across, down);
+    const crook = isShort ? 0 : BEND_GAIN * bend * donorAt(atlas.bentSleeve, 0.88 * across, down);
     const stacked =
       reach > bones[1] ? stackingAt(across, (travelled - reach) / (CUFF_RADIUS * body.unit) + 0.5) : 0;
-    return relief * (CREASE_GAIN * gain * borrowed + stacked);
+    return relief * ((folds + crook) * lerp(0.25, 1, smoothstep(0, 0.35 * body.unit, travelled)) + stacked);
   });
   const shading = shadingMap(MAP, (across, along, index) => {
     const row = along * (MAP.height - 1);

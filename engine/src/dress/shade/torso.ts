@@ -2,36 +2,29 @@ import type { Figure } from '../../body/types.ts';
 import { interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, rowAt } from '../fit/anatomy.ts';
 import type { ProfileRow } from '../fit/profile.ts';
-import { donorAt } from './atlas.ts';
-import { fluteAt, fluteDepth } from './flutes.ts';
-import { foldsShading } from './folds.ts';
+import { mixAt, type Mix } from './atlas.ts';
+import { hangingShade } from './hanging.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
-const MAP = { width: 112, height: 144 };
-const UNDERARM_SHADOW = 0.25;
-const FOLD_GAIN = 1.3;
-const CREASE_GAIN = 0.15;
+const MAP = { width: 96, height: 160 };
+const UNDERARM_SHADOW = 0.45;
 /** Light from above, by level: bright on the shoulders and the top of the chest, dimmer below it. */
 const TOP_LIGHT = {
   levels: [-0.2, 0.05, 0.25, 0.5, 0.8, 1.1, 3],
-  values: [0.16, 0.12, 0.12, -0.11, -0.02, -0.1, -0.14],
+  values: [0.18, 0.06, 0.03, -0.04, 0.02, 0, -0.15],
 };
+/** The levels of a donor's first two rungs, the shoulder tips and the armpits; there are five. */
+const RUNGS = [-0.05, 0.3];
+/** A hem below this level hangs like a skirt. */
+const SKIRTED = 1.35;
 
-/** The trunk's usual half width in torso lengths, which makes folds keep their angles. */
-const HALF_WIDTH = 0.32;
-
-/** Cloth is pulled from the armpits, and stacks up where it meets the hips. */
-const tensionFolds = (hem: number) =>
-  foldsShading([
-    [-0.31, 0.3, -0.19, 0.06, 0.011, 0.26],
-    [0.31, 0.29, 0.2, 0.08, 0.011, 0.22],
-    [-0.33, 0.3, -0.12, 0.62, 0.02, 0.2],
-    [0.33, 0.34, 0.1, 0.56, 0.018, 0.16],
-    [0.34, 0.5, 0.06, 0.76, 0.02, 0.2],
-    [-0.35, hem - 0.34, -0.02, hem - 0.17, 0.018, 0.24],
-    [0.35, hem - 0.26, -0.1, hem - 0.1, 0.015, 0.24],
-    [-0.35, hem - 0.19, -0.08, hem - 0.1, 0.011, 0.2],
-  ]);
+/** Each way of hanging is a mix of two real garments. */
+const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix> = {
+  thin: { fittedTorso: 0.19, softTorso: 0.08, thickTorso: 0.1 },
+  thick: { thickTorso: 0.19, looseTorso: 0.09, tuckedTorso: 0.06 },
+  tucked: { softTorso: 0.2, tuckedTorso: 0.17 },
+  bodice: { fittedTorso: 0.18, stiffTorso: 0.14 },
+};
 
 /** `span` is the levels at which `along` is 0 and 1. */
 export function shadeTorso(
@@ -41,36 +34,30 @@ export function shadeTorso(
   tuckedAt: number | undefined,
   { atlas, light, relief, thick }: Lighting,
 ) {
-  const levels = profile.map(({ level }) => level);
-  const spare = profile.map(({ level, halfWidth }) => halfWidth / rowAt(body, level).halfWidth);
-  const lastCrease = Math.min(tuckedAt ?? span[1], LEVEL.crotch);
-  const litSide = light.side < 0 ? 1 : -1;
+  const hem = profile[profile.length - 1];
+  const skirted = !tuckedAt && hem.level > SKIRTED;
+  const end = tuckedAt ?? (skirted ? LEVEL.hips : hem.level);
+  const mix = MIXES[tuckedAt ? 'tucked' : thick ? 'thick' : skirted ? 'bodice' : 'thin'];
+  // Folds run down to the hip that is pushed out, which in the donors is the left one.
+  const sway = rowAt(body, LEVEL.hips).centre.x < rowAt(body, 0).centre.x ? 1 : -1;
+  const drop = hem.level - LEVEL.waist;
+  const hanging = hangingShade(atlas, hem.halfWidth / rowAt(body, hem.level).halfWidth, drop);
 
-  const flutes = shadingMap(MAP, (across, along) => {
-    const level = lerp(...span, along);
-    const drop = level - LEVEL.waist;
-    return drop > 0
-      ? relief * fluteDepth(interpolate(level, levels, spare), drop) * fluteAt(across, drop, light.side)
-      : 0;
-  });
-  const donor = thick ? atlas.thickTorso : atlas.thinTorso;
-  const folds = tensionFolds(lastCrease);
   const creases = shadingMap(MAP, (across, along) => {
     const level = lerp(...span, along);
-    const gain = smoothstep(0.08, 0.25, level) * smoothstep(lastCrease + 0.1, lastCrease - 0.1, level);
-    const borrowed =
-      CREASE_GAIN * gain * donorAt(donor, 0.82 * across * litSide, (0.92 * level) / lastCrease);
-    return relief * (borrowed + FOLD_GAIN * folds(across * litSide * HALF_WIDTH, level));
+    const down = interpolate(level, [...RUNGS, end], [0, 0.25, 1]);
+    const upper = mixAt(atlas, mix, 0.92 * sway * across, down);
+    const lower = skirted ? smoothstep(LEVEL.waist, LEVEL.hips, level) : 0;
+    const skirt = lower && hanging(sway * across, (level - LEVEL.waist) / drop);
+    return relief * lerp(upper * smoothstep(-0.2, 0.15, level), skirt, lower);
   });
   const shading = shadingMap(MAP, (across, along, index) => {
     const level = lerp(...span, along);
     const form = roundness(across * lerp(0.35, 1, smoothstep(-0.05, 0.35, level)), light.side);
     const fromAbove = interpolate(level, TOP_LIGHT.levels, TOP_LIGHT.values);
-    const underarm = UNDERARM_SHADOW * smoothstep(0.6, 1, Math.abs(across)) * bump(level, 0.4, 0.3);
+    const underarm = UNDERARM_SHADOW * smoothstep(0.65, 1, Math.abs(across)) * bump(level, 0.45, 0.35);
     const tuck = tuckedAt ? -0.3 * bump(level, tuckedAt + 0.02, 0.07) : 0;
-    return (
-      (form + fromAbove) * lerp(0.6, 1, relief) + tuck - underarm + creases.data[index] + flutes.data[index]
-    );
+    return (form + fromAbove) * lerp(0.6, 1, relief) + tuck - underarm + creases.data[index];
   });
-  return { shading, creases, flutes };
+  return { shading, creases };
 }
