@@ -30,9 +30,11 @@ const ROWS = 56;
 const UNDERARM_INSET = 0.22;
 /** In body units. */
 const HIGHEST_ARMPIT = 0.08;
-const SHORTEST_SEAM = 0.05;
+const SHORTEST_SEAM = 0.06;
 const SQUARE_FROM = 0.62;
 const BLEND = { outer: 0.25, inner: 0.45 };
+/** A short sleeve falls straight from the shoulder, so its hem stands off the arm. */
+const SHORT_FLARE = 0.02;
 const CUFF_SAG = 0.028;
 const RIPPLE = 0.011;
 const WORN_TOLERANCE = 0.022;
@@ -92,7 +94,9 @@ export function fitSleeve(
   armpit: Point,
   lighting: Lighting,
 ): Part {
-  const outer = outerEdge(body, arm, cut, shoulder);
+  const flare = sleeve.reach === 'upperArm' ? SHORT_FLARE * body.unit : 0;
+  const { outward } = sectionAt(arm, cut.reach);
+  const outer = outerEdge(body, arm, cut, shoulder).map((at, row) => move(at, outward, flare * (row / ROWS) ** 3));
   const inner = innerEdge(body, arm, cut, armpit, outer);
   const [flatInner, flatOuter] = [sleeve.inner, sleeve.outer].map((edge) => resample(edge, ROWS));
   const source: Edges = [

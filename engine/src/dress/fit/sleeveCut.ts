@@ -19,7 +19,7 @@ export type SleeveCut = { reach: number; radiusAt(travelled: number): number };
 /** A flat sleeve's half width, as the radius of the tube that it opens into. */
 const FLAT_TO_ROUND = 0.68;
 /** In body units. */
-const SHORTEST = 0.19;
+const SHORTEST = 0.22;
 const TIP_ABOVE_JOINT = 0.035;
 const MOST_DROP = 0.1;
 const CUFF = 0.12;

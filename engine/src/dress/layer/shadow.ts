@@ -16,7 +16,7 @@ export const SHADOW = {
 };
 
 /** In body units: a wide shadow that falls away from the light, and a tight one where cloth touches. */
-const SOFT = { sigma: 0.022, drop: 0.018, depth: 0.4 };
+const SOFT = { sigma: 0.028, drop: 0.022, depth: 0.42 };
 const CONTACT = { sigma: 0.006, drop: 0.002, depth: 0.36 };
 /** Shadows are worked out on a copy with about this many pixels to the body unit. */
 const WORKING_UNIT = 110;

@@ -3,7 +3,7 @@ import { lerp } from '../../geometry/index.ts';
 import { linearOf, srgbOf } from '../../image/index.ts';
 
 /** Even black cloth shines a little, which is all that shows its creases. */
-const SHEEN = 0.0018;
+const SHEEN = [0.0032, 0.0034, 0.004];
 /** Light bounces about in the folds of pale cloth, so its shadows are weaker, and those of coloured cloth richer. */
 const CONTRAST = { black: 1.4, white: 0.85 };
 /** Above this, whites roll off instead of clipping. */
@@ -31,7 +31,7 @@ const exposureOf = ({ white }: Light): number => white ** 0.8;
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
-  const floor = (0.5 * light.black + SHEEN) * brightness * brightness * brightness;
+  const floor = (0.5 * light.black + SHEEN[channel]) * brightness * brightness * brightness;
   const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.sqrt(reflected));
   const lit = reflected * shaded * exposureOf(light) * light.tint[channel] + floor;
   const over = (lit - KNEE) / (1 - KNEE);

@@ -6,6 +6,7 @@ import type { Part, Vertex } from '../part.ts';
 import { coverage } from './coverage.ts';
 import { exposureRow, exposureTable, grainAt } from './exposure.ts';
 import { FIELDS, Field, rasterise } from './raster.ts';
+import { sharpen } from './sharpen.ts';
 import { Texture } from './texture.ts';
 import { Relief } from './relief.ts';
 
@@ -77,5 +78,7 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
     }
   };
   for (let row = 0; row < box.height; row++) drawRow(box.top + row, row * box.width);
-  return { ...box, data: new Uint8Array(bytes.buffer) };
+  const patch = { ...box, data: new Uint8Array(bytes.buffer) };
+  sharpen(patch);
+  return patch;
 }

@@ -75,7 +75,7 @@ export function shadeSleeve(
         : across * lerp(0.6, 1, smoothstep(-0.08, 0.15, down));
     const side = light.side * valueAt(rightwards, row);
     const fromAbove =
-      TOP_LIGHT * across * valueAt(upwards, row) + (0.14 * smoothstep(0.2, -0.08, down) * (across + 1)) / 2;
+      TOP_LIGHT * across * valueAt(upwards, row) + (0.26 * smoothstep(0.2, -0.08, down) * (across + 1)) / 2;
     const seam = SEAM_SHADOW * smoothstep(SEAM_WIDTH * body.unit, 0, along * (reach - stops[0]));
     const underarm = UNDERARM_SHADOW * hanging * smoothstep(-0.45, -1, across) * bump(down, 0.33, 0.3);
     return (

@@ -7,11 +7,12 @@ import { hangingShade } from './hanging.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
 const MAP = { width: 96, height: 160 };
-const UNDERARM_SHADOW = 0.45;
+const UNDERARM_SHADOW = 0.55;
+const CHIN_SHADOW = 0.38;
 /** Light from above, by level: bright on the shoulders and the top of the chest, dimmer below it. */
 const TOP_LIGHT = {
   levels: [-0.2, 0.05, 0.25, 0.5, 0.8, 1.1, 3],
-  values: [0.18, 0.06, 0.03, -0.04, 0.02, 0, -0.15],
+  values: [0.3, 0.12, 0.04, -0.04, 0.02, 0, -0.15],
 };
 /** The levels of a donor's first two rungs, the shoulder tips and the armpits; there are five. */
 const RUNGS = [-0.05, 0.3];
@@ -56,8 +57,9 @@ export function shadeTorso(
     const form = roundness(across * lerp(0.35, 1, smoothstep(-0.05, 0.35, level)), light.side);
     const fromAbove = interpolate(level, TOP_LIGHT.levels, TOP_LIGHT.values);
     const underarm = UNDERARM_SHADOW * smoothstep(0.65, 1, Math.abs(across)) * bump(level, 0.45, 0.35);
+    const underChin = CHIN_SHADOW * bump(across, -0.7 * light.side, 0.6) * smoothstep(0.2, -0.12, level);
     const tuck = tuckedAt ? -0.3 * bump(level, tuckedAt + 0.02, 0.07) : 0;
-    return (form + fromAbove) * lerp(0.6, 1, relief) + tuck - underarm + creases.data[index];
+    return (form + fromAbove) * lerp(0.6, 1, relief) + tuck - underarm - underChin + creases.data[index];
   });
   return { shading, creases };
 }
