@@ -48,7 +48,7 @@ describe('a garment on its own', () => {
     ['dress', 'green', { layer: 'dress', sleeves: undefined }],
     ['trousers', 'navy', { kind: 'trousers', reach: 'ankle' }],
     ['skirt', 'purple', { kind: 'skirt' }],
-    ['shoes', 'blue', { slot: 'shoes', shoes: [{ view: 'side' }, { view: 'side' }] }],
+    ['shoes', 'blue', { slot: 'shoes', shoe: { last: { style: 'low' } } }],
   ])('reads a %s, cuts it out and calls it %s', async (type, color, shape) => {
     const { tags, garment, cutout } = await readOne(garmentPhoto(type));
     expect(tags).toMatchObject({ category: CATEGORY_OF_TYPE[type] ?? 'shoes', color });

@@ -66,7 +66,7 @@ export async function analyseGarment(
 /** Cuts the analysed pieces into the parts that dressing needs. */
 export async function shapePieces(analysis: Analysis, stages: Stages = NO_STAGES): Promise<Reading> {
   const pieces = analysis.pieces.map(async (piece) => {
-    const garment = shapeGarment(piece);
+    const garment = await shapeGarment(piece);
     await stages('garment-parts', () => pictureOfParts(garment, piece.layout.picture));
     return { garment, cutout: piece.cutout, tags: piece.tags };
   });

@@ -15,7 +15,7 @@ import type { Cloth } from './types.ts';
 import { turn } from './view.ts';
 
 /** A garment that is cut out, relit and tagged, but not yet cut into parts. */
-export type FlatPiece = Pick<Sighting, 'setting'> & {
+export type FlatPiece = Pick<Sighting, 'setting' | 'bearing'> & {
   layout: Layout;
   marking?: Marking;
   folds: number;
@@ -61,10 +61,17 @@ async function layOutPiece({ source, look, angle, marked }: Sighting, marking?: 
 }
 
 export async function cutOutPiece(sighting: Sighting): Promise<FlatPiece> {
-  const { tags, marked, setting } = sighting;
+  const { tags, marked, setting, bearing } = sighting;
   const marking = marked?.cut === 'upper' ? withStraps(marked.marking) : marked?.marking;
   const { layout, folds, color } = relit(await layOutPiece(sighting, marking), sighting);
-  return { layout, marking, folds, setting, tags: { ...tags, category: CATEGORY_OF_TYPE[tags.type], color } };
+  return {
+    layout,
+    marking,
+    folds,
+    setting,
+    bearing,
+    tags: { ...tags, category: CATEGORY_OF_TYPE[tags.type], color },
+  };
 }
 
 export const pictureOf = ({ layout }: FlatPiece): Cloth =>

@@ -2,6 +2,7 @@ import { CATEGORY_OF_TYPE, type GarmentType } from '#contract';
 import { clamp, distance, midpoint } from '../geometry/index.ts';
 import type { Models } from '../models/index.ts';
 import type { GarmentTags } from '../types.ts';
+import { findBearing, type Bearing } from './perceive/accessory.ts';
 import { findLandmarks, type Cut, type Marking } from './perceive/landmarks.ts';
 import { lookClosely, type Look, type Source } from './perceive/look.ts';
 import { likeliestPattern, likeliestType, type Evidence, type Recognition } from './perceive/recognise.ts';
@@ -13,6 +14,7 @@ export type Find = { source: Source; look: Look; angle: number; setting: 'room' 
 /** A garment that has been found and named; clothing has been marked too. */
 export type Sighting = Find & {
   tags: Omit<GarmentTags, 'category' | 'color'>;
+  bearing?: Bearing;
   marked?: { cut: Cut; marking: Marking };
 };
 
@@ -86,7 +88,14 @@ export async function sight(
   const pattern = likeliestPattern([find.look.recognition]);
   const first = told ? { type: told, confidence: 1 } : likeliestType(looks, evidence);
   const cut = cutOf(first.type);
-  if (!cut) return { ...find, tags: { ...first, pattern } };
+  if (!cut) {
+    const isSolid = first.type === 'hat' || CATEGORY_OF_TYPE[first.type] === 'shoes';
+    return {
+      ...find,
+      tags: { ...first, pattern },
+      bearing: isSolid ? await findBearing(models, find.look) : undefined,
+    };
+  }
   const { look, marking } = await mark(models, find, cut);
   const ofShape = evidenceOfShape(marking);
   const named =

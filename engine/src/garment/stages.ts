@@ -25,7 +25,7 @@ function partsOf(garment: Garment): { cloths: Cloth[]; lines: Point[][] } {
     case 'accessory':
       return {
         cloths: [garment.cloth],
-        lines: (garment.shoes ?? []).flatMap(({ heel, toe }) => [[heel, toe], [toe]]),
+        lines: [],
       };
   }
 }

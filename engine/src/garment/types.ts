@@ -1,6 +1,9 @@
 import type { GarmentType } from '#contract';
-import type { Pair, Point } from '../geometry/index.ts';
+import type { Box, Pair, Point } from '../geometry/index.ts';
 import type { Pixels } from '../image/index.ts';
+import type { Block } from '../solid/block.ts';
+import type { Skin } from '../solid/draw.ts';
+import type { Last } from '../solid/last.ts';
 
 /*
  * A prepared garment is plain data. All its points share one frame, in pixels: the garment upright and
@@ -90,13 +93,21 @@ export type Skirt = Common & {
 export type Accessory = {
   kind: 'accessory';
   type: GarmentType;
-  slot: 'shoes' | 'hat' | 'glasses' | 'bag' | 'belt' | 'other';
   /** Everything that was cut out, cropped to its outline. */
   cloth: Cloth;
-  /** For shoes: each shoe that can be told apart, at most two, left to right. */
-  shoes?: Shoe[];
-};
+} & (
+  | { slot: 'shoes'; shoe: Shoe }
+  | { slot: 'hat'; hat: Hat }
+  | { slot: 'glasses'; front: Cloth | null }
+  | { slot: 'bag'; bag: Bag }
+  | { slot: 'belt' | 'other' }
+);
 
-export type Shoe = { cloth: Cloth; heel: Point; toe: Point; view: 'side' | 'above' };
+/** A shape in the round, with a skin from the photo for each of its sheets. */
+export type Shoe = { last: Last; skins: Skin[] };
+export type Hat = { block: Block; skins: Skin[] };
+
+/** `box` leaves out the handles, and `grip` is their top if it has any. */
+export type Bag = { cloth: Cloth; box: Box; grip: Point | null };
 
 export type Garment = UpperGarment | Trousers | Skirt | Accessory;

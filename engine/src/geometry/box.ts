@@ -25,3 +25,10 @@ export function padBox(box: Box, margin: number, within: Size): Box {
   const bottom = clamp(box.top + box.height + whole, top, within.height);
   return { left, top, width: right - left, height: bottom - top };
 }
+
+/** Empty when the two do not meet. */
+export function overlap(a: Box, b: Box): Box {
+  const [left, top] = [Math.max(a.left, b.left), Math.max(a.top, b.top)];
+  const width = Math.max(0, Math.min(a.left + a.width, b.left + b.width) - left);
+  return { left, top, width, height: Math.max(0, Math.min(a.top + a.height, b.top + b.height) - top) };
+}

@@ -9,7 +9,7 @@ import { hangHairBehind } from './nape.ts';
 export const HALO = 0.018;
 /** What a hand holds may pass for background, and must not be repeated. */
 const HELD_REACH = 0.22;
-const SCENE: Surface = { grain: 'level', cell: 0.01 };
+export const SCENE: Surface = { grain: 'level', cell: 0.01 };
 
 /** What is behind the person, pieced together from their surroundings. */
 export function paintPlate(view: View, figure: Figure, scraps: Mask): ColorPatch {

@@ -59,12 +59,6 @@ export function limbChart(figure: Figure, limb: Limb, margin: number, extremity:
   return chart;
 }
 
-export function coneChart(box: Box, from: Cone, to: Cone): Chart {
-  const chart = emptyChart(box);
-  chartSegment(chart, from, to, 0, 1);
-  return chart;
-}
-
 /** A cone with round ends. Each pixel belongs to the cone that it is deepest in, so bent joints never fold over. */
 function chartSegment(chart: Chart, from: Cone, to: Cone, start: number, end: number): void {
   const { box, across, along, depth } = chart;

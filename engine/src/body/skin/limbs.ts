@@ -7,7 +7,7 @@ import type { Arm, ColorPatch, Figure, Light, Limb } from '../types.ts';
 import { labelsOf, viewOf, type View } from '../view.ts';
 import { limbChart, type Chart, type Cone } from './chart.ts';
 import { REGIONS, type Complexion } from './complexion.ts';
-import { hiddenFoot, withShoe } from './foot.ts';
+import { instepOf } from './foot.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
 import type { SkinMap, SkinMaps } from './maps.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
@@ -56,14 +56,14 @@ export function bareArms(source: SkinSource): Pair<ColorPatch> {
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {
-  const { photo, figure, light, maps } = source;
-  const feet = bothSides((side) => hiddenFoot(photo, figure, figure.legs[side]));
-  const surveys = bothSides((side) => survey(source, figure.legs[side], LEG, feet[side].instep));
+  const { figure, light, maps } = source;
+  const surveys = bothSides((side) =>
+    survey(source, figure.legs[side], LEG, instepOf(figure, figure.legs[side])),
+  );
   const textures = texturesOf(source, surveys, maps.leg, REGIONS.legs.offset);
   return bothSides((side) => {
-    const [{ view, chart, layers }, { shoe }] = [surveys[side], feet[side]];
-    const leg = paintSkin(view, chart, textures[side], layers, light.grain);
-    return shoe ? withShoe(leg, shoe, photo) : leg;
+    const { view, chart, layers } = surveys[side];
+    return paintSkin(view, chart, textures[side], layers, light.grain);
   });
 }
 

@@ -1,11 +1,13 @@
 import type { SkipReason } from '#contract';
-import { Label, type Figure } from '../../body/types.ts';
+import { Label, type Body, type Figure } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
-import type { Cloth } from '../../garment/types.ts';
+import type { Hat } from '../../garment/types.ts';
 import {
   SIDE_SIGN,
+  bothSides,
   clamp,
   direction,
+  distance,
   dot,
   lerp,
   linspace,
@@ -15,111 +17,108 @@ import {
   perpendicular,
   point,
   scale,
-  smoothLine,
+  smoothstep,
   subtract,
+  unit,
+  add,
+  type Pair,
   type Point,
 } from '../../geometry/index.ts';
-import { newPlane, ray, withLabels } from '../../image/index.ts';
-import { clothEnd } from '../fit/hem.ts';
-import { columnOf, placesOf, withMargin } from '../fit/strip.ts';
+import { ray, withLabels } from '../../image/index.ts';
+import { BLOCK_DEPTH, blockMarks, blockSheets, type HatStyle } from '../../solid/block.ts';
+import { projection, type Camera, type Projection } from '../../solid/space.ts';
 import { showsAt } from '../fit/worn.ts';
-import type { Part } from '../part.ts';
-import { roundness, shadingMap } from '../shade/lighting.ts';
-import { filledAt, spotOn, symmetry } from './sticker.ts';
+import { wear, type Worn } from './solid.ts';
 
-const ROWS = linspace(0, 1, 20).map((share) => share ** 1.5);
-const COLUMNS = linspace(-1, 1, 13);
+/** `temples` are the ends of its band, and `overhang` is how far it shades the forehead, in half widths of the head. */
+export type PlacedHat = Worn & { temples: Pair<Point>; overhang: number };
+
 /** Radians. */
-const MOST_YAW = 0.9;
-/** Only a hat seen from the front shows how wide its brim is. */
-const FRONTAL_SYMMETRY = 0.8;
-/** In half widths of the skull. */
-const ABOVE_EYES = 0.2;
-const FRONT_ARCH = 0.2;
-const HEIGHTS = [1.35, 1.9] as const;
-const HAIR_WIDTHS = [0.9, 1.3] as const;
-const WIDEST_BRIM = 1.75;
+const MOST_YAW = 1;
+/** A hat is worn tipped back, so it is seen from below. */
+const PITCH: Record<HatStyle, number> = { cap: -0.14, knit: -0.34, bucket: -0.12, brimmed: -0.22 };
+/** In half widths of the skull: the height of its front edge over the eyes. */
+const ABOVE_EYES: Record<HatStyle, number> = { cap: 0.36, knit: 0.46, bucket: 0.3, brimmed: 0.46 };
+const SAG: Record<HatStyle, number> = { cap: 0.36, knit: 0.24, bucket: 0.16, brimmed: 0.04 };
+const OVERHANG: Record<HatStyle, number> = { cap: 0.42, knit: 0.12, bucket: 0.34, brimmed: 0.42 };
+const HAIR_WIDTHS = [1.08, 1.36] as const;
+/** The skull lies behind the ears, so it moves away from the side that the face turns to. */
+const BEHIND_EARS = 0.35;
+/** In distances from nose to chin. */
+const ABOVE_NOSE = 0.87;
+/** How much of the eyes' tilt is believed, since they are only a few pixels apart. */
+const TILT = 0.8;
 
-/** The ends of the picture's rows, from its top down to where it narrows into a corner, a strap or ear flaps. */
-function rowsOf(cloth: Cloth): Point[][] {
-  const shares = linspace(0.04, 0.97, 32);
-  const widths = shares.map((down) => filledAt(cloth, down));
-  const last = shares[widths.findLastIndex((width) => width >= 0.75 * Math.max(...widths))];
-  return SIDE_SIGN.map((sign) =>
-    smoothLine(
-      ROWS.map((share) => {
-        const middle = spotOn(cloth, 0.5, lerp(0.05, last, share));
-        return move(
-          middle,
-          point(sign, 0),
-          clothEnd(cloth, middle, point(sign, 0), cloth.width / 2) - 0.03 * cloth.width,
-        );
-      }),
-      1,
+function seat(body: Figure, { block }: Hat): Camera {
+  const { centre, eyes, ears, nose, chin, halfWidth, yaw } = body.head;
+  const level = unit(add(direction(...eyes), direction(...ears)));
+  const roll = TILT * Math.atan2(level.y, level.x);
+  const across = point(Math.cos(roll), Math.sin(roll));
+  const up = perpendicular(across);
+  const heightOf = (at: Point) => dot(subtract(at, centre), up);
+  const head = withLabels(labelsOf(body), Label.hair, Label.skin, Label.glasses, Label.hat);
+  const skull = move(centre, across, -BEHIND_EARS * Math.sin(yaw) * halfWidth);
+  const brow = move(skull, up, 0.6 * halfWidth);
+  const [left, right] = SIDE_SIGN.map((sign) =>
+    clamp(
+      ray(head, brow, scale(across, sign), 2 * halfWidth),
+      HAIR_WIDTHS[0] * halfWidth,
+      HAIR_WIDTHS[1] * halfWidth,
     ),
+  );
+  const camera = {
+    yaw: 0.85 * yaw,
+    pitch: PITCH[block.style],
+    roll,
+    zoom: 0.515 * (left + right),
+    origin: point(0, 0),
+  };
+  // The middle of the face is the photo's own, so the hat stays above it.
+  const edge = Math.max(
+    heightOf(midpoint(...eyes)) + ABOVE_EYES[block.style] * halfWidth,
+    heightOf(nose) + ABOVE_NOSE * distance(nose, chin),
+  );
+  const front = Math.min(...blockMarks(block).map((mark) => dot(projection(camera)(mark), up)));
+  return { ...camera, origin: move(move(skull, across, (right - left) / 2), up, edge - front) };
+}
+
+/** Pulled onto a head, a hat comes down further at the ears and the nape than at the brow. */
+const pulledDown =
+  ({ block: { style, height } }: Hat, project: Projection): Projection =>
+  ([x, y, z]) => {
+    const back = clamp(1 - z / BLOCK_DEPTH, 0, 1.4) * clamp(1 - y / height, 0, 1);
+    return project([x, y - SAG[style] * back, z]);
+  };
+
+/** A head scarf or a hood reaches below the ears, and what is under it is unknown. */
+function isWrapped(body: Figure): boolean {
+  const { centre, crown, chin, halfWidth } = body.head;
+  const coverings = [Label.hat, Label.scarf, Label.outer, Label.top];
+  const scalp = linspace(0.5, 0.9, 7).map((share) => mix(centre, crown, share));
+  const cheeks = SIDE_SIGN.flatMap((sign) =>
+    [1, 1.1].map((reach) => move(mix(centre, chin, 0.4), point(sign, 0), reach * halfWidth)),
+  );
+  return (
+    showsAt(body, scalp, coverings.slice(1)) ||
+    (showsAt(body, scalp, coverings) && showsAt(body, cheeks, coverings))
   );
 }
 
-/** Wraps the hat's picture over a dome that holds the head, keeping the flare of its brim. */
-export function placeHat(body: Figure, cloth: Cloth): Part | SkipReason {
-  const { centre, crown, eyes, halfWidth, yaw } = body.head;
-  const across = direction(...eyes);
-  const up = perpendicular(across);
-  const forehead = move(centre, up, dot(subtract(midpoint(...eyes), centre), up) + ABOVE_EYES * halfWidth);
-  const scalp = linspace(0.4, 0.9, 7).map((share) => mix(forehead, crown, share));
-  if (showsAt(body, scalp, [Label.hat, Label.accessory, Label.scarf])) return 'no_room';
-  if (Math.abs(yaw) > MOST_YAW) return 'wrong_view';
-
-  const head = withLabels(labelsOf(body), Label.hair, Label.skin, Label.glasses);
-  const [left, right] = SIDE_SIGN.map(
-    (sign) =>
-      halfWidth *
-      clamp(
-        ray(head, move(forehead, up, 0.2 * halfWidth), scale(across, sign), 2 * halfWidth) / halfWidth,
-        ...HAIR_WIDTHS,
-      ),
-  );
-  const base = move(forehead, across, (right - left) / 2);
-  const radius = 0.53 * (left + right);
-  const height = halfWidth * clamp(dot(subtract(crown, base), up) / halfWidth + 0.15, ...HEIGHTS);
-  const [starts, ends] = rowsOf(cloth);
-  const widthAt = (row: number) => Math.max(1, ends[row].x - starts[row].x);
-  const mostFlare = symmetry(cloth) >= FRONTAL_SYMMETRY ? WIDEST_BRIM : 1.08;
-
-  const mesh = ROWS.map((share, row) => {
-    const dome = (1 - (0.985 * (1 - share)) ** 2.4) ** (1 / 2.4);
-    const flare = clamp(
-      widthAt(row) / widthAt(Math.round(0.6 * ROWS.length)),
-      0,
-      lerp(1, mostFlare, share ** 2),
-    );
-    const middle = move(base, up, (1 - share) * height);
-    return COLUMNS.map((column) => ({
-      at: move(
-        move(middle, across, column * radius * Math.max(dome, share > 0.5 ? flare : 0)),
-        up,
-        FRONT_ARCH * halfWidth * (1 - column ** 2) * (0.2 + 0.8 * share),
-      ),
-      source: mix(starts[row], ends[row], (column + 1) / 2),
-      across: column,
-      along: share,
-    }));
+export function placeHat(body: Body, hat: Hat): PlacedHat | SkipReason {
+  if (isWrapped(body)) return 'no_room';
+  if (Math.abs(body.head.yaw) > MOST_YAW) return 'wrong_view';
+  const camera = seat(body, hat);
+  const worn = wear(body.light, blockSheets(hat.block), hat.skins, pulledDown(hat, projection(camera)), {
+    gloss: 6,
+    isBefore: ({ depth }) => depth + 0.1 * camera.zoom,
+    // The seam between a crown and its brim lies in shade.
+    occlusion: (sheet, up) =>
+      sheet ? lerp(0.6, 1.06, smoothstep(1, 0.6, up)) : lerp(0.7, 1, smoothstep(0, 0.1, up)),
   });
-  const rim = [
-    ...mesh[0],
-    ...columnOf(mesh, -1),
-    ...mesh[mesh.length - 1].toReversed(),
-    ...columnOf(mesh, 0).reverse(),
-  ];
+  const level = pulledDown(hat, projection({ ...camera, yaw: 0 }));
   return {
-    cloth,
-    mesh: withMargin(mesh, 2),
-    outline: placesOf(rim),
-    shading: shadingMap(
-      { width: 16, height: 8 },
-      (column, along) => 0.7 * roundness(column, 0) - 0.15 * along,
-    ),
-    creases: newPlane({ width: 1, height: 1 }),
-    borrowsFrom: [],
+    ...worn,
+    temples: bothSides((side) => level([SIDE_SIGN[side], 0, 0])),
+    overhang: OVERHANG[hat.block.style],
   };
 }

@@ -1,34 +1,33 @@
 import type { SkipReason } from '#contract';
-import type { Figure } from '../../body/types.ts';
+import type { Body } from '../../body/types.ts';
 import type { Accessory } from '../../garment/types.ts';
 import type { Look } from '../../types.ts';
 import type { Outfit } from '../outfit.ts';
 import type { Part } from '../part.ts';
-import { placeBag } from './bag.ts';
+import { placeBag, type PlacedBag } from './bag.ts';
 import { placeGlasses } from './glasses.ts';
-import { placeHat } from './hat.ts';
-import { placeShoes } from './shoes.ts';
+import { placeHat, type PlacedHat } from './hat.ts';
+import { placeShoes, type PlacedShoe } from './shoes.ts';
 
-/** Each slot's parts, from back to front. */
-export type PlacedAccessories = Partial<Record<Accessory['slot'], Part[]>>;
+export type PlacedAccessories = { shoes?: PlacedShoe[]; hat?: PlacedHat; glasses?: Part[]; bag?: PlacedBag };
 
-function place(body: Figure, accessory: Accessory): Part | Part[] | SkipReason {
+function place(body: Body, accessory: Accessory): PlacedAccessories[keyof PlacedAccessories] | SkipReason {
   switch (accessory.slot) {
     case 'shoes':
-      return placeShoes(body, accessory);
+      return placeShoes(body, accessory.shoe);
     case 'hat':
-      return placeHat(body, accessory.cloth);
+      return placeHat(body, accessory.hat);
     case 'glasses':
-      return placeGlasses(body, accessory.cloth);
+      return placeGlasses(body, accessory.front);
     case 'bag':
-      return placeBag(body, accessory.cloth);
+      return placeBag(body, accessory.bag);
     default:
       return 'not_wearable';
   }
 }
 
 export function placeAccessories(
-  body: Figure,
+  body: Body,
   outfit: Outfit,
 ): { placed: PlacedAccessories; skipped: Look['skipped'] } {
   const placed: PlacedAccessories = {};
@@ -36,7 +35,7 @@ export function placeAccessories(
   for (const { index, accessory } of outfit.accessories) {
     const outcome = place(body, accessory);
     if (typeof outcome === 'string') skipped.push({ index, reason: outcome });
-    else placed[accessory.slot] = [outcome].flat();
+    else Object.assign(placed, { [accessory.slot]: outcome });
   }
   return { placed, skipped };
 }

@@ -1,127 +1,139 @@
 import type { SkipReason } from '#contract';
-import type { Figure, Foot } from '../../body/types.ts';
-import type { Accessory, Shoe } from '../../garment/types.ts';
+import { footPoints, SMALLEST_SHOE } from '../../body/measure/feet.ts';
+import { endOf } from '../../body/measure/limb.ts';
+import type { Figure, Body, Limb } from '../../body/types.ts';
+import { labelsOf } from '../../body/view.ts';
+import type { Shoe } from '../../garment/types.ts';
 import {
-  blurSeries,
+  SIDE_SIGN,
+  centroid,
   clamp,
-  direction,
-  distance,
-  interpolate,
+  indexOfValue,
   lerp,
   linspace,
-  mix,
-  move,
-  perpendicular,
   point,
-  scale,
+  quantile,
   smoothstep,
+  valueAt,
   type Point,
 } from '../../geometry/index.ts';
-import { newPlane } from '../../image/index.ts';
-import { clothEnd } from '../fit/hem.ts';
-import type { Part } from '../part.ts';
-import { shadingMap } from '../shade/lighting.ts';
+import { footRim, heelPost, lastSheets, liftAt, soleHalfWidth, type Last } from '../../solid/last.ts';
+import { projection, type Camera, type Projection } from '../../solid/space.ts';
+import { wear, type Worn } from './solid.ts';
 
-/*
- * A shoe is seldom photographed from the angle at which the foot stands. So its picture is wrapped around a
- * last, a row of arches from heel to toe, and the last is turned as the foot is.
- */
-
-// Rings crowd at both ends, where the last turns fastest.
-const RINGS = linspace(0, Math.PI, 28).map((angle) => (1 - Math.cos(angle)) / 2);
-// Each flank goes a little over the top, so that no seam opens there.
-const ARCH = linspace(0, 0.62 * Math.PI, 10);
-/** By share of the length from the heel: the last's half width and height, as shares of its length. */
-const LAST = {
-  stops: [0, 0.04, 0.15, 0.35, 0.5, 0.68, 0.85, 0.94, 0.985, 1],
-  halfWidth: [0.02, 0.09, 0.13, 0.145, 0.165, 0.185, 0.165, 0.12, 0.065, 0],
-  height: [0.3, 0.32, 0.31, 0.35, 0.3, 0.21, 0.16, 0.13, 0.1, 0.06],
+/** `rim` is the edge of the foot's skin, `ankle` the height at which the foot begins, and `footprint` lies on the ground. */
+export type PlacedShoe = Worn & {
+  leg: Limb;
+  ankle: number;
+  rim: Point[];
+  footprint: Point[];
+  toes?: Point[];
 };
+
 /** In body units. */
-const SHOE_LENGTH = 0.5;
-const HEEL_TO_SOLE = 0.035;
-const BOOT_SHAFT = 1.5;
-/** How much a step towards the camera moves down the picture. */
-const GROUND_TILT = 0.36;
-/** Open shoes would need a bare foot drawn inside them. */
-const OPEN_SHOES = ['sandals', 'heels'];
+const SHOE_LENGTH = 0.52;
+const TOE_TO_FLOOR = 0.035;
+const SHAFT_EASE = 0.012;
+/** In lengths of the shoe: where the ankle is, and the half width of a boot's shaft on its last. */
+const ANKLE = { along: 0.21, height: 0.34 };
+const SHAFT_RADIUS = 0.145;
+/** Radians. A foot that points straight at the camera hides the design, and few do. */
+const LEAST_TURN = 0.38;
+const MOST_TURN = 1.25;
+const PITCHES = [0.24, 0.5] as const;
+const GLOSS = 22;
 
-/** Where a point of the last is in the shoe's picture. `rise` is 0 at the sole and 1 on top. */
-type Unwrap = (ring: number, rise: number, flank: number) => Point;
+/** The middle of the front of what the foot wears now, and how low it reaches. */
+function groundOf(body: Figure, { side }: Limb): { toe: Point; floor: number } {
+  const seen = footPoints(labelsOf(body), body.feet, side, body.unit);
+  const { toe } = body.feet[side];
+  if (seen.length < SMALLEST_SHOE * body.unit ** 2) return { toe, floor: toe.y + TOE_TO_FLOOR * body.unit };
+  const heights = seen.map(({ y }) => y);
+  const low = quantile(heights, 0.6);
+  return { toe: centroid(seen.filter(({ y }) => y >= low)), floor: quantile(heights, 0.995) };
+}
 
-function unwrapShoe({ cloth, heel, toe, view }: Shoe): Unwrap {
-  const normal = perpendicular(direction(heel, toe));
-  const up = view === 'side' && normal.y > 0 ? scale(normal, -1) : normal;
-  // From above, the heel half shows the insole, so the whole last takes its cloth from the front half.
-  const spine = RINGS.map((share) => mix(heel, toe, lerp(view === 'side' ? 0.04 : 0.5, 0.94, share)));
-  const [above, below] = [up, scale(up, -1)].map((heading) =>
-    blurSeries(
-      spine.map((at) => clothEnd(cloth, at, heading, distance(heel, toe)) - 2),
-      0.8,
-    ),
+export function legAt({ sections }: Limb, y: number): { x: number; radius: number } {
+  const index = indexOfValue(
+    sections.map(({ centre }) => centre.y),
+    y,
   );
-  return (ring, rise, flank) =>
-    move(
-      spine[ring],
-      up,
-      view === 'side'
-        ? lerp(-below[ring], above[ring], rise)
-        : lerp(flank > 0 ? above[ring] : -below[ring], (above[ring] - below[ring]) / 2, rise),
+  return {
+    x: valueAt(
+      sections.map(({ centre }) => centre.x),
+      index,
+    ),
+    radius: valueAt(
+      sections.map(({ radius }) => radius),
+      index,
+    ),
+  };
+}
+
+/** Stands the shoe where the old one stood, with its opening under the leg. */
+function stance(body: Figure, leg: Limb, last: Last): Camera {
+  const zoom = SHOE_LENGTH * body.unit;
+  const ankle = endOf(leg).centre;
+  const { toe, floor } = groundOf(body, leg);
+  const seen = Math.asin(clamp((toe.x - ankle.x) / (0.5 * zoom), -1, 1));
+  const sign = Math.abs(seen) > LEAST_TURN / 2 ? Math.sign(seen) : SIDE_SIGN[leg.side];
+  const yaw = sign * clamp(sign * seen, LEAST_TURN, MOST_TURN);
+  // How far in front of the ankle the sole's nearest point is.
+  const reach = Math.max(0.76 * Math.cos(yaw), 0.6 * Math.cos(yaw) + 0.19 * Math.abs(Math.sin(yaw)));
+  const height = ANKLE.height + liftAt(last, ANKLE.along);
+  const pitch = clamp(((floor - ankle.y) / zoom - 0.95 * height) / reach, ...PITCHES);
+  const underAnkle = floor - zoom * reach * Math.sin(pitch);
+  const origin = point(
+    legAt(leg, underAnkle - height * zoom).x - zoom * ANKLE.along * Math.sin(yaw),
+    underAnkle - zoom * ANKLE.along * Math.cos(yaw) * Math.sin(pitch),
+  );
+  return { yaw, pitch, roll: 0, zoom, origin };
+}
+
+/** Above the ankle a boot leans with the leg and widens with the calf. */
+function aroundLeg(body: Figure, leg: Limb, last: Last, camera: Camera): Projection {
+  const project = projection(camera);
+  const ankle = ANKLE.height + liftAt(last, ANKLE.along);
+  return (at) => {
+    const share = smoothstep(ankle - 0.06, ankle + 0.2, at[1]);
+    if (!share) return project(at);
+    const axis = project([0, at[1], ANKLE.along]);
+    const { x, radius } = legAt(leg, axis.y);
+    const wider = lerp(
+      1,
+      Math.max(0.95, (radius + SHAFT_EASE * body.unit) / (SHAFT_RADIUS * camera.zoom)),
+      share,
     );
+    const spot = project([at[0] * wider, at[1], lerp(ANKLE.along, at[2], lerp(1, 0.8, share) * wider)]);
+    return { ...spot, x: spot.x + share * (x - axis.x) };
+  };
 }
 
-/** The far flank, then the near one. */
-function shapeLast(body: Figure, { ankle, heel, toe }: Foot, shoe: Shoe, shaft: number): Part[] {
-  const length = SHOE_LENGTH * body.unit;
-  const sideways = clamp((1.25 * (toe.x - heel.x)) / length, -0.98, 0.98);
-  const towards = Math.sqrt(1 - sideways ** 2);
-  const forward = point(sideways, GROUND_TILT * towards);
-  const lateral = point(towards, -GROUND_TILT * sideways);
-  const soleY = Math.max(
-    toe.y + HEEL_TO_SOLE * body.unit,
-    heel.y + HEEL_TO_SOLE * body.unit + 0.7 * forward.y * length,
-  );
-  const start = point(ankle.x - 0.24 * forward.x * length, soleY - forward.y * length);
-  // Whatever the foot does, the shoe reaches up to the ankle.
-  const collar = clamp((start.y - ankle.y) / (0.3 * length), shaft, 2);
-  const unwrap = unwrapShoe(shoe);
-
-  return (sideways > 0 ? [1, -1] : [-1, 1]).map((flank) => ({
-    cloth: shoe.cloth,
-    mesh: RINGS.map((share, ring) => {
-      const [halfWidth, height] = [LAST.halfWidth, LAST.height].map(
-        (sizes) => interpolate(share, LAST.stops, sizes) * length,
-      );
-      const tall = height * interpolate(share, [0.35, 0.6], [collar, 1]);
-      return ARCH.map((angle) => {
-        const onSole = move(
-          move(start, forward, share * length),
-          lateral,
-          flank * halfWidth * Math.sign(Math.cos(angle)) * Math.abs(Math.cos(angle)) ** 0.6,
-        );
-        const rise = Math.sin(angle);
-        return {
-          at: point(onSole.x, onSole.y - tall * rise),
-          source: unwrap(ring, rise, flank),
-          across: 2 * rise - 1,
-          along: share,
-        };
-      });
-    }),
-    shading: shadingMap(
-      { width: 8, height: 8 },
-      (across, along) => 0.12 * across + 0.5 * (along - 0.8) * towards - 0.7 * smoothstep(-0.7, -1, across),
-    ),
-    creases: newPlane({ width: 1, height: 1 }),
-    borrowsFrom: [],
-  }));
+function placeShoe(body: Body, leg: Limb, { last, skins }: Shoe): PlacedShoe {
+  const camera = stance(body, leg, last);
+  const project = aroundLeg(body, leg, last, camera);
+  const post = last.style === 'pump' ? [heelPost(last)] : [];
+  const worn = wear(body.light, [...lastSheets(last), ...post], [...skins, skins[0]], project, {
+    gloss: GLOSS,
+    // The bare foot stands on a slide's sole.
+    isBefore: ({ normal }, sheet) => (sheet ? -1 : normal[2] + 0.05),
+    occlusion: (_, up) => lerp(0.6, 1, smoothstep(0, 0.12, up)),
+  });
+  const edge = (sign: number) =>
+    linspace(0, 1, 14).map((along) => project([sign * soleHalfWidth(along), 0, along]));
+  const ankle = project([0, Math.max(ANKLE.height, last.collar) + liftAt(last, ANKLE.along), ANKLE.along]).y;
+  return {
+    ...worn,
+    leg,
+    ankle,
+    rim: footRim(last).map(project),
+    footprint: [...edge(1), ...edge(-1).reverse()],
+  };
 }
 
-export function placeShoes(body: Figure, { type, shoes = [] }: Accessory): Part[] | SkipReason {
-  if (OPEN_SHOES.includes(type) || !shoes.length) return 'not_wearable';
+/** The farther shoe comes first. */
+export function placeShoes(body: Body, shoe: Shoe): PlacedShoe[] | SkipReason {
   if (body.feet.some(({ toe }) => toe.y >= body.height)) return 'wrong_view';
-  const shoe = shoes.reduce((a, b) => (distance(a.heel, a.toe) >= distance(b.heel, b.toe) ? a : b));
-  return body.feet
-    .toSorted((a, b) => a.toe.y - b.toe.y)
-    .flatMap((foot) => shapeLast(body, foot, shoe, type === 'boots' ? BOOT_SHAFT : 1));
+  const lowest = ({ footprint }: PlacedShoe) => Math.max(...footprint.map(({ y }) => y));
+  return body.legs.map((leg) => placeShoe(body, leg, shoe)).sort((a, b) => lowest(a) - lowest(b));
 }

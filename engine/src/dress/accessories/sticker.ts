@@ -1,40 +1,46 @@
 import type { Cloth } from '../../garment/types.ts';
-import { add, point, transform, type Affine, type Point } from '../../geometry/index.ts';
+import {
+  add,
+  move,
+  perpendicular,
+  point,
+  tangents,
+  transform,
+  type Affine,
+  type Point,
+} from '../../geometry/index.ts';
 import { newPlane } from '../../image/index.ts';
-import { hasCloth } from '../fit/hem.ts';
 import type { Part } from '../part.ts';
+import { roundness, shadingMap } from '../shade/lighting.ts';
 
 const UNSHADED = newPlane({ width: 1, height: 1 });
 
-/** A rigid thing, which is moved onto the photo with its own outline and its own shading. */
-export function sticker(cloth: Cloth, map: Affine): Part {
-  const mesh = [0, cloth.height / 2, cloth.height].map((y) =>
-    [0, cloth.width].map((x) => {
-      const source = add(cloth.origin, point(x, y));
-      return { at: transform(map, source), source, across: 0, along: 0 };
+/** A rigid thing, which is moved onto the photo with its own outline. */
+export function sticker(cloth: Cloth, map: Affine, shading = UNSHADED): Part {
+  const mesh = [0, 0.5, 1].map((along) =>
+    [-1, 1].map((across) => {
+      const source = spotOn(cloth, (across + 1) / 2, along);
+      return { at: transform(map, source), source, across, along };
     }),
   );
   const trim = [...mesh[0], ...mesh[2].toReversed()].map(({ at }) => at);
-  return { cloth, mesh, outline: [], trim, shading: UNSHADED, creases: UNSHADED, borrowsFrom: [] };
+  return { cloth, mesh, outline: [], trim, shading, creases: UNSHADED, borrowsFrom: [] };
 }
 
 /** A point of the cloth's rectangle, by shares of its width and height. */
 export const spotOn = ({ origin, width, height }: Cloth, across: number, down: number): Point =>
   add(origin, point(across * width, down * height));
 
-const PROBES = 32;
-const SHARES = Array.from({ length: PROBES }, (_, index) => (index + 0.5) / PROBES);
-
-/** The share of the cloth's width that is filled at a share of its height. */
-export const filledAt = (cloth: Cloth, down: number): number =>
-  SHARES.filter((across) => hasCloth(cloth, spotOn(cloth, across, down))).length / PROBES;
-
-/** From 0 to 1: how much the outline overlaps its mirror image. A thing seen from the front is near 1. */
-export function symmetry(cloth: Cloth): number {
-  const filled = SHARES.flatMap((down) =>
-    SHARES.filter((across) => hasCloth(cloth, spotOn(cloth, across, down))).map((across) =>
-      spotOn(cloth, 1 - across, down),
-    ),
+/** A round strap along `line`, in the colour of the cloth at `source`, with `dim` added to its log brightness. */
+export function ribbon(cloth: Cloth, source: Point, line: Point[], halfWidth: number, dim: number): Part {
+  const headings = tangents(line);
+  const edge = (across: number, reach: number) =>
+    line.map((at, row) => move(at, perpendicular(headings[row]), across * reach));
+  // The mesh is wider than the outline, to leave room for its soft edge.
+  const mesh = [-1, 1].map((across) =>
+    edge(across, halfWidth + 2).map((at) => ({ at, source, across, along: 0 })),
   );
-  return filled.filter((mirrored) => hasCloth(cloth, mirrored)).length / Math.max(1, filled.length);
+  const shading = shadingMap({ width: 8, height: 2 }, (across) => dim + 2 * roundness(across, 0));
+  const outline = [...edge(-1, halfWidth), ...edge(1, halfWidth).reverse()];
+  return { cloth, mesh, outline, shading, creases: UNSHADED, borrowsFrom: [] };
 }

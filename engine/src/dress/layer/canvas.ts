@@ -1,7 +1,7 @@
 import type { Body, ColorPatch } from '../../body/types.ts';
-import { smoothstep, type Box } from '../../geometry/index.ts';
-import { boundsOf, crop, planeOf, type Pixels, type Plane } from '../../image/index.ts';
-import { allOf, alphaOf, under, withPhotoPixels, type Stencil } from './patch.ts';
+import { overlap, type Box } from '../../geometry/index.ts';
+import { boundsOf, crop, type Pixels, type Plane } from '../../image/index.ts';
+import { allOf, under, withPhotoPixels, type Stencil } from './patch.ts';
 import { shadowOf } from './shadow.ts';
 
 export type LayerOptions = {
@@ -33,22 +33,13 @@ export class Canvas {
   }
 
   /** Lays the scene over what is taken off. */
-  erase(scene: ColorPatch, only?: Stencil): void {
-    const alpha = allOf(under(scene), only)(scene);
-    this.blend(scene, alpha, scene, 4, 0);
+  erase(scene: ColorPatch, only?: Stencil, within: Box = scene): void {
+    const box = overlap(within, scene);
+    this.blend(box, allOf(under(scene), only)(box), scene, 4, 0);
   }
 
   paint(patch: ColorPatch, options: LayerOptions = {}): void {
     this.draw(patch, under(patch), options, patch, 4);
-  }
-
-  /** The shadow that something standing on the ground casts on it. */
-  shadeGround(patch: ColorPatch): void {
-    const { around, darkness } = shadowOf(this.body, patch, alphaOf(patch));
-    this.darken(
-      around,
-      planeOf(around, (index, _, y) => darkness.data[index] * smoothstep(0.3, 0.7, y / around.height)),
-    );
   }
 
   /** Takes a share of the light from each pixel of `box`. */

@@ -1,30 +1,103 @@
-import { Label, type Body } from '../../body/types.ts';
-import { boxAround, padBox } from '../../geometry/index.ts';
+import { LEGS } from '../../body/labels.ts';
+import { endOf } from '../../body/measure/limb.ts';
+import { Label, SECTIONS_PER_BONE, type Body } from '../../body/types.ts';
+import { viewAround } from '../../body/view.ts';
+import { boxAround, padBox, smoothstep, type Box, type Point } from '../../geometry/index.ts';
+import { grow, intersect, planeOf, threshold, union, withLabels } from '../../image/index.ts';
+import type { PlacedShoe } from '../accessories/shoes.ts';
 import { limbLength } from '../fit/anatomy.ts';
-import { placesOf } from '../fit/strip.ts';
-import type { Part } from '../part.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, labelled, outside, softened, widened } from './patch.ts';
+import { drawFoot } from './foot.ts';
+import { allOf, anyOf, inside, labelled, outside, softened, under, widened, type Stencil } from './patch.ts';
+import { sceneBehind } from './scene.ts';
 import { limbBeyond } from './zones.ts';
 
 /** In body units. */
-const OLD_SHOE_RIM = 0.008;
+const OLD_SHOE_RIM = 0.012;
+/** Heel posts, laces and the shadow under the sole pass for ground. */
+const OLD_SHADOW = 0.045;
+const AROUND_FEET = 0.3;
+const HEM_SHADE = { sigma: 0.018, depth: 0.75 };
+export const COLLAR_SHADE = { sigma: 0.012, depth: 0.6 };
+/** A wide shadow on the ground, and a dark one right under the sole. */
+const GROUND_SHADES = [
+  { sigma: 0.04, depth: 0.4 },
+  { sigma: 0.009, depth: 0.75 },
+];
+const HEMS = [Label.legwear, Label.skirt, Label.dress, Label.outer];
 
-/** Takes the person's own shoes off and puts new ones on, under whatever hems stay. */
-export function layerShoes(canvas: Canvas, body: Body, shoes: Part[], newLegs: boolean): void {
-  const beyondAnkles = (past: number) => {
-    const [left, right] = body.legs.map((leg) => limbBeyond(body, leg, limbLength(leg) + past * body.unit));
-    return anyOf(left, right);
-  };
-  const bareFeet = allOf(labelled(body, [Label.leg, Label.leg + 1]), beyondAnkles(0.05));
-  const old = widened(anyOf(labelled(body, [Label.shoes]), bareFeet), OLD_SHOE_RIM * body.unit);
-  const feet = padBox(boxAround(shoes.flatMap(({ mesh }) => placesOf(mesh.flat()))), 0.3 * body.unit, body);
-  canvas.erase(body.plate, old);
-  for (const leg of body.bare.legs) canvas.paint(leg, { only: allOf(old, outside(beyondAnkles(0.12))) });
-  const patches = shoes.map((part) => renderPart(body, part));
-  for (const patch of patches) canvas.shadeGround(patch);
-  for (const patch of patches) canvas.paint(patch);
+type Shade = { sigma: number; depth: number };
+
+export function shade(
+  canvas: Canvas,
+  body: Body,
+  box: Box,
+  caster: Stencil,
+  { sigma, depth }: Shade,
+  on?: Stencil,
+): void {
+  const { data } = allOf(softened(caster, sigma * body.unit), on)(box);
+  canvas.darken(
+    box,
+    planeOf(box, (index) => depth * data[index]),
+  );
+}
+
+export const below =
+  (height: number): Stencil =>
+  (box) =>
+    planeOf(box, (_, __, y) => smoothstep(height - 1, height + 1, box.top + y));
+
+/** Takes off the person's own shoes, and whatever shows of the feet in them. */
+function takeOffShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: boolean): void {
+  const [first, second] = shoes.map(({ leg, ankle }) =>
+    allOf(limbBeyond(body, leg, 0.6 * limbLength(leg)), below(Math.min(ankle, endOf(leg).centre.y))),
+  );
+  const feet = allOf(
+    anyOf(first, second),
+    newLegs ? outside(labelled(body, [Label.bag])) : labelled(body, [...LEGS, Label.accessory]),
+  );
+  const old = widened(anyOf(labelled(body, [Label.shoes]), feet), OLD_SHOE_RIM * body.unit);
+  const points = shoes.flatMap(({ leg, footprint }) => [
+    leg.sections[SECTIONS_PER_BONE].centre,
+    ...footprint,
+  ]);
+  const view = viewAround({ ...body, channels: 3, data: body.pixels }, body, points, AROUND_FEET);
+  const ground = grow(withLabels(view.labels, Label.shoes), OLD_SHADOW * body.unit);
+  const hole = union(
+    intersect(ground, withLabels(view.labels, Label.background)),
+    threshold(old(view.box), 0.2),
+  );
+  canvas.erase(sceneBehind(view, hole), anyOf(old, labelled(body, [Label.background])));
+  for (const { leg, ankle } of shoes) {
+    const shin = outside(below(Math.min(ankle, endOf(leg).centre.y)));
+    canvas.paint(body.bare.legs[leg.side], { only: allOf(widened(old, 1), shin) });
+  }
+}
+
+/** Puts new shoes on, under whatever hems stay. */
+export function layerShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: boolean): void {
+  takeOffShoes(canvas, body, shoes, newLegs);
+  const around = (points: Point[]) => padBox(boxAround(points), 0.12 * body.unit, body);
+  for (const { footprint } of shoes)
+    for (const ground of GROUND_SHADES) shade(canvas, body, around(footprint), inside(footprint), ground);
+  const drawn = shoes.flatMap(({ draw, leg, ankle, rim }) => {
+    const { behind, before } = draw();
+    const [back, front] = [behind, before].map((part) => part && renderPart(body, part));
+    const foot = drawFoot(body, leg, ankle, rim);
+    if (back) canvas.paint(back);
+    canvas.paint(foot);
+    if (front) shade(canvas, body, foot, under(front), COLLAR_SHADE, under(foot));
+    if (front) canvas.paint(front);
+    return back ? [back, foot] : [foot];
+  });
   if (newLegs) return;
-  canvas.restoreIn(feet, softened(labelled(body, [Label.legwear, Label.skirt, Label.dress]), 0.7));
+  const hems = labelled(body, HEMS);
+  const [first, ...others] = drawn.map(under);
+  const box = around(
+    shoes.flatMap(({ footprint, leg }) => [...footprint, leg.sections[SECTIONS_PER_BONE].centre]),
+  );
+  shade(canvas, body, box, hems, HEM_SHADE, anyOf(first, ...others));
+  canvas.restoreIn(box, softened(hems, 0.7));
 }

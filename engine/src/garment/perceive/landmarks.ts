@@ -74,7 +74,7 @@ export function planesOf({ data, dims: [, count, height, width] }: Floats): Plan
 }
 
 /** The centre of the heat around its highest cell, and how much of the heat lies there. */
-function peakOf({ width, height, data }: Plane): { at: Point; mass: number } {
+export function peakOf({ width, height, data }: Plane): { at: Point; mass: number } {
   const best = argMax(data);
   const [peakX, peakY] = [best % width, Math.floor(best / width)];
   let [mass, sumX, sumY] = [0, 0, 0];

@@ -28,10 +28,10 @@ function shapeClothing({ layout, tags, setting, folds }: FlatPiece, marking: Mar
 }
 
 /** Clothing whose shape is unclear still belongs in the closet; a look names it as a piece that it cannot draw. */
-export function shapeGarment(piece: FlatPiece): Garment {
+export async function shapeGarment(piece: FlatPiece): Promise<Garment> {
   const { layout, marking, tags } = piece;
   return (
     (marking && shapeClothing(piece, marking)) ??
-    shapeAccessory(layout, cutCloth(layout.picture, layout.silhouette, layout.pure), tags.type)
+    shapeAccessory(layout, cutCloth(layout.picture, layout.silhouette, layout.pure), tags.type, piece.bearing)
   );
 }

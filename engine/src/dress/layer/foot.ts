@@ -1,0 +1,82 @@
+import type { Body, ColorPatch, Limb } from '../../body/types.ts';
+import {
+  boxAround,
+  clamp,
+  lerp,
+  linspace,
+  mean,
+  padBox,
+  point,
+  smoothstep,
+  type Point,
+} from '../../geometry/index.ts';
+import { legAt } from '../accessories/shoes.ts';
+import { coverage } from '../render/coverage.ts';
+import { grainAt } from '../render/exposure.ts';
+
+/** In body units: the stretch of shin above the ankle that the foot takes its colours from and fades into. */
+const SHIN = { from: 0.02, to: 0.1 };
+const FADE = 0.05;
+const COLUMNS = 9;
+/** The outline leaves the ankle straight and flares late, as an instep does. */
+const FLARE = 1.5;
+
+/** The shin's colours from its left edge to its right, each the mean over a few rows. */
+function shinColors(body: Body, leg: Limb, ankle: number): number[][] {
+  const { left, top, width, height, data } = body.bare.legs[leg.side];
+  return linspace(-0.8, 0.8, COLUMNS).map((across) => {
+    const bytes = linspace(SHIN.from, SHIN.to, 8).map((above) => {
+      const y = ankle - above * body.unit;
+      const { x, radius } = legAt(leg, y);
+      const row = clamp(Math.round(y) - top, 0, height - 1);
+      return 4 * (row * width + clamp(Math.round(x + across * radius) - left, 0, width - 1));
+    });
+    return [0, 1, 2].map((channel) => mean(bytes.map((byte) => data[byte + channel])));
+  });
+}
+
+/** Skin that carries the leg on from the height `ankle` and spreads out to every point of `rim`. */
+export function drawFoot(body: Body, leg: Limb, ankle: number, rim: Point[]): ColorPatch {
+  const from = Math.min(ankle, leg.sections[leg.sections.length - 1].centre.y);
+  const top = Math.floor(from - FADE * body.unit);
+  const bottom = Math.max(from + 1, ...rim.map(({ y }) => y));
+  const spans = Array.from({ length: Math.ceil(bottom - top) }, (_, row) => {
+    const y = top + row;
+    const { x, radius } = legAt(leg, y);
+    const start = Math.max(from, ankle - FADE * body.unit);
+    const reached = rim.filter((at) => at.y >= y);
+    const edge = (sign: number) =>
+      sign *
+      Math.max(
+        ...reached.map(
+          (at) =>
+            sign *
+            lerp(x + sign * radius, at.x, clamp((y - start) / Math.max(1, at.y - start), 0, 1) ** FLARE),
+        ),
+      );
+    return y <= start || !reached.length
+      ? { y, left: x - radius, right: x + radius }
+      : { y, left: edge(-1), right: edge(1) };
+  });
+  const outline = [
+    ...spans.map(({ y, left }) => point(left, y)),
+    ...spans.map(({ y, right }) => point(right, y)).reverse(),
+  ];
+  const box = padBox(boxAround(outline), 2, body);
+  const covered = coverage(box, outline).data;
+  const colors = shinColors(body, leg, from);
+  const data = new Uint8ClampedArray(4 * covered.length);
+  for (let y = box.top, index = 0; y < box.top + box.height; y++) {
+    const { left, right } = spans[clamp(y - top, 0, spans.length - 1)];
+    const shown = smoothstep(top, from, y);
+    for (let x = box.left; x < box.left + box.width; x++, index++) {
+      const column = clamp((x - left) / Math.max(1, right - left), 0, 0.999) * (COLUMNS - 1);
+      const [before, after] = [colors[column | 0], colors[(column | 0) + 1]];
+      for (let channel = 0; channel < 3; channel++)
+        data[4 * index + channel] =
+          lerp(before[channel], after[channel], column % 1) + grainAt(x, y, body.light);
+      data[4 * index + 3] = 255 * shown * covered[index];
+    }
+  }
+  return { ...box, data: new Uint8Array(data.buffer) };
+}

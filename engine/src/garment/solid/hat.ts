@@ -1,0 +1,54 @@
+import { argMin, clamp, direction, distance, dot, subtract, type Point } from '../../geometry/index.ts';
+import { blockMarks, blockSheets, type Block, type HatStyle } from '../../solid/block.ts';
+import type { Bearing } from '../perceive/accessory.ts';
+import type { Hat } from '../types.ts';
+import { findPose, type Habit, type Sight } from './pose.ts';
+import { liftSkin, type Swatch } from './skin.ts';
+
+/** Soft hats are photographed lying flat, which looks like a level view from the front. */
+const FLAT: Habit = { usual: [0, 0.05, 0, 0, 0], spread: [0.05, 0.08, 3, 0.02, 1] };
+const HABITS: Record<HatStyle, Habit> = {
+  cap: { usual: [0, 0.6, 0, 0, 0], spread: [1.5, 0.7, 0.5, 0.2, 0.3] },
+  brimmed: { usual: [0, 0.7, 0, 0, 0], spread: [0.05, 1, 0.5, 0.2, 0.3] },
+  knit: FLAT,
+  bucket: FLAT,
+};
+const BLOCKS: Record<HatStyle, { height: number; brims: number[] }> = {
+  cap: { height: 1.32, brims: [0.9] },
+  knit: { height: 1.6, brims: [0] },
+  bucket: { height: 1.2, brims: [0.36, 0.48] },
+  brimmed: { height: 1.2, brims: [0.42, 0.65, 0.95] },
+};
+/** Stretched over a head, a knitted hat is neither as squat nor as tall as it can be when flat. */
+const KNIT_HEIGHTS = [1.42, 1.65] as const;
+
+/** Seen from above, as in most photos, a crown looks taller than it is. */
+const WORN_HEIGHT = 0.86;
+
+function sightOf({ hat: style, marks }: Bearing, points: Point[]): Sight {
+  const [[top], [front], [peak]] = [marks.top, marks.front, marks.peak];
+  if (style === 'cap' || style === 'brimmed') return { marks: [top, front, peak], outline: points };
+  // A bobble and ear flaps are no part of the crown.
+  const [down, height] = [direction(top, front), distance(top, front)];
+  const isCrown = (at: Point) => Math.abs(dot(subtract(at, top), down) / height - 0.5) < 0.54;
+  return { marks: [top, front], outline: [top, front, ...points.filter(isCrown)] };
+}
+
+export async function liftHat(bearing: Bearing, points: Point[], swatch: Swatch): Promise<Hat | null> {
+  const style = bearing.hat;
+  const sight = sightOf(bearing, points);
+  const fits = BLOCKS[style].brims.map((brim) => {
+    const block: Block = { style, height: BLOCKS[style].height, brim };
+    const sheets = blockSheets(block);
+    const [top, band, edge] = blockMarks(block);
+    const marks = sight.marks.length > 2 ? [top, band, edge] : [top, edge];
+    return { block, sheets, posed: findPose({ sheets, marks }, sight, HABITS[style]) };
+  });
+  const { block, sheets, posed } = fits[argMin(fits.map(({ posed }) => posed.misfit))];
+  const skins = await Promise.all(sheets.map((sheet) => liftSkin(sheet, posed, swatch)));
+  const height =
+    style === 'knit'
+      ? clamp(block.height * Math.exp(posed.pose[4]), ...KNIT_HEIGHTS)
+      : WORN_HEIGHT * block.height;
+  return skins.every((skin) => skin !== null) ? { block: { ...block, height }, skins } : null;
+}

@@ -1,0 +1,98 @@
+import { bothSides, lerp, SIDE_SIGN, smoothstep, type Size } from '../../geometry/index.ts';
+import {
+  blur,
+  fillRgb,
+  fromPixels,
+  interleave,
+  planeOf,
+  rgbOf,
+  sample,
+  threshold,
+  toPixels,
+  toRgb,
+  type Mask,
+  type Pixels,
+  type Plane,
+  type Rgb,
+} from '../../image/index.ts';
+import type { Skin } from '../../solid/draw.ts';
+import { viewSheet, type Sheet } from '../../solid/space.ts';
+import type { Posed } from './pose.ts';
+
+/** The photo, and its pixels that show the thing alone. */
+export type Swatch = { rgb: Rgb; own: Mask };
+export const swatchOf = (picture: Pixels, own: Mask): Swatch => ({ rgb: toRgb(picture), own });
+
+/** Texels for each cell of a sheet's grid. */
+const DENSITY = { columns: 8, rows: 10 };
+/** How squarely a surface faces the camera when its picture starts to count, and when it counts in full. */
+const GRAZING = { from: 0.02, to: 0.2 };
+/** In texels: strokes up to half this wide count as lettering. */
+const LETTERING = 17;
+
+type Half = { rgb: Rgb; seen: Plane };
+
+/** A value for each point of a grid, spread over the texels with the corners kept in place. */
+function spread<Item>(grid: Item[][], size: Size, value: (item: Item) => number): Plane {
+  const coarse = planeOf({ width: grid[0].length, height: grid.length }, (_, x, y) => value(grid[y][x]));
+  return planeOf(size, (_, x, y) => sample(coarse, x / DENSITY.columns, y / DENSITY.rows));
+}
+
+function unwrap(sheet: Sheet, sign: number, { project, toPhoto }: Posed, { rgb, own }: Swatch): Half {
+  const facets = viewSheet(sheet, sign, project).map((row) => row.map((at) => ({ ...at, ...toPhoto(at) })));
+  const size = {
+    width: (sheet[0].length - 1) * DENSITY.columns + 1,
+    height: (sheet.length - 1) * DENSITY.rows + 1,
+  };
+  const [xs, ys] = (['x', 'y'] as const).map((axis) => spread(facets, size, (at) => at[axis]).data);
+  const facing = spread(facets, size, ({ normal }) => normal[2]).data;
+  const read = (grid: Plane | Mask) => planeOf(size, (index) => sample(grid, xs[index], ys[index]));
+  const isOwn = read(own).data;
+  return {
+    rgb: rgbOf((channel) => read(rgb[channel])),
+    seen: planeOf(
+      size,
+      (index) => Math.floor(isOwn[index] + 0.01) * smoothstep(GRAZING.from, GRAZING.to, facing[index]),
+    ),
+  };
+}
+
+/** The other half's colours, with its fine marks turned round, so that lettering never reads backwards. */
+async function readable(rgb: Rgb): Promise<Rgb> {
+  const broad = toRgb(await toPixels(fromPixels(interleave(rgb)).median(LETTERING)));
+  const { width } = rgb[0];
+  return rgbOf((channel) =>
+    planeOf(rgb[channel], (index, x) => {
+      const opposite = index + width - 1 - 2 * x;
+      const value = broad[channel].data[index] + rgb[channel].data[opposite] - broad[channel].data[opposite];
+      return Math.min(1, Math.max(0, value));
+    }),
+  );
+}
+
+const blended = (under: Rgb, over: Rgb, shares: Plane): Rgb =>
+  rgbOf((channel) =>
+    planeOf(shares, (index) =>
+      lerp(under[channel].data[index], over[channel].data[index], shares.data[index]),
+    ),
+  );
+
+/** Lifts the photo onto a sheet. What the photo does not show comes from the other half, or from around it. */
+export async function liftSkin(sheet: Sheet, posed: Posed, swatch: Swatch): Promise<Skin | null> {
+  const halves = bothSides((side) => unwrap(sheet, SIDE_SIGN[side], posed, swatch));
+  const surer = planeOf(halves[0].seen, (index) =>
+    Number(halves[1].seen.data[index] > halves[0].seen.data[index]),
+  );
+  const known = threshold(
+    planeOf(surer, (index) => Math.max(halves[0].seen.data[index], halves[1].seen.data[index])),
+  );
+  if (!known.data.includes(1)) return null;
+  const standIn = await readable(fillRgb(blended(halves[0].rgb, halves[1].rgb, surer), known));
+  const opaque = planeOf(surer, () => 1);
+  return bothSides((side) => {
+    const { rgb, seen } = halves[side];
+    const soft = blur(seen, 2).data;
+    const shares = planeOf(seen, (index) => seen.data[index] * smoothstep(0.5, 0.9, soft[index]));
+    return interleave([...blended(standIn, rgb, shares), opaque]);
+  });
+}

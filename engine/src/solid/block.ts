@@ -1,0 +1,74 @@
+import { lerp, linspace } from '../geometry/index.ts';
+import type { Sheet, Vector } from './space.ts';
+
+/* A hat's shape, in half widths of its band, which lies on y = 0. */
+
+export type HatStyle = 'cap' | 'knit' | 'bucket' | 'brimmed';
+/** `height` is the crown's, and `brim` how far the brim or the peak stands out. */
+export type Block = { style: HatStyle; height: number; brim: number };
+
+/** A head is longer than it is wide. */
+export const BLOCK_DEPTH = 1.18;
+/** The exponent of the crown's outline: 2 is round, and more is square. */
+const SQUARENESS: Record<HatStyle, number> = { cap: 2.5, knit: 2.35, bucket: 4, brimmed: 4 };
+const TAPER: Record<HatStyle, number> = { cap: 0, knit: 0, bucket: 0.12, brimmed: 0.1 };
+/** How far a brim falls for each unit that it stands out. */
+const DROOP: Record<HatStyle, number> = { cap: 0.33, knit: 0, bucket: 1.15, brimmed: 0.16 };
+/** Radians from the front to where a peak ends, and how far its sides curl down. */
+const PEAK = { span: 1.3, curl: 0.3 };
+
+const AROUND = linspace(Math.PI, 0, 25);
+const OUTWARDS = linspace(1, 0, 6);
+
+function crown({ style, height }: Block): Sheet {
+  const power = 2 / SQUARENESS[style];
+  return linspace(0, 1, 16).map((share) => {
+    // Even steps of height low down, where the print is.
+    const angle = (Math.PI / 2) * share ** (1 / power);
+    const rise = Math.sin(angle) ** power;
+    const radius = Math.max(0.01, Math.cos(angle)) ** power * (1 - TAPER[style] * rise);
+    return AROUND.map((turn): Vector => [
+      radius * Math.sin(turn),
+      height * rise,
+      radius * BLOCK_DEPTH * Math.cos(turn),
+    ]);
+  });
+}
+
+const peak = ({ brim }: Block): Sheet =>
+  OUTWARDS.map((out) =>
+    linspace(PEAK.span, 0, 14).map((turn): Vector => {
+      const aside = Math.sin(turn) / Math.sin(PEAK.span);
+      const inner = BLOCK_DEPTH * Math.cos(turn);
+      const outer = lerp(
+        BLOCK_DEPTH * Math.cos(PEAK.span),
+        BLOCK_DEPTH + brim,
+        Math.max(0, 1 - aside ** 4) ** 0.4,
+      );
+      const reach = out * (outer - inner);
+      return [
+        Math.sin(turn) * (1 + 0.13 * out),
+        0.02 - reach * DROOP.cap - PEAK.curl * out * aside ** 2,
+        inner + reach,
+      ];
+    }),
+  );
+
+const fullBrim = ({ style, brim }: Block): Sheet =>
+  OUTWARDS.map((out) =>
+    AROUND.map((turn): Vector => [
+      (1 + out * brim) * Math.sin(turn),
+      0.02 - DROOP[style] * brim * out * (1 + 0.05 * Math.sin(7 * turn)),
+      (BLOCK_DEPTH + out * brim) * Math.cos(turn),
+    ]),
+  );
+
+/** The crown, then the brim or the peak if there is one. */
+export const blockSheets = (block: Block): Sheet[] =>
+  block.style === 'knit' ? [crown(block)] : [crown(block), (block.style === 'cap' ? peak : fullBrim)(block)];
+
+/** The top of the crown, the front of the band, and the foremost point of the lower edge. */
+export function blockMarks(block: Block): Vector[] {
+  const edge = blockSheets(block).at(-1)![0];
+  return [[0, block.height, 0], [0, 0, BLOCK_DEPTH], edge[edge.length - 1]];
+}
