@@ -2,7 +2,7 @@ import { LEGS } from '../../body/labels.ts';
 import { endOf } from '../../body/measure/limb.ts';
 import { Label, SECTIONS_PER_BONE, type Body } from '../../body/types.ts';
 import { viewAround } from '../../body/view.ts';
-import { boxAround, padBox, smoothstep, type Box, type Point } from '../../geometry/index.ts';
+import { boxAround, move, padBox, point, smoothstep, type Box, type Point } from '../../geometry/index.ts';
 import { grow, intersect, planeOf, threshold, union, withLabels } from '../../image/index.ts';
 import type { PlacedShoe } from '../accessories/shoes.ts';
 import { limbLength } from '../fit/anatomy.ts';
@@ -22,8 +22,8 @@ const HEM_SHADE = { sigma: 0.018, depth: 0.75 };
 export const COLLAR_SHADE = { sigma: 0.012, depth: 0.6 };
 /** A wide shadow on the ground, and a dark one right under the sole. */
 const GROUND_SHADES = [
-  { sigma: 0.04, depth: 0.4 },
-  { sigma: 0.009, depth: 0.75 },
+  { sigma: 0.035, depth: 0.36 },
+  { sigma: 0.011, depth: 0.72 },
 ];
 const HEMS = [Label.legwear, Label.skirt, Label.dress, Label.outer];
 
@@ -80,8 +80,14 @@ function takeOffShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: 
 export function layerShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: boolean): void {
   takeOffShoes(canvas, body, shoes, newLegs);
   const around = (points: Point[]) => padBox(boxAround(points), 0.12 * body.unit, body);
-  for (const { footprint } of shoes)
-    for (const ground of GROUND_SHADES) shade(canvas, body, around(footprint), inside(footprint), ground);
+  for (const { footprint } of shoes) {
+    for (const ground of GROUND_SHADES) {
+      const fallen = footprint.map((at) =>
+        move(at, point(-3 * body.light.side, 0.7), ground.sigma * body.unit),
+      );
+      shade(canvas, body, around(fallen), inside(fallen), ground);
+    }
+  }
   const drawn = shoes.flatMap(({ draw, leg, ankle, rim }) => {
     const { behind, before } = draw();
     const [back, front] = [behind, before].map((part) => part && renderPart(body, part));

@@ -5,13 +5,14 @@ import { resized } from '../view.ts';
 import { peakOf, planesOf } from './landmarks.ts';
 import type { Look } from './look.ts';
 
-const SHOE_STYLES = ['low', 'flat', 'boot', 'pump', 'slide', 'strappy'] as const;
+export const SHOE_STYLES = ['low', 'flat', 'boot', 'pump', 'slide', 'strappy'] as const;
 const HAT_STYLES = ['cap', 'knit', 'bucket', 'brimmed'] as const;
 const MARKS = ['toe', 'throat', 'counter', 'top', 'front', 'peak', 'corner'] as const;
 
 /** How a shoe or a hat is turned. Each mark is found once or, as on a pair of shoes, twice; the surer comes first. */
 export type Bearing = {
-  shoe: (typeof SHOE_STYLES)[number];
+  /** The log odds of `SHOE_STYLES`. */
+  shoe: number[];
   hat: (typeof HAT_STYLES)[number];
   marks: Record<(typeof MARKS)[number], Point[]>;
 };
@@ -43,7 +44,7 @@ export async function findBearing(models: Models, { features, silhouette }: Look
     peaksOf(heatMaps[index]).map((at) => transform(toPhoto, at)),
   ]);
   return {
-    shoe: SHOE_STYLES[argMax(style.data.subarray(0, SHOE_STYLES.length))],
+    shoe: [...style.data.subarray(0, SHOE_STYLES.length)],
     hat: HAT_STYLES[argMax(style.data.subarray(SHOE_STYLES.length))],
     marks: Object.fromEntries(found) as Bearing['marks'],
   };

@@ -35,7 +35,7 @@ export async function shapeAccessory(
     swatchOf(picture, pure),
   ] as const;
   if (CATEGORY_OF_TYPE[type] === 'shoes') {
-    const shoe = await liftShoe(...evidence);
+    const shoe = await liftShoe(type, ...evidence);
     return shoe ? { ...common, slot: 'shoes', shoe } : { ...common, slot: 'other' };
   }
   const hat = await liftHat(...evidence);
