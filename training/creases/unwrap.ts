@@ -32,6 +32,7 @@ import {
   type Mask,
   type Plane,
 } from '../../engine/src/image/index.ts';
+import { comb } from './comb.ts';
 
 export type Source = {
   photo: string;
@@ -47,7 +48,7 @@ const BLACK_LEVEL = 0.006;
 /** In deviations. Ridges brighter than this would make any cloth look like satin. */
 const BRIGHTEST = 1.3;
 const DARKEST = -3.9;
-const GAINS = { fine: 1.7, broad: 0.35 };
+const GAINS = { fine: 1.9, broad: 0.35 };
 const FINE_SIGMA = 3.3;
 const BROAD_SIGMA = 14;
 /** In pixels: the masks are drawn loosely, and what is left out is filled from this far around. */
@@ -114,7 +115,7 @@ export async function unwrapCreases(
   const brightness = planeOf(photo, (index) =>
     Math.log(mean(channels.map(({ data }) => data[index])) + BLACK_LEVEL),
   );
-  const clean = stressCreases(filled(brightness, cloth, weave), weave);
+  const clean = stressCreases(comb(filled(brightness, cloth, weave)), weave);
   const tile = levelled(
     planeOf(TILE, (_, column, row) => {
       const { x, y } = mix(from[row], to[row], column / (TILE.width - 1));

@@ -113,6 +113,8 @@ export type Light = {
   tint: [number, number, number];
   /** Change in log brightness from the middle of a limb to its right edge. */
   side: number;
+  /** From 0 under an overcast sky to 1 in full sun. */
+  hardness: number;
   /** Standard deviation of the photo's noise, on an sRGB scale of 0 to 1. */
   grain: number;
 };

@@ -31,6 +31,7 @@ const LENGTH_PER_STEP = { top: 0.08, outer: 0.08, dress: 0.17 };
 const EASE_PER_STEP = 0.014;
 /** In levels. A length is only a guess, so a hem drops this far if that hides made-up cloth; a cropped one stays. */
 const LENGTH_LEEWAY = 0.24;
+const LOWEST_DROP = 1.08;
 const CROPPED = 0.72;
 const SHORTEST = { top: 0.62, outer: 0.62, dress: 1.42 };
 
@@ -43,7 +44,7 @@ export type UpperSize = {
   zoom: number;
   neckLevel: number;
   hemLevel: number;
-  /** Where the hem would be without the length control. */
+  /** Where the hem would be if the garment kept its proportions. */
   naturalHem: number;
 };
 
@@ -70,8 +71,10 @@ export function sizeUpper(body: Figure, garment: UpperGarment, fit: Fit, seenFro
   const neckLevel = levelNearShoulders(body, midpoint(body.shoulders[0].neck, body.shoulders[1].neck));
   const ankleLevel = levelAtHeight(body, Math.min(...body.feet.map(({ ankle }) => ankle.y)));
   const guessed = clamp(neckLevel + length / body.torsoLength, SHORTEST[garment.layer], ankleLevel);
-  const natural = guessed + (guessed > CROPPED ? clamp(seenFrom + 0.04 - guessed, 0, LENGTH_LEEWAY) : 0);
-  const wanted = natural + fit.length * LENGTH_PER_STEP[garment.layer];
+  const drop =
+    guessed > CROPPED ? clamp(Math.min(seenFrom + 0.04, LOWEST_DROP) - guessed, 0, LENGTH_LEEWAY) : 0;
+  const natural = guessed + drop / 3;
+  const wanted = guessed + drop + fit.length * LENGTH_PER_STEP[garment.layer];
   return {
     zoom: ((natural - neckLevel) * body.torsoLength) / height,
     neckLevel,

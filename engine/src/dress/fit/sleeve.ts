@@ -96,7 +96,9 @@ export function fitSleeve(
 ): Part {
   const flare = sleeve.reach === 'upperArm' ? SHORT_FLARE * body.unit : 0;
   const { outward } = sectionAt(arm, cut.reach);
-  const outer = outerEdge(body, arm, cut, shoulder).map((at, row) => move(at, outward, flare * (row / ROWS) ** 3));
+  const outer = outerEdge(body, arm, cut, shoulder).map((at, row) =>
+    move(at, outward, flare * (row / ROWS) ** 3),
+  );
   const inner = innerEdge(body, arm, cut, armpit, outer);
   const [flatInner, flatOuter] = [sleeve.inner, sleeve.outer].map((edge) => resample(edge, ROWS));
   const source: Edges = [

@@ -13,6 +13,9 @@ import { SHADOW } from './shadow.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
 import { aboveWaistband, between, outFromUnder, wornSleeves } from './zones.ts';
 
+/** In levels: a hem curves, so what lies under it starts this far above its middle. */
+const UNDER_HEM = 0.16;
+
 /** New bottoms under the person's own top. */
 function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
   const replaced = under(body.outfit.lowerArea);
@@ -40,8 +43,10 @@ function layerTrunk(canvas: Canvas, body: Body, outfit: FittedOutfit, keptLower:
     canvas.paint(patch, options);
     painted.push(patch);
   };
-  if (bottom) painted.push(...layerBottoms(canvas, body, bottom));
-  for (const patch of keptLower) paint(patch);
+  // Bottoms would show as slivers beside a top that hangs over them.
+  const only = top && !tuckedAt ? between(body, top.hemLevel - UNDER_HEM, 5) : undefined;
+  if (bottom) painted.push(...layerBottoms(canvas, body, bottom, only));
+  for (const patch of keptLower) paint(patch, { only });
   if (top)
     paint(renderPart(body, top.torso), {
       shadow: SHADOW.cloth,

@@ -1,5 +1,5 @@
 import type { Light } from '../../body/types.ts';
-import { lerp } from '../../geometry/index.ts';
+import { lerp, smoothstep } from '../../geometry/index.ts';
 import { linearOf, srgbOf } from '../../image/index.ts';
 
 /** Even black cloth shines a little, which is all that shows its creases. */
@@ -10,8 +10,8 @@ const CONTRAST = { black: 1.4, white: 0.85 };
 const KNEE = 0.78;
 /** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
 const WHITE_HEADROOM = 0.17;
-/** The standard deviation of `noiseAt`. */
-const NOISE_SPREAD = 0.41;
+/** The standard deviation of `noiseAt`, once the part has been sharpened. */
+const NOISE_SPREAD = 0.62;
 
 /** Noise from -1 to 1 that depends on the pixel alone, so that the same input gives the same picture. */
 function noiseAt(x: number, y: number): number {
@@ -38,6 +38,12 @@ function expose(srgb: number, channel: number, brightness: number, light: Light)
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
 }
 
+/** In log brightness: where the sun stops reaching the cloth, how quickly, and what it adds or takes away. */
+const SUN = { edge: -0.3, softness: 0.22, lit: 0.14, shaded: -0.45 };
+
+const hardened = (shade: number, { hardness }: Light): number =>
+  shade + hardness * lerp(SUN.shaded, SUN.lit, smoothstep(-SUN.softness, SUN.softness, shade - SUN.edge));
+
 const SHADES = { darkest: -2, perUnit: 48, count: 144 };
 const tables = new WeakMap<Light, Uint8Array>();
 
@@ -47,7 +53,7 @@ export function exposureTable(light: Light): Uint8Array {
   if (known) return known;
   const table = new Uint8Array(SHADES.count * 3 * 256);
   for (let shade = 0, index = 0; shade < SHADES.count; shade++) {
-    const brightness = Math.exp(SHADES.darkest + shade / SHADES.perUnit);
+    const brightness = Math.exp(hardened(SHADES.darkest + shade / SHADES.perUnit, light));
     for (let channel = 0; channel < 3; channel++) {
       for (let value = 0; value < 256; value++)
         table[index++] = 255 * expose(value / 255, channel, brightness, light) + 0.5;

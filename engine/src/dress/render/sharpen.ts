@@ -11,7 +11,8 @@ export function sharpen({ width, height, data }: ColorPatch): void {
   for (let y = 1; y < height - 1; y++) {
     for (let index = y * width + 1, end = index + width - 2; index < end; index++) {
       // The sign bit is the top bit of alpha: colour is only known where there is cloth.
-      if ((pixels[index - 1] & pixels[index + 1] & pixels[index - width] & pixels[index + width]) >= 0) continue;
+      if ((pixels[index - 1] & pixels[index + 1] & pixels[index - width] & pixels[index + width]) >= 0)
+        continue;
       const around = green(index - 1) + green(index + 1) + green(index - width) + green(index + width);
       const detail = ((4 * green(index) - around) * STRENGTH + 128) >> 8;
       bytes[4 * index] += detail;

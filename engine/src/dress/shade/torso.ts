@@ -21,8 +21,8 @@ const SKIRTED = 1.35;
 
 /** Each way of hanging is a mix of two real garments. */
 const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix> = {
-  thin: { fittedTorso: 0.19, softTorso: 0.08, thickTorso: 0.1 },
-  thick: { thickTorso: 0.19, looseTorso: 0.09, tuckedTorso: 0.06 },
+  thin: { fittedTorso: 0.17, softTorso: 0.13, stiffTorso: 0.07 },
+  thick: { thickTorso: 0.17, looseTorso: 0.08, fittedTorso: 0.08 },
   tucked: { softTorso: 0.2, tuckedTorso: 0.17 },
   bodice: { fittedTorso: 0.18, stiffTorso: 0.14 },
 };

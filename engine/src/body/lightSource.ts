@@ -1,0 +1,82 @@
+import {
+  clamp,
+  linspace,
+  mean,
+  median,
+  move,
+  point,
+  quantile,
+  smoothstep,
+  type Point,
+} from '../geometry/index.ts';
+import { LINEAR_OF_BYTE, type Pixels } from '../image/index.ts';
+import { GARMENTS, labelAt, SKIN } from './labels.ts';
+import { Label, ROWS_PER_TORSO, type Figure, type Light } from './types.ts';
+import { labelsOf } from './view.ts';
+
+const MAX_SIDE_LIGHT = 0.55;
+/** How much of the difference between right and left goes into the estimate; a face is the more deeply modelled. */
+const SHARES = { body: 0.6, face: 0.22 };
+/** The range of log brightness over a face under an overcast sky, and in full sun. */
+const FACE_RANGE = [1.15, 1.9] as const;
+/** Dark skin shines, which widens that range under any light: the brightness at which that begins to count, and ends. */
+const SHINE = { brightness: [0.3, 0.08], range: 0.5 } as const;
+
+type Disc = { centre: Point; radius: number };
+
+function logBrightness({ width, data }: Pixels, { x, y }: Point): number {
+  const byte = 3 * (Math.round(y) * width + Math.round(x));
+  return Math.log((LINEAR_OF_BYTE[data[byte]] + LINEAR_OF_BYTE[data[byte + 1]]) / 2 + 0.01);
+}
+
+/** Compares the right half of each cross-section with the left, where both show the same thing. */
+function rightOverLeft(photo: Pixels, figure: Figure, sections: Disc[], kinds: number[]): number {
+  const labels = labelsOf(figure);
+  const differences = sections.flatMap(({ centre, radius }) => {
+    const pairs = linspace(0.3, 0.85, 6)
+      .map((share) => [-1, 1].map((sign) => move(centre, point(sign, 0), share * radius)))
+      .filter(
+        ([left, right]) =>
+          labelAt(labels, left) === labelAt(labels, right) && kinds.includes(labelAt(labels, left)),
+      );
+    return pairs.length
+      ? [mean(pairs.map(([left, right]) => logBrightness(photo, right) - logBrightness(photo, left)))]
+      : [];
+  });
+  return median(differences) || 0;
+}
+
+function hardnessOf(photo: Pixels, figure: Figure, face: Disc[]): number {
+  const labels = labelsOf(figure);
+  const levels = face
+    .flatMap(({ centre, radius }) =>
+      linspace(-0.85, 0.85, 15).map((share) => move(centre, point(1, 0), share * radius)),
+    )
+    .filter((at) => labelAt(labels, at) === Label.skin)
+    .map((at) => logBrightness(photo, at));
+  if (!levels.length) return 0;
+  const [shaded, lit] = [quantile(levels, 0.25), quantile(levels, 0.9)];
+  return smoothstep(
+    ...FACE_RANGE,
+    lit - shaded - SHINE.range * smoothstep(...SHINE.brightness, Math.exp(lit)),
+  );
+}
+
+/** Where the light comes from, and how hard it is. */
+export function measureLightSource(photo: Pixels, figure: Figure): Pick<Light, 'side' | 'hardness'> {
+  const { head, neck, torso, legs } = figure;
+  const face = linspace(0.6, -1.9, 20).map((height) => ({
+    centre: move(head.centre, neck.up, height * head.halfWidth),
+    radius: head.halfWidth,
+  }));
+  const body = [
+    ...torso
+      .slice(0.3 * ROWS_PER_TORSO, ROWS_PER_TORSO)
+      .map(({ centre, halfWidth }) => ({ centre, radius: halfWidth })),
+    ...legs.flatMap(({ sections }) => sections.slice(4, -6)),
+  ];
+  const side =
+    SHARES.body * rightOverLeft(photo, figure, body, [...GARMENTS, ...SKIN]) +
+    SHARES.face * rightOverLeft(photo, figure, face, [Label.skin]);
+  return { side: clamp(side, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT), hardness: hardnessOf(photo, figure, face) };
+}
