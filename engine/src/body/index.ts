@@ -12,8 +12,8 @@ import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';
 import { findScraps } from './scene/scraps.ts';
 import { measureComplexion } from './skin/complexion.ts';
+import { loadDonors } from './skin/donors.ts';
 import { bareArms, bareLegs } from './skin/limbs.ts';
-import { loadSkinMaps } from './skin/maps.ts';
 import { bareTrunk } from './skin/trunk.ts';
 import { Label, type Body, type Figure } from './types.ts';
 import { boundsAround, labelsOf, opaqueIn, viewOf } from './view.ts';
@@ -48,7 +48,7 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     figure,
     light,
     complexion: measureComplexion(view, head),
-    maps: await loadSkinMaps(),
+    donors: await loadDonors(),
   };
   const arms = bareArms(skin);
   return {

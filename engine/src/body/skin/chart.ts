@@ -2,13 +2,10 @@ import {
   boxAround,
   clamp,
   distance,
-  dot,
   lerp,
   move,
   padBox,
-  perpendicular,
   point,
-  SIDE_SIGN,
   subtract,
   type Box,
   type Point,
@@ -85,35 +82,4 @@ function chartSegment(chart: Chart, from: Cone, to: Cone, start: number, end: nu
       along.data[index] = lerp(start, end, ahead / length);
     }
   }
-}
-
-/** The trunk's chart reaches from the ears to the hips: in body units from the base of the neck. */
-export const TRUNK_CHART = { above: 0.4, below: 1.1 };
-/** Its half-width, as a multiple of the distance between the shoulder joints. */
-const TRUNK_HALF_WIDTH = 0.66;
-
-/** The point of the photo at a place on the trunk's chart is `origin + across * right + along * down`. */
-export function trunkFrame({ neck, arms, unit }: Figure): { origin: Point; right: Point; down: Point } {
-  const halfWidth = TRUNK_HALF_WIDTH * distance(arms[0].sections[0].centre, arms[1].sections[0].centre);
-  const leftwards = perpendicular(neck.up);
-  const height = (TRUNK_CHART.above + TRUNK_CHART.below) * unit;
-  return {
-    origin: move(move(neck.base, neck.up, TRUNK_CHART.above * unit), leftwards, halfWidth),
-    right: { x: SIDE_SIGN[0] * 2 * halfWidth * leftwards.x, y: SIDE_SIGN[0] * 2 * halfWidth * leftwards.y },
-    down: { x: -height * neck.up.x, y: -height * neck.up.y },
-  };
-}
-
-export function trunkChart(figure: Figure, box: Box, depth: Plane): Chart {
-  const { origin, right, down } = trunkFrame(figure);
-  const [across, along] = [right, down].map((axis) => {
-    const plane = newPlane(box);
-    const [perX, perY] = [axis.x / dot(axis, axis), axis.y / dot(axis, axis)];
-    for (let y = 0, index = 0; y < box.height; y++) {
-      for (let x = 0; x < box.width; x++, index++)
-        plane.data[index] = (box.left + x - origin.x) * perX + (box.top + y - origin.y) * perY;
-    }
-    return plane;
-  });
-  return { box, across, along, depth };
 }

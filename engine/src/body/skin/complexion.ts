@@ -30,7 +30,7 @@ export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLAC
  */
 export const REGIONS = {
   arms: { offset: [0, 0, 0], trust: 1 },
-  legs: { offset: [-0.09, -0.15, -0.21], trust: 0.3 },
+  legs: { offset: [-0.1, -0.19, -0.26], trust: 0.3 },
   chest: { offset: [-0.12, -0.18, -0.24], trust: 0.3 },
   face: { offset: [-0.12, -0.22, -0.26], trust: 0.5 },
 } satisfies Record<string, { offset: Triple; trust: number }>;
@@ -123,6 +123,6 @@ function readRegion({ data }: Pixels, pixels: number[]): Complexion {
     response: perChannel((channel) =>
       clamp(rise[channel] / mean(rise), 1 - MAX_HUE_SHIFT, 1 + MAX_HUE_SHIFT),
     ),
-    contrast: clamp(Math.sqrt(spread / USUAL_SPREAD), 0.85, 1.4),
+    contrast: clamp(Math.sqrt(spread / USUAL_SPREAD), 0.95, 1.25),
   };
 }

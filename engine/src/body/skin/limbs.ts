@@ -7,18 +7,20 @@ import type { Arm, ColorPatch, Figure, Light, Limb } from '../types.ts';
 import { labelsOf, viewOf, type View } from '../view.ts';
 import { limbChart, type Chart, type Cone } from './chart.ts';
 import { REGIONS, type Complexion } from './complexion.ts';
+import { withContour } from './contour.ts';
+import { closest, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
 import { instepOf } from './foot.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
-import type { SkinMap, SkinMaps } from './maps.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
-import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
+import { matchSwatches, roundness, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
+import { armTraits, legTraits, STEPS } from './traits.ts';
 
 export type SkinSource = {
   photo: Pixels;
   figure: Figure;
   light: Light;
   complexion: Complexion;
-  maps: SkinMaps;
+  donors: Donors;
 };
 
 type Survey = { view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[] };
@@ -30,6 +32,8 @@ const EXTREMITY = 0.4;
 const MARGIN = 0.1;
 /** Along the arm. */
 const SHOULDER_FADE = { from: 0.1, to: 0.17, slant: 0.08 };
+/** How much of the difference between the donor's light and the photo's is made up. */
+const RELIGHT = 0.8;
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 
 /** Both limbs stand in the same light, so the broad scales learn from the pair. */
@@ -44,9 +48,13 @@ const OWN_SCALES: Scale[] = [
 ];
 
 export function bareArms(source: SkinSource): Pair<ColorPatch> {
-  const { figure, light, maps } = source;
+  const { figure, light, complexion, donors } = source;
+  const chosen = bothSides((side) => {
+    const wanted = armTraits(figure, figure.arms[side], { ...complexion, light: light.side });
+    return closest(donors.arms, (donor) => unlikeness(donor, wanted));
+  });
   const surveys = bothSides((side) => survey(source, figure.arms[side], ARM));
-  const textures = texturesOf(source, surveys, maps.arm, REGIONS.arms.offset);
+  const textures = texturesOf(source, surveys, chosen, REGIONS.arms.offset);
   return bothSides((side) => {
     const { view, chart, layers } = surveys[side];
     fadeShoulder(figure.arms[side], chart, layers);
@@ -56,15 +64,29 @@ export function bareArms(source: SkinSource): Pair<ColorPatch> {
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {
-  const { figure, light, maps } = source;
-  const surveys = bothSides((side) =>
-    survey(source, figure.legs[side], LEG, instepOf(figure, figure.legs[side])),
-  );
-  const textures = texturesOf(source, surveys, maps.leg, REGIONS.legs.offset);
+  const { figure, light } = source;
+  const chosen = legDonors(source);
+  const surveys = bothSides((side) => {
+    const leg = withContour(figure.legs[side], chosen[side].contour);
+    return survey(source, leg, LEG, instepOf(figure, leg));
+  });
+  const textures = texturesOf(source, surveys, chosen, REGIONS.legs.offset);
   return bothSides((side) => {
     const { view, chart, layers } = surveys[side];
     return paintSkin(view, chart, textures[side], layers, light.grain);
   });
+}
+
+/** Both legs are one person's, either way round. */
+function legDonors({ figure, light, complexion, donors }: SkinSource): Pair<DonorEntry> {
+  const wanted = bothSides((side) =>
+    legTraits(figure, figure.legs[side], { ...complexion, light: light.side }),
+  );
+  const pairs = donors.legs.flatMap(([left, right]): Pair<DonorEntry>[] => [
+    [left, right],
+    [right, left],
+  ]);
+  return closest(pairs, ([left, right]) => unlikeness(left, wanted[0]) + unlikeness(right, wanted[1]));
 }
 
 function survey({ photo, figure }: SkinSource, limb: Limb, kind: LimbKind, tip?: Cone): Survey {
@@ -82,15 +104,21 @@ function survey({ photo, figure }: SkinSource, limb: Limb, kind: LimbKind, tip?:
 }
 
 function texturesOf(
-  { complexion, light }: SkinSource,
+  { complexion, light, donors }: SkinSource,
   surveys: Pair<Survey>,
-  maps: Pair<SkinMap>,
+  chosen: Pair<DonorEntry>,
   offset: Triple,
 ): Pair<Rgb> {
   const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
+    const lacking = light.side - SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
     const texture = matchSwatches(
-      shadeSkin(maps[side], complexion, offset, light.side),
+      shadeSkin(
+        shadingOf(donors, chosen[side], side === 0),
+        complexion,
+        offset,
+        roundness(RELIGHT * lacking),
+      ),
       together,
       PAIR_SCALES,
     );

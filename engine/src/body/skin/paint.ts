@@ -6,12 +6,15 @@ import { BLACK_LEVEL } from './complexion.ts';
 import { noiseAt } from './noise.ts';
 import { sampleChart } from './texture.ts';
 
-/** Coverage of the skin that is drawn, and of the photo's own skin on top of it. */
-export type SkinLayers = { drawn: Plane; real: Plane };
+/** Coverage of the skin that is drawn, and of the photo's own skin on top of it; `shade` is log brightness for the drawn. */
+export type SkinLayers = { drawn: Plane; real: Plane; shade?: Plane };
 
 /** The log brightness of red at which highlights start to roll off, and how much of that each channel follows. */
 const HIGHLIGHT = -0.45;
 const ROLL_OFF = [1, 0.8, 0.65];
+
+/** Skin's shadows are redder than its lights. */
+const SHADE_IN_SRGB = [0.39, 0.47, 0.52];
 
 /** Bright skin turns paler, as in a camera. Clipping red alone would turn it yellow. */
 function toBytes(texture: Rgb): Plane[] {
@@ -31,7 +34,7 @@ export function paintSkin(
   view: View,
   chart: Chart,
   texture: Rgb,
-  { drawn, real }: SkinLayers,
+  { drawn, real, shade }: SkinLayers,
   grain: number,
 ): ColorPatch {
   const { picture } = view;
@@ -46,7 +49,9 @@ export function paintSkin(
     const share = coverage.data[index] ? added / coverage.data[index] : 1;
     const noise = 255 * Math.sqrt(3) * grain * noiseAt(index);
     for (let channel = 0; channel < 3; channel++) {
-      const painted = sampleChart(colors[channel], chart.across.data[index], chart.along.data[index]) + noise;
+      const lit = shade?.data[index] ? Math.exp(SHADE_IN_SRGB[channel] * shade.data[index]) : 1;
+      const painted =
+        lit * sampleChart(colors[channel], chart.across.data[index], chart.along.data[index]) + noise;
       bytes[3 * index + channel] += (painted - bytes[3 * index + channel]) * share;
     }
   }

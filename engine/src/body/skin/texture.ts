@@ -1,6 +1,7 @@
-import { clamp, mean, smoothstep, type Size } from '../../geometry/index.ts';
+import { clamp, lerp, linspace, mean, smoothstep, type Size } from '../../geometry/index.ts';
 import {
   blur,
+  luma,
   newPlane,
   planeOf,
   rgbOf,
@@ -15,7 +16,6 @@ import {
 import type { Chart } from './chart.ts';
 import { LOG_OF_BYTE, perChannel, type Complexion } from './complexion.ts';
 import { noiseAt } from './noise.ts';
-import type { SkinMap } from './maps.ts';
 
 /** Real skin at a place on a chart; its colour is in log linear light. */
 export type Swatch = { across: number; along: number; color: Triple; weight: number };
@@ -25,9 +25,13 @@ export type Scale = Size & { doubt: number };
 
 const SWATCHES = 5000;
 
-const MOTTLE = { brightness: 0.017, blush: 0.016 };
+const MOTTLE = { brightness: 0.01, blush: 0.012 };
+/** Donors are read inside their outline, and lack the last of the turn away from the light. */
+const RIM_SHADE = 0.34;
 /** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
 const SHEEN = 0.06;
+/** The donor's shadows bring the rest of their redness along. */
+const OWN_RESPONSE = 0.6;
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.55, hue: 0.4 };
@@ -43,25 +47,31 @@ function mottle(size: Size, seed: number, sigma: number): Float32Array {
   ).data;
 }
 
-/** The part's skin over its chart in log linear light, from this person's complexion and the photo's light. */
+/** What makes a limb round: its rims, and `light` from the right beyond what the donor stood in. */
+export const roundness =
+  (light: number) =>
+  (across: number): number =>
+    light * across + RIM_SHADE * (0.2 - across ** 4);
+
+/**
+ * A donor's shading in this person's complexion, in log linear light.
+ * `lightAt` is log brightness to add, from -1 at the chart's left edge to 1 at its right.
+ */
 export function shadeSkin(
-  map: SkinMap,
+  donor: Rgb,
   { tone, response, contrast }: Complexion,
   offset: Triple,
-  side: number,
+  lightAt: (across: number) => number,
 ): Rgb {
-  const { form, detail, sideLight, blush } = map;
+  const form = luma(donor);
   const [freckling, flush] = [mottle(form, 0, 0.9), mottle(form, form.data.length, 2.3)];
+  const light = linspace(-1, 1, form.width).map(lightAt);
   const shading = planeOf(
     form,
-    (cell) =>
-      contrast * (form.data[cell] + detail.data[cell] + MOTTLE.brightness * freckling[cell]) +
-      side * sideLight.data[cell],
+    (cell, x) => contrast * form.data[cell] + light[x] + MOTTLE.brightness * freckling[cell],
   );
-  const sheen = planeOf(
-    form,
-    (cell) => SHEEN * smoothstep(0, 0.45, form.data[cell] + 1.5 * detail.data[cell]) ** 2,
-  ).data;
+  const broad = blur(shading, 0.25 * form.width).data;
+  const sheen = shading.data.map((level, cell) => SHEEN * smoothstep(0, 0.4, level - broad[cell]) ** 2);
   const lit = Math.exp(0.4 * tone[0]);
   return rgbOf((channel) => {
     // The measured tone has its sheen in it already, and adding it twice would lighten dark skin.
@@ -70,8 +80,10 @@ export function shadeSkin(
     return planeOf(form, (cell) => {
       const color =
         base +
-        response[channel] * shading.data[cell] +
-        BLUSH_SHARES[channel] * (blush.data[cell] + MOTTLE.blush * flush[cell]);
+        lerp(1, response[channel], OWN_RESPONSE) * shading.data[cell] +
+        donor[channel].data[cell] -
+        form.data[cell] +
+        BLUSH_SHARES[channel] * MOTTLE.blush * flush[cell];
       return Math.log(Math.exp(color) + lit * sheen[cell]);
     });
   });

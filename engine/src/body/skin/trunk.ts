@@ -14,6 +14,7 @@ import {
   type Side,
 } from '../../geometry/index.ts';
 import {
+  complement,
   distanceTo,
   grow,
   intersect,
@@ -25,19 +26,23 @@ import {
   without,
   type Mask,
   type Pixels,
+  type Plane,
+  type Rgb,
 } from '../../image/index.ts';
 import { feather, soften } from '../edges.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
 import { headMask } from '../scene/head.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
-import { shapeIn, viewAround } from '../view.ts';
-import { trunkChart, type Chart } from './chart.ts';
+import { shapeIn, viewAround, type View } from '../view.ts';
+import type { Chart } from './chart.ts';
+import { chestChart, onChestChart } from './chestChart.ts';
 import { REGIONS } from './complexion.ts';
+import { closest, shadingOf, unlikeness } from './donors.ts';
 import { MIXED_EDGE } from './limbLayers.ts';
 import type { SkinSource } from './limbs.ts';
 import { paintSkin } from './paint.ts';
-import { neckRelief } from './relief.ts';
 import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
+import { chestTraits, STEPS } from './traits.ts';
 
 /** In body units. */
 const COLLAR_SHADOW = 0.035;
@@ -47,7 +52,10 @@ const HAIR_OVERLAP = 4;
 const SHOULDER_SECTIONS = 8;
 const ARMPIT_ROW = 6;
 /** On the trunk's chart. */
-const SHOULDER_END = 0.44;
+const SHOULDER_END = onChestChart(0, 0.26).y;
+/** Log brightness, and reach in body units: skin turns from the light at its outline, and lies in the shade of the jaw. */
+const RIM = { depth: 0.4, reach: 0.045 };
+const UNDER_JAW = { depth: 0.5, reach: 0.04 };
 const SCALES: Scale[] = [
   { width: 3, height: 3, doubt: 0.003 },
   { width: 10, height: 14, doubt: 0.0002 },
@@ -107,10 +115,33 @@ function armSwatches(arm: ColorPatch, chart: Chart, trunk: Mask, unit: number): 
   return swatchesOf(picture, chart, overlap, unit);
 }
 
-export function bareTrunk(
-  { photo, figure, light, complexion, maps }: SkinSource,
-  bareArms: ColorPatch[],
-): ColorPatch {
+/** The closest donor's neck and chest, either way round, in this person's complexion and light. */
+function chestTexture({ figure, light, complexion, donors }: SkinSource): Rgb {
+  const choices = [1, -1].flatMap((sign) => {
+    const wanted = chestTraits(figure, { ...complexion, light: light.side }, sign);
+    return donors.chests.map((donor) => ({ donor, sign, cost: unlikeness(donor, wanted) }));
+  });
+  const { donor, sign } = closest(choices, ({ cost }) => cost);
+  const lacking = light.side - sign * donor.traits.light * STEPS.light;
+  // Most of the turn is across the neck, which is a quarter of the chart wide.
+  const lightAt = (across: number) => 0.6 * lacking * Math.tanh(4 * across);
+  return shadeSkin(shadingOf(donors, donor, sign < 0), complexion, REGIONS.chest.offset, lightAt);
+}
+
+/** What follows this person's own outline and jaw, in log brightness. */
+function occlusion({ labels, unit }: View, shape: Mask, head: Mask): Plane {
+  const toEdge = distanceTo(complement(shape)).data;
+  const toHead = distanceTo(head).data;
+  return planeOf(labels, (index) =>
+    shape.data[index]
+      ? -RIM.depth * Math.max(0, 1 - toEdge[index] / (RIM.reach * unit)) ** 2 -
+        UNDER_JAW.depth * Math.max(0, 1 - toHead[index] / (UNDER_JAW.reach * unit)) ** 2
+      : -RIM.depth,
+  );
+}
+
+export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatch {
+  const { photo, figure, light } = source;
   const { unit } = figure;
   const throats = bothSides((side) => throatOf(figure, side));
   const [left, right] = bothSides((side) => [...throats[side], ...flankOf(figure, side)]);
@@ -119,7 +150,7 @@ export function bareTrunk(
   const { labels } = view;
   const shape = shapeIn(view, outline);
   const inside = feather(shape);
-  const chart = trunkChart(figure, view.box, inside);
+  const chart = chestChart(figure, view.box, inside);
 
   const arms = withLabels(labels, ...ARMS).data;
   const shoulderSkin = maskOf(
@@ -133,19 +164,7 @@ export function bareTrunk(
   const inner = shrink(without(skin, head), MIXED_EDGE * unit).data;
   const clear = maskOf(labels, (index) => inner[index] && toCollar[index] > 0.5 * COLLAR_SHADOW * unit);
   const texture = matchSwatches(
-    shadeSkin(
-      {
-        ...maps.trunk,
-        detail: neckRelief(
-          figure,
-          throats.map((throat) => throat.slice(0, -2)),
-          maps.trunk.form,
-        ),
-      },
-      complexion,
-      REGIONS.chest.offset,
-      light.side,
-    ),
+    chestTexture(source),
     [
       ...swatchesOf(view.picture, chart, clear, unit),
       ...bareArms.flatMap((arm) => armSwatches(arm, chart, shape, unit)),
@@ -167,5 +186,5 @@ export function bareTrunk(
       soft[index] *
         (head.data[index] || smoothstep(0.2 * COLLAR_SHADOW * unit, COLLAR_SHADOW * unit, toCollar[index])),
   );
-  return paintSkin(view, chart, texture, { drawn, real }, light.grain);
+  return paintSkin(view, chart, texture, { drawn, real, shade: occlusion(view, shape, head) }, light.grain);
 }

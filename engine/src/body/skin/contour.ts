@@ -1,0 +1,56 @@
+import {
+  blurSeries,
+  dot,
+  lerp,
+  move,
+  smoothLine,
+  smoothSeries,
+  smoothstep,
+  subtract,
+} from '../../geometry/index.ts';
+import { ALONG_LIMB } from '../measure/limb.ts';
+import type { Limb } from '../types.ts';
+import type { Contour } from './donors.ts';
+
+/** In sections: what is broader than this is the person's build and pose, and what is finer their muscles and bones. */
+const FINE = 4.5;
+/** Along the leg: the thigh must stay inside shorts, and the ankle must meet its shoe. */
+const SHAPED = ALONG_LIMB.map((along) => smoothstep(0.55, 0.85, along) * smoothstep(1.85, 1.5, along));
+
+export function contourOf({ sections }: Limb): Contour {
+  const centres = smoothLine(
+    sections.map(({ centre }) => centre),
+    FINE,
+  );
+  const radii = smoothSeries(
+    sections.map(({ radius }) => radius),
+    FINE,
+  );
+  return {
+    swells: sections.map(({ radius }, index) => radius / radii[index] - 1),
+    sways: sections.map(
+      ({ centre, outward }, index) => dot(subtract(centre, centres[index]), outward) / radii[index],
+    ),
+  };
+}
+
+/** Gives the covered parts of a leg the knee and the calf that go with a donor's shading. */
+export function withContour(leg: Limb, donor?: Contour): Limb {
+  if (!donor) return leg;
+  const own = contourOf(leg);
+  const nearSkin = blurSeries(
+    leg.sections.map(({ bare }) => Number(bare)),
+    2,
+  );
+  const sections = leg.sections.map((section, index) => {
+    const share = SHAPED[index] * smoothstep(0.3, 0, nearSkin[index]);
+    const sway = share * (donor.sways[index] - own.sways[index]) * section.radius;
+    const swell = lerp(1, (1 + donor.swells[index]) / (1 + own.swells[index]), share);
+    return {
+      ...section,
+      centre: move(section.centre, section.outward, sway),
+      radius: swell * section.radius,
+    };
+  });
+  return { ...leg, sections };
+}
