@@ -1,3 +1,4 @@
+import { LEGS } from '../../body/labels.ts';
 import { Label, type Figure } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import {
@@ -13,7 +14,8 @@ import { pick } from '../../image/index.ts';
 import { LEVEL, rowAt } from './anatomy.ts';
 
 const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.belt];
-const TOPS: number[] = [Label.top, Label.outer];
+/** Arms, bags and scarves pass in front of a top, so only these show that it has ended. */
+const BELOW_TOP: number[] = [...BOTTOMS, ...LEGS, Label.dress, Label.skin];
 const PROBES = linspace(-0.7, 0.7, 9);
 
 /** Whether the photo shows one of `labels` at most of the points. */
@@ -37,7 +39,11 @@ export const wearsDress = (body: Figure): boolean =>
 
 /** The highest level at which the top in the photo ends. */
 export const wornHemLevel = (body: Figure): number =>
-  linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, TOPS) < 0.6) ?? 1.4;
+  linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, BELOW_TOP) > 0.4) ?? 1.4;
+
+/** The lowest level at which outerwear in the photo still covers some of the trunk or legs; 0 without any. */
+export const wornCoatLevel = (body: Figure): number =>
+  linspace(2.4, 0.5, 39).find((level) => shareOfRow(body, level, [Label.outer]) > 0.1) ?? 0;
 
 const LOWEST_TUCK = 0.78;
 

@@ -1,14 +1,14 @@
-import type { Body, ColorPatch } from '../../body/types.ts';
+import { Label, type Body, type ColorPatch } from '../../body/types.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { FittedLower } from '../fit/trousers.ts';
-import { endsAtWaist, wornHemLevel } from '../fit/worn.ts';
+import { endsAtWaist, wornCoatLevel, wornHemLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { drawSleeves, layerArm, layerOwnArms, type DrawnSleeve } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
-import { allOf, anyOf, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, labelled, softened, under, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
 import { aboveWaistband, between, outFromUnder, wornSleeves } from './zones.ts';
@@ -22,16 +22,22 @@ function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptU
   canvas.paint(body.outfit.inner, {
     only: allOf(replaced, between(body, LEVEL.chest, bottom.waistLevel + 0.06)),
   });
+  // Where a top or a coat hangs over them, they may not stick out beside it.
+  const coatLevel = wornCoatLevel(body);
+  const outFrom = (level: number) => anyOf(replaced, outFromUnder(body, level));
   if (endsAtWaist(body)) {
-    layerBottoms(canvas, body, bottom);
+    layerBottoms(canvas, body, bottom, coatLevel > LEVEL.hips ? outFrom(coatLevel) : undefined);
     canvas.paint(keptUpper, {
       shadow: SHADOW.cloth,
-      only: anyOf(aboveWaistband(body, bottom.waistLevel), ...wornSleeves(body)),
+      only: anyOf(
+        aboveWaistband(body, bottom.waistLevel),
+        softened(labelled(body, [Label.outer, Label.scarf]), 0.7),
+        ...wornSleeves(body),
+      ),
     });
     return;
   }
-  // Where the top hangs over them, they may not stick out beside it.
-  layerBottoms(canvas, body, bottom, anyOf(replaced, outFromUnder(body, wornHemLevel(body))));
+  layerBottoms(canvas, body, bottom, outFrom(Math.max(coatLevel, wornHemLevel(body))));
   canvas.paint(keptUpper, { shadow: SHADOW.cloth, shadowOnly: replaced });
 }
 
