@@ -1,4 +1,4 @@
-import { NO_STAGES, withLabels, without, type Pixels } from '../image/index.ts';
+import { NO_STAGES, union, withLabels, without, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { checkedFigure } from './figure.ts';
 import { findFolds } from './folds.ts';
@@ -7,10 +7,11 @@ import { measureLight } from './light.ts';
 import { barePicture } from './pictures.ts';
 import { sortBags } from './scene/bags.ts';
 import { cutForeground } from './scene/foreground.ts';
+import { dropHiddenHands } from './scene/hands.ts';
 import { headMask } from './scene/head.ts';
 import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';
-import { findScraps } from './scene/scraps.ts';
+import { findScraps, hemShadow } from './scene/scraps.ts';
 import { measureComplexion } from './skin/complexion.ts';
 import { loadDonors } from './skin/donors.ts';
 import { bareArms, bareLegs } from './skin/limbs.ts';
@@ -36,12 +37,13 @@ export async function analyseBody(
 }
 
 async function undress(photo: Pixels, figure: Figure): Promise<Body> {
+  dropHiddenHands(figure);
   const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SURROUNDINGS * figure.unit));
   const head = headMask(view, figure);
   const bags = sortBags(view, figure);
   const foreground = cutForeground(photo, figure, view, head, bags);
   const shed = without(withLabels(view.labels, ...CLOTHES, Label.bag), bags.kept);
-  const scraps = findScraps(view, shed);
+  const scraps = union(findScraps(view, shed), hemShadow(view, figure));
   const light = measureLight(photo, figure);
   const skin = {
     photo,

@@ -15,11 +15,11 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { armLabel, ARMS, CLOTHES, labelAt } from '../labels.ts';
+import { armLabel, CLOTHES } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, SECTIONS_PER_BONE, type Arm, type Limb, type TorsoRow } from '../types.ts';
+import { handPoints, showsHand } from './hand.ts';
 import { bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
-import { pointsNear } from './nearby.ts';
 
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
@@ -32,8 +32,6 @@ const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.012, 0.005, -0.00
 const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1, 0.6]);
 
 /** In body units, and square body units. */
-const PALM = 0.06;
-const HAND_SEARCH = 0.2;
 const SMALLEST_HAND = 0.003;
 const CUFF_DEPTH = 0.04;
 const BEHIND_HIP = 0.075;
@@ -57,15 +55,11 @@ export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pa
 }
 
 function withHand(labels: Mask, limb: Limb, unit: number): Arm {
-  const wrist = endOf(limb).centre;
-  const palm = move(wrist, direction(limb.sections[SECTIONS_PER_BONE].centre, wrist), PALM * unit);
-  const near = (wanted: number[]) => pointsNear(labels, wanted, palm, HAND_SEARCH * unit);
-  const isEnough = (points: Point[]) => points.length > SMALLEST_HAND * unit ** 2;
-  const hand = near([armLabel(limb.side)]);
-  // Clasped hands may both have got the other arm's label, and a bag may hide the hand that holds it.
-  const handVisible = isEnough(near([...ARMS, Label.accessory])) || labelAt(labels, palm) === Label.bag;
-  const arm = { ...limb, handVisible, behind: false, far: false };
-  return isEnough(hand) && bareCount(arm, 1.3, 1.8) < 3 ? joinHand(arm, hand, unit) : arm;
+  const hand = handPoints(labels, limb, unit);
+  const arm = { ...limb, handVisible: true, behind: false, far: false };
+  const isJoined = hand.length > SMALLEST_HAND * unit ** 2 && bareCount(arm, 1.3, 1.8) < 3;
+  const joined = isJoined ? joinHand(arm, hand, unit) : arm;
+  return showsHand(labels, joined, unit) ? joined : { ...arm, handVisible: false };
 }
 
 /** A covered arm must end where its hand comes out of the sleeve. */

@@ -11,7 +11,7 @@ import { surrounding } from './tidy.ts';
 /** In body units. */
 const AROUND = { neck: 0.38, hand: 0.3 };
 const NECKLINE: Edge = { inwards: 0.07, outwards: 0.005, doubt: 0.012, mixing: 0.05, fraying: 0 };
-const FINGERS: Edge = { inwards: 0.04, outwards: 0.005, doubt: 0.007, mixing: 0.05, fraying: 0 };
+const FINGERS: Edge = { inwards: 0.07, outwards: 0.005, doubt: 0.007, mixing: 0.05, fraying: 0 };
 /** Stands in for the cloth's label until that is known. */
 const DOUBTFUL = Label.leg;
 
@@ -26,13 +26,18 @@ export function cleanSkin(photo: Pixels, labels: Mask, skeleton: Skeleton): void
   };
   const clean = (centre: Point, radius: number, edge: Edge) => {
     const view = narrow(whole, padBox(boxAround([centre]), radius * unit, photo));
-    const skin = withLabels(view.labels, Label.skin);
+    const skin = withLabels(view.labels, Label.skin, Label.accessory);
     const { data: coverage } = matte(view, skin, withLabels(view.labels, ...CLOTHES), edge).coverage;
+    const before = view.labels.data.slice();
     for (let index = 0; index < coverage.length; index++)
       if (skin.data[index] && coverage[index] < 0.1) view.labels.data[index] = DOUBTFUL;
     for (const region of regionsOf(view.labels))
       if (region.label === DOUBTFUL)
-        relabel(view.labels, region, surrounding(view.labels, region, CLOTHES) ?? Label.skin);
+        relabel(
+          view.labels,
+          region,
+          surrounding(view.labels, region, CLOTHES) ?? before[region.runs[0].start],
+        );
     paste(labels, view.labels, view.box);
   };
   clean(mix(midpoint(...mouth), midShoulder(skeleton), 0.5), AROUND.neck, NECKLINE);

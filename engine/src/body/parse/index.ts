@@ -11,6 +11,7 @@ import { markHeadCovering } from './headCovering.ts';
 import { sharpenLabels } from './sharpen.ts';
 import { splitSkin } from './splitSkin.ts';
 import { tidyLabels } from './tidy.ts';
+import { clearCuffs } from './wrists.ts';
 
 /** In body units. Bags and wide skirts reach past the pose network's outline at the sides. */
 const SIDE_MARGIN = 0.2;
@@ -38,6 +39,7 @@ export async function parsePerson(
   markHeadCovering(photo, labels, skeleton);
   markBeard(photo, labels, skeleton);
   cleanSkin(photo, labels, skeleton);
+  clearCuffs(labels, skeleton);
   splitSkin(labels, skeleton);
   settleGarments(labels, skeleton);
   return labels;

@@ -29,6 +29,8 @@ const HAND_LENGTH = 0.27;
 const TRUNK_RADIUS = 0.36;
 /** A patch of skin belongs to one part whole when less than this lies on others; the area is in square body units. */
 const STRAY_SKIN = { share: 0.12, area: 0.008 };
+/** So does one this small that is mostly on one arm: fingers beside a hip are not thigh. */
+const LONE_HAND = 0.05;
 /** As a share of the radius. */
 const WELL_INSIDE = 0.8;
 /** Pixels of a row that share one verdict. */
@@ -73,7 +75,11 @@ export function splitSkin(labels: Mask, skeleton: Skeleton): void {
     }
     const main = argMax(counts);
     const rest = region.area - counts[main];
-    if (rest < STRAY_SKIN.area * skeleton.unit ** 2 && rest < STRAY_SKIN.share * region.area)
+    const isLoneHand =
+      ARMS.includes(main) &&
+      region.area < LONE_HAND * skeleton.unit ** 2 &&
+      !counts[ARMS[0] + ARMS[1] - main];
+    if (isLoneHand || (rest < STRAY_SKIN.area * skeleton.unit ** 2 && rest < STRAY_SKIN.share * region.area))
       relabel(labels, region, main);
   }
 }

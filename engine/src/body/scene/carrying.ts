@@ -1,5 +1,6 @@
-import { argMin, direction, distance, move, nearestOnLine, type Point } from '../../geometry/index.ts';
+import { argMin, direction, distance, nearestOnLine, type Point } from '../../geometry/index.ts';
 import { ARMS } from '../labels.ts';
+import { palmOf } from '../measure/hand.ts';
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { Label, ROWS_PER_TORSO, SECTIONS_PER_BONE, type Arm, type Figure } from '../types.ts';
@@ -23,9 +24,6 @@ const SMALLEST_HAND = 0.003;
 const RAISED_FOREARM = 0.75;
 
 const elbowOf = ({ sections }: Arm): Point => sections[SECTIONS_PER_BONE].centre;
-
-export const palmOf = (arm: Arm, unit: number): Point =>
-  move(endOf(arm).centre, direction(elbowOf(arm), endOf(arm).centre), PALM * unit);
 
 const touches = (points: Point[], at: Point, reach: number) =>
   points.some((other) => distance(at, other) < reach);

@@ -14,10 +14,12 @@ import {
 } from '../../image/index.ts';
 import { feather, soften } from '../edges.ts';
 import { ARMS, HEADWEAR, LEGS } from '../labels.ts';
+import { palmOf } from '../measure/hand.ts';
 import { Label, type Figure, type MaskPatch, type Outfit } from '../types.ts';
 import {
   boundsAround,
   colorPatch,
+  discIn,
   inView,
   keepRows,
   maskPatch,
@@ -35,6 +37,7 @@ import { band, CROTCH, HIPS, tubes, WAISTBAND } from './zones.ts';
 /** In body units. */
 const SLEEVE_EASE = 0.04;
 const WIDEST_FLARE = 0.22;
+const GRIP = 0.2;
 const HIGHEST_BELT = 0.12;
 
 export function splitOutfit(view: View, figure: Figure, head: Mask, shed: Mask, scraps: Mask): Outfit {
@@ -88,7 +91,13 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): { upp
   );
   const onTrunk = band(view, figure.torso, SLEEVE_EASE * unit);
   // What is held out in a hand, or hangs from an ear, is no part of the outfit.
-  const jewellery = intersect(withLabels(labels, Label.accessory), union(onTrunk, sleeves));
+  const grips = figure.arms
+    .filter(({ handVisible }) => handVisible)
+    .map((arm) => discIn(view, palmOf(arm, unit), GRIP * unit));
+  const loose = keepComponents(withLabels(labels, Label.accessory), ({ pixels }) =>
+    grips.every(({ data }) => !pixels.some((index) => data[index])),
+  );
+  const jewellery = union(loose, intersect(withLabels(labels, Label.accessory), union(onTrunk, sleeves)));
   const trinkets = without(union(jewellery, withLabels(labels, Label.belt)), head);
   const belts = keepRows(
     intersect(without(trinkets, sleeves), onTrunk),

@@ -1,7 +1,7 @@
 import { complement, grow, threshold, union, without, type Mask } from '../../image/index.ts';
+import { palmOf } from '../measure/hand.ts';
 import type { ColorPatch, Figure } from '../types.ts';
 import { colorPatch, discIn, type View } from '../view.ts';
-import { palmOf } from './carrying.ts';
 import { inpaint, type Surface } from './inpaint/index.ts';
 import { hangHairBehind } from './nape.ts';
 

@@ -1,7 +1,17 @@
 import { lerp } from '../../geometry/index.ts';
-import { distanceTo, keepComponents, newMask, threshold, without, type Mask } from '../../image/index.ts';
-import { Label } from '../types.ts';
-import type { View } from '../view.ts';
+import {
+  distanceTo,
+  grow,
+  keepComponents,
+  newMask,
+  threshold,
+  withLabels,
+  without,
+  type Mask,
+} from '../../image/index.ts';
+import { LEGS } from '../labels.ts';
+import { Label, type Figure } from '../types.ts';
+import { inView, keepRows, type View } from '../view.ts';
 import { mixtureAt, smoothColors } from './colorField.ts';
 
 /** In body units. */
@@ -35,4 +45,21 @@ export function findScraps({ picture, labels, unit }: View, clothes: Mask): Mask
     scraps,
     ({ pixels }) => pixels.filter((index) => toClothes.data[index] > reach - 1.5).length < 0.02 * unit,
   );
+}
+
+/** In body units. */
+const HEM_SHADOW = { reach: 0.08, belowAnkle: 0.05, byShoe: 0.02 };
+
+/** The dark line on the ground under a hem that reaches it. */
+export function hemShadow(view: View, { feet }: Figure): Mask {
+  const { labels, unit } = view;
+  const ground =
+    inView(view, feet[0].ankle.y < feet[1].ankle.y ? feet[1].ankle : feet[0].ankle).y +
+    HEM_SHADOW.belowAnkle * unit;
+  const hems = keepRows(withLabels(labels, Label.legwear, Label.skirt, Label.dress), ground);
+  const byShoes = grow(
+    keepRows(withLabels(labels, Label.shoes, ...LEGS), ground - unit / 2),
+    HEM_SHADOW.byShoe * unit,
+  );
+  return without(keepRows(grow(hems, HEM_SHADOW.reach * unit), ground), threshold(labels, 0), byShoes);
 }

@@ -1,5 +1,5 @@
 import type { SkipReason } from '#contract';
-import { palmOf } from '../../body/scene/carrying.ts';
+import { palmOf } from '../../body/measure/hand.ts';
 import { Label, type Body } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import type { Bag } from '../../garment/types.ts';

@@ -56,7 +56,8 @@ export function matte({ picture, unit }: View, thing: Mask, cloth: Mask, edge: E
     else if (cloth.data[index] && toThing[index] < EXAMPLE_REACH * unit)
       clothTrust.data[index] = smoothstep(1, 1.5 * outwards + 2, toThing[index]);
   }
-  const [front, back] = [ownTrust, clothTrust].map((trust) => paletteOf(picture, trust, CELL * unit));
+  const back = paletteOf(picture, clothTrust, CELL * unit);
+  const front = back && paletteOf(picture, ownTrust, CELL * unit, back);
   if (!front || !back) return { coverage, picture: { ...picture, data: picture.data.slice() } };
 
   const unmix = unmixer(picture, front, back);

@@ -1,4 +1,4 @@
-import { argMin, linspace } from '../../../geometry/index.ts';
+import { argMin, linspace, mean } from '../../../geometry/index.ts';
 import { blur, newPlane, sample, type Pixels, type Plane, type Triple } from '../../../image/index.ts';
 
 /** One of a thing's usual colours. `variance` is that of each of its tones. */
@@ -14,6 +14,9 @@ const NOISE = 3;
 /** In cells. A colour that the thing has only far away is unlikely, not impossible. */
 const SPREAD = { near: 1.2, far: 5, farShare: 0.15, anywhere: 0.004 };
 
+/** A colour that only doubtful pixels have, and that the rival has too, is most likely the rival's. `gap` is in variances. */
+const BORROWED = { trust: 0.3, gap: 8, say: 0.02 };
+
 /** Brightness, which counts for less since shading changes it, and two hues. Mixed colours give mixed tones. */
 export function tonesAt({ data }: Pixels, index: number): Triple {
   const [red, green, blue] = [data[3 * index], data[3 * index + 1], data[3 * index + 2]];
@@ -26,15 +29,25 @@ export const squaredGap = (a: Triple, b: Triple): number =>
 type Example = { index: number; tones: Triple; weight: number; swatch: number };
 
 /** The colours of the pixels with any `trust`, and where they occur, to within `cell` pixels. Null without any. */
-export function paletteOf(picture: Pixels, trust: Plane, cell: number): Palette | null {
+export function paletteOf(picture: Pixels, trust: Plane, cell: number, rival?: Palette): Palette | null {
   const examples = examplesOf(picture, trust);
   if (!examples.length) return null;
   const swatches = cluster(picture, examples);
   const size = { width: Math.ceil(trust.width / cell), height: Math.ceil(trust.height / cell) };
+  const says = swatches.map((swatch, index) =>
+    rival &&
+    isBorrowed(
+      swatch,
+      examples.filter((example) => example.swatch === index),
+      rival,
+    )
+      ? BORROWED.say
+      : 1,
+  );
   const counts = swatches.map(() => newPlane(size));
   for (const { index, weight, swatch } of examples) {
     const [column, row] = [(index % trust.width) / cell, index / trust.width / cell].map(Math.floor);
-    counts[swatch].data[Math.min(row, size.height - 1) * size.width + column] += weight;
+    counts[swatch].data[Math.min(row, size.height - 1) * size.width + column] += says[swatch] * weight;
   }
   const maps = counts.map(spreadOut);
   return {
@@ -46,6 +59,12 @@ export function paletteOf(picture: Pixels, trust: Plane, cell: number): Palette 
       for (let swatch = 0; swatch < maps.length; swatch++) into[swatch] /= total;
     },
   };
+}
+
+function isBorrowed({ tones, variance }: Swatch, examples: Example[], rival: Palette): boolean {
+  const isAlike = (other: Swatch) =>
+    squaredGap(tones, other.tones) < BORROWED.gap * (variance + other.variance);
+  return mean(examples.map(({ weight }) => weight)) < BORROWED.trust && rival.swatches.some(isAlike);
 }
 
 function spreadOut(counts: Plane): Plane {

@@ -12,6 +12,22 @@ const RARE = 0.03;
 const UNSEEN = 1e-7;
 const GAUSSIAN_SCALE = (2 * Math.PI) ** -1.5;
 
+/** The thing casts a shadow on what is behind it. */
+const SHADES = [
+  { light: 1, chance: 0.7 },
+  { light: 0.78, chance: 0.2 },
+  { light: 0.58, chance: 0.1 },
+];
+
+const dimmed = (
+  { tones: [brightness, warmth, blueness], color, variance }: Swatch,
+  light: number,
+): Swatch => ({
+  tones: [light * brightness, light * warmth, light * blueness],
+  color,
+  variance: variance + ((1 - light) * 0.25) ** 2 * (brightness ** 2 + warmth ** 2),
+});
+
 /** Near a Gaussian, with a heavier tail. */
 function falloff(squared: number, variance: number): number {
   const base = 1 / (1 + squared / (10 * variance));
@@ -33,13 +49,19 @@ function density(swatches: Swatch[], shares: Float32Array, tones: Triple): numbe
 /** Weighs every explanation of a pixel's colour: a swatch of either palette, or a mixture of one of each. */
 export function unmixer(picture: Pixels, front: Palette, back: Palette) {
   const [frontShares, backShares] = [front, back].map(({ swatches }) => new Float32Array(swatches.length));
+  const backInShade = SHADES.map(({ light, chance }) => ({
+    chance,
+    swatches: back.swatches.map((swatch) => dimmed(swatch, light)),
+  }));
   return (index: number, prior: Prior): Unmixed => {
     const [x, y] = [index % picture.width, Math.floor(index / picture.width)];
     front.sharesAt(x, y, frontShares);
     back.sharesAt(x, y, backShares);
     const tones = tonesAt(picture, index);
     let covered = prior.front * density(front.swatches, frontShares, tones);
-    let total = covered + prior.back * density(back.swatches, backShares, tones);
+    let total = covered;
+    for (const { swatches, chance } of backInShade)
+      total += prior.back * chance * density(swatches, backShares, tones);
     const spill: Triple = [0, 0, 0];
     for (let near = 0; near < frontShares.length; near++) {
       if (frontShares[near] < RARE) continue;
