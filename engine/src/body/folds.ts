@@ -25,15 +25,15 @@ import { FOLD_SCALE, Label, type Folds } from './types.ts';
 import type { View } from './view.ts';
 
 /** Creases are found on a copy in which a body unit has at most this many pixels. */
-const WORKING_UNIT = 200;
+const WORKING_UNIT = 120;
 const DONORS = [Label.top, Label.dress, Label.legwear];
 /** Lengths are in body units, and brightness in natural logarithms. */
 const SEAM_MARGIN = 0.015;
-const CREASE_SIGMAS = { fine: 0.005, rough: 0.009, broad: 0.085 };
-const USUAL_DEPTH = 0.16;
-const PRINT_CONTRAST = 0.8;
+const CREASE_SIGMAS = { fine: 0.016, broad: 0.085 };
+const USUAL_DEPTH = 0.1;
+const PRINT_CONTRAST = 0.65;
 const PRINT_HUE = 0.09;
-const PRINT_MARGIN = 0.023;
+const PRINT_MARGIN = 0.035;
 /** Cloth counts as plain below the first value and as patterned above the second. */
 const PLAIN = { texture: [0.08, 0.14], hue: [0.035, 0.06] } as const;
 
@@ -89,11 +89,7 @@ function addCreases(creases: Creases, rgb: Rgb, brightness: Plane, cloth: Mask, 
   );
   const plain = without(cloth, grow(print, PRINT_MARGIN * unit));
   if (!area(plain)) return;
-  const near = maskedBlur(
-    brightness,
-    plain,
-    (texture < 0.04 ? CREASE_SIGMAS.fine : CREASE_SIGMAS.rough) * unit,
-  );
+  const near = maskedBlur(brightness, plain, CREASE_SIGMAS.fine * unit);
   const broad = maskedBlur(brightness, plain, CREASE_SIGMAS.broad * unit);
   const relief = planeOf(cloth, (index) => near.data[index] - broad.data[index]);
   const gain = clamp(
@@ -106,7 +102,7 @@ function addCreases(creases: Creases, rgb: Rgb, brightness: Plane, cloth: Mask, 
     if (inside < 0.5) return;
     creases.trust.data[index] = plainness * smoothstep(0.55, 0.95, inside);
     creases.shading.data[index] =
-      clamp(gain * relief.data[index], -0.5, 0.25) + 0.6 * clamp(broad.data[index] - level, -0.6, 0.35);
+      clamp(gain * relief.data[index], -0.3, 0.15) + 0.6 * clamp(broad.data[index] - level, -0.6, 0.35);
   });
 }
 

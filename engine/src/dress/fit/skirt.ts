@@ -34,8 +34,8 @@ const COLUMNS = linspace(-1, 1, 41);
 /** In body units. */
 const EASE = 0.012;
 const AVERAGE_HALF_WAIST = 0.26;
-const SAG = { waist: 0.03, hem: 0.07 };
-const HEM_WAVE = 0.08;
+const SAG = { waist: 0.045, hem: 0.11 };
+const HEM_WAVE = 0.1;
 const RIPPLE = 0.005;
 const LENGTH_PER_STEP = 0.16;
 const WAIST_LEVEL = 0.66;

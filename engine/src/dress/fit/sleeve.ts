@@ -12,6 +12,8 @@ import {
   pointAt,
   resample,
   smoothLine,
+  smoothSeries,
+  smoothstep,
   subtract,
   type Point,
 } from '../../geometry/index.ts';
@@ -28,6 +30,7 @@ import { placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } f
 const ROWS = 56;
 /** The underarm is where a photo most often shows bed or shadow, and where a worn sleeve is least seen. */
 const UNDERARM_INSET = 0.22;
+const SQUARING = 0.8;
 /** In body units. */
 const HIGHEST_ARMPIT = 0.08;
 const SHORTEST_SEAM = 0.06;
@@ -35,7 +38,7 @@ const SQUARE_FROM = 0.62;
 const BLEND = { outer: 0.25, inner: 0.45 };
 /** A short sleeve falls straight from the shoulder, so its hem stands off the arm. */
 const SHORT_FLARE = 0.02;
-const CUFF_SAG = 0.028;
+const CUFF_SAG = 0.036;
 const RIPPLE = 0.011;
 const WORN_TOLERANCE = 0.022;
 
@@ -85,6 +88,18 @@ function innerEdge(body: Figure, arm: Arm, cut: SleeveCut, armpit: Point, outer:
   return smoothLine(startingAt(armEdge(body, arm, cut, stops, -1), armpit, share), 1);
 }
 
+/** Spaces the flat sleeve's inner edge as the worn one's is, or stripes and checks would be sheared. */
+function squareTo(outer: Point[], inner: Point[]): Point[] {
+  let reached = 0;
+  const facing = outer.map((at) => (reached = Math.max(reached, nearestOnLine(inner, at).index)));
+  return smoothSeries(facing, 4).map((index, row) =>
+    pointAt(
+      inner,
+      lerp(row, index, SQUARING * smoothstep(ROWS - 1, 0.7 * ROWS, row) * smoothstep(0, 4, row)),
+    ),
+  );
+}
+
 export function fitSleeve(
   body: Figure,
   arm: Arm,
@@ -100,7 +115,8 @@ export function fitSleeve(
     move(at, outward, flare * (row / ROWS) ** 3),
   );
   const inner = innerEdge(body, arm, cut, armpit, outer);
-  const [flatInner, flatOuter] = [sleeve.inner, sleeve.outer].map((edge) => resample(edge, ROWS));
+  const flatOuter = resample(sleeve.outer, ROWS);
+  const flatInner = squareTo(flatOuter, resample(sleeve.inner, ROWS));
   const source: Edges = [
     flatInner.map((at, row) => mix(at, flatOuter[row], UNDERARM_INSET * bump(row / ROWS, 0.3, 0.45))),
     flatOuter,

@@ -89,7 +89,10 @@ function finerThan(values: number[], sigma: number): number[] {
 /** For each column: ridges hang lower at the hem than furrows, which lie further back. */
 export const hemWaves = (creases: Plane, columns: number[]): number[] =>
   finerThan(
-    columns.map((across) => shadingAt(creases, 0.9 * across, 0.96)),
+    blurSeries(
+      columns.map((across) => shadingAt(creases, 0.9 * across, 0.96)),
+      0.8,
+    ),
     BROADEST_RIPPLE,
   );
 

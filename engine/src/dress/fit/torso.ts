@@ -27,9 +27,9 @@ const COLUMNS = [...linspace(-1, -1e-3, HALF_COLUMNS), ...linspace(1e-3, 1, HALF
 const YOKE_ROWS = 28;
 const TRUNK_ROWS = 48;
 /** In body units. */
-const HEM_SAG = 0.06;
-const HEM_WAVE = 0.07;
-const HEM_TILT = 0.009;
+const HEM_SAG = 0.072;
+const HEM_WAVE = 0.075;
+const HEM_TILT = 0.016;
 const RIPPLE = 0.011;
 const MARGIN = 0.05;
 /** In points of the outline. */
@@ -100,7 +100,9 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   const mesh = even.map((row) =>
     row.map((vertex, column) => {
       const { across, along } = vertex;
-      const unevenness = HEM_WAVE * waves[column] + HEM_TILT * Math.sin(3.4 * across + 0.6);
+      const unevenness =
+        HEM_WAVE * waves[column] +
+        HEM_TILT * (Math.sin(3.4 * across + 0.6) + 0.35 * Math.sin(9 * across + 2));
       const wave = body.unit * Math.max(0, along) ** 4 * unevenness;
       return { ...vertex, at: point(vertex.at.x, vertex.at.y + wave) };
     }),

@@ -33,8 +33,8 @@ const SEAT_ROWS = 16;
 const LEG_ROWS = 72;
 /** In body units. */
 const MOST_SLACK = 0.11;
-const WAIST_DIP = 0.025;
-const HEM_SAG = 0.03;
+const WAIST_DIP = 0.035;
+const HEM_SAG = 0.05;
 const RIPPLE = 0.011;
 const THIGH_GAP = 0.014;
 const WORN_TOLERANCE = 0.03;
@@ -143,7 +143,7 @@ export function fitLeg(
   const spare =
     (flat[LEG_ROWS >> 1] * cut.widthScale) / sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
   const { shading, creases } = shadeLeg(body, limb, [waist, reach], spare, lighting);
-  const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
+  const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * Math.min(body.unit, reach));
   // The two halves overlap along the middle seam, or the body would show through it.
   const seam = target[0].slice(0, SEAT_ROWS + 1).map((at) => point(at.x - SIDE_SIGN[limb.side] * 1.5, at.y));
   return {

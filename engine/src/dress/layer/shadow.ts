@@ -1,23 +1,26 @@
 import type { Body } from '../../body/types.ts';
-import { padBox, type Box } from '../../geometry/index.ts';
+import { clamp, lerp, padBox, type Box } from '../../geometry/index.ts';
 import { blur, newPlane, reduce, resize, type Plane } from '../../image/index.ts';
 
 /** How dark a shadow each kind of layer casts; the further it stands off the body, the darker. */
 export const SHADOW = {
   strap: 0.4,
-  hand: 0.55,
+  hand: 0.7,
   hair: 0.55,
   thing: 0.7,
-  arm: 0.95,
-  cloth: 1,
-  bottoms: 1.1,
-  outerwear: 1.2,
+  arm: 1.15,
+  cloth: 1.2,
+  bottoms: 1.3,
+  outerwear: 1.35,
   sleeve: 1.35,
 };
 
 /** In body units: a wide shadow that falls away from the light, and a tight one where cloth touches. */
-const SOFT = { sigma: 0.028, drop: 0.022, depth: 0.42 };
-const CONTACT = { sigma: 0.006, drop: 0.002, depth: 0.36 };
+const SOFT = { sigma: 0.028, drop: 0.03, depth: 0.42 };
+const CONTACT = { sigma: 0.007, drop: 0.006, depth: 0.3 };
+/** How far side light throws a shadow for its drop, and how much of its softness is left in full sun. */
+const SIDE_THROW = 3.5;
+const HARD_SIGMA = 0.35;
 /** Shadows are worked out on a copy with about this many pixels to the body unit. */
 const WORKING_UNIT = 110;
 
@@ -40,8 +43,13 @@ export function shadowOf(body: Body, box: Box, alpha: Plane): { around: Box; dar
   const small = reduce(shifted(alpha, box.left - around.left, box.top - around.top, around), factor);
   const [soft, contact] = [SOFT, CONTACT].map(({ sigma, drop }) =>
     blur(
-      shifted(small, Math.round(-2 * body.light.side * drop * unit), Math.round(drop * unit), small),
-      sigma * unit,
+      shifted(
+        small,
+        Math.round(clamp(-SIDE_THROW * body.light.side, -1, 1) * drop * unit),
+        Math.round(drop * unit),
+        small,
+      ),
+      sigma * unit * lerp(1, HARD_SIGMA, body.light.hardness),
     ),
   );
   for (let index = 0; index < soft.data.length; index++) {

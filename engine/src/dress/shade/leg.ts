@@ -30,11 +30,11 @@ export function shadeLeg(
   const slim = smoothstep(...SLIM, spare);
   const name = limb.side ? 'right' : 'left';
   const mix: Mix = isShort
-    ? { [`${name}ShortLeg`]: 0.15 }
+    ? { [`${name}ShortLeg`]: 0.13 }
     : {
         [`${name}SlimLeg`]: 0.2 * slim,
-        [`${name}StraightLeg`]: 0.24 * (1 - wide) * (1 - 0.6 * slim),
-        [`${name}WideLeg`]: (0.1 + 0.22 * wide) * (1 - slim),
+        [`${name}StraightLeg`]: 0.21 * (1 - wide) * (1 - 0.6 * slim),
+        [`${name}WideLeg`]: (0.04 + 0.26 * wide) * (1 - slim),
       };
   const creases = shadingMap(MAP, (across, along) => {
     const travelled = lerp(...span, along);
