@@ -27,7 +27,7 @@ import { unwrap, type Unwrapped } from './unwrap.ts';
 const JAW_MARGIN = 3;
 const CLOTH_MARGIN = 3;
 /** The average is made up wherever no more donors than this show their skin. */
-const FEW = 3;
+const FEW = 4;
 /** Collarbones and tendons are faint in soft light, and unwrapping blurs them. */
 const DETAIL = 1.35;
 
@@ -39,9 +39,7 @@ function unwrapChest({ figure, labels, colors }: Person): Unwrapped {
   );
   const skin = without(shrink(withLabels(labels, ...SKIN), CLOTH_MARGIN), face);
   const pins = chestPins(figure).map(({ at, value }) => ({ at: value, value: at }));
-  const chest = unwrap(colors, skin, TILES.chest, thinPlateSpline(pins, CHEST_STIFFNESS));
-  // Arms hang as they like, so only the piece with the neck in it is kept.
-  return { ...chest, seen: largest(chest.seen) };
+  return unwrap(colors, skin, TILES.chest, thinPlateSpline(pins, CHEST_STIFFNESS));
 }
 
 /** Of all the chests and their mirror images. */
@@ -53,14 +51,17 @@ function averageOf(chests: Unwrapped[], channel: number): Plane {
     );
   const average = planeOf(TILES.chest, (cell, x) => median(valuesAt(cell, x)) || 0);
   const trust = planeOf(TILES.chest, (cell, x) => smoothstep(FEW, 3 * FEW, valuesAt(cell, x).length));
-  return blur(fill(average, trust), 2);
+  return blur(fill(average, trust), 3);
 }
 
-/** What a donor's clothes, hair and chin hid is made up from the average of them all. */
-export function chestDonors(people: Person[]): Donor[] {
-  const chests = people.map(unwrapChest);
+/** What a donor's clothes, hair and chin hid is made up from the average of `everyone`. */
+export function chestDonors(people: Person[], everyone: Person[]): Donor[] {
+  const chests = everyone.map(unwrapChest);
   const average = rgbOf((channel) => averageOf(chests, channel));
-  return chests.map(({ shading, seen, tone, light }, at) => {
+  return people.map((person) => {
+    const { shading, tone, light, ...chest } = unwrapChest(person);
+    // Arms hang as they like, so only the piece with the neck in it is kept.
+    const seen = largest(chest.seen);
     const inside = blur(seen, 2.5).data;
     const whole = rgbOf((channel) => {
       const own = planeOf(seen, (cell) => shading[channel].data[cell] - average[channel].data[cell]);
@@ -69,10 +70,10 @@ export function chestDonors(people: Person[]): Donor[] {
       return planeOf(seen, (cell) => {
         const detail =
           seen.data[cell] * smoothstep(0.5, 0.95, inside[cell]) * (own.data[cell] - around[cell]);
-        return average[channel].data[cell] + 0.7 * (around[cell] - level) + DETAIL * detail;
+        return average[channel].data[cell] + 0.55 * (around[cell] - level) + DETAIL * detail;
       });
     });
     // A chest's chart is wider than the round part of it that the light is measured on.
-    return { shading: whole, traits: chestTraits(people[at].figure, { tone, light: 0.3 * light }, 1) };
+    return { shading: whole, traits: chestTraits(person.figure, { tone, light: 0.3 * light }, 1) };
   });
 }

@@ -14,6 +14,8 @@ const DONORS = {
   legs: '0011 0169 0173 0214 0225 0275 0333 0354 0484 0521 0537 0553 0554 0615 0626 0632 0740',
   arms: '0014:0 0039:0 0039:1 0186:1 0214:0 0266:1 0306:1 0316:1 0331:1 0338:0 0374:1 0405:1 0428:1 0441:0 0497:1 0544:1 0616:0 0685:1 0690:1 0712:1 0738:1',
   chests: '0304 0039 0011 0534 0698 0134 0350 0214 0236 0215 0497 0053',
+  /** Bare shoulders that only add to the average. */
+  shoulders: '0425 0361 0175 0337 0163 0242 0265 0388 0413 0570 0728 0707 0117 0408',
   hands: '0039:0 0186:1 0550:0 0544:1 0497:1',
 };
 
@@ -31,7 +33,10 @@ const sided = (names: string, donorOf: (person: Person, side: Side) => Donor) =>
 const { atlas, index } = packDonors({
   legs: DONORS.legs.split(' ').map((id) => bothSides((side) => legDonor(people[id], side))),
   arms: sided(DONORS.arms, armDonor),
-  chests: chestDonors(DONORS.chests.split(' ').map((id) => people[id])),
+  chests: chestDonors(
+    DONORS.chests.split(' ').map((id) => people[id]),
+    Object.values(people),
+  ),
   hands: sided(DONORS.hands, handDonor),
 });
 

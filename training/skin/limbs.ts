@@ -132,6 +132,6 @@ export function handDonor({ figure, labels, colors }: Person, side: Side): Donor
   return {
     shading: fillRgb(skin.shading, skin.seen),
     coverage: planeOf(TILES.hand, (cell) => sample(outline, places[cell].x, places[cell].y)),
-    traits: handTraits(arm, { tone: skin.tone, light: 0 }),
+    traits: handTraits(skin),
   };
 }

@@ -60,6 +60,8 @@ export type Limb = { side: Side; sections: LimbSection[] };
 export type Arm = Limb & {
   /** False for a hand in a pocket, behind the back or under the other arm. */
   handVisible: boolean;
+  /** Whether a hand that is out of sight is made up, since nothing would hide the wrist. */
+  handDrawn?: boolean;
   /** Whether the forearm passes behind the torso. */
   behind: boolean;
   /** Whether the person is turned so far that the upper arm is behind the torso too. */

@@ -3,10 +3,11 @@ import type { Mask } from '../../image/index.ts';
 import { torsoLength } from '../pose/people.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { ROWS_PER_TORSO, type Figure } from '../types.ts';
-import { hideHand, measureArms } from './arms.ts';
+import { measureArms } from './arms.ts';
 import { bulkOf, underCoat } from './coat.ts';
 import { standOnFloor } from './feet.ts';
 import { measureHead } from './head.ts';
+import { settleHiddenHand } from './hiddenHand.ts';
 import { measureLegs } from './legs.ts';
 import { measureNeck, measureShoulders } from './shoulders.ts';
 import { buildOf, measureTorso, spanLegs } from './torso.ts';
@@ -41,7 +42,7 @@ export function measureFigure(labels: Mask, pose: Skeleton): Figure {
     neck,
     head,
     arms: bothSides((side) => ({
-      ...hideHand(arms[side], arms[1 - side], torso, unit),
+      ...settleHiddenHand(arms[side], arms[1 - side], torso, unit),
       far: SIDE_SIGN[side] * yaw > FAR_ARM_YAW,
     })),
     legs,

@@ -31,7 +31,7 @@ export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLAC
 export const REGIONS = {
   arms: { offset: [0, 0, 0], trust: 1 },
   legs: { offset: [-0.1, -0.19, -0.26], trust: 0.3 },
-  chest: { offset: [-0.12, -0.18, -0.24], trust: 0.3 },
+  chest: { offset: [0, -0.06, -0.12], trust: 0.3 },
   face: { offset: [-0.12, -0.22, -0.26], trust: 0.5 },
 } satisfies Record<string, { offset: Triple; trust: number }>;
 type Region = keyof typeof REGIONS;

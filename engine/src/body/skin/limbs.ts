@@ -1,15 +1,16 @@
-import { bothSides, SIDE_SIGN, smoothstep, type Pair } from '../../geometry/index.ts';
+import { bothSides, SIDE_SIGN, smoothstep, type Pair, type Point } from '../../geometry/index.ts';
 import type { Pixels, Rgb, Triple } from '../../image/index.ts';
 import { armLabel, legLabel } from '../labels.ts';
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import type { Arm, ColorPatch, Figure, Light, Limb } from '../types.ts';
-import { labelsOf, viewOf, type View } from '../view.ts';
+import { colorPatch, labelsOf, viewOf, type View } from '../view.ts';
 import { limbChart, type Chart, type Cone } from './chart.ts';
 import { REGIONS, type Complexion } from './complexion.ts';
 import { withContour } from './contour.ts';
 import { closest, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
 import { instepOf } from './foot.ts';
+import { roomForHand, withHand } from './hand.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
 import { matchSwatches, roundness, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
@@ -34,6 +35,8 @@ const MARGIN = 0.1;
 const SHOULDER_FADE = { from: 0.1, to: 0.17, slant: 0.08 };
 /** How much of the difference between the donor's light and the photo's is made up. */
 const RELIGHT = 0.8;
+/** In body units beside the arm, and along it. */
+const SCRAPS = { beside: 0.015, past: 0.93 };
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 
 /** Both limbs stand in the same light, so the broad scales learn from the pair. */
@@ -53,13 +56,21 @@ export function bareArms(source: SkinSource): Pair<ColorPatch> {
     const wanted = armTraits(figure, figure.arms[side], { ...complexion, light: light.side });
     return closest(donors.arms, (donor) => unlikeness(donor, wanted));
   });
-  const surveys = bothSides((side) => survey(source, figure.arms[side], ARM));
+  const surveys = bothSides((side) => {
+    const arm = figure.arms[side];
+    return survey(source, arm, ARM, arm.handDrawn ? roomForHand(arm, figure.unit) : []);
+  });
   const textures = texturesOf(source, surveys, chosen, REGIONS.arms.offset);
   return bothSides((side) => {
-    const { view, chart, layers } = surveys[side];
-    fadeShoulder(figure.arms[side], chart, layers);
-    if (!figure.arms[side].handVisible) shadeWrist(textures[side]);
-    return paintSkin(view, chart, textures[side], layers, light.grain);
+    const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
+    fadeShoulder(arm, chart, layers);
+    if (!arm.handVisible) dropScraps(chart, layers, figure.unit);
+    if (!arm.handVisible && !arm.handDrawn) shadeWrist(textures[side]);
+    const forearm = paintSkin(view.picture, chart, textures[side], layers, light.grain);
+    const { picture, coverage } = arm.handDrawn
+      ? withHand(source, view, arm, forearm, textures[side])
+      : forearm;
+    return colorPatch(view, picture, coverage);
   });
 }
 
@@ -68,12 +79,14 @@ export function bareLegs(source: SkinSource): Pair<ColorPatch> {
   const chosen = legDonors(source);
   const surveys = bothSides((side) => {
     const leg = withContour(figure.legs[side], chosen[side].contour);
-    return survey(source, leg, LEG, instepOf(figure, leg));
+    const instep = instepOf(figure, leg);
+    return survey(source, leg, LEG, [instep.centre], instep);
   });
   const textures = texturesOf(source, surveys, chosen, REGIONS.legs.offset);
   return bothSides((side) => {
     const { view, chart, layers } = surveys[side];
-    return paintSkin(view, chart, textures[side], layers, light.grain);
+    const { picture, coverage } = paintSkin(view.picture, chart, textures[side], layers, light.grain);
+    return colorPatch(view, picture, coverage);
   });
 }
 
@@ -89,7 +102,13 @@ function legDonors({ figure, light, complexion, donors }: SkinSource): Pair<Dono
   return closest(pairs, ([left, right]) => unlikeness(left, wanted[0]) + unlikeness(right, wanted[1]));
 }
 
-function survey({ photo, figure }: SkinSource, limb: Limb, kind: LimbKind, tip?: Cone): Survey {
+function survey(
+  { photo, figure }: SkinSource,
+  limb: Limb,
+  kind: LimbKind,
+  room: Point[],
+  tip?: Cone,
+): Survey {
   const { unit } = figure;
   const extremity = pointsNear(
     labelsOf(figure),
@@ -97,7 +116,7 @@ function survey({ photo, figure }: SkinSource, limb: Limb, kind: LimbKind, tip?:
     endOf(limb).centre,
     EXTREMITY * unit,
   );
-  const chart = limbChart(figure, limb, MARGIN * unit, tip ? [...extremity, tip.centre] : extremity, tip);
+  const chart = limbChart(figure, limb, MARGIN * unit, [...extremity, ...room], tip);
   const view = viewOf(photo, figure, chart.box);
   const { clear, ...layers } = limbLayers(view, chart, limb, kind);
   return { view, chart, layers, swatches: swatchesOf(view.picture, chart, clear, unit) };
@@ -139,6 +158,16 @@ function fadeShoulder({ side }: Arm, { across, along }: Chart, { drawn, real }: 
     drawn.data[index] *= share;
     real.data[index] *= share;
   }
+}
+
+/** What shows of a hidden hand is no longer where the arm is. */
+function dropScraps({ along, depth }: Chart, { real }: SkinLayers, unit: number): void {
+  real.data.forEach((share, index) => {
+    if (share)
+      real.data[index] *=
+        smoothstep(-SCRAPS.beside * unit, 0, depth.data[index]) *
+        smoothstep(SCRAPS.past, SCRAPS.past - 0.06, along.data[index]);
+  });
 }
 
 function shadeWrist(texture: Rgb): void {

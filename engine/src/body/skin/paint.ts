@@ -1,6 +1,4 @@
-import { newPlane, planeOf, srgbOf, type Plane, type Rgb } from '../../image/index.ts';
-import type { ColorPatch } from '../types.ts';
-import { colorPatch, type View } from '../view.ts';
+import { newPlane, planeOf, srgbOf, type Pixels, type Plane, type Rgb } from '../../image/index.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import { BLACK_LEVEL } from './complexion.ts';
 import { noiseAt } from './noise.ts';
@@ -8,6 +6,8 @@ import { sampleChart } from './texture.ts';
 
 /** Coverage of the skin that is drawn, and of the photo's own skin on top of it; `shade` is log brightness for the drawn. */
 export type SkinLayers = { drawn: Plane; real: Plane; shade?: Plane };
+
+export type Painting = { picture: Pixels; coverage: Plane };
 
 /** The log brightness of red at which highlights start to roll off, and how much of that each channel follows. */
 const HIGHLIGHT = -0.45;
@@ -31,13 +31,12 @@ function toBytes(texture: Rgb): Plane[] {
 }
 
 export function paintSkin(
-  view: View,
+  picture: Pixels,
   chart: Chart,
   texture: Rgb,
   { drawn, real, shade }: SkinLayers,
   grain: number,
-): ColorPatch {
-  const { picture } = view;
+): Painting {
   const colors = toBytes(texture);
   const bytes = new Uint8ClampedArray(picture.data);
   const coverage = newPlane(picture);
@@ -55,5 +54,5 @@ export function paintSkin(
       bytes[3 * index + channel] += (painted - bytes[3 * index + channel]) * share;
     }
   }
-  return colorPatch(view, { ...picture, data: new Uint8Array(bytes.buffer) }, coverage);
+  return { picture: { ...picture, data: new Uint8Array(bytes.buffer) }, coverage };
 }

@@ -70,7 +70,6 @@ export function chestTraits(figure: Figure, looks: Looks, sign: number): Traits 
   };
 }
 
-export const handTraits = (arm: Limb, { tone, light }: Looks): Traits => ({
+export const handTraits = ({ tone }: Pick<Complexion, 'tone'>): Traits => ({
   brightness: lumaOf(...tone) / STEPS.brightness,
-  light: (SIDE_SIGN[arm.side] * light) / STEPS.light,
 });

@@ -33,7 +33,7 @@ import { feather, soften } from '../edges.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
 import { headMask } from '../scene/head.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
-import { shapeIn, viewAround, type View } from '../view.ts';
+import { colorPatch, shapeIn, viewAround, type View } from '../view.ts';
 import type { Chart } from './chart.ts';
 import { chestChart, onChestChart } from './chestChart.ts';
 import { REGIONS } from './complexion.ts';
@@ -55,7 +55,7 @@ const ARMPIT_ROW = 6;
 const SHOULDER_END = onChestChart(0, 0.26).y;
 /** Log brightness, and reach in body units: skin turns from the light at its outline, and lies in the shade of the jaw. */
 const RIM = { depth: 0.4, reach: 0.045 };
-const UNDER_JAW = { depth: 0.5, reach: 0.04 };
+const UNDER_JAW = { depth: 0.4, reach: 0.04 };
 const SCALES: Scale[] = [
   { width: 3, height: 3, doubt: 0.003 },
   { width: 10, height: 14, doubt: 0.0002 },
@@ -186,5 +186,7 @@ export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatc
       soft[index] *
         (head.data[index] || smoothstep(0.2 * COLLAR_SHADOW * unit, COLLAR_SHADOW * unit, toCollar[index])),
   );
-  return paintSkin(view, chart, texture, { drawn, real, shade: occlusion(view, shape, head) }, light.grain);
+  const layers = { drawn, real, shade: occlusion(view, shape, head) };
+  const { picture, coverage } = paintSkin(view.picture, chart, texture, layers, light.grain);
+  return colorPatch(view, picture, coverage);
 }

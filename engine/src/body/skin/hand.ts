@@ -1,0 +1,95 @@
+import { clamp, linspace, mean, smoothstep, type Point } from '../../geometry/index.ts';
+import { planeOf, type Plane, type Rgb } from '../../image/index.ts';
+import { endOf } from '../measure/limb.ts';
+import type { Arm } from '../types.ts';
+import { inView, type View } from '../view.ts';
+import { UNCHARTED, type Chart } from './chart.ts';
+import { closest, coverageOf, shadingOf, unlikeness } from './donors.ts';
+import { HAND_SPAN, handFrame, onHand } from './handFrame.ts';
+import type { SkinSource } from './limbs.ts';
+import { paintSkin, type Painting } from './paint.ts';
+import { sampleChart, shadeSkin } from './texture.ts';
+import { handTraits } from './traits.ts';
+
+/** In body units from the wrist: the forearm gives way to the hand between these. */
+const JOIN = { from: -0.055, to: -0.005 };
+/** On the arm's chart, the same place. */
+const ARM_JOIN = 0.96;
+const SIZES = { least: 0.95, most: 1.15 };
+const USUAL_WRIST = 0.047;
+const LIGHT_SHARE = 0.8;
+
+const alongTile = (fromWrist: number) => (fromWrist + HAND_SPAN.above) / (HAND_SPAN.above + HAND_SPAN.below);
+
+/** The corners of the hand that `withHand` draws. */
+export const roomForHand = (arm: Arm, unit: number): Point[] =>
+  [0, 1].flatMap((across) => [0, 1].map((along) => onHand(arm, unit, across, along)));
+
+/** Where a donor's wrist crosses its tile. */
+function wristOf(coverage: Plane): number {
+  const places = linspace(0, 1, coverage.width);
+  return mean(places.filter((across) => sampleChart(coverage, across, alongTile(JOIN.to)) > 0.5));
+}
+
+function handChart(view: View, arm: Arm, coverage: Plane): Chart {
+  const { wrist, down, right } = handFrame(arm);
+  const size = view.unit * clamp(endOf(arm).radius / view.unit / USUAL_WRIST, SIZES.least, SIZES.most);
+  const [origin, middle] = [inView(view, wrist), wristOf(coverage)];
+  const measured = (axis: Point, place: (length: number) => number) =>
+    planeOf(view.box, (_, x, y) => place(((x - origin.x) * axis.x + (y - origin.y) * axis.y) / size));
+  const across = measured(right, (aside) => middle + aside / (2 * HAND_SPAN.halfWidth));
+  const along = measured(down, alongTile);
+  const isOnTile = (index: number) =>
+    Math.max(Math.abs(across.data[index] - 0.5), Math.abs(along.data[index] - 0.5)) < 0.5;
+  return {
+    box: view.box,
+    across,
+    along,
+    depth: planeOf(across, (index) => (isOnTile(index) ? 1 : UNCHARTED)),
+  };
+}
+
+/** Ends the painted `forearm` in the closest donor's hand, in the colour that its `texture` has at the wrist. */
+export function withHand(
+  source: SkinSource,
+  view: View,
+  arm: Arm,
+  forearm: Painting,
+  texture: Rgb,
+): Painting {
+  const { donors, complexion, light } = source;
+  const wanted = handTraits(complexion);
+  const donor = closest(donors.hands, (hand) => unlikeness(hand, wanted));
+  const coverage = coverageOf(donors, donor, arm.side === 0);
+  const skin = shadeSkin(
+    shadingOf(donors, donor, arm.side === 0),
+    complexion,
+    [0, 0, 0],
+    (across) => LIGHT_SHARE * light.side * across,
+  );
+  const middle = wristOf(coverage);
+  skin.forEach((plane, channel) => {
+    const steps = linspace(-1, 1, 7).map(
+      (aside) =>
+        sampleChart(texture[channel], 0.5 + 0.35 * aside, ARM_JOIN) -
+        sampleChart(plane, middle + 0.08 * aside, alongTile(JOIN.to)),
+    );
+    const step = mean(steps);
+    plane.data.forEach((level, cell) => (plane.data[cell] = level + step));
+  });
+
+  const chart = handChart(view, arm, coverage);
+  const [from, to] = [alongTile(JOIN.from), alongTile(JOIN.to)];
+  const { across, along, depth } = chart;
+  const drawn = planeOf(view.box, (index) =>
+    depth.data[index] > 0
+      ? sampleChart(coverage, across.data[index], along.data[index]) * smoothstep(0, from, along.data[index])
+      : 0,
+  );
+  const real = planeOf(
+    view.box,
+    (index) =>
+      forearm.coverage.data[index] * (depth.data[index] > 0 ? smoothstep(to, from, along.data[index]) : 1),
+  );
+  return paintSkin(forearm.picture, chart, skin, { drawn, real }, light.grain);
+}
