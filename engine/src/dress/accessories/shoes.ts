@@ -117,7 +117,7 @@ function placeShoe(body: Body, leg: Limb, { last, skins }: Shoe): PlacedShoe {
     gloss: GLOSS,
     // The bare foot stands on a slide's sole.
     isBefore: ({ normal }, sheet) => (sheet ? -1 : normal[2] + 0.05),
-    occlusion: (_, up) => lerp(0.6, 1, smoothstep(0, 0.12, up)),
+    occlusion: (_, up) => lerp(0.5, 1, smoothstep(0, 0.12, up)),
   });
   const edge = (sign: number) =>
     linspace(0, 1, 14).map((along) => project([sign * soleHalfWidth(along), 0, along]));

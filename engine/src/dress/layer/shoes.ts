@@ -17,6 +17,7 @@ import { limbBeyond } from './zones.ts';
 const OLD_SHOE_RIM = 0.012;
 /** Heel posts, laces and the shadow under the sole pass for ground. */
 const OLD_SHADOW = 0.045;
+const SHREDS = 0.018;
 const AROUND_FEET = 0.3;
 const HEM_SHADE = { sigma: 0.018, depth: 0.75 };
 export const COLLAR_SHADE = { sigma: 0.012, depth: 0.6 };
@@ -49,6 +50,15 @@ export const below =
   (box) =>
     planeOf(box, (_, __, y) => smoothstep(height - 1, height + 1, box.top + y));
 
+/** The clothes that stay, without the shreds where they met the old shoes. */
+const hemsOf =
+  (body: Body): Stencil =>
+  (box) => {
+    const smooth = softened(labelled(body, HEMS), SHREDS * body.unit)(box).data;
+    const { data } = softened(labelled(body, HEMS), 0.7)(box);
+    return planeOf(box, (index) => data[index] * smoothstep(0.45, 0.55, smooth[index]));
+  };
+
 /** Takes off the person's own shoes, and whatever shows of the feet in them. */
 function takeOffShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: boolean): void {
   const [first, second] = shoes.map(({ leg, ankle }) =>
@@ -58,7 +68,9 @@ function takeOffShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: 
     anyOf(first, second),
     newLegs ? outside(labelled(body, [Label.bag])) : labelled(body, [...LEGS, Label.accessory]),
   );
-  const old = widened(anyOf(labelled(body, [Label.shoes]), feet), OLD_SHOE_RIM * body.unit);
+  const byShoes = widened(labelled(body, [Label.shoes]), SHREDS * body.unit);
+  const shreds = allOf(labelled(body, newLegs ? [] : HEMS), outside(hemsOf(body)), byShoes);
+  const old = widened(anyOf(labelled(body, [Label.shoes]), feet, shreds), OLD_SHOE_RIM * body.unit);
   const points = shoes.flatMap(({ leg, footprint }) => [
     leg.sections[SECTIONS_PER_BONE].centre,
     ...footprint,
@@ -99,11 +111,11 @@ export function layerShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newL
     return back ? [back, foot] : [foot];
   });
   if (newLegs) return;
-  const hems = labelled(body, HEMS);
+  const hems = hemsOf(body);
   const [first, ...others] = drawn.map(under);
   const box = around(
     shoes.flatMap(({ footprint, leg }) => [...footprint, leg.sections[SECTIONS_PER_BONE].centre]),
   );
   shade(canvas, body, box, hems, HEM_SHADE, anyOf(first, ...others));
-  canvas.restoreIn(box, softened(hems, 0.7));
+  canvas.restoreIn(box, allOf(hems, widened(anyOf(first, labelled(body, [Label.shoes]), ...others), 3 * SHREDS * body.unit)));
 }

@@ -1,5 +1,6 @@
-import { argMin, clamp, direction, distance, dot, subtract, type Point } from '../../geometry/index.ts';
-import { blockMarks, blockSheets, type Block, type HatStyle } from '../../solid/block.ts';
+import { argMin, centroid, clamp, move, point, direction, distance, dot, subtract, type Point } from '../../geometry/index.ts';
+import { BOBBLE_RADIUS, bobble, bobbleCentre, blockMarks, blockSheets, type Block, type HatStyle } from '../../solid/block.ts';
+import { projection } from '../../solid/space.ts';
 import type { Bearing } from '../perceive/accessory.ts';
 import type { Hat } from '../types.ts';
 import { findPose, type Habit, type Sight } from './pose.ts';
@@ -25,6 +26,10 @@ const KNIT_HEIGHTS = [1.42, 1.65] as const;
 /** Seen from above, as in most photos, a crown looks taller than it is. */
 const WORN_HEIGHT = 0.86;
 
+/** As a share of the hat's area. */
+const SMALLEST_BOBBLE = 0.035;
+const MOST_MISFIT = 0.008;
+
 function sightOf({ hat: style, marks }: Bearing, points: Point[]): Sight {
   const [[top], [front], [peak]] = [marks.top, marks.front, marks.peak];
   if (style === 'cap' || style === 'brimmed') return { marks: [top, front, peak], outline: points };
@@ -32,6 +37,20 @@ function sightOf({ hat: style, marks }: Bearing, points: Point[]): Sight {
   const [down, height] = [direction(top, front), distance(top, front)];
   const isCrown = (at: Point) => Math.abs(dot(subtract(at, top), down) / height - 0.5) < 0.54;
   return { marks: [top, front], outline: [top, front, ...points.filter(isCrown)] };
+}
+
+/** What stands above a knitted hat's crown, if it is round and large enough. */
+function liftBobble({ marks: [top, front] }: Sight, points: Point[], block: Block, swatch: Swatch) {
+  const [up, height] = [direction(front, top), distance(top, front)];
+  const above = points.filter((at) => dot(subtract(at, top), up) > 0.04 * height);
+  if (block.style !== 'knit' || above.length < SMALLEST_BOBBLE * points.length) return null;
+  const centre = centroid(above);
+  const reach = Math.max(...above.map((at) => distance(at, centre)));
+  if (Math.max(...above.map((at) => dot(subtract(at, centre), up))) < 0.55 * reach) return null;
+  const zoom = (0.7 * reach) / BOBBLE_RADIUS;
+  const origin = move(centre, point(0, 1), zoom * bobbleCentre(block)[1]);
+  const project = projection({ yaw: 0, pitch: 0, roll: 0, zoom, origin });
+  return liftSkin(bobble(block), { project, toPhoto: (at) => at }, swatch);
 }
 
 export async function liftHat(bearing: Bearing, points: Point[], swatch: Swatch): Promise<Hat | null> {
@@ -50,5 +69,7 @@ export async function liftHat(bearing: Bearing, points: Point[], swatch: Swatch)
     style === 'knit'
       ? clamp(block.height * Math.exp(posed.pose[4]), ...KNIT_HEIGHTS)
       : WORN_HEIGHT * block.height;
-  return skins.every((skin) => skin !== null) ? { block: { ...block, height }, skins } : null;
+  if (posed.misfit > MOST_MISFIT || !skins.every((skin) => skin !== null)) return null;
+  const tuft = await liftBobble(sight, points, block, swatch);
+  return { block: { ...block, height, hasBobble: Boolean(tuft) }, skins: tuft ? [...skins, tuft] : skins };
 }

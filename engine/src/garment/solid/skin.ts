@@ -30,6 +30,7 @@ const GRAZING = { from: 0.02, to: 0.2 };
 /** In texels: strokes up to half this wide count as lettering. */
 const LETTERING = 17;
 
+type Placing = Pick<Posed, 'project' | 'toPhoto'>;
 type Half = { rgb: Rgb; seen: Plane };
 
 /** A value for each point of a grid, spread over the texels with the corners kept in place. */
@@ -38,7 +39,7 @@ function spread<Item>(grid: Item[][], size: Size, value: (item: Item) => number)
   return planeOf(size, (_, x, y) => sample(coarse, x / DENSITY.columns, y / DENSITY.rows));
 }
 
-function unwrap(sheet: Sheet, sign: number, { project, toPhoto }: Posed, { rgb, own }: Swatch): Half {
+function unwrap(sheet: Sheet, sign: number, { project, toPhoto }: Placing, { rgb, own }: Swatch): Half {
   const facets = viewSheet(sheet, sign, project).map((row) => row.map((at) => ({ ...at, ...toPhoto(at) })));
   const size = {
     width: (sheet[0].length - 1) * DENSITY.columns + 1,
@@ -78,7 +79,7 @@ const blended = (under: Rgb, over: Rgb, shares: Plane): Rgb =>
   );
 
 /** Lifts the photo onto a sheet. What the photo does not show comes from the other half, or from around it. */
-export async function liftSkin(sheet: Sheet, posed: Posed, swatch: Swatch): Promise<Skin | null> {
+export async function liftSkin(sheet: Sheet, posed: Placing, swatch: Swatch): Promise<Skin | null> {
   const halves = bothSides((side) => unwrap(sheet, SIDE_SIGN[side], posed, swatch));
   const surer = planeOf(halves[0].seen, (index) =>
     Number(halves[1].seen.data[index] > halves[0].seen.data[index]),
