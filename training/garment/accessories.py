@@ -23,7 +23,7 @@ from training.garment.samples import BACKBONE_SIZE
 from training.garment.staging import blend
 from training.garment.views import OUTSIDE_GREY, recoloured
 
-# As in engine/src/garment/perceive/accessory.ts.
+# As in engine/src/garment/perceive/accessory.ts. The corners of a hat only help the network to learn the rest.
 STYLES = ["low", "flat", "boot", "pump", "slide", "strappy", "cap", "knit", "bucket", "brimmed"]
 MARKS = ["toe", "throat", "counter", "top", "front", "peak", "corner"]
 

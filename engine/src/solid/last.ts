@@ -121,3 +121,11 @@ export function footRim(last: Last): Vector[] {
     ]),
   );
 }
+
+/** Thin wedges between the toes, where those show. The little toe is on the side of `sign`. */
+export const toeGaps = ({ style }: Last, sign: number): Vector[][] =>
+  (style === 'slide' ? [-0.05, 0.01, 0.06, 0.105] : []).map((aside) => [
+    [sign * aside, 0.12, BAND_END],
+    [sign * aside - 0.009, BARE_SOLE, 0.97 - Math.abs(aside) / 2],
+    [sign * aside + 0.009, BARE_SOLE, 0.97 - Math.abs(aside) / 2],
+  ]);

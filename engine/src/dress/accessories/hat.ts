@@ -9,6 +9,7 @@ import {
   direction,
   distance,
   dot,
+  interpolate,
   lerp,
   linspace,
   midpoint,
@@ -82,11 +83,11 @@ function seat(body: Figure, { block }: Hat): Camera {
   return { ...camera, origin: move(move(skull, across, (right - left) / 2), up, edge - front) };
 }
 
-/** Pulled onto a head, a hat comes down further at the ears and the nape than at the brow. */
+/** Pulled onto a head, a hat comes down further at the ears than at the brow. */
 const pulledDown =
   ({ block: { style, height } }: Hat, project: Projection): Projection =>
   ([x, y, z]) => {
-    const back = clamp(1 - z / BLOCK_DEPTH, 0, 1.4) * clamp(1 - y / height, 0, 1);
+    const back = interpolate(z / BLOCK_DEPTH, [-1, -0.1, 1], [-0.6, 1.05, 0]) * clamp(1 - y / height, 0, 1);
     return project([x, y - SAG[style] * back, z]);
   };
 
@@ -104,8 +105,18 @@ function isWrapped(body: Figure): boolean {
   );
 }
 
+/** An old hat that is pulled down into the middle of the face cannot be taken off. */
+function isPulledLow(body: Figure): boolean {
+  const { nose, chin } = body.head;
+  return showsAt(
+    body,
+    linspace(0.74, 0.8, 3).map((share) => mix(nose, chin, -share)),
+    [Label.hat],
+  );
+}
+
 export function placeHat(body: Body, hat: Hat): PlacedHat | SkipReason {
-  if (isWrapped(body)) return 'no_room';
+  if (isWrapped(body) || isPulledLow(body)) return 'no_room';
   if (Math.abs(body.head.yaw) > MOST_YAW) return 'wrong_view';
   const camera = seat(body, hat);
   const worn = wear(body.light, blockSheets(hat.block), hat.skins, pulledDown(hat, projection(camera)), {

@@ -4,24 +4,24 @@ import {
   clamp,
   lerp,
   linspace,
-  mean,
+  median,
   padBox,
   point,
   smoothstep,
   type Point,
 } from '../../geometry/index.ts';
-import { legAt } from '../accessories/shoes.ts';
+import { legAt } from '../accessories/stance.ts';
 import { coverage } from '../render/coverage.ts';
 import { grainAt } from '../render/exposure.ts';
 
 /** In body units: the stretch of shin above the ankle that the foot takes its colours from and fades into. */
-const SHIN = { from: 0.02, to: 0.1 };
+const SHIN = { from: 0.02, to: 0.14 };
 const FADE = 0.05;
 const COLUMNS = 9;
 /** The outline leaves the ankle straight and flares late, as an instep does. */
 const FLARE = 1.5;
 
-/** The shin's colours from its left edge to its right, each the mean over a few rows. */
+/** The shin's colours from its left edge to its right, each the median over a few rows. */
 function shinColors(body: Body, leg: Limb, ankle: number): number[][] {
   const { left, top, width, height, data } = body.bare.legs[leg.side];
   return linspace(-0.8, 0.8, COLUMNS).map((across) => {
@@ -31,13 +31,12 @@ function shinColors(body: Body, leg: Limb, ankle: number): number[][] {
       const row = clamp(Math.round(y) - top, 0, height - 1);
       return 4 * (row * width + clamp(Math.round(x + across * radius) - left, 0, width - 1));
     });
-    return [0, 1, 2].map((channel) => mean(bytes.map((byte) => data[byte + channel])));
+    return [0, 1, 2].map((channel) => median(bytes.map((byte) => data[byte + channel])));
   });
 }
 
-/** Skin that carries the leg on from the height `ankle` and spreads out to every point of `rim`. */
-export function drawFoot(body: Body, leg: Limb, ankle: number, rim: Point[]): ColorPatch {
-  const from = Math.min(ankle, leg.sections[leg.sections.length - 1].centre.y);
+/** Skin that carries the leg on `from` a height, and below the `ankle` spreads out to every point of `rim`. */
+export function drawFoot(body: Body, leg: Limb, ankle: number, rim: Point[], from = ankle): ColorPatch {
   const top = Math.floor(from - FADE * body.unit);
   const bottom = Math.max(from + 1, ...rim.map(({ y }) => y));
   const spans = Array.from({ length: Math.ceil(bottom - top) }, (_, row) => {

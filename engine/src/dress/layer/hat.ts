@@ -41,7 +41,7 @@ import {
 } from './patch.ts';
 
 /** In body units: stray hairs stand this far out of what is labelled as hair. */
-const WISPS = 0.05;
+const WISPS = 0.055;
 const AROUND_HEAD = 0.6;
 const FOREHEAD_SHADE = 0.5;
 /** In distances from nose to chin. */

@@ -6,14 +6,14 @@ import { peakOf, planesOf } from './landmarks.ts';
 import type { Look } from './look.ts';
 
 export const SHOE_STYLES = ['low', 'flat', 'boot', 'pump', 'slide', 'strappy'] as const;
-const HAT_STYLES = ['cap', 'knit', 'bucket', 'brimmed'] as const;
-const MARKS = ['toe', 'throat', 'counter', 'top', 'front', 'peak', 'corner'] as const;
+export const HAT_STYLES = ['cap', 'knit', 'bucket', 'brimmed'] as const;
+const MARKS = ['toe', 'throat', 'counter', 'top', 'front', 'peak'] as const;
 
 /** How a shoe or a hat is turned. Each mark is found once or, as on a pair of shoes, twice; the surer comes first. */
 export type Bearing = {
-  /** The log odds of `SHOE_STYLES`. */
+  /** The log odds of `SHOE_STYLES`, and of `HAT_STYLES`. */
   shoe: number[];
-  hat: (typeof HAT_STYLES)[number];
+  hat: number[];
   marks: Record<(typeof MARKS)[number], Point[]>;
 };
 
@@ -45,7 +45,7 @@ export async function findBearing(models: Models, { features, silhouette }: Look
   ]);
   return {
     shoe: [...style.data.subarray(0, SHOE_STYLES.length)],
-    hat: HAT_STYLES[argMax(style.data.subarray(SHOE_STYLES.length))],
+    hat: [...style.data.subarray(SHOE_STYLES.length)],
     marks: Object.fromEntries(found) as Bearing['marks'],
   };
 }

@@ -1,9 +1,28 @@
-import { argMin, centroid, clamp, move, point, direction, distance, dot, subtract, type Point } from '../../geometry/index.ts';
-import { BOBBLE_RADIUS, bobble, bobbleCentre, blockMarks, blockSheets, type Block, type HatStyle } from '../../solid/block.ts';
+import {
+  argMin,
+  centroid,
+  clamp,
+  move,
+  point,
+  direction,
+  distance,
+  dot,
+  subtract,
+  type Point,
+} from '../../geometry/index.ts';
+import {
+  BOBBLE_RADIUS,
+  bobble,
+  bobbleCentre,
+  blockMarks,
+  blockSheets,
+  type Block,
+  type HatStyle,
+} from '../../solid/block.ts';
 import { projection } from '../../solid/space.ts';
-import type { Bearing } from '../perceive/accessory.ts';
+import { HAT_STYLES, type Bearing } from '../perceive/accessory.ts';
 import type { Hat } from '../types.ts';
-import { findPose, type Habit, type Sight } from './pose.ts';
+import { DOUBT, findPose, type Habit, type Sight } from './pose.ts';
 import { liftSkin, type Swatch } from './skin.ts';
 
 /** Soft hats are photographed lying flat, which looks like a level view from the front. */
@@ -30,7 +49,7 @@ const WORN_HEIGHT = 0.86;
 const SMALLEST_BOBBLE = 0.035;
 const MOST_MISFIT = 0.008;
 
-function sightOf({ hat: style, marks }: Bearing, points: Point[]): Sight {
+function sightOf(style: HatStyle, { marks }: Bearing, points: Point[]): Sight {
   const [[top], [front], [peak]] = [marks.top, marks.front, marks.peak];
   if (style === 'cap' || style === 'brimmed') return { marks: [top, front, peak], outline: points };
   // A bobble and ear flaps are no part of the crown.
@@ -53,20 +72,27 @@ function liftBobble({ marks: [top, front] }: Sight, points: Point[], block: Bloc
   return liftSkin(bobble(block), { project, toPhoto: (at) => at }, swatch);
 }
 
-export async function liftHat(bearing: Bearing, points: Point[], swatch: Swatch): Promise<Hat | null> {
-  const style = bearing.hat;
-  const sight = sightOf(bearing, points);
-  const fits = BLOCKS[style].brims.map((brim) => {
+function tryBlocks(style: HatStyle, sight: Sight, doubt: number) {
+  return BLOCKS[style].brims.map((brim) => {
     const block: Block = { style, height: BLOCKS[style].height, brim };
     const sheets = blockSheets(block);
     const [top, band, edge] = blockMarks(block);
     const marks = sight.marks.length > 2 ? [top, band, edge] : [top, edge];
-    return { block, sheets, posed: findPose({ sheets, marks }, sight, HABITS[style]) };
+    const posed = findPose({ sheets, marks }, sight, HABITS[style]);
+    return { sight, block, sheets, posed, misfit: posed.misfit + DOUBT.cost * doubt };
   });
-  const { block, sheets, posed } = fits[argMin(fits.map(({ posed }) => posed.misfit))];
+}
+
+/** Null when no block fits what the photo shows. */
+export async function liftHat(bearing: Bearing, points: Point[], swatch: Swatch): Promise<Hat | null> {
+  const fits = HAT_STYLES.flatMap((style, index) => {
+    const doubt = Math.max(...bearing.hat) - bearing.hat[index];
+    return doubt > DOUBT.most ? [] : tryBlocks(style, sightOf(style, bearing, points), doubt);
+  });
+  const { sight, block, sheets, posed } = fits[argMin(fits.map(({ misfit }) => misfit))];
   const skins = await Promise.all(sheets.map((sheet) => liftSkin(sheet, posed, swatch)));
   const height =
-    style === 'knit'
+    block.style === 'knit'
       ? clamp(block.height * Math.exp(posed.pose[4]), ...KNIT_HEIGHTS)
       : WORN_HEIGHT * block.height;
   if (posed.misfit > MOST_MISFIT || !skins.every((skin) => skin !== null)) return null;

@@ -35,6 +35,9 @@ export type Habit = { usual: Pose; spread: Pose };
 /** `misfit` is about the squared error as a share of the thing's size. */
 export type Posed = { project: Projection; pose: Pose; misfit: number; toPhoto: (at: Point) => Point };
 
+/** Styles within these log odds of the likeliest are tried too, each unit costing this much misfit. */
+export const DOUBT = { most: 4, cost: 0.0007 };
+
 const HEADINGS = linspace(0, 2 * Math.PI, 21)
   .slice(1)
   .map((angle) => point(Math.cos(angle), Math.sin(angle)));

@@ -16,7 +16,7 @@ import {
 import { lastMarks, lastSheets, USUAL_COLLAR, type Last } from '../../solid/last.ts';
 import { SHOE_STYLES, type Bearing } from '../perceive/accessory.ts';
 import type { Shoe } from '../types.ts';
-import { findPose, type Habit, type Sight } from './pose.ts';
+import { DOUBT, findPose, type Habit, type Sight } from './pose.ts';
 import { liftSkin, type Swatch } from './skin.ts';
 
 type Style = (typeof SHOE_STYLES)[number];
@@ -31,8 +31,8 @@ const STYLES_OF_TYPE: Partial<Record<GarmentType, Partial<Record<Style, number>>
   boots: { boot: 5 },
   heels: { pump: 3, boot: 1, strappy: 1 },
 };
-/** Styles within these log odds of the likeliest are tried too, each unit costing this much misfit. */
-const DOUBT = { most: 4, cost: 0.0005 };
+/** A closed shoe that is drawn with open toes looks worse than the reverse. */
+const SLIDE_HANDICAP = 2;
 /** With the first misfit no other reading of the marks is tried; with more than the second, none was right. */
 const MISFIT = { good: 0.0016, most: 0.007 };
 /** How far apart the shoes of a pair stand, for their length. */
@@ -83,13 +83,13 @@ function readings(marks: Bearing['marks'], points: Point[]): Sight[] {
 function likelyLasts(odds: number[], type: GarmentType): { last: Last; cost: number }[] {
   const styles = SHOE_STYLES.map((style, index) => ({
     style,
-    odds: odds[index] + (STYLES_OF_TYPE[type]?.[style] ?? 0),
+    odds: odds[index] - (style === 'slide' ? SLIDE_HANDICAP : 0) + (STYLES_OF_TYPE[type]?.[style] ?? 0),
   }));
   const [likeliest] = styles.sort((a, b) => b.odds - a.odds);
   if (likeliest.style === 'strappy') return [];
   return styles.flatMap(({ style, odds }) => {
     const doubt = likeliest.odds - odds;
-    if (style === 'strappy' || doubt > DOUBT.most) return [];
+    if (style === 'strappy' || doubt > (style === 'slide' ? 0 : DOUBT.most)) return [];
     const collars = style === 'boot' ? BOOT_COLLARS : [USUAL_COLLAR[style]];
     return collars.map((collar) => ({ last: { style, collar }, cost: DOUBT.cost * doubt }));
   });

@@ -1,4 +1,4 @@
-import { bothSides, lerp, SIDE_SIGN, smoothstep, type Size } from '../../geometry/index.ts';
+import { bothSides, clamp, lerp, SIDE_SIGN, smoothstep, type Size } from '../../geometry/index.ts';
 import {
   blur,
   fillRgb,
@@ -58,15 +58,13 @@ function unwrap(sheet: Sheet, sign: number, { project, toPhoto }: Placing, { rgb
   };
 }
 
-/** The other half's colours, with its fine marks turned round, so that lettering never reads backwards. */
-async function readable(rgb: Rgb): Promise<Rgb> {
-  const broad = toRgb(await toPixels(fromPixels(interleave(rgb)).median(LETTERING)));
-  const { width } = rgb[0];
+/** The `broad` colours, with the other half's fine marks turned round, so that lettering never reads backwards. */
+function withMarksOf(broad: Rgb, { rgb, seen }: Half): Rgb {
   return rgbOf((channel) =>
-    planeOf(rgb[channel], (index, x) => {
-      const opposite = index + width - 1 - 2 * x;
-      const value = broad[channel].data[index] + rgb[channel].data[opposite] - broad[channel].data[opposite];
-      return Math.min(1, Math.max(0, value));
+    planeOf(seen, (index, x) => {
+      const opposite = index + seen.width - 1 - 2 * x;
+      const mark = seen.data[opposite] * (rgb[channel].data[opposite] - broad[channel].data[opposite]);
+      return clamp(broad[channel].data[index] + mark, 0, 1);
     }),
   );
 }
@@ -88,12 +86,13 @@ export async function liftSkin(sheet: Sheet, posed: Placing, swatch: Swatch): Pr
     planeOf(surer, (index) => Math.max(halves[0].seen.data[index], halves[1].seen.data[index])),
   );
   if (!known.data.includes(1)) return null;
-  const standIn = await readable(fillRgb(blended(halves[0].rgb, halves[1].rgb, surer), known));
+  const both = interleave(fillRgb(blended(halves[0].rgb, halves[1].rgb, surer), known));
+  const broad = toRgb(await toPixels(fromPixels(both).median(LETTERING)));
   const opaque = planeOf(surer, () => 1);
   return bothSides((side) => {
     const { rgb, seen } = halves[side];
     const soft = blur(seen, 2).data;
     const shares = planeOf(seen, (index) => seen.data[index] * smoothstep(0.5, 0.9, soft[index]));
-    return interleave([...blended(standIn, rgb, shares), opaque]);
+    return interleave([...blended(withMarksOf(broad, halves[1 - side]), rgb, shares), opaque]);
   });
 }
