@@ -44,7 +44,7 @@ function drawTriangle({ picture, depths }: Target, texture: Pixels, a: Corner, b
 /** Draws the surfaces, nearer over farther, at `zoom` times their size. Null when nothing shows. */
 export function drawSolid(surfaces: Surface[], zoom: number): Cloth | null {
   const box = boxAround(surfaces.flatMap(({ facets }) => facets.flat()));
-  const origin = point(zoom * box.left - MARGIN, zoom * box.top - MARGIN);
+  const origin = point(Math.floor(zoom * box.left) - MARGIN, Math.floor(zoom * box.top) - MARGIN);
   const [width, height] = [box.width, box.height].map((side) => Math.ceil(zoom * (side + 1)) + 2 * MARGIN);
   const target: Target = {
     picture: { width, height, channels: 3, data: new Uint8Array(3 * width * height) },

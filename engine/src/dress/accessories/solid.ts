@@ -17,7 +17,7 @@ export type Finish = {
   occlusion?: (sheet: number, up: number) => number;
 };
 
-const SUPERSAMPLING = 2;
+const SUPERSAMPLING = 1.6;
 /** Gains on sRGB values. The photo's picture brings some shading of its own. */
 const LIGHT = { ambient: 0.68, direct: 0.36, inside: 0.42 };
 

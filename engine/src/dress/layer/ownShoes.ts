@@ -8,8 +8,20 @@ import { blur, planeOf } from '../../image/index.ts';
 import { standInShoes } from '../accessories/standIn.ts';
 import type { Canvas } from './canvas.ts';
 import { drawFoot } from './foot.ts';
-import { allOf, anyOf, labelled, outside, softened, under, widened, type Stencil } from './patch.ts';
-import { below, COLLAR_SHADE, layerShoes, shade } from './shoes.ts';
+import { COLLAR_SHADE, shade } from './footShade.ts';
+import {
+  allOf,
+  anyOf,
+  labelled,
+  outside,
+  softened,
+  under,
+  widened,
+  workedOut,
+  type Stencil,
+} from './patch.ts';
+import { layerShoes } from './shoes.ts';
+import { below } from './zones.ts';
 
 /** In body units. */
 const AROUND_FOOT = 0.3;
@@ -31,14 +43,14 @@ function hiddenEdge(body: Body, leg: Limb): Point[] {
     .map((at) => move(at, point(0, 1), INTO_SHOE * body.unit));
 }
 
-/** The shoes without the shreds and horns that an old hem leaves along their tops. */
-const tidied =
+/** The shreds and horns that an old hem leaves along the tops of the shoes. */
+const shreds =
   (body: Body): Stencil =>
   (box) => {
     const shoes = under(body.foreground.shoes)(box);
     const smooth = blur(shoes, RAGGED * body.unit).data;
     const byHem = widened(labelled(body, GARMENTS), RAGGED * body.unit)(box).data;
-    return planeOf(box, (index) => 1 - byHem[index] * smoothstep(0.64, 0.46, smooth[index]));
+    return planeOf(box, (index) => byHem[index] * smoothstep(0.64, 0.46, smooth[index]));
   };
 
 /** Drawn skin that would show beside a boot or a sock, from its top down. */
@@ -53,7 +65,7 @@ function besideShaft(body: Body, leg: Limb): Stencil {
 export function layerOwnShoes(canvas: Canvas, body: Body): void {
   const standIns = standInShoes(body);
   if (standIns) return layerShoes(canvas, body, standIns, true);
-  const shins = body.legs.flatMap(({ sections }) => sections.slice(-16).map(({ centre }) => centre));
+  const shins = body.legs.flatMap(({ sections }) => sections.slice(-6).map(({ centre }) => centre));
   const box = padBox(boxAround(shins), AROUND_FOOT * body.unit, body);
   const [left, right] = body.legs.map((leg) => besideShaft(body, leg));
   canvas.erase(body.plate, anyOf(left, right), box);
@@ -62,7 +74,7 @@ export function layerOwnShoes(canvas: Canvas, body: Body): void {
     return edge.length ? [drawFoot(body, leg, endOf(leg).centre.y, edge)] : [];
   });
   for (const foot of feet) canvas.paint(foot, { only: outside(softened(labelled(body, LEGS), 2)) });
-  const kept = tidied(body);
+  const kept = outside(workedOut(shreds(body), box));
   const drawn = allOf(
     anyOf(under(body.bare.legs[0]), under(body.bare.legs[1]), ...feet.map(under)),
     outside(labelled(body, [...LEGS, Label.background])),

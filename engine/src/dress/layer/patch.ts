@@ -1,7 +1,16 @@
 import type { Body, ColorPatch, Figure, MaskPatch, Patch } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import { point, type Box, type Point } from '../../geometry/index.ts';
-import { blur, crop, newPlane, resize, toPlane, withLabels, type Plane } from '../../image/index.ts';
+import {
+  blur,
+  crop,
+  interleave,
+  newPlane,
+  resize,
+  toPlane,
+  withLabels,
+  type Plane,
+} from '../../image/index.ts';
 import { coverage } from '../render/coverage.ts';
 
 /** For each pixel of a box, the share of a layer that shows. */
@@ -113,3 +122,7 @@ export const widened =
     const plane = blur(stencil(box), rim);
     return { ...plane, data: plane.data.map((share) => Math.min(1, 6 * share)) };
   };
+
+/** Works a costly stencil out once. It is empty outside `box`. */
+export const workedOut = (stencil: Stencil, box: Box): Stencil =>
+  under({ ...box, data: interleave([stencil(box)]).data });

@@ -6,12 +6,13 @@ import { blur, complement, grow, threshold, union, type Mask } from '../../image
 
 /** In body units. */
 const FADE = 0.014;
+const CELL = 0.022;
 
 /** The background over a `hole` that reaches further than the body's plate does: stray hairs, or a shoe's shadow. */
 export function sceneBehind(view: View, hole: Mask): ColorPatch {
   const fade = FADE * view.unit;
-  const hidden = union(grow(threshold(view.labels, 0), HALO * view.unit), grow(hole, 2 * fade));
-  const known = complement(hidden);
-  const scene = inpaint(view.picture, { known, usable: known, wanted: hidden }, SCENE, view.unit);
+  const wanted = grow(hole, 2 * fade);
+  const known = complement(union(grow(threshold(view.labels, 0), HALO * view.unit), wanted));
+  const scene = inpaint(view.picture, { known, usable: known, wanted }, { ...SCENE, cell: CELL }, view.unit);
   return colorPatch(view, scene, blur(grow(hole, fade), fade / 2));
 }

@@ -1,5 +1,6 @@
 import type { Figure, Limb } from '../../body/types.ts';
-import { linspace, move, point, type Point } from '../../geometry/index.ts';
+import { linspace, move, point, smoothstep, type Point } from '../../geometry/index.ts';
+import { planeOf } from '../../image/index.ts';
 import { limbLength, limbTube, rowAt } from '../fit/anatomy.ts';
 import { hemCurve } from '../fit/drape.ts';
 import { fadingInside, inside, type Stencil } from './patch.ts';
@@ -63,3 +64,8 @@ export function outFromUnder(body: Figure, hemLevel: number): Stencil {
     });
   return inside([...edge(-1), ...edge(1).reverse()]);
 }
+
+export const below =
+  (height: number): Stencil =>
+  (box) =>
+    planeOf(box, (_, __, y) => smoothstep(height - 1, height + 1, box.top + y));

@@ -11,7 +11,7 @@ import { glassesFront } from './glasses.ts';
 import type { Layout } from './layout.ts';
 
 /** In pixels: an outline is measured on a lattice this coarse. */
-const LATTICE = 4;
+const LATTICE = 6;
 
 /** `bearing` is known for shoes and hats. Those that cannot be lifted onto a form get no slot. */
 export async function shapeAccessory(

@@ -49,8 +49,11 @@ const STARTING_YAWS = [0, -0.9, 0.9, -1.6, 1.6, Math.PI];
 /** As a share of the thing's size: an outline that is further off than this belongs to something else. */
 const FARTHEST_SNAP = 0.08;
 
-const farthest = (points: Point[], heading: Point): Point =>
-  points.reduce((best, at) => (dot(at, heading) > dot(best, heading) ? at : best));
+function farthest(points: Point[], { x, y }: Point): Point {
+  let best = points[0];
+  for (const at of points) if (at.x * x + at.y * y > best.x * x + best.y * y) best = at;
+  return best;
+}
 
 function stretched([yaw, pitch, roll, wider, taller]: Pose, zoom = 1, origin = point(0, 0)): Projection {
   const project = projection({ yaw, pitch, roll, zoom, origin });

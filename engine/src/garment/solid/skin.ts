@@ -30,6 +30,9 @@ const GRAZING = { from: 0.02, to: 0.2 };
 /** In texels: strokes up to half this wide count as lettering. */
 const LETTERING = 17;
 
+/** In the form's units from its middle, and as a share of the way up. */
+const FREE_EDGE = { aside: 0.03, from: 0.8 };
+
 type Placing = Pick<Posed, 'project' | 'toPhoto'>;
 type Half = { rgb: Rgb; seen: Plane };
 
@@ -48,12 +51,17 @@ function unwrap(sheet: Sheet, sign: number, { project, toPhoto }: Placing, { rgb
   const [xs, ys] = (['x', 'y'] as const).map((axis) => spread(facets, size, (at) => at[axis]).data);
   const facing = spread(facets, size, ({ normal }) => normal[2]).data;
   const read = (grid: Plane | Mask) => planeOf(size, (index) => sample(grid, xs[index], ys[index]));
+  // Along a free upper edge, such as a shoe's opening, the lining is too near.
+  const isEdge = sheet[sheet.length - 1].map(([x]) => x > FREE_EDGE.aside);
+  const isClear = (x: number, y: number) =>
+    y < FREE_EDGE.from * size.height || !isEdge[Math.round(x / DENSITY.columns)];
   const isOwn = read(own).data;
   return {
     rgb: rgbOf((channel) => read(rgb[channel])),
     seen: planeOf(
       size,
-      (index) => Math.floor(isOwn[index] + 0.01) * smoothstep(GRAZING.from, GRAZING.to, facing[index]),
+      (index, x, y) =>
+        Number(isOwn[index] > 0.99 && isClear(x, y)) * smoothstep(GRAZING.from, GRAZING.to, facing[index]),
     ),
   };
 }
