@@ -1,18 +1,33 @@
 import { randomUUID } from 'node:crypto';
-import { PASSWORD } from '../support/client.ts';
+import { basename } from 'node:path';
+import type { Page } from '#contract';
+import { expectOk, PASSWORD } from '../support/client.ts';
 import { makeBuddies, roomOf } from '../support/rooms.ts';
 import { addItem } from '../support/setCard.ts';
 import { fromPhoto, tryOnToEnd } from '../support/tryOns.ts';
-import { WHOLE } from './scene.ts';
+import { WHOLE, type Scene } from './scene.ts';
 
 const OK = 200;
 
+type Request = {
+  params?: Record<string, string>;
+  path?: string;
+  body?: object;
+  headers?: Record<string, string>;
+};
+type Rule = {
+  expected: Record<string, number>;
+  request: (scene: Scene) => Request | Promise<Request>;
+  isSocket?: boolean;
+  optional?: boolean;
+};
+
 /** What each caller gets. Any 2xx counts as OK. */
 const rule =
-  (expected, extra = {}) =>
-  (request = () => ({})) => ({ expected, request, ...extra });
+  (expected: Rule['expected']) =>
+  (request: Rule['request'] = () => ({})): Rule => ({ expected, request });
 
-const everyone = (status) => rule({ nobody: status, blocked: status, other: status, owner: status });
+const everyone = (status: number) => rule({ nobody: status, blocked: status, other: status, owner: status });
 const anyone = everyone(OK);
 /** Acts on the caller's own account, and names nothing of anyone else's. */
 const signedIn = rule({ nobody: 401, blocked: OK, other: OK, owner: OK });
@@ -27,28 +42,28 @@ const needsOwnCloset = rule({ nobody: 401, blocked: 422, other: 422, owner: OK }
 /** The web app's files, which exist only once it has been built. */
 const webApp = { ...anyone(), optional: true };
 
-const id = ({ id }) => ({ params: { id } });
-const body = (body) => ({ body });
-const onCard = ({ owner }) => ({ params: { handle: owner.user.handle } });
-const onPost = ({ post }) => id(post);
-const onRoom = ({ room }) => id(room);
-const onOwner = ({ owner }) => id(owner);
-const onGarment = ({ garmentUrl }) => body({ url: garmentUrl });
-const onShare = ({ share }) => ({ params: { token: share.url.split('/').at(-1) } });
-const crop = ({ garmentUrl }) => body({ url: garmentUrl, region: { ...WHOLE, width: 0.5 } });
-const onNewRoom = async ({ owner, guest }) => id(await roomOf([owner, guest]));
+const id = ({ id }: { id: string }) => ({ params: { id } });
+const body = (body: object) => ({ body });
+const onCard = ({ owner }: Scene) => ({ params: { handle: owner.user.handle } });
+const onPost = ({ post }: Scene) => id(post);
+const onRoom = ({ room }: Scene) => id(room);
+const onOwner = ({ owner }: Scene) => id(owner);
+const onGarment = ({ garmentUrl }: Scene) => body({ url: garmentUrl });
+const onShare = ({ share }: Scene) => ({ params: { token: basename(share.url) } });
+const crop = ({ garmentUrl }: Scene) => body({ url: garmentUrl, region: { ...WHOLE, width: 0.5 } });
+const onNewRoom = async ({ owner, guest }: Scene) => id(await roomOf([owner, guest]));
 
 /** The other member tries to decline it, which must leave it for the owner to accept. */
-async function onInviteToOwner({ owner, guest, other }) {
+async function onInviteToOwner({ owner, guest, other }: Scene) {
   await makeBuddies(owner, guest);
   await guest.post('/rooms', { name: 'Invited', buddyIds: [owner.id] });
-  const [invite] = (await owner.get('/rooms/invites')).body.items;
+  const [invite] = (await owner.get<Page<{ id: string }>>('/rooms/invites')).body.items;
   await other.delete(`/rooms/invites/${invite.id}`);
   return id(invite);
 }
 
 /** Every route of the server, with a request that concerns the owner's things. */
-export const RULES = {
+export const RULES: Record<string, Rule> = {
   'GET /health': anyone(),
   'GET /openapi.json': anyone(),
   'OPTIONS *': {
@@ -97,7 +112,7 @@ export const RULES = {
   'GET /shares': signedIn(),
   'GET /s/:token': anyone(onShare),
   'GET /s/:token/look.jpg': anyone(onShare),
-  'DELETE /shares/:id': ownerOnly(({ share }) => id(share)),
+  'DELETE /shares/:id': ownerOnly(async ({ make, tryOn }) => id(await make(`/tryons/${tryOn.id}/share`))),
 
   'POST /items/analyse': ownerOnly(({ garmentUrl }) => body({ url: garmentUrl, readBrand: false })),
   'POST /items/read-brand': ownerOnly(({ item }) => body({ url: item.imageUrl })),
@@ -134,7 +149,9 @@ export const RULES = {
   'GET /posts/:id/likes': unblocked(onPost),
   'GET /posts/:id/comments': unblocked(onPost),
   'POST /posts/:id/comments': unblocked(({ post }) => ({ ...id(post), body: { text: 'Hello' } })),
-  'DELETE /comments/:id': ownerOnly(({ comment }) => id(comment)),
+  'DELETE /comments/:id': ownerOnly(async ({ guest, post }) =>
+    id(expectOk(await guest.post<{ id: string }>(`/posts/${post.id}/comments`, { text: 'Lovely' }))),
+  ),
   'GET /activity': signedIn(),
   'GET /activity/news': signedIn(),
   'POST /activity/seen': signedIn(() => body({ until: randomUUID() })),
@@ -174,3 +191,26 @@ export const RULES = {
   ),
   'GET /invites/:inviteCode': anyone(({ owner }) => ({ params: { inviteCode: owner.user.referralCode } })),
 };
+
+export async function fillRequest(route: string, scene: Scene) {
+  const [method, pattern] = route.split(' ');
+  const { params = {}, ...request } = await RULES[route].request(scene);
+  return { method, path: pattern.replace(/:(\w+)/g, (_match, name) => params[name]), ...request };
+}
+
+export async function send(
+  origin: string,
+  { token }: { token?: string },
+  { method, path, body, headers }: Awaited<ReturnType<typeof fillRequest>>,
+) {
+  const answer = await fetch(origin + path, {
+    method,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+      ...headers,
+    },
+    body: body && JSON.stringify(body),
+  });
+  return { status: answer.ok ? OK : answer.status, text: await answer.text() };
+}

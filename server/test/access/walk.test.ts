@@ -3,7 +3,7 @@ import Fastify from 'fastify';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { enforceAccess } from '../../src/platform/http/access.ts';
 import { useServer } from '../support/index.ts';
-import { RULES } from './rules.ts';
+import { fillRequest, RULES, send } from './rules.ts';
 import { setScene, WHOLE } from './scene.ts';
 
 // Fastify announces each new instance here, which shows routes that the OpenAPI document hides.
@@ -31,19 +31,6 @@ function openSocket(caller, path) {
     });
     opening.catch((error) => resolve({ status: Number(/\d{3}/.exec(error.message)), text: '' }));
   });
-}
-
-async function send(caller, method, path, { body, headers }) {
-  const answer = await fetch(server.url + path, {
-    method,
-    headers: {
-      ...(caller.token && { authorization: `Bearer ${caller.token}` }),
-      ...(body && { 'content-type': 'application/json' }),
-      ...headers,
-    },
-    body: body && JSON.stringify(body),
-  });
-  return { status: answer.ok ? 200 : answer.status, text: await answer.text() };
 }
 
 describe('pictures', () => {
@@ -113,21 +100,16 @@ describe('routes', () => {
 
   it.for(Object.keys(RULES))('%s', async (route, { skip }) => {
     skip(!served.has(route));
-    const { expected, request, isSocket } = RULES[route];
-    const [method, pattern] = route.split(' ');
-    const {
-      params,
-      path = pattern.replace(/:(\w+)/g, (_match, name) => params[name]),
-      ...content
-    } = await request(scene);
+    const { expected, isSocket } = RULES[route];
+    const request = await fillRequest(route, scene);
 
     const statuses = {};
     // The owner goes last, so that the others try something that still exists.
     for (const name of Object.keys(expected)) {
       const caller = await callerNamed(name);
       const { status, text } = await (isSocket
-        ? openSocket(caller, path)
-        : send(caller, method, path, content));
+        ? openSocket(caller, request.path)
+        : send(server.url, caller, request));
       statuses[name] = status;
       if (name !== 'owner')
         expect(

@@ -54,6 +54,8 @@ export async function startServer(environment: NodeJS.ProcessEnv = {}, given?: S
   return {
     ...servers[0],
     clock,
+    /** The settings that lead a command to this server's data. */
+    environment: storage.environment,
     /** Runs every periodic task, or the named one, whether or not it is due. */
     async runPeriodic(name?: string) {
       const tasks = FEATURES.flatMap((feature) => feature.periodic ?? []);
