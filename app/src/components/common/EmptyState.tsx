@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 
 type Props = PropsWithChildren<{
   icon: IconName;
@@ -15,9 +16,7 @@ type Props = PropsWithChildren<{
 export function EmptyState({ icon, title, message, action, children }: Props) {
   return (
     <View style={styles.state}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={30} />
-      </View>
+      <IconDisc icon={icon} fill="accentSoft" size={64} style={styles.disc} />
       <AppText variant="heading" centered>
         {title}
       </AppText>
@@ -34,15 +33,7 @@ export function EmptyState({ icon, title, message, action, children }: Props) {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
-  disc: {
-    width: 64,
-    height: 64,
-    marginBottom: space.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.accentSoft,
-  },
+  disc: { marginBottom: space.xs },
   message: { maxWidth: 300 },
   action: { marginTop: space.sm, paddingHorizontal: space.xl },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../styles/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -22,13 +23,7 @@ export function OptionRow({ icon, title, detail, onPress, trailing, destructive,
 
   return (
     <Touchable onPress={onPress} disabled={disabled || loading} aria-busy={loading} style={styles.row}>
-      <View style={styles.disc}>
-        {loading ? (
-          <ActivityIndicator color={colors.ink} aria-hidden />
-        ) : (
-          <Icon name={icon} size={22} color={ink} />
-        )}
-      </View>
+      <IconDisc icon={icon} fill="page" color={ink} loading={loading} />
       <View style={styles.words}>
         <AppText variant="strong" color={ink}>
           {title}
@@ -52,14 +47,6 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.md,
     backgroundColor: colors.tile,
-  },
-  disc: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.page,
   },
   words: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { AccessibilityInfo, AppState, StyleSheet, View, type ViewStyle } from 'r
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { expireToast, takeToastAction, toastStore, type Toast } from '../../services/notices';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE, TOUCH_SIZE } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -43,12 +43,17 @@ export function ToastHost() {
           style={[styles.toast, !toast.action && styles.compact]}
         >
           {toast.tone === 'error' && <Icon name="error-outline" size={20} color="accent" />}
-          <AppText variant="small" color="onDark" style={styles.message}>
+          <AppText
+            variant="small"
+            color="onDark"
+            maxFontSizeMultiplier={TEXT_SCALE.box}
+            style={styles.message}
+          >
             {toast.message}
           </AppText>
           {toast.action && (
             <Touchable onPress={takeToastAction} style={styles.action}>
-              <AppText variant="label" color="accent">
+              <AppText variant="label" maxFontSizeMultiplier={TEXT_SCALE.box} color="accent">
                 {toast.action.label}
               </AppText>
             </Touchable>

@@ -18,6 +18,7 @@ export function PremiumCard({ plan }: Props) {
   const cancel = useBillingAction((billing) => billing.cancel());
   const restore = useBillingAction((billing) => billing.restore());
 
+  const isKnown = subscription !== undefined;
   const renews = subscription?.status === 'active' && subscription.providerId === 'local';
   const date = new Date((renews ? subscription.periodEnd : me.premiumUntil) ?? 0);
 
@@ -44,7 +45,7 @@ export function PremiumCard({ plan }: Props) {
       <AppText variant="small" style={styles.benefits}>
         {t('premium.benefits', { credits: PREMIUM_CREDITS })}
       </AppText>
-      {me.plan === 'premium' && (
+      {me.plan === 'premium' && isKnown && (
         <AppText variant="label">{t(renews ? 'premium.renews' : 'premium.ends', { date })}</AppText>
       )}
       {renews && (
@@ -55,7 +56,7 @@ export function PremiumCard({ plan }: Props) {
           onPress={handleCancel}
         />
       )}
-      {!renews && plan && (
+      {isKnown && !renews && plan && (
         <Button
           label={t('premium.subscribe')}
           loading={subscribe.isPending}

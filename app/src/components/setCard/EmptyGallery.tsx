@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Gallery } from '#contract';
-import { colors, radius, space, TOUCH_SIZE } from '../../styles/theme';
+import { colors, radius, space } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { IconDisc } from '../common/IconDisc';
 import { Touchable } from '../common/Touchable';
 
 type Props = { gallery: Gallery; /** Left out for a visitor. */ onPost?: () => void };
@@ -25,9 +26,7 @@ export function EmptyGallery({ gallery, onPost }: Props) {
 
   return (
     <Touchable onPress={onPost} style={styles.invitation}>
-      <View style={styles.plus}>
-        <Icon name="add" size={26} />
-      </View>
+      <IconDisc icon="add" fill="accent" />
       <View style={styles.words}>
         <AppText variant="strong">{t(`gallery.first.${gallery}`)}</AppText>
         <AppText variant="small" color="muted">
@@ -48,14 +47,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radius.md,
     backgroundColor: colors.accentSoft,
-  },
-  plus: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
   },
   words: { flex: 1, gap: 2 },
 });

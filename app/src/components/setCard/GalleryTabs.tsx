@@ -31,7 +31,7 @@ export function GalleryTabs({ current, onSelect, hidden }: Props) {
             variant="label"
             color={gallery === current ? 'ink' : 'muted'}
             centered
-            maxFontSizeMultiplier={TEXT_SCALE.box}
+            maxFontSizeMultiplier={TEXT_SCALE.bar}
             style={styles.name}
           >
             {t(`gallery.name.${gallery}`)}
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.md,
     backgroundColor: colors.tile,
   },

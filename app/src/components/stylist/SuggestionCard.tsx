@@ -7,7 +7,7 @@ import { useOpenTryOn } from '../../hooks/useOpenTryOn';
 import { useOutfits, useSaveOutfit } from '../../hooks/useOutfits';
 import { useReasonText } from '../../hooks/useReasonText';
 import { useWardrobeNames } from '../../hooks/useWardrobeNames';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Collage } from '../common/Collage';
@@ -37,7 +37,7 @@ export function SuggestionCard({ suggestion: { itemIds, pieces, occasion, reason
         <Collage pieces={pieces} style={styles.half} />
         <View style={[styles.half, styles.pieces]}>
           {pieces.map((piece) => (
-            <AppText key={piece.itemId} variant="label">
+            <AppText key={piece.itemId} variant="label" maxFontSizeMultiplier={TEXT_SCALE.box}>
               {pieceName(piece)}
             </AppText>
           ))}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, PORTRAIT, radius, space, TEXT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
+import { IconDisc } from '../common/IconDisc';
 import { Touchable } from '../common/Touchable';
 
 type Props = PropsWithChildren<{
@@ -25,9 +26,7 @@ export function Slot({ title, label, onPress, prompt, highlighted, working, disa
       <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles.tile}>
         {prompt ? (
           <>
-            <View style={styles.disc}>
-              <Icon name={prompt.icon} size={26} />
-            </View>
+            <IconDisc icon={prompt.icon} fill="accentSoft" size={52} />
             <AppText
               variant="label"
               color="muted"
@@ -63,7 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.tile,
   },
-  disc: { padding: 14, borderRadius: radius.round, backgroundColor: colors.accentSoft },
   prompt: { paddingHorizontal: space.md },
   swap: {
     position: 'absolute',
