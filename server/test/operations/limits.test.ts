@@ -1,13 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { once } from 'node:events';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { fileForm, signUp } from '../support/client.ts';
 import { startProcess } from '../support/processes.ts';
 import { createStorage } from '../support/storage.ts';
 
 const HEAP_CAP_MEGABYTES = 256;
 const GROWTH_CAP_MEGABYTES = 600;
+const TIME_CAP_SECONDS = 60;
+
+vi.setConfig({ testTimeout: TIME_CAP_SECONDS * 1000 });
 
 let storage, server, ann, peakAtStart;
 
@@ -20,6 +23,8 @@ beforeAll(async () => {
   storage = await createStorage();
   server = await startProcess(['serve'], {
     ...storage.environment,
+    RATE_LIMITS: 'on',
+    MEMBER_STORAGE_MB: '1',
     NODE_OPTIONS: `--max-old-space-size=${HEAP_CAP_MEGABYTES}`,
   });
   ann = await signUp(server.url);
@@ -67,6 +72,30 @@ it('closes a socket that sends too much', async () => {
   const socket = await ann.socket(`/rooms/${(await ann.post('/rooms', { name: 'Fitting' })).body.id}/socket`);
   socket.send('x'.repeat(1e6));
   expect((await once(socket, 'close'))[0]).toBe(1009);
+});
+
+it('refuses text past its length or its bytes', async () => {
+  for (const displayName of ['x'.repeat(100_000), `x${'\u0301'.repeat(100_000)}`])
+    expect((await ann.patch('/me', { displayName })).body).toMatchObject({
+      params: { field: 'displayName' },
+    });
+});
+
+it('refuses a flood of requests, naming the limit', async () => {
+  const answers = await Promise.all(Array.from({ length: 200 }, () => ann.post('/tryons', {})));
+  const refused = answers.filter(({ status }) => status === 429);
+  expect([refused.length, refused[0].body.params.max]).toEqual([80, 120]);
+});
+
+it('refuses pictures past the member’s storage, naming the limit', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 };
+  await upload(
+    await sharp({ create: { width: 1000, height: 1000, channels: 3, noise } })
+      .png()
+      .toBuffer(),
+  );
+  const { body } = await upload(await blank(600, 800).jpeg().toBuffer());
+  expect(body).toMatchObject({ code: 'storage_full', params: { max: 1 } });
 });
 
 it.runIf(process.platform === 'linux')('did all that within its memory', async () => {
