@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { addSeconds, DAY } from '../platform/clock.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { queryRows } from '../platform/database/queryRows.ts';
@@ -6,6 +6,8 @@ import { folderOf } from './files.ts';
 import { pictures } from './tables.ts';
 
 const BATCH_SIZE = 500;
+// Few enough that the embedded database's one connection is soon free again.
+const REMOVED_AT_ONCE = 25;
 
 /** True for a picture that no `pictureColumn()` holds. The database's own catalogue says which those are. */
 async function isUnused({ db }: Context): Promise<SQL | undefined> {
@@ -24,14 +26,14 @@ async function isUnused({ db }: Context): Promise<SQL | undefined> {
   );
 }
 
-/** The row stays, to be tried again, unless the files really go. */
-const remove = (ctx: Context, url: string, unused: SQL | undefined) =>
+/** The rows stay, to be tried again, unless the files really go. */
+const remove = (ctx: Context, urls: string[], unused: SQL | undefined) =>
   inTransaction(ctx, async ({ db, files }) => {
     const removed = await db
       .delete(pictures)
-      .where(and(eq(pictures.url, url), unused))
-      .returning();
-    if (removed.length) await files.removeFolder(folderOf(url));
+      .where(and(inArray(pictures.url, urls), unused))
+      .returning({ url: pictures.url });
+    await Promise.all(removed.map(({ url }) => files.removeFolder(folderOf(url))));
   });
 
 async function removeAllUnused(ctx: Context, condition: SQL): Promise<void> {
@@ -40,7 +42,8 @@ async function removeAllUnused(ctx: Context, condition: SQL): Promise<void> {
     ctx.db.select({ url: pictures.url }).from(pictures).where(and(condition, unused)).limit(BATCH_SIZE);
   // Removing a photo frees its cut-outs, so a short batch is not the end.
   for (let batch = await nextBatch(); batch.length; batch = await nextBatch()) {
-    for (const { url } of batch) await remove(ctx, url, unused);
+    const urls = batch.map(({ url }) => url);
+    while (urls.length) await remove(ctx, urls.splice(0, REMOVED_AT_ONCE), unused);
   }
 }
 
@@ -50,7 +53,7 @@ const leaveToSweep = (ctx: Context) => (err: unknown) =>
 /** Removes, in order, those of the pictures that nothing uses. What cannot go now is swept later. */
 export async function discardPictures(ctx: Context, urls: (string | null | undefined)[]): Promise<void> {
   const unused = await isUnused(ctx);
-  for (const url of urls) if (url) await remove(ctx, url, unused).catch(leaveToSweep(ctx));
+  for (const url of urls) if (url) await remove(ctx, [url], unused).catch(leaveToSweep(ctx));
 }
 
 export const disownPictures = ({ db }: Context, ownerId: string) =>
