@@ -55,6 +55,13 @@ function cropBytes({ width, height, channels, data }: Pixels, box: Box): Uint8Ar
   return crop(bytes, { ...box, left: box.left * channels, width: box.width * channels }).data;
 }
 
+/** Writes `part` into a picture of three channels, in place. */
+export function withPart(picture: Pixels, part: Pixels, box: Box): Pixels {
+  const bytesOf = ({ width, height, data }: Pixels) => ({ width: 3 * width, height, data });
+  paste(bytesOf(picture), bytesOf(part), { ...box, left: 3 * box.left, width: 3 * box.width });
+  return picture;
+}
+
 export const inView = ({ box }: View, { x, y }: Point): Point => point(x - box.left, y - box.top);
 
 /** `outline` is in the photo's pixels. */

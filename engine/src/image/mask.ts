@@ -13,11 +13,27 @@ export function threshold(grid: Grid, level = 0.5): Mask {
 export function withLabels(labels: Mask, ...wanted: number[]): Mask {
   const isWanted = new Uint8Array(256);
   for (const label of wanted) isWanted[label] = 1;
-  const mask = newMask(labels);
-  const [from, to] = [labels.data, mask.data];
-  for (let index = 0; index < to.length; index++) to[index] = isWanted[from[index]];
-  return mask;
+  const words = packed(labels);
+  // Labels come in long runs, so most words repeat the one before.
+  for (let index = 0, last = 0, answer = isWanted[0] * ONES; index < words.length; index++) {
+    if (words[index] !== last) {
+      last = words[index];
+      answer = 0;
+      for (let shift = 0; shift < 32; shift += 8) answer |= isWanted[(last >>> shift) & 255] << shift;
+    }
+    words[index] = answer;
+  }
+  return unpacked(words, labels);
 }
+
+/** A 1 in each of a word's four bytes. */
+const ONES = 0x01010101;
+
+const unpacked = (words: Int32Array, { width, height }: Size): Mask => ({
+  width,
+  height,
+  data: new Uint8Array(words.buffer, 0, width * height),
+});
 
 /** A copy with four pixels to a number, so that masks combine four pixels at a time. */
 function packed({ data }: Mask): Int32Array {
@@ -31,11 +47,7 @@ const combining =
   (first: Mask, ...others: Mask[]): Mask => {
     const words = packed(first);
     for (const other of others) merge(words, packed(other));
-    return {
-      width: first.width,
-      height: first.height,
-      data: new Uint8Array(words.buffer, 0, first.data.length),
-    };
+    return unpacked(words, first);
   };
 
 export const union = combining((into, other) => {

@@ -11,6 +11,8 @@ const COLOR_SAY = 3.2;
 const SURE_LEAD = 2.2;
 /** How far to look for examples, in body units. */
 const EXAMPLE_REACH = 0.075;
+/** In body units: pixels of a row that lie this close share one verdict. */
+const FINEST = 0.0045;
 const EXAMPLE_COUNT = 44;
 const COLOR_SIGMA = 16;
 /** Keeps a colour that neither label has from deciding anything. */
@@ -30,11 +32,15 @@ export function sharpenLabels(chances: Chances, picture: Pixels, unit: number): 
   const ranking = rank(chances, picture);
   const labels = { ...ranking.first, data: ranking.first.data.slice() };
   const offsets = spiral(EXAMPLE_REACH * unit);
-  for (let index = 0; index < labels.data.length; index++) {
+  const span = Math.max(1, Math.round(FINEST * unit));
+  for (let index = 0, judged = -span, evidence = 0; index < labels.data.length; index++) {
     const lead = ranking.lead.data[index];
-    if (lead < COLOR_SAY && lead + colorEvidence(ranking, picture, index, offsets) < 0) {
-      labels.data[index] = ranking.second.data[index];
+    if (lead >= COLOR_SAY) continue;
+    if (index - judged >= span || ranking.first.data[index] !== ranking.first.data[judged]) {
+      judged = index;
+      evidence = colorEvidence(ranking, picture, index, offsets);
     }
+    if (lead + evidence < 0) labels.data[index] = ranking.second.data[index];
   }
   return labels;
 }

@@ -33,8 +33,8 @@ const STRAY_SKIN = { share: 0.12, area: 0.008 };
 const LONE_HAND = 0.05;
 /** As a share of the radius. */
 const WELL_INSIDE = 0.8;
-/** Pixels of a row that share one verdict. */
-const STRIDE = 4;
+/** In body units: pixels of a row that share one verdict. */
+const STRIDE = 0.02;
 
 function bodyParts(skeleton: Skeleton): Part[] {
   const { shoulders, elbows, wrists, indexFingers, littleFingers, hips, knees, ankles, toes, unit } =
@@ -62,13 +62,13 @@ function bodyParts(skeleton: Skeleton): Part[] {
 export function splitSkin(labels: Mask, skeleton: Skeleton): void {
   const { width, data } = labels;
   const parts = bodyParts(skeleton);
+  const stride = Math.ceil(STRIDE * skeleton.unit);
   for (const region of regionsOf(labels).filter(({ label }) => label === Label.skin)) {
     const counts = new Uint32Array(LABEL_COUNT);
     for (const { start, end } of region.runs) {
-      const ownerAt = (index: number) => nearestPart(parts, point(index % width, Math.floor(index / width)));
-      for (let from = start; from < end; from += STRIDE) {
-        const to = Math.min(end, from + STRIDE);
-        const owner = ownerAt((from + to - 1) >> 1);
+      for (let from = start; from < end; from += stride) {
+        const to = Math.min(end, from + stride);
+        const owner = nearestPart(parts, point(((from + to - 1) >> 1) % width, Math.floor(from / width)));
         data.fill(owner, from, to);
         counts[owner] += to - from;
       }

@@ -16,14 +16,15 @@ import {
 } from '../../image/index.ts';
 import { soften } from '../edges.ts';
 import type { ColorPatch } from '../types.ts';
-import { boundsAround, colorPatch, narrow, type View } from '../view.ts';
+import { boundsAround, colorPatch, narrow, withPart, type View } from '../view.ts';
 import { inpaint, type Surface } from './inpaint/index.ts';
 
 /** In body units. Cloth next to what covered it lies in that thing's shadow, and is painted over too. */
 const SHADOW = 0.04;
 const EDGE = 0.012;
+const SOURCE_REACH = 0.45;
 const LEAST_CLEAR_AREA = 0.004;
-const CLOTH: Surface = { grain: 'upright', cell: 0.007 };
+const CLOTH: Surface = { grain: 'upright', cell: 0.008 };
 /** Cloth darkens where it turns away at its outline. */
 const ROUNDING = { reach: 0.09, depth: 0.26 };
 /** For bottoms that are wholly hidden: a plain dark cloth. */
@@ -38,7 +39,14 @@ export function continueCloth(view: View, cloth: Mask, hidden: Mask, seams?: Mas
   const whole = union(seen, missing);
   if (!area(missing)) return colorPatch(near, near.picture, soften(whole));
   const toOutline = distanceTo(complement(seams ? without(whole, crop(seams, box)) : whole));
-  return colorPatch(near, paintMissing(near, seen, missing, toOutline), soften(whole));
+  const part = boundsAround(missing, SOURCE_REACH * view.unit);
+  const painted = paintMissing(
+    narrow(near, part),
+    crop(seen, part),
+    crop(missing, part),
+    crop(toOutline, part),
+  );
+  return colorPatch(near, withPart(near.picture, painted, part), soften(whole));
 }
 
 function paintMissing({ picture, unit }: View, cloth: Mask, missing: Mask, toOutline: Plane): Pixels {

@@ -1,10 +1,20 @@
-import { fillRgb, maskOf, newPlane, rgbOf, sample, type Mask, type Pixels } from '../../image/index.ts';
+import {
+  fillRgb,
+  maskOf,
+  newPlane,
+  rgbOf,
+  sample,
+  type Mask,
+  type Pixels,
+  type Triple,
+} from '../../image/index.ts';
 
 /** A channel's value, from 0 to 255, at any pixel. */
 export type ColorField = (channel: number, x: number, y: number) => number;
 
 /** In bytes. */
 const LEAST_CONTRAST = 45;
+const SHARED_PIXELS = 4;
 
 /** The known pixels, averaged over cells of about `cell` pixels and spread smoothly over the rest. */
 export function smoothColors({ width, height, data }: Pixels, known: Mask, cell: number): ColorField {
@@ -32,24 +42,21 @@ export function smoothColors({ width, height, data }: Pixels, known: Mask, cell:
 }
 
 /**
- * Where a pixel's colour lies on the way from one field's colour to another's, from 0 to 1, and how far it strays
- * from that way, as a share of its length. Null where the two are too alike to tell apart.
+ * Where a pixel's colour lies on the way from one colour to another, from 0 to 1, and how far it strays from that
+ * way, as a share of its length. Null where the two are too alike to tell apart.
  */
 export function mixtureAt(
-  { width, data }: Pixels,
+  { data }: Pixels,
   index: number,
-  from: ColorField,
-  to: ColorField,
+  from: Triple,
+  to: Triple,
 ): { share: number; stray: number } | null {
-  const x = index % width;
-  const y = (index - x) / width;
   let contrast = 0;
   let towards = 0;
   let away = 0;
   for (let channel = 0; channel < 3; channel++) {
-    const start = from(channel, x, y);
-    const way = to(channel, x, y) - start;
-    const offset = data[3 * index + channel] - start;
+    const way = to[channel] - from[channel];
+    const offset = data[3 * index + channel] - from[channel];
     contrast += way * way;
     towards += way * offset;
     away += offset * offset;
@@ -57,4 +64,17 @@ export function mixtureAt(
   if (contrast < LEAST_CONTRAST ** 2) return null;
   const share = towards / contrast;
   return { share, stray: Math.sqrt(Math.max(0, away / contrast - share * share)) };
+}
+
+/** The field's colour at a pixel of a picture `width` wide. It changes slowly, so a few pixels in a row share one. */
+export function byPixel(field: ColorField, width: number): (index: number) => Triple {
+  let [from, color]: [number, Triple] = [-Infinity, [0, 0, 0]];
+  return (index) => {
+    if (index < from || index - from >= SHARED_PIXELS) {
+      const [x, y] = [index % width, Math.floor(index / width)];
+      from = index;
+      color = [field(0, x, y), field(1, x, y), field(2, x, y)];
+    }
+    return color;
+  };
 }

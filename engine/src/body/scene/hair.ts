@@ -12,7 +12,7 @@ import {
 import { CLOTHES } from '../labels.ts';
 import { Label } from '../types.ts';
 import type { View } from '../view.ts';
-import { smoothColors } from './colorField.ts';
+import { byPixel, smoothColors } from './colorField.ts';
 import { CLEAN_EDGE, matte, type Edge, type Matte } from './matte/index.ts';
 import { soften } from '../edges.ts';
 
@@ -47,18 +47,15 @@ function removeTint({ coverage, picture }: Matte, view: View, hair: Mask, cloth:
   const toCloth = distanceTo(cloth);
   const clear = intersect(hair, threshold(toCloth, 0.6 * reach));
   if (!clear.data.includes(1)) return;
-  const fields = [clear, cloth].map((known) => smoothColors(view.picture, known, CELL * view.unit));
+  const [hairAt, clothAt] = [clear, cloth].map((known) =>
+    byPixel(smoothColors(view.picture, known, CELL * view.unit), hair.width),
+  );
   const { data: tinted } = without(union(hair, cloth), threshold(toCloth, reach));
   for (let index = 0; index < tinted.length; index++) {
     if (!tinted[index] || !coverage.data[index]) continue;
-    const [x, y] = [index % hair.width, Math.floor(index / hair.width)];
-    const [own, other] = fields.map((field) => [0, 1, 2].map((channel) => field(channel, x, y)));
-    const offHue = (color: ArrayLike<number>) => {
-      const gain = (lumaOf(color[0], color[1], color[2]) + 20) / (lumaOf(own[0], own[1], own[2]) + 20);
-      return own.map((value, channel) => color[channel] + 20 - gain * (value + 20));
-    };
+    const [own, other] = [hairAt(index), clothAt(index)];
     const color = picture.data.subarray(3 * index, 3 * index + 3);
-    const [tint, stray] = [offHue(other), offHue(color)];
+    const [tint, stray] = [offHue(other, own), offHue(color, own)];
     const strength = Math.hypot(...tint);
     const excess = (tint[0] * stray[0] + tint[1] * stray[1] + tint[2] * stray[2]) / strength;
     const share =
@@ -69,4 +66,13 @@ function removeTint({ coverage, picture }: Matte, view: View, hair: Mask, cloth:
     color.set(Uint8ClampedArray.from(color, (value, channel) => value - share * stray[channel]));
     coverage.data[index] = Math.min(coverage.data[index], 0.99);
   }
+}
+
+/** In bytes: added to both colours, so that the hue of black does not count. */
+const BLACK = 20;
+
+/** What is left of a colour once `hue` is taken out of it at the same brightness. */
+function offHue(color: ArrayLike<number>, hue: number[]): number[] {
+  const gain = (lumaOf(color[0], color[1], color[2]) + BLACK) / (lumaOf(hue[0], hue[1], hue[2]) + BLACK);
+  return hue.map((value, channel) => color[channel] + BLACK - gain * (value + BLACK));
 }

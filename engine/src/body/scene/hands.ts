@@ -32,7 +32,8 @@ const FINGERS: Edge = { inwards: 0.05, outwards: 0.02, doubt: 0.006, mixing: 0.0
 export function cutHand(photo: Pixels, figure: Figure, arm: Arm): ColorPatch {
   const { unit } = figure;
   const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
-  const view = viewAround(photo, figure, [palm], arm.handVisible ? REACH.held : 0);
+  const holds = pointsNear(labelsOf(figure), [Label.accessory], palm, REACH.grip * unit).length > 0;
+  const view = viewAround(photo, figure, [palm], arm.handVisible ? REACH[holds ? 'held' : 'hand'] : 0);
   const forearm = shapeIn(view, outlineOf(arm, CUFF.margin * unit));
   const things = heldThings(view, arm);
   const skin = intersect(withLabels(view.labels, armLabel(arm.side)), discIn(view, palm, REACH.hand * unit));

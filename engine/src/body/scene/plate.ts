@@ -4,12 +4,14 @@ import type { ColorPatch, Figure } from '../types.ts';
 import { colorPatch, discIn, type View } from '../view.ts';
 import { inpaint, type Surface } from './inpaint/index.ts';
 import { hangHairBehind } from './nape.ts';
+import { ARMPIT, band, HIPS } from './zones.ts';
 
 /** In body units. Old clothes tint the pixels next to them, so the background counts only from a margin away. */
 export const HALO = 0.018;
 /** What a hand holds may pass for background, and must not be repeated. */
 const HELD_REACH = 0.22;
-export const SCENE: Surface = { grain: 'level', cell: 0.01 };
+export const CORE_DEPTH = 0.08;
+const SCENE: Surface = { grain: 'level', cell: 0.01 };
 
 /** What is behind the person, pieced together from their surroundings. */
 export function paintPlate(view: View, figure: Figure, scraps: Mask): ColorPatch {
@@ -17,7 +19,9 @@ export function paintPlate(view: View, figure: Figure, scraps: Mask): ColorPatch
   const hidden = grow(union(threshold(labels, 0), scraps), HALO * unit);
   const known = complement(hidden);
   const hands = figure.arms.map((arm) => discIn(view, palmOf(arm, unit), HELD_REACH * unit));
-  const scene = inpaint(picture, { known, usable: without(known, ...hands), wanted: hidden }, SCENE, unit);
+  // The middle of the trunk is always covered again.
+  const wanted = without(hidden, band(view, figure.torso.slice(ARMPIT, HIPS), -CORE_DEPTH * unit));
+  const scene = inpaint(picture, { known, usable: without(known, ...hands), wanted }, SCENE, unit);
   hangHairBehind(scene, view, figure);
   return colorPatch(view, scene, hidden);
 }

@@ -12,7 +12,7 @@ import {
 import { LEGS } from '../labels.ts';
 import { Label, type Figure } from '../types.ts';
 import { inView, keepRows, type View } from '../view.ts';
-import { mixtureAt, smoothColors } from './colorField.ts';
+import { byPixel, mixtureAt, smoothColors } from './colorField.ts';
 
 /** In body units. */
 export const SCRAP_REACH = 0.11;
@@ -33,10 +33,11 @@ export function findScraps({ picture, labels, unit }: View, clothes: Mask): Mask
     without(threshold(toClothes, 0.4 * reach), threshold(labels, 0)),
     SMOOTH_CELL * unit,
   );
+  const [sceneAt, clothAt] = [sceneColor, clothColor].map((field) => byPixel(field, labels.width));
   const scraps = newMask(labels);
   for (let index = 0; index < scraps.data.length; index++) {
     if (toClothes.data[index] > reach || labels.data[index] !== Label.background) continue;
-    const mixture = mixtureAt(picture, index, sceneColor, clothColor);
+    const mixture = mixtureAt(picture, index, sceneAt(index), clothAt(index));
     const needed = lerp(LIKENESS.near, LIKENESS.far, toClothes.data[index] / reach);
     if (mixture && mixture.share > needed && mixture.stray < STRAY) scraps.data[index] = 1;
   }

@@ -9,8 +9,8 @@ export type Surface = { grain: Grain; cell: number };
 /** From the coarsest level to the finest: rounds of matching, and how many cells a match may jump. */
 const SCHEDULE = [
   { rounds: 4, reach: 32 },
-  { rounds: 3, reach: 16 },
-  { rounds: 2, reach: 4 },
+  { rounds: 3, reach: 8 },
+  { rounds: 1, reach: 4 },
 ];
 /** With fewer patches to choose from, a level would repeat them. */
 const FEWEST_SOURCES = 24;

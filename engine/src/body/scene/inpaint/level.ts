@@ -42,20 +42,24 @@ export function finestLevel({ width, height, data }: Pixels, job: Job, cell: num
   const cells = blank({ width, height }, cell, cell);
   const { values, known, usable, wanted } = cells;
   const counts = new Uint16Array(known.length);
-  for (let y = 0, index = 0; y < height; y++) {
-    const row = Math.floor(y / cell) * cells.width;
-    for (let x = 0; x < width; x++, index++) {
-      const target = row + ((x / cell) | 0);
-      known[target] &= job.known.data[index];
-      usable[target] &= job.usable.data[index];
-      wanted[target] |= job.wanted.data[index];
+  const [isKnown, isUsable, isWanted] = [job.known.data, job.usable.data, job.wanted.data];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0, target = Math.floor(y / cell) * cells.width; x < width; x += cell, target++) {
+      const first = y * width + x;
+      const last = y * width + Math.min(width, x + cell) - 1;
+      for (let index = first; index <= last; index++) wanted[target] |= isWanted[index];
+      known[target] &= isKnown[first] & isKnown[last];
+      usable[target] &= isUsable[first] & isUsable[last];
       if (!known[target]) continue;
+      // One pixel of each row, on a diagonal, stands for the cell.
+      const index = Math.min(last, first + (y % cell));
+      const byte = 3 * index;
+      const across = x && isKnown[index - 1] ? Math.abs(data[byte + 1] - data[byte - 2]) : 0;
+      const down = y && isKnown[index - width] ? Math.abs(data[byte + 1] - data[byte + 1 - 3 * width]) : 0;
       counts[target]++;
-      for (let channel = 0; channel < 3; channel++)
-        values[CHANNELS * target + channel] += data[3 * index + channel];
-      const green = 3 * index + 1;
-      const across = x && job.known.data[index - 1] ? Math.abs(data[green] - data[green - 3]) : 0;
-      const down = y && job.known.data[index - width] ? Math.abs(data[green] - data[green - 3 * width]) : 0;
+      values[CHANNELS * target] += data[byte];
+      values[CHANNELS * target + 1] += data[byte + 1];
+      values[CHANNELS * target + 2] += data[byte + 2];
       values[CHANNELS * target + 3] += ROUGHNESS_SAY * (across + down);
     }
   }

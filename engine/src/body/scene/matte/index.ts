@@ -91,12 +91,14 @@ function priorOf(odds: number, mixing: number): Prior {
 /** From -1 to 1, in upright streaks. */
 function strandsAt(index: number, width: number, unit: number): number {
   const across = (index % width) / Math.max(1.3, STRAND.width * unit);
-  const strand = (column: number) => {
-    const along = index / width / (STRAND.length * unit) + noiseAt(column) + 1;
-    const knot = column * 997 + Math.floor(along);
-    return lerp(noiseAt(knot), noiseAt(knot + 1), along % 1);
-  };
-  return lerp(strand(Math.floor(across)), strand(Math.floor(across) + 1), across % 1);
+  const [column, down] = [Math.floor(across), index / width / (STRAND.length * unit)];
+  return lerp(strandAt(column, down), strandAt(column + 1, down), across % 1);
+}
+
+function strandAt(column: number, down: number): number {
+  const along = down + noiseAt(column) + 1;
+  const knot = column * 997 + Math.floor(along);
+  return lerp(noiseAt(knot), noiseAt(knot + 1), along % 1);
 }
 
 /** A pattern's spots may have the thing's colour, but they do not hang together with it. */

@@ -1,4 +1,4 @@
-import { argMin, linspace, mean } from '../../../geometry/index.ts';
+import { clamp, linspace, mean } from '../../../geometry/index.ts';
 import { blur, newPlane, sample, type Pixels, type Plane, type Triple } from '../../../image/index.ts';
 
 /** One of a thing's usual colours. `variance` is that of each of its tones. */
@@ -7,15 +7,16 @@ export type Swatch = { tones: Triple; color: Triple; variance: number };
 export type Palette = { swatches: Swatch[]; sharesAt: (x: number, y: number, into: Float32Array) => void };
 
 const SWATCHES = 10;
-const SAMPLES = 1200;
-const ROUNDS = 4;
+const SAMPLES = 700;
+const ROUNDS = 3;
 /** In bytes: sensor noise and compression. */
 const NOISE = 3;
 /** In cells. A colour that the thing has only far away is unlikely, not impossible. */
 const SPREAD = { near: 1.2, far: 5, farShare: 0.15, anywhere: 0.004 };
 
 /** A colour that only doubtful pixels have, and that the rival has too, is most likely the rival's. `gap` is in variances. */
-const BORROWED = { trust: 0.3, gap: 8, say: 0.02 };
+const BORROWED = { trust: 0.35, gap: 6, hue: 0.25, say: 0.002 };
+const DEEPEST_SHADE = 0.6;
 
 /** Brightness, which counts for less since shading changes it, and two hues. Mixed colours give mixed tones. */
 export function tonesAt({ data }: Pixels, index: number): Triple {
@@ -62,8 +63,14 @@ export function paletteOf(picture: Pixels, trust: Plane, cell: number, rival?: P
 }
 
 function isBorrowed({ tones, variance }: Swatch, examples: Example[], rival: Palette): boolean {
-  const isAlike = (other: Swatch) =>
-    squaredGap(tones, other.tones) < BORROWED.gap * (variance + other.variance);
+  const isAlike = (other: Swatch) => {
+    const light = clamp(tones[0] / other.tones[0], DEEPEST_SHADE, 1);
+    const shaded: Triple = [light * other.tones[0], light * other.tones[1], light * other.tones[2]];
+    const vividness = Math.hypot(shaded[1], shaded[2]);
+    return (
+      squaredGap(tones, shaded) < BORROWED.gap * (variance + other.variance) + (BORROWED.hue * vividness) ** 2
+    );
+  };
   return mean(examples.map(({ weight }) => weight)) < BORROWED.trust && rival.swatches.some(isAlike);
 }
 
@@ -96,8 +103,7 @@ function cluster(picture: Pixels, examples: Example[]): Swatch[] {
   let groups: Example[][] = [];
   for (let round = 0; round < ROUNDS; round++) {
     groups = centres.map(() => []);
-    for (const example of examples)
-      groups[argMin(centres.map((centre) => squaredGap(centre, example.tones)))].push(example);
+    for (const example of examples) groups[nearestOf(centres, example.tones)].push(example);
     groups = groups.filter((group) => group.length);
     centres = groups.map((group) => averageOf(group, ({ tones }, axis) => tones[axis]));
   }
@@ -108,6 +114,13 @@ function cluster(picture: Pixels, examples: Example[]): Swatch[] {
     const color = averageOf(group, ({ index }, channel) => picture.data[3 * index + channel]);
     return { tones, color, variance: spread + NOISE ** 2 };
   });
+}
+
+function nearestOf(centres: Triple[], tones: Triple): number {
+  let nearest = 0;
+  for (let index = 1; index < centres.length; index++)
+    if (squaredGap(centres[index], tones) < squaredGap(centres[nearest], tones)) nearest = index;
+  return nearest;
 }
 
 function averageOf(group: Example[], value: (example: Example, axis: number) => number): Triple {

@@ -8,6 +8,8 @@ export type Unmixed = { coverage: number; color: Triple };
 
 /** Swatches that are rarer than this around a pixel are not tried as part of a mixture. */
 const RARE = 0.03;
+/** A mixture with a smaller chance than this is not looked for. */
+const SELDOM = 0.04;
 /** A density, per cubed byte. It leaves a colour that neither palette has to the prior. */
 const UNSEEN = 1e-7;
 const GAUSSIAN_SCALE = (2 * Math.PI) ** -1.5;
@@ -53,17 +55,24 @@ export function unmixer(picture: Pixels, front: Palette, back: Palette) {
     chance,
     swatches: back.swatches.map((swatch) => dimmed(swatch, light)),
   }));
+  let sharedBy = -1;
   return (index: number, prior: Prior): Unmixed => {
-    const [x, y] = [index % picture.width, Math.floor(index / picture.width)];
-    front.sharesAt(x, y, frontShares);
-    back.sharesAt(x, y, backShares);
+    // Shares change slowly, so a few pixels in a row use the same.
+    if (index >> 3 !== sharedBy || index % picture.width === 0) {
+      sharedBy = index >> 3;
+      for (const [palette, shares] of [
+        [front, frontShares],
+        [back, backShares],
+      ] as const)
+        palette.sharesAt(index % picture.width, Math.floor(index / picture.width), shares);
+    }
     const tones = tonesAt(picture, index);
     let covered = prior.front * density(front.swatches, frontShares, tones);
     let total = covered;
     for (const { swatches, chance } of backInShade)
       total += prior.back * chance * density(swatches, backShares, tones);
     const spill: Triple = [0, 0, 0];
-    for (let near = 0; near < frontShares.length; near++) {
+    for (let near = 0; prior.mixed > SELDOM && near < frontShares.length; near++) {
       if (frontShares[near] < RARE) continue;
       const own = front.swatches[near];
       for (let far = 0; far < backShares.length; far++) {
@@ -86,7 +95,9 @@ export function unmixer(picture: Pixels, front: Palette, back: Palette) {
           spill[channel] += weight * share * (1 - share) * (other.color[channel] - own.color[channel]);
       }
     }
-    const pure = (channel: number) => picture.data[3 * index + channel] - spill[channel] / (covered || 1);
-    return { coverage: covered / total, color: [pure(0), pure(1), pure(2)] };
+    const color: Triple = [0, 0, 0];
+    for (let channel = 0; channel < 3; channel++)
+      color[channel] = picture.data[3 * index + channel] - spill[channel] / (covered || 1);
+    return { coverage: covered / total, color };
   };
 }
