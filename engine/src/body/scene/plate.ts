@@ -10,8 +10,8 @@ import { ARMPIT, band, HIPS } from './zones.ts';
 export const HALO = 0.018;
 /** What a hand holds may pass for background, and must not be repeated. */
 const HELD_REACH = 0.22;
-export const CORE_DEPTH = 0.08;
-const SCENE: Surface = { grain: 'level', cell: 0.01 };
+const CORE_DEPTH = 0.08;
+export const SCENE: Surface = { grain: 'level', cell: 0.01 };
 
 /** What is behind the person, pieced together from their surroundings. */
 export function paintPlate(view: View, figure: Figure, scraps: Mask): ColorPatch {
