@@ -21,6 +21,7 @@ import {
 } from '../../engine/src/image/index.ts';
 import type { Donor } from './atlas.ts';
 import type { Person } from './person.ts';
+import { chestRelief } from './relief.ts';
 import { unwrap, type Unwrapped } from './unwrap.ts';
 
 /** In pixels: the donor's own jaw must not come along, nor the edges of their clothes. */
@@ -58,6 +59,7 @@ function averageOf(chests: Unwrapped[], channel: number): Plane {
 export function chestDonors(people: Person[], everyone: Person[]): Donor[] {
   const chests = everyone.map(unwrapChest);
   const average = rgbOf((channel) => averageOf(chests, channel));
+  const relief = chestRelief().data;
   return people.map((person) => {
     const { shading, tone, light, ...chest } = unwrapChest(person);
     // Arms hang as they like, so only the piece with the neck in it is kept.
@@ -70,7 +72,12 @@ export function chestDonors(people: Person[], everyone: Person[]): Donor[] {
       return planeOf(seen, (cell) => {
         const detail =
           seen.data[cell] * smoothstep(0.5, 0.95, inside[cell]) * (own.data[cell] - around[cell]);
-        return average[channel].data[cell] + 0.55 * (around[cell] - level) + DETAIL * detail;
+        return (
+          average[channel].data[cell] +
+          0.55 * (around[cell] - level) +
+          DETAIL * detail +
+          (1 - 0.7 * inside[cell]) * relief[cell]
+        );
       });
     });
     // A chest's chart is wider than the round part of it that the light is measured on.

@@ -1,15 +1,10 @@
 import {
-  argMin,
   bothSides,
   centroid,
   direction,
   dot,
   move,
-  nearestOnLine,
-  point,
-  pointAt,
   quantile,
-  SIDE_SIGN,
   subtract,
   type Pair,
   type Point,
@@ -17,7 +12,7 @@ import {
 import type { Mask } from '../../image/index.ts';
 import { armLabel, CLOTHES } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
-import { Label, SECTIONS_PER_BONE, type Arm, type Limb, type TorsoRow } from '../types.ts';
+import { Label, type Arm, type Limb } from '../types.ts';
 import { handPoints, showsHand } from './hand.ts';
 import { bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
 
@@ -34,9 +29,6 @@ const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1, 0.6]);
 /** In body units, and square body units. */
 const SMALLEST_HAND = 0.003;
 const CUFF_DEPTH = 0.04;
-const BEHIND_HIP = 0.075;
-const FARTHEST_FROM_HIP = 0.3;
-const CROSSED_WITHIN = 0.24;
 
 export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pair<Arm> {
   const { shoulders, elbows, wrists, unit } = skeleton;
@@ -75,24 +67,4 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
     wrist,
   );
   return bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading))));
-}
-
-/**
- * An arm whose hand is out of sight must not end in a stump. It is tucked under the other arm if they cross,
- * and otherwise goes behind the back, which suits any garment; a pocket would not.
- */
-export function hideHand(arm: Arm, other: Arm, torso: TorsoRow[], unit: number): Arm {
-  if (arm.handVisible) return arm;
-  const wrist = endOf(arm).centre;
-  const canMove = bareCount(arm, 1.2, 2) === 0;
-  const otherArm = other.sections.map(({ centre }) => centre);
-  const crossing = nearestOnLine(otherArm, wrist);
-  if (crossing.distance < CROSSED_WITHIN * unit && crossing.index < 1.6 * SECTIONS_PER_BONE) {
-    return canMove ? bendTowards(arm, subtract(pointAt(otherArm, crossing.index), wrist)) : arm;
-  }
-  const { centre, halfWidth } = torso[argMin(torso.map((row) => Math.abs(row.centre.y - wrist.y)))];
-  const sign = SIDE_SIGN[arm.side];
-  const outside = sign * (wrist.x - centre.x) - (halfWidth - BEHIND_HIP * unit);
-  if (outside > FARTHEST_FROM_HIP * unit || wrist.y < torso[0].centre.y) return arm;
-  return { ...(canMove && outside > 0 ? bendTowards(arm, point(-sign * outside, 0)) : arm), behind: true };
 }

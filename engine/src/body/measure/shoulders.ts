@@ -17,7 +17,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { CLOTHES, reach, SKIN } from '../labels.ts';
+import { CLOTHES, HEADWEAR, reach, SKIN } from '../labels.ts';
 import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label, type Head, type Neck, type ShoulderLine } from '../types.ts';
 
@@ -37,10 +37,12 @@ const FLATTEST_RISE = 0.022;
 /** How far a coat's outline gives way to the usual one. */
 const COAT_DOUBT = 0.6;
 /** A covered neck's half-width, from the distance between the shoulders and the head's half-width. */
-const NECK_SHARES = { ofShoulders: 0.085, ofHead: 0.4 };
+const NECK_SHARES = { ofShoulders: 0.085, ofHead: 0.37 };
 /** How far the neck follows the head to one side. */
 const NECK_LEAN = 0.7;
 const SHOULDER = [...CLOTHES, ...SKIN, Label.accessory];
+const NOT_BACKGROUND = [...SHOULDER, ...HEADWEAR, Label.bag];
+const JAW_HEIGHTS = [0, 0.02, 0.04, 0.06];
 
 export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck {
   const { shoulders, unit } = skeleton;
@@ -59,9 +61,27 @@ export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck 
   );
   const seen = (left + right) / 2;
   if (seen < 0.9 * NECK_HALF_WIDTH.least * unit || seen > NECK_HALF_WIDTH.most * unit)
-    return { base, up, halfWidth: usual };
+    return insideOutline(labels, { base, up, halfWidth: usual }, throat, unit);
   const offset = clamp((right - left) / 2, -FARTHEST_NECK_SHIFT * unit, FARTHEST_NECK_SHIFT * unit);
   return { base: move(base, across, offset), up, halfWidth: Math.max(NECK_HALF_WIDTH.least * unit, seen) };
+}
+
+/** A covered neck is nowhere wider than the collar and the jaw above it. */
+function insideOutline(labels: Mask, { base, up, halfWidth }: Neck, throat: Point, unit: number): Neck {
+  const rightwards = scale(perpendicular(up), -1);
+  const [left, right] = SIDE_SIGN.map((sign) => {
+    const room = JAW_HEIGHTS.map(
+      (height) =>
+        reach(labels, NOT_BACKGROUND, move(throat, up, height * unit), scale(rightwards, sign), halfWidth)
+          .length,
+    );
+    return Math.max(Math.min(...room), halfWidth - FARTHEST_NECK_SHIFT * unit);
+  });
+  return {
+    base: move(base, rightwards, (right - left) / 2),
+    up,
+    halfWidth: Math.max(NECK_HALF_WIDTH.least * unit, (left + right) / 2),
+  };
 }
 
 export function measureShoulders(

@@ -1,4 +1,4 @@
-import { clamp, lerp, mean, median, quantile, sum } from '../../geometry/index.ts';
+import { clamp, lerp, mean, median, quantile, smoothstep, sum } from '../../geometry/index.ts';
 import {
   LINEAR_OF_BYTE,
   lumaOf,
@@ -50,6 +50,8 @@ const PALEST = Math.log(0.5);
 const WARMEST = 1.45;
 /** Skin with less than this share of the face's warmth is tattooed. */
 const INK_WARMTH = 0.5;
+/** Dark skin is seen mostly by its shine, which models it more deeply: the log brightness at which that begins and is full. */
+const SHINE = { tones: [-1.9, -3], contrast: 0.3 } as const;
 const NEUTRAL: Complexion = { tone: [-1, -1.45, -1.75], response: [1, 1, 1], contrast: 1 };
 
 export const perChannel = (value: (channel: 0 | 1 | 2) => number): Triple => [value(0), value(1), value(2)];
@@ -79,10 +81,15 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
   const average = (value: (reading: (typeof readings)[number]) => number) =>
     sum(readings.map((reading) => reading.weight * value(reading))) /
     sum(readings.map(({ weight }) => weight));
+  const tone = unflushed(
+    perChannel((channel) => average((reading) => reading.tone[channel] - reading.offset[channel])),
+  );
   return {
-    tone: unflushed(perChannel((channel) => average(({ tone, offset }) => tone[channel] - offset[channel]))),
+    tone,
     response: perChannel((channel) => average(({ response }) => response[channel])),
-    contrast: average(({ contrast }) => contrast),
+    contrast:
+      average(({ contrast }) => contrast) *
+      (1 + SHINE.contrast * smoothstep(...SHINE.tones, lumaOf(...tone))),
   };
 }
 

@@ -28,6 +28,10 @@ export type LimbKind = {
 export const MIXED_EDGE = 0.007;
 /** Along the limb. Past this so little skin shows that the shadow under a cuff has to do. */
 const NEAR_END = 0.93;
+/** In body units: beside old clothes the labels are ragged and the colours mixed, and the drawn edge is the cleaner. */
+const BESIDE_CLOTHES = 0.016;
+/** How fast real skin may widen past the drawn outline below a hem, so that the two meet without a step. */
+const FLARE = 0.16;
 
 /** Which of a limb's pixels are drawn and which are the photo's, and the `clear` skin to take colours from. */
 export function limbLayers(
@@ -41,16 +45,26 @@ export function limbLayers(
   const skin = withLabels(labels, kind.labelOf(limb.side));
   const inner = shrink(skin, MIXED_EDGE * unit).data;
   const toHem = distanceTo(clothesOn(labels, chart, kind)).data;
-  const drawn = drawnCoverage(labels, chart, limb, kind);
+  const toClothes = distanceTo(withLabels(labels, ...CLOTHES)).data;
+  const shadow = kind.hemShadow * unit;
+  const bareAt = barenessOf(limb);
+  const drawn = drawnCoverage(labels, chart, limb, kind, (index) =>
+    smoothstep(shadow, 1.5 * shadow, toClothes[index]),
+  );
   const real = soften(withJewellery(skin, labels, chart, kind), 0.08);
   const clear = newMask(skin);
-  const shadow = kind.hemShadow * unit;
   for (let index = 0; index < depth.length; index++) {
     if (!real.data[index]) continue;
     if (inner[index] && depth[index] > 0 && toHem[index] > 0.45 * shadow) clear.data[index] = 1;
     const fade = along[index] > NEAR_END ? 0.4 * shadow : shadow;
     const shaded = smoothstep(fade, 0.2 * fade, toHem[index]);
     real.data[index] *= 1 - shaded * (along[index] > 1 ? drawn.data[index] : 1);
+    const onLimb = smoothstep(1, NEAR_END, along[index]);
+    if (!onLimb || depth[index] <= UNCHARTED) continue;
+    const fringe =
+      bareAt(along[index]) * smoothstep(BESIDE_CLOTHES * unit, 0.3 * BESIDE_CLOTHES * unit, toClothes[index]);
+    const step = smoothstep(-1, 1, -depth[index] - FLARE * Math.max(0, toHem[index] - 0.5 * shadow));
+    real.data[index] *= 1 - onLimb * Math.max(fringe, step);
   }
   return { drawn, real, clear };
 }
@@ -82,29 +96,37 @@ function withJewellery(skin: Mask, labels: Mask, { depth, along }: Chart, { jewe
   return { ...skin, data };
 }
 
-/** Where the limb is bare, and past its end, the photo's outline holds; under clothes the drawn one does. */
-function drawnCoverage(
-  labels: Mask,
-  { depth, along }: Chart,
-  { side, sections }: Limb,
-  kind: LimbKind,
-): Plane {
-  const outside = feather(withLabels(labels, Label.background)).data;
-  const otherLimb = feather(withLabels(labels, kind.labelOf(side ? 0 : 1))).data;
+/** From 0 to 1, for a place along the limb. */
+function barenessOf({ sections }: Limb): (along: number) => number {
   const bareness = blurSeries(
     sections.map(({ bare }) => (bare ? 2 : 0)),
     1,
   );
+  return (along) => Math.min(1, valueAt(bareness, along * (sections.length - 1)));
+}
+
+/** Where the limb is bare, and past its end, the photo's outline holds; under clothes the drawn one does. The other limb's skin hides it where that `stays`. */
+function drawnCoverage(
+  labels: Mask,
+  { depth, along }: Chart,
+  limb: Limb,
+  kind: LimbKind,
+  stays: (index: number) => number,
+): Plane {
+  const outside = feather(withLabels(labels, Label.background)).data;
+  const otherLimb = feather(withLabels(labels, kind.labelOf(limb.side ? 0 : 1))).data;
+  const bareAt = barenessOf(limb);
   const drawn = newPlane(labels);
   for (let index = 0; index < outside.length; index++) {
     if (depth.data[index] < -1) continue;
-    const outlined =
-      along.data[index] > kind.end
-        ? 1
-        : Math.min(1, valueAt(bareness, along.data[index] * (sections.length - 1)));
+    const outlined = along.data[index] > kind.end ? 1 : bareAt(along.data[index]);
     drawn.data[index] =
       smoothstep(-0.9, 0.9, depth.data[index]) *
-      smoothstep(0.85, 0.4, outlined * outside[index] + otherLimb[index]);
+      smoothstep(
+        0.85,
+        0.4,
+        outlined * outside[index] + (otherLimb[index] && otherLimb[index] * stays(index)),
+      );
   }
   return drawn;
 }

@@ -1,4 +1,12 @@
-import { bothSides, SIDE_SIGN, smoothstep, type Pair, type Point } from '../../geometry/index.ts';
+import {
+  bothSides,
+  clamp,
+  lerp,
+  SIDE_SIGN,
+  smoothstep,
+  type Pair,
+  type Point,
+} from '../../geometry/index.ts';
 import type { Pixels, Rgb, Triple } from '../../image/index.ts';
 import { armLabel, legLabel } from '../labels.ts';
 import { endOf } from '../measure/limb.ts';
@@ -13,7 +21,15 @@ import { instepOf } from './foot.ts';
 import { roomForHand, withHand } from './hand.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
-import { matchSwatches, roundness, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
+import {
+  depthOf,
+  matchSwatches,
+  roundness,
+  shadeSkin,
+  swatchesOf,
+  type Scale,
+  type Swatch,
+} from './texture.ts';
 import { armTraits, legTraits, STEPS } from './traits.ts';
 
 export type SkinSource = {
@@ -39,16 +55,19 @@ const RELIGHT = 0.8;
 const SCRAPS = { beside: 0.015, past: 0.93 };
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 
-/** Both limbs stand in the same light, so the broad scales learn from the pair. */
-const PAIR_SCALES: Scale[] = [
-  { width: 1, height: 1, doubt: 0.006 },
-  { width: 9, height: 1, doubt: 0.003 },
-];
-const OWN_SCALES: Scale[] = [
-  { width: 8, height: 4, doubt: 0.0004 },
-  { width: 10, height: 14, doubt: 0.00004 },
+/** The deviation of log brightness over a real limb, by the light, and how far a donor's is brought to it. */
+const MODELLING = { soft: 0.33, hard: 0.5, evened: 0.65, range: [0.7, 1.7] } as const;
+
+/** Both limbs stand in the same light, so the broadest scales learn from the pair. */
+const TONE: Scale = { width: 1, height: 1, doubt: 0.006 };
+const PAIR_LIGHT: Scale = { width: 7, height: 1, doubt: 0.005 };
+const OWN_LIGHT: Scale = { width: 8, height: 4, doubt: 0.0005 };
+const SEAM_SCALES: Scale[] = [
+  { width: 8, height: 14, doubt: 0.00007 },
   { width: 16, height: 40, doubt: 0.000006 },
 ];
+/** A hand or a foot is lit in its own way. */
+const isOnLimb = ({ along }: Swatch) => along < 0.97;
 
 export function bareArms(source: SkinSource): Pair<ColorPatch> {
   const { figure, light, complexion, donors } = source;
@@ -130,18 +149,16 @@ function texturesOf(
 ): Pair<Rgb> {
   const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
-    const lacking = light.side - SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
-    const texture = matchSwatches(
-      shadeSkin(
-        shadingOf(donors, chosen[side], side === 0),
-        complexion,
-        offset,
-        roundness(RELIGHT * lacking),
-      ),
-      together,
-      PAIR_SCALES,
-    );
-    return matchSwatches(texture, surveys[side].swatches, OWN_SCALES);
+    const shading = shadingOf(donors, chosen[side], side === 0);
+    const wanted = complexion.contrast * lerp(MODELLING.soft, MODELLING.hard, light.hardness);
+    const contrast = clamp((wanted / depthOf(shading)) ** MODELLING.evened, ...MODELLING.range);
+    const lacking = light.side - contrast * SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
+    const texture = shadeSkin(shading, { ...complexion, contrast }, offset, roundness(RELIGHT * lacking));
+    const { swatches } = surveys[side];
+    matchSwatches(texture, together, [TONE]);
+    matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);
+    matchSwatches(texture, swatches.filter(isOnLimb), [OWN_LIGHT]);
+    return matchSwatches(texture, swatches, SEAM_SCALES);
   });
 }
 

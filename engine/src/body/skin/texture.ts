@@ -29,9 +29,11 @@ const MOTTLE = { brightness: 0.01, blush: 0.012 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
 const RIM_SHADE = 0.34;
 /** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
-const SHEEN = 0.06;
+const SHEEN = 0.075;
 /** The donor's shadows bring the rest of their redness along. */
 const OWN_RESPONSE = 0.6;
+/** In cells: the shine lies on what is brighter than its surroundings at this scale. */
+const SHEEN_SCALE = 16;
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.55, hue: 0.4 };
@@ -45,6 +47,12 @@ function mottle(size: Size, seed: number, sigma: number): Float32Array {
     planeOf(size, (cell) => 6 * sigma * noiseAt(seed + cell)),
     sigma,
   ).data;
+}
+
+/** How deeply a donor is modelled: the deviation of log brightness, which a few very dark cells do not sway. */
+export function depthOf([, { data }]: Rgb): number {
+  const level = mean(data);
+  return Math.sqrt(Math.PI / 2) * mean(data.map((value) => Math.abs(value - level)));
 }
 
 /** What makes a limb round: its rims, and `light` from the right beyond what the donor stood in. */
@@ -70,8 +78,8 @@ export function shadeSkin(
     form,
     (cell, x) => contrast * form.data[cell] + light[x] + MOTTLE.brightness * freckling[cell],
   );
-  const broad = blur(shading, 0.25 * form.width).data;
-  const sheen = shading.data.map((level, cell) => SHEEN * smoothstep(0, 0.4, level - broad[cell]) ** 2);
+  const broad = blur(shading, Math.min(SHEEN_SCALE, 0.25 * form.width)).data;
+  const sheen = shading.data.map((level, cell) => SHEEN * smoothstep(-0.03, 0.38, level - broad[cell]) ** 2);
   const lit = Math.exp(0.4 * tone[0]);
   return rgbOf((channel) => {
     // The measured tone has its sheen in it already, and adding it twice would lighten dark skin.

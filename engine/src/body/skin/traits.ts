@@ -6,7 +6,7 @@ import type { Traits } from './donors.ts';
 
 /** A difference of this much in each trait counts as one step. Lengths are in body units, angles in radians. */
 export const STEPS = {
-  brightness: 0.5,
+  brightness: 0.9,
   light: 0.3,
   girth: 0.18,
   frame: 0.07,

@@ -4,6 +4,7 @@ import {
   direction,
   distance,
   dot,
+  lerp,
   move,
   perpendicular,
   scale,
@@ -54,12 +55,14 @@ const ARMPIT_ROW = 6;
 /** On the trunk's chart. */
 const SHOULDER_END = onChestChart(0, 0.26).y;
 /** Log brightness, and reach in body units: skin turns from the light at its outline, and lies in the shade of the jaw. */
-const RIM = { depth: 0.4, reach: 0.045 };
+const RIM = { depth: 0.4, skylight: 0.12, reach: 0.05 };
 const UNDER_JAW = { depth: 0.4, reach: 0.04 };
-const SCALES: Scale[] = [
-  { width: 3, height: 3, doubt: 0.003 },
-  { width: 10, height: 14, doubt: 0.0002 },
-  { width: 30, height: 48, doubt: 0.00001 },
+/** A throat lies in the chin's shadow, and says nothing of how light the chest below it is. */
+const THROAT_END = onChestChart(0, -0.07).y;
+const BROAD_SCALES: Scale[] = [{ width: 3, height: 3, doubt: 0.002 }];
+const CLOSE_SCALES: Scale[] = [
+  { width: 14, height: 16, doubt: 0.0003 },
+  { width: 36, height: 34, doubt: 0.00001 },
 ];
 
 /** One side of the neck, from behind the jaw to the middle of the shoulder. */
@@ -132,12 +135,17 @@ function chestTexture({ figure, light, complexion, donors }: SkinSource): Rgb {
 function occlusion({ labels, unit }: View, shape: Mask, head: Mask): Plane {
   const toEdge = distanceTo(complement(shape)).data;
   const toHead = distanceTo(head).data;
-  return planeOf(labels, (index) =>
-    shape.data[index]
-      ? -RIM.depth * Math.max(0, 1 - toEdge[index] / (RIM.reach * unit)) ** 2 -
-        UNDER_JAW.depth * Math.max(0, 1 - toHead[index] / (UNDER_JAW.reach * unit)) ** 2
-      : -RIM.depth,
-  );
+  const nearness = (length: number, reach: number) => Math.max(0, 1 - length / (reach * unit)) ** 2;
+  const belowTop = new Float32Array(shape.width);
+  return planeOf(labels, (index, x) => {
+    if (!shape.data[index]) return (belowTop[x] = 0);
+    // An edge that is as near straight up as any other way faces the sky, and is lit.
+    const facesUp = smoothstep(0.55, 0.9, toEdge[index] / ++belowTop[x]);
+    return (
+      lerp(-RIM.depth, RIM.skylight, facesUp) * nearness(toEdge[index], RIM.reach) -
+      UNDER_JAW.depth * nearness(toHead[index], UNDER_JAW.reach)
+    );
+  });
 }
 
 export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatch {
@@ -163,19 +171,23 @@ export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatc
   const toCollar = distanceTo(without(withLabels(labels, ...CLOTHES), head)).data;
   const inner = shrink(without(skin, head), MIXED_EDGE * unit).data;
   const clear = maskOf(labels, (index) => inner[index] && toCollar[index] > 0.5 * COLLAR_SHADOW * unit);
+  const swatches = [
+    ...swatchesOf(view.picture, chart, clear, unit),
+    ...bareArms.flatMap((arm) => armSwatches(arm, chart, shape, unit)),
+  ];
+  const open = swatches.filter(({ along }) => along > THROAT_END);
   const texture = matchSwatches(
-    chestTexture(source),
-    [
-      ...swatchesOf(view.picture, chart, clear, unit),
-      ...bareArms.flatMap((arm) => armSwatches(arm, chart, shape, unit)),
-    ],
-    SCALES,
+    matchSwatches(chestTexture(source), open, BROAD_SCALES),
+    swatches,
+    CLOSE_SCALES,
   );
 
   const outside = feather(withLabels(labels, Label.background)).data;
   const drawn = planeOf(
     labels,
-    (index) => smoothstep(0.2, 0.8, inside.data[index]) * smoothstep(0.85, 0.4, outside[index]),
+    (index) =>
+      smoothstep(0.08, 0.92, inside.data[index]) *
+      smoothstep(0.85, 0.4, outside[index] * smoothstep(0, COLLAR_SHADOW * unit, toCollar[index])),
   );
   // The photo also goes on under the hair's soft edge, or drawn skin would outline it.
   const soft = soften(union(skin, intersect(head, grow(skin, HAIR_OVERLAP)))).data;

@@ -34,11 +34,13 @@ function shadeBelow(canvas: Canvas, body: Body, skirt: Part, leg: ColorPatch): v
 
 export function layerLegs(canvas: Canvas, body: Body, { top, bottom }: FittedOutfit): void {
   const skirt = bottom ? (bottom.reach ? undefined : bottom.parts[0]) : top?.torso;
+  const [back] = backToFront(body);
   for (const side of backToFront(body)) {
     const reach = bottom?.reach?.[side];
     const only =
       reach === undefined ? undefined : limbBeyond(body, body.legs[side], reach - HEM_OVERLAP * body.unit);
-    canvas.paint(body.bare.legs[side], { only });
+    const behind = allOf(under(body.bare.legs[back]), outside(under(body.bare.legs[side])));
+    canvas.paint(body.bare.legs[side], { only, shadow: side === back ? 0 : SHADOW.arm, shadowOnly: behind });
     if (skirt) shadeBelow(canvas, body, skirt, body.bare.legs[side]);
   }
 }
