@@ -1,45 +1,17 @@
-import { Label, type Body, type ColorPatch } from '../../body/types.ts';
-import { LEVEL } from '../fit/anatomy.ts';
+import type { Body, ColorPatch } from '../../body/types.ts';
 import type { FittedOutfit } from '../fit/index.ts';
-import type { FittedLower } from '../fit/trousers.ts';
-import { endsAtWaist, wornCoatLevel, wornHemLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
-import { drawSleeves, layerArm, layerOwnArms, type DrawnSleeve } from './arms.ts';
+import { drawSleeves, layerArm, type DrawnSleeve } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
-import { allOf, anyOf, labelled, softened, under, type Stencil } from './patch.ts';
+import { anyOf, under, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
-import { aboveWaistband, between, outFromUnder, wornSleeves } from './zones.ts';
+import { aboveWaistband, between } from './zones.ts';
 
 /** In levels: a hem curves, so what lies under it starts this far above its middle. */
 const UNDER_HEM = 0.16;
-
-/** New bottoms under the person's own top. */
-function layerUnderOwnTop(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
-  const replaced = under(body.outfit.lowerArea);
-  canvas.paint(body.outfit.inner, {
-    only: allOf(replaced, between(body, LEVEL.chest, bottom.waistLevel + 0.06)),
-  });
-  // Where a top or a coat hangs over them, they may not stick out beside it.
-  const coatLevel = wornCoatLevel(body);
-  const outFrom = (level: number) => anyOf(replaced, outFromUnder(body, level));
-  if (endsAtWaist(body)) {
-    layerBottoms(canvas, body, bottom, coatLevel > LEVEL.hips ? outFrom(coatLevel) : undefined);
-    canvas.paint(keptUpper, {
-      shadow: SHADOW.cloth,
-      only: anyOf(
-        aboveWaistband(body, bottom.waistLevel),
-        softened(labelled(body, [Label.outer, Label.scarf]), 0.7),
-        ...wornSleeves(body),
-      ),
-    });
-    return;
-  }
-  layerBottoms(canvas, body, bottom, outFrom(Math.max(coatLevel, wornHemLevel(body))));
-  canvas.paint(keptUpper, { shadow: SHADOW.cloth, shadowOnly: replaced });
-}
 
 /** Bottoms, top and outerwear, without their sleeves. Returns what was painted, innermost first. */
 function layerTrunk(canvas: Canvas, body: Body, outfit: FittedOutfit, keptLower: ColorPatch[]): ColorPatch[] {
@@ -82,16 +54,4 @@ export function layerNewTop(
   for (const arm of arms) layerArm(canvas, body, arm, sleeves[arm.side], clothes);
   canvas.paint(body.foreground.strap, { shadow: SHADOW.strap });
   return { clothes, sleeves };
-}
-
-/** With the person's own top left on, over new bottoms or under a waistcoat. */
-export function layerOwnTop(
-  canvas: Canvas,
-  body: Body,
-  { bottom, outer }: FittedOutfit,
-  keptUpper: ColorPatch,
-): void {
-  if (bottom) layerUnderOwnTop(canvas, body, bottom, keptUpper);
-  if (outer) canvas.paint(renderPart(body, outer.torso), { shadow: SHADOW.outerwear });
-  if (bottom ?? outer) layerOwnArms(canvas, body, Boolean(outer));
 }

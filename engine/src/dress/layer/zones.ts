@@ -18,7 +18,7 @@ export const between = (body: Figure, from: number, to: number): Stencil =>
   inside(trunkOutline(body, from, to, 5));
 
 /** In body units. */
-const BLOUSING = { drop: 0.028, dip: 0.04, puckers: 0.003 };
+const BLOUSING = { drop: 0.014, dip: 0.04, puckers: 0.004, rise: 1.1 };
 
 /** Everything above the edge that a tucked top makes where it puffs over the waistband. */
 export function aboveWaistband(body: Figure, level: number): Stencil {
@@ -28,7 +28,12 @@ export function aboveWaistband(body: Figure, level: number): Stencil {
     const { x, y } = move(centre, across, share * halfWidth);
     return point(
       x,
-      y + body.unit * (BLOUSING.drop + BLOUSING.dip * hemCurve(share) + BLOUSING.puckers * puckers),
+      y +
+        body.unit *
+          (BLOUSING.drop +
+            BLOUSING.dip * hemCurve(share) +
+            BLOUSING.puckers * puckers -
+            BLOUSING.rise * Math.max(0, Math.abs(share) - 0.95) ** 1.5),
     );
   });
   const top = trunkOutline(body, -1, -1, 5);

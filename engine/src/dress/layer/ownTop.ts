@@ -1,0 +1,66 @@
+import { Label, type Body, type ColorPatch } from '../../body/types.ts';
+import { boxAround, padBox } from '../../geometry/index.ts';
+import { LEVEL } from '../fit/anatomy.ts';
+import type { FittedOutfit } from '../fit/index.ts';
+import type { FittedLower } from '../fit/trousers.ts';
+import { endsAtWaist, wornCoatLevel, wornHemLevel } from '../fit/worn.ts';
+import { renderPart } from '../render/index.ts';
+import { layerOwnArms } from './arms.ts';
+import type { Canvas } from './canvas.ts';
+import { layerBottoms } from './lower.ts';
+import { allOf, anyOf, labelled, outside, softened, under, widened, type Stencil } from './patch.ts';
+import { SHADOW } from './shadow.ts';
+import { aboveWaistband, between, outFromUnder, trunkOutline, wornSleeves } from './zones.ts';
+
+/** A top darkens as it turns in under itself, over this many body units. */
+const TUCK_SHADE = { reach: 0.025, depth: 0.5 };
+
+/** Tucks the person's own top or dress in: its corners are rounded off, and the bottoms close over its hem. */
+function layerTucked(
+  canvas: Canvas,
+  body: Body,
+  bottom: FittedLower,
+  keptUpper: ColorPatch,
+  only?: Stencil,
+): void {
+  const above = aboveWaistband(body, bottom.waistLevel);
+  const inFront = anyOf(softened(labelled(body, [Label.outer, Label.scarf]), 0.7), ...wornSleeves(body));
+  const top = labelled(body, [Label.top, Label.dress]);
+  const waist = between(body, LEVEL.chest, bottom.waistLevel + 0.15);
+  canvas.erase(body.plate, allOf(waist, widened(top, 2), outside(above), outside(inFront)));
+  layerBottoms(canvas, body, bottom, only);
+  canvas.paint(keptUpper, { shadow: SHADOW.cloth, only: anyOf(above, inFront) });
+
+  const box = padBox(boxAround(trunkOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 1.6)), 0, body);
+  const turningIn = softened(outside(above), TUCK_SHADE.reach * body.unit);
+  const { data } = allOf(turningIn, above, top, outside(inFront))(box);
+  canvas.darken(box, { ...box, data: data.map((share) => TUCK_SHADE.depth * share) });
+}
+
+function layerNewBottoms(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
+  const replaced = under(body.outfit.lowerArea);
+  canvas.paint(body.outfit.inner, {
+    only: allOf(replaced, between(body, LEVEL.chest, bottom.waistLevel + 0.06)),
+  });
+  // Where a top or a coat hangs over them, they may not stick out beside it.
+  const coatLevel = wornCoatLevel(body);
+  const outFrom = (level: number) => anyOf(replaced, outFromUnder(body, level));
+  if (endsAtWaist(body)) {
+    layerTucked(canvas, body, bottom, keptUpper, coatLevel > LEVEL.hips ? outFrom(coatLevel) : undefined);
+    return;
+  }
+  layerBottoms(canvas, body, bottom, outFrom(Math.max(coatLevel, wornHemLevel(body))));
+  canvas.paint(keptUpper, { shadow: SHADOW.cloth, shadowOnly: replaced });
+}
+
+/** With the person's own top left on, over new bottoms or under a waistcoat. */
+export function layerOwnTop(
+  canvas: Canvas,
+  body: Body,
+  { bottom, outer }: FittedOutfit,
+  keptUpper: ColorPatch,
+): void {
+  if (bottom) layerNewBottoms(canvas, body, bottom, keptUpper);
+  if (outer) canvas.paint(renderPart(body, outer.torso), { shadow: SHADOW.outerwear });
+  if (bottom ?? outer) layerOwnArms(canvas, body, Boolean(outer));
+}

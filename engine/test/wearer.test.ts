@@ -1,0 +1,82 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { personPhoto } from '../../fixtures/person.ts';
+import { readConfig } from '../../server/src/platform/config.ts';
+import { findFigure } from '../src/body/index.ts';
+import { measureLight } from '../src/body/light.ts';
+import { Label } from '../src/body/types.ts';
+import { endsAtWaist, wornCoatLevel, wornHemLevel } from '../src/dress/fit/worn.ts';
+import { exposureRow, exposureTable } from '../src/dress/render/exposure.ts';
+import { decode } from '../src/image/index.ts';
+import { openModels } from '../src/models/index.ts';
+
+let photo, figure;
+
+beforeAll(async () => {
+  photo = await decode(await personPhoto({ top: { color: '#dddddd', sleeves: 'long' }, height: 800 }));
+  figure = await findFigure(openModels(readConfig(process.env).MODELS_DIR, 1), photo);
+});
+
+/** The light measured after each byte is multiplied by `gain(pixel, channel)`. */
+const lightWith = (gain) =>
+  measureLight(
+    {
+      ...photo,
+      data: Uint8ClampedArray.from(photo.data, (value, byte) => value * gain(Math.floor(byte / 3), byte % 3)),
+    },
+    figure,
+  );
+
+describe('the photo’s light', () => {
+  test.each([-1, 1])('is hard and from side %i when the other half of the person is in shadow', (side) => {
+    const even = lightWith(() => 1);
+    const sunny = lightWith((pixel) =>
+      side * ((pixel % photo.width) - figure.head.centre.x) > 0 ? 1 : 0.35,
+    );
+    expect(Math.abs(even.side)).toBeLessThan(0.1);
+    expect(even.hardness).toBeLessThan(0.1);
+    expect(side * sunny.side).toBeGreaterThan(0.3);
+    expect(sunny.hardness).toBeGreaterThan(0.7);
+  });
+
+  test('takes its colour from white clothes', () => {
+    const [red, , blue] = lightWith((pixel, channel) =>
+      figure.labels[pixel] && channel === 0 ? 0.9 : 1,
+    ).tint;
+    const [usualRed, , usualBlue] = lightWith(() => 1).tint;
+    expect(blue / red).toBeGreaterThan((1.08 * usualBlue) / usualRed);
+  });
+
+  test('is as bright as the person whom a flash lights in a dim room', () => {
+    const flashed = lightWith((pixel) => (figure.labels[pixel] ? 1 : 0.3));
+    expect(flashed.white).toBeGreaterThan(1.5 * lightWith(() => 0.3).white);
+  });
+
+  test.each([0, 1])('of hardness %i never makes a lit fold darker than its furrow', (hardness) => {
+    const table = exposureTable({ ...lightWith(() => 1), hardness });
+    for (const value of [0, 60, 160, 255]) {
+      const shown = Array.from({ length: 40 }, (_, step) => table[exposureRow(step / 20 - 1.5) + value]);
+      expect(shown).toEqual(shown.toSorted((a, b) => a - b));
+      expect(shown.at(-1)).toBeGreaterThan(shown[0] + 10);
+    }
+  });
+});
+
+describe('the top that stays', () => {
+  const relabelled = (change) => ({ ...figure, labels: figure.labels.map(change) });
+
+  test.each([Label.scarf, Label.bag, Label.arm])(
+    'does not end where label %i passes in front of it',
+    (label) => {
+      const [from, to] = [9, 15].map((row) => figure.torso[row].centre.y * figure.width);
+      const crossed = relabelled((own, pixel) => (own && pixel > from && pixel < to ? label : own));
+      expect(wornHemLevel(crossed)).toBe(wornHemLevel(figure));
+    },
+  );
+
+  test('hangs over new bottoms when it is a long coat', () => {
+    const hem = figure.torso[32].centre.y * figure.width;
+    const coated = relabelled((own, pixel) => (own >= Label.top && pixel < hem ? Label.outer : own));
+    expect(endsAtWaist(coated)).toBe(false);
+    expect(wornCoatLevel(coated)).toBeCloseTo(1.6, 0);
+  });
+});
