@@ -16,6 +16,8 @@ const HANGING = 0.6;
 
 /** Clasped hands may both have got one arm's label, and a glove is an accessory. */
 const HAND = [...ARMS, Label.accessory];
+/** These are kept, and go on hiding the hand. */
+const STAYS_IN_FRONT: number[] = [Label.bag, Label.hair, Label.hat, Label.skin];
 
 export const headingOf = (arm: Limb): Point =>
   direction(arm.sections[SECTIONS_PER_BONE].centre, endOf(arm).centre);
@@ -37,7 +39,7 @@ export function handPoints(labels: Mask, arm: Limb, unit: number): Point[] {
 /** False for a hand that is out of sight, or so far in a pocket or behind the clothes that it would be a stump. */
 export function showsHand(labels: Mask, arm: Limb, unit: number): boolean {
   const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
-  if (labelAt(labels, palm) === Label.bag) return true;
+  if (STAYS_IN_FRONT.includes(labelAt(labels, palm))) return true;
   const hand = pointsNear(labels, HAND, palm, SEARCH * unit).filter(
     (at) => dot(subtract(at, wrist), heading) > 0,
   );

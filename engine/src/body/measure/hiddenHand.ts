@@ -7,6 +7,8 @@ const BEHIND_HIP = 0.085;
 const FARTHEST_FROM_HIP = 0.3;
 const CROSSED_WITHIN = 0.24;
 const FOREARM = 0.45;
+/** A hidden hand this far above the shoulders is in the hair or behind the head. */
+const HEAD_LEVEL = 0.15;
 /** An upper arm hangs when its elbow is this far down, and no further than this from the trunk. */
 const HANGING = { drop: 0.36, clearance: 0.17 };
 /** A hanging wrist lies this far outside the hip, if the forearm need not swing too far for that. */
@@ -53,9 +55,10 @@ function behindBack(arm: Arm, torso: TorsoRow[], unit: number, canMove: boolean)
 export function settleHiddenHand(arm: Arm, other: Arm, torso: TorsoRow[], unit: number): Arm {
   if (arm.handVisible) return arm;
   const canMove = bareCount(arm, 1.1, 1.7) === 0;
+  const isAtHead = endOf(arm).centre.y < torso[0].centre.y - HEAD_LEVEL * unit;
   return (
     tuckedUnder(arm, other, unit, canMove) ??
     (canMove ? hanging(arm, torso, unit) : null) ??
-    behindBack(arm, torso, unit, canMove) ?? { ...arm, handDrawn: true }
+    behindBack(arm, torso, unit, canMove) ?? { ...arm, handDrawn: !isAtHead }
   );
 }

@@ -35,7 +35,7 @@ const TURNED_KNEE = 0.17;
 const FLESHINESS = limbProfile([0, 0.7, 1.3, 2], [1, 1, 0.8, 0.45]);
 const USUAL_HIP = 0.345;
 /** The width of cloth across the knee at which its place becomes a guess. */
-const HIDDEN_KNEE = { from: 0.45, to: 0.7 };
+const HIDDEN_KNEE = { from: 0.38, to: 0.66 };
 const THIGH_SHARE = 0.52;
 const SHOE_SEARCH = 0.16;
 const SHOE_HALF_WIDTH = 0.12;

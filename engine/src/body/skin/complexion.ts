@@ -45,7 +45,7 @@ const MAX_HUE_SHIFT = 0.2;
 const USUAL_YELLOWNESS = 0.75;
 const FLUSH_REMOVED = 0.7;
 /** A face that the camera overexposed must not leave the limbs without any shading. */
-const PALEST = Math.log(0.5);
+const PALEST = Math.log(0.6);
 /** Log of red over blue. */
 const WARMEST = 1.45;
 /** Skin with less than this share of the face's warmth is tattooed. */

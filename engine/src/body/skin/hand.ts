@@ -15,9 +15,11 @@ import { handTraits } from './traits.ts';
 const JOIN = { from: -0.055, to: -0.005 };
 /** On the arm's chart, the same place. */
 const ARM_JOIN = 0.96;
-const SIZES = { least: 0.95, most: 1.15 };
+const SIZES = { least: 0.92, most: 1.12 };
 const USUAL_WRIST = 0.047;
 const LIGHT_SHARE = 0.8;
+/** The shadows between a donor's fingers are those of their own clothes. */
+const SOFTENED = 0.8;
 
 const alongTile = (fromWrist: number) => (fromWrist + HAND_SPAN.above) / (HAND_SPAN.above + HAND_SPAN.below);
 
@@ -63,7 +65,7 @@ export function withHand(
   const coverage = coverageOf(donors, donor, arm.side === 0);
   const skin = shadeSkin(
     shadingOf(donors, donor, arm.side === 0),
-    complexion,
+    { ...complexion, contrast: SOFTENED * complexion.contrast },
     [0, 0, 0],
     (across) => LIGHT_SHARE * light.side * across,
   );

@@ -51,12 +51,11 @@ const MARGIN = 0.1;
 const SHOULDER_FADE = { from: 0.1, to: 0.17, slant: 0.08 };
 /** How much of the difference between the donor's light and the photo's is made up. */
 const RELIGHT = 0.8;
-/** In body units beside the arm, and along it. */
-const SCRAPS = { beside: 0.015, past: 0.93 };
+const OWN_WRIST = { from: 0.85, to: 0.93 };
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 
 /** The deviation of log brightness over a real limb, by the light, and how far a donor's is brought to it. */
-const MODELLING = { soft: 0.33, hard: 0.5, evened: 0.65, range: [0.7, 1.7] } as const;
+const MODELLING = { soft: 0.31, hard: 0.46, evened: 0.65, range: [0.7, 1.6] } as const;
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
 const TONE: Scale = { width: 1, height: 1, doubt: 0.006 };
@@ -83,7 +82,7 @@ export function bareArms(source: SkinSource): Pair<ColorPatch> {
   return bothSides((side) => {
     const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
     fadeShoulder(arm, chart, layers);
-    if (!arm.handVisible) dropScraps(chart, layers, figure.unit);
+    if (arm.handDrawn) dropOwnHand(chart, layers);
     if (!arm.handVisible && !arm.handDrawn) shadeWrist(textures[side]);
     const forearm = paintSkin(view.picture, chart, textures[side], layers, light.grain);
     const { picture, coverage } = arm.handDrawn
@@ -177,14 +176,12 @@ function fadeShoulder({ side }: Arm, { across, along }: Chart, { drawn, real }: 
   }
 }
 
-/** What shows of a hidden hand is no longer where the arm is. */
-function dropScraps({ along, depth }: Chart, { real }: SkinLayers, unit: number): void {
-  real.data.forEach((share, index) => {
-    if (share)
-      real.data[index] *=
-        smoothstep(-SCRAPS.beside * unit, 0, depth.data[index]) *
-        smoothstep(SCRAPS.past, SCRAPS.past - 0.06, along.data[index]);
-  });
+/** The little that shows of a hidden hand would lie on top of the drawn one. */
+function dropOwnHand({ along }: Chart, { real }: SkinLayers): void {
+  real.data.forEach(
+    (share, index) =>
+      (real.data[index] = share && share * smoothstep(OWN_WRIST.to, OWN_WRIST.from, along.data[index])),
+  );
 }
 
 function shadeWrist(texture: Rgb): void {

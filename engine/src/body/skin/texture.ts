@@ -29,11 +29,13 @@ const MOTTLE = { brightness: 0.01, blush: 0.012 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
 const RIM_SHADE = 0.34;
 /** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
-const SHEEN = 0.075;
+const SHEEN = 0.065;
 /** The donor's shadows bring the rest of their redness along. */
 const OWN_RESPONSE = 0.6;
 /** In cells: the shine lies on what is brighter than its surroundings at this scale. */
 const SHEEN_SCALE = 16;
+/** What is finer than `sigma` cells is wrinkles and blemishes, which would look like dirt if they were deepened. */
+const MARKS = { sigma: 2.5, most: 0.9 };
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.55, hue: 0.4 };
@@ -74,12 +76,18 @@ export function shadeSkin(
   const form = luma(donor);
   const [freckling, flush] = [mottle(form, 0, 0.9), mottle(form, form.data.length, 2.3)];
   const light = linspace(-1, 1, form.width).map(lightAt);
-  const shading = planeOf(
-    form,
-    (cell, x) => contrast * form.data[cell] + light[x] + MOTTLE.brightness * freckling[cell],
+  const smooth = blur(form, MARKS.sigma).data;
+  const modelling = planeOf(form, (cell, x) => contrast * smooth[cell] + light[x]);
+  const shading = modelling.data.map(
+    (level, cell) =>
+      level +
+      Math.min(contrast, MARKS.most) * (form.data[cell] - smooth[cell]) +
+      MOTTLE.brightness * freckling[cell],
   );
-  const broad = blur(shading, Math.min(SHEEN_SCALE, 0.25 * form.width)).data;
-  const sheen = shading.data.map((level, cell) => SHEEN * smoothstep(-0.03, 0.38, level - broad[cell]) ** 2);
+  const broad = blur(modelling, Math.min(SHEEN_SCALE, 0.25 * form.width)).data;
+  const sheen = modelling.data.map(
+    (level, cell) => SHEEN * smoothstep(-0.03, 0.38, level - broad[cell]) ** 2,
+  );
   const lit = Math.exp(0.4 * tone[0]);
   return rgbOf((channel) => {
     // The measured tone has its sheen in it already, and adding it twice would lighten dark skin.
@@ -88,7 +96,7 @@ export function shadeSkin(
     return planeOf(form, (cell) => {
       const color =
         base +
-        lerp(1, response[channel], OWN_RESPONSE) * shading.data[cell] +
+        lerp(1, response[channel], OWN_RESPONSE) * shading[cell] +
         donor[channel].data[cell] -
         form.data[cell] +
         BLUSH_SHARES[channel] * MOTTLE.blush * flush[cell];
