@@ -35,7 +35,8 @@ export const argMin = (values: readonly number[]): number => argMax(values.map((
 
 /** The fractional index at which the ascending `stops` reach `value`, held at both ends. */
 export function indexOfValue(stops: ArrayLike<number>, value: number): number {
-  let [low, high] = [0, stops.length - 1];
+  let low = 0;
+  let high = stops.length - 1;
   if (value <= stops[low]) return low;
   if (value >= stops[high]) return high;
   while (high - low > 1) {

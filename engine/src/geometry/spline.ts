@@ -23,12 +23,16 @@ export function thinPlateSpline(pins: readonly Pin[], stiffness: number): (at: P
   const values = [...pins.map(({ value }) => [value.x, value.y]), ...affineRows.map(() => [0, 0])];
   const weights = solve(new Matrix([...rows, ...affineRows]), new Matrix(values)).to2DArray();
 
-  return (at) => {
-    const value = point(0, 0);
-    terms(normalise(at)).forEach((term, index) => {
-      value.x += term * weights[index][0];
-      value.y += term * weights[index][1];
-    });
-    return value;
+  const [constant, perX, perY] = weights.slice(knots.length);
+  return (place) => {
+    const at = normalise(place);
+    let x = constant[0] + perX[0] * at.x + perY[0] * at.y;
+    let y = constant[1] + perX[1] * at.x + perY[1] * at.y;
+    for (let index = 0; index < knots.length; index++) {
+      const term = bend(at, knots[index]);
+      x += term * weights[index][0];
+      y += term * weights[index][1];
+    }
+    return point(x, y);
   };
 }

@@ -51,7 +51,7 @@ function freeSides(body: Body): Side[] {
 const bulge = ({ light }: Body) =>
   shadingMap(
     { width: 16, height: 8 },
-    (across, along) => 0.7 * roundness(across, light.side) - 0.4 * along ** 2,
+    (along) => (across) => 0.7 * roundness(across, light.side) - 0.4 * along ** 2,
   );
 
 function hanging(body: Body, { box, grip }: Bag, from: Point, to: Point): Affine {

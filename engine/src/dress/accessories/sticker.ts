@@ -40,7 +40,7 @@ export function ribbon(cloth: Cloth, source: Point, line: Point[], halfWidth: nu
   const mesh = [-1, 1].map((across) =>
     edge(across, halfWidth + 2).map((at) => ({ at, source, across, along: 0 })),
   );
-  const shading = shadingMap({ width: 8, height: 2 }, (across) => dim + 2 * roundness(across, 0));
+  const shading = shadingMap({ width: 8, height: 2 }, () => (across) => dim + 2 * roundness(across, 0));
   const outline = [...edge(-1, halfWidth), ...edge(1, halfWidth).reverse()];
   return { cloth, mesh, outline, shading, creases: UNSHADED, borrowsFrom: [] };
 }

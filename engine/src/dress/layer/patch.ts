@@ -85,8 +85,17 @@ function scaleBy(values: Float32Array, factors: Float32Array): void {
   for (let index = 0; index < values.length; index++) values[index] *= factors[index];
 }
 
-export const anyOf = (first: Stencil, ...others: Stencil[]): Stencil =>
-  outside(allOf(outside(first), ...others.map(outside)));
+export const anyOf =
+  (first: Stencil, ...others: Stencil[]): Stencil =>
+  (box) => {
+    const plane = first(box);
+    for (const stencil of others) fillUp(plane.data, stencil(box).data);
+    return plane;
+  };
+
+function fillUp(values: Float32Array, shares: Float32Array): void {
+  for (let index = 0; index < values.length; index++) values[index] += (1 - values[index]) * shares[index];
+}
 
 export const softened =
   (stencil: Stencil, sigma: number): Stencil =>

@@ -1,6 +1,6 @@
 import type { Light } from '../../body/types.ts';
 import { lerp, smoothstep } from '../../geometry/index.ts';
-import { linearOf, srgbOf } from '../../image/index.ts';
+import { linearOf, planeOf, srgbOf } from '../../image/index.ts';
 
 /** Even black cloth shines a little, which is all that shows its creases. */
 const SHEEN = [0.0032, 0.0034, 0.004];
@@ -21,9 +21,11 @@ function noiseAt(x: number, y: number): number {
   return ((hash & 255) + ((hash >>> 8) & 255)) / 255 - 1;
 }
 
+const NOISE = planeOf({ width: 256, height: 256 }, (_, x, y) => (255 * noiseAt(x, y)) / NOISE_SPREAD).data;
+
 /** The photo's own noise at a pixel, in 8-bit levels. */
 export const grainAt = (x: number, y: number, { grain }: Light): number =>
-  (noiseAt(x, y) * grain * 255) / NOISE_SPREAD;
+  NOISE[((y & 255) << 8) | (x & 255)] * grain;
 
 /** Garment photos show white a little under full brightness too, so only a dim photo dims the cloth much. */
 const exposureOf = ({ white }: Light): number => white ** 0.8;

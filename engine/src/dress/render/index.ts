@@ -50,7 +50,8 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
   const relief = new Relief(part, body.light.side);
   const shiftPerShade = CREASE_SHIFT * body.unit;
   const texture = new Texture(part.cloth);
-  const exposure = exposureTable(body.light);
+  const { light } = body;
+  const exposure = exposureTable(light);
   const bytes = new Uint8ClampedArray(box.width * box.height * 4);
 
   const drawRow = (y: number, start: number) => {
@@ -68,7 +69,7 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const color = texture.read(sourceX, sourceY, footprints, triangle);
 
       const row = exposureRow(relief.shade + borrowed + dim);
-      const grain = grainAt(x, y, body.light);
+      const grain = grainAt(x, y, light);
       bytes[index * 4] = exposure[row + (color & 255)] + grain;
       bytes[index * 4 + 1] = exposure[row + 256 + ((color >> 8) & 255)] + grain;
       bytes[index * 4 + 2] = exposure[row + 512 + ((color >> 16) & 255)] + grain;

@@ -57,9 +57,15 @@ export const deepened = (shade: number): number =>
 /** Donors and their gains: the log brightness that each adds for one of its standard deviations. */
 export type Mix = Partial<Record<keyof CreaseAtlas, number>>;
 
-export function mixAt(atlas: CreaseAtlas, mix: Mix, across: number, along: number): number {
-  let total = 0;
-  let donor: keyof Mix;
-  for (donor in mix) total += (mix[donor] ?? 0) * donorAt(atlas[donor], across, along);
-  return deepened(total);
+/** Reads the mix as `donorAt` reads one donor, in log brightness. */
+export function mixOf(atlas: CreaseAtlas, mix: Mix): (across: number, along: number) => number {
+  const used = DONORS.filter((donor) => mix[donor]);
+  const tiles = used.map((donor) => atlas[donor]);
+  const gains = used.map((donor) => mix[donor] ?? 0);
+  return (across, along) => {
+    let total = 0;
+    for (let index = 0; index < tiles.length; index++)
+      total += gains[index] * donorAt(tiles[index], across, along);
+    return deepened(total);
+  };
 }

@@ -22,22 +22,17 @@ function foldShading({ from, to, width, depth }: Fold): (x: number, y: number) =
   };
 }
 
-/** Rows are [from x, from y, to x, to y, width, depth]. Returns their shading, added up. */
-export function foldsShading(rows: readonly (readonly number[])[]): (x: number, y: number) => number {
-  const folds = rows.map(([fromX, fromY, toX, toY, width, depth]) =>
-    foldShading({ from: point(fromX, fromY), to: point(toX, toY), width, depth }),
-  );
-  return (x, y) => {
-    let total = 0;
-    for (const fold of folds) total += fold(x, y);
-    return total;
-  };
-}
-
-/** The zigzag that a tube of cloth makes where it comes to rest on a hand or a shoe. In radii, from its end. */
-export const stackingAt = foldsShading([
+/** As [from x, from y, to x, to y, width, depth], in radii from the end of the tube. */
+const STACKED = [
   [-1.3, -1.9, 0.9, -1.3, 0.13, 0.36],
   [1.3, -1.3, -0.9, -0.8, 0.12, 0.42],
   [-1.3, -0.85, 0.7, -0.45, 0.09, 0.32],
   [1.3, -2.8, -0.5, -2.1, 0.16, 0.24],
-]);
+].map(([fromX, fromY, toX, toY, width, depth]) =>
+  foldShading({ from: point(fromX, fromY), to: point(toX, toY), width, depth }),
+);
+const HIGHEST_STACKED = -3.5;
+
+/** The zigzag that a tube of cloth makes where it comes to rest on a hand or a shoe. */
+export const stackingAt = (x: number, y: number): number =>
+  y < HIGHEST_STACKED ? 0 : STACKED.reduce((total, fold) => total + fold(x, y), 0);

@@ -1,11 +1,11 @@
 import type { Figure, Limb } from '../../body/types.ts';
 import { SIDE_SIGN, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, downLeg, jointDistance, limbLength } from '../fit/anatomy.ts';
-import { mixAt, type Mix } from './atlas.ts';
+import { mixOf, type Mix } from './atlas.ts';
 import { stackingAt } from './folds.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
-const MAP = { width: 56, height: 256 };
+const MAP = { width: 48, height: 256 };
 /** How many times as wide as the knee a leg is as it comes to cling, and to hang free. */
 const SLIM = [1.25, 1.05] as const;
 const WIDE = [1.45, 1.9] as const;
@@ -36,30 +36,30 @@ export function shadeLeg(
         [`${name}StraightLeg`]: 0.21 * (1 - wide) * (1 - 0.6 * slim),
         [`${name}WideLeg`]: (0.04 + 0.26 * wide) * (1 - slim),
       };
-  const creases = shadingMap(MAP, (across, along) => {
+  const folds = mixOf(atlas, mix);
+  const stops = isShort
+    ? [span[0], crotch, span[1]]
+    : [span[0], crotch, bones[1], Math.max(bones[2], span[1])];
+  const stacking = span[1] > bones[2] ? 1 - wide : 0;
+  const creases = shadingMap(MAP, (along) => {
     const travelled = lerp(...span, along);
-    const down = isShort
-      ? interpolate(travelled, [span[0], crotch, span[1]], RUNGS.short)
-      : interpolate(travelled, [span[0], crotch, bones[1], Math.max(bones[2], span[1])], RUNGS.long);
-    const folds =
-      smoothstep(-0.15 * body.unit, 0.12 * body.unit, travelled) * mixAt(atlas, mix, 0.88 * across, down);
-    const stacked =
-      span[1] > bones[2]
-        ? (1 - wide) * stackingAt(across, (travelled - span[1]) / (HEM_RADIUS * body.unit))
-        : 0;
-    return relief * (folds + stacked);
+    const down = interpolate(travelled, stops, isShort ? RUNGS.short : RUNGS.long);
+    const gain = smoothstep(-0.15 * body.unit, 0.12 * body.unit, travelled);
+    const fromHem = (travelled - span[1]) / (HEM_RADIUS * body.unit);
+    return (across) => relief * (gain * folds(0.88 * across, down) + stacking * stackingAt(across, fromHem));
   });
-  const shading = shadingMap(MAP, (across, along, index) => {
+  const side = light.side * SIDE_SIGN[limb.side];
+  const form = lerp(0.6, 1, relief);
+  const shading = shadingMap(MAP, (along) => {
     const belowCrotch = (lerp(...span, along) - crotch) / body.unit;
-    const side = light.side * SIDE_SIGN[limb.side];
     // Above the crotch the two halves make one cylinder, and below it each leg is its own.
-    const form = lerp(
-      roundness((across + 1) / 2, side),
-      roundness(across, side),
-      smoothstep(-0.14, 0.1, belowCrotch),
-    );
-    const hollow = CROTCH_SHADOW * bump(belowCrotch, 0.04, 0.2) * smoothstep(-0.3, -1, across);
-    return form * lerp(0.6, 1, relief) - hollow - 0.05 * belowCrotch + creases.data[index];
+    const apart = smoothstep(-0.14, 0.1, belowCrotch);
+    const hollow = CROTCH_SHADOW * bump(belowCrotch, 0.04, 0.2);
+    return (across, index) =>
+      form * lerp(roundness((across + 1) / 2, side), roundness(across, side), apart) -
+      hollow * smoothstep(-0.3, -1, across) -
+      0.05 * belowCrotch +
+      creases.data[index];
   });
   return { shading, creases };
 }

@@ -1,6 +1,6 @@
 import type { Light } from '../../body/types.ts';
 import { smoothstep } from '../../geometry/index.ts';
-import { planeOf, type Plane } from '../../image/index.ts';
+import { newPlane, type Plane } from '../../image/index.ts';
 import type { CreaseAtlas } from './atlas.ts';
 
 /** What shading a part needs besides its shape. */
@@ -15,12 +15,19 @@ export type Lighting = {
 
 export type MapSize = { width: number; height: number };
 
-/** Tabulates log brightness over a part's `across` and `along`. */
-export const shadingMap = (
+/** Tabulates log brightness over a part's `along` and `across`; what depends on `along` alone is worked out once a row. */
+export function shadingMap(
   size: MapSize,
-  value: (across: number, along: number, index: number) => number,
-): Plane =>
-  planeOf(size, (index, x, y) => value((2 * x) / (size.width - 1) - 1, y / (size.height - 1), index));
+  rowAt: (along: number) => (across: number, index: number) => number,
+): Plane {
+  const map = newPlane(size);
+  for (let y = 0, index = 0; y < size.height; y++) {
+    const valueAt = rowAt(y / (size.height - 1));
+    for (let x = 0; x < size.width; x++, index++)
+      map.data[index] = valueAt((2 * x) / (size.width - 1) - 1, index);
+  }
+  return map;
+}
 
 const EDGE_FALLOFF = 0.5;
 

@@ -18,10 +18,10 @@ export function shadeSkirt(
     widths[hem] / rowAt(body, levels[hem]).halfWidth,
     levels[hem] - levels[0],
   );
-  const creases = shadingMap(MAP, (across, along) => relief * hanging(across, along));
+  const creases = shadingMap(MAP, (along) => (across) => relief * hanging(across, along));
   const shading = shadingMap(
     MAP,
-    (across, along, index) =>
+    (along) => (across, index) =>
       roundness(across, light.side) * lerp(0.6, 1, relief) + 0.06 - 0.22 * along + creases.data[index],
   );
   return { shading, creases };

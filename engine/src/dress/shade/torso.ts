@@ -2,7 +2,7 @@ import type { Figure } from '../../body/types.ts';
 import { interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, rowAt } from '../fit/anatomy.ts';
 import type { ProfileRow } from '../fit/profile.ts';
-import { mixAt, type Mix } from './atlas.ts';
+import { mixOf, type Mix } from './atlas.ts';
 import { hangingShade } from './hanging.ts';
 import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
 
@@ -38,28 +38,36 @@ export function shadeTorso(
   const hem = profile[profile.length - 1];
   const skirted = !tuckedAt && hem.level > SKIRTED;
   const end = tuckedAt ?? (skirted ? LEVEL.hips : hem.level);
-  const mix = MIXES[tuckedAt ? 'tucked' : thick ? 'thick' : skirted ? 'bodice' : 'thin'];
+  const bodice = mixOf(atlas, MIXES[tuckedAt ? 'tucked' : thick ? 'thick' : skirted ? 'bodice' : 'thin']);
   // Folds run down to the hip that is pushed out, which in the donors is the left one.
   const sway = rowAt(body, LEVEL.hips).centre.x < rowAt(body, 0).centre.x ? 1 : -1;
   const drop = hem.level - LEVEL.waist;
   const hanging = hangingShade(atlas, hem.halfWidth / rowAt(body, hem.level).halfWidth, drop);
 
-  const creases = shadingMap(MAP, (across, along) => {
+  const stops = [...RUNGS, end];
+  const creases = shadingMap(MAP, (along) => {
     const level = lerp(...span, along);
-    const down = interpolate(level, [...RUNGS, end], [0, 0.25, 1]);
-    const upper = mixAt(atlas, mix, 0.92 * sway * across, down);
-    const lower = skirted ? smoothstep(LEVEL.waist, LEVEL.hips, level) : 0;
-    const skirt = lower && hanging(sway * across, (level - LEVEL.waist) / drop);
-    return relief * lerp(upper * smoothstep(-0.2, 0.15, level), skirt, lower);
+    const down = interpolate(level, stops, [0, 0.25, 1]);
+    const lower = skirted ? relief * smoothstep(LEVEL.waist, LEVEL.hips, level) : 0;
+    const upper = (relief - lower) * smoothstep(-0.2, 0.15, level);
+    return (across) =>
+      (upper && upper * bodice(0.92 * sway * across, down)) +
+      (lower && lower * hanging(sway * across, (level - LEVEL.waist) / drop));
   });
-  const shading = shadingMap(MAP, (across, along, index) => {
+  const form = lerp(0.6, 1, relief);
+  const shading = shadingMap(MAP, (along) => {
     const level = lerp(...span, along);
-    const form = roundness(across * lerp(0.35, 1, smoothstep(-0.05, 0.35, level)), light.side);
-    const fromAbove = interpolate(level, TOP_LIGHT.levels, TOP_LIGHT.values);
-    const underarm = UNDERARM_SHADOW * smoothstep(0.65, 1, Math.abs(across)) * bump(level, 0.45, 0.35);
-    const underChin = CHIN_SHADOW * bump(across, -0.7 * light.side, 0.6) * smoothstep(0.2, -0.12, level);
-    const tuck = tuckedAt ? -0.3 * bump(level, tuckedAt + 0.02, 0.07) : 0;
-    return (form + fromAbove) * lerp(0.6, 1, relief) + tuck - underarm - underChin + creases.data[index];
+    const round = lerp(0.35, 1, smoothstep(-0.05, 0.35, level));
+    const tuck = tuckedAt ? 0.3 * bump(level, tuckedAt + 0.02, 0.07) : 0;
+    const even = form * interpolate(level, TOP_LIGHT.levels, TOP_LIGHT.values) - tuck;
+    const underarm = UNDERARM_SHADOW * bump(level, 0.45, 0.35);
+    const underChin = CHIN_SHADOW * smoothstep(0.2, -0.12, level);
+    return (across, index) =>
+      even +
+      form * roundness(across * round, light.side) -
+      underarm * smoothstep(0.65, 1, Math.abs(across)) -
+      underChin * bump(across, -0.7 * light.side, 0.6) +
+      creases.data[index];
   });
   return { shading, creases };
 }
