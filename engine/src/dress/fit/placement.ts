@@ -1,4 +1,4 @@
-import type { Figure } from '../../body/types.ts';
+import type { Figure, TorsoRow } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
 import {
   SIDES,
@@ -34,6 +34,15 @@ export type Placement = {
   place(source: Point): { at: Point; across: number; level: number; flat: number };
 };
 
+type WrappedRow = {
+  sourceCentre: number;
+  sourceWidth: number;
+  width: number;
+  level: number;
+  bulge: number;
+  onBody: TorsoRow;
+};
+
 const MOST_BULGE = 1.36;
 const STIFFNESS = 0.006;
 
@@ -46,26 +55,39 @@ function placeByRows(body: Figure, rows: ProfileRow[], zoom: number): Placement 
     column((row) => row.halfWidth),
   ];
   const [centres, sourceWidths] = [column((row) => row.source.centre), column((row) => row.source.halfWidth)];
+  const known = new Map<number, WrappedRow>();
+  const wrappedAt = (y: number): WrappedRow => {
+    const index = indexOfValue(ys, y);
+    const [sourceWidth, width] = [valueAt(sourceWidths, index), valueAt(widths, index)];
+    const level = valueAt(levels, index) + ((y - valueAt(ys, index)) * zoom) / body.torsoLength;
+    // The yoke lies nearly flat on the chest; lower down the cloth goes round the body.
+    const bulge = lerp(
+      1,
+      clamp((sourceWidth * zoom) / width, 1.08, MOST_BULGE),
+      smoothstep(-0.1, 0.35, level),
+    );
+    const row = {
+      sourceCentre: valueAt(centres, index),
+      sourceWidth,
+      width,
+      level,
+      bulge,
+      onBody: rowAt(body, level),
+    };
+    known.set(y, row);
+    return row;
+  };
   return {
     sourceAt(across, y) {
-      const index = indexOfValue(ys, y);
-      return point(valueAt(centres, index) + across * valueAt(sourceWidths, index), y);
+      const { sourceCentre, sourceWidth } = known.get(y) ?? wrappedAt(y);
+      return point(sourceCentre + across * sourceWidth, y);
     },
     place({ x, y }) {
-      const index = indexOfValue(ys, y);
-      const [sourceWidth, width] = [valueAt(sourceWidths, index), valueAt(widths, index)];
-      const level = valueAt(levels, index) + ((y - valueAt(ys, index)) * zoom) / body.torsoLength;
-      const flat = (x - valueAt(centres, index)) / sourceWidth;
+      const { sourceCentre, sourceWidth, width, level, bulge, onBody } = known.get(y) ?? wrappedAt(y);
+      const flat = (x - sourceCentre) / sourceWidth;
       const held = clamp(flat, -1, 1);
-      // The yoke lies nearly flat on the chest; lower down the cloth goes round the body.
-      const bulge = lerp(
-        1,
-        clamp((sourceWidth * zoom) / width, 1.08, MOST_BULGE),
-        smoothstep(-0.1, 0.35, level),
-      );
       const across = turn(wrap(held, bulge), body.yaw) + flat - held;
-      const row = rowAt(body, level);
-      return { at: move(row.centre, row.across, across * width), across, level, flat };
+      return { at: move(onBody.centre, onBody.across, across * width), across, level, flat };
     },
   };
 }
