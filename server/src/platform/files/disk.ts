@@ -29,7 +29,8 @@ export function openDiskStore(root: string): FileStore {
     read: (key) => readFile(join(root, key)).catch(unlessMissing),
     async removeFolder(folder) {
       const path = join(root, folder);
-      await rm(path, { recursive: true, force: true });
+      // A rendition may be written into it meanwhile, which takes another pass.
+      await rm(path, { recursive: true, force: true, maxRetries: 3 });
       // Otherwise a power cut could bring back a deleted photo, with no row to find it by.
       await syncFolder(dirname(path)).catch(unlessMissing);
     },
