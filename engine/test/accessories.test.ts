@@ -7,6 +7,7 @@ import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { Label } from '../src/body/types.ts';
+import { placeShoes } from '../src/dress/accessories/shoes.ts';
 import { standInShoes } from '../src/dress/accessories/standIn.ts';
 import { findPose } from '../src/garment/solid/pose.ts';
 import { liftSkin } from '../src/garment/solid/skin.ts';
@@ -130,5 +131,16 @@ describe('on a person', () => {
     const labels = body.labels.map((label, index) => (label && index > low ? Label.legwear : label));
     expect(standInShoes(body)).toBeNull();
     expect(standInShoes({ ...body, labels })).toHaveLength(2);
+  });
+
+  test('shoes under a skirt that reaches the floor are named as covered, unless it is replaced', () => {
+    const knees = body.legs[0].sections[20].centre.y * body.width;
+    const gowned = {
+      ...body,
+      labels: body.labels.map((label, index) => (index > knees ? Label.skirt : label)),
+    };
+    const shoe = { last: { style: 'low', collar: 0.29 }, skins: [] };
+    expect(placeShoes(gowned, shoe, false)).toBe('covered');
+    expect(placeShoes(gowned, shoe, true)).toHaveLength(2);
   });
 });

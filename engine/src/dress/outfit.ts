@@ -9,6 +9,9 @@ export type Outfit = {
   accessories: { index: number; accessory: Accessory }[];
 };
 
+/** Whether the bottoms in the photo are taken off. */
+export const hasNewLegs = ({ top, bottom }: Outfit): boolean => Boolean(bottom) || top?.layer === 'dress';
+
 /** Gives each piece its place on the body. Of two that want the same place, the first gets it. */
 export function sortOutfit(garments: readonly Garment[]): { outfit: Outfit; skipped: Look['skipped'] } {
   const outfit: Outfit = { accessories: [] };

@@ -1,4 +1,5 @@
 import type { SkipReason } from '#contract';
+import { pointsNear } from '../../body/measure/nearby.ts';
 import { Label, type Body, type Figure } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import type { Hat } from '../../garment/types.ts';
@@ -45,6 +46,8 @@ const OVERHANG: Record<HatStyle, number> = { cap: 0.42, knit: 0.12, bucket: 0.34
 const HAIR_WIDTHS = [1.08, 1.36] as const;
 /** The skull lies behind the ears, so it moves away from the side that the face turns to. */
 const BEHIND_EARS = 0.35;
+/** In square half widths of the skull. */
+const MOST_BELOW_EARS = 0.2;
 /** In distances from nose to chin. */
 const ABOVE_NOSE = 0.87;
 /** How much of the eyes' tilt is believed, since they are only a few pixels apart. */
@@ -91,17 +94,16 @@ const pulledDown =
     return project([x, y - SAG[style] * back, z]);
   };
 
-/** A head scarf or a hood reaches below the ears, and what is under it is unknown. */
+/** A head scarf, a hood or a floppy brim reaches below the ears, and what is under it is unknown. */
 function isWrapped(body: Figure): boolean {
   const { centre, crown, chin, halfWidth } = body.head;
-  const coverings = [Label.hat, Label.scarf, Label.outer, Label.top];
   const scalp = linspace(0.5, 0.9, 7).map((share) => mix(centre, crown, share));
-  const cheeks = SIDE_SIGN.flatMap((sign) =>
-    [1, 1.1].map((reach) => move(mix(centre, chin, 0.4), point(sign, 0), reach * halfWidth)),
+  const low = pointsNear(labelsOf(body), [Label.hat], chin, 3 * halfWidth).filter(
+    ({ y }) => y > midpoint(centre, chin).y,
   );
   return (
-    showsAt(body, scalp, coverings.slice(1)) ||
-    (showsAt(body, scalp, coverings) && showsAt(body, cheeks, coverings))
+    showsAt(body, scalp, [Label.scarf, Label.outer, Label.top]) ||
+    low.length > MOST_BELOW_EARS * halfWidth ** 2
   );
 }
 

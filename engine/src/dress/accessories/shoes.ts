@@ -1,7 +1,8 @@
 import type { SkipReason } from '#contract';
+import { GARMENTS } from '../../body/labels.ts';
 import type { Body, Figure, Limb } from '../../body/types.ts';
 import type { Shoe } from '../../garment/types.ts';
-import { SIDE_SIGN, lerp, linspace, smoothstep, type Point } from '../../geometry/index.ts';
+import { SIDE_SIGN, lerp, linspace, move, point, smoothstep, type Point } from '../../geometry/index.ts';
 import {
   footRim,
   heelPost,
@@ -12,6 +13,7 @@ import {
   type Last,
 } from '../../solid/last.ts';
 import { projection, type Camera, type Projection } from '../../solid/space.ts';
+import { showsAt } from '../fit/worn.ts';
 import { wear, type Worn } from './solid.ts';
 import { ANKLE, legAt, stances } from './stance.ts';
 
@@ -28,6 +30,7 @@ export type PlacedShoe = Worn & {
 
 /** In body units. */
 const SHAFT_EASE = 0.012;
+const SHOWING = 0.055;
 /** In lengths of the shoe: the half width of a boot's shaft on its last. */
 const SHAFT_RADIUS = 0.145;
 const GLOSS = 22;
@@ -37,7 +40,7 @@ function aroundLeg(body: Figure, leg: Limb, last: Last, camera: Camera): Project
   const project = projection(camera);
   const ankle = ANKLE.height + liftAt(last, ANKLE.along);
   return (at) => {
-    const share = smoothstep(ankle - 0.06, ankle + 0.2, at[1]);
+    const share = last.style === 'boot' ? smoothstep(ankle - 0.06, ankle + 0.2, at[1]) : 0;
     if (!share) return project(at);
     const axis = project([0, at[1], ANKLE.along]);
     const { x, radius } = legAt(leg, axis.y);
@@ -57,7 +60,7 @@ function placeShoe(body: Body, leg: Limb, { last, skins }: Shoe, camera: Camera)
   const worn = wear(body.light, [...lastSheets(last), ...post], [...skins, skins[0]], project, {
     gloss: GLOSS,
     // The bare foot stands on a slide's sole.
-    isBefore: ({ normal }, sheet) => (sheet ? -1 : normal[2] + 0.05),
+    isBefore: ({ normal }, sheet) => (sheet ? -1 : normal[2] + 0.15),
     occlusion: (_, up) => lerp(0.5, 1, smoothstep(0, 0.12, up)),
   });
   const edge = (sign: number) =>
@@ -73,12 +76,22 @@ function placeShoe(body: Body, leg: Limb, { last, skins }: Shoe, camera: Camera)
   };
 }
 
-/** The farther shoe comes first. */
-export function placeShoes(body: Body, shoe: Shoe): PlacedShoe[] | SkipReason {
+/** Whether the clothes in the photo reach over the toe. */
+function isUnderHem(body: Figure, { footprint }: PlacedShoe): boolean {
+  const front = footprint.toSorted((a, b) => b.y - a.y).slice(0, 7);
+  return showsAt(
+    body,
+    front.map((at) => move(at, point(0, -1), SHOWING * body.unit)),
+    GARMENTS,
+  );
+}
+
+/** The farther shoe comes first. With `newLegs`, the bottoms in the photo are taken off. */
+export function placeShoes(body: Body, shoe: Shoe, newLegs: boolean): PlacedShoe[] | SkipReason {
   if (body.feet.some(({ toe }) => toe.y >= body.height)) return 'wrong_view';
   const lowest = ({ footprint }: PlacedShoe) => Math.max(...footprint.map(({ y }) => y));
   const cameras = stances(body, shoe.last);
-  return body.legs
-    .map((leg) => placeShoe(body, leg, shoe, cameras[leg.side]))
-    .sort((a, b) => lowest(a) - lowest(b));
+  const placed = body.legs.map((leg) => placeShoe(body, leg, shoe, cameras[leg.side]));
+  if (!newLegs && placed.every((one) => isUnderHem(body, one))) return 'covered';
+  return placed.sort((a, b) => lowest(a) - lowest(b));
 }

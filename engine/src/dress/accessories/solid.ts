@@ -19,7 +19,7 @@ export type Finish = {
 
 const SUPERSAMPLING = 1.6;
 /** Gains on sRGB values. The photo's picture brings some shading of its own. */
-const LIGHT = { ambient: 0.68, direct: 0.36, inside: 0.42 };
+const LIGHT = { ambient: 0.7, direct: 0.38, inside: 0.42 };
 
 function lit(facet: Facet, { side }: Light, gloss: number): Pick<LitFacet, 'gain' | 'shine'> {
   const [right, down, near] = facet.normal;

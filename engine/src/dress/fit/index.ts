@@ -2,7 +2,7 @@ import type { Fit, GarmentType } from '#contract';
 import type { Body } from '../../body/types.ts';
 import type { Skirt, Trousers, UpperGarment } from '../../garment/types.ts';
 import { clamp } from '../../geometry/index.ts';
-import type { Outfit } from '../outfit.ts';
+import { hasNewLegs, type Outfit } from '../outfit.ts';
 import type { CreaseAtlas } from '../shade/atlas.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { LEVEL } from './anatomy.ts';
@@ -38,7 +38,7 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
     thick: THICK_TYPES.includes(type),
   });
   const draped = underSkirt(body);
-  const newLegs = Boolean(outfit.bottom) || outfit.top?.layer === 'dress';
+  const newLegs = hasNewLegs(outfit);
 
   // New bottoms rise to meet a top that stays.
   const highestNeeded = outfit.top ? Infinity : wearsDress(body) ? LEVEL.waist : wornHemLevel(body) - 0.07;

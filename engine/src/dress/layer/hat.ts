@@ -26,6 +26,7 @@ import {
 import type { PlacedHat } from '../accessories/hat.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
+import { below } from './zones.ts';
 import { middleOfFace } from './face.ts';
 import { sceneBehind } from './scene.ts';
 import {
@@ -86,7 +87,7 @@ function bareHead(canvas: Canvas, body: Body, hat: PlacedHat): Stencil {
   const view = viewAround({ ...body, channels: 3, data: body.pixels }, body, [body.head.centre], AROUND_HEAD);
   const away = pressedAway(hat);
   const stray = grow(withLabels(view.labels, Label.hair, Label.hat), WISPS * body.unit);
-  const oldHat = widened(labelled(body, [Label.hat]), 1);
+  const oldHat = allOf(widened(labelled(body, [Label.hat]), 1), outside(below(body.head.chin.y)));
   const [left, right] = hat.temples;
   const [down, radius] = [perpendicular(direction(right, left)), distance(left, right) / 2];
   const rows = [

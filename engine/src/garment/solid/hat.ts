@@ -33,17 +33,15 @@ const HABITS: Record<HatStyle, Habit> = {
   knit: FLAT,
   bucket: FLAT,
 };
-const BLOCKS: Record<HatStyle, { height: number; brims: number[] }> = {
-  cap: { height: 1.32, brims: [0.9] },
-  knit: { height: 1.6, brims: [0] },
-  bucket: { height: 1.2, brims: [0.36, 0.48] },
-  brimmed: { height: 1.2, brims: [0.42, 0.65, 0.95] },
+/** A crown looks taller in a photo, from above or laid flat, than when it is `worn`. */
+const BLOCKS: Record<HatStyle, { height: number; worn: number; brims: number[] }> = {
+  cap: { height: 1.32, worn: 1.14, brims: [0.9] },
+  knit: { height: 1.6, worn: 1.55, brims: [0] },
+  bucket: { height: 1.2, worn: 0.88, brims: [0.36, 0.48] },
+  brimmed: { height: 1.2, worn: 1.06, brims: [0.42, 0.65, 0.95] },
 };
 /** Stretched over a head, a knitted hat is neither as squat nor as tall as it can be when flat. */
 const KNIT_HEIGHTS = [1.42, 1.65] as const;
-
-/** Seen from above, as in most photos, a crown looks taller than it is. */
-const WORN_HEIGHT = 0.86;
 
 /** As a share of the hat's area. */
 const SMALLEST_BOBBLE = 0.035;
@@ -93,8 +91,8 @@ export async function liftHat(bearing: Bearing, points: Point[], swatch: Swatch)
   const skins = await Promise.all(sheets.map((sheet) => liftSkin(sheet, posed, swatch)));
   const height =
     block.style === 'knit'
-      ? clamp(block.height * Math.exp(posed.pose[4]), ...KNIT_HEIGHTS)
-      : WORN_HEIGHT * block.height;
+      ? clamp(BLOCKS.knit.worn * Math.exp(posed.pose[4]), ...KNIT_HEIGHTS)
+      : BLOCKS[block.style].worn;
   if (posed.misfit > MOST_MISFIT || !skins.every((skin) => skin !== null)) return null;
   const tuft = await liftBobble(sight, points, block, swatch);
   return { block: { ...block, height, hasBobble: Boolean(tuft) }, skins: tuft ? [...skins, tuft] : skins };
