@@ -15,7 +15,7 @@ const TAPER: Record<HatStyle, number> = { cap: 0, knit: 0, bucket: 0.12, brimmed
 /** How far a brim falls for each unit that it stands out. */
 const DROOP: Record<HatStyle, number> = { cap: 0.33, knit: 0, bucket: 1.15, brimmed: 0.16 };
 /** Radians from the front to where a peak ends, and how far its sides curl down. */
-const PEAK = { span: 1.3, curl: 0.3 };
+const PEAK = { span: 1.2, curl: 0.2 };
 
 const AROUND = linspace(Math.PI, 0, 25);
 const OUTWARDS = linspace(1, 0, 6);
@@ -30,7 +30,8 @@ function crown({ style, height }: Block): Sheet {
     // Even steps of height low down, where the print is.
     const angle = (Math.PI / 2) * share ** (1 / power);
     const rise = Math.sin(angle) ** power;
-    const radius = Math.max(0.01, Math.cos(angle)) ** power * (1 - TAPER[style] * rise) * knitted(style, rise);
+    const radius =
+      Math.max(0.01, Math.cos(angle)) ** power * (1 - TAPER[style] * rise) * knitted(style, rise);
     return AROUND.map((turn): Vector => [
       radius * Math.sin(turn),
       height * rise,
@@ -51,7 +52,7 @@ const peak = ({ brim }: Block): Sheet =>
       );
       const reach = out * (outer - inner);
       return [
-        Math.sin(turn) * (1 + 0.13 * out),
+        Math.sin(turn) * (1 + 0.16 * out),
         0.02 - reach * DROOP.cap - PEAK.curl * out * aside ** 2,
         inner + reach,
       ];

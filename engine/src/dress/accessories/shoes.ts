@@ -60,7 +60,7 @@ function placeShoe(body: Body, leg: Limb, { last, skins }: Shoe, camera: Camera)
   const worn = wear(body.light, [...lastSheets(last), ...post], [...skins, skins[0]], project, {
     gloss: GLOSS,
     // The bare foot stands on a slide's sole.
-    isBefore: ({ normal }, sheet) => (sheet ? -1 : normal[2] + 0.15),
+    isBefore: ({ normal }, sheet) => (sheet ? -1 : normal[2] + 0.08),
     occlusion: (_, up) => lerp(0.5, 1, smoothstep(0, 0.12, up)),
   });
   const edge = (sign: number) =>

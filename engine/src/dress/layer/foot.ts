@@ -1,5 +1,6 @@
 import type { Body, ColorPatch, Limb } from '../../body/types.ts';
 import {
+  blurSeries,
   boxAround,
   clamp,
   lerp,
@@ -17,6 +18,7 @@ import { grainAt } from '../render/exposure.ts';
 /** In body units: the stretch of shin above the ankle that the foot takes its colours from and fades into. */
 const SHIN = { from: 0.02, to: 0.14 };
 const FADE = 0.05;
+const STEPS = 0.012;
 const COLUMNS = 9;
 /** The outline leaves the ankle straight and flares late, as an instep does. */
 const FLARE = 1.5;
@@ -54,13 +56,17 @@ export function drawFoot(body: Body, leg: Limb, ankle: number, rim: Point[], fro
         ),
       );
     return y <= start || !reached.length
-      ? { y, left: x - radius, right: x + radius }
-      : { y, left: edge(-1), right: edge(1) };
+      ? { left: x - radius, right: x + radius }
+      : { left: edge(-1), right: edge(1) };
   });
-  const outline = [
-    ...spans.map(({ y, left }) => point(left, y)),
-    ...spans.map(({ y, right }) => point(right, y)).reverse(),
-  ];
+  // Each point of the rim leaves a step.
+  const [lefts, rights] = (['left', 'right'] as const).map((edge) =>
+    blurSeries(
+      spans.map((span) => span[edge]),
+      STEPS * body.unit,
+    ).map((x, row) => point(x, top + row)),
+  );
+  const outline = [...lefts, ...rights.reverse()];
   const box = padBox(boxAround(outline), 2, body);
   const covered = coverage(box, outline).data;
   const colors = shinColors(body, leg, from);

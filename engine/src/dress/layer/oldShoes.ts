@@ -44,21 +44,25 @@ export const hemsOf =
 export const hemOn = (body: Body, { sections }: Limb): number =>
   sections.findLast(({ centre }) => HEMS.includes(labelAt(labelsOf(body), centre)))?.centre.y ?? 0;
 
-/** The height down to which the leg is clear of the old shoe. Skin between its straps is too patchy to keep. */
-export function strapless(body: Body, leg: Limb, ankle: number): number {
+/** The height down to which the leg is clear of both the old shoe and the new. Skin between straps is too patchy to keep. */
+export function strapless(body: Body, { leg, ankle, rim }: PlacedShoe): number {
   const end = endOf(leg).centre;
   const straps = pointsNear(labelsOf(body), [Label.shoes, Label.accessory], end, HIGHEST_STRAP * body.unit);
-  return Math.min(ankle, end.y, ...straps.slice(0, 1).map(({ y }) => y - OLD_SHOE_RIM * body.unit));
+  return Math.min(
+    ankle,
+    end.y,
+    ...[...rim, ...straps.slice(0, 1)].map(({ y }) => y - 2 * OLD_SHOE_RIM * body.unit),
+  );
 }
 
 /** Takes off the person's own shoes, and whatever shows of the feet in them. Returns the box around it all. */
 export function takeOffShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: boolean): Box {
-  const [first, second] = shoes.map(({ leg, ankle }) =>
-    allOf(limbBeyond(body, leg, 0.6 * limbLength(leg)), below(strapless(body, leg, ankle))),
-  );
-  const feet = allOf(
-    anyOf(first, second),
-    newLegs ? outside(labelled(body, [Label.bag])) : labelled(body, [...LEGS, Label.accessory]),
+  const [first, second] = shoes.map((shoe) =>
+    allOf(
+      newLegs ? under(body.bare.legs[shoe.leg.side]) : labelled(body, [...LEGS, Label.accessory]),
+      limbBeyond(body, shoe.leg, 0.6 * limbLength(shoe.leg)),
+      below(strapless(body, shoe)),
+    ),
   );
   const byShoes = widened(labelled(body, [Label.shoes]), SHREDS * body.unit);
   const shreds = allOf(labelled(body, newLegs ? [] : HEMS), outside(hemsOf(body)), byShoes);
@@ -69,7 +73,7 @@ export function takeOffShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], ne
   ]);
   const view = viewAround({ ...body, channels: 3, data: body.pixels }, body, points, AROUND_FEET);
   const old = workedOut(
-    widened(anyOf(labelled(body, [Label.shoes]), feet, shreds), OLD_SHOE_RIM * body.unit),
+    widened(anyOf(labelled(body, [Label.shoes]), first, second, shreds), OLD_SHOE_RIM * body.unit),
     view.box,
   );
   const ground = grow(withLabels(view.labels, Label.shoes), OLD_SHADOW * body.unit);
@@ -80,9 +84,9 @@ export function takeOffShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], ne
   const scene = sceneBehind(view, hole);
   const erased = workedOut(widened(newLegs ? under(scene) : old, 1), view.box);
   canvas.erase(scene, anyOf(old, labelled(body, [Label.background])));
-  for (const { leg, ankle } of shoes) {
-    const shin = outside(below(strapless(body, leg, ankle)));
-    canvas.paint(body.bare.legs[leg.side], { only: allOf(erased, shin) });
+  for (const shoe of shoes) {
+    const shin = outside(below(strapless(body, shoe)));
+    canvas.paint(body.bare.legs[shoe.leg.side], { only: allOf(erased, shin) });
   }
   return view.box;
 }

@@ -22,10 +22,11 @@ export function layerShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newL
       shade(canvas, body, around(fallen), inside(fallen), ground);
     }
   }
-  const drawn = shoes.flatMap(({ draw, leg, ankle, rim, gaps }) => {
-    const { behind, before } = draw();
+  const drawn = shoes.flatMap((shoe) => {
+    const { leg, ankle, rim, gaps } = shoe;
+    const { behind, before } = shoe.draw();
     const [back, front] = [behind, before].map((part) => part && renderPart(body, part));
-    const foot = drawFoot(body, leg, ankle, rim, strapless(body, leg, ankle));
+    const foot = drawFoot(body, leg, ankle, rim, strapless(body, shoe));
     // A boot's shaft goes inside trousers that stay.
     const only = newLegs
       ? undefined
