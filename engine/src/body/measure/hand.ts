@@ -1,6 +1,6 @@
-import { direction, dot, move, subtract, type Point } from '../../geometry/index.ts';
+import { direction, dot, move, perpendicular, subtract, type Point } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { armLabel, ARMS, labelAt } from '../labels.ts';
+import { armLabel, ARMS, labelAt, reach } from '../labels.ts';
 import { Label, SECTIONS_PER_BONE, type Limb } from '../types.ts';
 import { endOf } from './limb.ts';
 import { pointsNear } from './nearby.ts';
@@ -9,7 +9,8 @@ import { pointsNear } from './nearby.ts';
 const PALM = 0.09;
 const SEARCH = 0.22;
 const LONG_SLEEVE = 0.16;
-const AREA = { least: 0.004, whole: 0.019 };
+const AREA = { least: 0.004, whole: 0.019, glove: 0.022 };
+const POCKET = { depth: 0.15, halfWidth: 0.025 };
 const BEYOND = 0.03;
 /** The downward part of a forearm's direction. */
 const HANGING = 0.6;
@@ -40,13 +41,27 @@ export function handPoints(labels: Mask, arm: Limb, unit: number): Point[] {
 export function showsHand(labels: Mask, arm: Limb, unit: number): boolean {
   const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
   if (STAYS_IN_FRONT.includes(labelAt(labels, palm))) return true;
+  if (pointsNear(labels, [Label.accessory], palm, SEARCH * unit).length > AREA.glove * unit ** 2) return true;
   const hand = pointsNear(labels, HAND, palm, SEARCH * unit).filter(
     (at) => dot(subtract(at, wrist), heading) > 0,
   );
   if (hand.length < AREA.least * unit ** 2) return false;
-  if (hand.length > AREA.whole * unit ** 2 || heading.y < HANGING) return true;
+  if (heading.y < HANGING) return true;
+  if (hand.length > AREA.whole * unit ** 2) return !isInPocket(labels, wrist, heading, unit);
   // A fist is small too, but no cloth lies against its knuckles.
   const length = Math.max(...hand.map((at) => dot(subtract(at, wrist), heading)));
   const beyond = labelAt(labels, move(wrist, heading, length + BEYOND * unit));
   return beyond === Label.bag || (beyond === Label.background && hand.length > 2 * AREA.least * unit ** 2);
 }
+
+/** Trousers cut it off short of the knuckles, though its thumb may be out. */
+const isInPocket = (labels: Mask, wrist: Point, heading: Point, unit: number): boolean =>
+  [-1, 0, 1].every((sign) => {
+    const from = move(
+      move(wrist, heading, BEYOND * unit),
+      perpendicular(heading),
+      sign * POCKET.halfWidth * unit,
+    );
+    const { length, stop } = reach(labels, HAND, from, heading, (POCKET.depth - BEYOND) * unit);
+    return length > 0 && stop === Label.legwear;
+  });

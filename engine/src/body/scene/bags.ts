@@ -35,6 +35,7 @@ export type Bags = { kept: Mask; straps: Strap[] };
 const JOIN = 0.025;
 const HANDLE = 0.035;
 const NOTCH = 0.16;
+const APART = 0.08;
 const SLEEVE = 0.05;
 /** Shares of a bag's area, and of its rim. With more than these, only a part of it was seen or told from the cloth. */
 const MOST = { inNotches: 0.14, bySleeve: 0.1, blending: 0.2 };
@@ -46,6 +47,7 @@ export function sortBags(person: View, figure: Figure): Bags {
   const box = boundsAround(withLabels(labels, Label.bag), 2 * NOTCH * unit);
   const view = narrow(person, box);
   const labelled = withLabels(view.labels, Label.bag);
+  const wearer = without(threshold(view.labels, 0), labelled);
   const joined = closing(labelled, JOIN * unit);
   components(joined).forEach((_, rank) => {
     const bag = intersect(
@@ -54,8 +56,9 @@ export function sortBags(person: View, figure: Figure): Bags {
     );
     const body = largest(opening(fillHoles(bag, (3 * HANDLE * unit) ** 2), HANDLE * unit));
     const straps = area(body) ? strapsFor(view, figure, bag, body) : null;
-    if (!straps) return;
-    bags.straps.push(...straps);
+    // What stands apart from the person may be a piece of a larger thing, which erasing would only spoil.
+    if (!straps && area(intersect(grow(bag, APART * unit), wearer))) return;
+    bags.straps.push(...(straps ?? []));
     paste(bags.kept, union(crop(bags.kept, box), mended(view, bag, body)), box);
   });
   return bags;

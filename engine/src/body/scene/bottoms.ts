@@ -16,6 +16,7 @@ import {
   crop,
   grow,
   intersect,
+  paste,
   threshold,
   union,
   withLabels,
@@ -26,6 +27,7 @@ import { ARMS, CLOTHES, labelAt, LEGS, reach } from '../labels.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure, type Limb } from '../types.ts';
 import { boundsAround, inView, keepRows, narrow, shapeIn, type View } from '../view.ts';
 import { continueCloth } from './cloth.ts';
+import { matte, type Edge } from './matte/index.ts';
 import { band, CROTCH, HIPS, WAISTBAND } from './zones.ts';
 
 /** In body units, and square body units. */
@@ -37,6 +39,7 @@ const FRINGE = 0.05;
 const SMALLEST_SKIRT = 0.06;
 const SHORTEST = Math.round(1.45 * ROWS_PER_TORSO);
 const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
+const COAT_EDGE: Edge = { inwards: 0.08, outwards: 0.005, doubt: 0.012, mixing: 0, fraying: 0 };
 const COVERING = [...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair];
 
 /** The bottoms as they would show if the top, the arms and any bag were gone: legwear first, then a skirt over it. */
@@ -44,7 +47,8 @@ export function wholeBottoms(person: View, figure: Figure, wholeLower: Mask): Co
   const { unit } = person;
   const waist = inView(person, figure.torso[WAISTBAND - 3].centre).y;
   const box = boundsAround(keepRows(threshold(person.labels, 0), waist), 3);
-  const [view, lower] = [narrow(person, box), crop(wholeLower, box)];
+  const view = narrow(person, box);
+  const lower = withoutCoatEdge(view, crop(wholeLower, box));
   const legwear = intersect(lower, withLabels(view.labels, Label.legwear));
   const skirt = without(lower, legwear);
   /** What pokes out of the likely shape beside a coat is the coat's own edge. */
@@ -76,6 +80,14 @@ export function wholeBottoms(person: View, figure: Figure, wholeLower: Mask): Co
       band(view, inseam, 0.7),
     ),
   ];
+}
+
+/** Bits of a top's hem that were taken for the bottoms would stay on them, and be copied all over. */
+function withoutCoatEdge(view: View, lower: Mask): Mask {
+  const coat = without(withLabels(view.labels, Label.outer, Label.top), lower);
+  const box = boundsAround(intersect(grow(coat, FRINGE * view.unit), lower), 3 * FRINGE * view.unit);
+  const { coverage } = matte(narrow(view, box), crop(lower, box), crop(coat, box), COAT_EDGE);
+  return paste(lower, intersect(crop(lower, box), threshold(coverage, 0.2)), box);
 }
 
 const lastRowOf = ({ data, width }: Mask): number => Math.floor(data.lastIndexOf(1) / width);

@@ -1,7 +1,10 @@
 import { smoothstep } from '../../geometry/index.ts';
 import {
   distanceTo,
+  grow,
   intersect,
+  keepComponents,
+  multiply,
   lumaOf,
   threshold,
   union,
@@ -19,7 +22,9 @@ import { soften } from '../edges.ts';
 export const HAIR_EDGE: Edge = { inwards: 0.11, outwards: 0.05, doubt: 0.009, mixing: 0.5, fraying: 0.022 };
 /** In bytes: cloth whose hue differs less from the hair's leaves no tint that shows. */
 const FAINTEST_TINT = 22;
+/** In body units, and square body units. */
 const CELL = 0.05;
+const SPECK = 0.0015;
 
 /** The head, with the old clothes taken out from between its strands of hair and from under its jaw. */
 export function matteHead(view: View, head: Mask): Matte {
@@ -38,7 +43,11 @@ export function matteHead(view: View, head: Mask): Matte {
     if (picture === face.picture)
       strands.picture.data.set(picture.data.subarray(3 * index, 3 * index + 3), 3 * index);
   }
-  return strands;
+  const pieces = keepComponents(
+    threshold(strands.coverage, 0.3),
+    ({ pixels }) => pixels.length > SPECK * view.unit ** 2,
+  );
+  return { ...strands, coverage: multiply(strands.coverage, grow(pieces, 2)) };
 }
 
 /** Bright cloth shines through hair and onto it. This takes its hue out, and leaves the brightness. */

@@ -71,9 +71,9 @@ export function dropHiddenHands(figure: Figure): void {
     const bones = arm.sections.map(({ centre }) => centre);
     for (const at of pointsNear(
       labelsOf(figure),
-      [armLabel(arm.side)],
+      [armLabel(arm.side), Label.accessory],
       palmOf(arm, unit),
-      2 * REACH.hand * unit,
+      REACH.held * unit,
     )) {
       const { index, distance: gap } = nearestOnLine(bones, at);
       const isOnArm =

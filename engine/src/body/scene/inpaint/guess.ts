@@ -1,14 +1,11 @@
-import { fill, newPlane, planeOf, resize, type Plane } from '../../../image/index.ts';
-import { CHANNELS, type Level } from './level.ts';
+import { fill, newPlane, resize, type Plane } from '../../../image/index.ts';
+import { channelPlane, CHANNELS, type Level } from './level.ts';
 
 /** The way in which a surface's lines mostly run. */
 export type Grain = 'level' | 'upright';
 
 /** In cells: at this distance from the nearest known cell on its line, a line has as much say as the smooth fill. */
 const LINE_REACH = 9;
-
-export const channelPlane = (level: Level, channel: number): Plane =>
-  planeOf(level, (index) => level.values[CHANNELS * index + channel]);
 
 function setUnknown(level: Level, channel: number, { data }: Plane): void {
   for (let index = 0; index < data.length; index++)

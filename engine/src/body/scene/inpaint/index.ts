@@ -1,6 +1,6 @@
 import { sample, type Pixels } from '../../../image/index.ts';
-import { channelPlane, firstGuess, guessFrom, type Grain } from './guess.ts';
-import { coarser, finestLevel, type Job, type Level } from './level.ts';
+import { firstGuess, guessFrom, type Grain } from './guess.ts';
+import { channelPlane, coarser, finestLevel, type Job, type Level } from './level.ts';
 import { Matches, STRIDE } from './matches.ts';
 
 /** `cell` is the finest detail that is matched, in body units; what is copied keeps the photo's own sharpness. */
@@ -10,7 +10,7 @@ export type Surface = { grain: Grain; cell: number };
 const SCHEDULE = [
   { rounds: 4, reach: 32 },
   { rounds: 3, reach: 8 },
-  { rounds: 1, reach: 4 },
+  { rounds: 2, reach: 4 },
 ];
 /** With fewer patches to choose from, a level would repeat them. */
 const FEWEST_SOURCES = 24;

@@ -1,5 +1,14 @@
 import type { Size } from '../../../geometry/index.ts';
-import { distanceTo, maskOf, threshold, type Mask, type Pixels } from '../../../image/index.ts';
+import {
+  distanceTo,
+  maskedBlur,
+  maskOf,
+  newPlane,
+  threshold,
+  type Mask,
+  type Pixels,
+  type Plane,
+} from '../../../image/index.ts';
 
 /** Red, green, blue and roughness, without which a smooth patch would be the best match for any texture. */
 export const CHANNELS = 4;
@@ -19,7 +28,7 @@ export type Level = Size & {
   sources: Uint8Array;
 };
 
-const ROUGHNESS_SAY = 1.6;
+const ROUGHNESS_SAY = 4;
 
 type Cells = Omit<Level, 'sources'>;
 
@@ -63,7 +72,17 @@ export function finestLevel({ width, height, data }: Pixels, job: Job, cell: num
       values[CHANNELS * target + 3] += ROUGHNESS_SAY * (across + down);
     }
   }
-  return withSources(averaged(cells, counts));
+  averaged(cells, counts);
+  const roughness = maskedBlur(channelPlane(cells, 3), { ...cells, data: known }, 0.6 * RADIUS).data;
+  for (let index = 0; index < known.length; index++) values[CHANNELS * index + 3] = roughness[index];
+  return withSources(cells);
+}
+
+export function channelPlane(cells: Cells, channel: number): Plane {
+  const plane = newPlane(cells);
+  for (let index = 0; index < plane.data.length; index++)
+    plane.data[index] = cells.values[CHANNELS * index + channel];
+  return plane;
 }
 
 export function coarser(fine: Level): Level {

@@ -11,7 +11,7 @@ const GUESS_SAY = 0.35;
 const MOST_TINT = 10;
 const TINT_FORGIVEN = 0.8;
 /** The cost, in squared bytes, of fetching a patch from one body unit away. */
-const TRAVEL = { withGrain: 40, againstGrain: 1500 };
+const TRAVEL = { withGrain: 60, againstGrain: 9000 };
 /** A patch costs this much more for each fair share of uses, or the plainest one would be repeated everywhere. */
 const REUSE = 0.3;
 const FIRST_TRIES = 30;
@@ -96,7 +96,7 @@ export class Matches {
     }
   }
 
-  /** Repaints the wanted cells with the average of the patches that lie over them. */
+  /** Repaints the wanted cells with the average of the patches that lie over them. Their roughness stays as guessed. */
   vote(): void {
     const { width, height, values, known } = this.level;
     const [totals, counts] = [new Float32Array(values.length), new Uint8Array(known.length)];
@@ -107,15 +107,14 @@ export class Matches {
         for (let column = Math.max(0, x - STRIDE); column <= Math.min(width - 1, x + STRIDE); column++) {
           const entry = CHANNELS * (row * width + column);
           counts[row * width + column]++;
-          for (let channel = 0; channel < CHANNELS; channel++)
-            totals[entry + channel] +=
-              values[entry + shift + channel] + (channel < 3 ? this.tints[3 * node + channel] : 0);
+          for (let channel = 0; channel < 3; channel++)
+            totals[entry + channel] += values[entry + shift + channel] + this.tints[3 * node + channel];
         }
       }
     }
     for (let index = 0; index < known.length; index++) {
       if (known[index] || !counts[index]) continue;
-      for (let entry = CHANNELS * index; entry < CHANNELS * (index + 1); entry++)
+      for (let entry = CHANNELS * index; entry < CHANNELS * index + 3; entry++)
         values[entry] = totals[entry] / counts[index];
     }
   }
