@@ -2,7 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import pLimit from 'p-limit';
 import { TRY_ON_TIME_LIMIT_SECONDS } from '#contract';
-import { Refusal, type Engine, type EngineOptions } from '#engine';
+import { ENGINE_ENVIRONMENT, Refusal, type Engine, type EngineOptions } from '#engine';
 import { AppError } from '../errors.ts';
 import type { Answer, Call } from './protocol.ts';
 
@@ -17,6 +17,7 @@ export type EngineProcess = Engine & {
 
 function spawn(options: EngineOptions): ChildProcess {
   return fork(new URL('childEntry.js', import.meta.url), [JSON.stringify(options)], {
+    env: { ...ENGINE_ENVIRONMENT, ...process.env },
     execArgv: [],
     serialization: 'advanced',
   });
