@@ -29,6 +29,9 @@ const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1, 0.6]);
 /** In body units, and square body units. */
 const SMALLEST_HAND = 0.003;
 const CUFF_DEPTH = 0.04;
+const SHORTEST_HAND = 0.16;
+/** The downward part of the direction of a forearm whose hand may be in a pocket. */
+const HANGING = 0.7;
 
 export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pair<Arm> {
   const { shoulders, elbows, wrists, unit } = skeleton;
@@ -66,5 +69,12 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
     centroid(hand.filter((at) => dot(at, heading) < cuffEdge + CUFF_DEPTH * unit)),
     wrist,
   );
-  return bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading))));
+  // Skin that starts above the wrist is forearm, unless a whole hand would then not fit.
+  const fingertips = quantile(
+    hand.map((at) => dot(subtract(at, wrist), heading)),
+    0.97,
+  );
+  const isPocketed = heading.y > HANGING;
+  const back = isPocketed ? 0 : Math.max(0, SHORTEST_HAND * unit - fingertips);
+  return bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading) + back)));
 }

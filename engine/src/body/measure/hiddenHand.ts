@@ -10,7 +10,7 @@ const FOREARM = 0.45;
 /** A hidden hand this far above the shoulders is in the hair or behind the head. */
 const HEAD_LEVEL = 0.15;
 /** An upper arm hangs when its elbow is this far down, and no further than this from the trunk. */
-const HANGING = { drop: 0.36, clearance: 0.17 };
+const HANGING = { drop: 0.36, clearance: 0.17, hidden: 0.015 };
 /** A hanging wrist lies this far outside the hip, if the forearm need not swing too far for that. */
 const BESIDE_HIP = { gap: 0.03, inwards: 0.1, outwards: 0.07 };
 
@@ -36,7 +36,9 @@ function hanging(arm: Arm, torso: TorsoRow[], unit: number): Arm | null {
   const level = elbow.y + FOREARM * unit;
   const swing = (sign * (flankAt(torso, arm, level) - elbow.x)) / unit + BESIDE_HIP.gap;
   const wrist = point(elbow.x + sign * clamp(swing, -BESIDE_HIP.inwards, BESIDE_HIP.outwards) * unit, level);
-  return { ...bendTowards(arm, subtract(wrist, endOf(arm).centre)), handDrawn: true };
+  // An elbow within the trunk's outline, of an arm that shows no hand, is behind it.
+  const far = clearance < -HANGING.hidden * unit && bareCount(arm, 0, 2) === 0;
+  return { ...bendTowards(arm, subtract(wrist, endOf(arm).centre)), handDrawn: true, far };
 }
 
 function behindBack(arm: Arm, torso: TorsoRow[], unit: number, canMove: boolean): Arm | null {
@@ -55,10 +57,11 @@ function behindBack(arm: Arm, torso: TorsoRow[], unit: number, canMove: boolean)
 export function settleHiddenHand(arm: Arm, other: Arm, torso: TorsoRow[], unit: number): Arm {
   if (arm.handVisible) return arm;
   const canMove = bareCount(arm, 1.1, 1.7) === 0;
+  const showsWrist = !canMove && bareCount(arm, 1.5, 2) > 0;
   const isAtHead = endOf(arm).centre.y < torso[0].centre.y - HEAD_LEVEL * unit;
   return (
     tuckedUnder(arm, other, unit, canMove) ??
     (canMove ? hanging(arm, torso, unit) : null) ??
-    behindBack(arm, torso, unit, canMove) ?? { ...arm, handDrawn: !isAtHead }
+    (showsWrist ? null : behindBack(arm, torso, unit, canMove)) ?? { ...arm, handDrawn: !isAtHead }
   );
 }

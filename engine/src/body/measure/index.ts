@@ -41,10 +41,11 @@ export function measureFigure(labels: Mask, pose: Skeleton): Figure {
     shoulders: measureShoulders(labels, skeleton, neck, head, bulk),
     neck,
     head,
-    arms: bothSides((side) => ({
-      ...settleHiddenHand(arms[side], arms[1 - side], torso, unit),
-      far: SIDE_SIGN[side] * yaw > FAR_ARM_YAW,
-    })),
+    arms: bothSides((side) => {
+      const arm = settleHiddenHand(arms[side], arms[1 - side], torso, unit);
+      const turnedAway = SIDE_SIGN[side] * yaw;
+      return { ...arm, far: turnedAway > (arm.far ? 0 : FAR_ARM_YAW) };
+    }),
     legs,
     feet: bothSides((side) => ({
       ankle: plain(ankles[side]),

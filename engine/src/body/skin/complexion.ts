@@ -126,7 +126,7 @@ function readRegion({ data }: Pixels, pixels: number[]): Complexion {
   const rise = perChannel((channel) => Math.max(0, highlight[channel] - shadow[channel]) + 0.05);
   const spread = quantile(levels, 0.8) - quantile(levels, 0.3);
   return {
-    tone: between(0.35, 0.8),
+    tone: between(0.32, 0.75),
     response: perChannel((channel) =>
       clamp(rise[channel] / mean(rise), 1 - MAX_HUE_SHIFT, 1 + MAX_HUE_SHIFT),
     ),

@@ -9,9 +9,9 @@ import {
   type Plane,
 } from '../../image/index.ts';
 import { feather, soften } from '../edges.ts';
-import { CLOTHES } from '../labels.ts';
+import { CLOTHES, labelAt } from '../labels.ts';
 import { Label, type Limb } from '../types.ts';
-import type { View } from '../view.ts';
+import { inView, type View } from '../view.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import type { SkinLayers } from './paint.ts';
 
@@ -47,8 +47,8 @@ export function limbLayers(
   const toHem = distanceTo(clothesOn(labels, chart, kind)).data;
   const toClothes = distanceTo(withLabels(labels, ...CLOTHES)).data;
   const shadow = kind.hemShadow * unit;
-  const bareAt = barenessOf(limb);
-  const drawn = drawnCoverage(labels, chart, limb, kind, (index) =>
+  const bareAt = smoothAlong(limb.sections.map(({ bare }) => bare));
+  const drawn = drawnCoverage(view, chart, limb, kind, (index) =>
     smoothstep(shadow, 1.5 * shadow, toClothes[index]),
   );
   const real = soften(withJewellery(skin, labels, chart, kind), 0.08);
@@ -97,25 +97,28 @@ function withJewellery(skin: Mask, labels: Mask, { depth, along }: Chart, { jewe
 }
 
 /** From 0 to 1, for a place along the limb. */
-function barenessOf({ sections }: Limb): (along: number) => number {
-  const bareness = blurSeries(
-    sections.map(({ bare }) => (bare ? 2 : 0)),
+function smoothAlong(holds: boolean[]): (along: number) => number {
+  const shares = blurSeries(
+    holds.map((does) => (does ? 2 : 0)),
     1,
   );
-  return (along) => Math.min(1, valueAt(bareness, along * (sections.length - 1)));
+  return (along) => Math.min(1, valueAt(shares, along * (holds.length - 1)));
 }
 
 /** Where the limb is bare, and past its end, the photo's outline holds; under clothes the drawn one does. The other limb's skin hides it where that `stays`. */
 function drawnCoverage(
-  labels: Mask,
+  view: View,
   { depth, along }: Chart,
   limb: Limb,
   kind: LimbKind,
   stays: (index: number) => number,
 ): Plane {
+  const { labels } = view;
   const outside = feather(withLabels(labels, Label.background)).data;
   const otherLimb = feather(withLabels(labels, kind.labelOf(limb.side ? 0 : 1))).data;
-  const bareAt = barenessOf(limb);
+  const bareAt = smoothAlong(
+    limb.sections.map(({ centre }) => labelAt(labels, inView(view, centre)) === kind.labelOf(limb.side)),
+  );
   const drawn = newPlane(labels);
   for (let index = 0; index < outside.length; index++) {
     if (depth.data[index] < -1) continue;
