@@ -17,6 +17,7 @@ const HANGING = 0.6;
 
 /** Clasped hands may both have got one arm's label, and a glove is an accessory. */
 const HAND = [...ARMS, Label.accessory];
+const POCKETED: number[] = [Label.legwear, Label.skirt, Label.outer];
 /** These are kept, and go on hiding the hand. */
 const STAYS_IN_FRONT: number[] = [Label.bag, Label.hair, Label.hat, Label.skin];
 
@@ -48,10 +49,10 @@ export function showsHand(labels: Mask, arm: Limb, unit: number): boolean {
   if (hand.length < AREA.least * unit ** 2) return false;
   if (heading.y < HANGING) return true;
   if (hand.length > AREA.whole * unit ** 2) return !isInPocket(labels, wrist, heading, unit);
-  // A fist is small too, but no cloth lies against its knuckles.
+  // A fist is small too, but nothing with pockets lies against its knuckles.
   const length = Math.max(...hand.map((at) => dot(subtract(at, wrist), heading)));
   const beyond = labelAt(labels, move(wrist, heading, length + BEYOND * unit));
-  return beyond === Label.bag || (beyond === Label.background && hand.length > 2 * AREA.least * unit ** 2);
+  return beyond === Label.bag || (!POCKETED.includes(beyond) && hand.length > 2 * AREA.least * unit ** 2);
 }
 
 /** Trousers cut it off short of the knuckles, though its thumb may be out. */

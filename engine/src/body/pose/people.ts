@@ -32,4 +32,5 @@ export async function findPeople(models: Models, photo: Pixels): Promise<Person[
 
 const isSame = (a: Pose, b: Pose) =>
   distance(a.joints.nose, b.joints.nose) < SAME_PERSON * torsoLength(a.joints);
-const prominence = ({ score, presence, joints }: Person) => score ** 2 * presence * torsoLength(joints);
+/** By area: the detector is often surer of a small passer-by than of someone who fills the frame. */
+const prominence = ({ score, presence, joints }: Person) => score * (presence * torsoLength(joints)) ** 2;

@@ -35,11 +35,13 @@ const EASE = 0.014;
 const WIDEST_EASE = 0.12;
 const FARTHEST_EDGE = 1;
 const HEM_DIP = 0.025;
+const SHORTEST_HEM = 0.1;
 const FRINGE = 0.05;
 const SMALLEST_SKIRT = 0.06;
 const SHORTEST = Math.round(1.45 * ROWS_PER_TORSO);
 const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
 const COAT_EDGE: Edge = { inwards: 0.08, outwards: 0.005, doubt: 0.012, mixing: 0, fraying: 0 };
+const BELOW_HEM = [...LEGS, Label.legwear, Label.shoes, Label.background];
 const COVERING = [...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair];
 
 /** The bottoms as they would show if the top, the arms and any bag were gone: legwear first, then a skirt over it. */
@@ -70,7 +72,7 @@ export function wholeBottoms(person: View, figure: Figure, wholeLower: Mask): Co
   }
   const hips = band(view, figure.torso.slice(WAISTBAND, CROTCH + 1), EASE * unit);
   const showsLegs = area(withLabels(view.labels, ...LEGS)) > SMALLEST_SKIRT * unit ** 2;
-  const hem = showsLegs ? Math.max(hemRow, inView(view, figure.torso[SHORTEST].centre).y) : Infinity;
+  const hem = showsLegs ? hemOf(view, legwear, inView(view, figure.torso[SHORTEST].centre).y) : Infinity;
   const shape = threshold(blur(keepRows(union(hips, ...legs), 0, hem), EASE * unit));
   const inseam = figure.torso.slice(HIPS + 2, SHORTEST + 8).map((row) => ({ ...row, halfWidth: 0 }));
   return [
@@ -91,6 +93,17 @@ function withoutCoatEdge(view: View, lower: Mask): Mask {
 }
 
 const lastRowOf = ({ data, width }: Mask): number => Math.floor(data.lastIndexOf(1) / width);
+
+/** The row at which `cloth` ends. Where something covers all of its hem, that is no higher than `shortest`. */
+function hemOf({ labels, unit }: View, cloth: Mask, shortest: number): number {
+  const { width, data } = cloth;
+  const lowest = new Int32Array(width);
+  for (let index = 0; index < data.length; index++) if (data[index]) lowest[index % width] = index / width;
+  const shown = lowest.filter(
+    (row, x) => row && BELOW_HEM.includes(labelAt(labels, point(x, row + EASE * unit))),
+  );
+  return shown.length > SHORTEST_HEM * unit ? quantile(shown, 0.7) : Math.max(shortest, ...lowest);
+}
 
 /** From `from` along `heading` to where `cloth` ends against the scene; null when something else hides its edge. */
 function edgeOf(view: View, cloth: Mask, from: Point, heading: Point): number | null {
@@ -132,12 +145,8 @@ function trouserLeg(view: View, { sections }: Limb, legwear: Mask): Mask {
 /** It hangs straight from the hips to wherever its edge shows, and its hem goes on level. */
 function skirtShape(view: View, { torso }: Figure, skirt: Mask): Mask {
   const { unit, box } = view;
-  const lowest = Array.from({ length: skirt.width }, () => 0);
-  skirt.data.forEach((isSkirt, index) => {
-    if (isSkirt) lowest[index % skirt.width] = box.top + Math.floor(index / skirt.width);
-  });
   const levels = torso.map(({ centre }) => centre.y);
-  const hem = Math.max(levels[SHORTEST], quantile(lowest.filter(Boolean), 0.7) + HEM_DIP * unit);
+  const hem = box.top + hemOf(view, skirt, levels[SHORTEST] - box.top) + HEM_DIP * unit;
   const rows = torso.slice(WAISTBAND, Math.ceil(indexOfValue(levels, hem)) + 1);
   const [left, right] = bothSides((side) => {
     const heading = point(SIDE_SIGN[side], 0);

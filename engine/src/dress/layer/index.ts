@@ -1,4 +1,4 @@
-import type { Body } from '../../body/types.ts';
+import { Label, type Body } from '../../body/types.ts';
 import type { PlacedAccessories } from '../accessories/index.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
@@ -10,7 +10,7 @@ import { restoreFace } from './face.ts';
 import { layerHat } from './hat.ts';
 import { layerLegs, layerUncoveredLegs } from './lower.ts';
 import { layerOwnShoes } from './ownShoes.ts';
-import { under } from './patch.ts';
+import { labelled, softened, under } from './patch.ts';
 import { layerOwnTop } from './ownTop.ts';
 import { SHADOW } from './shadow.ts';
 import { layerShoes } from './shoes.ts';
@@ -41,6 +41,8 @@ export function layerOutfit(
 
   if (accessories.bag) layerBag(canvas, body, accessories.bag);
   for (const arm of body.arms) layerHand(canvas, body, arm, dressed?.sleeves[arm.side] ?? []);
+  // A bag that would go with the old top stays with it too.
+  if (keptUpper) canvas.restore(keptUpper, { only: softened(labelled(body, [Label.bag]), 0.7) });
   canvas.restore(body.foreground.bag, { shadow: SHADOW.strap, shadowOnly: under(scene) });
   canvas.restore(body.foreground.head, {
     only: (top ?? outer) ? undefined : under(scene),

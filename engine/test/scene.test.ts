@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { personPhoto } from '../../fixtures/person.ts';
+import { readConfig } from '../../server/src/platform/config.ts';
+import { analyseBody } from '../src/body/index.ts';
+import { labelAt } from '../src/body/labels.ts';
+import { showsHand } from '../src/body/measure/hand.ts';
+import { sortBags } from '../src/body/scene/bags.ts';
+import { wholeBottoms } from '../src/body/scene/bottoms.ts';
+import { matteHead } from '../src/body/scene/hair.ts';
+import { inpaint } from '../src/body/scene/inpaint/index.ts';
+import { SCENE } from '../src/body/scene/plate.ts';
+import { Label } from '../src/body/types.ts';
+import { labelsOf, wholeView } from '../src/body/view.ts';
+import { mean, point } from '../src/geometry/index.ts';
+import { area, complement, decode, maskOf, pick, withLabels } from '../src/image/index.ts';
+import { openModels } from '../src/models/index.ts';
+
+function pictureOf({ width, height }, colorAt) {
+  const data = new Uint8Array(3 * width * height);
+  for (let index = 0; index < width * height; index++)
+    data.set(colorAt(index % width, Math.floor(index / width)), 3 * index);
+  return { width, height, channels: 3, data };
+}
+const colorAt = ({ width, data }, x, y) => [...data.subarray(3 * (y * width + x), 3 * (y * width + x + 1))];
+const colorGap = (a, b) => Math.max(...[0, 1, 2].map((channel) => Math.abs(a[channel] - b[channel])));
+function bytesAt({ left, top, width, height, data }, x, y) {
+  if (x < left || y < top || x >= left + width || y >= top + height) return [0, 0, 0, 0];
+  const start = 4 * ((y - top) * width + x - left);
+  return [...data.subarray(start, start + 4)];
+}
+
+describe('inpainting', () => {
+  const size = { width: 160, height: 120 };
+  const wanted = maskOf(size, (_, x, y) => Math.abs(x - 80) < 20 && y > 15 && y < 105);
+  const job = { known: complement(wanted), usable: complement(wanted), wanted };
+
+  test.each([
+    ['level boards', (x, y) => (y % 24 < 12 ? [200, 180, 150] : [70, 60, 50])],
+    ['a wall that darkens sideways', (x, y) => [230 - x / 4, 225 - x / 4, 220 - y / 6]],
+  ])('continues %s behind a person', (_, scene) => {
+    const photo = pictureOf(size, (x, y) => (wanted.data[y * size.width + x] ? [255, 0, 0] : scene(x, y)));
+    const [painted, truth] = [inpaint(photo, job, SCENE, 100), pictureOf(size, scene)];
+    const errors = truth.data.map((value, byte) => Math.abs(value - painted.data[byte]));
+    expect(mean(errors.filter((__, byte) => wanted.data[Math.floor(byte / 3)]))).toBeLessThan(2);
+  });
+
+  test('changes no known pixel and leaves nothing of the hole, whatever its shape', () => {
+    const boxes = fc.array(fc.tuple(fc.nat(60), fc.nat(50), fc.nat(40), fc.nat(40)), { maxLength: 3 });
+    const property = fc.property(boxes, (holes) => {
+      const small = { width: 61, height: 53 };
+      const isHole = (x, y) =>
+        x > 8 &&
+        holes.some(([left, top, wide, high]) => x >= left && x < left + wide && y >= top && y < top + high);
+      const hole = maskOf(small, (_, x, y) => isHole(x, y));
+      const photo = pictureOf(small, (x, y) => (isHole(x, y) ? [255, 0, 0] : [40, 90, 140]));
+      const { data } = inpaint(
+        photo,
+        { known: complement(hole), usable: complement(hole), wanted: hole },
+        SCENE,
+        200,
+      );
+      return data.every(
+        (value, byte) => Math.abs(value - [40, 90, 140][byte % 3]) <= hole.data[Math.floor(byte / 3)],
+      );
+    });
+    fc.assert(property, { seed: 1, numRuns: 25 });
+  });
+});
+
+test('hair is lifted off the old top strand by strand, without its colour', () => {
+  const [size, hair, top] = [{ width: 120, height: 160 }, [60, 40, 25], [220, 40, 150]];
+  const thickness = (x, y) => (y < 70 ? 1 : y < 92 ? [1, 1, 0.5, 0, 0, 0.5][x % 6] : 0);
+  const picture = pictureOf(size, (x, y) =>
+    top.map((value, channel) => value + (hair[channel] - value) * thickness(x, y)),
+  );
+  const labels = { ...size, data: new Uint8Array(120 * 160).fill(Label.top).fill(Label.hair, 0, 120 * 86) };
+  const lifted = matteHead(
+    { box: { left: 0, top: 0, ...size }, picture, labels, unit: 250 },
+    withLabels(labels, Label.hair),
+  );
+  const [strand, half, gap] = [61, 62, 63].map((x) => pick(lifted.coverage, point(x, 80)));
+  expect(strand).toBeGreaterThan(0.95);
+  expect(Math.abs(half - 0.5)).toBeLessThan(0.15);
+  expect(gap).toBeLessThan(0.05);
+  expect(colorGap(colorAt(lifted.picture, 62, 80), hair)).toBeLessThan(12);
+  expect(pick(lifted.coverage, point(61, 89))).toBeGreaterThan(0.9);
+});
+
+describe('a person in gloves', () => {
+  const TROUSERS = [52, 70, 107];
+  let body;
+  beforeAll(async () => {
+    const photo = await personPhoto({
+      skin: 'light',
+      gloves: '#202024',
+      top: { color: '#b03a30', sleeves: 'long' },
+    });
+    body = await analyseBody(openModels(readConfig(process.env).MODELS_DIR, 2), await decode(photo));
+  });
+
+  /** The same person, with boxes of [left, top, right, bottom] painted and labelled. */
+  function wearing(label, color, ...boxes) {
+    const [labels, data] = [body.labels.slice(), body.pixels.slice()];
+    for (const [left, top, right, bottom] of boxes) {
+      for (let y = top; y < bottom; y++) {
+        labels.fill(label, y * body.width + left, y * body.width + right);
+        for (let x = left; x < right; x++) data.set(color, 3 * (y * body.width + x));
+      }
+    }
+    const figure = { ...body, labels };
+    return { figure, view: wholeView({ width: body.width, height: body.height, channels: 3, data }, figure) };
+  }
+  const bagsOf = (color, ...boxes) => {
+    const { view, figure } = wearing(Label.bag, color, ...boxes);
+    return sortBags(view, figure);
+  };
+
+  test('keeps them as hands, and has bare arms in the tone of the face', () => {
+    [243, 507].forEach((x, side) => {
+      expect(labelAt(labelsOf(body), point(x, 520))).toBe(Label.accessory);
+      expect(body.arms[side].handVisible).toBe(true);
+      expect(bytesAt(body.foreground.hands[side], x, 520)[3]).toBe(255);
+      const { x: armX, y: armY } = body.arms[side].sections[28].centre;
+      expect(
+        colorGap(bytesAt(body.bare.arms[side], Math.round(armX), Math.round(armY)), [232, 184, 152]),
+      ).toBeLessThan(45);
+    });
+  });
+
+  test('shows no hand where trousers cut it off', () => {
+    const { figure } = wearing(Label.legwear, TROUSERS, [470, 512, 550, 600]);
+    expect(showsHand(labelsOf(figure), body.arms[1], body.unit)).toBe(false);
+  });
+
+  test('keeps a bag in the hand, and gives a strap to one at the hip', () => {
+    const held = bagsOf([200, 160, 40], [480, 545, 580, 650]);
+    expect([pick(held.kept, point(530, 600)), held.straps.length]).toEqual([1, 0]);
+    const slung = bagsOf([200, 160, 40], [340, 400, 420, 470]);
+    expect([pick(slung.kept, point(380, 440)), slung.straps.length]).toEqual([1, 1]);
+  });
+
+  test('drops a bag that shows only in part, or that cannot be told from the clothes', () => {
+    expect(
+      area(bagsOf([200, 160, 40], [330, 380, 360, 480], [330, 450, 430, 480], [400, 380, 430, 480]).kept),
+    ).toBe(0);
+    expect(area(bagsOf([170, 56, 46], [340, 350, 420, 430]).kept)).toBe(0);
+  });
+
+  test('has whole trousers under a coat, with nothing of the coat on them', () => {
+    const { view, figure } = wearing(Label.outer, [210, 170, 90], [275, 400, 475, 690]);
+    const [trousers] = wholeBottoms(view, figure, withLabels(view.labels, Label.legwear));
+    for (const [x, y] of [
+      [375, 490],
+      [330, 560],
+      [420, 620],
+      [330, 685],
+    ]) {
+      expect(bytesAt(trousers, x, y)[3]).toBe(255);
+      expect(colorGap(bytesAt(trousers, x, y), TROUSERS)).toBeLessThan(25);
+    }
+    expect(bytesAt(trousers, 278, 670)[3]).toBe(0);
+  });
+});
