@@ -7,43 +7,57 @@ import type { Canvas } from './canvas.ts';
 import { drawFoot } from './foot.ts';
 import { COLLAR_SHADE, GROUND_SHADES, HEM_SHADE, shade, TOE_SHADE } from './footShade.ts';
 import { hemOn, hemsOf, SHREDS, strapless, takeOffShoes } from './oldShoes.ts';
-import { allOf, anyOf, inside, labelled, under, widened, workedOut } from './patch.ts';
+import { allOf, anyOf, inside, labelled, outside, under, widened, workedOut, type Stencil } from './patch.ts';
 import { below } from './zones.ts';
+
+/** In body units: room for the shadows around a shoe. */
+const MARGIN = 0.12;
+
+const around = (body: Body, points: Point[]) => padBox(boxAround(points), MARGIN * body.unit, body);
+
+function shadeGround(canvas: Canvas, body: Body, { footprint }: PlacedShoe): void {
+  for (const ground of GROUND_SHADES) {
+    const fallen = footprint.map((at) =>
+      move(at, point(-3 * body.light.side, 0.6), ground.sigma * body.unit),
+    );
+    shade(canvas, body, around(body, fallen), inside(fallen), ground);
+  }
+}
+
+/** The inside of the shoe, the foot, then the outside. Returns what they cover. */
+function layerShoe(canvas: Canvas, body: Body, shoe: PlacedShoe, newLegs: boolean): Stencil {
+  const { leg, ankle, rim, gaps } = shoe;
+  const { behind, before } = shoe.draw();
+  const [back, front] = [behind, before].map((part) => part && renderPart(body, part));
+  const foot = drawFoot(body, leg, ankle, rim, strapless(body, shoe));
+  // A boot's shaft goes inside trousers that stay.
+  const only = newLegs
+    ? undefined
+    : below(Math.min(hemOn(body, leg), endOf(leg).centre.y) - SHREDS * body.unit);
+  if (back) canvas.paint(back, { only });
+  canvas.paint(foot, { only });
+  for (const gap of gaps) shade(canvas, body, around(body, gap), inside(gap), TOE_SHADE, under(foot));
+  if (front) shade(canvas, body, foot, under(front), COLLAR_SHADE, under(foot));
+  if (front) canvas.paint(front, { only });
+  return anyOf(under(foot), under(back ?? foot));
+}
 
 /** Puts new shoes on, under whatever hems stay. */
 export function layerShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: boolean): void {
   const box = takeOffShoes(canvas, body, shoes, newLegs);
-  const around = (points: Point[]) => padBox(boxAround(points), 0.12 * body.unit, body);
-  for (const { footprint } of shoes) {
-    for (const ground of GROUND_SHADES) {
-      const fallen = footprint.map((at) =>
-        move(at, point(-3 * body.light.side, 0.6), ground.sigma * body.unit),
-      );
-      shade(canvas, body, around(fallen), inside(fallen), ground);
-    }
-  }
-  const drawn = shoes.flatMap((shoe) => {
-    const { leg, ankle, rim, gaps } = shoe;
-    const { behind, before } = shoe.draw();
-    const [back, front] = [behind, before].map((part) => part && renderPart(body, part));
-    const foot = drawFoot(body, leg, ankle, rim, strapless(body, shoe));
-    // A boot's shaft goes inside trousers that stay.
-    const only = newLegs
-      ? undefined
-      : below(Math.min(hemOn(body, leg), endOf(leg).centre.y) - SHREDS * body.unit);
-    if (back) canvas.paint(back, { only });
-    canvas.paint(foot, { only });
-    for (const gap of gaps) shade(canvas, body, around(gap), inside(gap), TOE_SHADE, under(foot));
-    if (front) shade(canvas, body, foot, under(front), COLLAR_SHADE, under(foot));
-    if (front) canvas.paint(front, { only });
-    return back ? [back, foot] : [foot];
+  const [far, near] = shoes;
+  for (const shoe of shoes) shadeGround(canvas, body, shoe);
+  const farShoe = layerShoe(canvas, body, far, newLegs);
+  // In a stride, the nearer shin passes in front of the other foot.
+  canvas.paint(body.bare.legs[near.leg.side], {
+    only: allOf(farShoe, outside(below(strapless(body, near)))),
   });
+  const drawn = anyOf(farShoe, layerShoe(canvas, body, near, newLegs));
   if (newLegs) return;
-  const [first, ...others] = drawn.map(under);
   const hems = workedOut(hemsOf(body), box);
-  shade(canvas, body, box, hems, HEM_SHADE, anyOf(first, ...others));
+  shade(canvas, body, box, hems, HEM_SHADE, drawn);
   canvas.restoreIn(
     box,
-    allOf(hems, widened(anyOf(first, labelled(body, [Label.shoes]), ...others), 3 * SHREDS * body.unit)),
+    allOf(hems, widened(anyOf(drawn, labelled(body, [Label.shoes])), 3 * SHREDS * body.unit)),
   );
 }
