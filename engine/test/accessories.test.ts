@@ -6,6 +6,7 @@ import { accessoryPhoto } from '../../fixtures/accessories.ts';
 import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
+import { measureFootwear } from '../src/body/measure/footwear.ts';
 import { Label } from '../src/body/types.ts';
 import { placeShoes } from '../src/dress/accessories/shoes.ts';
 import { standInShoes } from '../src/dress/accessories/standIn.ts';
@@ -130,7 +131,8 @@ describe('on a person', () => {
     const low = body.legs[0].sections[30].centre.y * body.width;
     const labels = body.labels.map((label, index) => (label && index > low ? Label.legwear : label));
     expect(standInShoes(body)).toBeNull();
-    expect(standInShoes({ ...body, labels })).toHaveLength(2);
+    const footwear = measureFootwear({ ...body, channels: 3, data: body.pixels }, { ...body, labels });
+    expect(standInShoes({ ...body, labels, footwear })).toHaveLength(2);
   });
 
   test('shoes under a skirt that reaches the floor are named as covered, unless it is replaced', () => {

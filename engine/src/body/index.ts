@@ -4,6 +4,7 @@ import { checkedFigure } from './figure.ts';
 import { findFolds } from './folds.ts';
 import { CLOTHES } from './labels.ts';
 import { measureLight } from './light.ts';
+import { measureFootwear } from './measure/footwear.ts';
 import { barePicture } from './pictures.ts';
 import { sortBags } from './scene/bags.ts';
 import { cutForeground } from './scene/foreground.ts';
@@ -62,5 +63,6 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLegs(skin) },
     outfit: splitOutfit(view, figure, opaqueIn(view, foreground.head), shed, scraps),
     foreground,
+    footwear: measureFootwear(photo, figure),
   };
 }

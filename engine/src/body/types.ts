@@ -177,6 +177,16 @@ export type Outfit = {
   inner: ColorPatch;
 };
 
+/** What the hems in the photo hide of the person's own shoes. */
+export type Footwear = {
+  /** The sRGB colour of plain shoes that take their place, when too little of them shows. */
+  standIn: [number, number, number] | null;
+  /** Whether enough of their toes shows to be worn with other long trousers. */
+  showsToes: boolean;
+  /** Just inside where a hem lay on each shoe. Drawn skin has to come down to all of it. */
+  hiddenEdges: Pair<Point[]>;
+};
+
 export type Body = Figure & {
   /** The photo: three sRGB bytes a pixel. */
   pixels: Uint8Array;
@@ -187,4 +197,5 @@ export type Body = Figure & {
   bare: BareSkin;
   outfit: Outfit;
   foreground: Foreground;
+  footwear: Footwear;
 };

@@ -33,7 +33,7 @@ export function layerOutfit(
   if (newLegs) layerLegs(canvas, body, outfit);
   else if (newTop) layerUncoveredLegs(canvas, body);
   if (accessories.shoes) layerShoes(canvas, body, accessories.shoes, newLegs);
-  else if (newLegs) layerOwnShoes(canvas, body);
+  else if (newLegs) layerOwnShoes(canvas, body, outfit);
   else canvas.restore(body.foreground.shoes, { only: under(scene) });
 
   if (keptUpper) layerOwnTop(canvas, body, outfit, keptUpper);

@@ -1,11 +1,13 @@
 import { GARMENTS, labelAt, LEGS } from '../../body/labels.ts';
-import { footPoints } from '../../body/measure/feet.ts';
+import { INTO_SHOE } from '../../body/measure/footwear.ts';
 import { endOf } from '../../body/measure/limb.ts';
 import { Label, type Body, type Limb } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
-import { boxAround, move, padBox, point, smoothstep, type Point } from '../../geometry/index.ts';
+import { boxAround, padBox, smoothstep } from '../../geometry/index.ts';
 import { blur, planeOf } from '../../image/index.ts';
 import { standInShoes } from '../accessories/standIn.ts';
+import { limbLength } from '../fit/anatomy.ts';
+import type { FittedOutfit } from '../fit/index.ts';
 import type { Canvas } from './canvas.ts';
 import { drawFoot } from './foot.ts';
 import { COLLAR_SHADE, shade } from './footShade.ts';
@@ -24,24 +26,9 @@ import { layerShoes } from './shoes.ts';
 import { below } from './zones.ts';
 
 /** In body units. */
-const AROUND_FOOT = 0.3;
-const WIDEST_INSTEP = 0.095;
-const INTO_SHOE = 0.02;
+const AROUND_FOOT = 0.24;
+const SHAFT = 0.04;
 const RAGGED = 0.011;
-
-/** Where an old hem lay on the shoe, column by column. Skin has to come down to all of it. */
-function hiddenEdge(body: Body, leg: Limb): Point[] {
-  const labels = labelsOf(body);
-  const ankle = endOf(leg).centre;
-  const tops = new Map<number, Point>();
-  for (const at of footPoints(labels, body.feet, leg.side, body.unit))
-    if (!tops.has(at.x)) tops.set(at.x, at);
-  const isUnderHem = (at: Point) => GARMENTS.includes(labelAt(labels, move(at, point(0, -1), 2)));
-  return [...tops.values()]
-    .filter((at) => Math.abs(at.x - ankle.x) < WIDEST_INSTEP * body.unit && isUnderHem(at))
-    .filter((at) => labelAt(labels, move(at, point(0, 1), 1.5 * INTO_SHOE * body.unit)) === Label.shoes)
-    .map((at) => move(at, point(0, 1), INTO_SHOE * body.unit));
-}
 
 /** The shreds and horns that an old hem leaves along the tops of the shoes. */
 const shreds =
@@ -61,16 +48,28 @@ function besideShaft(body: Body, leg: Limb): Stencil {
   return allOf(under(body.bare.legs[leg.side]), below(from), labelled(body, [Label.background]));
 }
 
+/** The shafts of boots go inside long trousers. */
+function layerUnderTrousers(canvas: Canvas, body: Body): void {
+  const { shoes } = body.foreground;
+  const hem = Math.min(...body.legs.map((leg) => endOf(leg).centre.y)) - SHAFT * body.unit;
+  const shafts = padBox({ ...shoes, height: Math.floor(hem - shoes.top) }, 0, body);
+  if (shafts.height > 0) canvas.erase(body.plate, widened(under(shoes), 2), padBox(shafts, 4, body));
+  canvas.restore(shoes, { only: below(hem - 2) });
+}
+
 /** Brings drawn legs into the person's own shoes, or into plain ones where the old hems hid those. */
-export function layerOwnShoes(canvas: Canvas, body: Body): void {
-  const standIns = standInShoes(body);
+export function layerOwnShoes(canvas: Canvas, body: Body, { bottom }: FittedOutfit): void {
+  const isHidden = (leg: Limb) => (bottom?.reach?.[leg.side] ?? 0) >= limbLength(leg) - INTO_SHOE * body.unit;
+  const isUnderTrousers = body.legs.every(isHidden);
+  const standIns = isUnderTrousers && body.footwear.showsToes ? null : standInShoes(body);
   if (standIns) return layerShoes(canvas, body, standIns, true);
+  if (isUnderTrousers) return layerUnderTrousers(canvas, body);
   const shins = body.legs.flatMap(({ sections }) => sections.slice(-6).map(({ centre }) => centre));
   const box = padBox(boxAround(shins), AROUND_FOOT * body.unit, body);
   const [left, right] = body.legs.map((leg) => besideShaft(body, leg));
   canvas.erase(body.plate, anyOf(left, right), box);
   const feet = body.legs.flatMap((leg) => {
-    const edge = hiddenEdge(body, leg);
+    const edge = body.footwear.hiddenEdges[leg.side];
     return edge.length ? [drawFoot(body, leg, endOf(leg).centre.y, edge)] : [];
   });
   for (const foot of feet) canvas.paint(foot, { only: outside(softened(labelled(body, LEGS), 2)) });

@@ -1,0 +1,52 @@
+import { bothSides, move, point, SIDES, type Pair, type Point } from '../../geometry/index.ts';
+import type { Mask, Pixels, Triple } from '../../image/index.ts';
+import { GARMENTS, labelAt, LEGS } from '../labels.ts';
+import { medianColor } from '../parse/colors.ts';
+import { Label, type Figure, type Footwear } from '../types.ts';
+import { labelsOf } from '../view.ts';
+import { footPoints } from './feet.ts';
+import { endOf } from './limb.ts';
+
+/** In square body units: with less than this showing under a hem, a foot would end in a scrap. */
+const WHOLE_SHOE = 0.026;
+/** In body units. A foot that is closer than the first to the other may be hidden behind it. */
+const ECLIPSED = 0.12;
+const WIDEST_INSTEP = 0.095;
+export const INTO_SHOE = 0.02;
+const UNKNOWN: Triple = [44, 42, 44];
+
+function hiddenEdge(labels: Mask, seen: Point[], ankle: Point, unit: number): Point[] {
+  const tops = new Map<number, Point>();
+  for (const at of seen) if (!tops.has(at.x)) tops.set(at.x, at);
+  const isUnderHem = (at: Point) => GARMENTS.includes(labelAt(labels, move(at, point(0, -1), 2)));
+  return [...tops.values()]
+    .filter((at) => Math.abs(at.x - ankle.x) < WIDEST_INSTEP * unit && isUnderHem(at))
+    .filter((at) => labelAt(labels, move(at, point(0, 1), 1.5 * INTO_SHOE * unit)) === Label.shoes)
+    .map((at) => move(at, point(0, 1), INTO_SHOE * unit));
+}
+
+function showsTooLittle(labels: Mask, seen: Pair<Point[]>, ankles: Pair<Point>, unit: number): boolean {
+  const whole = WHOLE_SHOE * unit ** 2;
+  // The front of an open shoe, with toes in it, passes for a mule.
+  const isOpen = seen.flat().some((at) => LEGS.includes(labelAt(labels, at)));
+  const hidden = SIDES.filter(
+    (side) =>
+      seen[side].length < (isOpen ? whole / 2 : whole) && GARMENTS.includes(labelAt(labels, ankles[side])),
+  );
+  if (hidden.length !== 1) return hidden.length > 0;
+  return seen[1 - hidden[0]].length < 1.5 * whole || Math.abs(ankles[0].x - ankles[1].x) > ECLIPSED * unit;
+}
+
+export function measureFootwear(photo: Pixels, figure: Figure): Footwear {
+  const { feet, legs, unit } = figure;
+  const labels = labelsOf(figure);
+  const seen = bothSides((side) => footPoints(labels, feet, side, unit));
+  const ankles = bothSides((side) => endOf(legs[side]).centre);
+  const leather = seen.flat().filter((at) => labelAt(labels, at) === Label.shoes);
+  const color = () => (leather.length ? medianColor(photo, leather) : UNKNOWN);
+  return {
+    standIn: showsTooLittle(labels, seen, ankles, unit) ? color() : null,
+    showsToes: seen.every(({ length }) => length > (WHOLE_SHOE / 2.5) * unit ** 2),
+    hiddenEdges: bothSides((side) => hiddenEdge(labels, seen[side], ankles[side], unit)),
+  };
+}
