@@ -53,7 +53,8 @@ function layerUnderTrousers(canvas: Canvas, body: Body): void {
   const { shoes } = body.foreground;
   const hem = Math.min(...body.legs.map((leg) => endOf(leg).centre.y)) - SHAFT * body.unit;
   const shafts = padBox({ ...shoes, height: Math.floor(hem - shoes.top) }, 0, body);
-  if (shafts.height > 0) canvas.erase(body.plate, widened(under(shoes), 2), padBox(shafts, 4, body));
+  if (shoes.height && shafts.height > 0)
+    canvas.erase(body.plate, widened(under(shoes), 2), padBox(shafts, 4, body));
   canvas.restore(shoes, { only: below(hem - 2) });
 }
 
