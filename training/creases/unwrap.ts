@@ -46,9 +46,11 @@ export type Source = {
 
 const BLACK_LEVEL = 0.006;
 /** In deviations. Ridges brighter than this would make any cloth look like satin. */
-const BRIGHTEST = 1.3;
+const BRIGHTEST = 1.05;
 const DARKEST = -3.9;
 const GAINS = { fine: 1.9, broad: 0.35 };
+/** Without some of the small wrinkles that combing removes, cloth looks airbrushed. */
+const UNCOMBED = 0.35;
 const FINE_SIGMA = 3.3;
 const BROAD_SIGMA = 14;
 /** In pixels: the masks are drawn loosely, and what is left out is filled from this far around. */
@@ -115,7 +117,12 @@ export async function unwrapCreases(
   const brightness = planeOf(photo, (index) =>
     Math.log(mean(channels.map(({ data }) => data[index])) + BLACK_LEVEL),
   );
-  const clean = stressCreases(comb(filled(brightness, cloth, weave)), weave);
+  const whole = filled(brightness, cloth, weave);
+  const combed = comb(whole);
+  const clean = stressCreases(
+    planeOf(photo, (index) => lerp(combed.data[index], whole.data[index], UNCOMBED)),
+    weave,
+  );
   const tile = levelled(
     planeOf(TILE, (_, column, row) => {
       const { x, y } = mix(from[row], to[row], column / (TILE.width - 1));

@@ -2,16 +2,18 @@ import { clamp, lerp, linspace, mean, quantile, smoothstep } from '../geometry/i
 import { LINEAR_OF_BYTE, lumaOf, type Pixels, type Triple } from '../image/index.ts';
 import { GARMENTS, SKIN } from './labels.ts';
 import { measureLightSource } from './lightSource.ts';
-import { Label, type Figure, type Light } from './types.ts';
+import type { Figure, Light } from './types.ts';
 
 const SAMPLES = 20_000;
 const WHITE = { least: 0.45, most: 0.86, mostOverBrightest: 1.6 };
-const DARKEST_BLACK = 0.02;
+const PALEST_SKIN = 0.62;
+const BURNT_OUT = 1.35;
+const LIGHTEST_BLACK = 0.02;
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
 const TINT_SHARE = 0.3;
 const MAX_TINT = 0.13;
 /** Cloth counts as white above this level and purity, and is trusted as its share of the outfit grows. */
-const PALE = { level: 0.2, purity: 0.68, share: [0.05, 0.25], trust: 0.6 } as const;
+const PALE = { level: 0.2, purity: 0.72, share: [0.08, 0.3], trust: 0.5 } as const;
 const MAX_GRAIN = 0.008;
 /** Quantiles come back in single precision. */
 const ROUNDING = 1e-6;
@@ -26,12 +28,10 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
   const indexes = linspace(0, figure.labels.length - 1, SAMPLES).map(Math.round);
   const colors = indexes.map((index) => linearAt(photo, index));
   const levels = colors.map((color) => lumaOf(...color));
-  const onPerson = levels.filter((_, at) => figure.labels[indexes[at]] !== Label.background);
   const colorsOf = (kinds: number[]) => colors.filter((_, at) => kinds.includes(figure.labels[indexes[at]]));
   return {
-    // A flash lights the person and leaves the room dim.
-    white: Math.max(whiteOf(colors), whiteOf(colorsOf(SKIN))),
-    black: Math.min(quantile(onPerson, 0.005) || 0, DARKEST_BLACK),
+    white: Math.max(whiteOf(colors), whiteBySkin(colorsOf(SKIN))),
+    black: blackOf(colors),
     tint: tintOf(colors, levels, colorsOf(GARMENTS)),
     ...measureLightSource(photo, figure),
     grain: grainOf(
@@ -48,6 +48,29 @@ function whiteOf(colors: Triple[]): number {
     0.98,
   );
   return clamp(brightest, Math.min(WHITE.least, WHITE.mostOverBrightest * brightest), WHITE.most);
+}
+
+/** A flash or the sun can light the person far more than the scene, and white is brighter than any skin. */
+function whiteBySkin(skin: Triple[]): number {
+  const lit =
+    quantile(
+      skin.map(([, green]) => green),
+      0.9,
+    ) || 0;
+  return Math.min(lit / PALEST_SKIN, BURNT_OUT);
+}
+
+/** Haze and flare lift the darkest things in view, and give them a colour. */
+function blackOf(colors: Triple[]): Triple {
+  const darkest = (channel: number) =>
+    Math.min(
+      quantile(
+        colors.map((color) => color[channel]),
+        0.004,
+      ),
+      LIGHTEST_BLACK,
+    );
+  return [darkest(0), darkest(1), darkest(2)];
 }
 
 function castOf(colors: Triple[]): Triple {

@@ -22,6 +22,9 @@ const FACE_RANGE = [1.15, 1.9] as const;
 /** Dark skin shines, which widens that range under any light: the brightness at which that begins to count, and ends. */
 const SHINE = { brightness: [0.3, 0.08], range: 0.5 } as const;
 
+/** A face that is burnt out has lost its range, and is most likely in the sun. */
+const BURNT = { brightness: [0.78, 0.95], hardness: 0.6 } as const;
+
 type Disc = { centre: Point; radius: number };
 
 function logBrightness({ width, data }: Pixels, { x, y }: Point): number {
@@ -56,9 +59,10 @@ function hardnessOf(photo: Pixels, figure: Figure, face: Disc[]): number {
     .map((at) => logBrightness(photo, at));
   if (!levels.length) return 0;
   const [shaded, lit] = [quantile(levels, 0.25), quantile(levels, 0.9)];
-  return smoothstep(
-    ...FACE_RANGE,
-    lit - shaded - SHINE.range * smoothstep(...SHINE.brightness, Math.exp(lit)),
+  const range = lit - shaded - SHINE.range * smoothstep(...SHINE.brightness, Math.exp(lit));
+  return Math.max(
+    smoothstep(...FACE_RANGE, range),
+    BURNT.hardness * smoothstep(...BURNT.brightness, Math.exp(lit)),
   );
 }
 

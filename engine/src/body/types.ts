@@ -110,7 +110,7 @@ export type Foot = { ankle: Point; heel: Point; toe: Point };
 export type Light = {
   /** What white cloth and black cloth come out as in this photo. */
   white: number;
-  black: number;
+  black: [number, number, number];
   /** The light's colour, as gains near 1. */
   tint: [number, number, number];
   /** Change in log brightness from the middle of a limb to its right edge. */

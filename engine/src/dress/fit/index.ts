@@ -24,7 +24,7 @@ export type FittedOutfit = {
 };
 
 /** How much of the added relief a garment goes without when its picture is already full of folds. */
-const OWN_FOLDS_SHARE = 0.45;
+const OWN_FOLDS_SHARE = 0.6;
 /** In body units: how far a layer stands off the one below. */
 const LAYER_GAP = { top: 0.002, outer: 0.016 };
 const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'coat', 'cardigan'];

@@ -91,7 +91,7 @@ export const hemWaves = (creases: Plane, columns: number[]): number[] =>
   finerThan(
     blurSeries(
       columns.map((across) => shadingAt(creases, 0.9 * across, 0.96)),
-      0.8,
+      1.2,
     ),
     BROADEST_RIPPLE,
   );

@@ -31,7 +31,7 @@ const HEM_SAG = 0.072;
 const HEM_WAVE = 0.075;
 const HEM_TILT = 0.016;
 const RIPPLE = 0.011;
-const MARGIN = 0.05;
+const MARGIN = 0.09;
 /** In points of the outline. */
 const CORNER_ROUNDING = 0.9;
 

@@ -20,7 +20,7 @@ export type Yoke = { outline: Point[]; trim?: Point[] };
 /** In body units: how far beside the opening a collar or hood may rise above the shoulder. */
 const COLLAR_ROOM: Partial<Record<NeckStyle, number>> = { collar: 0.06, roll: 0.04, hood: 0.13 };
 /** The yoke runs on under a sleeve, so that no crack opens along the armhole. */
-const ARMHOLE_ROOM = { sleeved: 0.015, sleeveless: 0.012 };
+const ARMHOLE_ROOM = { sleeved: 0.03, sleeveless: 0.012 };
 const OVERHEAD = 0.4;
 
 export function outlineYoke(

@@ -16,6 +16,8 @@ export type LayerOptions = {
 /** Less coverage than this changes no byte. */
 const FAINTEST = 0.002;
 
+const DEEPEST_SHADOW = 0.8;
+
 /** The photo, being painted over layer by layer from the back. */
 export class Canvas {
   readonly pixels: Pixels;
@@ -80,7 +82,8 @@ export class Canvas {
       ) {
         const depth = darkness.data[index];
         if (depth < 0.004 || !this.figure[pixel]) continue;
-        const kept = 1 - (shadow * depth * (allowed ? allowed[index] : 1) * this.figure[pixel]) / 255;
+        const taken = (shadow * depth * (allowed ? allowed[index] : 1) * this.figure[pixel]) / 255;
+        const kept = 1 - Math.min(taken, DEEPEST_SHADOW);
         for (let byte = pixel * 3; byte < pixel * 3 + 3; byte++) data[byte] = data[byte] * kept + 0.5;
       }
     }

@@ -1,17 +1,28 @@
-import type { Body, ColorPatch } from '../../body/types.ts';
+import { Label, type Body, type ColorPatch } from '../../body/types.ts';
+import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { drawSleeves, layerArm, type DrawnSleeve } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
-import { anyOf, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, inside, labelled, under, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
-import { aboveWaistband, between } from './zones.ts';
+import { aboveWaistband, between, trunkOutline } from './zones.ts';
 
+/** The log brightness that a top loses between the fronts of a jacket. */
+const UNDER_OUTERWEAR = -0.22;
 /** In levels: a hem curves, so what lies under it starts this far above its middle. */
 const UNDER_HEM = 0.16;
+
+/** Under sleeved outerwear a top shows only down the front and below the hem, and never at a shoulder. */
+function topZone(body: Body, { outer, tuckedAt }: FittedOutfit): Stencil | undefined {
+  const tucked = tuckedAt ? aboveWaistband(body, tuckedAt) : undefined;
+  if (!outer?.sleeves) return tucked;
+  const front = inside(trunkOutline(body, -0.5, outer.hemLevel, 0.75));
+  return allOf(anyOf(front, between(body, outer.hemLevel - UNDER_HEM, 5)), tucked);
+}
 
 /** Bottoms, top and outerwear, without their sleeves. Returns what was painted, innermost first. */
 function layerTrunk(canvas: Canvas, body: Body, outfit: FittedOutfit, keptLower: ColorPatch[]): ColorPatch[] {
@@ -26,9 +37,9 @@ function layerTrunk(canvas: Canvas, body: Body, outfit: FittedOutfit, keptLower:
   if (bottom) painted.push(...layerBottoms(canvas, body, bottom, only));
   for (const patch of keptLower) paint(patch, { only });
   if (top)
-    paint(renderPart(body, top.torso), {
+    paint(renderPart(body, top.torso, outer ? UNDER_OUTERWEAR : 0), {
       shadow: SHADOW.cloth,
-      only: tuckedAt ? aboveWaistband(body, tuckedAt) : undefined,
+      only: topZone(body, outfit),
     });
   if (outer && !top) layerWornTop(canvas, body, outer);
   if (outer) paint(renderPart(body, outer.torso), { shadow: SHADOW.outerwear });
@@ -54,4 +65,19 @@ export function layerNewTop(
   for (const arm of arms) layerArm(canvas, body, arm, sleeves[arm.side], clothes);
   canvas.paint(body.foreground.strap, { shadow: SHADOW.strap });
   return { clothes, sleeves };
+}
+
+/** The log brightness of the inside of a coat. */
+const LINING = -1.5;
+
+/** The back of a long coat that hangs open shows between the legs. */
+export function layerLining(canvas: Canvas, body: Body, { outer, newLegs }: FittedOutfit): void {
+  if (!outer?.torso.gap || outer.hemLevel < LEVEL.crotch) return;
+  const back = { ...outer.torso, outline: outer.torso.gap, trim: undefined, gap: undefined };
+  canvas.paint(renderPart(body, back, LINING), {
+    only: allOf(
+      between(body, LEVEL.hips, outer.hemLevel - 0.04),
+      newLegs ? undefined : labelled(body, [Label.background, Label.outer]),
+    ),
+  });
 }

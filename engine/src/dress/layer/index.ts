@@ -5,7 +5,7 @@ import type { Lighting } from '../shade/lighting.ts';
 import { uncover } from '../uncover/index.ts';
 import { layerHand } from './arms.ts';
 import type { Canvas } from './canvas.ts';
-import { layerNewTop } from './clothes.ts';
+import { layerLining, layerNewTop } from './clothes.ts';
 import { restoreFace } from './face.ts';
 import { layerHat } from './hat.ts';
 import { layerLegs, layerUncoveredLegs } from './lower.ts';
@@ -29,6 +29,7 @@ export function layerOutfit(
   const newTop = Boolean(top ?? outer?.sleeves);
   const { scene, keptLower, keptUpper } = uncover(body, { upper: newTop, lower: newLegs });
   canvas.erase(scene);
+  layerLining(canvas, body, outfit);
 
   if (newLegs) layerLegs(canvas, body, outfit);
   else if (newTop) layerUncoveredLegs(canvas, body);

@@ -1,4 +1,4 @@
-import type { Body } from '../../body/types.ts';
+import type { Body, Light } from '../../body/types.ts';
 import { clamp, lerp, padBox, type Box } from '../../geometry/index.ts';
 import { blur, newPlane, reduce, resize, type Plane } from '../../image/index.ts';
 
@@ -11,16 +11,19 @@ export const SHADOW = {
   arm: 1.15,
   cloth: 1.2,
   bottoms: 1.3,
-  outerwear: 1.35,
-  sleeve: 1.35,
+  outerwear: 1.55,
+  sleeve: 1.5,
 };
 
-/** In body units: a wide shadow that falls away from the light, and a tight one where cloth touches. */
-const SOFT = { sigma: 0.028, drop: 0.03, depth: 0.42 };
-const CONTACT = { sigma: 0.007, drop: 0.006, depth: 0.3 };
-/** How far side light throws a shadow for its drop, and how much of its softness is left in full sun. */
+/** In body units: the wide shade under anything that stands off the body, and the shadow of the main light. */
+const AMBIENT = { sigma: 0.045, drop: 0.025, depth: 0.34 };
+const castBy = ({ hardness }: Light) => ({
+  sigma: lerp(0.011, 0.006, hardness),
+  drop: lerp(0.01, 0.035, hardness),
+  depth: 0.33,
+});
+/** How far side light throws a shadow for its drop. */
 const SIDE_THROW = 3.5;
-const HARD_SIGMA = 0.35;
 /** Shadows are worked out on a copy with about this many pixels to the body unit. */
 const WORKING_UNIT = 110;
 
@@ -37,11 +40,12 @@ function shifted(plane: Plane, right: number, down: number, size: Plane | Box): 
 
 /** The share of light that a layer, with coverage `alpha` of `box`, takes from each pixel around it. */
 export function shadowOf(body: Body, box: Box, alpha: Plane): { around: Box; darkness: Plane } {
-  const around = padBox(box, (2 * SOFT.sigma + SOFT.drop) * body.unit, body);
+  const around = padBox(box, (2 * AMBIENT.sigma + AMBIENT.drop) * body.unit, body);
   const factor = Math.max(1, Math.round(body.unit / WORKING_UNIT));
   const unit = body.unit / factor;
   const small = reduce(shifted(alpha, box.left - around.left, box.top - around.top, around), factor);
-  const [soft, contact] = [SOFT, CONTACT].map(({ sigma, drop }) =>
+  const cast = castBy(body.light);
+  const [soft, contact] = [AMBIENT, cast].map(({ sigma, drop }) =>
     blur(
       shifted(
         small,
@@ -49,11 +53,11 @@ export function shadowOf(body: Body, box: Box, alpha: Plane): { around: Box; dar
         Math.round(drop * unit),
         small,
       ),
-      sigma * unit * lerp(1, HARD_SIGMA, body.light.hardness),
+      sigma * unit,
     ),
   );
   for (let index = 0; index < soft.data.length; index++) {
-    soft.data[index] = SOFT.depth * soft.data[index] + CONTACT.depth * contact.data[index];
+    soft.data[index] = AMBIENT.depth * soft.data[index] + cast.depth * contact.data[index];
   }
   return { around, darkness: resize(soft, around, 1 / factor) };
 }

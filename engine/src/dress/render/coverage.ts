@@ -3,7 +3,7 @@ import { newPlane, type Plane } from '../../image/index.ts';
 
 const SCANS_PER_ROW = 4;
 /** No lens draws an edge sharper than this: the shares of a pixel's light that stay, and that go to each neighbour. */
-const SPREAD = { own: 0.82, neighbour: 0.09 };
+const SPREAD = { own: 0.76, neighbour: 0.12 };
 
 type Crossing = { x: number; winding: number };
 

@@ -29,8 +29,8 @@ const ELBOW = 0.54;
 const CUFF_RADIUS = 0.07;
 const SEAM_WIDTH = 0.016;
 const SEAM_SHADOW = 0.2;
-const UNDERARM_SHADOW = 0.6;
-const TOP_LIGHT = 0.3;
+const UNDERARM_SHADOW = 0.75;
+const TOP_LIGHT = 0.45;
 const CAP_LIGHT = 0.13;
 
 /** `across` runs from the inner edge to the outer one. */
@@ -66,7 +66,7 @@ export function shadeSleeve(
     const onCap = CAP_LIGHT * smoothstep(0.2, -0.08, down);
     const seam = SEAM_SHADOW * smoothstep(SEAM_WIDTH * body.unit, 0, travelled - start);
     const even = 0.25 * light.side * SIDE_SIGN[arm.side] + onCap - seam;
-    const underarm = UNDERARM_SHADOW * hanging * bump(down, 0.33, 0.3);
+    const underarm = UNDERARM_SHADOW * hanging * bump(down, 0.36, 0.36);
     return (across, index) =>
       even +
       form * roundness(across * (across < 0 ? innerRound : outerRound), light.side * outward.x) +
