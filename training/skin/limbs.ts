@@ -41,6 +41,8 @@ const HEM_SHADOW = { arm: 3, leg: 16 };
 const REPEATED = 16;
 /** In log brightness: only the grain of repeated skin is kept, or the repeat would show. */
 const GRAIN = 0.04;
+/** In log brightness. What is darker is the crease of an elbow or a gap, which would not fall in the same place. */
+const DEEPEST = 1.05;
 /** In rows: changes slower than this are mostly the donor's own street. */
 const TREND = { sigma: 9, removed: 0.55 };
 
@@ -99,7 +101,8 @@ function completed({ shading, seen }: Unwrapped, hemShadow: number): Rgb {
     return planeOf(seen, (cell, x, y) => {
       const continued =
         (y < (first + last) / 2 ? top : bottom)[x] + clamp(even.data[cell] - soft.data[cell], -GRAIN, GRAIN);
-      return lerp(even.data[cell], continued, smoothstep(-8, 4, Math.max(first - y, y - last)));
+      const level = lerp(even.data[cell], continued, smoothstep(-8, 4, Math.max(first - y, y - last)));
+      return level < 0 ? DEEPEST * Math.tanh(level / DEEPEST) : level;
     });
   });
 }

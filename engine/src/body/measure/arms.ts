@@ -1,6 +1,9 @@
 import {
   bothSides,
   centroid,
+  clamp,
+  perpendicular,
+  smoothstep,
   direction,
   dot,
   move,
@@ -14,7 +17,7 @@ import { armLabel, CLOTHES } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, type Arm, type Limb } from '../types.ts';
 import { handPoints, showsHand } from './hand.ts';
-import { bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
+import { ALONG_LIMB, bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
 
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
@@ -28,6 +31,8 @@ const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1, 0.6]);
 
 /** In body units, and square body units. */
 const SMALLEST_HAND = 0.003;
+/** As a share of the wrist's radius. */
+const WIDEST_JOIN = 0.3;
 const CUFF_DEPTH = 0.04;
 const SHORTEST_HAND = 0.16;
 /** The downward part of the direction of a forearm whose hand may be in a pocket. */
@@ -65,10 +70,8 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
     hand.map((at) => dot(at, heading)),
     0.03,
   );
-  const shift = subtract(
-    centroid(hand.filter((at) => dot(at, heading) < cuffEdge + CUFF_DEPTH * unit)),
-    wrist,
-  );
+  const atCuff = hand.filter((at) => dot(at, heading) < cuffEdge + CUFF_DEPTH * unit);
+  const shift = subtract(centroid(atCuff), wrist);
   // Skin that starts above the wrist is forearm, unless a whole hand would then not fit.
   const fingertips = quantile(
     hand.map((at) => dot(subtract(at, wrist), heading)),
@@ -76,5 +79,18 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
   );
   const isPocketed = heading.y > HANGING;
   const back = isPocketed ? 0 : Math.max(0, SHORTEST_HAND * unit - fingertips);
-  return bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading) + back)));
+  const joined = bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading) + back)));
+  const places = atCuff.map((at) => dot(at, perpendicular(heading)));
+  return widenedTo(joined, (quantile(places, 0.97) - quantile(places, 0.03)) / 2);
+}
+
+/** A long cuff hides the wrist, and the arm then meets the hand where that is wider. */
+function widenedTo(arm: Arm, halfWidth: number): Arm {
+  const { radius } = endOf(arm);
+  const extra = clamp(halfWidth - radius, 0, WIDEST_JOIN * radius);
+  const sections = arm.sections.map((section, index) => ({
+    ...section,
+    radius: section.radius + extra * smoothstep(1.7, 2.1, ALONG_LIMB[index]),
+  }));
+  return { ...arm, sections };
 }

@@ -9,11 +9,12 @@ import { pointsNear } from './nearby.ts';
 const PALM = 0.09;
 const SEARCH = 0.22;
 const LONG_SLEEVE = 0.16;
-const AREA = { least: 0.004, whole: 0.019, glove: 0.022 };
+const AREA = { least: 0.004, most: 0.013, whole: 0.019, glove: 0.022 };
 const POCKET = { depth: 0.15, halfWidth: 0.025 };
 const BEYOND = 0.03;
 /** The downward part of a forearm's direction. */
 const HANGING = 0.6;
+const ANGLED = 0.8;
 
 /** Clasped hands may both have got one arm's label, and a glove is an accessory. */
 const HAND = [...ARMS, Label.accessory];
@@ -47,7 +48,8 @@ export function showsHand(labels: Mask, arm: Limb, unit: number): boolean {
     (at) => dot(subtract(at, wrist), heading) > 0,
   );
   if (hand.length < AREA.least * unit ** 2) return false;
-  if (heading.y < HANGING) return true;
+  const isOnHip = heading.y < ANGLED && hand.length > AREA.most * unit ** 2;
+  if (heading.y < HANGING || isOnHip) return true;
   if (hand.length > AREA.whole * unit ** 2) return !isInPocket(labels, wrist, heading, unit);
   // A fist is small too, but nothing with pockets lies against its knuckles.
   const length = Math.max(...hand.map((at) => dot(subtract(at, wrist), heading)));

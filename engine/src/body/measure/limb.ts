@@ -4,6 +4,8 @@ import {
   bothSides,
   lerp,
   clamp,
+  direction,
+  dot,
   interpolate,
   linspace,
   median,
@@ -62,6 +64,8 @@ const FIRST_FREE = 0.25;
 const LAST_TELLING = 1.7;
 /** With this many bare sections, they have half the say in the girth of the covered ones. */
 const GIRTH_DOUBT = 8;
+/** Cloth bunches at a bent joint, and its outline there is no guide. These are cosines of the bend. */
+const BENT = [0.9, 0.6] as const;
 const JOINT_ROUNDING = 1.6;
 
 /** A covered limb takes after the bare parts of the pair. */
@@ -92,9 +96,13 @@ function survey(labels: Mask, guess: LimbGuess): Survey {
 
 function fitLimb(guess: LimbGuess, { bone, outwards, sightings }: Survey, girth: number): Limb {
   const radii = estimateRadii(sightings, guess.radii, girth);
-  const readings = sightings.map((sighting, index) =>
-    offsetReading(sighting, radii[index], guess.bulges[index]),
-  );
+  const [root, joint, end] = guess.joints;
+  const bend = smoothstep(...BENT, dot(direction(root, joint), direction(joint, end)));
+  const readings = sightings.map((sighting, index) => {
+    const { value, weight } = offsetReading(sighting, radii[index], guess.bulges[index]);
+    const bunching = sighting.bare ? 0 : bend * smoothstep(0.6, 0.3, Math.abs(ALONG_LIMB[index] - 1));
+    return { value: value * (1 - bunching), weight };
+  });
   const [close, broad] = [smoothReadings(readings, 1.8, 0, 0.03), smoothReadings(readings, 4, 0, 0.05)];
   const nearSkin = blurSeries(
     sightings.map(({ bare }) => (bare ? 1 : 0)),

@@ -1,4 +1,4 @@
-import { blurSeries, smoothstep, valueAt } from '../../geometry/index.ts';
+import { blurSeries, lerp, smoothstep, valueAt } from '../../geometry/index.ts';
 import {
   distanceTo,
   newMask,
@@ -12,12 +12,13 @@ import { feather, soften } from '../edges.ts';
 import { CLOTHES, labelAt } from '../labels.ts';
 import { Label, type Limb } from '../types.ts';
 import { inView, type View } from '../view.ts';
+import { hemShadowOf } from './hemShadow.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import type { SkinLayers } from './paint.ts';
 
 export type LimbKind = {
   labelOf: (side: Limb['side']) => number;
-  /** In body units: how far the old hem's shadow falls on real skin. */
+  /** In body units: how far the old hem's shadow falls on real skin, at least. */
   hemShadow: number;
   /** Along the limb: where drawing stops, and from where jewellery stays on. */
   end: number;
@@ -46,7 +47,7 @@ export function limbLayers(
   const inner = shrink(skin, MIXED_EDGE * unit).data;
   const toHem = distanceTo(clothesOn(labels, chart, kind)).data;
   const toClothes = distanceTo(withLabels(labels, ...CLOTHES)).data;
-  const shadow = kind.hemShadow * unit;
+  const shadow = hemShadowOf(view, inner, toHem, kind.hemShadow * unit);
   const bareAt = smoothAlong(limb.sections.map(({ bare }) => bare));
   const drawn = drawnCoverage(view, chart, limb, kind, (index) =>
     smoothstep(shadow, 1.5 * shadow, toClothes[index]),
@@ -56,7 +57,7 @@ export function limbLayers(
   for (let index = 0; index < depth.length; index++) {
     if (!real.data[index]) continue;
     if (inner[index] && depth[index] > 0 && toHem[index] > 0.45 * shadow) clear.data[index] = 1;
-    const fade = along[index] > NEAR_END ? 0.4 * shadow : shadow;
+    const fade = lerp(shadow, 0.4 * kind.hemShadow * unit, smoothstep(0.8, NEAR_END, along[index]));
     const shaded = smoothstep(fade, 0.2 * fade, toHem[index]);
     real.data[index] *= 1 - shaded * (along[index] > 1 ? drawn.data[index] : 1);
     const onLimb = smoothstep(1, NEAR_END, along[index]);

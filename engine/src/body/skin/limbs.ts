@@ -59,8 +59,8 @@ const MODELLING = { soft: 0.31, hard: 0.46, evened: 0.65, range: [0.7, 1.6] } as
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
 const TONE: Scale = { width: 1, height: 1, doubt: 0.006 };
-const PAIR_LIGHT: Scale = { width: 7, height: 1, doubt: 0.005 };
-const OWN_LIGHT: Scale = { width: 8, height: 4, doubt: 0.0005 };
+const PAIR_LIGHT: Scale = { width: 7, height: 1, doubt: 0.008 };
+const OWN_LIGHT: Scale = { width: 8, height: 4, doubt: 0.0008 };
 const SEAM_SCALES: Scale[] = [
   { width: 8, height: 14, doubt: 0.00007 },
   { width: 16, height: 40, doubt: 0.000006 },

@@ -15,6 +15,8 @@ export type LayerOptions = {
 
 /** Less coverage than this changes no byte. */
 const FAINTEST = 0.002;
+/** Skin reddens in shadow, up to this much; an even darkening would look like dirt. */
+const SHADOW_WARMTH = 0.3;
 
 const DEEPEST_SHADOW = 0.8;
 
@@ -83,8 +85,12 @@ export class Canvas {
         const depth = darkness.data[index];
         if (depth < 0.004 || !this.figure[pixel]) continue;
         const taken = (shadow * depth * (allowed ? allowed[index] : 1) * this.figure[pixel]) / 255;
-        const kept = 1 - Math.min(taken, DEEPEST_SHADOW);
-        for (let byte = pixel * 3; byte < pixel * 3 + 3; byte++) data[byte] = data[byte] * kept + 0.5;
+        const lost = Math.min(taken, DEEPEST_SHADOW);
+        const byte = pixel * 3;
+        const warmth = Math.min(SHADOW_WARMTH, Math.max(0, 1 - data[byte + 2] / (data[byte] + 1)));
+        data[byte] = data[byte] * (1 - lost * (1 - 0.6 * warmth)) + 0.5;
+        data[byte + 1] = data[byte + 1] * (1 - lost * (1 + 0.1 * warmth)) + 0.5;
+        data[byte + 2] = data[byte + 2] * (1 - lost * (1 + 0.4 * warmth)) + 0.5;
       }
     }
   }
