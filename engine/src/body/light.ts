@@ -2,10 +2,11 @@ import { clamp, lerp, linspace, mean, quantile, smoothstep } from '../geometry/i
 import { LINEAR_OF_BYTE, lumaOf, type Pixels, type Triple } from '../image/index.ts';
 import { GARMENTS, SKIN } from './labels.ts';
 import { measureLightSource } from './lightSource.ts';
-import type { Figure, Light } from './types.ts';
+import { Label, type Figure, type Light } from './types.ts';
 
 const SAMPLES = 20_000;
 const WHITE = { least: 0.45, most: 0.86, mostOverBrightest: 1.6 };
+const SKY_SHARE = 0.45;
 const PALEST_SKIN = 0.62;
 const BURNT_OUT = 1.35;
 const LIGHTEST_BLACK = 0.02;
@@ -27,12 +28,13 @@ const linearAt = ({ data }: Pixels, index: number): Triple => [
 export function measureLight(photo: Pixels, figure: Figure): Light {
   const indexes = linspace(0, figure.labels.length - 1, SAMPLES).map(Math.round);
   const colors = indexes.map((index) => linearAt(photo, index));
-  const levels = colors.map((color) => lumaOf(...color));
   const colorsOf = (kinds: number[]) => colors.filter((_, at) => kinds.includes(figure.labels[indexes[at]]));
+  // A bright sky behind the person says little about the light on them.
+  const belowSky = colors.slice(SKY_SHARE * SAMPLES);
   return {
-    white: Math.max(whiteOf(colors), whiteBySkin(colorsOf(SKIN))),
+    white: Math.max(Math.sqrt(whiteOf(colors) * whiteOf(belowSky)), whiteBySkin(colorsOf(SKIN))),
     black: blackOf(colors),
-    tint: tintOf(colors, levels, colorsOf(GARMENTS)),
+    tint: tintOf(colorsOf([Label.background, ...SKIN]), colorsOf(GARMENTS)),
     ...measureLightSource(photo, figure),
     grain: grainOf(
       photo,
@@ -80,7 +82,8 @@ function castOf(colors: Triple[]): Triple {
 }
 
 /** White clothes on the person show the light's colour far better than the scene behind them does. */
-function tintOf(colors: Triple[], levels: number[], worn: Triple[]): Triple {
+function tintOf(colors: Triple[], worn: Triple[]): Triple {
+  const levels = colors.map((color) => lumaOf(...color));
   const brightFrom = quantile(levels, 0.75) - ROUNDING;
   const scene = castOf(colors.filter((_, index) => levels[index] >= brightFrom));
   const pale = worn.filter(

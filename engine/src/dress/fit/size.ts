@@ -1,7 +1,7 @@
 import type { Fit, GarmentType } from '#contract';
 import type { Figure } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
-import { clamp, lerp, midpoint } from '../../geometry/index.ts';
+import { clamp, distance, lerp, midpoint } from '../../geometry/index.ts';
 import { LEVEL, levelAtHeight, levelNearShoulders, limbLength, rowAt } from './anatomy.ts';
 
 /*
@@ -22,6 +22,7 @@ const USUAL_LENGTH: Partial<Record<GarmentType, number>> = {
 };
 /** Half the chest of an average garment, as it appears in each kind of photo. */
 const HALF_CHEST = { flat: 0.42, filled: 0.37 };
+const SHOULDER_WIDTH = 0.72;
 const AVERAGE_BODY_HALF_CHEST = 0.3;
 /** From the shoulder's tip over the top of the arm, which the arm's own length leaves out. */
 export const SLEEVE_CAP = 0.08;
@@ -53,10 +54,14 @@ function ownLength(body: Figure, garment: UpperGarment, height: number): number 
   const halfChest = HALF_CHEST[garment.shown] * build * (garment.sleeves ? 1 : SLEEVELESS_CHEST);
   const byChest = (height / garment.halfChest) * halfChest;
   const sleeve = garment.sleeves?.[0];
-  if (sleeve?.reach !== 'wrist') return byChest;
+  if (!sleeve) return byChest;
+  // A chest that stretches, or hangs limp, makes a garment seem longer than its shoulders do.
+  const byShoulders = (height / distance(...garment.shoulders)) * SHOULDER_WIDTH * build;
+  const byWidth = Math.min(byChest, Math.sqrt(byChest * byShoulders));
+  if (sleeve.reach !== 'wrist') return byWidth;
   // A long sleeve is a ruler that, unlike the chest, does not depend on how baggy the cut is.
   const arm = Math.max(...body.arms.map(limbLength)) / body.unit + SLEEVE_CAP;
-  return Math.sqrt(byChest * (height / sleeve.length) * Math.max(arm, 1.05));
+  return Math.sqrt(byWidth * (height / sleeve.length) * Math.max(arm, 1.05));
 }
 
 export function sizeUpper(body: Figure, garment: UpperGarment, fit: Fit, seenFrom = 0): UpperSize {

@@ -14,6 +14,8 @@ import { Relief } from './relief.ts';
 const MESH_EDGE_SIGMA = 0.8;
 /** How far a crease shifts the print, in body units for each unit of log brightness. */
 const CREASE_SHIFT = 0.012;
+/** Lit fibres reflect some white, without which a pure colour would show no shape. It lifts only the weakest channels. */
+const GLOSS = { from: -0.3, gain: 0.8, reach: 0.45 };
 /** The share of the old clothes' creases that is carried over. */
 const BORROWED_GAIN = 0.75;
 
@@ -68,11 +70,17 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const sourceY = fields[record + Field.sourceY] + shift * footprints[triangle * 4 + 3];
       const color = texture.read(sourceX, sourceY, footprints, triangle);
 
-      const row = exposureRow(relief.shade + borrowed + dim);
+      const shade = relief.shade + borrowed + dim;
+      const row = exposureRow(shade);
+      const red = exposure[row + (color & 255)];
+      const green = exposure[row + 256 + ((color >> 8) & 255)];
+      const blue = exposure[row + 512 + ((color >> 16) & 255)];
+      const brightest = Math.max(red, green, blue);
+      const gloss = shade > GLOSS.from ? GLOSS.gain * (shade - GLOSS.from) : 0;
       const grain = grainAt(x, y, light);
-      bytes[index * 4] = exposure[row + (color & 255)] + grain;
-      bytes[index * 4 + 1] = exposure[row + 256 + ((color >> 8) & 255)] + grain;
-      bytes[index * 4 + 2] = exposure[row + 512 + ((color >> 16) & 255)] + grain;
+      bytes[index * 4] = red + grain + gloss * Math.max(0, GLOSS.reach * brightest - red);
+      bytes[index * 4 + 1] = green + grain + gloss * Math.max(0, GLOSS.reach * brightest - green);
+      bytes[index * 4 + 2] = blue + grain + gloss * Math.max(0, GLOSS.reach * brightest - blue);
       const covered =
         solid[index] > 0.998 ? 1 : Math.max(solid[index], trim[index] * smoothstep(25, 230, color >>> 24));
       bytes[index * 4 + 3] = 255 * covered * (gap ? 1 - gap[index] : 1);
