@@ -1,6 +1,6 @@
-import { boxAround, midpoint, mix, padBox, type Point } from '../../geometry/index.ts';
+import { boxAround, midpoint, mix, padBox, SIDES, type Point } from '../../geometry/index.ts';
 import { paste, withLabels, type Mask, type Pixels, type Triple } from '../../image/index.ts';
-import { CLOTHES } from '../labels.ts';
+import { CLOTHES, labelAt } from '../labels.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { matte, type Edge } from '../scene/matte/index.ts';
@@ -10,7 +10,7 @@ import { medianColor } from './colors.ts';
 import { regionsOf, relabel } from './regions.ts';
 import { surrounding } from './tidy.ts';
 
-/** A place to clean, `radius` body units across, with the labels that are the person's and those that are worn. */
+/** A place to clean, `radius` body units around some points, with the labels that are the person's and those that are worn. */
 type Place = { radius: number; edge: Edge; own: number[]; worn: number[] };
 
 const NECK: Place = {
@@ -25,6 +25,8 @@ const HAND: Place = {
   own: [Label.skin, Label.accessory],
   worn: CLOTHES,
 };
+/** Only its rim is in doubt, or a tattoo beside dark cloth would go. */
+const ARM: Place = { ...HAND, radius: 0.14, edge: { ...HAND.edge, inwards: 0.03 } };
 /** In body units. */
 const FACE = 0.1;
 const BELOW_LIPS = 0.06;
@@ -38,14 +40,14 @@ const redness = ([red, green]: Triple | Uint8Array) => (red + 20) / (green + 20)
 
 /** The parser is too coarse for a collar's rim or the gaps between fingers. This gives them back to the cloth, in place. */
 export function cleanSkin(photo: Pixels, labels: Mask, skeleton: Skeleton): void {
-  const { unit, wrists, indexFingers, mouth, nose } = skeleton;
+  const { unit, shoulders, elbows, wrists, indexFingers, mouth, nose } = skeleton;
   const box = { left: 0, top: 0, width: photo.width, height: photo.height };
   const reddest = TOO_RED * redness(medianColor(photo, pointsNear(labels, [Label.skin], nose, FACE * unit)));
   const lips = midpoint(...mouth);
-  const clean = (centre: Point, place: Place) => {
+  const clean = (points: Point[], place: Place) => {
     const view = narrow(
       { box, picture: photo, labels, unit },
-      padBox(boxAround([centre]), place.radius * unit, photo),
+      padBox(boxAround(points), place.radius * unit, photo),
     );
     const belowLips = (lips.y + BELOW_LIPS * unit - view.box.top) * view.box.width;
     const isTooRed = (index: number) =>
@@ -54,8 +56,13 @@ export function cleanSkin(photo: Pixels, labels: Mask, skeleton: Skeleton): void
       redness(view.picture.data.subarray(3 * index, 3 * index + 2)) > reddest;
     paste(labels, cleaned(view, place, isTooRed), view.box);
   };
-  clean(mix(lips, midShoulder(skeleton), 0.5), NECK);
-  wrists.forEach((wrist, side) => clean(mix(wrist, indexFingers[side], 0.7), HAND));
+  clean([mix(lips, midShoulder(skeleton), 0.5)], NECK);
+  for (const side of SIDES) {
+    clean([mix(wrists[side], indexFingers[side], 0.7)], HAND);
+    const forearm = mix(elbows[side], wrists[side], 0.6);
+    if (labelAt(labels, forearm) === Label.skin)
+      clean([mix(shoulders[side], elbows[side], 0.4), elbows[side], forearm], ARM);
+  }
 }
 
 function cleaned(view: View, { edge, own, worn }: Place, isTooRed: (index: number) => boolean): Mask {

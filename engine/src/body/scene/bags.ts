@@ -34,7 +34,7 @@ export type Bags = { kept: Mask; straps: Strap[] };
 /** In body units. */
 const JOIN = 0.025;
 const HANDLE = 0.035;
-const NOTCH = 0.16;
+const NOTCH = 0.3;
 const APART = 0.08;
 const SLEEVE = 0.05;
 /** Shares of a bag's area, and of its rim. With more than these, only a part of it was seen or told from the cloth. */
@@ -44,7 +44,7 @@ const SAME_COLOR = 36;
 export function sortBags(person: View, figure: Figure): Bags {
   const { labels, unit } = person;
   const bags: Bags = { kept: newMask(labels), straps: [] };
-  const box = boundsAround(withLabels(labels, Label.bag), 2 * NOTCH * unit);
+  const box = boundsAround(withLabels(labels, Label.bag), 1.1 * NOTCH * unit);
   const view = narrow(person, box);
   const labelled = withLabels(view.labels, Label.bag);
   const wearer = without(threshold(view.labels, 0), labelled);

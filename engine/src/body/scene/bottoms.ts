@@ -108,7 +108,13 @@ function hemOf({ labels, unit }: View, cloth: Mask, shortest: number): number {
 /** From `from` along `heading` to where `cloth` ends against the scene; null when something else hides its edge. */
 function edgeOf(view: View, cloth: Mask, from: Point, heading: Point): number | null {
   const start = inView(view, from);
-  const { length, stop } = reach(view.labels, COVERING, start, heading, FARTHEST_EDGE * view.unit);
+  const { length, stop } = reach(
+    view.labels,
+    [...CLOTHES, ...ARMS],
+    start,
+    heading,
+    FARTHEST_EDGE * view.unit,
+  );
   const isOwn = labelAt(cloth, move(start, heading, Math.max(0, length - EASE * view.unit)));
   return stop === Label.background && isOwn ? length : null;
 }

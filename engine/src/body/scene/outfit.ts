@@ -97,7 +97,10 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): { upp
   const loose = keepComponents(withLabels(labels, Label.accessory), ({ pixels }) =>
     grips.every(({ data }) => !pixels.some((index) => data[index])),
   );
-  const jewellery = union(loose, intersect(withLabels(labels, Label.accessory), union(onTrunk, sleeves)));
+  const jewellery = union(
+    keepRows(loose, inView(view, figure.head.centre).y),
+    intersect(withLabels(labels, Label.accessory), union(onTrunk, sleeves)),
+  );
   const trinkets = without(union(jewellery, withLabels(labels, Label.belt)), head);
   const belts = keepRows(
     intersect(without(trinkets, sleeves), onTrunk),

@@ -20,6 +20,8 @@ const SMOOTH_CELL = 0.07;
 
 /** On the way from the background's colour to the cloth's: how far a scrap has come, next to the cloth and farthest off. */
 const LIKENESS = { near: 0.3, far: 0.7 };
+/** As a share of the reach. */
+const FARTHEST = 0.85;
 /** How far a scrap's colour may stray from that way, as a share of its length. */
 const STRAY = 0.35;
 
@@ -41,10 +43,9 @@ export function findScraps({ picture, labels, unit }: View, clothes: Mask): Mask
     const needed = lerp(LIKENESS.near, LIKENESS.far, toClothes.data[index] / reach);
     if (mixture && mixture.share > needed && mixture.stray < STRAY) scraps.data[index] = 1;
   }
-  // What goes on past the reach is a thing in the scene that happens to have the cloth's colour.
-  return keepComponents(
-    scraps,
-    ({ pixels }) => pixels.filter((index) => toClothes.data[index] > reach - 1.5).length < 0.02 * unit,
+  // What goes on further is a thing in the scene that happens to have the cloth's colour.
+  return keepComponents(scraps, ({ pixels }) =>
+    pixels.every((index) => toClothes.data[index] < FARTHEST * reach),
   );
 }
 

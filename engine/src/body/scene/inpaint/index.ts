@@ -2,6 +2,7 @@ import { sample, type Pixels } from '../../../image/index.ts';
 import { firstGuess, guessFrom, type Grain } from './guess.ts';
 import { channelPlane, coarser, finestLevel, type Job, type Level } from './level.ts';
 import { Matches, STRIDE } from './matches.ts';
+import { hideSeams } from './seams.ts';
 
 /** `cell` is the finest detail that is matched, in body units; what is copied keeps the photo's own sharpness. */
 export type Surface = { grain: Grain; cell: number };
@@ -34,7 +35,7 @@ export function inpaint(picture: Pixels, job: Job, { grain, cell }: Surface, uni
   }
   const bytes = new Uint8ClampedArray(picture.data);
   const finest = levels[levels.length - 1];
-  if (matches?.level === finest) copyPatches(bytes, picture, job, matches);
+  if (matches?.level === finest) copyPatches(bytes, picture, job, hideSeams(matches));
   else copyGuess(bytes, job, finest);
   return { ...picture, data: new Uint8Array(bytes.buffer) };
 }

@@ -22,7 +22,7 @@ export class Matches {
   /** For each node of the grid: the step from its cell to its source's, and the tint that makes them alike. */
   readonly shifts: Int32Array;
   readonly tints: Float32Array;
-  private readonly nodes: number[] = [];
+  readonly nodes: number[] = [];
   private readonly says: Float32Array;
   private readonly travel: number[];
   private readonly places: number[] = [];
