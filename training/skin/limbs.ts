@@ -38,6 +38,8 @@ import { placesOn, unwrap, type Locate, type Unwrapped } from './unwrap.ts';
 const INSET = 0.9;
 /** In rows of the tile: what lies in a hem's shadow, and how much skin is repeated where none was seen. */
 const HEM_SHADOW = { arm: 3, leg: 16 };
+/** Above this row an arm shows the creases of its armpit. */
+const ARMPIT_ROW = 38;
 const REPEATED = 16;
 /** In log brightness: only the grain of repeated skin is kept, or the repeat would show. */
 const GRAIN = 0.04;
@@ -74,7 +76,7 @@ function bareRows(seen: Mask): { first: number; last: number } {
 /** Evens the light along the limb, and carries its skin on to both ends of the tile. */
 function completed({ shading, seen }: Unwrapped, hemShadow: number): Rgb {
   const rows = bareRows(seen);
-  const [first, last] = [rows.first + hemShadow, rows.last - 3];
+  const [first, last] = [Math.max(rows.first + hemShadow, ARMPIT_ROW), rows.last - 3];
   const folded = (beyond: number) => REPEATED - Math.abs((beyond % (2 * REPEATED)) - REPEATED);
   const sourceOf = (row: number) =>
     row < first ? first + folded(first - row) : row > last ? last - folded(row - last) : row;

@@ -22,10 +22,12 @@ import { Label, type Head } from '../types.ts';
 const BULKY: number[] = [Label.outer, Label.scarf];
 /** In body units, from CCP's people with and without coats. */
 const SHOULDERS = { usual: 0.65, padding: 0.016 };
-const ELBOWS = { usual: 0.385, padding: 0.018, akimbo: 0.56 };
+const ELBOWS = { pastShoulders: 0.06, padding: 0.018, akimbo: 0.24 };
 const CHIN_TO_SHOULDERS = { usual: 0.22, farthestDrop: 0.04 };
 /** Of what a joint in a coat lies beyond the usual, this share is put down to the coat. */
 const COAT_SHARE = 0.35;
+/** Past this a coat is not that thick, and the person is that large. */
+const THICKEST = 0.018;
 
 /** From 0 to 1: how far a coat or a scarf hides the shape of the shoulders and upper arms. */
 export function bulkOf(labels: Mask, skeleton: Skeleton): number {
@@ -46,7 +48,7 @@ export function underCoat(skeleton: Skeleton, head: Head, bulk: number): Skeleto
   const { shoulders, elbows, unit } = skeleton;
   const across = direction(...shoulders);
   const [up, middle] = [perpendicular(across), midShoulder(skeleton)];
-  const excess = (length: number, usual: number) => COAT_SHARE * Math.max(0, length / unit - usual);
+  const excess = (length: number, usual: number) => clamp(COAT_SHARE * (length / unit - usual), 0, THICKEST);
   const narrowing = (SHOULDERS.padding + excess(distance(...shoulders), SHOULDERS.usual)) / 2;
   const shortfall = CHIN_TO_SHOULDERS.usual - dot(subtract(head.chin, middle), up) / unit;
   const drop = clamp(0.6 * shortfall, 0, CHIN_TO_SHOULDERS.farthestDrop);
@@ -61,9 +63,9 @@ export function underCoat(skeleton: Skeleton, head: Head, bulk: number): Skeleto
       ),
     })),
     elbows: bothSides((side) => {
-      const out = SIDE_SIGN[side] * dot(subtract(elbows[side], middle), across);
-      const hanging = smoothstep(ELBOWS.akimbo, ELBOWS.usual + 0.08, out / unit);
-      const inwards = ELBOWS.padding + hanging * excess(out, ELBOWS.usual);
+      const out = SIDE_SIGN[side] * dot(subtract(elbows[side], shoulders[side]), across);
+      const hanging = smoothstep(ELBOWS.akimbo, ELBOWS.pastShoulders + 0.08, out / unit);
+      const inwards = ELBOWS.padding + hanging * excess(out, ELBOWS.pastShoulders);
       return { ...elbows[side], ...move(elbows[side], across, -SIDE_SIGN[side] * bulk * inwards * unit) };
     }),
   };

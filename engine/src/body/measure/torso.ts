@@ -40,7 +40,7 @@ const USUAL_TRUNK = 0.295;
 /** As a multiple of the usual half-width. */
 const WIDEST = 1.6;
 /** A coat's shape says nothing of the body in it, but one wider than the `usual` tells of a larger build. */
-const COAT = { usual: 1.1, body: 1.04, telling: 0.6, leastKept: 0.2 };
+const COAT = { usual: 1.1, body: 1.04, telling: 0.85, leastKept: 0.2 };
 /** The share of the outline's width that is cloth and air. */
 const CLOTH_EASE = 0.025;
 /** As multiples of the usual half-width. An arm that hangs against the trunk stands in for its outline. */

@@ -56,9 +56,14 @@ export function limbLayers(
   const clear = newMask(skin);
   for (let index = 0; index < depth.length; index++) {
     if (!real.data[index]) continue;
-    if (inner[index] && depth[index] > 0 && toHem[index] > 0.45 * shadow) clear.data[index] = 1;
+    if (
+      inner[index] &&
+      depth[index] > 0 &&
+      toHem[index] > (along[index] > NEAR_END ? 0.45 * kind.hemShadow * unit : 0.65 * shadow)
+    )
+      clear.data[index] = 1;
     const fade = lerp(shadow, 0.4 * kind.hemShadow * unit, smoothstep(0.8, NEAR_END, along[index]));
-    const shaded = smoothstep(fade, 0.2 * fade, toHem[index]);
+    const shaded = smoothstep(fade, 0.35 * fade, toHem[index]);
     real.data[index] *= 1 - shaded * (along[index] > 1 ? drawn.data[index] : 1);
     const onLimb = smoothstep(1, NEAR_END, along[index]);
     if (!onLimb || depth[index] <= UNCHARTED) continue;

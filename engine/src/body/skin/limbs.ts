@@ -48,9 +48,9 @@ const LEG: LimbKind = { labelOf: legLabel, hemShadow: 0.11, end: Infinity, jewel
 const EXTREMITY = 0.4;
 const MARGIN = 0.1;
 /** Along the arm. */
-const SHOULDER_FADE = { from: 0.1, to: 0.17, slant: 0.08 };
+const SHOULDER_FADE = { from: 0.07, to: 0.175, slant: 0.08 };
 /** How much of the difference between the donor's light and the photo's is made up. */
-const RELIGHT = 0.8;
+const RELIGHT = 0.9;
 const OWN_WRIST = { from: 0.85, to: 0.93 };
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 

@@ -1,0 +1,164 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { measureLight } from '../src/body/light.ts';
+import { palmOf } from '../src/body/measure/hand.ts';
+import { measureFigure } from '../src/body/measure/index.ts';
+import { headMask } from '../src/body/scene/head.ts';
+import { measureComplexion } from '../src/body/skin/complexion.ts';
+import { loadDonors } from '../src/body/skin/donors.ts';
+import { bareArms, bareLegs } from '../src/body/skin/limbs.ts';
+import { bareTrunk } from '../src/body/skin/trunk.ts';
+import { Label } from '../src/body/types.ts';
+import { wholeView } from '../src/body/view.ts';
+import { distance, linspace, mean, move, nearestOnLine, point } from '../src/geometry/index.ts';
+import { newMask } from '../src/image/index.ts';
+
+const [SIZE, UNIT] = [{ width: 260, height: 520 }, 140];
+const TONES = { light: [228, 180, 152], dark: [100, 64, 46] };
+/** In body units from midway between the shoulders. */
+const at = (x, y) => ({ ...point(SIZE.width / 2 + x * UNIT, 95 + y * UNIT), depth: 0, visibility: 1 });
+const pair = (x, y) => [at(-x, y), at(x, y)];
+
+/** Joints and labels of a person made of round strokes, so that no network has to run. */
+function drawPerson({ coat = 0, build = 1, hands = true, raised = false, shorts = false } = {}) {
+  const skeleton = {
+    unit: UNIT,
+    nose: at(0, -0.37),
+    eyes: pair(0.05, -0.44),
+    ears: pair(0.125, -0.42),
+    mouth: pair(0.04, -0.31),
+    shoulders: pair(0.325 * build, 0),
+    elbows: raised ? pair(0.62, -0.3) : pair(0.4 * build, 0.52),
+    wrists: raised ? pair(0.27, -0.55) : pair(0.43 * build, 0.98),
+    hips: pair(0.18, 1),
+    knees: pair(0.17 * build, 1.8),
+    ankles: pair(0.16, 2.55),
+    heels: pair(0.16, 2.65),
+    toes: pair(0.17, 2.78),
+  };
+  const labels = newMask(SIZE);
+  const stroke = (label, radius, ...line) => {
+    const [top, bottom] = [Math.min, Math.max].map((pick) => pick(...line.map(({ y }) => y)));
+    for (let y = Math.max(0, Math.floor(top - radius * UNIT)); y < bottom + radius * UNIT; y++)
+      for (let x = 0; x < SIZE.width; x++)
+        if (nearestOnLine(line, point(x, y)).distance < radius * UNIT)
+          labels.data[y * SIZE.width + x] = label;
+  };
+  const top = coat ? Label.outer : Label.top;
+  const { shoulders, elbows, wrists, hips, knees, ankles, toes } = skeleton;
+  for (const side of [0, 1]) {
+    stroke(
+      shorts ? Label.leg + side : Label.legwear,
+      (shorts ? 0.1 : 0.12) * build,
+      knees[side],
+      ankles[side],
+    );
+    stroke(Label.legwear, 0.15 * build, hips[side], move(knees[side], point(0, -0.1), UNIT));
+    stroke(Label.shoes, 0.08, at(side ? 0.16 : -0.16, 2.62), toes[side]);
+    if (hands) stroke(Label.arm + side, 0.055, wrists[side], move(wrists[side], point(0, 0.22), UNIT));
+    stroke(
+      top,
+      0.075 * build + coat,
+      at(0, -0.1),
+      shoulders[side],
+      elbows[side],
+      move(wrists[side], point(0, -0.08), UNIT),
+    );
+  }
+  stroke(top, 0.28 * build + 1.5 * coat, at(0, 0.2), at(0, 0.85));
+  stroke(Label.skin, 0.12, at(0, -0.48), at(0, -0.34));
+  return { labels, figure: measureFigure(labels, skeleton) };
+}
+
+let donors;
+beforeAll(async () => {
+  donors = await loadDonors();
+});
+
+/** `gainAt` darkens the photo's skin, by row. */
+function skinSource({ labels, figure }, tone = TONES.light, light = {}, gainAt = () => 1) {
+  const isSkin = (label) => label === Label.skin || label >= Label.arm;
+  const data = Uint8Array.from({ length: 3 * labels.data.length }, (_, byte) => {
+    const pixel = Math.floor(byte / 3);
+    return isSkin(labels.data[pixel]) ? tone[byte % 3] * gainAt(pixel / SIZE.width) : 120;
+  });
+  const photo = { ...SIZE, channels: 3, data };
+  const view = wholeView(photo, figure);
+  const complexion = measureComplexion(view, headMask(view, figure));
+  return { photo, figure, donors, complexion, light: { ...measureLight(photo, figure), ...light } };
+}
+
+function bytesAt({ left, top, width, height, data }, { x, y }) {
+  const [column, row] = [Math.round(x) - left, Math.round(y) - top];
+  if (column < 0 || row < 0 || column >= width || row >= height) return [0, 0, 0, 0];
+  return [...data.subarray(4 * (row * width + column), 4 * (row * width + column + 1))];
+}
+
+/** The green of a limb, along a line that lies `aside` radii to the right of its middle. */
+const greensAlong = (patch, { sections }, aside) =>
+  sections
+    .slice(10, 36)
+    .map(({ centre, radius }) => bytesAt(patch, move(centre, point(aside, 0), radius))[1]);
+
+describe('under a coat', () => {
+  const [fitted, inCoat, large] = [{}, { coat: 0.06 }, { coat: 0.06, build: 1.25 }].map(
+    (options) => drawPerson(options).figure,
+  );
+
+  test('the waist, the shoulders and the arms are not those of the coat', () => {
+    expect(inCoat.torso[12].halfWidth / fitted.torso[12].halfWidth).toBeLessThan(1.1);
+    expect(distance(inCoat.shoulders[1].tip, fitted.shoulders[1].tip)).toBeLessThan(0.025 * UNIT);
+    expect(inCoat.shoulders[1].neck.y).toBeGreaterThan(inCoat.head.chin.y);
+    expect(inCoat.arms[1].sections[10].radius).toBeLessThan(0.088 * UNIT);
+  });
+
+  test('a large build stays large', () => {
+    expect(large.torso[12].halfWidth / inCoat.torso[12].halfWidth).toBeGreaterThan(1.12);
+    expect(large.arms[1].sections[10].radius / inCoat.arms[1].sections[10].radius).toBeGreaterThan(1.12);
+  });
+});
+
+describe.each(Object.entries(TONES))('%s skin', (_, tone) => {
+  test('an arm whose hand is in a pocket ends in a hand of that tone', () => {
+    const source = skinSource(drawPerson({ hands: false }), tone);
+    bareArms(source).forEach((patch, side) => {
+      const palm = bytesAt(patch, palmOf(source.figure.arms[side], UNIT));
+      expect(palm[3]).toBe(255);
+      expect(Math.abs(palm[0] / tone[0] - 1)).toBeLessThan(0.2);
+    });
+  });
+
+  test('a drawn leg is round, has a knee, and is lit from the side that the photo is', () => {
+    const person = drawPerson();
+    const [fromLeft, fromRight] = [-0.35, 0.35].map(
+      (side) => bareLegs(skinSource(person, tone, { side }))[0],
+    );
+    const greens = (patch, aside) => greensAlong(patch, person.figure.legs[0], aside);
+    expect(mean(greens(fromLeft, -0.6)) / mean(greens(fromLeft, 0.6))).toBeGreaterThan(1.08);
+    expect(mean(greens(fromRight, 0.6)) / mean(greens(fromRight, -0.6))).toBeGreaterThan(1.08);
+    const middle = greens(fromLeft, 0);
+    expect(Math.max(...middle) / Math.min(...middle)).toBeGreaterThan(1.08);
+  });
+
+  test('a covered neck reaches the chin, and lies in its shadow', () => {
+    const source = skinSource(drawPerson({ coat: 0.06 }), tone);
+    const trunk = bareTrunk(source, bareArms(source));
+    const below = linspace(0.02, 0.24, 8).map((drop) =>
+      bytesAt(trunk, move(source.figure.head.chin, point(0.03, drop), UNIT)),
+    );
+    for (const bytes of below) expect(bytes[3]).toBe(255);
+    expect(below[0][1]).toBeLessThan(0.9 * below[7][1]);
+  });
+});
+
+test('no hand is drawn on an arm that reaches behind the head', () => {
+  for (const arm of drawPerson({ hands: false, raised: true }).figure.arms) expect(arm.handDrawn).toBeFalsy();
+});
+
+test("the old hem's shadow does not stay on a real shin", () => {
+  const person = drawPerson({ shorts: true });
+  const [shaded, lit] = [at(0.167, 1.95), at(0.16, 2.35)];
+  const [, leg] = bareLegs(
+    skinSource(person, TONES.light, {}, (y) => (y > UNIT && y < at(0, 1.99).y ? 0.5 : 1)),
+  );
+  expect(bytesAt(leg, shaded)[1] / bytesAt(leg, lit)[1]).toBeGreaterThan(0.8);
+});
