@@ -19,6 +19,7 @@ const USUAL_LENGTH: Partial<Record<GarmentType, number>> = {
   cardigan: 1.22,
   blazer: 1.3,
   coat: 1.65,
+  dress: 1.9,
 };
 /** Half the chest of an average garment, as it appears in each kind of photo. */
 const HALF_CHEST = { flat: 0.42, filled: 0.37 };
@@ -28,6 +29,8 @@ const AVERAGE_BODY_HALF_CHEST = 0.3;
 export const SLEEVE_CAP = 0.08;
 /** Sleeveless garments are cut closer, and their armholes are narrower than the chest. */
 const SLEEVELESS_CHEST = 0.93;
+/** Dresses come in every length, so their own proportions count for most. */
+const DRESS_TRUST = 0.8;
 const LENGTH_PER_STEP = { top: 0.08, outer: 0.08, dress: 0.17 };
 const EASE_PER_STEP = 0.014;
 /** In levels. A length is only a guess, so a hem drops this far if that hides made-up cloth; a cropped one stays. */
@@ -70,7 +73,8 @@ export function sizeUpper(body: Figure, garment: UpperGarment, fit: Fit, seenFro
   const own = ownLength(body, garment, height);
   const usual = USUAL_LENGTH[garment.type] ?? USUAL_TOP_LENGTH;
   // The further from usual a garment is, the surer it is that it was cut so: a crop top, a long coat.
-  const trust = garment.layer === 'dress' ? 1 : clamp(0.3 + Math.abs(Math.log(own / usual)), 0, 0.8);
+  const trust =
+    garment.layer === 'dress' ? DRESS_TRUST : clamp(0.3 + Math.abs(Math.log(own / usual)), 0, 0.8);
   const length = body.unit * usual * (own / usual) ** trust;
 
   const neckLevel = levelNearShoulders(body, midpoint(body.shoulders[0].neck, body.shoulders[1].neck));

@@ -14,8 +14,8 @@ const SHORT: Pair<Mix> = [
 ];
 const LONG: Record<'thin' | 'thick', Pair<Mix>> = {
   thin: [
-    { wovenSleeve: 0.15, knitSleeve: 0.13 },
-    { wovenSleeve: 0.13, bentSleeve: 0.14 },
+    { wovenSleeve: 0.11, knitSleeve: 0.12 },
+    { wovenSleeve: 0.09, bentSleeve: 0.14 },
   ],
   thick: [
     { knitSleeve: 0.2, wovenSleeve: 0.08 },
