@@ -27,7 +27,7 @@ const ARM_RADII = limbProfile(
 /** How far the muscles put its middle outside the bone. */
 const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.012, 0.005, -0.003, 0.005, 0]);
 /** How fast each section grows with the build: the upper arm most, the wrist least. */
-const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1, 0.6]);
+const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1.1, 0.75]);
 
 /** In body units, and square body units. */
 const SMALLEST_HAND = 0.003;
@@ -38,9 +38,10 @@ const SHORTEST_HAND = 0.16;
 /** The downward part of the direction of a forearm whose hand may be in a pocket. */
 const HANGING = 0.7;
 
-export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pair<Arm> {
+/** As far as the wrists. */
+export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pair<Limb> {
   const { shoulders, elbows, wrists, unit } = skeleton;
-  const limbs = measureLimbs(
+  return measureLimbs(
     labels,
     bothSides((side) => ({
       side,
@@ -51,10 +52,9 @@ export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pa
       covering: CLOTHES,
     })),
   );
-  return bothSides((side) => withHand(labels, limbs[side], unit));
 }
 
-function withHand(labels: Mask, limb: Limb, unit: number): Arm {
+export function withHand(labels: Mask, limb: Limb, unit: number): Arm {
   const hand = handPoints(labels, limb, unit);
   const arm = { ...limb, handVisible: true, behind: false, far: false };
   const isJoined = hand.length > SMALLEST_HAND * unit ** 2 && bareCount(arm, 1.3, 1.8) < 3;

@@ -3,7 +3,7 @@ import type { Mask } from '../../image/index.ts';
 import { torsoLength } from '../pose/people.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { ROWS_PER_TORSO, type Figure } from '../types.ts';
-import { measureArms } from './arms.ts';
+import { measureArms, withHand } from './arms.ts';
 import { bulkOf, underCoat } from './coat.ts';
 import { standOnFloor } from './feet.ts';
 import { measureHead } from './head.ts';
@@ -27,7 +27,8 @@ export function measureFigure(labels: Mask, pose: Skeleton): Figure {
   const build = buildOf(trunk, unit);
   const legs = measureLegs(labels, skeleton, trunk[ROWS_PER_TORSO], build);
   const torso = spanLegs(trunk, legs);
-  const arms = measureArms(labels, skeleton, build);
+  const limbs = measureArms(labels, skeleton, build);
+  const arms = bothSides((side) => withHand(labels, limbs[side], unit));
   const neck = measureNeck(labels, skeleton, head);
   const yaw = yawOf(skeleton);
   const plain = ({ x, y }: Point) => point(x, y);

@@ -32,7 +32,7 @@ const LEG_BULGES = limbProfile([0, 0.5, 0.9, 1.3, 1.7, 2], [0, 0, -0.007, 0.018,
 const TURNED_BULGES = limbProfile([0, 0.8, 1, 1.35, 1.7, 2], [0, 0.03, 0, -0.085, -0.045, 0]);
 const TURNED_KNEE = 0.17;
 /** How fast each section grows with the build. */
-const FLESHINESS = limbProfile([0, 0.7, 1.3, 2], [1, 1, 0.8, 0.45]);
+const FLESHINESS = limbProfile([0, 0.7, 1.3, 2], [1, 1, 0.95, 0.7]);
 const USUAL_HIP = 0.345;
 /** The width of cloth across the knee at which its place becomes a guess. */
 const HIDDEN_KNEE = { from: 0.38, to: 0.66 };

@@ -25,7 +25,7 @@ type Range = { least: number; usual: number; most: number };
 
 /** All in body units. */
 const NECK_HALF_WIDTH = { least: 0.088, most: 0.15 };
-const COVERED_NECK = { least: 0.095, most: 0.135 };
+const COVERED_NECK = { least: 0.095, most: 0.145 };
 const FARTHEST_NECK_SHIFT = 0.04;
 const JOINT_TO_TIP: Range = { least: 0.05, usual: 0.076, most: 0.115 };
 const TIP_TO_MIDDLE: Range = { least: 0.03, usual: 0.055, most: 0.085 };

@@ -25,7 +25,7 @@ import {
 import type { Mask } from '../../image/index.ts';
 import { ARMS, CLOTHES, labelAt, LEGS, reach } from '../labels.ts';
 import { midHip, midShoulder, type Skeleton } from '../pose/skeleton.ts';
-import { Label, ROWS_PER_TORSO, type Arm, type Limb, type TorsoRow } from '../types.ts';
+import { Label, ROWS_PER_TORSO, type Limb, type TorsoRow } from '../types.ts';
 import { meanReading, smoothReadings, UNSEEN, type Reading } from './estimate.ts';
 
 /** Where each row lies: 0 at the shoulders and 1 at the hips. */
@@ -56,7 +56,7 @@ const HIPS_OVER_WAIST = 1.2;
 const TRUNK = [...CLOTHES, ...LEGS, Label.skin, Label.accessory, Label.hair];
 
 /** The trunk down to the hips; `spanLegs` corrects the rows below. */
-export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Arm>, bulk: number): TorsoRow[] {
+export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Limb>, bulk: number): TorsoRow[] {
   const usual = usualTorso(skeleton);
   const readings = bothSides((side) =>
     usual.map((row, index) => {
@@ -118,7 +118,7 @@ function readSide(
   labels: Mask,
   { centre, halfWidth }: TorsoRow,
   outward: Point,
-  arm: Arm,
+  arm: Limb,
   gap: number,
 ): Reading {
   const start = 0.5 * halfWidth;
@@ -139,7 +139,7 @@ function readSide(
   return walk.stop === null ? { value: BESIDE_ARM.most, weight: TRUST.guess } : UNSEEN;
 }
 
-function distanceToArm({ sections }: Arm, from: Point, heading: Point, limit: number): number {
+function distanceToArm({ sections }: Limb, from: Point, heading: Point, limit: number): number {
   for (let travelled = 0; travelled < limit; travelled += 1.5) {
     const at = move(from, heading, travelled);
     if (sections.some(({ centre, radius }) => distance(centre, at) < radius)) return travelled;

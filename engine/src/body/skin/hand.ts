@@ -15,7 +15,7 @@ import { handTraits } from './traits.ts';
 const JOIN = { from: -0.055, to: -0.005 };
 /** On the arm's chart, the same place. */
 const ARM_JOIN = 0.96;
-const SIZES = { least: 0.92, most: 1.12 };
+const SIZES = { least: 0.92, most: 1.22 };
 const USUAL_WRIST = 0.047;
 const LIGHT_SHARE = 0.8;
 /** The shadows between a donor's fingers are those of their own clothes. */

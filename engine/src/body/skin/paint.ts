@@ -1,5 +1,5 @@
 import { newPlane, planeOf, srgbOf, type Pixels, type Plane, type Rgb } from '../../image/index.ts';
-import { UNCHARTED, type Chart } from './chart.ts';
+import type { Chart } from './chart.ts';
 import { BLACK_LEVEL } from './complexion.ts';
 import { noiseAt } from './noise.ts';
 import { sampleChart } from './texture.ts';
@@ -12,6 +12,9 @@ export type Painting = { picture: Pixels; coverage: Plane };
 /** The log brightness of red at which highlights start to roll off, and how much of that each channel follows. */
 const HIGHLIGHT = -0.45;
 const ROLL_OFF = [1, 0.8, 0.65];
+
+/** In pixels: how far outside its outline skin is painted. */
+export const BLEED = 6;
 
 /** Skin's shadows are redder than its lights. */
 const SHADE_IN_SRGB = [0.39, 0.47, 0.52];
@@ -44,7 +47,7 @@ export function paintSkin(
     const added = drawn.data[index] * (1 - real.data[index]);
     coverage.data[index] = real.data[index] + added;
     // Skin is also drawn just outside the outline, or compression would smear the old clothes into its edge.
-    if (real.data[index] >= 1 || (!added && chart.depth.data[index] <= UNCHARTED)) continue;
+    if (real.data[index] >= 1 || (!added && chart.depth.data[index] <= -BLEED)) continue;
     const share = coverage.data[index] ? added / coverage.data[index] : 1;
     const noise = 255 * Math.sqrt(3) * grain * noiseAt(index);
     for (let channel = 0; channel < 3; channel++) {

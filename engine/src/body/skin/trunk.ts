@@ -35,13 +35,13 @@ import { ARMS, CLOTHES } from '../labels.ts';
 import { headMask } from '../scene/head.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
 import { colorPatch, shapeIn, viewAround, type View } from '../view.ts';
-import type { Chart } from './chart.ts';
+import { UNCHARTED, type Chart } from './chart.ts';
 import { chestChart, onChestChart } from './chestChart.ts';
 import { REGIONS } from './complexion.ts';
 import { closest, shadingOf, unlikeness } from './donors.ts';
 import { MIXED_EDGE } from './limbLayers.ts';
 import type { SkinSource } from './limbs.ts';
-import { paintSkin } from './paint.ts';
+import { BLEED, paintSkin } from './paint.ts';
 import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
 import { chestTraits, STEPS } from './traits.ts';
 
@@ -158,7 +158,12 @@ export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatc
   const { labels } = view;
   const shape = shapeIn(view, outline);
   const inside = feather(shape);
-  const chart = chestChart(figure, view.box, inside);
+  const around = grow(shape, BLEED).data;
+  const chart = chestChart(
+    figure,
+    view.box,
+    planeOf(shape, (index) => (around[index] ? 1 : UNCHARTED)),
+  );
 
   const arms = withLabels(labels, ...ARMS).data;
   const shoulderSkin = maskOf(
