@@ -18,14 +18,14 @@ async function seal(kind: Kind, content: unknown): Promise<Uint8Array> {
   return promisify(deflate)(serialize(envelope), { level: 3 });
 }
 
-function unseal(expected: Kind, bytes: Uint8Array): Promise<unknown> {
+function unseal(expected: Kind, bytes: Uint8Array): unknown {
   const { kind, version, content } = deserialize(inflateSync(bytes, { chunkSize: 1 << 20 })) as Envelope;
   if (kind !== expected || version !== ENGINE_VERSION) {
     throw new Error(
       `Expected a ${expected} prepared by engine ${ENGINE_VERSION}, but got a ${kind} from engine ${version}.`,
     );
   }
-  return unpackPictures(content);
+  return content;
 }
 
 /** The photo is stored as it came, so that what a try-on leaves alone is exactly the original. */
@@ -35,9 +35,13 @@ export const storeBody = (body: Body, photo: Photo): Promise<PreparedBody> =>
 export const storeGarment = (garment: Garment): Promise<PreparedGarment> => seal('garment', garment);
 
 async function openBody(prepared: PreparedBody): Promise<Body> {
-  const stored = (await unseal('body', prepared)) as Body;
-  return { ...stored, pixels: (await decode(stored.pixels)).data };
+  const stored = unseal('body', prepared) as Pick<Body, 'pixels'>;
+  const [photo, body] = await Promise.all([decode(stored.pixels), unpackPictures(stored)]);
+  return { ...(body as Body), pixels: photo.data };
 }
+
+const openGarment = async (prepared: PreparedGarment) =>
+  (await unpackPictures(unseal('garment', prepared))) as Garment;
 
 function remembering<Value extends object>(max: number, open: (prepared: Uint8Array) => Promise<Value>) {
   const recent = new LRUCache<string, Value, Uint8Array>({
@@ -52,6 +56,6 @@ function remembering<Value extends object>(max: number, open: (prepared: Uint8Ar
 export function openStore() {
   return {
     body: remembering(2, openBody),
-    garment: remembering(6, (prepared) => unseal('garment', prepared) as Promise<Garment>),
+    garment: remembering(6, openGarment),
   };
 }
