@@ -1,12 +1,14 @@
 """Step 3: fits the cut-out and writes engine/weights/cutout.onnx."""
 
 import numpy as np
+import onnxruntime as ort
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
 from training.common.backbone import TOKEN_CHANNELS, normalise
 from training.common.layers import conv_block, upsample
+from training.common.paths import THREADS, WEIGHTS_DIR
 from training.garment.fitting import export, fit, stack, tokens_of
 from training.garment.samples import DETAIL_SIZE, Sample, load_samples
 
@@ -67,6 +69,21 @@ class Cutout(nn.Module):
     def forward(self, tokens: Tensor, rgb: Tensor) -> Tensor:
         grid, coarse = self.classify(tokens)
         return self.sharpen(grid, coarse, rgb, colour_evidence(rgb, coarse)).sigmoid()
+
+
+class Outliner:
+    """Where the teacher drew no outline, the committed cut-out network does."""
+
+    def __init__(self):
+        options = ort.SessionOptions()
+        options.intra_op_num_threads = THREADS
+        self.session = ort.InferenceSession(WEIGHTS_DIR / "cutout.onnx", options)
+
+    def alpha_of(self, sample: Sample) -> np.ndarray:
+        if sample.truth.alpha is not None:
+            return sample.truth.alpha
+        inputs = {"tokens": np.float32(sample.tokens[None]), "rgb": normalise(sample.picture)[None]}
+        return np.uint8(255 * self.session.run(None, inputs)[0][0, 0])
 
 
 def pictures_of(batch: list[Sample]) -> Tensor:

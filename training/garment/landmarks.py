@@ -1,4 +1,4 @@
-"""Step 4: fits the landmarks and writes engine/weights/landmarks.onnx."""
+"""Step 5: fits the landmarks and writes engine/weights/landmarks.onnx."""
 
 from dataclasses import dataclass
 

@@ -10,6 +10,7 @@ _CONTRACT = (ROOT / "contract/src/garments.ts").read_text()
 CATEGORY_OF_TYPE = dict(re.findall(r"(\w+): '(\w+)'", re.search(r"CATEGORY_OF_TYPE = \{(.*?)\}", _CONTRACT, re.S)[1]))
 TYPES = list(CATEGORY_OF_TYPE)
 PATTERNS = re.findall(r"'(\w+)'", re.search(r"PATTERNS = \[(.*?)\]", _CONTRACT)[1])
+COLORS = re.findall(r"(\w+): '#", _CONTRACT)
 
 # As in engine/src/garment/perceive.
 SCENES = ["garment", "person", "nothing"]

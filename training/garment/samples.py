@@ -31,6 +31,7 @@ class Truth:
     """In the backbone's pixels; NaN where the garment has no such point."""
     sleeves: str | None = None
     neck: str | None = None
+    hanger: bool | None = None
 
 
 @dataclass
@@ -56,6 +57,6 @@ def save_sample(backbone: Backbone, path: Path, picture: np.ndarray, truth: Trut
     path.write_bytes(pickle.dumps(Sample(truth, validation, summary.copy(), tokens.astype(np.float16), jpeg)))
 
 
-def load_samples(wanted: Callable[[Sample], bool]) -> list[Sample]:
-    every = (pickle.loads(path.read_bytes()) for path in sorted(SAMPLES_DIR.glob("*.pickle")))
+def load_samples(wanted: Callable[[Sample], bool], folder: Path = SAMPLES_DIR) -> list[Sample]:
+    every = (pickle.loads(path.read_bytes()) for path in sorted(folder.glob("*.pickle")))
     return [sample for sample in every if wanted(sample)]

@@ -1,7 +1,8 @@
-"""Step 5: fits linear probes for scene, turn, type and pattern, and writes engine/weights/tags.onnx."""
+"""Step 6: fits linear probes for scene, turn, type, pattern and hanger, and writes engine/weights/tags.onnx."""
 
 import pickle
 from dataclasses import dataclass, replace
+from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
@@ -12,7 +13,7 @@ from torch.nn import functional
 from training.common.backbone import TOKEN_CHANNELS
 from training.common.paths import THREADS
 from training.garment.fitting import export
-from training.garment.names import CATEGORY_OF_TYPE, PATTERNS, SCENES, TYPES
+from training.garment.names import CATEGORY_OF_TYPE, PATTERNS, SCENES, TYPES, read_labels
 from training.garment.samples import SAMPLES_DIR, Truth
 
 GRID, BLOCK = 18, 384
@@ -33,13 +34,15 @@ PROBES = {
     "turns": Probe([0, 1, 2, 3], WITH_LAYOUT, 4e-5),
     "type": Probe(TYPES, CLASS_TOKEN, 1.5e-5),
     "pattern": Probe(PATTERNS, WITH_TEXTURE, 2e-5),
+    "hanger": Probe([False, True], WITH_LAYOUT, 1e-4),
 }
 STRANGERS = 150
+ID_LENGTH = 36
 
 
 def describe(summary: Tensor, tokens: Tensor) -> Tensor:
     """How the last block's tokens change down and across, its class token, and each block's mean around the middle."""
-    ramp = torch.linspace(-1, 1, GRID)
+    ramp = torch.linspace(-1, 1, int(tokens.shape[1]))
     bell = (-(ramp**2) / 0.4).exp()
     slopes = torch.stack([(ramp * bell.sqrt())[:, None] * bell, bell[:, None] * ramp * bell.sqrt()]).flatten(1)
     layout = slopes @ tokens.flatten(1, 2)[..., -BLOCK:]
@@ -65,16 +68,19 @@ class Example:
     is_photo: bool
 
 
-def load_examples() -> list[Example]:
-    examples, paths = [], sorted(SAMPLES_DIR.glob("*.pickle"))
+def load_examples(folder: Path) -> list[Example]:
+    examples, paths = [], sorted(folder.glob("*.pickle"))
+    hangers = read_labels("hangers")
     # One block, since thousands of small tensors between large ones keep gigabytes from being freed.
     descriptions = torch.empty(len(paths), DESCRIPTION)
     for description, path in zip(descriptions, paths):
         sample = pickle.loads(path.read_bytes())
         summary, tokens = torch.from_numpy(sample.summary), torch.from_numpy(sample.tokens).float()
         description[:] = describe(summary[None], tokens[None])[0]
-        truth = replace(sample.truth, alpha=None, points=None)
-        examples.append(Example(description, truth, sample.validation, path.name.startswith("photo")))
+        is_photo = path.name.startswith(("photo", "close"))
+        hanger = hangers.get(path.stem.split("-", 1)[1][:ID_LENGTH], {}).get("hanger") if is_photo else None
+        truth = replace(sample.truth, alpha=None, points=None, hanger=hanger)
+        examples.append(Example(description, truth, sample.validation, is_photo))
     return examples
 
 
@@ -146,10 +152,9 @@ def calibrate(probe: nn.Linear, validation: list[Example]) -> None:
     print(f"category: {share:.1%} right at a mean confidence of {chances.amax(1).mean():.1%}")
 
 
-def main() -> None:
-    torch.manual_seed(0)
+def fit_probes(folder: Path) -> Probes:
     torch.set_num_threads(THREADS)
-    examples = load_examples()
+    examples = load_examples(folder)
     training = [example for example in examples if not example.validation] + strangers()
     validation = [example for example in examples if example.validation]
     probes = {name: fit_probe(name, training) for name in PROBES}
@@ -157,8 +162,13 @@ def main() -> None:
         descriptions, right = table(name, validation)
         print(f"{name}: {np.mean(right[range(len(right)), probe(descriptions).argmax(1)].numpy()):.1%} of {len(right)}")
     calibrate(probes["type"], [example for example in validation if example.is_photo])
+    return Probes(list(probes.values()))
+
+
+def main() -> None:
+    torch.manual_seed(0)
     inputs = {"summary": (1, TOKEN_CHANNELS), "tokens": (1, GRID, GRID, TOKEN_CHANNELS)}
-    export(Probes(list(probes.values())), "tags.onnx", inputs, list(PROBES))
+    export(fit_probes(SAMPLES_DIR), "tags.onnx", inputs, list(PROBES))
 
 
 if __name__ == "__main__":
