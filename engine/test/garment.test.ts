@@ -1,4 +1,3 @@
-import { converter } from 'culori';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -6,13 +5,14 @@ import { CATEGORY_OF_TYPE, COLOR_SWATCHES } from '#contract';
 import { emptyScene, garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
+import { whiteBalance } from '../src/garment/cloth/backdrop.ts';
 import { extendCloth } from '../src/garment/cloth/extend.ts';
-import { evenLight } from '../src/garment/cloth/light.ts';
+import { evenLight, measureFolds } from '../src/garment/cloth/light.ts';
 import { readGarment } from '../src/garment/index.ts';
-import { nameColor } from '../src/garment/tags/color.ts';
-import { nameOf } from '../src/garment/tags/colorNames.ts';
+import { nameColor, sampleColors } from '../src/garment/tags/color.ts';
+import { turn } from '../src/garment/view.ts';
 import { distance } from '../src/geometry/index.ts';
-import { area, boundsOf, channelOf, maskOf, threshold, toPixels } from '../src/image/index.ts';
+import { area, boundsOf, channelOf, maskOf, planeOf, threshold, toPixels } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
 
 const models = openModels(readConfig(process.env).MODELS_DIR, 1);
@@ -157,14 +157,28 @@ describe('cloth', () => {
   });
   const colorAt = ({ data }, x, y) => [...data.subarray(3 * (240 * y + x), 3 * (240 * y + x + 1))];
 
+  const colorOf = (picture, context?) =>
+    nameColor(models, sampleColors(picture, everywhere), { isInRoom: false, isJeans: false, ...context });
+
   test.each(Object.entries(COLOR_SWATCHES).filter(([name]) => name !== 'multicolor'))(
     'the swatch for %s gets its own name',
-    (name, swatch) => {
-      expect(nameOf(converter('oklab')(swatch))).toBe(name);
+    async (name, swatch) => {
+      const bytes = Buffer.from(swatch.slice(1), 'hex');
+      expect(await colorOf(painted(() => bytes))).toBe(name);
     },
   );
 
-  test('a print does not change the colour, and many colours are multicolour', () => {
+  test('dark jeans are blue, and a darker shade of them is navy on a sweater', async () => {
+    expect(
+      await colorOf(
+        painted(() => [52, 74, 110]),
+        { isJeans: true },
+      ),
+    ).toBe('blue');
+    expect(await colorOf(painted(() => [36, 50, 82]))).toBe('navy');
+  });
+
+  test('a print does not change the colour, and many colours are multicolour', async () => {
     const printed = painted((x, y) => (Math.hypot(x - 120, y - 100) < 60 ? [240, 200, 40] : [30, 40, 80]));
     const rainbow = painted(
       (_, y) =>
@@ -175,19 +189,44 @@ describe('cloth', () => {
           [60, 120, 190],
         ][(y >> 3) % 4],
     );
-    expect(nameColor(printed, everywhere, 'graphic')).toBe('navy');
-    expect(nameColor(rainbow, everywhere, 'striped')).toBe('multicolor');
+    expect(await colorOf(printed)).toBe('navy');
+    expect(await colorOf(rainbow)).toBe('multicolor');
   });
 
   test('a shadow is lifted while a print keeps its colour', () => {
     const shaded = (x) => [60, 110, 190].map((value) => value * (0.85 + (0.3 * x) / 240));
     const picture = painted((x, y) => (Math.hypot(x - 120, y - 120) < 20 ? [250, 210, 30] : shaded(x)));
-    const even = evenLight(picture, everywhere, [1, 1, 1], 0.6).picture;
+    const even = evenLight(picture, everywhere, [1, 1, 1], 0.6);
     const slope = (pixels) => colorAt(pixels, 200, 40)[2] - colorAt(pixels, 40, 40)[2];
     expect(slope(even)).toBeLessThan(slope(picture) / 3);
     colorAt(even, 120, 120).forEach((value, channel) =>
       expect(Math.abs(value - [250, 210, 30][channel])).toBeLessThan(5),
     );
+  });
+
+  test('folds are measured, and ironed out of plain cloth with their tint', () => {
+    const folded = painted((x) =>
+      [150, 110, 90].map((value, channel) => value * (1 + 0.04 * (3 + channel) * Math.sin(x / 4))),
+    );
+    const ironed = evenLight(folded, everywhere, [1, 1, 1], 0.85, false);
+    expect(
+      measureFolds(
+        painted(() => [150, 110, 90]),
+        everywhere,
+        false,
+      ),
+    ).toBe(0);
+    expect(measureFolds(folded, everywhere, false)).toBeGreaterThan(0.9);
+    expect(measureFolds(ironed, everywhere, false)).toBeLessThan(0.5);
+  });
+
+  test('a pale blue garment on a dark floor is not taken for blue light', () => {
+    const garment = { ...planeOf(size, (_, x) => Number(x > 60)), map: turn(0) };
+    const [red, , blue] = whiteBalance(
+      painted((x) => (x > 60 ? [185, 200, 215] : [90, 90, 90])),
+      garment,
+    );
+    expect(red).toBeCloseTo(blue);
   });
 
   test('hidden cloth is made of known cloth only, and stripes carry on', () => {

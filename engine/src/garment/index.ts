@@ -26,7 +26,7 @@ const SURELY_NOTHING = 0.6;
 /** An accessory can be unlike every training photo and still be clearly of one category; a cat or a sofa is not. */
 const SURE_TYPE = 0.8;
 
-async function findPieces(
+export async function findPieces(
   models: Models,
   photo: Photo,
   hints: GarmentHints,
@@ -55,7 +55,7 @@ export async function analyseGarment(
 ): Promise<Analysis> {
   const found = await findPieces(models, photo, hints, stages);
   const pieces = found.pieces.map(async (sighting) => {
-    const piece = await cutOutPiece(sighting);
+    const piece = await cutOutPiece(models, sighting);
     const pixels = pictureOf(piece);
     await stages('garment-cutout', () => ({ pixels }));
     return { ...piece, cutout: await fromPixels(pixels).webp(CUTOUT_WEBP).toBuffer() };

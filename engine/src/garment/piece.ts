@@ -1,16 +1,16 @@
-import { CATEGORY_OF_TYPE, type Color, type GarmentType } from '#contract';
-import { transform } from '../geometry/index.ts';
+import { CATEGORY_OF_TYPE, type Color, type GarmentType, type Pattern } from '#contract';
+import type { Models } from '../models/index.ts';
 import type { GarmentTags } from '../types.ts';
 import { whiteBalance } from './cloth/backdrop.ts';
 import { cutCloth } from './cloth/cut.ts';
 import { evenLight } from './cloth/light.ts';
 import { restoreTone } from './cloth/tone.ts';
-import { type Marking } from './perceive/landmarks.ts';
-import { withoutHanger } from './shape/hanger.ts';
+import { moveLandmarks, type Marking } from './perceive/landmarks.ts';
+import { withoutHanger, withoutHook } from './shape/hanger.ts';
 import { layOut, levelling, type Layout } from './shape/layout.ts';
 import { withStraps } from './shape/straps.ts';
 import type { Sighting } from './sighting.ts';
-import { nameColor } from './tags/color.ts';
+import { nameColor, sampleColors, type ColorContext } from './tags/color.ts';
 import type { Cloth } from './types.ts';
 import { turn } from './view.ts';
 
@@ -18,56 +18,59 @@ import { turn } from './view.ts';
 export type FlatPiece = Pick<Sighting, 'setting' | 'bearing'> & {
   layout: Layout;
   marking?: Marking;
-  folds: number;
   tags: GarmentTags;
 };
 
 /** In pixels: as far as a lossy format or a smaller copy mixes colours across the outline. */
 const BLEED = 5;
-const FOLDS = { studio: 0.45, worn: 1 };
 /** How much of a plain garment's creases is ironed out. Fading, quilting and lapels look like creases too. */
-const SMOOTHING = { usual: 0.62, structured: 0.42 };
+const SMOOTHING = { usual: 0.85, structured: 0.58 };
 const STRUCTURED: GarmentType[] = ['jeans', 'shorts', 'blazer', 'jacket', 'coat', 'skirt'];
 
+export const hasMainColor = (pattern: Pattern): boolean => pattern === 'plain' || pattern === 'graphic';
+
 /** Takes the room out of the picture: its lamp's colour, its shadows and the creases of lying on a bed. */
-function relit(
-  layout: Layout,
-  { source, setting, tags, marked }: Sighting,
-): { layout: Layout; folds: number; color: Color } {
+function relit(layout: Layout, { source, look, tags, marked }: Sighting, color: Color): Layout {
   const { pure } = layout;
-  if (setting !== 'room')
-    return { layout, folds: FOLDS[setting], color: nameColor(layout.picture, pure, tags.pattern) };
-  const hasMainColor = tags.pattern === 'plain' || tags.pattern === 'graphic';
-  const smoothing =
-    marked && hasMainColor ? SMOOTHING[STRUCTURED.includes(tags.type) ? 'structured' : 'usual'] : 0;
-  const { picture, folds } = evenLight(layout.picture, pure, whiteBalance(source.photo), smoothing);
-  const color = nameColor(picture, pure, tags.pattern);
+  const isEven = hasMainColor(tags.pattern);
+  const smoothing = marked && isEven ? SMOOTHING[STRUCTURED.includes(tags.type) ? 'structured' : 'usual'] : 0;
+  const balance = whiteBalance(source.photo, look.silhouette);
+  const picture = evenLight(layout.picture, pure, balance, smoothing, tags.pattern === 'graphic');
   const toned =
-    hasMainColor && (color === 'black' || color === 'white') ? restoreTone(picture, pure, color) : picture;
-  return { layout: { ...layout, picture: { ...layout.picture, ...toned } }, folds, color };
+    isEven && (color === 'black' || color === 'white') ? restoreTone(picture, pure, color) : picture;
+  return { ...layout, picture: { ...layout.picture, ...toned } };
 }
 
-async function layOutPiece({ source, look, angle, marked }: Sighting, marking?: Marking): Promise<Layout> {
-  if (!marked || !marking) return layOut(source, look, turn(angle));
-  const { landmarks, sleeves } = marking;
-  const level = levelling(marked.marking.landmarks, marked.cut);
-  if (marked.cut === 'upper' && sleeves === 'none')
-    return layOut(source, { ...look, extent: [...look.extent, ...landmarks.openingTop] }, level);
-  const layout = await layOut(source, look, level);
-  const tops = landmarks[marked.cut === 'upper' ? 'neck' : 'waist'].map(
-    (at) => transform(layout.picture.map, at).y,
-  );
-  return source.alpha ? layout : withoutHanger(layout, Math.min(...tops));
+export async function layOutPiece(
+  { source, look, angle, marked, setting }: Sighting,
+  marking?: Marking,
+): Promise<Layout> {
+  if (!marked || !marking) return layOut(source, look, turn(angle), setting === 'studio');
+  const { cut } = marked;
+  const isSleeveless = cut === 'upper' && marking.sleeves === 'none';
+  const extent = isSleeveless ? [...look.extent, ...marking.landmarks.openingTop] : look.extent;
+  const layout = await layOut(source, { ...look, extent }, levelling(marked.marking.landmarks, cut));
+  if (source.alpha) return layout;
+  const marks = moveLandmarks(marking.landmarks, layout.picture.map);
+  const bare = marked.isOnHanger && !marking.strapless ? withoutHanger(layout, marks, cut) : layout;
+  return isSleeveless
+    ? bare
+    : withoutHook(bare, Math.min(...marks[cut === 'upper' ? 'neck' : 'waist'].map(({ y }) => y)));
 }
 
-export async function cutOutPiece(sighting: Sighting): Promise<FlatPiece> {
+export const colorContextOf = ({ setting, tags }: Sighting): ColorContext => ({
+  isInRoom: setting === 'room',
+  isJeans: tags.type === 'jeans',
+});
+
+export async function cutOutPiece(models: Models, sighting: Sighting): Promise<FlatPiece> {
   const { tags, marked, setting, bearing } = sighting;
   const marking = marked?.cut === 'upper' ? withStraps(marked.marking) : marked?.marking;
-  const { layout, folds, color } = relit(await layOutPiece(sighting, marking), sighting);
+  const layout = await layOutPiece(sighting, marking);
+  const color = await nameColor(models, sampleColors(layout.picture, layout.pure), colorContextOf(sighting));
   return {
-    layout,
+    layout: setting === 'room' ? relit(layout, sighting, color) : layout,
     marking,
-    folds,
     setting,
     bearing,
     tags: { ...tags, category: CATEGORY_OF_TYPE[tags.type], color },

@@ -1,11 +1,17 @@
 import { CATEGORY_OF_TYPE, type GarmentType } from '#contract';
-import { clamp, distance, midpoint } from '../geometry/index.ts';
 import type { Models } from '../models/index.ts';
 import type { GarmentTags } from '../types.ts';
 import { findBearing, type Bearing } from './perceive/accessory.ts';
-import { findLandmarks, type Cut, type Marking } from './perceive/landmarks.ts';
+import { cutOf, findLandmarks, type Cut, type Marking } from './perceive/landmarks.ts';
 import { lookClosely, type Look, type Source } from './perceive/look.ts';
-import { likeliestPattern, likeliestType, type Evidence, type Recognition } from './perceive/recognise.ts';
+import { evidenceOfShape } from './perceive/proportions.ts';
+import {
+  isOnHanger,
+  likeliestPattern,
+  likeliestType,
+  type Evidence,
+  type Recognition,
+} from './perceive/recognise.ts';
 import { levelling } from './shape/layout.ts';
 
 /** One garment in a photo. `look` shows it upright, after turning the photo by `angle`. */
@@ -15,7 +21,7 @@ export type Find = { source: Source; look: Look; angle: number; setting: 'room' 
 export type Sighting = Find & {
   tags: Omit<GarmentTags, 'category' | 'color'>;
   bearing?: Bearing;
-  marked?: { cut: Cut; marking: Marking };
+  marked?: { cut: Cut; marking: Marking; isOnHanger: boolean };
 };
 
 export type Clues = {
@@ -27,22 +33,6 @@ export type Clues = {
 
 /** The cosine of the steepest tilt that the landmarks were learnt on. */
 const MOST_TILT = Math.cos(Math.PI / 9);
-/** Length over chest width: nine in ten tops are shorter than this, and nine in ten dresses longer. */
-const DRESS_PROPORTION = 1.85;
-const PROPORTION_WEIGHT = 11;
-const MOST_EVIDENCE = 3;
-const UNLIKELY_WITH_SLEEVES: Record<Marking['sleeves'], GarmentType[]> = {
-  none: ['t_shirt', 'long_sleeve', 'polo'],
-  short: ['tank_top', 'long_sleeve', 'sweater', 'hoodie', 'jacket', 'coat'],
-  long: ['tank_top', 't_shirt'],
-};
-
-function cutOf(type: GarmentType): Cut | undefined {
-  const category = CATEGORY_OF_TYPE[type];
-  if (category === 'shoes' || category === 'accessories') return undefined;
-  if (category === 'bottoms') return type === 'skirt' ? 'skirt' : 'trousers';
-  return 'upper';
-}
 
 /** A garment that lies askew is looked at again, level. */
 async function mark(
@@ -59,24 +49,6 @@ async function mark(
   return levelLook.extent.length && again.certainty > marking.certainty
     ? { look: levelLook, marking: again }
     : { look, marking };
-}
-
-/** The backbone sees the garment stretched to a square, so its true proportions are news. */
-function evidenceOfShape({ landmarks: { neck, hem, armpit }, sleeves, neck: neckKind }: Marking): Evidence {
-  const proportion = distance(midpoint(...neck), midpoint(...hem)) / distance(...armpit);
-  const forLength = clamp(
-    PROPORTION_WEIGHT * Math.log(proportion / DRESS_PROPORTION),
-    -MOST_EVIDENCE,
-    MOST_EVIDENCE,
-  );
-  return (type) => {
-    if (cutOf(type) !== 'upper') return -Infinity;
-    if (type === 'dress') return forLength;
-    if (type === 'coat') return forLength / 2;
-    const lacksNeck =
-      (type === 'hoodie' && neckKind !== 'hood') || (type === 't_shirt' && neckKind === 'collar');
-    return lacksNeck || UNLIKELY_WITH_SLEEVES[sleeves].includes(type) ? -MOST_EVIDENCE / 2 : 0;
-  };
 }
 
 /** Names the garment and finds its landmarks, each helping the other. */
@@ -97,8 +69,8 @@ export async function sight(
     };
   }
   const { look, marking } = await mark(models, find, cut);
-  const ofShape = evidenceOfShape(marking);
-  const named =
-    told || cut !== 'upper' ? first : likeliestType(looks, (type) => evidence(type) + ofShape(type));
-  return { ...find, look, tags: { ...named, pattern }, marked: { cut, marking } };
+  const ofShape = told || cut === 'skirt' ? undefined : evidenceOfShape(marking, cut);
+  const named = ofShape ? likeliestType(looks, (type) => evidence(type) + ofShape(type)) : first;
+  const marked = { cut: cutOf(named.type) ?? cut, marking, isOnHanger: isOnHanger(looks) };
+  return { ...find, look, tags: { ...named, pattern }, marked };
 }

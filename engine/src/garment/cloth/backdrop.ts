@@ -1,5 +1,6 @@
-import { clamp, linspace, mean, quantile } from '../../geometry/index.ts';
-import { LINEAR_OF_BYTE, lumaOf, type Pixels, type Triple } from '../../image/index.ts';
+import { clamp, linspace, mean, point, quantile, smoothstep, transform } from '../../geometry/index.ts';
+import { LINEAR_OF_BYTE, lumaOf, pick, type Pixels, type Plane, type Triple } from '../../image/index.ts';
+import type { Placed } from '../view.ts';
 
 const GRID = 48;
 /** A studio's backdrop is bright and even, and changes little from one spot of the border to the next; on a scale of 0 to 255. */
@@ -9,8 +10,10 @@ const HIGHLIGHTS = 0.93;
 const WHITE = 0.8;
 const MOST_BRIGHTENING = 1.35;
 /** Highlights that are more coloured than this are a coloured thing, not a coloured light. */
-const STRONGEST_CAST = 0.45;
-const CAST_REMOVED = 0.7;
+const STRONGEST_CAST = 0.35;
+const CAST_REMOVED = 0.6;
+/** In linear light. Darker highlights are a carpet's own colour. */
+const DARKEST_WHITE = 0.3;
 
 function colorAt({ width, height, data }: Pixels, across: number, down: number): Triple {
   const index = 3 * (Math.round(down * (height - 1)) * width + Math.round(across * (width - 1)));
@@ -31,10 +34,18 @@ export function isStudioPhoto(photo: Pixels): boolean {
   );
 }
 
-/** Gains in linear light that undo a room's dim or coloured lamp, judged by the photo's highlights. */
-export function whiteBalance(photo: Pixels): Triple {
+/**
+ * Gains in linear light that undo a room's dim or coloured lamp. Its colour is judged by the backdrop's
+ * highlights alone, since a pale blue shirt is no proof of blue light.
+ */
+export function whiteBalance(photo: Pixels, garment: Placed<Plane>): Triple {
   const places = linspace(0, 1, GRID);
-  const colors = places.flatMap((down) => places.map((across) => colorAt(photo, across, down)));
+  const spots = places.flatMap((down) => places.map((across) => point(across, down)));
+  const everything = spots.map(({ x, y }) => colorAt(photo, x, y));
+  const colors = everything.filter((_, index) => {
+    const at = point(spots[index].x * photo.width, spots[index].y * photo.height);
+    return index === 0 || pick(garment, transform(garment.map, at)) < 0.1;
+  });
   // Ranked by their weakest channel, white things come before brightly coloured ones.
   const least = quantile(
     colors.map((color) => Math.min(...color)),
@@ -45,9 +56,12 @@ export function whiteBalance(photo: Pixels): Triple {
     (channel) => mean(highlights.map((color) => LINEAR_OF_BYTE[color[channel]])) + 0.01,
   ) as Triple;
   const cast = Math.log(Math.max(...light) / Math.min(...light));
-  const removed = CAST_REMOVED * clamp(2 - cast / STRONGEST_CAST, 0, 1);
+  const removed =
+    CAST_REMOVED *
+    clamp(2 - cast / STRONGEST_CAST, 0, 1) *
+    smoothstep(DARKEST_WHITE / 2, DARKEST_WHITE, lumaOf(...light));
   const brightest = quantile(
-    colors.map((color) => LINEAR_OF_BYTE[Math.max(...color)]),
+    everything.map((color) => LINEAR_OF_BYTE[Math.max(...color)]),
     0.98,
   );
   const brightening = clamp(WHITE / brightest, 1, MOST_BRIGHTENING);

@@ -1,20 +1,20 @@
-import { clamp, median, quantile, smoothstep } from '../../geometry/index.ts';
+import { median, quantile, smoothstep } from '../../geometry/index.ts';
 import {
   blur,
+  GAMMA,
+  indexesIn,
   LINEAR_OF_BYTE,
   lumaOf,
   maskedBlur,
-  maskOf,
+  newMask,
   newPlane,
-  planeOf,
   resize,
   rgbOf,
   runsOf,
-  GAMMA,
-  valuesIn,
   type Mask,
   type Pixels,
   type Plane,
+  type Rgb,
   type Triple,
 } from '../../image/index.ts';
 
@@ -23,84 +23,116 @@ const STEP = 3;
 /** Added to linear light before taking its logarithm, so that noise in black cloth does not count as creases. */
 const BLACK_FLOOR = 0.012;
 /** How unlike the cloth's main colour a pixel may be, in hue and in log brightness, and still be that colour. */
-const SAME_HUE = 0.07;
-const SAME_BRIGHTNESS = 1.0;
+const SAME_HUE = 0.7;
+const SAME_BRIGHTNESS = { printed: 1, plain: 1.7 };
 /** Shares of the picture's longer side: shading narrower than the first is seams, wider than the second is the room. */
 const CREASE_SIGMA = 0.004;
 const ROOM_SIGMA = 0.035;
-const ROOM_REMOVED = 0.85;
+const STAIN_SIGMA = 0.012;
+const ROOM_REMOVED = 0.9;
+const SAMPLING = 7;
+const UNCHANGED: Plane = { width: 1, height: 1, data: Float32Array.of(1) };
 /** The median depth of shading, in log brightness, from smooth cloth to cloth that is full of folds. */
 const FOLD_DEPTH = { smooth: 0.03, folded: 0.14 };
 
-type Shading = { creases: Plane; room: Plane; inside: Mask };
+/** Logarithms, relative to the cloth's main colour. `weights` is 1 on that colour and 0 on prints and trims. */
+type Tones = { brightness: Plane; redness: Plane; blueness: Plane; weights: Plane; inside: Mask };
 
-/** Log brightness relative to the cloth's main colour, measured on that colour alone so that prints do not count. */
-function findShading(picture: Pixels, pure: Mask): Shading {
+const LOG_OF_BYTE = LINEAR_OF_BYTE.map((light) => Math.log(light + BLACK_FLOOR));
+
+function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones {
   const size = { width: Math.floor(picture.width / STEP), height: Math.floor(picture.height / STEP) };
-  const indexOf = (x: number, y: number) => (STEP * y + 1) * picture.width + STEP * x + 1;
-  const inside = maskOf(size, (_, x, y) => pure.data[indexOf(x, y)]);
-  const [red, green, blue] = rgbOf((channel) =>
-    planeOf(size, (_, x, y) => LINEAR_OF_BYTE[picture.data[3 * indexOf(x, y) + channel]] + BLACK_FLOOR),
-  ).map(({ data }) => data);
-  const [brightness, redness, blueness] = [
-    planeOf(size, (index) => Math.log(lumaOf(red[index], green[index], blue[index]))),
-    planeOf(size, (index) => red[index] / (red[index] + green[index] + blue[index])),
-    planeOf(size, (index) => blue[index] / (red[index] + green[index] + blue[index])),
-  ].map((plane) => {
-    const usual = median(valuesIn(plane, inside).filter((_, index) => index % 7 === 0));
-    return { ...plane, data: plane.data.map((value) => value - usual) };
-  });
-  const weights = planeOf(size, (index) => {
-    const hue = (redness.data[index] ** 2 + blueness.data[index] ** 2) / SAME_HUE ** 2;
-    return (
-      inside.data[index] && Math.max(0, 1 - hue / 4 - (brightness.data[index] / SAME_BRIGHTNESS) ** 4) ** 2
-    );
-  });
-  const longer = Math.max(size.width, size.height);
-  const room = maskedBlur(brightness, weights, ROOM_SIGMA * longer);
-  const rest = planeOf(size, (index) => (brightness.data[index] - room.data[index]) * weights.data[index]);
-  return { creases: blur(rest, CREASE_SIGMA * longer), room, inside };
-}
-
-/** Light is a plain power of the bytes, so a gain in light is a gain in bytes. Only the `cloth` is changed. */
-function applyGains(picture: Pixels, cloth: Mask, logGain: Plane, balance: Triple): Pixels {
-  const gains = logGain.data.map((gain) => Math.exp(gain / GAMMA));
-  const [red, green, blue] = balance.map((gain) => gain ** (1 / GAMMA));
-  const from = picture.data;
-  const data = new Uint8Array(from);
-  const pixelGains = resize({ ...logGain, data: gains }, picture, 1 / STEP).data;
-  const runs = runsOf(cloth);
-  for (let run = 0; run < runs.length; run += 2) {
-    for (let pixel = runs[run], end = runs[run + 1]; pixel < end; pixel++) {
-      const index = 3 * pixel;
-      data[index] = Math.min(255, (from[index] * pixelGains[pixel] * red + 0.5) | 0);
-      data[index + 1] = Math.min(255, (from[index + 1] * pixelGains[pixel] * green + 0.5) | 0);
-      data[index + 2] = Math.min(255, (from[index + 2] * pixelGains[pixel] * blue + 0.5) | 0);
+  const [brightness, redness, blueness, weights] = Array.from({ length: 4 }, () => newPlane(size));
+  const inside = newMask(size);
+  for (let y = 0, cell = 0; y < size.height; y++) {
+    for (let x = 0, index = (STEP * y + 1) * picture.width + 1; x < size.width; x++, cell++, index += STEP) {
+      if (!pure.data[index]) continue;
+      const red = LOG_OF_BYTE[picture.data[3 * index]];
+      const blue = LOG_OF_BYTE[picture.data[3 * index + 2]];
+      const level = lumaOf(red, LOG_OF_BYTE[picture.data[3 * index + 1]], blue);
+      inside.data[cell] = 1;
+      brightness.data[cell] = level;
+      redness.data[cell] = red - level;
+      blueness.data[cell] = blue - level;
     }
   }
-  return { ...picture, data };
+  const cells = indexesIn(inside);
+  for (const { data } of [brightness, redness, blueness]) {
+    const usual = median(samplesOf(data, cells));
+    for (let place = 0; place < cells.length; place++) data[cells[place]] -= usual;
+  }
+  const sameBrightness = SAME_BRIGHTNESS[hasPrint ? 'printed' : 'plain'];
+  for (let place = 0; place < cells.length; place++) {
+    const cell = cells[place];
+    const hue =
+      (redness.data[cell] * redness.data[cell] + blueness.data[cell] * blueness.data[cell]) / SAME_HUE ** 2;
+    const level = brightness.data[cell] / sameBrightness;
+    const likeness = Math.max(0, 1 - hue - level * level * level * level);
+    weights.data[cell] = likeness * likeness;
+  }
+  return { brightness, redness, blueness, weights, inside };
 }
 
-/**
- * Takes the room's uneven light, and the share `smoothing` of the creases, out of cloth of one main colour.
- * `folds` says how folded it still looks, from 0 to 1.
- */
+const samplesOf = (values: Float32Array, cells: Int32Array): number[] =>
+  Array.from({ length: Math.ceil(cells.length / SAMPLING) }, (_, place) => values[cells[place * SAMPLING]]);
+
+function findShading({ brightness, weights }: Tones): { creases: Plane; room: Plane } {
+  const longer = Math.max(weights.width, weights.height);
+  const room = maskedBlur(brightness, weights, ROOM_SIGMA * longer);
+  const rest = newPlane(room);
+  for (let cell = 0; cell < rest.data.length; cell++)
+    rest.data[cell] = (brightness.data[cell] - room.data[cell]) * weights.data[cell];
+  return { creases: blur(rest, CREASE_SIGMA * longer), room };
+}
+
+/** For each cell, what its bytes are multiplied by: light is a plain power of them. */
+function gainsOf(tones: Tones, smoothing: number): Rgb {
+  const { creases, room } = findShading(tones);
+  const { redness, blueness, weights } = tones;
+  const sigma = STAIN_SIGMA * Math.max(room.width, room.height);
+  const [tooRed, tooBlue] = [redness, blueness].map((plane) => maskedBlur(plane, weights, sigma).data);
+  const gains = rgbOf(() => newPlane(room));
+  for (let cell = 0; cell < tooRed.length; cell++) {
+    const light = ROOM_REMOVED * room.data[cell] + smoothing * creases.data[cell];
+    const red = smoothing * weights.data[cell] * tooRed[cell];
+    const blue = smoothing * weights.data[cell] * tooBlue[cell];
+    gains[0].data[cell] = Math.exp(-(light + red) / GAMMA);
+    gains[1].data[cell] = Math.exp(-(light - lumaOf(red, 0, blue) / lumaOf(0, 1, 0)) / GAMMA);
+    gains[2].data[cell] = Math.exp(-(light + blue) / GAMMA);
+  }
+  return gains;
+}
+
+function applyGains({ data }: Pixels, channel: number, runs: number[], gains: Float32Array, overall: number) {
+  for (let run = 0; run < runs.length; run += 2) {
+    for (let pixel = runs[run], end = runs[run + 1]; pixel < end; pixel++)
+      data[3 * pixel + channel] = Math.min(
+        255,
+        (data[3 * pixel + channel] * gains[pixel] * overall + 0.5) | 0,
+      );
+  }
+}
+
+/** Takes the room's uneven light, and the share `smoothing` of creases and their tints, out of cloth of one main colour. */
 export function evenLight(
   picture: Pixels,
   pure: Mask,
   balance: Triple,
   smoothing: number,
-): { picture: Pixels; folds: number } {
-  if (!smoothing)
-    return { picture: applyGains(picture, pure, newPlane({ width: 1, height: 1 }), balance), folds: 0.3 };
-  const { creases, room, inside } = findShading(picture, pure);
-  const logGain = planeOf(
-    room,
-    (index) => -ROOM_REMOVED * room.data[index] - smoothing * creases.data[index],
+  hasPrint = true,
+): Pixels {
+  const even = { ...picture, data: picture.data.slice() };
+  const runs = runsOf(pure);
+  const cells = smoothing ? gainsOf(findTones(picture, pure, hasPrint), smoothing) : rgbOf(() => UNCHANGED);
+  cells.forEach((gains, channel) =>
+    applyGains(even, channel, runs, resize(gains, picture, 1 / STEP).data, balance[channel] ** (1 / GAMMA)),
   );
-  const depth = (1 - smoothing) * quantile(valuesIn(creases, inside).map(Math.abs), 0.75);
-  return {
-    picture: applyGains(picture, pure, logGain, balance),
-    folds: clamp(smoothstep(FOLD_DEPTH.smooth, FOLD_DEPTH.folded, depth), 0, 1),
-  };
+  return even;
+}
+
+/** How folded cloth of one main colour looks, from 0 to 1. */
+export function measureFolds(picture: Pixels, pure: Mask, hasPrint: boolean): number {
+  const tones = findTones(picture, pure, hasPrint);
+  const depths = samplesOf(findShading(tones).creases.data, indexesIn(tones.inside)).map(Math.abs);
+  return smoothstep(FOLD_DEPTH.smooth, FOLD_DEPTH.folded, quantile(depths, 0.75) || 0);
 }

@@ -19,6 +19,7 @@ const SURE = 0.97;
 const CONTRAST = { faint: 18, clear: 60 };
 /** A pixel this far from every mix of cloth and backdrop is a third thing, such as a trim, and is the network's to judge. */
 const THIRD_COLOR = { faint: 20, clear: 50 };
+const STRONG_COLOR = 70;
 const FULL_DOUBT = 0.3;
 const COLOR_WEIGHT = 0.65;
 /** Slightly inside the edge, where no backdrop is mixed into the cloth. */
@@ -82,6 +83,17 @@ function judged(picture: Pixels, index: number, prior: number, cloth: Rgb, backd
     smoothstep(THIRD_COLOR.clear, THIRD_COLOR.faint, unexplained) *
     smoothstep(0, FULL_DOUBT, Math.min(prior, 1 - prior));
   return lerp(prior, share, say);
+}
+
+/** Before a pale, plain backdrop whatever has a strong colour is the thing itself, such as a gum sole that looks like a floor. */
+export function trustColors({ data }: Pixels, chance: Plane): void {
+  for (let index = 0; index < chance.data.length; index++) {
+    if (chance.data[index] >= SURE) continue;
+    const red = data[3 * index];
+    const green = data[3 * index + 1];
+    const blue = data[3 * index + 2];
+    if (Math.max(red, green, blue) - Math.min(red, green, blue) > STRONG_COLOR) chance.data[index] = 1;
+  }
 }
 
 /** Marks the pixels that are surely cloth, and returns those in doubt. */

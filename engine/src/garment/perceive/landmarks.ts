@@ -1,3 +1,4 @@
+import { CATEGORY_OF_TYPE, type GarmentType } from '#contract';
 import {
   argMax,
   bothSides,
@@ -44,6 +45,13 @@ export type Landmarks = Record<PairedName, Pair<Point>> & Record<SingleName, Poi
 
 export type Cut = 'upper' | 'trousers' | 'skirt';
 
+export function cutOf(type: GarmentType): Cut | undefined {
+  const category = CATEGORY_OF_TYPE[type];
+  if (category === 'shoes' || category === 'accessories') return undefined;
+  if (category === 'bottoms') return type === 'skirt' ? 'skirt' : 'trousers';
+  return 'upper';
+}
+
 /** The pairs that every garment of a cut has, from top to bottom. */
 export const MAIN_PAIRS = {
   upper: ['shoulder', 'armpit', 'hem'],
@@ -58,6 +66,8 @@ export type Marking = {
   certainty: number;
   sleeves: (typeof SLEEVE_LENGTHS)[number];
   neck: (typeof NECKS)[number];
+  /** Set once a strapless garment has been given the points of straps to hang by. */
+  strapless?: boolean;
   /** For each sleeve, the probability that cloth belongs to it. */
   sleeveShares: Pair<Placed<Plane>>;
 };

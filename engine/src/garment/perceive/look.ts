@@ -7,6 +7,7 @@ import {
   largest,
   multiply,
   reduce,
+  resize,
   resizePixels,
   type Mask,
   threshold,
@@ -17,7 +18,7 @@ import { normalisedPlanes, type Features } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
 import { extentOf, frameAround, resized, viewOf, wholeFrame, type Frame, type Placed } from '../view.ts';
 import { planesOf } from './landmarks.ts';
-import { recognise, type Recognition } from './recognise.ts';
+import { probeInputs, recognitionOf, type Recognition } from './recognise.ts';
 
 /** A photo, with the garment's alpha where that is known already. */
 export type Source = { photo: Pixels; alpha?: Pixels };
@@ -35,12 +36,15 @@ export type Look = {
 export const BACKBONE_SIZE = { width: 252, height: 252 };
 /** The cut-out network answers at half the size of the picture that it is given. */
 const DETAIL_SIZE = { width: 504, height: 504 };
+const GLANCE_SIZE = { width: 112, height: 112 };
+/** Low, since framing a little too much does less harm than cutting something off. */
+const GLANCE_LEVEL = 0.4;
 const CLOSE_MARGIN = 0.07;
 /** A second shoe is kept; a thumbnail or a stray sock is not. */
 const SMALLEST_COMPANION = 0.3;
 const SOFT_EDGE = 3;
 
-export function mainParts(solid: Mask): Mask {
+function mainParts(solid: Mask): Mask {
   const smallest = SMALLEST_COMPANION * area(largest(solid));
   return keepComponents(solid, ({ size }) => size >= smallest);
 }
@@ -57,17 +61,35 @@ async function look(models: Models, { photo, alpha }: Source, frame: Frame): Pro
   const everything = alpha
     ? reduce(channelOf(await viewOf(alpha, resized(frame, DETAIL_SIZE), 0), 0), 2)
     : await predictSilhouette(models, features, detail);
+  const probes = await models.network('tags.onnx');
   const main = mainParts(threshold(everything));
   return {
     features,
-    recognition: await recognise(models, features),
+    recognition: recognitionOf(await probes(probeInputs(features))),
     silhouette: { ...multiply(everything, grow(main, SOFT_EDGE)), map },
     extent: extentOf(main, map),
   };
 }
 
-export const lookAtWhole = (models: Models, source: Source): Promise<Look> =>
-  look(models, source, wholeFrame(source.photo, BACKBONE_SIZE));
+/** What a first, cheap pass makes of the whole photo. */
+export type Glance = Pick<Look, 'recognition' | 'extent'>;
+
+/** Something too small or faint for a glance may still show in a full look. */
+export async function glanceAt(models: Models, source: Source): Promise<Glance> {
+  const { photo, alpha } = source;
+  const [small, network] = await Promise.all([
+    resizePixels(photo, GLANCE_SIZE),
+    models.network('survey.onnx'),
+  ]);
+  const output = await network(probeInputs(await models.features(small)));
+  const solid = alpha
+    ? threshold(channelOf(await resizePixels(alpha, BACKBONE_SIZE), 0))
+    : threshold(resize(planesOf(output.garment)[0], GLANCE_SIZE), GLANCE_LEVEL);
+  const extent = extentOf(mainParts(solid), wholeFrame(photo, solid).map);
+  return extent.length
+    ? { recognition: recognitionOf(output), extent }
+    : look(models, source, wholeFrame(photo, BACKBONE_SIZE));
+}
 
 /** A look at the garment alone, filling the frame, after `straighten` has turned it. */
 export const lookClosely = (

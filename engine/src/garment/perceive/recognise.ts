@@ -7,23 +7,46 @@ import {
   type GarmentType,
   type Pattern,
 } from '#contract';
-import { argMax, mean, sum } from '../../geometry/index.ts';
+import { argMax, lerp, mean, sum } from '../../geometry/index.ts';
 import type { Features } from '../../models/backbone.ts';
-import type { Models } from '../../models/index.ts';
+import type { Floats } from '../../models/onnx.ts';
 
 const SCENES = ['garment', 'person', 'nothing'] as const;
 type Scene = (typeof SCENES)[number];
 
 /** Logits, each list in the order of its names. */
-export type Recognition = Record<'scene' | 'turns' | 'type' | 'pattern', number[]>;
+export type Recognition = Record<'scene' | 'turns' | 'type' | 'pattern' | 'hanger', number[]>;
 
-export async function recognise(models: Models, { summary, tokens }: Features): Promise<Recognition> {
-  const network = await models.network('tags.onnx');
-  const { scene, turns, type, pattern } = await network({
-    summary: { data: summary, dims: [1, summary.length] },
-    tokens,
-  });
-  return { scene: [...scene.data], turns: [...turns.data], type: [...type.data], pattern: [...pattern.data] };
+export const probeInputs = ({ summary, tokens }: Features): Record<string, Floats> => ({
+  summary: { data: summary, dims: [1, summary.length] },
+  tokens,
+});
+
+export const recognitionOf = ({
+  scene,
+  turns,
+  type,
+  pattern,
+  hanger,
+}: Record<string, Floats>): Recognition => ({
+  scene: [...scene.data],
+  turns: [...turns.data],
+  type: [...type.data],
+  pattern: [...pattern.data],
+  hanger: [...hanger.data],
+});
+
+/** `say` is the second one's share. */
+export function blended(first: Recognition, second: Recognition, say: number): Recognition {
+  const mixed = (key: keyof Recognition) =>
+    first[key].map((logit, index) => lerp(logit, second[key][index], say));
+  return {
+    scene: mixed('scene'),
+    turns: mixed('turns'),
+    type: mixed('type'),
+    pattern: mixed('pattern'),
+    hanger: mixed('hanger'),
+  };
 }
 
 function softmax(logits: number[]): number[] {
@@ -59,5 +82,7 @@ export function likeliestType(
   const likeliest = within(CATEGORIES[argMax(CATEGORIES.map((category) => sum(within(category))))]);
   return { type: GARMENT_TYPES[argMax(likeliest)], confidence: Math.min(1, sum(likeliest)) };
 }
+
+export const isOnHanger = (looks: Recognition[]): boolean => agreed(looks, 'hanger')[1] > 0.5;
 
 export const likeliestPattern = (looks: Recognition[]): Pattern => PATTERNS[argMax(agreed(looks, 'pattern'))];

@@ -2,8 +2,9 @@ import { CATEGORY_OF_TYPE } from '#contract';
 import { argMax } from '../../geometry/index.ts';
 import type { Models } from '../../models/index.ts';
 import { turn } from '../view.ts';
-import { lookAtWhole, lookClosely, type Look, type Source } from './look.ts';
-import { chanceOf, chancesOfTurns, likeliestType, type Recognition } from './recognise.ts';
+import { betterExtent } from './framing.ts';
+import { glanceAt, lookClosely, type Glance, type Look, type Source } from './look.ts';
+import { blended, chanceOf, chancesOfTurns, likeliestType, type Recognition } from './recognise.ts';
 
 export type Survey = {
   /** The probabilities that the photo shows a dressed person, and that it shows nothing to wear. */
@@ -17,6 +18,9 @@ export type Survey = {
 };
 
 const QUARTER = Math.PI / 2;
+/** A glance sees true proportions and the surroundings, but little detail. */
+const GLANCE_SAY = 0.2;
+const MOST_REFRAMINGS = 2;
 const SURELY_UPRIGHT = 0.85;
 /** Most photos are upright as they come. */
 const OWN_ORIENTATION_ODDS = 4;
@@ -32,13 +36,19 @@ function hasRightWayUp({ recognition }: Look): boolean {
 }
 
 /** Tries the likeliest turn first, and the others only while none looks surely upright. */
-async function lookUpright(models: Models, source: Source, whole: Look): Promise<Turned> {
+async function lookUpright(models: Models, source: Source, whole: Glance): Promise<Turned> {
   const chances = chancesOfTurns(whole.recognition);
   const order = [0, 1, 2, 3].sort((a, b) => chances[b] - chances[a]);
-  const lookTurned = async (turns: number) => ({
-    turns,
-    look: await lookClosely(models, source, whole.extent, turn(turns * QUARTER)),
-  });
+  let { extent } = whole;
+  let reframings = 0;
+  const lookTurned = async (turns: number): Promise<Turned> => {
+    const look = await lookClosely(models, source, extent, turn(turns * QUARTER));
+    const better = reframings < MOST_REFRAMINGS && betterExtent(look, source.photo);
+    if (!better) return { turns, look };
+    extent = better;
+    reframings++;
+    return lookTurned(turns);
+  };
   const tried: Turned[] = [];
   for (const turns of order) {
     const turned = await lookTurned(turns);
@@ -57,16 +67,15 @@ const chancesOf = (looks: Recognition[]) => ({
   nothing: chanceOf('nothing', looks),
 });
 
-/** Looks at the whole photo, then closely at what stands out in it. */
+/** Glances at the whole photo, then looks closely at what stands out in it. */
 export async function survey(models: Models, source: Source): Promise<Survey> {
-  const whole = await lookAtWhole(models, source);
+  const whole = await glanceAt(models, source);
   if (!whole.extent.length) return { chances: chancesOf([whole.recognition]), angle: 0, looks: [] };
   const { turns, look } = await lookUpright(models, source, whole);
-  const both = [whole.recognition, look.recognition];
   return {
-    chances: chancesOf(both),
+    chances: chancesOf([whole.recognition, look.recognition]),
     look: look.extent.length ? look : undefined,
     angle: turns * QUARTER,
-    looks: turns ? [look.recognition] : both,
+    looks: [turns ? look.recognition : blended(look.recognition, whole.recognition, GLANCE_SAY)],
   };
 }

@@ -1,16 +1,28 @@
 import { CATEGORY_OF_TYPE } from '#contract';
 import { cutCloth } from '../cloth/cut.ts';
+import { measureFolds } from '../cloth/light.ts';
 import { moveLandmarks, type Marking } from '../perceive/landmarks.ts';
-import type { FlatPiece } from '../piece.ts';
+import { hasMainColor, type FlatPiece } from '../piece.ts';
 import type { Garment } from '../types.ts';
 import { shapeAccessory } from './accessory.ts';
 import { shapeSkirt, shapeTrousers } from './lower.ts';
 import { shapeUpper } from './upper.ts';
 
+/** For patterned cloth, whose folds cannot be told from its pattern. */
+const USUAL_FOLDS = { room: 0.3, studio: 0.45 };
+
+function foldsOf({ layout, setting, tags: { pattern } }: FlatPiece): number {
+  if (setting === 'worn') return 1;
+  return hasMainColor(pattern)
+    ? measureFolds(layout.picture, layout.pure, pattern === 'graphic')
+    : USUAL_FOLDS[setting];
+}
+
 /** Null when the landmarks make no garment, as with one that is folded or rolled up. */
-function shapeClothing({ layout, tags, setting, folds }: FlatPiece, marking: Marking): Garment | null {
+function shapeClothing(piece: FlatPiece, marking: Marking): Garment | null {
+  const { layout, tags, setting } = piece;
   const { type, pattern } = tags;
-  const common = { type, folds, shown: setting === 'room' ? 'flat' : 'filled' } as const;
+  const common = { type, folds: foldsOf(piece), shown: setting === 'room' ? 'flat' : 'filled' } as const;
   const category = CATEGORY_OF_TYPE[type];
   if (category !== 'bottoms') {
     const layer = category === 'dresses' ? 'dress' : category === 'outerwear' ? 'outer' : 'top';

@@ -30,7 +30,7 @@ import {
   type Pixels,
 } from '../../image/index.ts';
 import { Refusal } from '../../refusal.ts';
-import { sharpenSilhouette } from '../cloth/matte.ts';
+import { sharpenSilhouette, trustColors } from '../cloth/matte.ts';
 import { MAIN_PAIRS, type Cut, type Landmarks } from '../perceive/landmarks.ts';
 import type { Look, Source } from '../perceive/look.ts';
 import { frameAround, reproject, viewOf, type Placed } from '../view.ts';
@@ -89,8 +89,9 @@ function tidy(rough: Mask, chance: Plane): Mask {
   return complement(keepComponents(complement(main), isGap));
 }
 
-function cutOut(picture: Placed<Pixels>, look: Look): Mask {
+function cutOut(picture: Placed<Pixels>, look: Look, standsAlone: boolean): Mask {
   const chance = reproject(look.silhouette, picture);
+  if (standsAlone) trustColors(picture, chance);
   return tidy(sharpenSilhouette(picture, chance), chance);
 }
 
@@ -100,10 +101,18 @@ function withoutFringe(silhouette: Mask, fringe: number): Mask {
   return union(inner, without(shrink(silhouette, 1), grow(inner, 2 * fringe)));
 }
 
-export async function layOut({ photo, alpha }: Source, look: Look, straighten: Affine): Promise<Layout> {
+/** `standsAlone` says that the photo shows nothing else: no room, hanger or mannequin. */
+export async function layOut(
+  { photo, alpha }: Source,
+  look: Look,
+  straighten: Affine,
+  standsAlone = false,
+): Promise<Layout> {
   const { frame, zoom } = keptFrame(look.extent, straighten);
   const picture = await viewOf(photo, frame);
-  const silhouette = alpha ? threshold(await viewOf(alpha, frame, 0), 127) : cutOut(picture, look);
+  const silhouette = alpha
+    ? threshold(await viewOf(alpha, frame, 0), 127)
+    : cutOut(picture, look, standsAlone);
   const pure = withoutFringe(silhouette, Math.max(LEAST_FRINGE, FRINGE * zoom));
   if (!area(pure)) throw new Refusal('garment_unclear');
   return { picture, silhouette, pure };

@@ -23,6 +23,9 @@ const WIDEST_THIN_STRAP = 0.13;
 const STRAP_SEARCH = 0.25;
 /** From the armpits up to the shoulders. Less than the least, and the straps are slack, lost or missing. */
 const STRAP_RISE = { least: 0.72, usual: 0.98 };
+/** From the opening to the shoulder's tip. Anything wider is a shoulder or a folded sleeve, and no strap. */
+const LEAST_SHOULDER = 0.19;
+const BAND = { depth: 0.28, width: 1.25, rise: 0.4, aboveArmpits: 0.2 };
 /** The share of the opening, from each end, that runs along a strap. */
 const STRAP_SHARE = 0.3;
 
@@ -44,13 +47,50 @@ export function hasThinStraps(
   return mean(covered) * 2 * STRAP_SEARCH < WIDEST_THIN_STRAP;
 }
 
-/** A sleeveless garment hangs from the shoulders, so straps that do not reach them are lengthened. */
-export function withStraps(marking: Marking): Marking {
-  const { armpit, hem, openingTop } = marking.landmarks;
+/** The chest's measures: `riseOf` is a point's height above the armpits, in half chests. */
+function chestOf({ armpit, hem }: Landmarks) {
   const [chest, halfChest] = [midpoint(...armpit), distance(...armpit) / 2];
   const up = direction(midpoint(...hem), chest);
-  const riseOf = (at: Point) => dot(subtract(at, chest), up) / halfChest;
-  if (marking.sleeves !== 'none' || riseOf(midpoint(...openingTop)) > STRAP_RISE.least) return marking;
+  return { up, halfChest, riseOf: (at: Point) => dot(subtract(at, chest), up) / halfChest };
+}
+
+/** The landmarks lay a neck along a strapless garment's top edge, and it comes out wide and flat. */
+export function isStrapless({ landmarks, sleeves }: Marking): boolean {
+  const { openingTop, neckLow } = landmarks;
+  const { halfChest, riseOf } = chestOf(landmarks);
+  const rise = riseOf(midpoint(...openingTop));
+  const isBand = rise - riseOf(neckLow) < BAND.depth && distance(...openingTop) > BAND.width * halfChest;
+  return sleeves === 'none' && (isBand || rise < BAND.rise);
+}
+
+/** The armpits go just under the top edge, and straps that are never drawn reach from there to the shoulders. */
+function hungFromChest(marking: Marking): Marking {
+  const { landmarks } = marking;
+  const { up, halfChest, riseOf } = chestOf(landmarks);
+  const edge = riseOf(midpoint(...landmarks.openingTop));
+  const lift = Math.max(0, edge - BAND.aboveArmpits);
+  const armpit = bothSides((side) => move(landmarks.armpit[side], up, lift * halfChest));
+  const openingMiddle = landmarks.openingTop;
+  const ends = bothSides((side) =>
+    move(openingMiddle[side], up, (STRAP_RISE.usual + lift - edge) * halfChest),
+  );
+  return {
+    ...marking,
+    neck: 'round',
+    strapless: true,
+    landmarks: { ...landmarks, armpit, openingMiddle, neck: ends, shoulder: ends, openingTop: ends },
+  };
+}
+
+/** A sleeveless garment is fitted from the shoulders, so thin straps that do not reach them are lengthened. */
+export function withStraps(marking: Marking): Marking {
+  if (isStrapless(marking)) return hungFromChest(marking);
+  const { shoulder, openingTop } = marking.landmarks;
+  const { up, halfChest, riseOf } = chestOf(marking.landmarks);
+  const hasShoulders =
+    mean(SIDES.map((side) => distance(shoulder[side], openingTop[side]))) > LEAST_SHOULDER * halfChest;
+  if (marking.sleeves !== 'none' || hasShoulders || riseOf(midpoint(...openingTop)) > STRAP_RISE.least)
+    return marking;
   const ends = bothSides((side) =>
     move(openingTop[side], up, (STRAP_RISE.usual - riseOf(openingTop[side])) * halfChest),
   );

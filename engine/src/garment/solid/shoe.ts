@@ -26,7 +26,7 @@ const BOOT_HABIT: Habit = { usual: [0, 0.4, 0, 0, 0], spread: [20, 0.4, 0.3, 0.2
 const BOOT_COLLARS = [0.48, 0.7, 1, 1.35];
 /** What a shoe's type says of its style, in log odds. */
 const STYLES_OF_TYPE: Partial<Record<GarmentType, Partial<Record<Style, number>>>> = {
-  sneakers: { low: 2, boot: 2, slide: -4, strappy: -6 },
+  sneakers: { low: 2.5, boot: 1.5, slide: -4, strappy: -6 },
   smart_shoes: { low: 1, flat: 1, strappy: -2 },
   boots: { boot: 5 },
   heels: { pump: 3, boot: 1, strappy: 1 },
