@@ -9,7 +9,7 @@ const WHITE = { least: 0.45, most: 0.86, mostOverBrightest: 1.6 };
 const SKY_SHARE = 0.45;
 const PALEST_SKIN = 0.62;
 const BURNT_OUT = 1.35;
-const LIGHTEST_BLACK = 0.02;
+const LIGHTEST_BLACK = 0.014;
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
 const TINT_SHARE = 0.3;
 const MAX_TINT = 0.13;

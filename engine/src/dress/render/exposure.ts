@@ -33,7 +33,7 @@ const exposureOf = ({ white }: Light): number => white ** 0.8;
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
-  const floor = 0.8 * light.black[channel] + SHEEN[channel] * brightness ** 3;
+  const floor = 0.55 * light.black[channel] + SHEEN[channel] * brightness ** 3;
   const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.sqrt(reflected));
   const lit = reflected * shaded * exposureOf(light) * light.tint[channel] + floor;
   const over = (lit - KNEE) / (1 - KNEE);
