@@ -12,7 +12,7 @@ import { ARMS, LEGS, SKIN } from '../labels.ts';
 import type { View } from '../view.ts';
 
 /** How this person's skin answers to light. Colours are logarithms of linear light. */
-export type Complexion = {
+type Coloring = {
   /** The colour of a bare arm. */
   tone: Triple;
   /** How fast each channel rises with brightness: shadows are redder than highlights, most of all on dark skin. */
@@ -20,6 +20,9 @@ export type Complexion = {
   /** How strong the shading is, as a multiple of the usual. */
   contrast: number;
 };
+
+/** `shine` is from 0 to 1, and `roughness` the deviation of log brightness that hair and freckles give bare arms. */
+export type Complexion = Coloring & { shine: number; roughness: number };
 
 export const BLACK_LEVEL = 0.004;
 export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLACK_LEVEL));
@@ -51,8 +54,19 @@ const WARMEST = 1.45;
 /** Skin with less than this share of the face's warmth is tattooed. */
 const INK_WARMTH = 0.5;
 /** Dark skin is seen mostly by its shine, which models it more deeply: the log brightness at which that begins and is full. */
-const SHINE = { tones: [-1.9, -3], contrast: 0.3 } as const;
-const NEUTRAL: Complexion = { tone: [-1, -1.45, -1.75], response: [1, 1, 1], contrast: 1 };
+const SHINE = { tones: [-1.2, -2.5], contrast: 0.3 } as const;
+/** In square body units, body units and log brightness. */
+const MORE_THAN_HANDS = 0.09;
+const HAIR = 0.008;
+const ROUGHEST = 0.08;
+const PHOTO_NOISE = 0.015;
+const NEUTRAL: Complexion = {
+  tone: [-1, -1.45, -1.75],
+  response: [1, 1, 1],
+  contrast: 1,
+  shine: 0,
+  roughness: 0,
+};
 
 export const perChannel = (value: (channel: 0 | 1 | 2) => number): Triple => [value(0), value(1), value(2)];
 
@@ -84,13 +98,28 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
   const tone = unflushed(
     perChannel((channel) => average((reading) => reading.tone[channel] - reading.offset[channel])),
   );
+  const shine = smoothstep(...SHINE.tones, lumaOf(...tone));
   return {
     tone,
+    shine,
+    roughness: pixels.arms.length > MORE_THAN_HANDS * unit ** 2 ? roughnessOf(picture, pixels.arms, unit) : 0,
     response: perChannel((channel) => average(({ response }) => response[channel])),
-    contrast:
-      average(({ contrast }) => contrast) *
-      (1 + SHINE.contrast * smoothstep(...SHINE.tones, lumaOf(...tone))),
+    contrast: average(({ contrast }) => contrast) * (1 + SHINE.contrast * shine),
   };
+}
+
+function roughnessOf({ width, data }: Pixels, pixels: number[], unit: number): number {
+  const step = width * Math.max(1, Math.round(HAIR * unit));
+  const levelAt = (index: number) => LOG_OF_BYTE[data[3 * index + 1]];
+  const bumps = thinned(pixels).map(
+    (index) => Math.abs(levelAt(index) - (levelAt(index - step) + levelAt(index + step)) / 2) || 0,
+  );
+  return clamp(1.2 * median(bumps) - PHOTO_NOISE, 0, ROUGHEST);
+}
+
+function thinned(pixels: number[]): number[] {
+  const stride = Math.ceil(pixels.length / SAMPLES);
+  return pixels.filter((_, at) => at % stride === 0);
 }
 
 const warmthAt = ({ data }: Pixels, index: number) =>
@@ -111,11 +140,10 @@ function unflushed(tone: Triple): Triple {
   );
 }
 
-function readRegion({ data }: Pixels, pixels: number[]): Complexion {
-  const stride = Math.ceil(pixels.length / SAMPLES);
-  const colors = pixels
-    .filter((_, at) => at % stride === 0)
-    .map((index) => perChannel((channel) => LOG_OF_BYTE[data[3 * index + channel]]));
+function readRegion({ data }: Pixels, pixels: number[]): Coloring {
+  const colors = thinned(pixels).map((index) =>
+    perChannel((channel) => LOG_OF_BYTE[data[3 * index + channel]]),
+  );
   const levels = colors.map((color) => lumaOf(...color));
   const between = (low: number, high: number): Triple => {
     const [from, to] = [quantile(levels, low) - 1e-4, quantile(levels, high) + 1e-4];

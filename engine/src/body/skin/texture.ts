@@ -29,7 +29,7 @@ const MOTTLE = { brightness: 0.01, blush: 0.012 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
 const RIM_SHADE = 0.34;
 /** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
-const SHEEN = 0.065;
+const SHEEN = { pale: 0.022, dark: 0.065 };
 /** The donor's shadows bring the rest of their redness along. */
 const OWN_RESPONSE = 0.6;
 /** In cells: the shine lies on what is brighter than its surroundings at this scale. */
@@ -69,12 +69,12 @@ export const roundness =
  */
 export function shadeSkin(
   donor: Rgb,
-  { tone, response, contrast }: Complexion,
+  { tone, response, contrast, shine, roughness }: Complexion,
   offset: Triple,
   lightAt: (across: number) => number,
 ): Rgb {
   const form = luma(donor);
-  const [freckling, flush] = [mottle(form, 0, 0.9), mottle(form, form.data.length, 2.3)];
+  const [freckling, flush] = [mottle(form, 0, 0.75), mottle(form, form.data.length, 2.3)];
   const light = linspace(-1, 1, form.width).map(lightAt);
   const smooth = blur(form, MARKS.sigma).data;
   const modelling = planeOf(form, (cell, x) => contrast * smooth[cell] + light[x]);
@@ -82,11 +82,11 @@ export function shadeSkin(
     (level, cell) =>
       level +
       Math.min(contrast, MARKS.most) * (form.data[cell] - smooth[cell]) +
-      MOTTLE.brightness * freckling[cell],
+      Math.max(MOTTLE.brightness, roughness) * freckling[cell],
   );
   const broad = blur(modelling, Math.min(SHEEN_SCALE, 0.25 * form.width)).data;
   const sheen = modelling.data.map(
-    (level, cell) => SHEEN * smoothstep(-0.03, 0.38, level - broad[cell]) ** 2,
+    (level, cell) => lerp(SHEEN.pale, SHEEN.dark, shine) * smoothstep(-0.03, 0.38, level - broad[cell]) ** 2,
   );
   const lit = Math.exp(0.4 * tone[0]);
   return rgbOf((channel) => {

@@ -1,6 +1,6 @@
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
-import { SIDE_SIGN, boxAround, padBox } from '../../geometry/index.ts';
-import { LEVEL, jointDistance, limbBend, limbLength, limbTube } from '../fit/anatomy.ts';
+import { SIDE_SIGN, boxAround, move, padBox, type Point } from '../../geometry/index.ts';
+import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
@@ -16,6 +16,16 @@ const TURNED = 0.4;
 const CUFF_OVERLAP = 0.035;
 const FADE = 0.015;
 const BELOW_ARMPIT = 0.18;
+/** An outline, in body units down the arm and radii outwards. */
+const ARMHOLE = [
+  [0, 1.2],
+  [0.1, 0.3],
+  [0.18, -0.35],
+  [0.25, -0.8],
+  [0.32, -1.15],
+  [0.32, -3],
+  [0, -3],
+];
 
 /** Innermost first. A sleeve that a longer one hides is left out. */
 export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnSleeve[] {
@@ -33,6 +43,14 @@ function visiblePart(body: Body, arm: Arm, clothes: Stencil): Stencil | undefine
   );
 }
 
+/** The part of the upper arm that a sleeveless garment lies over, down to the armpit. */
+function behindArmhole({ unit }: Body, arm: Arm): Point[] {
+  return ARMHOLE.map(([travelled, radii]) => {
+    const { centre, outward, radius } = sectionAt(arm, travelled * unit);
+    return move(centre, outward, radii * radius);
+  });
+}
+
 /** The arm as it hangs in front of the trunk: skin from the cuff or the armpit on, then its sleeves. */
 export function layerArm(
   canvas: Canvas,
@@ -45,8 +63,9 @@ export function layerArm(
   const reach = Math.max(0, ...sleeves.map((sleeve) => sleeve.reach));
   const visible = visiblePart(body, arm, clothes);
   const [armpit, cuff] = [BELOW_ARMPIT * body.unit, reach - CUFF_OVERLAP * body.unit];
-  const bare =
-    cuff > armpit ? limbBeyond(body, arm, cuff) : limbBeyond(body, arm, reach ? armpit : 0.75 * armpit, FADE);
+  const bare = reach
+    ? limbBeyond(body, arm, Math.max(cuff, armpit), cuff > armpit ? 0 : FADE)
+    : allOf(limbBeyond(body, arm, 0.6 * armpit, FADE), outside(inside(behindArmhole(body, arm))));
   canvas.paint(skin, { only: allOf(bare, visible), shadow: SHADOW.arm, shadowOnly: outside(under(skin)) });
   canvas.restore(body.foreground.hands[arm.side]);
   for (const { patch } of sleeves) {
