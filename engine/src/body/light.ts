@@ -14,10 +14,12 @@ const LIGHTEST_BLACK = 0.014;
 const TINT_SHARE = 0.3;
 const MAX_TINT = 0.13;
 /** Cloth counts as white above this level and purity, and is trusted as its share of the outfit grows. */
-const PALE = { level: 0.2, purity: 0.72, share: [0.08, 0.3], trust: 0.5 } as const;
+const PALE = { level: 0.2, purity: 0.72, share: [0.08, 0.3], trust: 0.5, albedo: 0.8 } as const;
 const MAX_GRAIN = 0.008;
 /** Quantiles come back in single precision. */
 const ROUNDING = 1e-6;
+
+type Exposure = Pick<Light, 'white' | 'tint'>;
 
 const linearAt = ({ data }: Pixels, index: number): Triple => [
   LINEAR_OF_BYTE[data[3 * index]],
@@ -31,10 +33,13 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
   const colorsOf = (kinds: number[]) => colors.filter((_, at) => kinds.includes(figure.labels[indexes[at]]));
   // A bright sky behind the person says little about the light on them.
   const belowSky = colors.slice(SKY_SHARE * SAMPLES);
-  return {
+  const scene = {
     white: Math.max(Math.sqrt(whiteOf(colors) * whiteOf(belowSky)), whiteBySkin(colorsOf(SKIN))),
+    tint: tintOf(colorsOf([Label.background, ...SKIN])),
+  };
+  return {
+    ...byWhiteClothes(scene, colorsOf(GARMENTS)),
     black: blackOf(colors),
-    tint: tintOf(colorsOf([Label.background, ...SKIN]), colorsOf(GARMENTS)),
     ...measureLightSource(photo, figure),
     grain: grainOf(
       photo,
@@ -81,19 +86,29 @@ function castOf(colors: Triple[]): Triple {
   return [gain(0), gain(1), gain(2)];
 }
 
-/** White clothes on the person show the light's colour far better than the scene behind them does. */
-function tintOf(colors: Triple[], worn: Triple[]): Triple {
+function tintOf(colors: Triple[]): Triple {
   const levels = colors.map((color) => lumaOf(...color));
   const brightFrom = quantile(levels, 0.75) - ROUNDING;
-  const scene = castOf(colors.filter((_, index) => levels[index] >= brightFrom));
+  const [red, green, blue] = castOf(colors.filter((_, index) => levels[index] >= brightFrom));
+  return [red ** TINT_SHARE, green ** TINT_SHARE, blue ** TINT_SHARE];
+}
+
+/** White clothes on the person show the light's strength and colour far better than the scene behind them does. */
+function byWhiteClothes(scene: Exposure, worn: Triple[]): Exposure {
   const pale = worn.filter(
     (color) => Math.min(...color) > Math.max(PALE.level, PALE.purity * Math.max(...color)),
   );
   const trust = PALE.trust * smoothstep(...PALE.share, pale.length / (worn.length || 1));
-  const onPale = trust ? castOf(pale) : scene;
+  const cast = trust ? castOf(pale) : scene.tint;
   const gain = (channel: number) =>
-    clamp(lerp(scene[channel] ** TINT_SHARE, onPale[channel], trust), 1 - MAX_TINT, 1 + MAX_TINT);
-  return [gain(0), gain(1), gain(2)];
+    clamp(lerp(scene.tint[channel], cast[channel], trust), 1 - MAX_TINT, 1 + MAX_TINT);
+  const shown =
+    trust &&
+    quantile(
+      pale.map((color) => lumaOf(...color)),
+      0.8,
+    ) / PALE.albedo;
+  return { white: lerp(scene.white, shown, trust), tint: [gain(0), gain(1), gain(2)] };
 }
 
 /** Skin is smooth, so what differs between its neighbouring pixels is noise. */

@@ -65,6 +65,7 @@ export async function dressBody(
     atlas,
     light: body.light,
     relief: 1,
+    form: 1,
     thick: false,
   });
   await stages('look', () => ({ pixels: canvas.pixels }));

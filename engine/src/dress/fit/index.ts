@@ -25,16 +25,18 @@ export type FittedOutfit = {
 
 /** How much of the added relief a garment goes without when its picture is already full of folds. */
 const OWN_FOLDS_SHARE = 0.6;
+const FORM = { flat: 1.15, filled: 0.85 };
 /** In body units: how far a layer stands off the one below. */
 const LAYER_GAP = { top: 0.002, outer: 0.016 };
 const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'coat', 'cardigan'];
 const LOWEST_WAISTBAND = 0.86;
 
 export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtlas): FittedOutfit {
-  const lightingOf = ({ folds, type }: UpperGarment | Trousers | Skirt): Lighting => ({
+  const lightingOf = ({ folds, type, shown }: UpperGarment | Trousers | Skirt): Lighting => ({
     atlas,
     light: body.light,
     relief: 1 - OWN_FOLDS_SHARE * folds,
+    form: FORM[shown],
     thick: THICK_TYPES.includes(type),
   });
   const draped = underSkirt(body);

@@ -21,7 +21,7 @@ export function shadeLeg(
   limb: Limb,
   span: Pair<number>,
   spare: number,
-  { atlas, light, relief }: Lighting,
+  { atlas, light, relief, form }: Lighting,
 ) {
   const bones = [0, jointDistance(limb), limbLength(limb)];
   const crotch = downLeg(body, LEVEL.crotch);
@@ -49,7 +49,6 @@ export function shadeLeg(
     return (across) => relief * (gain * folds(0.88 * across, down) + stacking * stackingAt(across, fromHem));
   });
   const side = light.side * SIDE_SIGN[limb.side];
-  const form = lerp(0.6, 1, relief);
   const shading = shadingMap(MAP, (along) => {
     const belowCrotch = (lerp(...span, along) - crotch) / body.unit;
     // Above the crotch the two halves make one cylinder, and below it each leg is its own.

@@ -7,8 +7,10 @@ import type { CreaseAtlas } from './atlas.ts';
 export type Lighting = {
   atlas: CreaseAtlas;
   light: Light;
-  /** From 0 to 1: less for a garment whose picture already shows creases and roundness. */
+  /** From 0 to 1: less for a garment whose picture already shows creases. */
   relief: number;
+  /** The same for roundness, which only a filled-out garment's picture has. */
+  form: number;
   /** Knits and coats fall in fewer, softer folds. */
   thick: boolean;
 };

@@ -1,5 +1,4 @@
 import type { Figure } from '../../body/types.ts';
-import { lerp } from '../../geometry/index.ts';
 import { rowAt } from '../fit/anatomy.ts';
 import { hangingShade } from './hanging.ts';
 import { roundness, shadingMap, type Lighting } from './lighting.ts';
@@ -10,7 +9,7 @@ export function shadeSkirt(
   body: Figure,
   levels: number[],
   widths: number[],
-  { atlas, light, relief }: Lighting,
+  { atlas, light, relief, form }: Lighting,
 ) {
   const hem = levels.length - 1;
   const hanging = hangingShade(
@@ -22,7 +21,7 @@ export function shadeSkirt(
   const shading = shadingMap(
     MAP,
     (along) => (across, index) =>
-      roundness(across, light.side) * lerp(0.6, 1, relief) + 0.06 - 0.22 * along + creases.data[index],
+      roundness(across, light.side) * form + 0.06 - 0.22 * along + creases.data[index],
   );
   return { shading, creases };
 }

@@ -38,7 +38,7 @@ export function shadeSleeve(
   body: Figure,
   arm: Arm,
   reach: number,
-  { atlas, light, relief, thick }: Lighting,
+  { atlas, light, relief, form, thick }: Lighting,
 ) {
   const start = -SLEEVE_CAP * body.unit;
   const bones = [start, jointDistance(arm), limbLength(arm)];
@@ -55,7 +55,6 @@ export function shadeSleeve(
   });
 
   const hanging = smoothstep(0, 0.8, sectionAt(arm, 0.3 * body.unit).heading.y);
-  const form = lerp(0.6, 1, relief);
   const shading = shadingMap(MAP, (along) => {
     const travelled = lerp(start, reach, along);
     const down = travelled / body.unit;

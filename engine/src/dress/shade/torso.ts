@@ -33,7 +33,7 @@ export function shadeTorso(
   profile: Pick<ProfileRow, 'level' | 'halfWidth'>[],
   span: Pair<number>,
   tuckedAt: number | undefined,
-  { atlas, light, relief, thick }: Lighting,
+  { atlas, light, relief, form, thick }: Lighting,
 ) {
   const hem = profile[profile.length - 1];
   const skirted = !tuckedAt && hem.level > SKIRTED;
@@ -54,7 +54,6 @@ export function shadeTorso(
       (upper && upper * bodice(0.92 * sway * across, down)) +
       (lower && lower * hanging(sway * across, (level - LEVEL.waist) / drop));
   });
-  const form = lerp(0.6, 1, relief);
   const shading = shadingMap(MAP, (along) => {
     const level = lerp(...span, along);
     const round = lerp(0.35, 1, smoothstep(-0.05, 0.35, level));
