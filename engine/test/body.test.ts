@@ -94,10 +94,14 @@ describe('the body model', () => {
   });
 
   test('continues the wall and the floor behind the person', () => {
-    for (const y of [350, 650, 870]) {
-      expect(
-        colorGap(bytesAt(body.plate, point(335, y)), bytesAt(photoOf(body), point(100, y))),
-      ).toBeLessThan(12);
+    for (const [x, y] of [
+      [302, 350],
+      [335, 650],
+      [335, 870],
+    ]) {
+      expect(colorGap(bytesAt(body.plate, point(x, y)), bytesAt(photoOf(body), point(100, y)))).toBeLessThan(
+        12,
+      );
     }
   });
 

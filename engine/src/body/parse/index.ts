@@ -8,6 +8,7 @@ import { classChances, type Chances } from './chances.ts';
 import { cleanSkin } from './cleanSkin.ts';
 import { settleGarments } from './garments.ts';
 import { markHeadCovering } from './headCovering.ts';
+import { mendArms } from './mendArms.ts';
 import { sharpenLabels } from './sharpen.ts';
 import { splitSkin } from './splitSkin.ts';
 import { tidyLabels } from './tidy.ts';
@@ -38,6 +39,7 @@ export async function parsePerson(
   paste(labels, tidyLabels(sharpenLabels(chances, picture, skeleton.unit), box, skeleton), box);
   markHeadCovering(photo, labels, skeleton);
   markBeard(photo, labels, skeleton);
+  mendArms(photo, labels, skeleton);
   cleanSkin(photo, labels, skeleton);
   clearCuffs(labels, skeleton);
   splitSkin(labels, skeleton);

@@ -37,7 +37,10 @@ const FARTHEST_EDGE = 1;
 const HEM_DIP = 0.025;
 const SHORTEST_HEM = 0.1;
 const FRINGE = 0.05;
-const SMALLEST_SKIRT = 0.06;
+const SMALLEST = { skirt: 0.01, legs: 0.06 };
+/** Beside this many times as much legwear, a skirt is only a shirt tail. */
+const LEGWEAR_TO_SKIRT = 7;
+const STEEPEST_FLARE = 0.5;
 const SHORTEST = Math.round(1.45 * ROWS_PER_TORSO);
 const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
 const COAT_EDGE: Edge = { inwards: 0.08, outwards: 0.005, doubt: 0.012, mixing: 0, fraying: 0 };
@@ -65,13 +68,13 @@ export function wholeBottoms(person: View, figure: Figure, wholeLower: Mask): Co
   const legs = figure.legs.map((leg) => trouserLeg(view, leg, legwear));
   const hemRow = lastRowOf(legwear);
   const overThighs = area(intersect(skirt, band(view, figure.torso.slice(HIPS, KNEES), 0)));
-  if (overThighs > Math.max(SMALLEST_SKIRT * unit ** 2, area(legwear) / 7)) {
+  if (overThighs > Math.max(SMALLEST.skirt * unit ** 2, area(legwear) / LEGWEAR_TO_SKIRT)) {
     const shape = skirtShape(view, figure, skirt);
     const tights = without(keepRows(union(legs[0], legs[1]), lastRowOf(shape) - 0.1 * unit, hemRow), skirt);
     return [...(area(legwear) ? [complete(legwear, tights)] : []), complete(skirt, without(shape, legwear))];
   }
   const hips = band(view, figure.torso.slice(WAISTBAND, CROTCH + 1), EASE * unit);
-  const showsLegs = area(withLabels(view.labels, ...LEGS)) > SMALLEST_SKIRT * unit ** 2;
+  const showsLegs = area(withLabels(view.labels, ...LEGS)) > SMALLEST.legs * unit ** 2;
   const hem = showsLegs ? hemOf(view, legwear, inView(view, figure.torso[SHORTEST].centre).y) : Infinity;
   const shape = threshold(blur(keepRows(union(hips, ...legs), 0, hem), EASE * unit));
   const inseam = figure.torso.slice(HIPS + 2, SHORTEST + 8).map((row) => ({ ...row, halfWidth: 0 }));
@@ -159,7 +162,9 @@ function skirtShape(view: View, { torso }: Figure, skirt: Mask): Mask {
     const shown = rows.map(({ centre }) => edgeOf(view, skirt, centre, heading));
     const edges = rows.map(({ centre, halfWidth }, index) => {
       const edge = index + WAISTBAND > HIPS ? shown[index] : halfWidth + EASE * unit;
-      return edge === null ? null : centre.x + heading.x * edge;
+      // What stands out further than a skirt can flare is a cuff.
+      const widest = halfWidth + FRINGE * unit + STEEPEST_FLARE * Math.max(0, centre.y - levels[HIPS]);
+      return edge === null || edge > widest ? null : centre.x + heading.x * edge;
     });
     return bridged(edges).map((x, index) => {
       const { centre, halfWidth } = rows[index];

@@ -1,17 +1,18 @@
 import { bothSides } from '../../geometry/index.ts';
 import { withLabels, without, type Mask, type Pixels } from '../../image/index.ts';
-import { soften } from '../edges.ts';
 import { CLOTHES } from '../labels.ts';
 import { Label, type Figure, type Foreground } from '../types.ts';
 import { colorPatch, nearMask, type View } from '../view.ts';
 import type { Bags } from './bags.ts';
 import { matteHead } from './hair.ts';
 import { cutHand } from './hands.ts';
-import { CLEAN_EDGE, matte, type Matte } from './matte/index.ts';
+import { CLEAN_EDGE, matte, type Edge, type Matte } from './matte/index.ts';
 import { drawStraps } from './strap.ts';
 
 /** In body units. */
 const SURROUNDINGS = 0.16;
+/** The old clothes show between them. */
+const HANDLES: Edge = { ...CLEAN_EDGE, inwards: 0.07, outwards: 0.004, doubt: 0.008 };
 
 export function cutForeground(
   photo: Pixels,
@@ -25,13 +26,13 @@ export function cutForeground(
       const { picture, coverage } = lift(view, part);
       return colorPatch(view, picture, coverage);
     });
-  const plainly = (view: View, part: Mask) =>
-    matte(view, part, without(withLabels(view.labels, ...CLOTHES), part), CLEAN_EDGE);
+  const plainly = (edge: Edge) => (view: View, part: Mask) =>
+    matte(view, part, without(withLabels(view.labels, ...CLOTHES), part), edge);
   return {
     head: cut(head, matteHead),
     hands: bothSides((side) => cutHand(photo, figure, figure.arms[side])),
-    bag: nearMask(person, bags.kept, 3, (view, part) => colorPatch(view, view.picture, soften(part, 0.2))),
+    bag: cut(bags.kept, plainly(HANDLES)),
     strap: drawStraps(person, bags.straps),
-    shoes: cut(withLabels(person.labels, Label.shoes), plainly),
+    shoes: cut(withLabels(person.labels, Label.shoes), plainly(CLEAN_EDGE)),
   };
 }
