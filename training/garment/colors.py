@@ -96,7 +96,9 @@ def main() -> None:
     kept = torch.tensor([label["validation"] for label in labels.values()])
     namer = fit(samples[~kept], contexts[~kept], names[~kept])
     right = (namer(samples[kept], contexts[kept]).argmax(1, keepdim=True) == names[kept]).float()
-    print(f"of {len(right)} validation garments: first name {right[:, 0].mean():.1%}, either {right.amax(1).mean():.1%}")
+    print(
+        f"of {len(right)} validation garments: first name {right[:, 0].mean():.1%}, either {right.amax(1).mean():.1%}"
+    )
     export(namer, "colors.onnx", {"samples": (1, SAMPLES, 3), "context": (1, CONTEXT)}, ["names"])
 
 

@@ -18,7 +18,7 @@ type Offer<Piece> = { pieces: Piece[]; takes: Take[]; take?: Take };
 export type Analysis = Offer<FlatPiece & { cutout: Uint8Array }>;
 export type Reading = Offer<{ garment: Garment; cutout: Uint8Array; tags: GarmentTags }>;
 
-const CUTOUT_WEBP = { quality: 88, effort: 0 };
+const CUTOUT_WEBP = { quality: 88, alphaQuality: 90, effort: 0 };
 
 const POSSIBLE_WEARER = 0.04;
 /** Refusing a real garment does more harm than tagging something that is none. */

@@ -23,8 +23,7 @@ const STEP = 3;
 /** Added to linear light before taking its logarithm, so that noise in black cloth does not count as creases. */
 const BLACK_FLOOR = 0.012;
 /** How unlike the cloth's main colour a pixel may be, in hue and in log brightness, and still be that colour. */
-const SAME_HUE = 0.7;
-const SAME_BRIGHTNESS = { printed: 1, plain: 1.7 };
+const SAME = { printed: { hue: 0.7, brightness: 1 }, plain: { hue: 1.1, brightness: 2.1 } };
 /** Shares of the picture's longer side: shading narrower than the first is seams, wider than the second is the room. */
 const CREASE_SIGMA = 0.004;
 const ROOM_SIGMA = 0.035;
@@ -61,12 +60,12 @@ function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones {
     const usual = median(samplesOf(data, cells));
     for (let place = 0; place < cells.length; place++) data[cells[place]] -= usual;
   }
-  const sameBrightness = SAME_BRIGHTNESS[hasPrint ? 'printed' : 'plain'];
+  const same = SAME[hasPrint ? 'printed' : 'plain'];
   for (let place = 0; place < cells.length; place++) {
     const cell = cells[place];
     const hue =
-      (redness.data[cell] * redness.data[cell] + blueness.data[cell] * blueness.data[cell]) / SAME_HUE ** 2;
-    const level = brightness.data[cell] / sameBrightness;
+      (redness.data[cell] * redness.data[cell] + blueness.data[cell] * blueness.data[cell]) / same.hue ** 2;
+    const level = brightness.data[cell] / same.brightness;
     const likeness = Math.max(0, 1 - hue - level * level * level * level);
     weights.data[cell] = likeness * likeness;
   }

@@ -18,7 +18,6 @@ import {
   newMask,
   opening,
   paste,
-  union,
   without,
   type Mask,
   type Pixels,

@@ -25,7 +25,7 @@ const STRAP_SEARCH = 0.25;
 const STRAP_RISE = { least: 0.72, usual: 0.98 };
 /** From the opening to the shoulder's tip. Anything wider is a shoulder or a folded sleeve, and no strap. */
 const LEAST_SHOULDER = 0.19;
-const BAND = { depth: 0.28, width: 1.25, rise: 0.4, aboveArmpits: 0.2 };
+const BAND = { depth: 0.28, width: 1.25, shoulder: 0.3, rise: 0.4, aboveArmpits: 0.2 };
 /** The share of the opening, from each end, that runs along a strap. */
 const STRAP_SHARE = 0.3;
 
@@ -54,12 +54,18 @@ function chestOf({ armpit, hem }: Landmarks) {
   return { up, halfChest, riseOf: (at: Point) => dot(subtract(at, chest), up) / halfChest };
 }
 
+const shoulderWidth = ({ shoulder, openingTop }: Landmarks): number =>
+  mean(SIDES.map((side) => distance(shoulder[side], openingTop[side])));
+
 /** The landmarks lay a neck along a strapless garment's top edge, and it comes out wide and flat. */
 export function isStrapless({ landmarks, sleeves }: Marking): boolean {
   const { openingTop, neckLow } = landmarks;
   const { halfChest, riseOf } = chestOf(landmarks);
   const rise = riseOf(midpoint(...openingTop));
-  const isBand = rise - riseOf(neckLow) < BAND.depth && distance(...openingTop) > BAND.width * halfChest;
+  const isBand =
+    rise - riseOf(neckLow) < BAND.depth &&
+    distance(...openingTop) > BAND.width * halfChest &&
+    shoulderWidth(landmarks) < BAND.shoulder * halfChest;
   return sleeves === 'none' && (isBand || rise < BAND.rise);
 }
 
@@ -85,10 +91,9 @@ function hungFromChest(marking: Marking): Marking {
 /** A sleeveless garment is fitted from the shoulders, so thin straps that do not reach them are lengthened. */
 export function withStraps(marking: Marking): Marking {
   if (isStrapless(marking)) return hungFromChest(marking);
-  const { shoulder, openingTop } = marking.landmarks;
+  const { openingTop } = marking.landmarks;
   const { up, halfChest, riseOf } = chestOf(marking.landmarks);
-  const hasShoulders =
-    mean(SIDES.map((side) => distance(shoulder[side], openingTop[side]))) > LEAST_SHOULDER * halfChest;
+  const hasShoulders = shoulderWidth(marking.landmarks) > LEAST_SHOULDER * halfChest;
   if (marking.sleeves !== 'none' || hasShoulders || riseOf(midpoint(...openingTop)) > STRAP_RISE.least)
     return marking;
   const ends = bothSides((side) =>

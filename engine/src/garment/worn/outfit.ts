@@ -1,10 +1,12 @@
 import { CATEGORY_OF_TYPE, type Category, type GarmentType } from '#contract';
 import { showsPerson } from '../../body/check.ts';
 import { findFigure } from '../../body/index.ts';
+import { pointsNear } from '../../body/measure/nearby.ts';
 import { classChances } from '../../body/parse/chances.ts';
 import { sharpenLabels } from '../../body/parse/sharpen.ts';
-import { Label } from '../../body/types.ts';
+import { Label, type Figure } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
+import { midpoint } from '../../geometry/index.ts';
 import {
   area,
   boundsOf,
@@ -30,6 +32,8 @@ const LEAST_SHARE = 0.14;
 const LEAST_FRAGMENT = 0.04;
 /** Of a piece's width: this much of it along the photo's edge means that it goes on beyond. */
 const CROPPED_SHARE = 0.5;
+/** In square half widths of the head. */
+const LEAST_FACE = 0.5;
 const EDGE_ROWS = 2;
 /** A torso's length, as a share of the height of a photo that shows part of a person. */
 const CLOSE_UP_UNIT = 0.4;
@@ -45,6 +49,13 @@ async function labelsWithoutPose(models: Models, photo: Pixels): Promise<Mask> {
     height: photo.height,
   });
   return sharpenLabels(chances, photo, CLOSE_UP_UNIT * photo.height);
+}
+
+/** In a close-up of hips the pose network makes a head up, and the cloth around it would be taken for a head scarf. */
+function showsFace(figure: Figure): boolean {
+  const { head } = figure;
+  const face = pointsNear(labelsOf(figure), [Label.skin], midpoint(head.crown, head.chin), head.halfWidth);
+  return face.length > LEAST_FACE * head.halfWidth ** 2;
 }
 
 function runsOffAt(mask: Mask, row: number): boolean {
@@ -103,7 +114,7 @@ export async function findOutfit(
   stages: Stages,
 ): Promise<WornPiece[]> {
   const figure = await findFigure(models, photo, stages);
-  if (!figure) return isSurelyWorn ? piecesOf(await labelsWithoutPose(models, photo)) : [];
-  const labels = labelsOf(figure);
-  return isSurelyWorn || showsPerson(labels, figure.unit) ? piecesOf(labels) : [];
+  if (!isSurelyWorn)
+    return figure && showsPerson(labelsOf(figure), figure.unit) ? piecesOf(labelsOf(figure)) : [];
+  return piecesOf(figure && showsFace(figure) ? labelsOf(figure) : await labelsWithoutPose(models, photo));
 }
