@@ -58,11 +58,20 @@ const pushedOut = (edge: Vertex, inside: Vertex, margin: number): Vertex => ({
   at: move(edge.at, direction(inside.at, edge.at), margin),
 });
 
-/** Repeats the border outwards, so that there is cloth under an outline that strays past it. */
-export function withMargin(mesh: Mesh, margin: number): Mesh {
-  const rows = mesh.map((row) => {
+const carriedOn = (edge: Vertex, inside: Vertex, margin: number): Vertex => ({
+  ...pushedOut(edge, inside, margin),
+  source: mix(edge.source, inside.source, -margin / distance(edge.at, inside.at)),
+});
+
+/**
+ * Repeats the border outwards, so that there is cloth under an outline that strays past it. The first `ownRows`
+ * show what lies beyond it in the garment's picture instead.
+ */
+export function withMargin(mesh: Mesh, margin: number, ownRows = 0): Mesh {
+  const rows = mesh.map((row, index) => {
+    const widen = index < ownRows ? carriedOn : pushedOut;
     const [first, last] = [row[0], row[row.length - 1]];
-    return [pushedOut(first, last, margin), ...row, pushedOut(last, first, margin)];
+    return [widen(first, last, margin), ...row, widen(last, first, margin)];
   });
   const beyond = (edge: Vertex[], inside: Vertex[]) =>
     edge.map((vertex, column) => pushedOut(vertex, inside[column], margin));

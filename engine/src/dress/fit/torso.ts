@@ -130,7 +130,7 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   return {
     part: {
       cloth: garment.torso,
-      mesh: withMargin(mesh, MARGIN * body.unit),
+      mesh: withMargin(mesh, MARGIN * body.unit, garment.sleeves ? 0 : YOKE_ROWS),
       outline: [...yoke.outline, ...lower],
       trim: yoke.trim && [...yoke.trim, ...lower],
       gap: layout.open ? frontGap(mesh) : undefined,
