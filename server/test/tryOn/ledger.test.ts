@@ -5,6 +5,7 @@ import { garmentPhoto } from '../../../fixtures/garments.ts';
 import { personPhoto } from '../../../fixtures/person.ts';
 import { runPaid } from '../../src/credits/paidCall.ts';
 import { grant, setPremiumUntil } from '../../src/credits/wallet.ts';
+import { inMembersTurn } from '../../src/garments/prepared.ts';
 import { addSeconds, DAY } from '../../src/platform/clock.ts';
 import { useServer } from '../support/index.ts';
 import { accountOf, allPages } from '../support/inspect.ts';
@@ -16,7 +17,11 @@ let ann, bob;
 async function dressedMember() {
   const member = await server.signUp();
   await addBodyPhoto(member, await personPhoto({ height: 640 }));
-  return { ...member, shirt: fromPhoto(await member.upload(await garmentPhoto('t_shirt'))) };
+  const url = await member.upload(await garmentPhoto('t_shirt'));
+  await member.post('/garments/preview', { url });
+  // It is prepared after the preview has answered, and tests freeze the engine only once that is over.
+  await inMembersTurn(member.id, async () => undefined);
+  return { ...member, shirt: fromPhoto(url) };
 }
 
 beforeAll(async () => {
@@ -27,7 +32,6 @@ const signalEngine = (signal) => process.kill(server.ctx.engine.start(), signal)
 
 /** Starts a try-on and returns once it waits for the engine, which is frozen until it gets another signal. */
 async function stuckTryOn(member) {
-  await member.post('/garments/preview', { url: member.shirt.garmentRef });
   signalEngine('SIGSTOP');
   return follow(member, await startTryOn(member, member.shirt), ({ stage }) => stage === 'fitting');
 }
@@ -158,7 +162,6 @@ it('keeps the ledger’s rules under duplicate, racing, failing and timed-out re
   const burst = fc.array(step, { minLength: 2, maxLength: 5 });
   const race = (burst) => Promise.all(burst.map((step) => steps[step.kind](step)));
 
-  await member.post('/garments/preview', { url: member.shirt.garmentRef });
   const ending = fc.constantFrom(...Object.keys(endings));
   const property = fc.asyncProperty(burst, ending, burst, async (first, ending, second) => {
     round += 1;
