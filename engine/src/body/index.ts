@@ -18,12 +18,12 @@ import { loadDonors } from './skin/donors.ts';
 import { bareArms, bareLegs } from './skin/limbs.ts';
 import { bareTrunk } from './skin/trunk.ts';
 import { Label, type Body, type Figure } from './types.ts';
-import { boundsAround, labelsOf, opaqueIn, viewOf } from './view.ts';
+import { boundsAround, labelsOf, maskPatch, opaqueIn, viewOf } from './view.ts';
 
 export { findFigure } from './figure.ts';
 
-/** In body units: the background around the person that the plate is painted from. */
-const SURROUNDINGS = 0.32;
+/** In body units: how far from the person scraps of their clothes are looked for, with room to spare. */
+const SURROUNDINGS = 0.14;
 
 /** Everything about the person that a try-on needs. Rejects with a `Refusal` when the photo will not do. */
 export async function analyseBody(
@@ -59,7 +59,7 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     pixels: photo.data,
     light,
     folds: await findFolds(view),
-    plate: paintPlate(view, figure, scraps),
+    plate: paintPlate(photo, figure, maskPatch(view, scraps)),
     bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLegs(skin) },
     outfit: splitOutfit(view, figure, opaqueIn(view, foreground.head), shed, scraps),
     foreground,

@@ -7,6 +7,7 @@ import {
   maskOf,
   newMask,
   paste,
+  threshold,
   type Grid,
   type Mask,
   type Pixels,
@@ -103,11 +104,15 @@ export function colorPatch(view: View, picture: Pixels, coverage: Grid): ColorPa
   return { ...place, data };
 }
 
-/** Where a patch that lies within the view covers all. */
-export function opaqueIn({ box }: View, patch: ColorPatch): Mask {
-  const opaque = maskOf(patch, (index) => patch.data[4 * index + 3] === 255);
-  return paste(newMask(box), opaque, { ...patch, left: patch.left - box.left, top: patch.top - box.top });
+/** A patch that lies within the view, as a mask of the view's size. */
+export function maskIn({ box }: View, patch: MaskPatch): Mask {
+  const place = { ...patch, left: patch.left - box.left, top: patch.top - box.top };
+  return paste(newMask(box), threshold(patch, 0), place);
 }
+
+/** Where such a patch covers all. */
+export const opaqueIn = (view: View, patch: ColorPatch): Mask =>
+  maskIn(view, { ...patch, ...maskOf(patch, (index) => patch.data[4 * index + 3] === 255) });
 
 /** Runs `draw` on the surroundings of `mask` alone, which is mostly empty. */
 export function nearMask<Result>(

@@ -69,11 +69,14 @@ function rank(chances: Chances, size: Pixels): Ranking {
   const cells = rankCells(chances);
   const { width, height } = cells.lead;
   const [first, second, lead] = [newMask(size), newMask(size), newPlane(size)];
+  const across = Float32Array.from({ length: size.width }, (_, x) => ((x + 0.5) * width) / size.width - 0.5);
+  const columns = Int32Array.from(across, Math.round);
   for (let y = 0, index = 0; y < size.height; y++) {
     const cellY = ((y + 0.5) * height) / size.height - 0.5;
+    const row = Math.round(cellY) * width;
     for (let x = 0; x < size.width; x++, index++) {
-      const cellX = ((x + 0.5) * width) / size.width - 0.5;
-      const cell = Math.round(cellY) * width + Math.round(cellX);
+      const cellX = across[x];
+      const cell = row + columns[x];
       const best = cells.first.data[cell];
       const runnerUp = cells.second.data[cell];
       let odds = cells.lead.data[cell];

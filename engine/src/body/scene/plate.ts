@@ -1,7 +1,7 @@
-import { complement, grow, threshold, union, without, type Mask } from '../../image/index.ts';
+import { complement, grow, threshold, union, without, type Pixels } from '../../image/index.ts';
 import { palmOf } from '../measure/hand.ts';
-import type { ColorPatch, Figure } from '../types.ts';
-import { colorPatch, discIn, type View } from '../view.ts';
+import type { ColorPatch, Figure, MaskPatch } from '../types.ts';
+import { boundsAround, colorPatch, discIn, labelsOf, maskIn, viewOf } from '../view.ts';
 import { inpaint, type Surface } from './inpaint/index.ts';
 import { hangHairBehind } from './nape.ts';
 import { ARMPIT, band, HIPS } from './zones.ts';
@@ -10,13 +10,15 @@ import { ARMPIT, band, HIPS } from './zones.ts';
 export const HALO = 0.018;
 /** What a hand holds may pass for background, and must not be repeated. */
 const HELD_REACH = 0.22;
+const SOURCE_REACH = 0.32;
 const CORE_DEPTH = 0.08;
-export const SCENE: Surface = { grain: 'level', cell: 0.01 };
+export const SCENE: Surface = { grain: 'level', cell: 0.0115 };
 
 /** What is behind the person, pieced together from their surroundings. */
-export function paintPlate(view: View, figure: Figure, scraps: Mask): ColorPatch {
+export function paintPlate(photo: Pixels, figure: Figure, scraps: MaskPatch): ColorPatch {
+  const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SOURCE_REACH * figure.unit));
   const { picture, labels, unit } = view;
-  const hidden = grow(union(threshold(labels, 0), scraps), HALO * unit);
+  const hidden = grow(union(threshold(labels, 0), maskIn(view, scraps)), HALO * unit);
   const known = complement(hidden);
   const hands = figure.arms.map((arm) => discIn(view, palmOf(arm, unit), HELD_REACH * unit));
   // The middle of the trunk is always covered again.
