@@ -20,13 +20,16 @@ import { colorAt, paletteGap } from './colors.ts';
 const CLOTH = [...CLOTHES, Label.hat, Label.accessory];
 /** In body units from the middle of the head. */
 const TEMPLE = { aside: 0.155, below: -0.03 };
+const CHEEK = { aside: 0.165, below: 0.045 };
 const JAW = { aside: 0.13, below: 0.13 };
 const PROBE_RADIUS = 0.035;
 const HEAD_RADIUS = 0.36;
+const CHIN_DEPTH = 0.18;
 const RAISED_ARM = 0.13;
 /** A head scarf keeps all that lies this near the throat, and what has its colours up to the larger distance. */
 const DRAPE = { sure: 0.19, farthest: 0.42 };
 const SAME_CLOTH = 42;
+const SHADED_CLOTH = 70;
 
 /** Relabels as a hat, in place, any cloth on the head, and a head scarf with its drape. They are never taken off. */
 export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton): void {
@@ -67,11 +70,18 @@ export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton
     coveredSides(TEMPLE) >= 1 &&
     byJaw.filter(isCollar).length < 0.7 * byJaw.length;
   for (const at of onHead) if (labels.data[at.y * labels.width + at.x] !== Label.accessory) markHat(at);
-  if (!framesFace) return;
+  if (!framesFace) {
+    // Seen from the side, a scarf or a hood covers only one cheek.
+    if ([TEMPLE, CHEEK].some((place) => !coveredSides(place))) return;
+    const aroundHead = pointsNear(labels, CLOTH, centre, HEAD_RADIUS * unit);
+    return aroundHead
+      .filter((at) => depthOf(at) < CHIN_DEPTH && !onArm(at) && gapToScarf(colorAt(photo, at)) < SHADED_CLOTH)
+      .forEach(markHat);
+  }
 
   const throat = move(centre, down, 0.2 * unit);
   const drape = pointsNear(labels, CLOTH, throat, DRAPE.farthest * unit).filter(
-    (at) => depthOf(at) < 0.18 || isScarf(at),
+    (at) => depthOf(at) < CHIN_DEPTH || isScarf(at),
   );
   [...drape, ...pointsNear(labels, CLOTH, throat, DRAPE.sure * unit)].forEach(markHat);
 }

@@ -16,6 +16,7 @@ import {
   crop,
   grow,
   intersect,
+  keepComponents,
   paste,
   threshold,
   union,
@@ -37,7 +38,7 @@ const FARTHEST_EDGE = 1;
 const HEM_DIP = 0.025;
 const SHORTEST_HEM = 0.1;
 const FRINGE = 0.05;
-const SMALLEST = { skirt: 0.01, legs: 0.06 };
+const SMALLEST = { skirt: 0.01, legs: 0.06, piece: 0.04 };
 /** Beside this many times as much legwear, a skirt is only a shirt tail. */
 const LEGWEAR_TO_SKIRT = 7;
 const STEEPEST_FLARE = 0.5;
@@ -63,7 +64,11 @@ export function wholeBottoms(person: View, figure: Figure, wholeLower: Mask): Co
       grow(intersect(covering, withLabels(view.labels, Label.outer, Label.bag)), FRINGE * unit),
       shape,
     );
-    return continueCloth(view, without(seen, fringe), intersect(shape, grow(covering, 2)), seams);
+    const joined = keepComponents(
+      without(seen, fringe),
+      ({ pixels }) => pixels.length > SMALLEST.piece * unit ** 2 || pixels.some((index) => shape.data[index]),
+    );
+    return continueCloth(view, joined, intersect(shape, grow(covering, 2)), seams);
   };
   const legs = figure.legs.map((leg) => trouserLeg(view, leg, legwear));
   const hemRow = lastRowOf(legwear);

@@ -25,6 +25,7 @@ import {
   maskPatch,
   narrow,
   nearMask,
+  opaqueIn,
   type View,
 } from '../view.ts';
 import { wholeBottoms } from './bottoms.ts';
@@ -38,20 +39,24 @@ import { band, CROTCH, HIPS, tubes, WAISTBAND } from './zones.ts';
 const SLEEVE_EASE = 0.04;
 const WIDEST_FLARE = 0.22;
 const GRIP = 0.2;
+const STRAY = 0.015;
 const HIGHEST_BELT = 0.12;
 
 export function splitOutfit(view: View, figure: Figure, head: Mask, shed: Mask, scraps: Mask): Outfit {
   const { labels } = view;
   const { upper, lower } = splitAtWaist(view, figure, head, shed);
-  const [upperScraps, lowerScraps] = shareOut(view, scraps, upper, lower);
   const seenThrough = intersect(
     without(withLabels(labels, ...HEADWEAR), head),
     grow(upper, HAIR_EDGE.inwards * view.unit),
   );
+  const bottoms = wholeBottoms(view, figure, lower);
+  // What passed for bottoms and is no part of them was the coat's.
+  const strays = without(lower, ...bottoms.map((patch) => grow(opaqueIn(view, patch), STRAY * view.unit)));
+  const [upperScraps, lowerScraps] = shareOut(view, scraps, union(upper, strays), without(lower, strays));
   return {
     upperArea: replacedArea(
       view,
-      union(upper, upperScraps, seenThrough),
+      union(upper, upperScraps, seenThrough, strays),
       without(withLabels(labels, Label.skin, ...ARMS), head),
       head,
     ),
@@ -59,7 +64,7 @@ export function splitOutfit(view: View, figure: Figure, head: Mask, shed: Mask, 
     upper: nearMask(view, union(upper, withLabels(labels, ...ARMS)), 3, (near, part) =>
       colorPatch(near, near.picture, soften(part, 0.1)),
     ),
-    lower: wholeBottoms(view, figure, lower),
+    lower: bottoms,
     inner: innerTop(view, figure, upper),
   };
 }
