@@ -46,15 +46,10 @@ const roomsSpokenIn = ({ db }: Context, userId: string) =>
 /** The blocked member goes, except from a room of their own: nobody takes over a room by blocking its owner. */
 export async function separate(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
   // Locking the rooms of either makes a join that races with the block finish first, or see the block.
-  const theirs = await lockRooms(
-    ctx,
-    or(isRoomOf(ctx, rooms.id, blockerId), isRoomOf(ctx, rooms.id, blockedId)),
-  );
-  for (const room of theirs) {
-    const memberIds = await memberIdsOf(ctx, room.id);
-    if (!memberIds.includes(blockerId) || !memberIds.includes(blockedId)) continue;
+  const isTheirs = [isRoomOf(ctx, rooms.id, blockerId), isRoomOf(ctx, rooms.id, blockedId)];
+  await lockRooms(ctx, or(...isTheirs));
+  for (const room of await lockRooms(ctx, and(...isTheirs)))
     await unseat(ctx, room, room.ownerId === blockedId ? blockerId : blockedId);
-  }
   const pair = [blockerId, blockedId];
   // What one of them said before leaving must go from the other's open chat too.
   for (const [readerId, senderId] of [pair, pair.toReversed()]) {
