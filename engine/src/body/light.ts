@@ -21,7 +21,7 @@ const ROUNDING = 1e-6;
 
 type Exposure = Pick<Light, 'white' | 'tint'>;
 
-const linearAt = ({ data }: Pixels, index: number): Triple => [
+export const linearAt = ({ data }: Pixels, index: number): Triple => [
   LINEAR_OF_BYTE[data[3 * index]],
   LINEAR_OF_BYTE[data[3 * index + 1]],
   LINEAR_OF_BYTE[data[3 * index + 2]],

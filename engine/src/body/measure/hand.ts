@@ -11,6 +11,8 @@ const SEARCH = 0.22;
 const LONG_SLEEVE = 0.16;
 const AREA = { least: 0.004, most: 0.013, whole: 0.019, glove: 0.022 };
 const POCKET = { depth: 0.15, halfWidth: 0.025 };
+/** Less than this, on average, is the edge of a hand behind a skirt. */
+const SLIVER = 0.068;
 const BEYOND = 0.03;
 /** The downward part of a forearm's direction. */
 const HANGING = 0.6;
@@ -53,6 +55,7 @@ export function showsHand(labels: Mask, arm: Limb, unit: number): boolean {
   if (hand.length > AREA.whole * unit ** 2) return !isInPocket(labels, wrist, heading, unit);
   // A fist is small too, but nothing with pockets lies against its knuckles.
   const length = Math.max(...hand.map((at) => dot(subtract(at, wrist), heading)));
+  if (hand.length / length < SLIVER * unit) return false;
   const beyond = labelAt(labels, move(wrist, heading, length + BEYOND * unit));
   return beyond === Label.bag || (!POCKETED.includes(beyond) && hand.length > 2 * AREA.least * unit ** 2);
 }

@@ -24,7 +24,7 @@ export function measureFigure(labels: Mask, pose: Skeleton): Figure {
   const { unit, ankles, heels, toes } = skeleton;
   // The arms bound the trunk, and the trunk tells how stout the arms are.
   const trunk = measureTorso(labels, skeleton, measureArms(labels, skeleton, 1), bulk);
-  const build = buildOf(trunk, unit);
+  const build = buildOf(trunk, skeleton);
   const legs = measureLegs(labels, skeleton, trunk[ROWS_PER_TORSO], build);
   const torso = spanLegs(trunk, legs);
   const limbs = measureArms(labels, skeleton, build);

@@ -6,7 +6,9 @@ import {
   distance,
   dot,
   lerp,
+  mean,
   midpoint,
+  mix,
   move,
   perpendicular,
   scale,
@@ -38,6 +40,8 @@ const FLATTEST_RISE = 0.022;
 const COAT_DOUBT = 0.6;
 /** A covered neck's half-width, from the distance between the shoulders and the head's half-width. */
 const NECK_SHARES = { ofShoulders: 0.085, ofHead: 0.37 };
+/** A full face has a full neck. */
+const NECK_UNDER_JAW = 0.92;
 /** How far the neck follows the head to one side. */
 const NECK_LEAN = 0.7;
 const SHOULDER = [...CLOTHES, ...SKIN, Label.accessory];
@@ -51,7 +55,10 @@ export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck 
   const lean = dot(subtract(head.centre, midShoulder(skeleton)), across);
   const base = move(midShoulder(skeleton), across, NECK_LEAN * lean);
   const usual = clamp(
-    NECK_SHARES.ofShoulders * distance(...shoulders) + NECK_SHARES.ofHead * head.halfWidth,
+    Math.max(
+      NECK_SHARES.ofShoulders * distance(...shoulders) + NECK_SHARES.ofHead * head.halfWidth,
+      NECK_UNDER_JAW * jawOf(labels, head, across),
+    ),
     COVERED_NECK.least * unit,
     COVERED_NECK.most * unit,
   );
@@ -64,6 +71,15 @@ export function measureNeck(labels: Mask, skeleton: Skeleton, head: Head): Neck 
     return insideOutline(labels, { base, up, halfWidth: usual }, throat, unit);
   const offset = clamp((right - left) / 2, -FARTHEST_NECK_SHIFT * unit, FARTHEST_NECK_SHIFT * unit);
   return { base: move(base, across, offset), up, halfWidth: Math.max(NECK_HALF_WIDTH.least * unit, seen) };
+}
+
+/** Half the width of the face at the mouth. A turned face shows a cheek and an ear there, and counts for less. */
+function jawOf(labels: Mask, { centre, chin, halfWidth, yaw }: Head, across: Point): number {
+  const mouth = mix(centre, chin, 0.6);
+  const reaches = SIDE_SIGN.map(
+    (sign) => reach(labels, [Label.skin], mouth, scale(across, sign), 1.3 * halfWidth).length,
+  );
+  return mean(reaches) * Math.cos(yaw);
 }
 
 /** A covered neck is nowhere wider than the collar and the jaw above it. */

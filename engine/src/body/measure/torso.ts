@@ -36,6 +36,8 @@ const [ARMPIT, WAIST, HIPS, CROTCH] = [0.3, 0.62, 1, 1.2];
 const USUAL_SHAPE = { stops: [0, ARMPIT, WAIST, HIPS, CROTCH], widths: [0.46, 0.44, 0.405, 0.5, 0.51] };
 /** In body units. */
 const USUAL_SHOULDERS = 0.66;
+/** Shoulders wider than this go with thicker limbs, however slim the waist. */
+const BROAD_SHOULDERS = 0.65;
 const USUAL_TRUNK = 0.295;
 /** As a multiple of the usual half-width. */
 const WIDEST = 1.6;
@@ -171,9 +173,10 @@ function smoothRows(rows: TorsoRow[]): TorsoRow[] {
 }
 
 /** How much stouter than average the limbs are likely to be. */
-export function buildOf(torso: TorsoRow[], unit: number): number {
+export function buildOf(torso: TorsoRow[], { shoulders, unit }: Skeleton): number {
   const trunk = mean(torso.slice(rowAt(0.35), rowAt(0.9)).map(({ halfWidth }) => halfWidth));
-  return clamp(lerp(1, trunk / (USUAL_TRUNK * unit), 0.85), 0.97, 1.45);
+  const frame = distance(...shoulders) / (BROAD_SHOULDERS * unit);
+  return clamp(Math.max(lerp(1, trunk / (USUAL_TRUNK * unit), 0.85), frame), 0.97, 1.45);
 }
 
 /** Below the hips a skirt must clear the legs, whatever was worn before. */

@@ -29,13 +29,13 @@ export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLAC
 
 /**
  * How each region's colour differs from the same person's arms, and how well it predicts them, by area.
- * About half of the median differences in CCP's photos, whose streets are darker near the ground than rooms are.
+ * Somewhat less than the median differences in CCP's photos, whose light falls from straight above.
  */
 export const REGIONS = {
   arms: { offset: [0, 0, 0], trust: 1 },
-  legs: { offset: [-0.1, -0.19, -0.26], trust: 0.3 },
-  chest: { offset: [0, -0.06, -0.12], trust: 0.3 },
-  face: { offset: [-0.12, -0.22, -0.26], trust: 0.5 },
+  legs: { offset: [-0.18, -0.23, -0.27], trust: 0.3 },
+  chest: { offset: [-0.06, -0.12, -0.17], trust: 0.15 },
+  face: { offset: [-0.2, -0.27, -0.29], trust: 0.3 },
 } satisfies Record<string, { offset: Triple; trust: number }>;
 type Region = keyof typeof REGIONS;
 
@@ -46,7 +46,7 @@ const USUAL_SPREAD = 0.5;
 const MAX_HUE_SHIFT = 0.2;
 /** On a typical arm, blue lies this far below green for each step that red lies above it. */
 const USUAL_YELLOWNESS = 0.75;
-const FLUSH_REMOVED = 0.7;
+const FLUSH_REMOVED = 0.45;
 /** A face that the camera overexposed must not leave the limbs without any shading. */
 const PALEST = Math.log(0.6);
 /** Log of red over blue. */
@@ -154,7 +154,7 @@ function readRegion({ data }: Pixels, pixels: number[]): Coloring {
   const rise = perChannel((channel) => Math.max(0, highlight[channel] - shadow[channel]) + 0.05);
   const spread = quantile(levels, 0.8) - quantile(levels, 0.3);
   return {
-    tone: between(0.32, 0.75),
+    tone: between(0.33, 0.77),
     response: perChannel((channel) =>
       clamp(rise[channel] / mean(rise), 1 - MAX_HUE_SHIFT, 1 + MAX_HUE_SHIFT),
     ),

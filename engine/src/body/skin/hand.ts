@@ -18,8 +18,6 @@ const ARM_JOIN = 0.96;
 const SIZES = { least: 0.92, most: 1.22 };
 const USUAL_WRIST = 0.047;
 const LIGHT_SHARE = 0.8;
-/** The shadows between a donor's fingers are those of their own clothes. */
-const SOFTENED = 0.8;
 
 const alongTile = (fromWrist: number) => (fromWrist + HAND_SPAN.above) / (HAND_SPAN.above + HAND_SPAN.below);
 
@@ -65,7 +63,7 @@ export function withHand(
   const coverage = coverageOf(donors, donor, arm.side === 0);
   const skin = shadeSkin(
     shadingOf(donors, donor, arm.side === 0),
-    { ...complexion, contrast: SOFTENED * complexion.contrast },
+    complexion,
     [0, 0, 0],
     (across) => LIGHT_SHARE * light.side * across,
   );

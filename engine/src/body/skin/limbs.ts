@@ -14,10 +14,11 @@ import { pointsNear } from '../measure/nearby.ts';
 import type { Arm, ColorPatch, Figure, Light, Limb } from '../types.ts';
 import { colorPatch, labelsOf, viewOf, type View } from '../view.ts';
 import { limbChart, type Chart, type Cone } from './chart.ts';
-import { REGIONS, type Complexion } from './complexion.ts';
+import { perChannel, REGIONS, type Complexion } from './complexion.ts';
 import { withContour } from './contour.ts';
 import { closest, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
 import { instepOf } from './foot.ts';
+import { groundShade } from './ground.ts';
 import { roomForHand, withHand } from './hand.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
 import { paintSkin, type SkinLayers } from './paint.ts';
@@ -55,10 +56,10 @@ const OWN_WRIST = { from: 0.85, to: 0.93 };
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 
 /** The deviation of log brightness over a real limb, by the light, and how far a donor's is brought to it. */
-const MODELLING = { soft: 0.31, hard: 0.46, evened: 0.65, range: [0.7, 1.6] } as const;
+const MODELLING = { soft: 0.37, hard: 0.52, evened: 0.65, range: [0.7, 1.6] } as const;
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
-const TONE: Scale = { width: 1, height: 1, doubt: 0.006 };
+const TONE: Scale = { width: 1, height: 1, doubt: 0.02 };
 const PAIR_LIGHT: Scale = { width: 7, height: 1, doubt: 0.008 };
 const OWN_LIGHT: Scale = { width: 8, height: 4, doubt: 0.0008 };
 const SEAM_SCALES: Scale[] = [
@@ -93,14 +94,16 @@ export function bareArms(source: SkinSource): Pair<ColorPatch> {
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {
-  const { figure, light } = source;
+  const { photo, figure, light } = source;
   const chosen = legDonors(source);
   const surveys = bothSides((side) => {
     const leg = withContour(figure.legs[side], chosen[side].contour);
     const instep = instepOf(figure, leg);
     return survey(source, leg, LEG, [instep.centre], instep);
   });
-  const textures = texturesOf(source, surveys, chosen, REGIONS.legs.offset);
+  const shade = groundShade(photo, figure, light);
+  const offset = perChannel((channel) => REGIONS.legs.offset[channel] + shade[channel]);
+  const textures = texturesOf(source, surveys, chosen, offset);
   return bothSides((side) => {
     const { view, chart, layers } = surveys[side];
     const { picture, coverage } = paintSkin(view.picture, chart, textures[side], layers, light.grain);
@@ -146,7 +149,7 @@ function texturesOf(
   chosen: Pair<DonorEntry>,
   offset: Triple,
 ): Pair<Rgb> {
-  const together = surveys.flatMap(({ swatches }) => swatches);
+  const together = surveys.flatMap(({ swatches }) => swatches.filter(isOnLimb));
   return bothSides((side) => {
     const shading = shadingOf(donors, chosen[side], side === 0);
     const wanted = complexion.contrast * lerp(MODELLING.soft, MODELLING.hard, light.hardness);
@@ -154,8 +157,7 @@ function texturesOf(
     const lacking = light.side - contrast * SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
     const texture = shadeSkin(shading, { ...complexion, contrast }, offset, roundness(RELIGHT * lacking));
     const { swatches } = surveys[side];
-    matchSwatches(texture, together, [TONE]);
-    matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);
+    matchSwatches(texture, together, [TONE, PAIR_LIGHT]);
     matchSwatches(texture, swatches.filter(isOnLimb), [OWN_LIGHT]);
     return matchSwatches(texture, swatches, SEAM_SCALES);
   });

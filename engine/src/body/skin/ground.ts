@@ -1,0 +1,27 @@
+import { linspace, median, midpoint, move, point, smoothstep } from '../../geometry/index.ts';
+import { lumaOf, type Pixels, type Triple } from '../../image/index.ts';
+import { linearAt } from '../light.ts';
+import { Label, type Figure, type Light } from '../types.ts';
+import { perChannel } from './complexion.ts';
+
+/** The ground's brightness as a share of white, from a pale floor to asphalt. */
+const GROUND = [0.6, 0.15] as const;
+/** What the darkest ground costs the legs, in log linear light. */
+const DIMMEST: Triple = [-0.24, -0.29, -0.33];
+/** In body units around the ankles. */
+const AROUND = { aside: 0.7, down: 0.3 };
+
+/** A pale floor lights the legs from below. Over dark ground they are darker than the arms. */
+export function groundShade(photo: Pixels, { feet, labels, unit }: Figure, { white }: Light): Triple {
+  const ankles = midpoint(feet[0].ankle, feet[1].ankle);
+  const levels = linspace(0, AROUND.down, 6)
+    .flatMap((down) =>
+      linspace(-AROUND.aside, AROUND.aside, 24).map((aside) => move(ankles, point(aside, down), unit)),
+    )
+    .filter(({ x }) => x >= 0 && x < photo.width)
+    .map(({ x, y }) => Math.floor(y) * photo.width + Math.floor(x))
+    .filter((index) => labels[index] === Label.background)
+    .map((index) => lumaOf(...linearAt(photo, index)));
+  const darkness = levels.length ? smoothstep(...GROUND, median(levels) / white) : 0;
+  return perChannel((channel) => darkness * DIMMEST[channel]);
+}
