@@ -38,6 +38,7 @@ async function findSuitable(
   hints: GarmentHints,
 ): Promise<StoredReading | undefined> {
   const unhinted = await findReading(ctx, url, {});
+  if (!hints.take && !hints.type) return unhinted;
   return unhinted && confirms(hints, unhinted) ? unhinted : findReading(ctx, url, hints);
 }
 

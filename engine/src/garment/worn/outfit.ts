@@ -10,7 +10,10 @@ import { midpoint } from '../../geometry/index.ts';
 import {
   area,
   boundsOf,
+  fillRuns,
   keepComponents,
+  largest,
+  runsOf,
   withLabels,
   type Mask,
   type Pixels,
@@ -63,7 +66,18 @@ function runsOffAt(mask: Mask, row: number): boolean {
   return along > CROPPED_SHARE * (boundsOf(mask)?.width ?? Infinity);
 }
 
-function piecesOf(labels: Mask): WornPiece[] {
+/** Nothing worn above the waist starts halfway down the legwear, so what the parser finds there is a stripe or a print. */
+function withLegTrims(labels: Mask): Mask {
+  const legs = boundsOf(largest(withLabels(labels, Label.legwear)));
+  if (!legs) return labels;
+  const middle = (legs.top + legs.height / 2) * labels.width;
+  const above = withLabels(labels, Label.top, Label.outer, Label.dress, Label.scarf);
+  const trims = keepComponents(above, ({ runs }) => runs[0] > middle);
+  return fillRuns({ ...labels, data: labels.data.slice() }, runsOf(trims), Label.legwear);
+}
+
+function piecesOf(parsed: Mask): WornPiece[] {
+  const labels = withLegTrims(parsed);
   const sizeOf = (...wanted: number[]) => area(withLabels(labels, ...wanted));
   const [top, outer, dress, skirt, legwear] = [
     Label.top,
