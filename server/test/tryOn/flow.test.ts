@@ -37,11 +37,14 @@ describe('refusals', () => {
 
   it('cost nothing', async () => {
     const ask = async (member, request) => (await member.post('/tryons', request)).body.code;
-    const sandals = { ...fromPhoto(await ann.upload(await garmentPhoto('shoes'))), type: 'sandals' };
+    const unwearable = {
+      ...fromPhoto(await ann.upload(await garmentPhoto('shoes'))),
+      type: 'other_accessory',
+    };
     expect(await ask(bob, fromPhoto(await bob.upload()))).toBe('body_photo_required');
     expect(await ask(ann, fromPhoto(await ann.upload(await emptyScene())))).toBe('no_garment');
     const drawings = vi.spyOn(server.ctx.engine, 'dress');
-    expect(await ask(ann, sandals)).toBe('nothing_to_wear');
+    expect(await ask(ann, unwearable)).toBe('nothing_to_wear');
     expect(drawings).not.toHaveBeenCalled();
     expect(await ask(ann, fromPhoto(await bob.upload()))).toBe('not_found');
     expect(await ask(ann, { garmentSource: 'item', garmentRef: shirt })).toBe('not_found');
@@ -161,7 +164,7 @@ describe('a try-on', () => {
     const itemIds = [
       await addItem('shirt'),
       await addItem('trousers'),
-      await addItem('shoes', { category: 'shoes', type: 'sandals' }),
+      await addItem('shoes', { category: 'accessories', type: 'other_accessory' }),
     ];
     const outfit = (await ann.post('/outfits', { name: 'Monday', itemIds })).body;
     const { id, pieces } = await tryOnToEnd(ann, { garmentSource: 'outfit', garmentRef: outfit.id });
