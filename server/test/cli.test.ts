@@ -27,10 +27,10 @@ afterAll(() => rm(folder, { recursive: true }));
 
 it('dresses a photo without feet, says what it left out, and keeps no data', async () => {
   const { code, stdout, stderr } = await tryOn(
-    '--person half.jpg --garment top.jpg --garment shoes.jpg --type sandals --ease -1 --out new/look.PNG --stages stages',
+    '--person half.jpg --garment top.jpg --garment shoes.jpg --type belt --ease -1 --out new/look.PNG --stages stages',
   );
   expect({ code, stdout }).toEqual({ code: 0, stdout: 'new/look.PNG\n' });
-  expect(stderr).toMatch(/^top\.jpg: red [\w ]+\nshoes\.jpg: \w+ sandals, left out because/m);
+  expect(stderr).toMatch(/^top\.jpg: red [\w ]+\nshoes\.jpg: \w+ belt, left out because/m);
   expect(await sharp(join(folder, 'new/look.PNG')).metadata()).toMatchObject({
     format: 'png',
     xmpAsString: expect.stringContaining('DigitalSourceType'),
