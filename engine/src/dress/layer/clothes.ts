@@ -1,12 +1,11 @@
-import { Label, type Body, type ColorPatch } from '../../body/types.ts';
-import { LEVEL } from '../fit/anatomy.ts';
+import type { Body, ColorPatch } from '../../body/types.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { drawSleeves, layerArm, type DrawnSleeve } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
-import { allOf, anyOf, inside, labelled, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, inside, under, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
 import { aboveWaistband, between, trunkOutline } from './zones.ts';
@@ -65,19 +64,4 @@ export function layerNewTop(
   for (const arm of arms) layerArm(canvas, body, arm, sleeves[arm.side], clothes);
   canvas.paint(body.foreground.strap, { shadow: SHADOW.strap });
   return { clothes, sleeves };
-}
-
-/** The log brightness of the inside of a coat. */
-const LINING = -1.5;
-
-/** The back of a long coat that hangs open shows between the legs. */
-export function layerLining(canvas: Canvas, body: Body, { outer, newLegs }: FittedOutfit): void {
-  if (!outer?.torso.gap || outer.hemLevel < LEVEL.crotch) return;
-  const back = { ...outer.torso, outline: outer.torso.gap, trim: undefined, gap: undefined };
-  canvas.paint(renderPart(body, back, LINING), {
-    only: allOf(
-      between(body, LEVEL.hips, outer.hemLevel - 0.04),
-      newLegs ? undefined : labelled(body, [Label.background, Label.outer]),
-    ),
-  });
 }

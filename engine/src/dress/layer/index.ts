@@ -5,13 +5,14 @@ import type { Lighting } from '../shade/lighting.ts';
 import { uncover } from '../uncover/index.ts';
 import { layerHand } from './arms.ts';
 import type { Canvas } from './canvas.ts';
-import { layerLining, layerNewTop } from './clothes.ts';
+import { layerNewTop } from './clothes.ts';
 import { restoreFace } from './face.ts';
 import { layerHat } from './hat.ts';
 import { layerLegs, layerUncoveredLegs } from './lower.ts';
 import { layerOwnShoes } from './ownShoes.ts';
 import { labelled, softened, under } from './patch.ts';
 import { layerOwnTop } from './ownTop.ts';
+import { layerNewLining, layerOwnLining } from './lining.ts';
 import { SHADOW } from './shadow.ts';
 import { layerShoes } from './shoes.ts';
 import { layerBag, layerGlasses } from './things.ts';
@@ -29,7 +30,8 @@ export function layerOutfit(
   const newTop = Boolean(top ?? outer?.sleeves);
   const { scene, keptLower, keptUpper } = uncover(body, { upper: newTop, lower: newLegs });
   canvas.erase(scene);
-  layerLining(canvas, body, outfit);
+  if (newTop) layerNewLining(canvas, body, outfit);
+  else if (newLegs) layerOwnLining(canvas, body);
 
   if (newLegs) layerLegs(canvas, body, outfit);
   else if (newTop) layerUncoveredLegs(canvas, body);
