@@ -59,7 +59,7 @@ const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 const MODELLING = { soft: 0.37, hard: 0.52, evened: 0.65, range: [0.7, 1.6] } as const;
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
-const TONE: Scale = { width: 1, height: 1, doubt: 0.02 };
+const TONE: Scale = { width: 1, height: 1, doubt: 0.008 };
 const PAIR_LIGHT: Scale = { width: 7, height: 1, doubt: 0.008 };
 const OWN_LIGHT: Scale = { width: 8, height: 4, doubt: 0.0008 };
 const SEAM_SCALES: Scale[] = [
@@ -149,7 +149,7 @@ function texturesOf(
   chosen: Pair<DonorEntry>,
   offset: Triple,
 ): Pair<Rgb> {
-  const together = surveys.flatMap(({ swatches }) => swatches.filter(isOnLimb));
+  const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
     const shading = shadingOf(donors, chosen[side], side === 0);
     const wanted = complexion.contrast * lerp(MODELLING.soft, MODELLING.hard, light.hardness);
@@ -157,7 +157,8 @@ function texturesOf(
     const lacking = light.side - contrast * SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
     const texture = shadeSkin(shading, { ...complexion, contrast }, offset, roundness(RELIGHT * lacking));
     const { swatches } = surveys[side];
-    matchSwatches(texture, together, [TONE, PAIR_LIGHT]);
+    matchSwatches(texture, together, [TONE]);
+    matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);
     matchSwatches(texture, swatches.filter(isOnLimb), [OWN_LIGHT]);
     return matchSwatches(texture, swatches, SEAM_SCALES);
   });
