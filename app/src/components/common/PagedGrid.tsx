@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHeldWhileHidden } from '../../hooks/useHeldWhileHidden';
 import { loadNextPage, type Paged } from '../../hooks/usePaged';
 import { space } from '../../styles/theme';
 import { QueryFallback } from './QueryFallback';
@@ -32,7 +33,8 @@ const MARGIN = space.lg - GAP / 2;
 /** Mounts only the rows in view, loads further pages on the way down, and refreshes on a pull. */
 export function PagedGrid<Entry extends object>(props: Props<Entry>) {
   const { list, renderItem, empty, columns = 3, header, bottomSpace = space.lg, keyOf } = props;
-  const { items, query } = list;
+  const { query } = list;
+  const items = useHeldWhileHidden(list.items);
   const [isRefreshing, setRefreshing] = useState(false);
 
   function handleRefresh() {
