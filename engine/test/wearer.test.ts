@@ -3,9 +3,12 @@ import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { findFigure } from '../src/body/index.ts';
 import { measureLight } from '../src/body/light.ts';
+import { withoutStrayArms } from '../src/body/pose/strayArms.ts';
 import { Label } from '../src/body/types.ts';
+import { labelsOf } from '../src/body/view.ts';
 import { endsAtWaist, wornCoatLevel, wornHemLevel } from '../src/dress/fit/worn.ts';
 import { exposureRow, exposureTable } from '../src/dress/render/exposure.ts';
+import { distance } from '../src/geometry/index.ts';
 import { decode } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
 
@@ -58,6 +61,29 @@ describe('the photo’s light', () => {
       expect(shown).toEqual(shown.toSorted((a, b) => a - b));
       expect(shown.at(-1)).toBeGreaterThan(shown[0] + 10);
     }
+  });
+});
+
+describe('an arm’s pose', () => {
+  const joints = (section) => figure.arms.map(({ sections }) => sections.at(section).centre);
+  const posed = () => ({
+    unit: figure.unit,
+    shoulders: joints(0),
+    elbows: joints(20),
+    wrists: joints(-1),
+    indexFingers: joints(-1),
+  });
+
+  test('is kept where it lies on the person', () => {
+    expect(withoutStrayArms(labelsOf(figure), posed())).toBeNull();
+  });
+
+  test('is hung by the side where it lies on the background', () => {
+    const { shoulders, elbows } = posed();
+    const stray = { x: shoulders[0].x - 0.5 * figure.unit, y: shoulders[0].y };
+    const mended = withoutStrayArms(labelsOf(figure), { ...posed(), elbows: [stray, elbows[1]] });
+    expect(distance(mended.elbows[0], elbows[0])).toBeLessThan(0.15 * figure.unit);
+    expect(mended.elbows[1]).toBe(elbows[1]);
   });
 });
 

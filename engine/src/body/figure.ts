@@ -7,6 +7,7 @@ import { parsePerson } from './parse/index.ts';
 import { figurePicture, labelPicture } from './pictures.ts';
 import { findPeople, type Person } from './pose/people.ts';
 import { completeSkeleton, type Skeleton } from './pose/skeleton.ts';
+import { withoutStrayArms } from './pose/strayArms.ts';
 import type { Figure } from './types.ts';
 
 /** The person in a body photo. Rejects with a `Refusal` that says how to retake it. */
@@ -35,8 +36,11 @@ export async function findFigure(models: Models, photo: Pixels, stages = NO_STAG
 }
 
 async function survey(models: Models, photo: Pixels, person: Person, stages: Stages) {
-  const skeleton = completeSkeleton(person.joints, photo);
-  const labels = await parsePerson(models, photo, person, skeleton);
+  const seen = completeSkeleton(person.joints, photo);
+  const first = await parsePerson(models, photo, person, seen);
+  const mended = withoutStrayArms(first, seen);
+  const skeleton = mended ?? seen;
+  const labels = mended ? await parsePerson(models, photo, person, mended) : first;
   await stages('body-labels', () => labelPicture(photo, labels.data));
   return { skeleton, labels };
 }

@@ -29,7 +29,11 @@ function layerTucked(
   const waist = between(body, LEVEL.chest, bottom.waistLevel + 0.15);
   canvas.erase(body.plate, allOf(waist, widened(top, 2), outside(above), outside(inFront)));
   layerBottoms(canvas, body, bottom, only);
-  canvas.paint(keptUpper, { shadow: SHADOW.cloth, only: anyOf(above, inFront) });
+  canvas.paint(keptUpper, {
+    shadow: SHADOW.cloth,
+    shadowOnly: under(body.outfit.lowerArea),
+    only: anyOf(above, inFront),
+  });
 
   const box = padBox(boxAround(trunkOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 1.6)), 0, body);
   const turningIn = softened(outside(above), TUCK_SHADE.reach * body.unit);
