@@ -45,8 +45,11 @@ export async function openJobs(
     deleteAfterHours: 1,
   });
   boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
-  await boss.start();
-  for (const { name } of queues) await boss.createQueue(name);
+  // Processes that make the same queue at once deadlock.
+  await database.alone(async () => {
+    await boss.start();
+    for (const { name } of queues) await boss.createQueue(name);
+  });
 
   return {
     async send(db, { name, timeLimitSeconds }, data, priority) {

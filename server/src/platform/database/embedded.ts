@@ -27,6 +27,8 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
   return {
     db,
     executeSql: (text, values) => (values?.length ? client.query(text, values) : runScript(client, text)),
+    // The data folder's lock already keeps other processes out.
+    alone: (setUp) => setUp(),
     listen,
     close: () => close().finally(unlock),
   };

@@ -10,7 +10,7 @@ import type { Database, Db, Listener } from './types.ts';
 const DEADLOCK = '40P01';
 const RECONNECT_MILLISECONDS = 500;
 
-async function migrateAlone(settings: pg.ClientConfig): Promise<void> {
+async function alone(settings: pg.ClientConfig, setUp: (client: pg.Client) => Promise<void>): Promise<void> {
   const client = new pg.Client(settings);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot reach the database at DATABASE_URL: ${error.message || error.code}`);
@@ -18,7 +18,7 @@ async function migrateAlone(settings: pg.ClientConfig): Promise<void> {
   try {
     // Servers that start together take turns. The lock ends with the connection.
     await client.query(`select pg_advisory_lock(hashtext('tryon-styling migrations'))`);
-    await migrate(drizzle({ client }), MIGRATIONS);
+    await setUp(client);
   } finally {
     await client.end();
   }
@@ -71,7 +71,7 @@ function onPool(pool: pg.Pool): Db {
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
   const settings = { connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 };
-  await migrateAlone(settings);
+  await alone(settings, (client) => migrate(drizzle({ client }), MIGRATIONS));
 
   const pool = new pg.Pool(settings);
   // A broken connection reports to its client, and to the pool too while idle. Unheard, either ends the process.
@@ -84,6 +84,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   return {
     db: onPool(pool),
     executeSql: (text, values) => pool.query(text, values),
+    alone: (setUp) => alone(settings, setUp),
     async listen(channel, listener) {
       listeners.push(await keepListening(settings, channel, listener, log));
     },
