@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHeldWhileHidden } from '../../hooks/useHeldWhileHidden';
 import { loadNextPage, type Paged } from '../../hooks/usePaged';
 import { space } from '../../styles/theme';
 import { QueryFallback } from './QueryFallback';
+import { WhileShown } from './WhileShown';
 
 type Query = Pick<Paged<unknown>['query'], 'error' | 'isFetching'> & {
   data: unknown;
@@ -33,8 +33,7 @@ const MARGIN = space.lg - GAP / 2;
 /** Mounts only the rows in view, loads further pages on the way down, and refreshes on a pull. */
 export function PagedGrid<Entry extends object>(props: Props<Entry>) {
   const { list, renderItem, empty, columns = 3, header, bottomSpace = space.lg, keyOf } = props;
-  const { query } = list;
-  const items = useHeldWhileHidden(list.items);
+  const { items, query } = list;
   const [isRefreshing, setRefreshing] = useState(false);
 
   function handleRefresh() {
@@ -43,28 +42,30 @@ export function PagedGrid<Entry extends object>(props: Props<Entry>) {
   }
 
   return (
-    <FlashList
-      data={items}
-      numColumns={columns}
-      keyExtractor={keyOf ?? ((entry, index) => String('id' in entry ? entry.id : index))}
-      renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={
-        <View style={!header && styles.empty}>
-          {query.data === undefined ? <QueryFallback query={query} /> : empty}
-        </View>
-      }
-      ListFooterComponent={query.hasNextPage ? <QueryFallback query={query} /> : null}
-      onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={1.5}
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
-      // New entries arrive at the top, where they should be seen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: MARGIN, paddingBottom: bottomSpace }}
-    />
+    <WhileShown>
+      <FlashList
+        data={items}
+        numColumns={columns}
+        keyExtractor={keyOf ?? ((entry, index) => String('id' in entry ? entry.id : index))}
+        renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={
+          <View style={!header && styles.empty}>
+            {query.data === undefined ? <QueryFallback query={query} /> : empty}
+          </View>
+        }
+        ListFooterComponent={query.hasNextPage ? <QueryFallback query={query} /> : null}
+        onEndReached={() => loadNextPage(query)}
+        onEndReachedThreshold={1.5}
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        // New entries arrive at the top, where they should be seen.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: MARGIN, paddingBottom: bottomSpace }}
+      />
+    </WhileShown>
   );
 }
 
