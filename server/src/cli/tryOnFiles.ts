@@ -1,5 +1,4 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import { dirname, extname } from 'node:path';
 import { getSystemErrorMap } from 'node:util';
 import type { Fit, SkipReason } from '#contract';
@@ -13,8 +12,6 @@ import {
   type LookFormat,
   type Photo,
 } from '#engine';
-import { openEngineProcess } from '../platform/engine/engineProcess.ts';
-import { toAppError } from '../platform/toAppError.ts';
 import { OperatorError } from '../platform/operatorError.ts';
 import { fetchModels } from './models.ts';
 
@@ -38,7 +35,7 @@ async function concerning<Result>(path: string, work: () => Promise<Result>): Pr
   } catch (error) {
     const reason =
       error instanceof Refusal
-        ? toAppError(error).message
+        ? (await import('../platform/toAppError.ts')).toAppError(error).message
         : getSystemErrorMap().get((error as NodeJS.ErrnoException).errno ?? 0)?.[1];
     throw reason ? new OperatorError(`${path}: ${reason}`) : error;
   }
@@ -55,31 +52,20 @@ async function readPieces(engine: Engine, garments: GarmentFile[], photos: Photo
   return pieces;
 }
 
-/** Garments are read in a second process meanwhile, unless there is one core or the stages must come in order. */
-async function prepare(order: Order, [personPhoto, ...garmentPhotos]: Photo[], options: EngineOptions) {
-  const helper = availableParallelism() > 1 && !options.stagesDir ? openEngineProcess(options) : undefined;
-  const reading = helper && readPieces(helper, order.garments, garmentPhotos);
-  // A refused garment is reported below, after the person.
-  reading?.catch(() => undefined);
-  try {
-    const engine = await openEngine(options);
-    const body = await concerning(order.person, () => engine.prepareBody(personPhoto, { partial: true }));
-    return { engine, body, pieces: await (reading ?? readPieces(engine, order.garments, garmentPhotos)) };
-  } finally {
-    helper?.stop();
-  }
-}
-
-export async function tryOnFiles(order: Order, options: EngineOptions): Promise<void> {
-  const { person, garments, out, fit } = order;
+export async function tryOnFiles(
+  { person, garments, out, fit }: Order,
+  options: EngineOptions,
+): Promise<void> {
   const format = FORMATS[extname(out).toLowerCase()];
   if (!format) throw new OperatorError(`${out}: the result's name must end in .jpg or .png`);
   const paths = garments.map(({ path }) => path);
   // Files are read first, so that a mistyped name does not wait for a download.
-  const photos = await Promise.all([person, ...paths].map(readPhoto));
+  const [personPhoto, ...garmentPhotos] = await Promise.all([person, ...paths].map(readPhoto));
 
   await fetchModels(options.modelsDir);
-  const { engine, body, pieces } = await prepare(order, photos, options);
+  const engine = await openEngine(options);
+  const body = await concerning(person, () => engine.prepareBody(personPhoto, { partial: true }));
+  const pieces = await readPieces(engine, garments, garmentPhotos);
   const prepared = pieces.map((piece) => piece.prepared);
   const { picture, skipped } = await concerning(paths.join(', '), () =>
     engine.dress(body, prepared, fit, format),
