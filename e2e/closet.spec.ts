@@ -211,4 +211,10 @@ test('the grid mounts only the tiles in and near the view', async ({ page }) => 
   await expect(page.getByRole('tab', { name: /^All\s*150/ })).toBeVisible();
   await expect(tiles(page).first()).toBeVisible();
   expect(await page.getByTestId('item-tile').count()).toBeLessThan(60);
+
+  await page.getByRole('button', { name: /Gap Analysis$/ }).click();
+  await expect(page.getByTestId('item-tile').first()).toBeHidden();
+  await page.goBack();
+  await expect(tiles(page).first()).toBeVisible();
+  expect(await page.getByTestId('item-tile').count()).toBeLessThan(60);
 });
