@@ -51,6 +51,11 @@ export class Canvas {
     this.blend(box, shares, { ...box, data: new Uint8Array(shares.data.length * 4) }, 4, 255);
   }
 
+  /** Takes the share `depth` of the light wherever the stencil shows. */
+  darkenIn(box: Box, stencil: Stencil, depth: number): void {
+    this.darken(box, { ...box, data: stencil(box).data.map((share) => depth * share) });
+  }
+
   /** Brings a cut-out of the photo to the front. Where it is opaque, the pixels are exactly the photo's. */
   restore(cutOut: ColorPatch, options: LayerOptions = {}): void {
     this.paint(withPhotoPixels(this.body, cutOut), options);

@@ -1,6 +1,5 @@
 import type { Body } from '../../body/types.ts';
 import type { Box } from '../../geometry/index.ts';
-import { planeOf } from '../../image/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, softened, type Stencil } from './patch.ts';
 
@@ -25,9 +24,5 @@ export function shade(
   { sigma, depth }: Shade,
   on?: Stencil,
 ): void {
-  const { data } = allOf(softened(caster, sigma * body.unit), on)(box);
-  canvas.darken(
-    box,
-    planeOf(box, (index) => depth * data[index]),
-  );
+  canvas.darkenIn(box, allOf(softened(caster, sigma * body.unit), on), depth);
 }

@@ -43,6 +43,5 @@ export function layerOwnLining(canvas: Canvas, body: Body): void {
   const rows = linspace(LEVEL.hips, LOWEST_HEM, ROWS).flatMap((level) => coatFlanks(body, level));
   const outline = [...rows.map(([left]) => left), ...rows.map(([, right]) => right).reverse()];
   const box = padBox(boxAround(outline), 2, body);
-  const { data } = allOf(inside(outline), under(body.outfit.lowerArea))(box);
-  canvas.darken(box, { ...box, data: data.map((share) => UNKNOWN_LINING * share) });
+  canvas.darkenIn(box, allOf(inside(outline), under(body.outfit.lowerArea)), UNKNOWN_LINING);
 }

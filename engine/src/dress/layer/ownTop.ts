@@ -37,8 +37,7 @@ function layerTucked(
 
   const box = padBox(boxAround(trunkOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 1.6)), 0, body);
   const turningIn = softened(outside(above), TUCK_SHADE.reach * body.unit);
-  const { data } = allOf(turningIn, above, top, outside(inFront))(box);
-  canvas.darken(box, { ...box, data: data.map((share) => TUCK_SHADE.depth * share) });
+  canvas.darkenIn(box, allOf(turningIn, above, top, outside(inFront)), TUCK_SHADE.depth);
 }
 
 function layerNewBottoms(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {

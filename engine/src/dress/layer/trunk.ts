@@ -45,8 +45,7 @@ function shadeNeckOpening(canvas: Canvas, body: Body, neckline: Point[]): void {
       : [beside, move(beside, body.neck.up, body.unit)];
   });
   const lit = fadingInside([...neckline, ...ends], 0.4 * OPENING_SHADE.reach * body.unit);
-  const { data } = allOf(outside(lit), under(body.bare.trunk))(box);
-  canvas.darken(box, { ...box, data: data.map((share) => OPENING_SHADE.depth * share) });
+  canvas.darkenIn(box, allOf(outside(lit), under(body.bare.trunk)), OPENING_SHADE.depth);
 }
 
 /** Everything behind the clothes' fronts: collars' backs, neck, chest and upper arms. */
