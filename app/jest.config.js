@@ -5,6 +5,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['<rootDir>/test/support/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/patience.js'],
   moduleNameMapper: {
     '^#contract$': '<rootDir>/../contract/src/index.ts',
     // The source, as Metro takes it. Worklets in the CommonJS build capture all of react-native.
