@@ -65,17 +65,21 @@ export function blurAt(
   const radius = Math.round(2 * sigma);
   const weights = Float64Array.from(gaussianKernel(sigma, radius));
   const blurred = new Float32Array(indexes.length);
-  for (let place = 0; place < indexes.length; place++) {
+  // Each column's blur along y. A pixel next to the one before needs only one new column.
+  const columns = new Float64Array(width + 2 * radius);
+  for (let place = 0, previous = -2; place < indexes.length; previous = indexes[place++]) {
     const y = (indexes[place] / width) | 0;
     const x = indexes[place] - y * width;
-    let total = 0;
-    for (let down = -radius; down <= radius; down++) {
-      const row = Math.min(height - 1, Math.max(0, y + down)) * width;
-      let along = 0;
-      for (let across = -radius; across <= radius; across++)
-        along += weights[across + radius] * data[row + Math.min(width - 1, Math.max(0, x + across))];
-      total += weights[down + radius] * along;
+    const follows = x > 0 && indexes[place] === previous + 1;
+    for (let across = follows ? radius : -radius; across <= radius; across++) {
+      const column = Math.min(width - 1, Math.max(0, x + across));
+      let total = 0;
+      for (let down = -radius; down <= radius; down++)
+        total += weights[down + radius] * data[Math.min(height - 1, Math.max(0, y + down)) * width + column];
+      columns[x + across + radius] = total;
     }
+    let total = 0;
+    for (let tap = 0; tap < weights.length; tap++) total += weights[tap] * columns[x + tap];
     blurred[place] = total;
   }
   return blurred;

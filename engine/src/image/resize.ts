@@ -1,5 +1,5 @@
 import { clamp, invert, type Affine, type Size } from '../geometry/index.ts';
-import { newMask, newPlane, sample, toPlane, type Grid, type Mask, type Plane } from './grid.ts';
+import { newMask, newPlane, toPlane, type Grid, type Mask, type Plane } from './grid.ts';
 
 /** Averages blocks of `factor` by `factor` pixels. */
 export function reduce(grid: Grid, factor: number): Plane {
@@ -25,23 +25,18 @@ function stretchRow(row: Float32Array, lefts: Int32Array, shares: Float32Array, 
   }
 }
 
-function mixRows(
-  upper: Float32Array,
-  lower: Float32Array,
-  share: number,
-  target: Float32Array,
-  start: number,
-) {
-  for (let x = 0; x < upper.length; x++) target[start + x] = upper[x] + (lower[x] - upper[x]) * share;
+function mixRows(upper: Float32Array, lower: Float32Array, share: number, target: Float32Array): void {
+  for (let x = 0; x < target.length; x++) {
+    const above = upper[x];
+    target[x] = above + (lower[x] - above) * share;
+  }
 }
 
-/** Bilinear. `step` is the source pixels that each new pixel spans; past 2, `reduce` first. */
-export function resize(grid: Grid, size: Size, step?: number): Plane {
+/** Bilinear, one axis after the other. `across` and `down` say where each new column and row lies in the grid. */
+function resample(grid: Grid, size: Size, across: (x: number) => number, down: (y: number) => number): Plane {
   const { width, height, data } = grid;
-  const placeOf = (at: number, from: number, to: number) =>
-    clamp((at + 0.5) * (step ?? from / to) - 0.5, 0, from - 1);
-  const lefts = new Int32Array(size.width).map((_, x) => placeOf(x, width, size.width));
-  const shares = new Float32Array(size.width).map((_, x) => placeOf(x, width, size.width) - lefts[x]);
+  const lefts = new Int32Array(size.width).map((_, x) => clamp(across(x), 0, width - 1));
+  const shares = new Float32Array(size.width).map((_, x) => clamp(across(x), 0, width - 1) - lefts[x]);
   const row = new Float32Array(width + 1);
   // The two source rows in use, stretched: the even one and the odd one.
   const lines = [0, 1].map(() => ({ y: -1, values: new Float32Array(size.width) }));
@@ -54,38 +49,60 @@ export function resize(grid: Grid, size: Size, step?: number): Plane {
     }
     return line.values;
   };
-  const resized = newPlane(size);
+  const resampled = newPlane(size);
   for (let y = 0; y < size.height; y++) {
-    const place = placeOf(y, height, size.height);
+    const place = clamp(down(y), 0, height - 1);
     const above = Math.floor(place);
-    mixRows(stretched(above), stretched(Math.ceil(place)), place - above, resized.data, y * size.width);
+    const target = resampled.data.subarray(y * size.width, (y + 1) * size.width);
+    mixRows(stretched(above), stretched(Math.ceil(place)), place - above, target);
   }
-  return resized;
+  return resampled;
 }
 
-function warpRow(source: Plane, { xx, xy, dx, yx, yy, dy }: Affine, target: Plane, row: number): void {
-  const { width, height, data } = source;
-  const warped = target.data;
-  let x = xy * row + dx;
-  let y = yy * row + dy;
-  for (let index = row * target.width, end = index + target.width; index < end; index++, x += xx, y += yx) {
-    if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) {
-      warped[index] = sample(source, x, y);
-      continue;
-    }
-    const above = (y | 0) * width + (x | 0);
-    const below = above + width;
-    const across = x - (x | 0);
-    const upper = data[above] + (data[above + 1] - data[above]) * across;
-    const lower = data[below] + (data[below + 1] - data[below]) * across;
-    warped[index] = upper + (lower - upper) * (y - (y | 0));
+/** Bilinear. `step` is the source pixels that each new pixel spans; past 2, `reduce` first. */
+export function resize(grid: Grid, size: Size, step?: number): Plane {
+  const along = (from: number, to: number) => (at: number) => (at + 0.5) * (step ?? from / to) - 0.5;
+  return resample(grid, size, along(grid.width, size.width), along(grid.height, size.height));
+}
+
+/** Places are counted in whole numbers of this many bits to a pixel, since integer arithmetic is the fastest. */
+export const PLACE_BITS = 16;
+export const toPlace = (pixels: number): number => Math.round(pixels * (1 << PLACE_BITS)) | 0;
+const PLACE_FRACTION = (1 << PLACE_BITS) - 1;
+const PIXELS_PER_PLACE = 1 / (1 << PLACE_BITS);
+
+function warpRow({ width, height, data }: Plane, back: Affine, row: number, target: Float32Array): void {
+  const [stepX, stepY] = [toPlace(back.xx), toPlace(back.yx)];
+  const [lastX, lastY] = [toPlace(width - 1) - 1, toPlace(height - 1) - 1];
+  let x = toPlace(back.xy * row + back.dx);
+  let y = toPlace(back.yy * row + back.dy);
+  for (let index = 0; index < target.length; index++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+    const heldX = x < 0 ? 0 : x > lastX ? lastX : x;
+    const heldY = y < 0 ? 0 : y > lastY ? lastY : y;
+    const above = ((heldY >> PLACE_BITS) * width + (heldX >> PLACE_BITS)) | 0;
+    const below = (above + width) | 0;
+    const across = (heldX & PLACE_FRACTION) * PIXELS_PER_PLACE;
+    const upperLeft = data[above];
+    const lowerLeft = data[below];
+    const upper = upperLeft + (data[above + 1] - upperLeft) * across;
+    const lower = lowerLeft + (data[below + 1] - lowerLeft) * across;
+    target[index] = upper + (lower - upper) * (heldY & PLACE_FRACTION) * PIXELS_PER_PLACE;
   }
 }
 
 /** `map` takes the grid's points to the result's. Bilinear; the border is repeated outwards. */
 export function warp(grid: Grid, map: Affine, size: Size): Plane {
-  const [source, back, warped] = [toPlane(grid), invert(map), newPlane(size)];
-  for (let row = 0; row < size.height; row++) warpRow(source, back, warped, row);
+  const back = invert(map);
+  if (!back.xy && !back.yx)
+    return resample(
+      grid,
+      size,
+      (x) => back.xx * x + back.dx,
+      (y) => back.yy * y + back.dy,
+    );
+  const [source, warped] = [toPlane(grid), newPlane(size)];
+  for (let row = 0; row < size.height; row++)
+    warpRow(source, back, row, warped.data.subarray(row * size.width, (row + 1) * size.width));
   return warped;
 }
 
