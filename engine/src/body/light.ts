@@ -7,6 +7,7 @@ import { Label, type Figure, type Light } from './types.ts';
 const SAMPLES = 20_000;
 const WHITE = { least: 0.45, most: 0.86, mostOverBrightest: 1.6 };
 const SKY_SHARE = 0.45;
+const BACKLIGHT = { level: 0.75, share: [0.02, 0.12], always: 0.35, dimmest: 0.45 } as const;
 const PALEST_SKIN = 0.62;
 const BURNT_OUT = 1.35;
 const LIGHTEST_BLACK = 0.014;
@@ -34,7 +35,14 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
   // A bright sky behind the person says little about the light on them.
   const belowSky = colors.slice(SKY_SHARE * SAMPLES);
   const scene = {
-    white: Math.max(Math.sqrt(whiteOf(colors) * whiteOf(belowSky)), whiteBySkin(colorsOf(SKIN))),
+    white: Math.max(
+      againstTheLight(
+        Math.sqrt(whiteOf(colors) * whiteOf(belowSky)),
+        colors,
+        colorsOf([...SKIN, ...GARMENTS]),
+      ),
+      whiteBySkin(colorsOf(SKIN)),
+    ),
     tint: tintOf(colorsOf([Label.background, ...SKIN])),
   };
   return {
@@ -48,13 +56,23 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
   };
 }
 
-/** The brightest things in view. When none of them is white, white is taken to be brighter, but a dim photo stays dim. */
-function whiteOf(colors: Triple[]): number {
-  const brightest = quantile(
+const brightestOf = (colors: Triple[]): number =>
+  quantile(
     colors.map((color) => Math.max(...color)),
     0.98,
   );
+
+/** The brightest things in view. When none of them is white, white is taken to be brighter, but a dim photo stays dim. */
+function whiteOf(colors: Triple[]): number {
+  const brightest = brightestOf(colors);
   return clamp(brightest, Math.min(WHITE.least, WHITE.mostOverBrightest * brightest), WHITE.most);
+}
+
+/** Before a burnt-out background the person is in their own shade, unless something on them is bright. */
+function againstTheLight(white: number, colors: Triple[], person: Triple[]): number {
+  const burnt = colors.filter((color) => Math.min(...color) > BACKLIGHT.level).length / colors.length;
+  const shaded = clamp(Math.sqrt(brightestOf(person) / white) || 1, BACKLIGHT.dimmest, 1);
+  return white * lerp(1, shaded, lerp(BACKLIGHT.always, 1, smoothstep(...BACKLIGHT.share, burnt)));
 }
 
 /** A flash or the sun can light the person far more than the scene, and white is brighter than any skin. */

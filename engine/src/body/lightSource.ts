@@ -1,4 +1,5 @@
 import {
+  bothSides,
   clamp,
   linspace,
   mean,
@@ -6,8 +7,10 @@ import {
   move,
   point,
   quantile,
+  SIDE_SIGN,
   smoothstep,
   type Point,
+  type Side,
 } from '../geometry/index.ts';
 import { LINEAR_OF_BYTE, type Pixels } from '../image/index.ts';
 import { GARMENTS, labelAt, SKIN } from './labels.ts';
@@ -24,6 +27,13 @@ const SHINE = { brightness: [0.3, 0.08], range: 0.5 } as const;
 
 /** A face that is burnt out has lost its range, and is most likely in the sun. */
 const BURNT = { brightness: [0.78, 0.95], hardness: 0.6 } as const;
+
+/** In body units inside the outline: where a rim of light shows, and where it has faded. */
+const RIM = { edge: 0.02, inside: 0.075, least: -0.45, most: 0.6, rows: 120 };
+/** Few readings say little, so this many of no rim are added to them. */
+const RIM_DOUBT = 25;
+/** The reading is taken short of the very edge, where a rim is brightest. */
+const RIM_GAIN = 1.7;
 
 type Disc = { centre: Point; radius: number };
 
@@ -49,6 +59,26 @@ function rightOverLeft(photo: Pixels, figure: Figure, sections: Disc[], kinds: n
   return median(differences) || 0;
 }
 
+/** The outline against the same cloth or skin a little further in. Prints average out over the figure's height. */
+function rimOf(photo: Pixels, figure: Figure, side: Side): number {
+  const { width, height, unit, torso, feet } = figure;
+  const labels = labelsOf(figure);
+  const heights = linspace(torso[2].centre.y, feet[side].ankle.y, RIM.rows).map(Math.round);
+  const differences = heights
+    .filter((y) => y >= 0 && y < height)
+    .flatMap((y) => {
+      const row = figure.labels.subarray(y * width, (y + 1) * width);
+      const x = side ? row.findLastIndex(Boolean) : row.findIndex(Boolean);
+      const [edge, inside] = [RIM.edge, RIM.inside].map((depth) =>
+        point(x - SIDE_SIGN[side] * depth * unit, y),
+      );
+      const label = labelAt(labels, edge);
+      if (label !== labelAt(labels, inside) || ![...GARMENTS, ...SKIN].includes(label)) return [];
+      return [clamp(logBrightness(photo, edge) - logBrightness(photo, inside), -1, 1)];
+    });
+  return (mean(differences) || 0) * (differences.length / (differences.length + RIM_DOUBT));
+}
+
 function hardnessOf(photo: Pixels, figure: Figure, face: Disc[]): number {
   const labels = labelsOf(figure);
   const levels = face
@@ -67,7 +97,7 @@ function hardnessOf(photo: Pixels, figure: Figure, face: Disc[]): number {
 }
 
 /** Where the light comes from, and how hard it is. */
-export function measureLightSource(photo: Pixels, figure: Figure): Pick<Light, 'side' | 'hardness'> {
+export function measureLightSource(photo: Pixels, figure: Figure): Pick<Light, 'side' | 'rims' | 'hardness'> {
   const { head, neck, torso, legs } = figure;
   const face = linspace(0.6, -1.9, 20).map((height) => ({
     centre: move(head.centre, neck.up, height * head.halfWidth),
@@ -79,8 +109,12 @@ export function measureLightSource(photo: Pixels, figure: Figure): Pick<Light, '
       .map(({ centre, halfWidth }) => ({ centre, radius: halfWidth })),
     ...legs.flatMap(({ sections }) => sections.slice(4, -6)),
   ];
-  const side =
+  const slope =
     SHARES.body * rightOverLeft(photo, figure, body, [...GARMENTS, ...SKIN]) +
     SHARES.face * rightOverLeft(photo, figure, face, [Label.skin]);
-  return { side: clamp(side, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT), hardness: hardnessOf(photo, figure, face) };
+  const side = clamp(slope, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT);
+  const rims = bothSides((edge) =>
+    clamp(RIM_GAIN * rimOf(photo, figure, edge) - SIDE_SIGN[edge] * side, RIM.least, RIM.most),
+  );
+  return { side, rims, hardness: hardnessOf(photo, figure, face) };
 }

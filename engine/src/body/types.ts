@@ -115,6 +115,8 @@ export type Light = {
   tint: [number, number, number];
   /** Change in log brightness from the middle of a limb to its right edge. */
   side: number;
+  /** What light from behind and from the sides adds to that, or lacks, at the left and right outline. */
+  rims: Pair<number>;
   /** From 0 under an overcast sky to 1 in full sun. */
   hardness: number;
   /** Standard deviation of the photo's noise, on an sRGB scale of 0 to 1. */

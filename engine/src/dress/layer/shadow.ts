@@ -16,16 +16,16 @@ export const SHADOW = {
 };
 
 /** In body units: the wide shade under anything that stands off the body, and the shadow of the main light. */
-const AMBIENT = { sigma: 0.045, drop: 0.025, depth: 0.34 };
+const AMBIENT = { sigma: 0.045, drop: 0.025, depth: 0.24 };
 const castBy = ({ hardness }: Light) => ({
-  sigma: lerp(0.011, 0.006, hardness),
+  sigma: lerp(0.008, 0.005, hardness),
   drop: lerp(0.01, 0.035, hardness),
-  depth: 0.33,
+  depth: 0.46,
 });
 /** How far side light throws a shadow for its drop. */
 const SIDE_THROW = 3.5;
 /** Shadows are worked out on a copy with about this many pixels to the body unit. */
-const WORKING_UNIT = 110;
+const WORKING_UNIT = 130;
 
 /** `plane` moved right and down by whole pixels, in a frame of `size`. */
 function shifted(plane: Plane, right: number, down: number, size: Plane | Box): Plane {

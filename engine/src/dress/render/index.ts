@@ -16,6 +16,8 @@ const MESH_EDGE_SIGMA = 0.8;
 const CREASE_SHIFT = 0.012;
 /** Lit fibres reflect some white, without which a pure colour would show no shape. It lifts only the weakest channels. */
 const GLOSS = { from: -0.3, gain: 0.8, reach: 0.45 };
+/** The photo's grain is read on skin, whose pores are part of it, and cloth brings its own weave. */
+const CLOTH_GRAIN = 0.55;
 /** The share of the old clothes' creases that is carried over. */
 const BORROWED_GAIN = 0.75;
 
@@ -77,7 +79,7 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const blue = exposure[row + 512 + ((color >> 16) & 255)];
       const brightest = Math.max(red, green, blue);
       const gloss = shade > GLOSS.from ? GLOSS.gain * (shade - GLOSS.from) : 0;
-      const grain = grainAt(x, y, light);
+      const grain = CLOTH_GRAIN * grainAt(x, y, light);
       bytes[index * 4] = red + grain + gloss * Math.max(0, GLOSS.reach * brightest - red);
       bytes[index * 4 + 1] = green + grain + gloss * Math.max(0, GLOSS.reach * brightest - green);
       bytes[index * 4 + 2] = blue + grain + gloss * Math.max(0, GLOSS.reach * brightest - blue);

@@ -1,10 +1,13 @@
 import { clamp } from '../../geometry/index.ts';
-import { resize } from '../../image/index.ts';
+import { blur, resize } from '../../image/index.ts';
 import type { Part } from '../part.ts';
 
 /** Light from the side brightens the flank of a fold that faces it, by this much of its slope. */
 const RAKING = 4;
 const MOST_RAKING = 0.35;
+/** Mixing and resampling soften the donors' folds. This gives them the contrast of photographed ones, in cells of the map. */
+const CRISPNESS = 0.9;
+const CRISP_SIGMA = 2.5;
 
 /** Reads a part's shading and its creases in one go, since every pixel needs both at the same place. */
 export class Relief {
@@ -18,13 +21,16 @@ export class Relief {
   constructor({ shading, creases, mesh }: Part, sideLight: number) {
     const { width, height } = shading;
     const matched = resize(creases, shading).data;
+    const soft = blur({ width, height, data: matched }, CRISP_SIGMA).data;
     const middle = mesh[mesh.length >> 1];
     const raking = RAKING * sideLight * Math.sign(middle[middle.length - 1].at.x - middle[0].at.x);
     [this.width, this.height] = [width, height];
     this.pairs = new Float32Array(2 * (width * (height + 1) + 1));
     for (let index = 0; index < matched.length; index++) {
       const slope = index % width ? matched[index] - matched[index - 1] : 0;
-      this.pairs[2 * index] = shading.data[index] - clamp(raking * slope, -MOST_RAKING, MOST_RAKING);
+      const crispness = CRISPNESS * (matched[index] - soft[index]);
+      this.pairs[2 * index] =
+        shading.data[index] + crispness - clamp(raking * slope, -MOST_RAKING, MOST_RAKING);
       this.pairs[2 * index + 1] = matched[index];
     }
   }

@@ -3,7 +3,8 @@ import { SIDE_SIGN, interpolate, lerp, smoothstep, type Pair } from '../../geome
 import { LEVEL, downLeg, jointDistance, limbLength } from '../fit/anatomy.ts';
 import { mixOf, type Mix } from './atlas.ts';
 import { stackingAt } from './folds.ts';
-import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
+import { bump, litAround, shadingMap, type Lighting } from './lighting.ts';
+import { inseamOpenness } from './openness.ts';
 
 const MAP = { width: 48, height: 256 };
 /** How many times as wide as the knee a leg is as it comes to cling, and to hang free. */
@@ -48,14 +49,20 @@ export function shadeLeg(
     const fromHem = (travelled - span[1]) / (HEM_RADIUS * body.unit);
     return (across) => relief * (gain * folds(0.88 * across, down) + stacking * stackingAt(across, fromHem));
   });
-  const side = light.side * SIDE_SIGN[limb.side];
+  const sign = SIDE_SIGN[limb.side];
   const shading = shadingMap(MAP, (along) => {
     const belowCrotch = (lerp(...span, along) - crotch) / body.unit;
     // Above the crotch the two halves make one cylinder, and below it each leg is its own.
     const apart = smoothstep(-0.14, 0.1, belowCrotch);
     const hollow = CROTCH_SHADOW * bump(belowCrotch, 0.04, 0.2);
+    const inseam = inseamOpenness(body, limb, lerp(...span, along));
     return (across, index) =>
-      form * lerp(roundness((across + 1) / 2, side), roundness(across, side), apart) -
+      form *
+        lerp(
+          litAround((sign * (across + 1)) / 2, light),
+          litAround(sign * across, light, across < 0 ? inseam : 1),
+          apart,
+        ) -
       hollow * smoothstep(-0.3, -1, across) -
       0.05 * belowCrotch +
       creases.data[index];

@@ -1,5 +1,5 @@
 import type { Light } from '../../body/types.ts';
-import { smoothstep } from '../../geometry/index.ts';
+import { lerp, smoothstep } from '../../geometry/index.ts';
 import { newPlane, type Plane } from '../../image/index.ts';
 import type { CreaseAtlas } from './atlas.ts';
 
@@ -32,11 +32,23 @@ export function shadingMap(
 }
 
 const EDGE_FALLOFF = 0.5;
+const OPEN_FALLOFF = 0.08;
+const CREVICE = 0.36;
 
 /** A cylinder darkens towards its edges, and more on the side away from the light. */
 export function roundness(across: number, sideLight: number): number {
   const squared = across * across;
   return 0.06 - EDGE_FALLOFF * squared * (0.6 + 0.4 * squared) + 0.95 * sideLight * across;
+}
+
+/**
+ * Cloth is matt and lit from all round, so unlike a solid in a spotlight it stays bright up to its outline, unless
+ * the body is in the way. `facing` runs from -1 at the left edge to 1 at the right one.
+ */
+export function litAround(facing: number, { side, rims }: Light, openness = 1): number {
+  const squared = facing * facing;
+  const open = side * facing + rims[facing < 0 ? 0 : 1] * squared * Math.abs(facing) - OPEN_FALLOFF * squared;
+  return lerp(side * facing - CREVICE * squared * squared, open, openness) + 0.04;
 }
 
 /** A smooth bump that is 1 at `centre` and 0 at `radius` from it. */

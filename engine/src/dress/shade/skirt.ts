@@ -1,7 +1,7 @@
 import type { Figure } from '../../body/types.ts';
 import { rowAt } from '../fit/anatomy.ts';
 import { hangingShade } from './hanging.ts';
-import { roundness, shadingMap, type Lighting } from './lighting.ts';
+import { litAround, shadingMap, type Lighting } from './lighting.ts';
 
 const MAP = { width: 112, height: 112 };
 
@@ -20,8 +20,7 @@ export function shadeSkirt(
   const creases = shadingMap(MAP, (along) => (across) => relief * hanging(across, along));
   const shading = shadingMap(
     MAP,
-    (along) => (across, index) =>
-      roundness(across, light.side) * form + 0.06 - 0.22 * along + creases.data[index],
+    (along) => (across, index) => litAround(across, light) * form + 0.06 - 0.22 * along + creases.data[index],
   );
   return { shading, creases };
 }

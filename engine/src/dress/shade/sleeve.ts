@@ -4,7 +4,8 @@ import { jointDistance, limbBend, limbLength, sectionAt } from '../fit/anatomy.t
 import { SLEEVE_CAP } from '../fit/size.ts';
 import { mixOf, type Mix } from './atlas.ts';
 import { stackingAt } from './folds.ts';
-import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
+import { bump, litAround, shadingMap, type Lighting } from './lighting.ts';
+import { underarmOpenness } from './openness.ts';
 
 const MAP = { width: 40, height: 160 };
 /** By side, so that the two arms never crease alike. */
@@ -29,9 +30,9 @@ const ELBOW = 0.54;
 const CUFF_RADIUS = 0.07;
 const SEAM_WIDTH = 0.016;
 const SEAM_SHADOW = 0.2;
-const UNDERARM_SHADOW = 0.75;
+const UNDERARM_SHADOW = 0.9;
 const TOP_LIGHT = 0.45;
-const CAP_LIGHT = 0.13;
+const CAP_LIGHT = 0.16;
 
 /** `across` runs from the inner edge to the outer one. */
 export function shadeSleeve(
@@ -66,11 +67,17 @@ export function shadeSleeve(
     const seam = SEAM_SHADOW * smoothstep(SEAM_WIDTH * body.unit, 0, travelled - start);
     const even = 0.25 * light.side * SIDE_SIGN[arm.side] + onCap - seam;
     const underarm = UNDERARM_SHADOW * hanging * bump(down, 0.36, 0.36);
+    const inner = underarmOpenness(body, arm, travelled);
     return (across, index) =>
       even +
-      form * roundness(across * (across < 0 ? innerRound : outerRound), light.side * outward.x) +
+      form *
+        litAround(
+          outward.x * across * (across < 0 ? innerRound : outerRound),
+          light,
+          across < 0 ? inner : 1,
+        ) +
       across * (onCap - TOP_LIGHT * outward.y) -
-      underarm * smoothstep(-0.45, -1, across) +
+      underarm * smoothstep(-0.62, -1.05, across) +
       creases.data[index];
   });
   return { shading, creases };

@@ -1,19 +1,24 @@
 import type { Figure } from '../../body/types.ts';
-import { interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
-import { LEVEL, rowAt } from '../fit/anatomy.ts';
+import { bothSides, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
+import { LEVEL, levelNearShoulders, rowAt } from '../fit/anatomy.ts';
 import type { ProfileRow } from '../fit/profile.ts';
 import { mixOf, type Mix } from './atlas.ts';
 import { hangingShade } from './hanging.ts';
-import { bump, roundness, shadingMap, type Lighting } from './lighting.ts';
+import { bump, litAround, shadingMap, type Lighting } from './lighting.ts';
+import { flankOpenness } from './openness.ts';
 
-const MAP = { width: 96, height: 160 };
-const UNDERARM_SHADOW = 0.55;
-const CHIN_SHADOW = 0.38;
+const MAP = { width: 112, height: 176 };
+const UNDERARM_SHADOW = 0.5;
+const CHIN_SHADOW = 0.28;
 /** Light from above, by level: bright on the shoulders and the top of the chest, dimmer below it. */
 const TOP_LIGHT = {
   levels: [-0.2, 0.05, 0.25, 0.5, 0.8, 1.1, 3],
-  values: [0.3, 0.12, 0.04, -0.04, 0.02, 0, -0.15],
+  values: [0.2, 0.12, 0.04, -0.04, 0.02, 0, -0.15],
 };
+/** The tops of the shoulders face the sky: how much brighter they are, and for how many levels down. */
+const SKY = { light: 0.42, depth: 0.085 };
+/** Where the neck's side lies across the yoke. */
+const NECK_ACROSS = 0.35;
 /** The levels of a donor's first two rungs, the shoulder tips and the armpits; there are five. */
 const RUNGS = [-0.05, 0.3];
 /** A hem below this level hangs like a skirt. */
@@ -21,7 +26,7 @@ const SKIRTED = 1.35;
 
 /** Each way of hanging is a mix of two real garments. */
 const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix> = {
-  thin: { fittedTorso: 0.17, softTorso: 0.13, stiffTorso: 0.07 },
+  thin: { fittedTorso: 0.15, softTorso: 0.17, stiffTorso: 0.11 },
   thick: { thickTorso: 0.17, looseTorso: 0.08, fittedTorso: 0.08 },
   tucked: { softTorso: 0.2, tuckedTorso: 0.17 },
   bodice: { fittedTorso: 0.18, stiffTorso: 0.14 },
@@ -54,6 +59,16 @@ export function shadeTorso(
       (upper && upper * bodice(0.92 * sway * across, down)) +
       (lower && lower * hanging(sway * across, (level - LEVEL.waist) / drop));
   });
+  const ridges = body.shoulders.map(({ neck, tip }) => [neck, tip].map((at) => levelNearShoulders(body, at)));
+  const skyAt = (across: number, level: number) => {
+    const [neck, tip] = ridges[across < 0 ? 0 : 1];
+    const out = (Math.abs(across) - NECK_ACROSS) / (1 - NECK_ACROSS);
+    return (
+      SKY.light *
+      smoothstep(SKY.depth, -0.3 * SKY.depth, level - lerp(neck, tip, out)) *
+      smoothstep(-0.1, 0.3, out)
+    );
+  };
   const shading = shadingMap(MAP, (along) => {
     const level = lerp(...span, along);
     const round = lerp(0.35, 1, smoothstep(-0.05, 0.35, level));
@@ -61,10 +76,12 @@ export function shadeTorso(
     const even = form * interpolate(level, TOP_LIGHT.levels, TOP_LIGHT.values) - tuck;
     const underarm = UNDERARM_SHADOW * bump(level, 0.45, 0.35);
     const underChin = CHIN_SHADOW * smoothstep(0.2, -0.12, level);
+    const flanks = bothSides((side) => flankOpenness(body, side, level));
     return (across, index) =>
       even +
-      form * roundness(across * round, light.side) -
-      underarm * smoothstep(0.65, 1, Math.abs(across)) -
+      (level < LEVEL.armpit ? skyAt(across, level) : 0) +
+      form * litAround(across * round, light, flanks[across < 0 ? 0 : 1]) -
+      underarm * smoothstep(0.78, 1, Math.abs(across)) -
       underChin * bump(across, -0.7 * light.side, 0.6) +
       creases.data[index];
   });
