@@ -120,7 +120,7 @@ describe('under a coat', () => {
 describe.each(Object.entries(TONES))('%s skin', (_, tone) => {
   test('an arm whose hand is in a pocket ends in a hand of that tone', () => {
     const source = skinSource(drawPerson({ hands: false }), tone);
-    bareArms(source).forEach((patch, side) => {
+    bareArms(source).arms.forEach((patch, side) => {
       const palm = bytesAt(patch, palmOf(source.figure.arms[side], UNIT));
       expect(palm[3]).toBe(255);
       expect(Math.abs(palm[0] / tone[0] - 1)).toBeLessThan(0.2);
@@ -141,7 +141,7 @@ describe.each(Object.entries(TONES))('%s skin', (_, tone) => {
 
   test('a covered neck reaches the chin, and lies in its shadow', () => {
     const source = skinSource(drawPerson({ coat: 0.06 }), tone);
-    const trunk = bareTrunk(source, bareArms(source));
+    const trunk = bareTrunk(source, bareArms(source).arms);
     const below = linspace(0.02, 0.24, 8).map((drop) =>
       bytesAt(trunk, move(source.figure.head.chin, point(0.03, drop), UNIT)),
     );

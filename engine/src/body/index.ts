@@ -53,14 +53,14 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     complexion: measureComplexion(view, head),
     donors: await loadDonors(),
   };
-  const arms = bareArms(skin);
+  const { arms, pocketed } = bareArms(skin);
   return {
     ...figure,
     pixels: photo.data,
     light,
     folds: await findFolds(view),
     plate: paintPlate(photo, figure, maskPatch(view, scraps)),
-    bare: { trunk: bareTrunk(skin, arms), arms, legs: bareLegs(skin) },
+    bare: { trunk: bareTrunk(skin, arms), arms, pocketed, legs: bareLegs(skin) },
     outfit: splitOutfit(view, figure, opaqueIn(view, foreground.head), shed, scraps),
     foreground,
     footwear: measureFootwear(photo, figure),

@@ -62,6 +62,8 @@ export type Arm = Limb & {
   handVisible: boolean;
   /** Whether a hand that is out of sight is made up, since nothing would hide the wrist. */
   handDrawn?: boolean;
+  /** The inner and outer end of the mouth of the pocket that the hand is in. It is drawn only if no pocket is left. */
+  pocket?: Pair<Point>;
   /** Whether the forearm passes behind the torso. */
   behind: boolean;
   /** Whether the person is turned so far that the upper arm is behind the torso too. */
@@ -152,6 +154,8 @@ export type BareSkin = {
   /** Neck, shoulders, chest and belly. */
   trunk: ColorPatch;
   arms: Pair<ColorPatch>;
+  /** An arm that has a pocket, as far as its mouth. */
+  pocketed: Pair<ColorPatch | null>;
   legs: Pair<ColorPatch>;
 };
 

@@ -7,6 +7,7 @@ import type { Look } from '../types.ts';
 import { fitOutfit, type FittedOutfit } from './fit/index.ts';
 import { Canvas } from './layer/canvas.ts';
 import { layerOutfit } from './layer/index.ts';
+import { settlePockets } from './layer/pockets.ts';
 import { sortOutfit, type Outfit } from './outfit.ts';
 
 export { loadCreaseAtlas } from './shade/atlas.ts';
@@ -61,7 +62,8 @@ export async function dressBody(
     })),
   );
   await stages('fit', () => ({ pixels: canvas.pixels, lines: outlinesOf(fitted) }));
-  layerOutfit(canvas, body, fitted, accessories.placed, {
+  const worn = settlePockets(body, fitted);
+  layerOutfit(canvas, worn.body, worn.outfit, accessories.placed, {
     atlas,
     light: body.light,
     relief: 1,

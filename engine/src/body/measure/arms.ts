@@ -17,7 +17,8 @@ import { armLabel, CLOTHES } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, type Arm, type Limb } from '../types.ts';
 import { handPoints, showsHand } from './hand.ts';
-import { ALONG_LIMB, bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
+import { bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
+import { intoPocket } from './pocket.ts';
 
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
@@ -32,11 +33,10 @@ const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1.1, 0.75]);
 /** In body units, and square body units. */
 const SMALLEST_HAND = 0.003;
 /** As a share of the wrist's radius. */
-const WIDEST_JOIN = 0.3;
+const WIDEST_JOIN = 0.5;
 const CUFF_DEPTH = 0.04;
-const SHORTEST_HAND = 0.16;
-/** The downward part of the direction of a forearm whose hand may be in a pocket. */
-const HANGING = 0.7;
+const HAND_LENGTH = { least: 0.16, usual: 0.27 };
+const SHORTEST_FLARE = 0.07;
 
 /** As far as the wrists. */
 export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pair<Limb> {
@@ -54,9 +54,11 @@ export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pa
   );
 }
 
-export function withHand(labels: Mask, limb: Limb, unit: number): Arm {
+export function withHand(labels: Mask, limb: Limb, waist: number, unit: number): Arm {
   const hand = handPoints(labels, limb, unit);
   const arm = { ...limb, handVisible: true, behind: false, far: false };
+  const pocketed = intoPocket(labels, arm, waist, unit);
+  if (pocketed) return pocketed;
   const isJoined = hand.length > SMALLEST_HAND * unit ** 2 && bareCount(arm, 1.3, 1.8) < 3;
   const joined = isJoined ? joinHand(arm, hand, unit) : arm;
   return showsHand(labels, joined, unit) ? joined : { ...arm, handVisible: false };
@@ -77,20 +79,21 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
     hand.map((at) => dot(subtract(at, wrist), heading)),
     0.97,
   );
-  const isPocketed = heading.y > HANGING;
-  const back = isPocketed ? 0 : Math.max(0, SHORTEST_HAND * unit - fingertips);
+  const back = Math.max(0, HAND_LENGTH.least * unit - fingertips);
   const joined = bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading) + back)));
   const places = atCuff.map((at) => dot(at, perpendicular(heading)));
-  return widenedTo(joined, (quantile(places, 0.97) - quantile(places, 0.03)) / 2);
+  const shown = fingertips - dot(subtract(endOf(joined).centre, wrist), heading);
+  const hidden = Math.max(SHORTEST_FLARE * unit, HAND_LENGTH.usual * unit - shown);
+  return widenedTo(joined, (quantile(places, 0.97) - quantile(places, 0.03)) / 2, hidden);
 }
 
-/** A long cuff hides the wrist, and the arm then meets the hand where that is wider. */
-function widenedTo(arm: Arm, halfWidth: number): Arm {
-  const { radius } = endOf(arm);
+/** A long cuff hides the wrist and the `hidden` part of the hand, over which the arm widens to meet the rest. */
+function widenedTo(arm: Arm, halfWidth: number, hidden: number): Arm {
+  const { radius, distance: end } = endOf(arm);
   const extra = clamp(halfWidth - radius, 0, WIDEST_JOIN * radius);
-  const sections = arm.sections.map((section, index) => ({
+  const sections = arm.sections.map((section) => ({
     ...section,
-    radius: section.radius + extra * smoothstep(1.7, 2.1, ALONG_LIMB[index]),
+    radius: section.radius + extra * smoothstep(-1.2 * hidden, 0.2 * hidden, section.distance - end),
   }));
   return { ...arm, sections };
 }

@@ -55,7 +55,7 @@ function behindBack(arm: Arm, torso: TorsoRow[], unit: number, canMove: boolean)
  * hangs with a drawn hand if its elbow allows, or goes behind the back, which suits any garment; a pocket would not.
  */
 export function settleHiddenHand(arm: Arm, other: Arm, torso: TorsoRow[], unit: number): Arm {
-  if (arm.handVisible) return arm;
+  if (arm.handVisible || arm.pocket) return arm;
   const canMove = bareCount(arm, 1.1, 1.7) === 0;
   const showsWrist = !canMove && bareCount(arm, 1.5, 2) > 0;
   const isAtHead = endOf(arm).centre.y < torso[0].centre.y - HEAD_LEVEL * unit;

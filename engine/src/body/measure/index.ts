@@ -14,6 +14,7 @@ import { buildOf, measureTorso, spanLegs } from './torso.ts';
 
 /** BlazePose overstates depth by about this factor. */
 const DEPTH_EXAGGERATION = 2.6;
+const WAIST_ROW = 0.7 * ROWS_PER_TORSO;
 const MAX_YAW = 1.1;
 const FAR_ARM_YAW = 0.7;
 
@@ -28,7 +29,7 @@ export function measureFigure(labels: Mask, pose: Skeleton): Figure {
   const legs = measureLegs(labels, skeleton, trunk[ROWS_PER_TORSO], build);
   const torso = spanLegs(trunk, legs);
   const limbs = measureArms(labels, skeleton, build);
-  const arms = bothSides((side) => withHand(labels, limbs[side], unit));
+  const arms = bothSides((side) => withHand(labels, limbs[side], torso[WAIST_ROW].centre.y, unit));
   const neck = measureNeck(labels, skeleton, head);
   const yaw = yawOf(skeleton);
   const plain = ({ x, y }: Point) => point(x, y);

@@ -1,19 +1,32 @@
-import { bothSides, linspace, mean, mix, move, point, SIDE_SIGN, type Side } from '../../geometry/index.ts';
+import {
+  bothSides,
+  linspace,
+  mean,
+  mix,
+  move,
+  point,
+  SIDE_SIGN,
+  type Point,
+  type Side,
+} from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
 import { labelAt } from '../labels.ts';
 import { Label } from '../types.ts';
 import type { Landmark } from './landmarks.ts';
 import type { Skeleton } from './skeleton.ts';
 
-/** With less of its upper bone on the person than this, an arm was seen in the background. */
+/** With less of either bone on the person than this, an arm was seen in the background. */
 const LEAST_ON_PERSON = 0.35;
 /** A hanging arm's joints, as [outwards, down] from the shoulder in body units. */
 const HANGING = { elbows: [0.07, 0.52], wrists: [0.07, 1], indexFingers: [0.06, 1.17] } as const;
 
-function isStray(labels: Mask, { shoulders, elbows }: Skeleton, side: Side): boolean {
-  const bone = linspace(0.3, 1, 15).map((share) => mix(shoulders[side], elbows[side], share));
-  const inFrame = bone.filter(({ x, y }) => x >= 0 && y >= 0 && x < labels.width && y < labels.height);
-  return mean(inFrame.map((at) => Number(labelAt(labels, at) !== Label.background))) < LEAST_ON_PERSON;
+function isStray(labels: Mask, { shoulders, elbows, wrists }: Skeleton, side: Side): boolean {
+  const isOffPerson = (from: Point, to: Point) => {
+    const bone = linspace(0.3, 1, 15).map((share) => mix(from, to, share));
+    const inFrame = bone.filter(({ x, y }) => x >= 0 && y >= 0 && x < labels.width && y < labels.height);
+    return mean(inFrame.map((at) => Number(labelAt(labels, at) !== Label.background))) < LEAST_ON_PERSON;
+  };
+  return isOffPerson(shoulders[side], elbows[side]) || isOffPerson(elbows[side], wrists[side]);
 }
 
 /** The pose network can take a beam or a branch for an arm. Such an arm is hung by the side; null when there is none. */

@@ -67,7 +67,7 @@ function heldThings(view: View, arm: Arm): Mask {
 export function dropHiddenHands(figure: Figure): void {
   const { arms, labels, width, unit } = figure;
   const shown = arms.filter(({ handVisible }) => handVisible).map((arm) => palmOf(arm, unit));
-  for (const arm of arms.filter(({ handVisible }) => !handVisible)) {
+  for (const arm of arms.filter(({ handVisible, pocket }) => !handVisible && !pocket)) {
     const bones = arm.sections.map(({ centre }) => centre);
     for (const at of pointsNear(
       labelsOf(figure),

@@ -1,7 +1,11 @@
 import {
   bothSides,
   clamp,
+  dot,
   lerp,
+  midpoint,
+  move,
+  subtract,
   SIDE_SIGN,
   smoothstep,
   type Pair,
@@ -9,9 +13,10 @@ import {
 } from '../../geometry/index.ts';
 import type { Pixels, Rgb, Triple } from '../../image/index.ts';
 import { armLabel, legLabel } from '../labels.ts';
-import { endOf } from '../measure/limb.ts';
+import { headingOf } from '../measure/hand.ts';
+import { bareCount, endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
-import type { Arm, ColorPatch, Figure, Light, Limb } from '../types.ts';
+import type { Arm, BareSkin, ColorPatch, Figure, Light, Limb } from '../types.ts';
 import { colorPatch, labelsOf, viewOf, type View } from '../view.ts';
 import { limbChart, type Chart, type Cone } from './chart.ts';
 import { perChannel, REGIONS, type Complexion } from './complexion.ts';
@@ -21,7 +26,7 @@ import { instepOf } from './foot.ts';
 import { groundShade } from './ground.ts';
 import { roomForHand, withHand } from './hand.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
-import { paintSkin, type SkinLayers } from './paint.ts';
+import { paintSkin, type Painting, type SkinLayers } from './paint.ts';
 import {
   depthOf,
   matchSwatches,
@@ -69,7 +74,7 @@ const SEAM_SCALES: Scale[] = [
 /** A hand or a foot is lit in its own way. */
 const isOnLimb = ({ along }: Swatch) => along < 0.97;
 
-export function bareArms(source: SkinSource): Pair<ColorPatch> {
+export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'> {
   const { figure, light, complexion, donors } = source;
   const chosen = bothSides((side) => {
     const wanted = armTraits(figure, figure.arms[side], { ...complexion, light: light.side });
@@ -77,20 +82,32 @@ export function bareArms(source: SkinSource): Pair<ColorPatch> {
   });
   const surveys = bothSides((side) => {
     const arm = figure.arms[side];
-    return survey(source, arm, ARM, arm.handDrawn ? roomForHand(arm, figure.unit) : []);
+    return survey(source, arm, ARM, arm.handDrawn ? roomForHand(arm, figure.unit) : [], backOfHand(arm));
   });
   const textures = texturesOf(source, surveys, chosen, REGIONS.arms.offset);
-  return bothSides((side) => {
+  const painted = bothSides((side) => {
     const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
+    const paint = () => paintSkin(view.picture, chart, textures[side], layers, light.grain);
+    const patchOf = ({ picture, coverage }: Painting) => colorPatch(view, picture, coverage);
     fadeShoulder(arm, chart, layers);
-    if (arm.handDrawn) dropOwnHand(chart, layers);
     if (!arm.handVisible && !arm.handDrawn) shadeWrist(textures[side]);
-    const forearm = paintSkin(view.picture, chart, textures[side], layers, light.grain);
-    const { picture, coverage } = arm.handDrawn
-      ? withHand(source, view, arm, forearm, textures[side])
-      : forearm;
-    return colorPatch(view, picture, coverage);
+    if (!arm.handDrawn) return { whole: patchOf(paint()), pocketed: null };
+    const pocketed = arm.pocket ? patchOf(paint()) : null;
+    dropOwnHand(chart, layers);
+    return { whole: patchOf(withHand(source, view, arm, paint(), textures[side])), pocketed };
   });
+  return {
+    arms: bothSides((side) => painted[side].whole),
+    pocketed: bothSides((side) => painted[side].pocketed),
+  };
+}
+
+/** The back of a hand that a sleeve covered as far as its pocket. */
+function backOfHand(arm: Arm): Cone | undefined {
+  if (!arm.pocket || bareCount(arm, 1.7, 2)) return undefined;
+  const { centre, radius } = endOf(arm);
+  const depth = dot(subtract(midpoint(...arm.pocket), centre), headingOf(arm));
+  return { centre: move(centre, headingOf(arm), Math.max(0, depth) + radius), radius: 1.2 * radius };
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {

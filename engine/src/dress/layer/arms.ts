@@ -4,7 +4,8 @@ import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from 
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
+import { insidePocket, shadePocket } from './pockets.ts';
 import { SHADOW } from './shadow.ts';
 import { between, limbBeyond } from './zones.ts';
 
@@ -37,6 +38,8 @@ export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnS
 
 /** Where an arm shows, if some of it passes behind the `clothes` on the trunk. */
 function visiblePart(body: Body, arm: Arm, clothes: Stencil): Stencil | undefined {
+  const pocket = insidePocket(body, arm);
+  if (pocket) return outside(pocket);
   if (!arm.far && !arm.behind) return undefined;
   return outside(
     allOf(clothes, limbBeyond(body, arm, arm.far ? 0.1 * body.unit : 0.8 * jointDistance(arm), 2 * FADE)),
@@ -75,6 +78,7 @@ export function layerArm(
       shadowOnly: limbBeyond(body, arm, 0.7 * armpit, 2 * FADE),
     });
   }
+  shadePocket(canvas, body, arm, anyOf(clothes, allOf(under(skin), visible)));
   // A raised forearm passes in front of its own short sleeve.
   if (reach > 0 && reach < jointDistance(arm) && limbBend(arm) > 1) {
     const forearm = inside(limbTube(arm, 1.2 * jointDistance(arm), limbLength(arm), 1.15));
@@ -111,5 +115,6 @@ export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): 
       shadow: SHADOW.hand,
       shadowOnly: withSleeves ? between(body, LEVEL.chest, 3) : under(body.outfit.lowerArea),
     });
+    shadePocket(canvas, body, arm, anyOf(under(body.outfit.lowerArea), shape));
   }
 }

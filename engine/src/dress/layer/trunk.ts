@@ -61,7 +61,10 @@ export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): vo
     const reach = Math.max(0, ...uppers.map(({ sleeves }) => sleeves?.[arm.side].reach ?? 0));
     if (reach > 2 * ARMPIT_DISTANCE * body.unit) continue;
     canvas.paint(body.bare.arms[arm.side], {
-      only: reach ? limbBeyond(body, arm, reach - 0.04 * body.unit) : undefined,
+      only: allOf(
+        between(body, -2, LEVEL.waist),
+        reach ? limbBeyond(body, arm, reach - 0.04 * body.unit) : undefined,
+      ),
     });
   }
 }

@@ -1,0 +1,97 @@
+import {
+  clamp,
+  distance,
+  dot,
+  subtract,
+  linspace,
+  mean,
+  median,
+  move,
+  SIDE_SIGN,
+  perpendicular,
+  scale,
+} from '../../geometry/index.ts';
+import type { Mask } from '../../image/index.ts';
+import { armLabel, labelAt, reach } from '../labels.ts';
+import { Label, type Arm } from '../types.ts';
+import { headingOf } from './hand.ts';
+import { bendTowards, endOf } from './limb.ts';
+import { pointsNear } from './nearby.ts';
+
+/** In body units past the wrist: a pocket's mouth lies between these. */
+const MOUTH = { nearest: -0.13, farthest: 0.165, halfWidth: 0.075 };
+/** In body units: the lines along the forearm that are followed to their ends. */
+const LANES = linspace(-0.045, 0.045, 7);
+/** In body units from the wrist, and square body units: a hand with this much skin so far out is whole. */
+const FINGERS = { from: 0.165, reach: 0.3, area: 0.004 };
+const BEYOND_MOUTH = 0.04;
+const FEWEST_LANES = { bare: 2, covered: 3 };
+/** In body units: a sleeve stands off its arm, which may be moved this far inwards to enter the pocket. */
+const FARTHEST_SHIFT = 0.07;
+/** The downward part of a forearm's direction. */
+const HANGING = 0.65;
+/** How much further down a mouth lies for each step outwards. */
+const SLANT = { least: -0.2, usual: 0.55, most: 1.2 };
+
+const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.dress];
+const SLEEVE: number[] = [Label.top, Label.outer, Label.belt];
+
+type Ending = { aside: number; past: number };
+
+function slantOf(endings: Ending[]): number {
+  const slopes = endings.flatMap((from, index) =>
+    endings.slice(index + 1).map((to) => (to.past - from.past) / (to.aside - from.aside)),
+  );
+  return clamp(median(slopes), SLANT.least, SLANT.most);
+}
+
+/** The arm with the mouth of the pocket that it goes into, if it does. `waist` is a height. */
+export function intoPocket(labels: Mask, arm: Arm, waist: number, unit: number): Arm | undefined {
+  const [wrist, heading] = [endOf(arm).centre, headingOf(arm)];
+  if (heading.y < HANGING || wrist.y < waist) return undefined;
+  const outward = scale(perpendicular(heading), SIDE_SIGN[arm.side]);
+  const placeOf = (aside: number, past: number) =>
+    move(move(wrist, outward, aside * unit), heading, past * unit);
+  const skin = [armLabel(arm.side), Label.accessory];
+  const isSkinAt = (aside: number, past: number) => skin.includes(labelAt(labels, placeOf(aside, past)));
+  const fingers = pointsNear(labels, [armLabel(arm.side)], wrist, FINGERS.reach * unit).filter(
+    (at) => distance(at, wrist) > FINGERS.from * unit && dot(subtract(at, wrist), heading) > 0,
+  );
+  if (fingers.length > FINGERS.area * unit ** 2) return undefined;
+
+  const endings = LANES.flatMap((aside) => {
+    const from = linspace(MOUTH.farthest, MOUTH.nearest, 30).find((past) => isSkinAt(aside, past));
+    const start = from ?? MOUTH.nearest;
+    const through = from === undefined ? SLEEVE : skin;
+    const { length, stop } = reach(
+      labels,
+      through,
+      placeOf(aside, start),
+      heading,
+      (MOUTH.farthest - start) * unit,
+    );
+    const past = start + length / unit;
+    const goesIn =
+      stop !== null &&
+      past > MOUTH.nearest &&
+      BOTTOMS.includes(labelAt(labels, placeOf(aside, past + BEYOND_MOUTH / 2)));
+    return goesIn ? [{ aside, past, isBare: from !== undefined }] : [];
+  });
+  const bare = endings.filter(({ isBare }) => isBare);
+  const isBare = bare.length >= FEWEST_LANES.bare;
+  if (!isBare && endings.length < FEWEST_LANES.covered) return undefined;
+  // A sleeve's end cannot be told from the top's hem, and says nothing of the slant.
+  const slant = isBare ? slantOf(bare) : SLANT.usual;
+  const middle = mean((isBare ? bare : endings).map(({ aside, past }) => past - slant * aside));
+  const isBacked = (shift: number) =>
+    BOTTOMS.includes(labelAt(labels, placeOf(LANES[LANES.length - 1] - shift, middle + BEYOND_MOUTH)));
+  const shift = isBare ? 0 : linspace(0, FARTHEST_SHIFT, 15).find(isBacked);
+  if (shift === undefined) return undefined;
+  const end = (aside: number) => placeOf(aside - shift, middle + slant * aside);
+  return {
+    ...bendTowards(arm, scale(outward, -shift * unit)),
+    handVisible: false,
+    handDrawn: true,
+    pocket: [end(-MOUTH.halfWidth), end(MOUTH.halfWidth)],
+  };
+}

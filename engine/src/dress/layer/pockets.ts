@@ -1,0 +1,120 @@
+import { headingOf } from '../../body/measure/hand.ts';
+import type { Arm, Body } from '../../body/types.ts';
+import {
+  bothSides,
+  boxAround,
+  direction,
+  dot,
+  linspace,
+  midpoint,
+  mix,
+  move,
+  padBox,
+  point,
+  SIDE_SIGN,
+  smoothstep,
+  subtract,
+  type Pair,
+  type Point,
+} from '../../geometry/index.ts';
+import { levelAtHeight, rowAt } from '../fit/anatomy.ts';
+import type { FittedOutfit } from '../fit/index.ts';
+import type { FittedUpper } from '../fit/upper.ts';
+import type { Canvas } from './canvas.ts';
+import { allOf, inside, softened, type Stencil } from './patch.ts';
+
+/** In body units. A wrist pushes a hem up by as much as `highest`, to `clear` of the pocket. */
+const HITCH = { highest: 0.2, clear: 0.05, width: 0.2, reach: 0.55 };
+/** In body units: how far outside new bottoms the middle of a mouth may lie, since a hand bulges its pocket. */
+const BULGE = 0.015;
+/** The shadow inside a mouth. Lengths are in body units, and `bow` is how far the hand pulls the edge down. */
+const LIP = { width: 0.012, bow: 0.008, sigma: 0.004, depth: 0.6 };
+
+const mouthOf = (pocket: Pair<Point>) => midpoint(...pocket);
+
+/** In pixels: how far the garment hangs over a pocket. */
+const overhang = (body: Body, { hemLevel }: FittedUpper, pocket: Pair<Point>): number =>
+  (hemLevel - levelAtHeight(body, mouthOf(pocket).y)) * body.torsoLength + HITCH.clear * body.unit;
+
+function keepsPocket(
+  body: Body,
+  { side, pocket }: Arm,
+  { top, outer, bottom, newLegs }: FittedOutfit,
+): boolean {
+  if (!pocket || (newLegs && !bottom)) return false;
+  if (
+    [top, outer].some(
+      (upper) => upper && overhang(body, upper, pocket) > (HITCH.highest + HITCH.clear) * body.unit,
+    )
+  )
+    return false;
+  const level = levelAtHeight(body, mouthOf(pocket).y);
+  const { centre, across } = rowAt(body, level);
+  const out = SIDE_SIGN[side] * dot(subtract(mouthOf(pocket), centre), across);
+  return !bottom || (level > bottom.waistLevel && out < bottom.halfWidthAt(level) + BULGE * body.unit);
+}
+
+function hitched(body: Body, upper: FittedUpper, pockets: Pair<Point>[]): FittedUpper {
+  const lifts = pockets.map((pocket) => ({
+    from: mouthOf(pocket),
+    by: Math.max(0, overhang(body, upper, pocket)),
+  }));
+  const hem = rowAt(body, upper.hemLevel).centre.y;
+  const lifted = (at: Point) => {
+    const beside = lifts.map(
+      ({ from, by }) => by * Math.exp(-(((at.x - from.x) / (HITCH.width * body.unit)) ** 2)),
+    );
+    return point(at.x, at.y - Math.max(...beside) * smoothstep(hem - HITCH.reach * body.unit, hem, at.y));
+  };
+  const { mesh, outline, gap } = upper.torso;
+  const torso = {
+    ...upper.torso,
+    mesh: mesh.map((row) => row.map((vertex) => ({ ...vertex, at: lifted(vertex.at) }))),
+    outline: outline?.map(lifted),
+    gap: gap?.map(lifted),
+  };
+  return {
+    ...upper,
+    torso,
+    hemLevel: upper.hemLevel - Math.max(...lifts.map(({ by }) => by)) / 2 / body.torsoLength,
+  };
+}
+
+/** A hand stays in its pocket if the outfit leaves one within reach, and hems ride up over its wrist. Otherwise it is drawn. */
+export function settlePockets(body: Body, outfit: FittedOutfit): { body: Body; outfit: FittedOutfit } {
+  const arms = bothSides((side) => {
+    const arm = body.arms[side];
+    return keepsPocket(body, arm, outfit) ? arm : { ...arm, pocket: undefined };
+  });
+  const pockets = arms.flatMap(({ pocket }) => (pocket ? [pocket] : []));
+  const skins = bothSides((side) => (arms[side].pocket && body.bare.pocketed[side]) ?? body.bare.arms[side]);
+  const [top, outer] = [outfit.top, outfit.outer].map((upper) =>
+    upper && pockets.length ? hitched(body, upper, pockets) : upper,
+  );
+  return { body: { ...body, arms, bare: { ...body.bare, arms: skins } }, outfit: { ...outfit, top, outer } };
+}
+
+/** What has gone into the pocket, if the arm is in one. */
+export function insidePocket({ unit }: Body, arm: Arm): Stencil | undefined {
+  if (!arm.pocket) return undefined;
+  const along = direction(...arm.pocket);
+  const edge = [move(arm.pocket[0], along, -0.1 * unit), move(arm.pocket[1], along, 0.1 * unit)];
+  return inside([...edge, ...edge.toReversed().map((at) => move(at, headingOf(arm), 0.4 * unit))]);
+}
+
+/** Darkens what goes into a pocket, and the cloth beside it, which draws the mouth. */
+export function shadePocket(canvas: Canvas, body: Body, arm: Arm, only: Stencil): void {
+  const { pocket } = arm;
+  if (!pocket) return;
+  const edge = (depth: number) =>
+    linspace(-0.25, 1, 12).map((share) =>
+      move(
+        mix(...pocket, share),
+        headingOf(arm),
+        depth * body.unit * Math.sin((Math.PI * (share + 0.25)) / 1.25),
+      ),
+    );
+  const slit = [...edge(-LIP.width), ...edge(LIP.bow / 2).reverse()];
+  const box = padBox(boxAround(slit), 4 * LIP.sigma * body.unit, body);
+  canvas.darkenIn(box, allOf(softened(inside(slit), LIP.sigma * body.unit), only), LIP.depth);
+}
