@@ -69,6 +69,7 @@ export async function dressBody(
     relief: 1,
     form: 1,
     thick: false,
+    variant: 0,
   });
   await stages('look', () => ({ pixels: canvas.pixels }));
   return { pixels: canvas.pixels, skipped: skipped.sort((a, b) => a.index - b.index) };

@@ -2,11 +2,18 @@ import { invert, type Affine, type Size } from '../geometry/index.ts';
 import type { Pixels } from './pixels.ts';
 import { PLACE_BITS, toPlace } from './resize.ts';
 
-const mix = (first: number, second: number, share: number): number => (first << 8) + Math.imul(second - first, share);
+const mix = (first: number, second: number, share: number): number =>
+  (first << 8) + Math.imul(second - first, share);
 
 /** `across` and `down` are 256ths. */
 const sampled = (from: Uint8Array, at: number, right: number, below: number, across: number, down: number) =>
-  (mix(mix(from[at], from[at + right], across), mix(from[at + below], from[at + below + right], across), down) + 0x8000) >> 16;
+  (mix(
+    mix(from[at], from[at + right], across),
+    mix(from[at + below], from[at + below + right], across),
+    down,
+  ) +
+    0x8000) >>
+  16;
 
 function warpRow({ width, height, channels, data }: Pixels, back: Affine, row: number, to: Uint8Array): void {
   const [stepX, stepY] = [toPlace(back.xx), toPlace(back.yx)];
@@ -39,6 +46,12 @@ export function warpPixels(source: Pixels, map: Affine, { width, height }: Size,
   const back = invert(map);
   const isShift =
     map.xx === 1 && map.yy === 1 && !map.xy && !map.yx && [map.dx, map.dy].every(Number.isInteger);
-  for (let row = 0; row < height; row++) (isShift ? shiftRow : warpRow)(source, back, row, target.data.subarray(row * width * channels, (row + 1) * width * channels));
+  for (let row = 0; row < height; row++)
+    (isShift ? shiftRow : warpRow)(
+      source,
+      back,
+      row,
+      target.data.subarray(row * width * channels, (row + 1) * width * channels),
+    );
   return target;
 }

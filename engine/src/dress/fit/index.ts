@@ -32,12 +32,14 @@ const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'co
 const LOWEST_WAISTBAND = 0.86;
 
 export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtlas): FittedOutfit {
-  const lightingOf = ({ folds, type, shown }: UpperGarment | Trousers | Skirt): Lighting => ({
+  const lightingOf = (garment: UpperGarment | Trousers | Skirt): Lighting => ({
     atlas,
     light: body.light,
-    relief: 1 - OWN_FOLDS_SHARE * folds,
-    form: FORM[shown],
-    thick: THICK_TYPES.includes(type),
+    relief: 1 - OWN_FOLDS_SHARE * garment.folds,
+    form: FORM[garment.shown],
+    thick: THICK_TYPES.includes(garment.type),
+    // It must not depend on the fit, or the folds would jump as that is adjusted.
+    variant: Math.round(body.torsoLength + (garment.kind === 'upper' ? garment.halfChest : 0)),
   });
   const draped = underSkirt(body);
   const newLegs = hasNewLegs(outfit);

@@ -39,7 +39,7 @@ const BLEND = { outer: 0.25, inner: 0.45 };
 /** A short sleeve falls straight from the shoulder, so its hem stands off the arm. */
 const SHORT_FLARE = 0.02;
 const CUFF_SAG = 0.036;
-const RIPPLE = 0.008;
+const RIPPLE = 0.011;
 const WORN_TOLERANCE = 0.022;
 
 function armEdge(body: Figure, arm: Arm, cut: SleeveCut, stops: number[], sign: 1 | -1): Point[] {

@@ -13,6 +13,8 @@ export type Lighting = {
   form: number;
   /** Knits and coats fall in fewer, softer folds. */
   thick: boolean;
+  /** Any whole number; it picks among ways of creasing that suit equally. */
+  variant: number;
 };
 
 export type MapSize = { width: number; height: number };

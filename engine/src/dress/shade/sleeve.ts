@@ -8,19 +8,19 @@ import { bump, litAround, shadingMap, type Lighting } from './lighting.ts';
 import { underarmOpenness } from './openness.ts';
 
 const MAP = { width: 40, height: 160 };
-/** By side, so that the two arms never crease alike. */
+/** One for each side, so that the two arms never crease alike. */
 const SHORT: Pair<Mix> = [
   { looseShortSleeve: 0.15, stiffShortSleeve: 0.13 },
   { looseShortSleeve: 0.12, softShortSleeve: 0.1 },
 ];
 const LONG: Record<'thin' | 'thick', Pair<Mix>> = {
   thin: [
-    { wovenSleeve: 0.11, knitSleeve: 0.12 },
+    { wovenSleeve: 0.1, knitSleeve: 0.12, slimSleeve: 0.06 },
     { wovenSleeve: 0.09, bentSleeve: 0.14 },
   ],
   thick: [
     { knitSleeve: 0.2, wovenSleeve: 0.08 },
-    { bentSleeve: 0.19, knitSleeve: 0.09 },
+    { bentSleeve: 0.14, knitSleeve: 0.09, slimSleeve: 0.1 },
   ],
 };
 const BEND_GAIN = 0.1;
@@ -39,14 +39,15 @@ export function shadeSleeve(
   body: Figure,
   arm: Arm,
   reach: number,
-  { atlas, light, relief, form, thick }: Lighting,
+  { atlas, light, relief, form, thick, variant }: Lighting,
 ) {
   const start = -SLEEVE_CAP * body.unit;
   const bones = [start, jointDistance(arm), limbLength(arm)];
   const isShort = reach < bones[1];
-  const long = LONG[thick ? 'thick' : 'thin'][arm.side];
+  const way = (arm.side + variant) % 2;
+  const long = LONG[thick ? 'thick' : 'thin'][way];
   const bent = (long.bentSleeve ?? 0) + BEND_GAIN * Math.min(1, limbBend(arm));
-  const folds = mixOf(atlas, isShort ? SHORT[arm.side] : { ...long, bentSleeve: bent });
+  const folds = mixOf(atlas, isShort ? SHORT[way] : { ...long, bentSleeve: bent });
   const creases = shadingMap(MAP, (along) => {
     const travelled = lerp(start, reach, along);
     const down = isShort ? along : interpolate(travelled, bones, [0, ELBOW, 0.96]);

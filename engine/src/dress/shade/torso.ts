@@ -24,12 +24,26 @@ const RUNGS = [-0.05, 0.3];
 /** A hem below this level hangs like a skirt. */
 const SKIRTED = 1.35;
 
-/** Each way of hanging is a mix of two real garments. */
-const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix> = {
-  thin: { fittedTorso: 0.15, softTorso: 0.17, stiffTorso: 0.11 },
-  thick: { thickTorso: 0.17, looseTorso: 0.08, fittedTorso: 0.08 },
-  tucked: { softTorso: 0.2, tuckedTorso: 0.17 },
-  bodice: { fittedTorso: 0.18, stiffTorso: 0.14 },
+/** Each way of hanging has a few mixes of real garments, so that not every look creases alike. */
+const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix[]> = {
+  thin: [
+    { fittedTorso: 0.15, softTorso: 0.15, stiffTorso: 0.1 },
+    { softTorso: 0.17, blousedTorso: 0.1, stiffTorso: 0.08 },
+    { crumpledTorso: 0.07, fittedTorso: 0.12, softTorso: 0.11 },
+  ],
+  thick: [
+    { thickTorso: 0.17, looseTorso: 0.07, fittedTorso: 0.08 },
+    { blousedTorso: 0.19, stiffTorso: 0.09, tuckedTorso: 0.06 },
+  ],
+  tucked: [
+    { softTorso: 0.2, tuckedTorso: 0.17 },
+    { crumpledTorso: 0.17, softTorso: 0.14 },
+    { blousedTorso: 0.19, tuckedTorso: 0.12 },
+  ],
+  bodice: [
+    { fittedTorso: 0.16, stiffTorso: 0.14 },
+    { stiffTorso: 0.15, softTorso: 0.14 },
+  ],
 };
 
 /** `span` is the levels at which `along` is 0 and 1. */
@@ -38,12 +52,13 @@ export function shadeTorso(
   profile: Pick<ProfileRow, 'level' | 'halfWidth'>[],
   span: Pair<number>,
   tuckedAt: number | undefined,
-  { atlas, light, relief, form, thick }: Lighting,
+  { atlas, light, relief, form, thick, variant }: Lighting,
 ) {
   const hem = profile[profile.length - 1];
   const skirted = !tuckedAt && hem.level > SKIRTED;
   const end = tuckedAt ?? (skirted ? LEVEL.hips : hem.level);
-  const bodice = mixOf(atlas, MIXES[tuckedAt ? 'tucked' : thick ? 'thick' : skirted ? 'bodice' : 'thin']);
+  const mixes = MIXES[tuckedAt ? 'tucked' : thick ? 'thick' : skirted ? 'bodice' : 'thin'];
+  const bodice = mixOf(atlas, mixes[variant % mixes.length]);
   // Folds run down to the hip that is pushed out, which in the donors is the left one.
   const sway = rowAt(body, LEVEL.hips).centre.x < rowAt(body, 0).centre.x ? 1 : -1;
   const drop = hem.level - LEVEL.waist;
