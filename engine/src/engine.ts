@@ -50,7 +50,10 @@ export async function createEngine({
     async analyseGarment(photo, hints = {}) {
       const analysis = await analyseGarment(models, photo, hints, stages);
       analyses.set(keyOf(photo, hints), analysis);
-      return { ...analysis, pieces: analysis.pieces.map(({ cutout, tags }) => ({ cutout, tags })) };
+      return {
+        ...analysis,
+        pieces: analysis.pieces.map(({ cutout, thumbhash, tags }) => ({ cutout, thumbhash, tags })),
+      };
     },
     async prepareGarment(photo, hints = {}) {
       const key = keyOf(photo, hints);

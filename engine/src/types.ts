@@ -19,6 +19,8 @@ export type GarmentTags = {
 export type AnalysedPiece = {
   /** The piece alone, upright and cropped, as WebP with alpha. */
   cutout: Uint8Array;
+  /** The cut-out's placeholder. */
+  thumbhash: string;
   tags: GarmentTags;
 };
 

@@ -13,6 +13,7 @@ import {
 import {
   area,
   blur,
+  blurAt,
   boundsOf,
   complement,
   components,
@@ -26,9 +27,11 @@ import {
   maskOf,
   pick,
   planeOf,
+  sample,
   shrink,
   srgbOf,
   threshold,
+  warp,
 } from '../src/image/index.ts';
 
 const SIZE = { width: 120, height: 100 };
@@ -135,4 +138,21 @@ describe('geometry', () => {
     const spline = thinPlateSpline(pins, 0);
     for (const { at, value } of pins) expect(distance(spline(at), value)).toBeLessThan(1e-6);
   });
+});
+
+test('a warp, square or turned, and a blur along an outline agree with plain sampling', () => {
+  const plane = planeOf({ width: 23, height: 17 }, (index) => ((index * 37) % 11) / 11);
+  const size = { width: 40, height: 31 };
+  for (const angle of [0, 0.3]) {
+    const map = similarity(point(4, 2), point(9, 1), 1.7, angle);
+    const back = invert(map);
+    const sampled = planeOf(size, (_, x, y) => {
+      const at = transform(back, point(x, y));
+      return sample(plane, at.x, at.y);
+    });
+    warp(plane, map, size).data.forEach((value, index) => expect(value).toBeCloseTo(sampled.data[index], 2));
+  }
+  const indexes = [21, 22, 23, 24, 25, 200, 201, 390];
+  const oneByOne = indexes.map((index) => blurAt(plane, [index], 1.5)[0]);
+  expect([...blurAt(plane, indexes, 1.5)]).toEqual(oneByOne);
 });

@@ -1,8 +1,9 @@
 import type { Take } from '#contract';
 import { fromPixels, NO_STAGES, type Stages } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
+import { thumbhashOf } from '../photo/index.ts';
 import { Refusal } from '../refusal.ts';
-import type { GarmentHints, GarmentTags, Photo } from '../types.ts';
+import type { AnalysedPiece, GarmentHints, Photo } from '../types.ts';
 import { isStudioPhoto } from './cloth/backdrop.ts';
 import { likeliestType } from './perceive/recognise.ts';
 import { survey } from './perceive/survey.ts';
@@ -15,8 +16,8 @@ import type { Garment } from './types.ts';
 import { sightWorn } from './worn/index.ts';
 
 type Offer<Piece> = { pieces: Piece[]; takes: Take[]; take?: Take };
-export type Analysis = Offer<FlatPiece & { cutout: Uint8Array }>;
-export type Reading = Offer<{ garment: Garment; cutout: Uint8Array; tags: GarmentTags }>;
+export type Analysis = Offer<FlatPiece & AnalysedPiece>;
+export type Reading = Offer<AnalysedPiece & { garment: Garment }>;
 
 const CUTOUT_WEBP = { quality: 88, alphaQuality: 90, effort: 0 };
 
@@ -58,7 +59,11 @@ export async function analyseGarment(
     const piece = await cutOutPiece(models, sighting);
     const pixels = pictureOf(piece);
     await stages('garment-cutout', () => ({ pixels }));
-    return { ...piece, cutout: await fromPixels(pixels).webp(CUTOUT_WEBP).toBuffer() };
+    const [cutout, thumbhash] = await Promise.all([
+      fromPixels(pixels).webp(CUTOUT_WEBP).toBuffer(),
+      thumbhashOf(fromPixels(pixels)),
+    ]);
+    return { ...piece, cutout, thumbhash };
   });
   return { ...found, pieces: await Promise.all(pieces) };
 }
@@ -68,7 +73,7 @@ export async function shapePieces(analysis: Analysis, stages: Stages = NO_STAGES
   const pieces = analysis.pieces.map(async (piece) => {
     const garment = await shapeGarment(piece);
     await stages('garment-parts', () => pictureOfParts(garment, piece.layout.picture));
-    return { garment, cutout: piece.cutout, tags: piece.tags };
+    return { garment, cutout: piece.cutout, thumbhash: piece.thumbhash, tags: piece.tags };
   });
   return { ...analysis, pieces: await Promise.all(pieces) };
 }

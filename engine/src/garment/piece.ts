@@ -12,7 +12,7 @@ import { withStraps } from './shape/straps.ts';
 import type { Sighting } from './sighting.ts';
 import { nameColor, sampleColors, type ColorContext } from './tags/color.ts';
 import type { Cloth } from './types.ts';
-import { turn } from './view.ts';
+import { placed, turn } from './view.ts';
 
 /** A garment that is cut out, relit and tagged, but not yet cut into parts. */
 export type FlatPiece = Pick<Sighting, 'setting' | 'bearing'> & {
@@ -38,7 +38,7 @@ function relit(layout: Layout, { source, look, tags, marked }: Sighting, color: 
   const picture = evenLight(layout.picture, pure, balance, smoothing, tags.pattern === 'graphic');
   const toned =
     isEven && (color === 'black' || color === 'white') ? restoreTone(picture, pure, color) : picture;
-  return { ...layout, picture: { ...layout.picture, ...toned } };
+  return { ...layout, picture: placed(toned, layout.picture.map) };
 }
 
 export async function layOutPiece(

@@ -30,6 +30,8 @@ export type Placed<Raster extends Size> = Raster & Frame;
 
 /** Resampling from a copy this much larger than the result keeps prints sharp without aliasing. */
 const OVERSAMPLING = 1.4;
+/** A photo whose own size is this close to that copy's serves as it is. */
+const CLOSE_ENOUGH = 1.2;
 /** What lies beyond the photo's border, as in training. */
 const OUTSIDE_GREY = 128;
 
@@ -65,10 +67,14 @@ export const resized = (frame: Frame, { width, height }: Size): Frame => ({
   map: chain(frame.map, wholeFrame(frame, { width, height }).map),
 });
 
-export const reproject = (grid: Placed<Grid>, { width, height, map }: Frame): Placed<Plane> => ({
-  ...warp(grid, chain(invert(grid.map), map), { width, height }),
+/** `map` comes first: V8 gives a new shape to every object that starts with a spread, which slows each loop over it. */
+export const placed = <Raster extends Size>(raster: Raster, map: Affine): Placed<Raster> => ({
   map,
+  ...raster,
 });
+
+export const reproject = (grid: Placed<Grid>, { width, height, map }: Frame): Placed<Plane> =>
+  placed(warp(grid, chain(invert(grid.map), map), { width, height }), map);
 
 /** The ends of the mask's runs, in the photo: enough to frame it at any angle. */
 export function extentOf(mask: Mask, map: Affine): Point[] {
@@ -90,17 +96,20 @@ function snapped(map: Affine, from: Size): Affine {
 /** The photo as `frame` sees it. A frame that is square to the photo moves by under a pixel, to stay sharp. */
 export async function viewOf(photo: Pixels, frame: Frame, outside = OUTSIDE_GREY): Promise<Placed<Pixels>> {
   const { width, height, map } = frame;
+  const oversampling = isSquare(map) ? 1 : OVERSAMPLING;
+  const zooms = [Math.hypot(map.xx, map.yx), Math.hypot(map.xy, map.yy)].map((zoom) => zoom * oversampling);
+  if (!isSquare(map) && zooms.every((zoom) => Math.max(zoom, 1 / zoom) < CLOSE_ENOUGH))
+    return placed(warpPixels(photo, map, frame, outside), map);
   const corners = [point(0, 0), point(width, 0), point(0, height), point(width, height)];
   const region = padBox(boxAround(corners.map((at) => transform(invert(map), at))), 2, photo);
-  const oversampling = isSquare(map) ? 1 : OVERSAMPLING;
   const size = {
-    width: Math.max(1, Math.round(region.width * Math.hypot(map.xx, map.yx) * oversampling)),
-    height: Math.max(1, Math.round(region.height * Math.hypot(map.xy, map.yy) * oversampling)),
+    width: Math.max(1, Math.round(region.width * zooms[0])),
+    height: Math.max(1, Math.round(region.height * zooms[1])),
   };
   const scaling = fromPixels(photo).extract(region).resize(size.width, size.height, { fit: 'fill' });
   const scaled = await toPixels(photo.channels === 1 ? scaling.extractChannel(0) : scaling);
   const toScaled = stretch(region, size);
   const exact = chain(invert(toScaled), map);
   const rest = isSquare(map) ? snapped(exact, size) : exact;
-  return { ...warpPixels(scaled, rest, frame, outside), map: chain(toScaled, rest) };
+  return placed(warpPixels(scaled, rest, frame, outside), chain(toScaled, rest));
 }

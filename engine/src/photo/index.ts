@@ -1,2 +1,3 @@
 export { normalisePhoto } from './normalise.ts';
 export { EDITED_PICTURE_XMP } from './xmp.ts';
+export { thumbhashOf } from './thumbhash.ts';

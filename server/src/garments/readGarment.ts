@@ -42,8 +42,8 @@ async function findSuitable(
   return unhinted && confirms(hints, unhinted) ? unhinted : findReading(ctx, url, hints);
 }
 
-async function storePiece(ctx: Context, ownerId: string, { cutout, tags }: AnalysedPiece) {
-  const { url } = await savePicture(ctx, ownerId, cutout);
+async function storePiece(ctx: Context, ownerId: string, { cutout, thumbhash, tags }: AnalysedPiece) {
+  const { url } = await savePicture(ctx, ownerId, cutout, thumbhash);
   return { url, tags };
 }
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, sum } from 'drizzle-orm';
 import sharp from 'sharp';
-import { rgbaToThumbHash } from 'thumbhash';
 import type { Media } from '#contract';
+import { thumbhashOf } from '#engine';
 import { idWhileMember } from '../accounts/members.ts';
 import type { Context } from '../platform/context.ts';
 import { AppError, found } from '../platform/errors.ts';
@@ -10,7 +10,6 @@ import { ORIGINAL, readBeside, writeBeside } from './files.ts';
 import { discardPictures } from './sweep.ts';
 import { pictures } from './tables.ts';
 
-const THUMBHASH_SIDE = 48;
 const MEGABYTE = 1024 * 1024;
 
 const MEDIA = {
@@ -20,23 +19,19 @@ const MEDIA = {
   thumbhash: pictures.thumbhash,
 };
 
-async function thumbhashOf(bytes: Uint8Array): Promise<string> {
-  const { data, info } = await sharp(bytes)
-    .resize(THUMBHASH_SIDE, THUMBHASH_SIDE, { fit: 'inside' })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
-}
-
 /**
  * Stores a picture that is already normalised. One that carries XMP is an edited one, since uploads lose theirs.
- * Unless something comes to use it, it is swept after a day.
+ * Unless something comes to use it, it is swept after a day. A `knownThumbhash` saves decoding it.
  */
-export async function savePicture(ctx: Context, ownerId: string, bytes: Uint8Array): Promise<Media> {
+export async function savePicture(
+  ctx: Context,
+  ownerId: string,
+  bytes: Uint8Array,
+  knownThumbhash?: string,
+): Promise<Media> {
   const [{ width, height, format, xmp }, thumbhash] = await Promise.all([
     sharp(bytes).metadata(),
-    thumbhashOf(bytes),
+    knownThumbhash ?? thumbhashOf(sharp(bytes)),
   ]);
   const media = { url: `/media/${randomUUID()}`, width, height, thumbhash };
   // The row goes first: after a crash the sweep finds a row without files, but not files without a row.

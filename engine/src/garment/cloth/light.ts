@@ -1,4 +1,4 @@
-import { median, quantile, smoothstep } from '../../geometry/index.ts';
+import { clamp, lerp, median, quantile, smoothstep } from '../../geometry/index.ts';
 import {
   blur,
   GAMMA,
@@ -8,7 +8,6 @@ import {
   maskedBlur,
   newMask,
   newPlane,
-  resize,
   rgbOf,
   runsOf,
   type Mask,
@@ -102,13 +101,33 @@ function gainsOf(tones: Tones, smoothing: number): Rgb {
   return gains;
 }
 
-function applyGains({ data }: Pixels, channel: number, runs: number[], gains: Float32Array, overall: number) {
-  for (let run = 0; run < runs.length; run += 2) {
-    for (let pixel = runs[run], end = runs[run + 1]; pixel < end; pixel++)
-      data[3 * pixel + channel] = Math.min(
+/** Gains are whole numbers of this many bits to 1, since integer arithmetic is the fastest. */
+const GAIN_BITS = 12;
+
+/** The gains along one of the picture's rows: three for each cell, with a cell to spare at either end. */
+function gainsAlong(gains: Rgb, overall: number[], y: number, line: Int32Array): void {
+  const { width, height } = gains[0];
+  const place = clamp((y - 1) / STEP, 0, height - 1);
+  const [above, below, down] = [Math.floor(place) * width, Math.ceil(place) * width, place % 1];
+  gains.forEach(({ data }, channel) => {
+    const scale = overall[channel] * (1 << GAIN_BITS);
+    for (let cell = 0, x = 0; 3 * cell < line.length; x = Math.min(width - 1, cell++))
+      line[3 * cell + channel] = scale * lerp(data[above + x], data[below + x], down);
+  });
+}
+
+function applyGains(row: Uint8Array, start: number, end: number, line: Int32Array): void {
+  for (let x = start; x < end; x++) {
+    const cell = ((x + STEP - 1) / STEP) | 0;
+    const steps = x + STEP - 1 - STEP * cell;
+    for (let channel = 0; channel < 3; channel++) {
+      const left = 3 * cell + channel;
+      const gain = (((STEP - steps) * line[left] + steps * line[left + 3]) / STEP) | 0;
+      row[3 * x + channel] = Math.min(
         255,
-        (data[3 * pixel + channel] * gains[pixel] * overall + 0.5) | 0,
+        (row[3 * x + channel] * gain + (1 << (GAIN_BITS - 1))) >> GAIN_BITS,
       );
+    }
   }
 }
 
@@ -120,13 +139,19 @@ export function evenLight(
   smoothing: number,
   hasPrint = true,
 ): Pixels {
-  const even = { ...picture, data: picture.data.slice() };
+  const { width, height, channels } = picture;
+  const data = picture.data.slice();
+  const gains = smoothing ? gainsOf(findTones(picture, pure, hasPrint), smoothing) : rgbOf(() => UNCHANGED);
+  const overall = balance.map((gain) => gain ** (1 / GAMMA));
+  const line = new Int32Array(3 * (Math.ceil(width / STEP) + 2));
   const runs = runsOf(pure);
-  const cells = smoothing ? gainsOf(findTones(picture, pure, hasPrint), smoothing) : rgbOf(() => UNCHANGED);
-  cells.forEach((gains, channel) =>
-    applyGains(even, channel, runs, resize(gains, picture, 1 / STEP).data, balance[channel] ** (1 / GAMMA)),
-  );
-  return even;
+  for (let y = 0, run = 0; y < height; y++) {
+    const [start, end] = [y * width, (y + 1) * width];
+    if (runs[run] < end) gainsAlong(gains, overall, y, line);
+    for (; runs[run] < end; run += 2)
+      applyGains(data.subarray(3 * start, 3 * end), runs[run] - start, runs[run + 1] - start, line);
+  }
+  return { width, height, channels, data };
 }
 
 /** How folded cloth of one main colour looks, from 0 to 1. */

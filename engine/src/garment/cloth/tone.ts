@@ -37,5 +37,5 @@ export function restoreTone(picture: Pixels, mask: Mask, tone: 'black' | 'white'
     data[index + 1] = green[picture.data[index + 1]];
     data[index + 2] = blue[picture.data[index + 2]];
   }
-  return { ...picture, data };
+  return { width: picture.width, height: picture.height, channels: 3, data };
 }

@@ -14,7 +14,7 @@ import type { Plane } from '../../image/index.ts';
 import type { Features } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
 import type { Floats } from '../../models/onnx.ts';
-import { resized, type Placed } from '../view.ts';
+import { placed, resized, type Placed } from '../view.ts';
 
 // In the order of the network's heat maps: left and right of each pair, then the single points.
 const PAIRED = [
@@ -133,6 +133,6 @@ export async function findLandmarks(
     certainty: mean(mainPeaks.map(({ mass }) => mass)),
     sleeves: SLEEVE_LENGTHS[argMax(output.sleeves.data)],
     neck: NECKS[argMax(output.neck.data)],
-    sleeveShares: bothSides((side) => ({ ...shares[side], map })),
+    sleeveShares: bothSides((side) => placed(shares[side], map)),
   };
 }

@@ -16,7 +16,16 @@ import {
 } from '../../image/index.ts';
 import { normalisedPlanes, type Features } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
-import { extentOf, frameAround, resized, viewOf, wholeFrame, type Frame, type Placed } from '../view.ts';
+import {
+  extentOf,
+  frameAround,
+  placed,
+  resized,
+  viewOf,
+  wholeFrame,
+  type Frame,
+  type Placed,
+} from '../view.ts';
 import { planesOf } from './landmarks.ts';
 import { probeInputs, recognitionOf, type Recognition } from './recognise.ts';
 
@@ -66,7 +75,7 @@ async function look(models: Models, { photo, alpha }: Source, frame: Frame): Pro
   return {
     features,
     recognition: recognitionOf(await probes(probeInputs(features))),
-    silhouette: { ...multiply(everything, grow(main, SOFT_EDGE)), map },
+    silhouette: placed(multiply(everything, grow(main, SOFT_EDGE)), map),
     extent: extentOf(main, map),
   };
 }
