@@ -41,7 +41,7 @@ function expose(srgb: number, channel: number, brightness: number, light: Light)
 }
 
 /** In log brightness: where the sun stops reaching the cloth, how quickly, and what it adds or takes away. */
-const SUN = { edge: -0.3, softness: 0.22, lit: 0.14, shaded: -0.45 };
+const SUN = { edge: -0.38, softness: 0.42, lit: 0.13, shaded: -0.5 };
 
 const hardened = (shade: number, { hardness }: Light): number =>
   shade + hardness * lerp(SUN.shaded, SUN.lit, smoothstep(-SUN.softness, SUN.softness, shade - SUN.edge));

@@ -8,6 +8,7 @@ import {
   maskedBlur,
   newMask,
   newPlane,
+  planeOf,
   rgbOf,
   runsOf,
   type Mask,
@@ -16,6 +17,7 @@ import {
   type Rgb,
   type Triple,
 } from '../../image/index.ts';
+import { findPrints } from './prints.ts';
 
 /** Light is worked out on every third pixel of every third row: finer than that is the cloth's own weave. */
 const STEP = 3;
@@ -26,8 +28,10 @@ const SAME = { printed: { hue: 0.7, brightness: 1 }, plain: { hue: 1.1, brightne
 /** Shares of the picture's longer side: shading narrower than the first is seams, wider than the second is the room. */
 const CREASE_SIGMA = 0.004;
 const ROOM_SIGMA = 0.035;
-const STAIN_SIGMA = 0.012;
+const STAIN_SIGMA = 0.022;
 const ROOM_REMOVED = 0.9;
+/** In cells. */
+const WEAVE_SIGMA = 0.7;
 const SAMPLING = 7;
 const UNCHANGED: Plane = { width: 1, height: 1, data: Float32Array.of(1) };
 /** The median depth of shading, in log brightness, from smooth cloth to cloth that is full of folds. */
@@ -71,6 +75,13 @@ function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones {
   return { brightness, redness, blueness, weights, inside };
 }
 
+/** A print of nearly the cloth's colour passes for creases, and would be ironed away with them. */
+function sparingPrints(tones: Tones): Tones {
+  const { brightness, redness, blueness, weights, inside } = tones;
+  const prints = findPrints([blur(brightness, WEAVE_SIGMA), redness, blueness], inside).data;
+  return { ...tones, weights: planeOf(weights, (cell) => weights.data[cell] * (1 - prints[cell])) };
+}
+
 const samplesOf = (values: Float32Array, cells: Int32Array): number[] =>
   Array.from({ length: Math.ceil(cells.length / SAMPLING) }, (_, place) => values[cells[place * SAMPLING]]);
 
@@ -83,17 +94,32 @@ function findShading({ brightness, weights }: Tones): { creases: Plane; room: Pl
   return { creases: blur(rest, CREASE_SIGMA * longer), room };
 }
 
+/**
+ * A fold's shadow is tinted by the bed, and shimmers like shot silk if it is brightened and keeps that tint. Only
+ * what is broad or goes with the creases counts, so a print that differs in hue alone is left.
+ */
+function tintOf(hue: Plane, creases: Plane, weights: Plane): Float32Array {
+  const { data: tint } = maskedBlur(hue, weights, STAIN_SIGMA * Math.max(hue.width, hue.height));
+  let [together, spread] = [0, 1e-6];
+  for (let cell = 0; cell < tint.length; cell += SAMPLING) {
+    together += weights.data[cell] * creases.data[cell] * (hue.data[cell] - tint[cell]);
+    spread += weights.data[cell] * creases.data[cell] ** 2;
+  }
+  for (let cell = 0; cell < tint.length; cell++) tint[cell] += (together / spread) * creases.data[cell];
+  return tint;
+}
+
 /** For each cell, what its bytes are multiplied by: light is a plain power of them. */
 function gainsOf(tones: Tones, smoothing: number): Rgb {
   const { creases, room } = findShading(tones);
   const { redness, blueness, weights } = tones;
-  const sigma = STAIN_SIGMA * Math.max(room.width, room.height);
-  const [tooRed, tooBlue] = [redness, blueness].map((plane) => maskedBlur(plane, weights, sigma).data);
+  const [tooRed, tooBlue] = [redness, blueness].map((hue) => tintOf(hue, creases, weights));
   const gains = rgbOf(() => newPlane(room));
   for (let cell = 0; cell < tooRed.length; cell++) {
     const light = ROOM_REMOVED * room.data[cell] + smoothing * creases.data[cell];
-    const red = smoothing * weights.data[cell] * tooRed[cell];
-    const blue = smoothing * weights.data[cell] * tooBlue[cell];
+    const share = Math.sqrt(smoothing * weights.data[cell]);
+    const red = share * tooRed[cell];
+    const blue = share * tooBlue[cell];
     gains[0].data[cell] = Math.exp(-(light + red) / GAMMA);
     gains[1].data[cell] = Math.exp(-(light - lumaOf(red, 0, blue) / lumaOf(0, 1, 0)) / GAMMA);
     gains[2].data[cell] = Math.exp(-(light + blue) / GAMMA);
@@ -141,7 +167,9 @@ export function evenLight(
 ): Pixels {
   const { width, height, channels } = picture;
   const data = picture.data.slice();
-  const gains = smoothing ? gainsOf(findTones(picture, pure, hasPrint), smoothing) : rgbOf(() => UNCHANGED);
+  const gains = smoothing
+    ? gainsOf(sparingPrints(findTones(picture, pure, hasPrint)), smoothing)
+    : rgbOf(() => UNCHANGED);
   const overall = balance.map((gain) => gain ** (1 / GAMMA));
   const line = new Int32Array(3 * (Math.ceil(width / STEP) + 2));
   const runs = runsOf(pure);
