@@ -72,7 +72,7 @@ export function shadeTorso(
     const upper = (relief - lower) * smoothstep(-0.2, 0.15, level);
     return (across) =>
       (upper && upper * bodice(0.92 * sway * across, down)) +
-      (lower && lower * hanging(sway * across, (level - LEVEL.waist) / drop));
+      (lower && lower * hanging((variant % 2 ? -sway : sway) * across, (level - LEVEL.waist) / drop));
   });
   const ridges = body.shoulders.map(({ neck, tip }) => [neck, tip].map((at) => levelNearShoulders(body, at)));
   const skyAt = (across: number, level: number) => {
