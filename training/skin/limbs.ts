@@ -4,49 +4,47 @@ import { TILES } from '../../engine/src/body/skin/donors.ts';
 import { onHand } from '../../engine/src/body/skin/handFrame.ts';
 import { armTraits, handTraits, legTraits } from '../../engine/src/body/skin/traits.ts';
 import { soften } from '../../engine/src/body/edges.ts';
-import type { Limb } from '../../engine/src/body/types.ts';
+import { bareCount } from '../../engine/src/body/measure/limb.ts';
+import { Label, type Limb } from '../../engine/src/body/types.ts';
 import {
-  blurSeries,
-  clamp,
-  lerp,
   mean,
+  median,
   move,
   pointAt,
   SIDE_SIGN,
-  smoothstep,
   valueAt,
   type Side,
 } from '../../engine/src/geometry/index.ts';
 import {
-  blur,
+  fill,
   fillRgb,
   keepComponents,
+  maskOf,
   planeOf,
   rgbOf,
   sample,
   shrink,
   withLabels,
+  threshold,
+  type Grid,
   type Mask,
   type Plane,
-  type Rgb,
 } from '../../engine/src/image/index.ts';
 import type { Donor } from './atlas.ts';
+import { averageOf, completed } from './complete.ts';
 import type { Person } from './person.ts';
 import { placesOn, unwrap, type Locate, type Unwrapped } from './unwrap.ts';
 
 /** Limbs are read a little inside their outline, where no background mixes in. */
-const INSET = 0.9;
-/** In rows of the tile: what lies in a hem's shadow, and how much skin is repeated where none was seen. */
-const HEM_SHADOW = { arm: 3, leg: 16 };
-/** Above this row an arm shows the creases of its armpit. */
-const ARMPIT_ROW = 38;
-const REPEATED = 16;
-/** In log brightness: only the grain of repeated skin is kept, or the repeat would show. */
-const GRAIN = 0.04;
+const INSET = 0.92;
+/** In rows of the tile: what lies in a hem's shadow. */
+const HEM_SHADOW = { arm: 8, leg: 18 };
 /** In log brightness. What is darker is the crease of an elbow or a gap, which would not fall in the same place. */
-const DEEPEST = 1.05;
-/** In rows: changes slower than this are mostly the donor's own street. */
-const TREND = { sigma: 9, removed: 0.55 };
+const DEEPEST = 1.8;
+const PROFILE_ROWS = 8;
+const KEPT = { light: 0.8, detail: 1 };
+/** A limb with fewer bare sections than this is not measured well enough to count. */
+const FEWEST_SECTIONS = 12;
 
 function onLimb({ sections }: Limb): Locate {
   const [centres, outwards] = [sections.map(({ centre }) => centre), sections.map(({ outward }) => outward)];
@@ -73,58 +71,55 @@ function bareRows(seen: Mask): { first: number; last: number } {
   return best;
 }
 
-/** Evens the light along the limb, and carries its skin on to both ends of the tile. */
-function completed({ shading, seen }: Unwrapped, hemShadow: number): Rgb {
-  const rows = bareRows(seen);
-  const [first, last] = [Math.max(rows.first + hemShadow, ARMPIT_ROW), rows.last - 3];
-  const folded = (beyond: number) => REPEATED - Math.abs((beyond % (2 * REPEATED)) - REPEATED);
-  const sourceOf = (row: number) =>
-    row < first ? first + folded(first - row) : row > last ? last - folded(row - last) : row;
-  const filled = fillRgb(shading, seen);
-  return rgbOf((channel) => {
-    const means = Array.from({ length: last - first + 1 }, (_, row) =>
-      mean(rowOf(filled[channel], first + row)),
+/** A limb stays as round past a hem as it is beside it, so each column carries on by itself. */
+function lengthwise(plane: Plane, known: Grid): Plane {
+  const { first, last } = bareRows(threshold(known));
+  const filled = fill(plane, known);
+  const profileAt = (start: number) =>
+    Array.from(rowOf(filled, start), (_, x) =>
+      mean(Array.from({ length: PROFILE_ROWS }, (_, row) => rowOf(filled, start + row)[x])),
     );
-    const [close, broad] = [blurSeries(means, 1.5), blurSeries(means, TREND.sigma)];
-    const trend = means.map((_, row) => {
-      const atEnd = smoothstep(1.8 * REPEATED, REPEATED, Math.min(row, means.length - 1 - row));
-      return lerp(TREND.removed * broad[row], close[row], atEnd);
-    });
-    const even = planeOf(
-      seen,
-      (_, x, y) => rowOf(filled[channel], sourceOf(y))[x] - trend[sourceOf(y) - first],
-    );
-    const [soft, smooth] = [blur(even, 2), blur(even, 4)];
-    const profileFrom = (start: number) =>
-      Array.from(rowOf(smooth, start), (_, x) =>
-        mean(Array.from({ length: REPEATED }, (_, row) => rowOf(smooth, start + row)[x])),
-      );
-    const [top, bottom] = [profileFrom(first), profileFrom(last - REPEATED)];
-    return planeOf(seen, (cell, x, y) => {
-      const continued =
-        (y < (first + last) / 2 ? top : bottom)[x] + clamp(even.data[cell] - soft.data[cell], -GRAIN, GRAIN);
-      const level = lerp(even.data[cell], continued, smoothstep(-8, 4, Math.max(first - y, y - last)));
-      return level < 0 ? DEEPEST * Math.tanh(level / DEEPEST) : level;
-    });
-  });
+  const [top, bottom] = [profileAt(first), profileAt(last - PROFILE_ROWS)];
+  return planeOf(plane, (cell, x, y) => (y < first ? top[x] : y > last ? bottom[x] : filled.data[cell]));
+}
+
+function unwrapLimb({ labels, colors }: Person, limb: Limb, kind: 'arm' | 'leg'): Unwrapped {
+  const own = kind === 'arm' ? [armLabel(limb.side), Label.skin] : [legLabel(limb.side)];
+  const skin = unwrap(colors, shrink(withLabels(labels, ...own), 1), TILES[kind], onLimb(limb));
+  const { first, last } = bareRows(skin.seen);
+  const from = first && first + HEM_SHADOW[kind];
+  return {
+    ...skin,
+    seen: maskOf(skin.seen, (cell, _, y) => skin.seen.data[cell] && y >= from && y < last - 2),
+  };
 }
 
 /** The traits want the light as the photo has it, and the tile has the left limb mirrored. */
 const looksOf = ({ tone, light }: Unwrapped, side: Side) => ({ tone, light: SIDE_SIGN[side] * light });
 
-export function armDonor({ figure, labels, colors }: Person, side: Side): Donor {
-  const arm = figure.arms[side];
-  const skin = unwrap(colors, shrink(withLabels(labels, armLabel(side)), 1), TILES.arm, onLimb(arm));
-  return { shading: completed(skin, HEM_SHADOW.arm), traits: armTraits(figure, arm, looksOf(skin, side)) };
-}
-
-export function legDonor({ figure, labels, colors }: Person, side: Side): Donor {
-  const leg = figure.legs[side];
-  const skin = unwrap(colors, shrink(withLabels(labels, legLabel(side)), 1), TILES.leg, onLimb(leg));
-  return {
-    shading: completed(skin, HEM_SHADOW.leg),
-    traits: legTraits(figure, leg, looksOf(skin, side)),
-    contour: contourOf(leg),
+/** Makes donors of arms or of legs, which the average of `everyone` completes. */
+export function limbDonors(kind: 'arm' | 'leg', everyone: Person[]): (person: Person, side: Side) => Donor {
+  const limbsOf = ({ figure }: Person) => (kind === 'arm' ? figure.arms : figure.legs);
+  const samples = everyone.flatMap((person) =>
+    limbsOf(person)
+      .filter((limb) => bareCount(limb, 0, 2) >= FEWEST_SECTIONS)
+      .map((limb) => unwrapLimb(person, limb, kind)),
+  );
+  const average = averageOf(samples, 1, lengthwise);
+  return (person, side) => {
+    const limb = limbsOf(person)[side];
+    const skin = unwrapLimb(person, limb, kind);
+    const whole = completed(skin, average, KEPT, lengthwise);
+    const shading = rgbOf((channel) => {
+      const { data } = whole[channel];
+      const middle = median(data.subarray(Math.round(data.length / 4)));
+      return planeOf(skin.seen, (cell) => {
+        const level = data[cell] - middle;
+        return level < 0 ? DEEPEST * Math.tanh(level / DEEPEST) : level;
+      });
+    });
+    const traitsOf = kind === 'arm' ? armTraits : legTraits;
+    return { shading, traits: traitsOf(person.figure, limb, looksOf(skin, side)), contour: contourOf(limb) };
   };
 }
 
@@ -137,6 +132,6 @@ export function handDonor({ figure, labels, colors }: Person, side: Side): Donor
   return {
     shading: fillRgb(skin.shading, skin.seen),
     coverage: planeOf(TILES.hand, (cell) => sample(outline, places[cell].x, places[cell].y)),
-    traits: handTraits(skin),
+    traits: handTraits(figure, looksOf(skin, side), side),
   };
 }

@@ -14,7 +14,7 @@ import {
   type Triple,
 } from '../../engine/src/image/index.ts';
 
-/** `shading` is in log linear light relative to `tone`, and holds only where it was `seen`. */
+/** `shading` is in levels relative to `tone`, and holds only where it was `seen`. */
 export type Unwrapped = { shading: Rgb; seen: Mask; tone: Triple; light: number };
 
 /** Takes a place on the chart, from 0 to 1 both ways, to the photo. */

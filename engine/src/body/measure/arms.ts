@@ -23,7 +23,7 @@ import { intoPocket } from './pocket.ts';
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
   [0, 0.25, 0.6, 0.95, 1.25, 1.6, 1.9, 2],
-  [0.081, 0.084, 0.077, 0.068, 0.075, 0.06, 0.046, 0.047],
+  [0.079, 0.081, 0.074, 0.066, 0.072, 0.058, 0.046, 0.047],
 );
 /** How far the muscles put its middle outside the bone. */
 const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.012, 0.005, -0.003, 0.005, 0]);

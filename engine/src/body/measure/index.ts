@@ -14,7 +14,7 @@ import { buildOf, measureTorso, spanLegs } from './torso.ts';
 
 /** BlazePose overstates depth by about this factor. */
 const DEPTH_EXAGGERATION = 2.6;
-const WAIST_ROW = 0.7 * ROWS_PER_TORSO;
+const WAIST_ROW = 0.8 * ROWS_PER_TORSO;
 const MAX_YAW = 1.1;
 const FAR_ARM_YAW = 0.7;
 

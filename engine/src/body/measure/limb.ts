@@ -66,6 +66,15 @@ const LAST_TELLING = 1.7;
 const GIRTH_DOUBT = 8;
 /** Cloth bunches at a bent joint, and its outline there is no guide. These are cosines of the bend. */
 const BENT = [0.9, 0.6] as const;
+/** Cloth that narrows from the calf to the shin as a limb does is tight, and shows a limb up to `most` times the guess. */
+const TAPER = {
+  stretches: [
+    [1.15, 1.4],
+    [1.6, 1.8],
+  ],
+  ratios: [1.22, 1.06],
+  most: 1.15,
+} as const;
 const JOINT_ROUNDING = 1.6;
 
 /** A covered limb takes after the bare parts of the pair. */
@@ -150,11 +159,26 @@ function sight(labels: Mask, guess: LimbGuess, at: Point, outward: Point, index:
 
 /** Bare skin decides. Under clothes the limb follows its own bare parts, and stays inside what is worn. */
 function estimateRadii(sightings: Sighting[], expected: number[], girth: number): number[] {
-  const readings = sightings.map(({ worn, bare }, index): Reading => {
+  const filled = sightings.map(({ worn: { outer, inner } }, index) =>
+    outer === null || inner === null ? null : (outer + inner) / 2 / CLOTH_EASE / expected[index],
+  );
+  const [calf, shin] = TAPER.stretches.map(([from, to]) =>
+    median(
+      filled.filter(
+        (ratio, index): ratio is number =>
+          ratio !== null && ALONG_LIMB[index] >= from && ALONG_LIMB[index] <= to,
+      ),
+    ),
+  );
+  const widest =
+    calf > girth
+      ? lerp(girth, Math.min(calf, TAPER.most * girth), smoothstep(...TAPER.ratios, shin / calf) || 0)
+      : girth;
+  const readings = sightings.map(({ bare }, index): Reading => {
     if (bare) return { value: bare.radius / expected[index], weight: 1 };
-    if (worn.outer === null || worn.inner === null) return { value: girth, weight: 0.08 };
-    const inside = (worn.outer + worn.inner) / 2 / CLOTH_EASE / expected[index];
-    return { value: clamp(inside, 0.88 * girth, girth), weight: 0.1 };
+    const inside = filled[index];
+    if (inside === null) return { value: widest, weight: 0.08 };
+    return { value: clamp(inside, 0.88 * girth, widest), weight: 0.1 };
   });
   return smoothReadings(readings, 1.4, girth, 0.001).map((ratio, index) => ratio * expected[index]);
 }

@@ -23,7 +23,7 @@ const MOUTH = { nearest: -0.13, farthest: 0.165, halfWidth: 0.075 };
 /** In body units: the lines along the forearm that are followed to their ends. */
 const LANES = linspace(-0.045, 0.045, 7);
 /** In body units from the wrist, and square body units: a hand with this much skin so far out is whole. */
-const FINGERS = { from: 0.165, reach: 0.3, area: 0.004 };
+const FINGERS = { from: 0.165, reach: 0.3, area: 0.0065 };
 const BEYOND_MOUTH = 0.04;
 const FEWEST_LANES = { bare: 2, covered: 3 };
 /** In body units: a sleeve stands off its arm, which may be moved this far inwards to enter the pocket. */
@@ -71,15 +71,18 @@ export function intoPocket(labels: Mask, arm: Arm, waist: number, unit: number):
       (MOUTH.farthest - start) * unit,
     );
     const past = start + length / unit;
+    const into = labelAt(labels, placeOf(aside, past + BEYOND_MOUTH / 2));
+    const isBare = from !== undefined;
     const goesIn =
-      stop !== null &&
-      past > MOUTH.nearest &&
-      BOTTOMS.includes(labelAt(labels, placeOf(aside, past + BEYOND_MOUTH / 2)));
-    return goesIn ? [{ aside, past, isBare: from !== undefined }] : [];
+      stop !== null && past > MOUTH.nearest && (BOTTOMS.includes(into) || (isBare && into === Label.outer));
+    return goesIn ? [{ aside, past, isBare, into }] : [];
   });
   const bare = endings.filter(({ isBare }) => isBare);
   const isBare = bare.length >= FEWEST_LANES.bare;
   if (!isBare && endings.length < FEWEST_LANES.covered) return undefined;
+  const hidden = { ...arm, handVisible: false, handDrawn: true };
+  // A coat takes its pockets along.
+  if (bare.filter(({ into }) => into === Label.outer).length > bare.length / 2) return hidden;
   // A sleeve's end cannot be told from the top's hem, and says nothing of the slant.
   const slant = isBare ? slantOf(bare) : SLANT.usual;
   const middle = mean((isBare ? bare : endings).map(({ aside, past }) => past - slant * aside));
@@ -89,9 +92,7 @@ export function intoPocket(labels: Mask, arm: Arm, waist: number, unit: number):
   if (shift === undefined) return undefined;
   const end = (aside: number) => placeOf(aside - shift, middle + slant * aside);
   return {
-    ...bendTowards(arm, scale(outward, -shift * unit)),
-    handVisible: false,
-    handDrawn: true,
+    ...bendTowards(hidden, scale(outward, -shift * unit)),
     pocket: [end(-MOUTH.halfWidth), end(MOUTH.halfWidth)],
   };
 }

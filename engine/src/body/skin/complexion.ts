@@ -1,4 +1,4 @@
-import { clamp, lerp, mean, median, quantile, smoothstep, sum } from '../../geometry/index.ts';
+import { clamp, lerp, mean, median, quantile, smoothstep, sum, type Pair } from '../../geometry/index.ts';
 import {
   LINEAR_OF_BYTE,
   lumaOf,
@@ -10,10 +10,11 @@ import {
 } from '../../image/index.ts';
 import { ARMS, LEGS, SKIN } from '../labels.ts';
 import type { View } from '../view.ts';
+import { LEVEL_OF_BYTE } from './camera.ts';
 
-/** How this person's skin answers to light. Colours are logarithms of linear light. */
+/** How this person's skin answers to light. Colours are in levels. */
 type Coloring = {
-  /** The colour of a bare arm. */
+  /** The middling colour of a bare arm. */
   tone: Triple;
   /** How fast each channel rises with brightness: shadows are redder than highlights, most of all on dark skin. */
   response: Triple;
@@ -22,46 +23,49 @@ type Coloring = {
 };
 
 /** `shine` is from 0 to 1, and `roughness` the deviation of log brightness that hair and freckles give bare arms. */
-export type Complexion = Coloring & { shine: number; roughness: number };
+export type Complexion = Coloring & { chestTone: Triple; shine: number; roughness: number };
 
-export const BLACK_LEVEL = 0.004;
+const BLACK_LEVEL = 0.004;
 export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLACK_LEVEL));
 
 /**
- * How each region's colour differs from the same person's arms, and how well it predicts them, by area.
- * Somewhat less than the median differences in CCP's photos, whose light falls from straight above.
+ * A region is read where it is lit, between the quantiles of its `band`: its shadows depend on cuffs, hair and beards.
+ * `offset` is how that colour differs from the arms' tone on CCP's people, and the rest is how well it predicts the
+ * tone of the limbs and of the chest, by area.
  */
-export const REGIONS = {
-  arms: { offset: [0, 0, 0], trust: 1 },
-  legs: { offset: [-0.18, -0.23, -0.27], trust: 0.3 },
-  chest: { offset: [-0.06, -0.12, -0.17], trust: 0.15 },
-  face: { offset: [-0.2, -0.27, -0.29], trust: 0.3 },
-} satisfies Record<string, { offset: Triple; trust: number }>;
+const REGIONS = {
+  arms: { band: [0.45, 0.9], offset: [0.2, 0.18, 0.25], limbs: 1, chest: 0.5 },
+  legs: { band: [0.45, 0.9], offset: [-0.05, -0.05, -0.05], limbs: 0.2, chest: 0.05 },
+  chest: { band: [0.6, 0.95], offset: [0.1, 0.12, 0.15], limbs: 0.15, chest: 0.6 },
+  face: { band: [0.68, 0.96], offset: [0.12, 0.11, 0.17], limbs: 0.4, chest: 1 },
+} satisfies Record<string, { band: Pair<number>; offset: Triple; limbs: number; chest: number }>;
 type Region = keyof typeof REGIONS;
+type Part = 'limbs' | 'chest';
 
 const SAMPLES = 2000;
 const FEWEST_PIXELS = 20;
 /** Between the 30th and 80th percentiles of log brightness, on a typical person in soft light. */
-const USUAL_SPREAD = 0.5;
+const USUAL_SPREAD = 0.95;
 const MAX_HUE_SHIFT = 0.2;
 /** On a typical arm, blue lies this far below green for each step that red lies above it. */
-const USUAL_YELLOWNESS = 0.75;
-const FLUSH_REMOVED = 0.45;
+const USUAL_YELLOWNESS = 0.55;
+const FLUSH_REMOVED = 0.28;
 /** A face that the camera overexposed must not leave the limbs without any shading. */
-const PALEST = Math.log(0.6);
+const PALEST = 1.1;
 /** Log of red over blue. */
-const WARMEST = 1.45;
+const WARMEST = 1.8;
 /** Skin with less than this share of the face's warmth is tattooed. */
 const INK_WARMTH = 0.5;
 /** Dark skin is seen mostly by its shine, which models it more deeply: the log brightness at which that begins and is full. */
-const SHINE = { tones: [-1.2, -2.5], contrast: 0.3 } as const;
+const SHINE = { tones: [-0.9, -2.4], contrast: 0.15 } as const;
 /** In square body units, body units and log brightness. */
 const MORE_THAN_HANDS = 0.09;
 const HAIR = 0.008;
-const ROUGHEST = 0.08;
-const PHOTO_NOISE = 0.015;
+const ROUGHEST = 0.1;
+const PHOTO_NOISE = 0.02;
 const NEUTRAL: Complexion = {
-  tone: [-1, -1.45, -1.75],
+  tone: [-0.6, -1.25, -1.6],
+  chestTone: [-0.6, -1.25, -1.6],
   response: [1, 1, 1],
   contrast: 1,
   shine: 0,
@@ -88,19 +92,20 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
     .filter((region) => pixels[region].length >= FEWEST_PIXELS)
     .map((region) => ({
       ...REGIONS[region],
-      ...readRegion(picture, pixels[region]),
-      weight: REGIONS[region].trust * pixels[region].length,
+      ...readRegion(picture, pixels[region], REGIONS[region].band),
+      area: pixels[region].length,
     }));
   if (!readings.length) return NEUTRAL;
-  const average = (value: (reading: (typeof readings)[number]) => number) =>
-    sum(readings.map((reading) => reading.weight * value(reading))) /
-    sum(readings.map(({ weight }) => weight));
-  const tone = unflushed(
-    perChannel((channel) => average((reading) => reading.tone[channel] - reading.offset[channel])),
-  );
+  const average = (value: (reading: (typeof readings)[number]) => number, part: Part = 'limbs') =>
+    sum(readings.map((reading) => reading[part] * reading.area * value(reading))) /
+    sum(readings.map((reading) => reading[part] * reading.area));
+  const toneOf = (part: Part) =>
+    unflushed(perChannel((channel) => average(({ tone, offset }) => tone[channel] - offset[channel], part)));
+  const tone = toneOf('limbs');
   const shine = smoothstep(...SHINE.tones, lumaOf(...tone));
   return {
     tone,
+    chestTone: toneOf('chest'),
     shine,
     roughness: pixels.arms.length > MORE_THAN_HANDS * unit ** 2 ? roughnessOf(picture, pixels.arms, unit) : 0,
     response: perChannel((channel) => average(({ response }) => response[channel])),
@@ -114,7 +119,7 @@ function roughnessOf({ width, data }: Pixels, pixels: number[], unit: number): n
   const bumps = thinned(pixels).map(
     (index) => Math.abs(levelAt(index) - (levelAt(index - step) + levelAt(index + step)) / 2) || 0,
   );
-  return clamp(1.2 * median(bumps) - PHOTO_NOISE, 0, ROUGHEST);
+  return clamp(1.5 * median(bumps) - PHOTO_NOISE, 0, ROUGHEST);
 }
 
 function thinned(pixels: number[]): number[] {
@@ -140,9 +145,9 @@ function unflushed(tone: Triple): Triple {
   );
 }
 
-function readRegion({ data }: Pixels, pixels: number[]): Coloring {
+function readRegion({ data }: Pixels, pixels: number[], band: Pair<number>): Coloring {
   const colors = thinned(pixels).map((index) =>
-    perChannel((channel) => LOG_OF_BYTE[data[3 * index + channel]]),
+    perChannel((channel) => LEVEL_OF_BYTE[data[3 * index + channel]]),
   );
   const levels = colors.map((color) => lumaOf(...color));
   const between = (low: number, high: number): Triple => {
@@ -154,10 +159,10 @@ function readRegion({ data }: Pixels, pixels: number[]): Coloring {
   const rise = perChannel((channel) => Math.max(0, highlight[channel] - shadow[channel]) + 0.05);
   const spread = quantile(levels, 0.8) - quantile(levels, 0.3);
   return {
-    tone: between(0.33, 0.77),
+    tone: between(...band),
     response: perChannel((channel) =>
       clamp(rise[channel] / mean(rise), 1 - MAX_HUE_SHIFT, 1 + MAX_HUE_SHIFT),
     ),
-    contrast: clamp(Math.sqrt(spread / USUAL_SPREAD), 0.95, 1.25),
+    contrast: clamp(Math.sqrt(spread / USUAL_SPREAD), 0.85, 1.2),
   };
 }

@@ -13,8 +13,8 @@ import type { Limb } from '../types.ts';
 import type { Contour } from './donors.ts';
 
 /** In sections: what is broader than this is the person's build and pose, and what is finer their muscles and bones. */
-const FINE = 4.5;
-/** Along the leg: the thigh must stay inside shorts, and the ankle must meet its shoe. */
+const FINE = 6;
+/** The upper part must stay inside sleeves and shorts, and the end must meet its hand or shoe. */
 const SHAPED = ALONG_LIMB.map((along) => smoothstep(0.55, 0.85, along) * smoothstep(1.85, 1.5, along));
 
 export function contourOf({ sections }: Limb): Contour {
@@ -34,15 +34,15 @@ export function contourOf({ sections }: Limb): Contour {
   };
 }
 
-/** Gives the covered parts of a leg the knee and the calf that go with a donor's shading. */
-export function withContour(leg: Limb, donor?: Contour): Limb {
-  if (!donor) return leg;
-  const own = contourOf(leg);
+/** Gives the covered parts of a limb the joint and the muscles that go with a donor's shading. */
+export function withContour(limb: Limb, donor?: Contour): Limb {
+  if (!donor) return limb;
+  const own = contourOf(limb);
   const nearSkin = blurSeries(
-    leg.sections.map(({ bare }) => Number(bare)),
+    limb.sections.map(({ bare }) => Number(bare)),
     2,
   );
-  const sections = leg.sections.map((section, index) => {
+  const sections = limb.sections.map((section, index) => {
     const share = SHAPED[index] * smoothstep(0.3, 0, nearSkin[index]);
     const sway = share * (donor.sways[index] - own.sways[index]) * section.radius;
     const swell = lerp(1, (1 + donor.swells[index]) / (1 + own.swells[index]), share);
@@ -52,5 +52,5 @@ export function withContour(leg: Limb, donor?: Contour): Limb {
       radius: swell * section.radius,
     };
   });
-  return { ...leg, sections };
+  return { ...limb, sections };
 }

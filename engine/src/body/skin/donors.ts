@@ -48,7 +48,7 @@ function readTile({ width, data }: Pixels, tile: Box, isMirrored: boolean, chann
   });
 }
 
-/** The donor's skin in log linear light, relative to their tone. */
+/** The donor's skin in levels, relative to their tone. */
 export function shadingOf({ atlas }: Donors, { tile }: DonorEntry, isMirrored: boolean): Rgb {
   const [green, red, blue] = [0, 1, 2].map((channel) => readTile(atlas, tile, isMirrored, channel).data);
   return rgbOf((channel) => {

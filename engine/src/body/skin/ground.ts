@@ -6,8 +6,8 @@ import { perChannel } from './complexion.ts';
 
 /** The ground's brightness as a share of white, from a pale floor to asphalt. */
 const GROUND = [0.6, 0.15] as const;
-/** What the darkest ground costs the legs, in log linear light. */
-const DIMMEST: Triple = [-0.24, -0.29, -0.33];
+/** What the darkest ground costs the legs, in levels. */
+const DIMMEST: Triple = [-0.36, -0.39, -0.43];
 /** In body units around the ankles. */
 const AROUND = { aside: 0.7, down: 0.3 };
 

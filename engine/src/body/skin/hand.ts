@@ -3,6 +3,7 @@ import { planeOf, type Plane, type Rgb } from '../../image/index.ts';
 import { endOf } from '../measure/limb.ts';
 import type { Arm } from '../types.ts';
 import { inView, type View } from '../view.ts';
+import { sideLight } from './camera.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import { closest, coverageOf, shadingOf, unlikeness } from './donors.ts';
 import { HAND_SPAN, handFrame, onHand } from './handFrame.ts';
@@ -58,14 +59,14 @@ export function withHand(
   texture: Rgb,
 ): Painting {
   const { donors, complexion, light } = source;
-  const wanted = handTraits(complexion);
+  const wanted = handTraits(source.figure, { ...complexion, light: sideLight(light) }, arm.side);
   const donor = closest(donors.hands, (hand) => unlikeness(hand, wanted));
   const coverage = coverageOf(donors, donor, arm.side === 0);
   const skin = shadeSkin(
     shadingOf(donors, donor, arm.side === 0),
     complexion,
     [0, 0, 0],
-    (across) => LIGHT_SHARE * light.side * across,
+    (across) => LIGHT_SHARE * sideLight(light) * across,
   );
   const middle = wristOf(coverage);
   skin.forEach((plane, channel) => {

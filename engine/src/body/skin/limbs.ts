@@ -18,8 +18,9 @@ import { bareCount, endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import type { Arm, BareSkin, ColorPatch, Figure, Light, Limb } from '../types.ts';
 import { colorPatch, labelsOf, viewOf, type View } from '../view.ts';
+import { sideLight } from './camera.ts';
 import { limbChart, type Chart, type Cone } from './chart.ts';
-import { perChannel, REGIONS, type Complexion } from './complexion.ts';
+import { perChannel, type Complexion } from './complexion.ts';
 import { withContour } from './contour.ts';
 import { closest, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
 import { instepOf } from './foot.ts';
@@ -61,7 +62,10 @@ const OWN_WRIST = { from: 0.85, to: 0.93 };
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 
 /** The deviation of log brightness over a real limb, by the light, and how far a donor's is brought to it. */
-const MODELLING = { soft: 0.37, hard: 0.52, evened: 0.65, range: [0.7, 1.6] } as const;
+const MODELLING = { soft: 0.54, hard: 0.74, evened: 0.7, range: [0.8, 1.9] } as const;
+
+/** How legs differ from the same person's arms: far less than they do in CCP, whose light falls from straight above. */
+const LEG_TONE: Triple = [-0.2, -0.22, -0.26];
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
 const TONE: Scale = { width: 1, height: 1, doubt: 0.008 };
@@ -71,20 +75,21 @@ const SEAM_SCALES: Scale[] = [
   { width: 8, height: 14, doubt: 0.00007 },
   { width: 16, height: 40, doubt: 0.000006 },
 ];
-/** A hand or a foot is lit in its own way. */
+/** A hand or a foot is lit in its own way. The hands are in the complexion already, but only feet tell how dim legs are. */
 const isOnLimb = ({ along }: Swatch) => along < 0.97;
 
 export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'> {
   const { figure, light, complexion, donors } = source;
   const chosen = bothSides((side) => {
-    const wanted = armTraits(figure, figure.arms[side], { ...complexion, light: light.side });
+    const wanted = armTraits(figure, figure.arms[side], { ...complexion, light: sideLight(light) });
     return closest(donors.arms, (donor) => unlikeness(donor, wanted));
   });
   const surveys = bothSides((side) => {
     const arm = figure.arms[side];
-    return survey(source, arm, ARM, arm.handDrawn ? roomForHand(arm, figure.unit) : [], backOfHand(arm));
+    const room = arm.handDrawn ? roomForHand(arm, figure.unit) : [];
+    return survey(source, withContour(arm, chosen[side].contour), ARM, room, backOfHand(arm));
   });
-  const textures = texturesOf(source, surveys, chosen, REGIONS.arms.offset);
+  const textures = texturesOf(source, surveys, chosen, [0, 0, 0], isOnLimb);
   const painted = bothSides((side) => {
     const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
     const paint = () => paintSkin(view.picture, chart, textures[side], layers, light.grain);
@@ -119,8 +124,8 @@ export function bareLegs(source: SkinSource): Pair<ColorPatch> {
     return survey(source, leg, LEG, [instep.centre], instep);
   });
   const shade = groundShade(photo, figure, light);
-  const offset = perChannel((channel) => REGIONS.legs.offset[channel] + shade[channel]);
-  const textures = texturesOf(source, surveys, chosen, offset);
+  const offset = perChannel((channel) => LEG_TONE[channel] + shade[channel]);
+  const textures = texturesOf(source, surveys, chosen, offset, () => true);
   return bothSides((side) => {
     const { view, chart, layers } = surveys[side];
     const { picture, coverage } = paintSkin(view.picture, chart, textures[side], layers, light.grain);
@@ -131,7 +136,7 @@ export function bareLegs(source: SkinSource): Pair<ColorPatch> {
 /** Both legs are one person's, either way round. */
 function legDonors({ figure, light, complexion, donors }: SkinSource): Pair<DonorEntry> {
   const wanted = bothSides((side) =>
-    legTraits(figure, figure.legs[side], { ...complexion, light: light.side }),
+    legTraits(figure, figure.legs[side], { ...complexion, light: sideLight(light) }),
   );
   const pairs = donors.legs.flatMap(([left, right]): Pair<DonorEntry>[] => [
     [left, right],
@@ -165,16 +170,17 @@ function texturesOf(
   surveys: Pair<Survey>,
   chosen: Pair<DonorEntry>,
   offset: Triple,
+  tellsTone: (swatch: Swatch) => boolean,
 ): Pair<Rgb> {
   const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
     const shading = shadingOf(donors, chosen[side], side === 0);
     const wanted = complexion.contrast * lerp(MODELLING.soft, MODELLING.hard, light.hardness);
     const contrast = clamp((wanted / depthOf(shading)) ** MODELLING.evened, ...MODELLING.range);
-    const lacking = light.side - contrast * SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
+    const lacking = sideLight(light) - contrast * SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
     const texture = shadeSkin(shading, { ...complexion, contrast }, offset, roundness(RELIGHT * lacking));
     const { swatches } = surveys[side];
-    matchSwatches(texture, together, [TONE]);
+    matchSwatches(texture, together.filter(tellsTone), [TONE]);
     matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);
     matchSwatches(texture, swatches.filter(isOnLimb), [OWN_LIGHT]);
     return matchSwatches(texture, swatches, SEAM_SCALES);

@@ -1,6 +1,6 @@
-import { newPlane, planeOf, srgbOf, type Pixels, type Plane, type Rgb } from '../../image/index.ts';
+import { newPlane, planeOf, type Pixels, type Plane, type Rgb } from '../../image/index.ts';
+import { byteOfLevel } from './camera.ts';
 import type { Chart } from './chart.ts';
-import { BLACK_LEVEL } from './complexion.ts';
 import { noiseAt } from './noise.ts';
 import { sampleChart } from './texture.ts';
 
@@ -9,29 +9,11 @@ export type SkinLayers = { drawn: Plane; real: Plane; shade?: Plane };
 
 export type Painting = { picture: Pixels; coverage: Plane };
 
-/** The log brightness of red at which highlights start to roll off, and how much of that each channel follows. */
-const HIGHLIGHT = -0.45;
-const ROLL_OFF = [1, 0.8, 0.65];
-
 /** In pixels: how far outside its outline skin is painted. */
 export const BLEED = 6;
 
 /** Skin's shadows are redder than its lights. */
 const SHADE_IN_SRGB = [0.39, 0.47, 0.52];
-
-/** Bright skin turns paler, as in a camera. Clipping red alone would turn it yellow. */
-function toBytes(texture: Rgb): Plane[] {
-  const red = texture[0].data;
-  const excess = red.map((level) =>
-    level > HIGHLIGHT ? level - HIGHLIGHT + HIGHLIGHT * Math.tanh((HIGHLIGHT - level) / HIGHLIGHT) : 0,
-  );
-  return texture.map((plane, channel) =>
-    planeOf(
-      plane,
-      (index) => 255 * srgbOf(Math.exp(plane.data[index] - ROLL_OFF[channel] * excess[index]) - BLACK_LEVEL),
-    ),
-  );
-}
 
 export function paintSkin(
   picture: Pixels,
@@ -40,7 +22,7 @@ export function paintSkin(
   { drawn, real, shade }: SkinLayers,
   grain: number,
 ): Painting {
-  const colors = toBytes(texture);
+  const colors = texture.map((plane) => planeOf(plane, (cell) => byteOfLevel(plane.data[cell])));
   const bytes = new Uint8ClampedArray(picture.data);
   const coverage = newPlane(picture);
   for (let index = 0; index < coverage.data.length; index++) {

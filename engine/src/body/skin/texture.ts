@@ -12,12 +12,12 @@ import {
   type Rgb,
   type Triple,
 } from '../../image/index.ts';
-
+import { LEVEL_OF_BYTE } from './camera.ts';
 import type { Chart } from './chart.ts';
-import { LOG_OF_BYTE, perChannel, type Complexion } from './complexion.ts';
+import { perChannel, type Complexion } from './complexion.ts';
 import { noiseAt } from './noise.ts';
 
-/** Real skin at a place on a chart; its colour is in log linear light. */
+/** Real skin at a place on a chart; its colour is in levels. */
 export type Swatch = { across: number; along: number; color: Triple; weight: number };
 
 /** One scale at which drawn skin is matched to real skin: a grid over the chart, and the evidence that it takes. */
@@ -25,11 +25,11 @@ export type Scale = Size & { doubt: number };
 
 const SWATCHES = 5000;
 
-const MOTTLE = { brightness: 0.01, blush: 0.012 };
+const MOTTLE = { brightness: 0.015, blush: 0.018 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
-const RIM_SHADE = 0.34;
+const RIM_SHADE = 0.22;
 /** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
-const SHEEN = { pale: 0.022, dark: 0.065 };
+const SHEEN = { pale: 0.016, dark: 0.055 };
 /** The donor's shadows bring the rest of their redness along. */
 const OWN_RESPONSE = 0.6;
 /** In cells: the shine lies on what is brighter than its surroundings at this scale. */
@@ -38,7 +38,7 @@ const SHEEN_SCALE = 16;
 const MARKS = { sigma: 2.5, most: 0.9 };
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
-const OUTLIER = { brightness: 0.55, hue: 0.4 };
+const OUTLIER = { brightness: 0.75, hue: 0.5 };
 
 export const sampleChart = (plane: Plane, across: number, along: number): number =>
   sample(plane, across * (plane.width - 1), along * (plane.height - 1));
@@ -64,7 +64,7 @@ export const roundness =
     light * across + RIM_SHADE * (0.2 - across ** 4);
 
 /**
- * A donor's shading in this person's complexion, in log linear light.
+ * A donor's shading in this person's complexion, in levels.
  * `lightAt` is log brightness to add, from -1 at the chart's left edge to 1 at its right.
  */
 export function shadeSkin(
@@ -112,7 +112,7 @@ export function swatchesOf(picture: Pixels, chart: Chart, clear: Mask, unit: num
   for (let y = 0; y < clear.height; y += stride) {
     for (let index = y * clear.width; index < (y + 1) * clear.width; index += stride) {
       if (!clear.data[index]) continue;
-      const color = perChannel((channel) => LOG_OF_BYTE[picture.data[3 * index + channel]]);
+      const color = perChannel((channel) => LEVEL_OF_BYTE[picture.data[3 * index + channel]]);
       swatches.push({
         across: clamp(chart.across.data[index], 0, 1),
         along: clamp(chart.along.data[index], 0, 1),

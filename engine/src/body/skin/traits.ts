@@ -1,4 +1,12 @@
-import { direction, distance, dot, perpendicular, SIDE_SIGN, subtract } from '../../geometry/index.ts';
+import {
+  direction,
+  distance,
+  dot,
+  perpendicular,
+  SIDE_SIGN,
+  subtract,
+  type Side,
+} from '../../geometry/index.ts';
 import { lumaOf } from '../../image/index.ts';
 import { SECTIONS_PER_BONE, type Figure, type Limb } from '../types.ts';
 import type { Complexion } from './complexion.ts';
@@ -6,8 +14,8 @@ import type { Traits } from './donors.ts';
 
 /** A difference of this much in each trait counts as one step. Lengths are in body units, angles in radians. */
 export const STEPS = {
-  brightness: 0.9,
-  light: 0.3,
+  brightness: 1.2,
+  light: 0.4,
   girth: 0.18,
   frame: 0.07,
   bend: 0.5,
@@ -70,6 +78,5 @@ export function chestTraits(figure: Figure, looks: Looks, sign: number): Traits 
   };
 }
 
-export const handTraits = ({ tone }: Pick<Complexion, 'tone'>): Traits => ({
-  brightness: lumaOf(...tone) / STEPS.brightness,
-});
+export const handTraits = (figure: Figure, looks: Looks, side: Side): Traits =>
+  commonTraits(figure, looks, SIDE_SIGN[side]);

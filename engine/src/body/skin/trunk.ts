@@ -29,15 +29,16 @@ import {
   type Pixels,
   type Plane,
   type Rgb,
+  type Triple,
 } from '../../image/index.ts';
 import { feather, soften } from '../edges.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
 import { headMask } from '../scene/head.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
 import { colorPatch, shapeIn, viewAround, type View } from '../view.ts';
+import { sideLight } from './camera.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import { chestChart, onChestChart } from './chestChart.ts';
-import { REGIONS } from './complexion.ts';
 import { closest, shadingOf, unlikeness } from './donors.ts';
 import { MIXED_EDGE } from './limbLayers.ts';
 import type { SkinSource } from './limbs.ts';
@@ -55,8 +56,10 @@ const ARMPIT_ROW = 6;
 /** On the trunk's chart. */
 const SHOULDER_END = onChestChart(0, 0.26).y;
 /** Log brightness, and reach in body units: skin turns from the light at its outline, and lies in the shade of the jaw. */
-const RIM = { depth: 0.4, skylight: 0.12, reach: 0.05 };
+const RIM = { depth: 0.2, skylight: 0.12, reach: 0.05 };
 const UNDER_JAW = { depth: 0.4, reach: 0.04 };
+/** An open chest slopes towards the sky, and is that much paler than the arms. */
+const SKYLIT: Triple = [0.11, 0.2, 0.27];
 /** A throat lies in the chin's shadow, and says nothing of how light the chest below it is. */
 const THROAT_END = onChestChart(0, -0.07).y;
 const BROAD_SCALES: Scale[] = [{ width: 3, height: 3, doubt: 0.002 }];
@@ -121,14 +124,19 @@ function armSwatches(arm: ColorPatch, chart: Chart, trunk: Mask, unit: number): 
 /** The closest donor's neck and chest, either way round, in this person's complexion and light. */
 function chestTexture({ figure, light, complexion, donors }: SkinSource): Rgb {
   const choices = [1, -1].flatMap((sign) => {
-    const wanted = chestTraits(figure, { ...complexion, light: light.side }, sign);
+    const wanted = chestTraits(figure, { ...complexion, light: sideLight(light) }, sign);
     return donors.chests.map((donor) => ({ donor, sign, cost: unlikeness(donor, wanted) }));
   });
   const { donor, sign } = closest(choices, ({ cost }) => cost);
-  const lacking = light.side - sign * donor.traits.light * STEPS.light;
+  const lacking = sideLight(light) - sign * donor.traits.light * STEPS.light;
   // Most of the turn is across the neck, which is a quarter of the chart wide.
   const lightAt = (across: number) => 0.6 * lacking * Math.tanh(4 * across);
-  return shadeSkin(shadingOf(donors, donor, sign < 0), complexion, REGIONS.chest.offset, lightAt);
+  return shadeSkin(
+    shadingOf(donors, donor, sign < 0),
+    { ...complexion, tone: complexion.chestTone },
+    SKYLIT,
+    lightAt,
+  );
 }
 
 /** What follows this person's own outline and jaw, in log brightness. */

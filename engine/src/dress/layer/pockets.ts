@@ -1,4 +1,5 @@
 import { headingOf } from '../../body/measure/hand.ts';
+import { bareCount } from '../../body/measure/limb.ts';
 import type { Arm, Body } from '../../body/types.ts';
 import {
   bothSides,
@@ -36,28 +37,26 @@ const mouthOf = (pocket: Pair<Point>) => midpoint(...pocket);
 const overhang = (body: Body, { hemLevel }: FittedUpper, pocket: Pair<Point>): number =>
   (hemLevel - levelAtHeight(body, mouthOf(pocket).y)) * body.torsoLength + HITCH.clear * body.unit;
 
-function keepsPocket(
-  body: Body,
-  { side, pocket }: Arm,
-  { top, outer, bottom, newLegs }: FittedOutfit,
-): boolean {
-  if (!pocket || (newLegs && !bottom)) return false;
-  if (
-    [top, outer].some(
-      (upper) => upper && overhang(body, upper, pocket) > (HITCH.highest + HITCH.clear) * body.unit,
-    )
-  )
-    return false;
+/** A garment that is too long to ride up has the pocket itself. */
+const isLong = (body: Body, upper: FittedUpper, pocket: Pair<Point>): boolean =>
+  overhang(body, upper, pocket) > (HITCH.highest + HITCH.clear) * body.unit;
+
+function keepsPocket(body: Body, arm: Arm, { top, outer, bottom }: FittedOutfit): boolean {
+  const { side, pocket } = arm;
+  if (!pocket) return false;
   const level = levelAtHeight(body, mouthOf(pocket).y);
   const { centre, across } = rowAt(body, level);
   const out = SIDE_SIGN[side] * dot(subtract(mouthOf(pocket), centre), across);
+  const long = [outer, top].find((upper) => upper && isLong(body, upper, pocket));
+  // Few dresses have pockets, and one is made up only for the sake of a real hand.
+  if (long) return bareCount(arm, 1.7, 2) > 0 && out < long.halfWidthAt(level) - BULGE * body.unit;
   return !bottom || (level > bottom.waistLevel && out < bottom.halfWidthAt(level) + BULGE * body.unit);
 }
 
 function hitched(body: Body, upper: FittedUpper, pockets: Pair<Point>[]): FittedUpper {
   const lifts = pockets.map((pocket) => ({
     from: mouthOf(pocket),
-    by: Math.max(0, overhang(body, upper, pocket)),
+    by: isLong(body, upper, pocket) ? 0 : Math.max(0, overhang(body, upper, pocket)),
   }));
   const hem = rowAt(body, upper.hemLevel).centre.y;
   const lifted = (at: Point) => {
