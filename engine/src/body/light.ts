@@ -1,4 +1,4 @@
-import { clamp, lerp, linspace, mean, quantile, smoothstep } from '../geometry/index.ts';
+import { clamp, lerp, linspace, mean, median, quantile, smoothstep } from '../geometry/index.ts';
 import { LINEAR_OF_BYTE, lumaOf, type Pixels, type Triple } from '../image/index.ts';
 import { GARMENTS, SKIN } from './labels.ts';
 import { measureLightSource } from './lightSource.ts';
@@ -10,7 +10,7 @@ const SKY_SHARE = 0.45;
 const BACKLIGHT = { level: 0.75, share: [0.02, 0.12], always: 0.35, dimmest: 0.45 } as const;
 const PALEST_SKIN = 0.62;
 const BURNT_OUT = 1.35;
-const LIGHTEST_BLACK = 0.014;
+const DARKEST = { share: 0.012, lightest: 0.02, lift: 0.7 };
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
 const TINT_SHARE = 0.3;
 const MAX_TINT = 0.13;
@@ -85,17 +85,16 @@ function whiteBySkin(skin: Triple[]): number {
   return Math.min(lit / PALEST_SKIN, BURNT_OUT);
 }
 
-/** Haze and flare lift the darkest things in view, and give them a colour. */
+/** Haze, flare and filters lift the darkest things in view, and give them a colour. */
 function blackOf(colors: Triple[]): Triple {
-  const darkest = (channel: number) =>
-    Math.min(
-      quantile(
-        colors.map((color) => color[channel]),
-        0.004,
-      ),
-      LIGHTEST_BLACK,
-    );
-  return [darkest(0), darkest(1), darkest(2)];
+  const levels = colors.map((color) => lumaOf(...color));
+  const darkUpTo = quantile(levels, DARKEST.share) + ROUNDING;
+  const darkest = colors.filter((_, index) => levels[index] <= darkUpTo);
+  const level = mean(darkest.map((color) => lumaOf(...color)));
+  // Where nothing is near black, the darkest things have colours of their own.
+  const trust = Math.min(1, DARKEST.lightest / level) ** 2;
+  const lift = (channel: number) => DARKEST.lift * trust * median(darkest.map((color) => color[channel]));
+  return [lift(0), lift(1), lift(2)];
 }
 
 function castOf(colors: Triple[]): Triple {

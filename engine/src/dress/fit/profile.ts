@@ -1,4 +1,4 @@
-import type { Fit } from '#contract';
+import type { Fit, GarmentType } from '#contract';
 import type { Figure } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
 import {
@@ -45,6 +45,8 @@ const STEEPEST_FLARE = 0.35;
 const MARKED_WAIST = { width: 0.93, reach: 0.25, pull: 0.7 };
 /** The stretch of levels over which a width is drawn in, and how far. */
 const HEM_PINCH = { above: 0.14, below: 0.03, share: 0.8 };
+const FREE_HEM_PINCH = { above: 0.3, below: 0.1, share: 0.4 };
+const RIBBED_TYPES: GarmentType[] = ['sweater', 'hoodie', 'jacket', 'cardigan'];
 const TUCK_PINCH = { above: 0.1, below: 0.04, share: 0.85 };
 const ARMHOLE_BLEND = 0.3;
 
@@ -125,8 +127,9 @@ export function trunkProfile(
   const excess = garment.sleeves ? 0 : Math.max(0, hung[0] - halfBetweenArmpits(body) - ease);
 
   const { tuckedAt } = underneath;
+  const hemPinch = RIBBED_TYPES.includes(garment.type) ? HEM_PINCH : FREE_HEM_PINCH;
   return levels.map((level, row) => {
-    const hemmed = lerp(hung[row], needed[row], pinchAt(level, size.hemLevel, HEM_PINCH));
+    const hemmed = lerp(hung[row], needed[row], pinchAt(level, size.hemLevel, hemPinch));
     const loose = hemmed - excess * smoothstep(armpit + ARMHOLE_BLEND, armpit, level);
     return {
       source: { y: left[row].y, centre: centres[row], halfWidth: flat[row] },

@@ -33,6 +33,8 @@ const UNDERARM_INSET = 0.22;
 const SQUARING = 0.8;
 /** In body units. */
 const HIGHEST_ARMPIT = 0.08;
+/** The sleeve laps over the trunk there, or the inside of the arm would show between them. */
+const ARMPIT_OVERLAP = 0.02;
 const SHORTEST_SEAM = 0.06;
 const SQUARE_FROM = 0.62;
 const BLEND = { outer: 0.25, inner: 0.45 };
@@ -84,8 +86,9 @@ function innerEdge(body: Figure, arm: Arm, cut: SleeveCut, armpit: Point, outer:
     (share) =>
       lerp(-cap, end, share) + (start + cap) * Math.max(0, 1 - share / catchUp) ** (catchUp < 1 ? 1.3 : 1),
   );
+  const covering = move(armpit, root.outward, -ARMPIT_OVERLAP * body.unit);
   const share = clamp((BLEND.inner * body.unit) / end, 0, 1.6);
-  return smoothLine(startingAt(armEdge(body, arm, cut, stops, -1), armpit, share), 1);
+  return smoothLine(startingAt(armEdge(body, arm, cut, stops, -1), covering, share), 1);
 }
 
 /** Spaces the flat sleeve's inner edge as the worn one's is, or stripes and checks would be sheared. */

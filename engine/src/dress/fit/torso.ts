@@ -27,13 +27,13 @@ const COLUMNS = [...linspace(-1, -1e-3, HALF_COLUMNS), ...linspace(1e-3, 1, HALF
 const YOKE_ROWS = 28;
 const TRUNK_ROWS = 48;
 /** In body units. */
-const HEM_SAG = 0.072;
+const HEM_SAG = 0.058;
 const HEM_WAVE = 0.075;
 const HEM_TILT = 0.016;
 const RIPPLE = 0.011;
 const MARGIN = 0.09;
 /** In points of the outline. */
-const CORNER_ROUNDING = 0.9;
+const CORNER_ROUNDING = 0.6;
 
 export type Torso = { part: Part; armpits: Pair<Point>; neckline: Point[] };
 

@@ -54,6 +54,15 @@ function behindArmhole({ unit }: Body, arm: Arm): Point[] {
   });
 }
 
+/** Carried straight back to the elbow, since the arm's own sections fan out there. */
+function forearmOutline(arm: Arm): Point[] {
+  const elbow = jointDistance(arm);
+  const { heading } = sectionAt(arm, 1.3 * elbow);
+  const tube = limbTube(arm, 1.3 * elbow, limbLength(arm), 1.05);
+  const atElbow = (at: Point) => move(at, heading, -0.35 * elbow);
+  return [atElbow(tube[0]), ...tube, atElbow(tube[tube.length - 1])];
+}
+
 /** The arm as it hangs in front of the trunk: skin from the cuff or the armpit on, then its sleeves. */
 export function layerArm(
   canvas: Canvas,
@@ -81,8 +90,7 @@ export function layerArm(
   shadePocket(canvas, body, arm, anyOf(clothes, allOf(under(skin), visible)));
   // A raised forearm passes in front of its own short sleeve.
   if (reach > 0 && reach < jointDistance(arm) && limbBend(arm) > 1) {
-    const forearm = inside(limbTube(arm, 1.2 * jointDistance(arm), limbLength(arm), 1.15));
-    canvas.paint(skin, { only: allOf(forearm, visible) });
+    canvas.paint(skin, { only: allOf(inside(forearmOutline(arm)), visible) });
   }
 }
 

@@ -20,7 +20,8 @@ function topZone(body: Body, { outer, tuckedAt }: FittedOutfit): Stencil | undef
   const tucked = tuckedAt ? aboveWaistband(body, tuckedAt) : undefined;
   if (!outer?.sleeves) return tucked;
   const front = inside(trunkOutline(body, -0.5, outer.hemLevel, 0.75));
-  return allOf(anyOf(front, between(body, outer.hemLevel - UNDER_HEM, 5)), tucked);
+  const { gap = [] } = outer.torso;
+  return allOf(anyOf(front, inside(gap), between(body, outer.hemLevel - UNDER_HEM, 5)), tucked);
 }
 
 /** Bottoms, top and outerwear, without their sleeves. Returns what was painted, innermost first. */

@@ -3,9 +3,13 @@ import { lerp, smoothstep } from '../../geometry/index.ts';
 import { linearOf, planeOf, srgbOf } from '../../image/index.ts';
 
 /** Even black cloth shines a little, which is all that shows its creases. */
-const SHEEN = [0.0032, 0.0034, 0.004];
+const SHEEN = [0.0034, 0.0036, 0.0048];
+/** A camera's curve presses the deepest shadows towards black, by about this much light. */
+const TOE = 0.0075;
 /** Light bounces about in the folds of pale cloth, so its shadows are weaker, and those of coloured cloth richer. */
 const CONTRAST = { black: 1.4, white: 0.85 };
+/** The photo's own black lifts and colours cloth that is darker than about this. */
+const LIFT_REACH = 0.1;
 /** Above this, whites roll off instead of clipping. */
 const KNEE = 0.78;
 /** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
@@ -33,9 +37,10 @@ const exposureOf = ({ white }: Light): number => white ** 0.8;
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
-  const floor = 0.55 * light.black[channel] + SHEEN[channel] * brightness ** 3;
   const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.sqrt(reflected));
-  const lit = reflected * shaded * exposureOf(light) * light.tint[channel] + floor;
+  const seen =
+    (reflected * shaded + SHEEN[channel] * brightness ** 3) * exposureOf(light) * light.tint[channel];
+  const lit = (seen * seen) / (seen + TOE) + light.black[channel] * Math.exp(-seen / LIFT_REACH);
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
 }

@@ -20,8 +20,8 @@ export function hangingShade(atlas: CreaseAtlas, spare: number, length: number) 
     return deepened(
       0.22 * straight * donorAt(atlas.straightSkirt, 0.85 * across, along) +
         0.28 * long * donorAt(atlas.longSkirt, 0.9 * across, along) +
-        (0.16 + 0.12 * flared) * opened * donorAt(atlas.flaredSkirt, 0.12 + 0.8 * across, 0.95 * along) +
-        (0.05 + 0.1 * flared + 0.15 * full) *
+        (0.13 + 0.09 * flared) * opened * donorAt(atlas.flaredSkirt, 0.12 + 0.8 * across, 0.95 * along) +
+        (0.03 + 0.07 * flared + 0.11 * full) *
           opened *
           donorAt(atlas.fullSkirt, -0.9 * across, 0.1 + 0.87 * along),
     );

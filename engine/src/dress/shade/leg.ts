@@ -33,8 +33,8 @@ export function shadeLeg(
   const mix: Mix = isShort
     ? { [`${name}ShortLeg`]: 0.13 }
     : {
-        [`${name}SlimLeg`]: 0.2 * slim,
-        [`${name}StraightLeg`]: 0.21 * (1 - wide) * (1 - 0.6 * slim),
+        [`${name}SlimLeg`]: 0.17 * slim,
+        [`${name}StraightLeg`]: 0.19 * (1 - wide) * (1 - 0.6 * slim),
         [`${name}WideLeg`]: (0.04 + 0.26 * wide) * (1 - slim),
       };
   const folds = mixOf(atlas, mix);

@@ -28,7 +28,7 @@ const SKIRTED = 1.35;
 const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix[]> = {
   thin: [
     { fittedTorso: 0.15, softTorso: 0.15, stiffTorso: 0.1 },
-    { softTorso: 0.17, blousedTorso: 0.1, stiffTorso: 0.08 },
+    { softTorso: 0.18, stiffTorso: 0.1, looseTorso: 0.06 },
     { crumpledTorso: 0.07, fittedTorso: 0.12, softTorso: 0.11 },
   ],
   thick: [
