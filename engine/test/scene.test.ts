@@ -12,6 +12,7 @@ import { inpaint } from '../src/body/scene/inpaint/index.ts';
 import { SCENE } from '../src/body/scene/plate.ts';
 import { Label } from '../src/body/types.ts';
 import { labelsOf, wholeView } from '../src/body/view.ts';
+import { loadCreaseAtlas } from '../src/dress/index.ts';
 import { mean, point } from '../src/geometry/index.ts';
 import { area, complement, decode, maskOf, pick, withLabels } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
@@ -147,9 +148,14 @@ describe('a person in gloves', () => {
     expect(area(bagsOf([170, 56, 46], [340, 350, 420, 430]).kept)).toBe(0);
   });
 
-  test('has whole trousers under a coat, with nothing of the coat on them', () => {
+  test('has whole trousers under a coat, with nothing of the coat on them', async () => {
     const { view, figure } = wearing(Label.outer, [210, 170, 90], [275, 400, 475, 690]);
-    const [trousers] = wholeBottoms(view, figure, withLabels(view.labels, Label.legwear));
+    const [trousers] = wholeBottoms(
+      view,
+      figure,
+      withLabels(view.labels, Label.legwear),
+      await loadCreaseAtlas(),
+    );
     for (const [x, y] of [
       [375, 490],
       [330, 560],

@@ -1,4 +1,5 @@
-import { NO_STAGES, union, withLabels, without, type Pixels } from '../image/index.ts';
+import { loadCreaseAtlas } from '../dress/shade/atlas.ts';
+import { crop, NO_STAGES, union, withLabels, without, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { checkedFigure } from './figure.ts';
 import { findFolds } from './folds.ts';
@@ -9,21 +10,22 @@ import { barePicture } from './pictures.ts';
 import { sortBags } from './scene/bags.ts';
 import { cutForeground } from './scene/foreground.ts';
 import { dropHiddenHands } from './scene/hands.ts';
-import { headMask } from './scene/head.ts';
+import { clearThroat, headMask } from './scene/head.ts';
 import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';
 import { findScraps, hemShadow } from './scene/scraps.ts';
+import { partSeparates } from './scene/separates.ts';
 import { measureComplexion } from './skin/complexion.ts';
 import { loadDonors } from './skin/donors.ts';
 import { bareArms, bareLegs } from './skin/limbs.ts';
 import { bareTrunk } from './skin/trunk.ts';
 import { Label, type Body, type Figure } from './types.ts';
-import { boundsAround, labelsOf, maskPatch, opaqueIn, viewOf } from './view.ts';
+import { boundsAround, labelsOf, maskPatch, opaqueIn, viewOf, wholeView } from './view.ts';
 
 export { findFigure } from './figure.ts';
 
 /** In body units: how far from the person scraps of their clothes are looked for, with room to spare. */
-const SURROUNDINGS = 0.14;
+const SURROUNDINGS = 0.22;
 
 /** Everything about the person that a try-on needs. Rejects with a `Refusal` when the photo will not do. */
 export async function analyseBody(
@@ -38,13 +40,17 @@ export async function analyseBody(
 }
 
 async function undress(photo: Pixels, figure: Figure): Promise<Body> {
-  dropHiddenHands(figure);
+  const whole = wholeView(photo, figure);
+  partSeparates(whole, figure);
+  clearThroat(figure);
+  const carried = sortBags(whole, figure);
+  dropHiddenHands(figure, carried.kept);
   const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SURROUNDINGS * figure.unit));
   const head = headMask(view, figure);
-  const bags = sortBags(view, figure);
+  const bags = { ...carried, kept: crop(carried.kept, view.box) };
   const foreground = cutForeground(photo, figure, view, head, bags);
   const shed = without(withLabels(view.labels, ...CLOTHES, Label.bag), bags.kept);
-  const scraps = union(findScraps(view, shed), hemShadow(view, figure));
+  const scraps = union(findScraps(view, figure, shed), hemShadow(view, figure));
   const light = measureLight(photo, figure);
   const skin = {
     photo,
@@ -61,7 +67,12 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
     folds: await findFolds(view),
     plate: paintPlate(photo, figure, maskPatch(view, scraps)),
     bare: { trunk: bareTrunk(skin, arms), arms, pocketed, legs: bareLegs(skin) },
-    outfit: splitOutfit(view, figure, opaqueIn(view, foreground.head), shed, scraps),
+    outfit: splitOutfit(
+      view,
+      figure,
+      { head: opaqueIn(view, foreground.head), shed, scraps },
+      await loadCreaseAtlas(),
+    ),
     foreground,
     footwear: measureFootwear(photo, figure),
   };

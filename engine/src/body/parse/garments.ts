@@ -1,15 +1,39 @@
-import type { Mask } from '../../image/index.ts';
-import { LABEL_COUNT } from '../labels.ts';
+import { withLabels, type Mask } from '../../image/index.ts';
+import { LABEL_COUNT, LEGS } from '../labels.ts';
 import { midHip, type Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
+import { regionsOf, relabel } from './regions.ts';
 
 /** Bands across the picture, in body units below the hips. */
 const SEAT = { from: -0.1, to: 0.15 };
 const UPPER_THIGH = { from: 0.15, to: 0.32 };
 const KNEES = { from: 0.55, to: 0.9 };
+const PROBE = 0.03;
+
+/** Nobody's trousers begin below a bare seat: what passes for skin there is the tail of a shirt. */
+function coverHips(labels: Mask, skeleton: Skeleton): void {
+  const { width, data } = labels;
+  const [thighs, knees] = [UPPER_THIGH.to + PROBE, KNEES.to].map(
+    (depth) => midHip(skeleton).y + depth * skeleton.unit,
+  );
+  const step = width * Math.ceil(PROBE * skeleton.unit);
+  for (const region of regionsOf(withLabels(labels, ...LEGS)).filter(({ label }) => label)) {
+    const [top, bottom] = [region.runs[0], region.runs[region.runs.length - 1]].map(
+      ({ start }) => start / width,
+    );
+    if (top > thighs || bottom > knees) continue;
+    const [above, below] = [region.runs[0], region.runs[region.runs.length - 1]].map(
+      ({ start, end }, index) => data[((start + end) >> 1) + (index ? step : -step)],
+    );
+    if (below === Label.legwear && (above === Label.top || above === Label.outer))
+      relabel(labels, region, Label.top);
+  }
+}
 
 /** The parser has no sense of where the hips are. This corrects, in place, the kinds of garment that it mixes up. */
-export function settleGarments({ width, data }: Mask, skeleton: Skeleton): void {
+export function settleGarments(labels: Mask, skeleton: Skeleton): void {
+  const { width, data } = labels;
+  coverHips(labels, skeleton);
   const countIn = ({ from, to }: typeof SEAT) => {
     const [start, end] = [from, to].map(
       (depth) => width * Math.max(0, Math.round(midHip(skeleton).y + depth * skeleton.unit)),

@@ -1,16 +1,19 @@
 import {
+  boxAround,
   direction,
   dot,
   midpoint,
   move,
   nearestOnLine,
+  padBox,
   perpendicular,
   SIDE_SIGN,
   SIDES,
   subtract,
+  type Box,
   type Point,
 } from '../../geometry/index.ts';
-import type { Mask, Pixels } from '../../image/index.ts';
+import { crop, keepComponents, withLabels, type Mask, type Pixels } from '../../image/index.ts';
 import { CLOTHES, GARMENTS, labelAt } from '../labels.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
@@ -22,6 +25,7 @@ const CLOTH = [...CLOTHES, Label.hat, Label.accessory];
 const TEMPLE = { aside: 0.155, below: -0.03 };
 const CHEEK = { aside: 0.165, below: 0.045 };
 const JAW = { aside: 0.13, below: 0.13 };
+const CROWN = -0.12;
 const PROBE_RADIUS = 0.035;
 const HEAD_RADIUS = 0.36;
 const CHIN_DEPTH = 0.18;
@@ -30,6 +34,16 @@ const RAISED_ARM = 0.13;
 const DRAPE = { sure: 0.19, farthest: 0.42 };
 const SAME_CLOTH = 42;
 const SHADED_CLOTH = 70;
+
+/** Tells the cloth within `box` that hangs together with some of the points `from`. */
+function joinedTo(labels: Mask, from: Point[], box: Box): (at: Point) => boolean {
+  const indexOf = ({ x, y }: Point) => (y - box.top) * box.width + x - box.left;
+  const starts = new Set(from.map(indexOf));
+  const joined = keepComponents(withLabels(crop(labels, box), ...CLOTH), ({ pixels }) =>
+    pixels.some((index) => starts.has(index)),
+  );
+  return (at) => joined.data[indexOf(at)] === 1;
+}
 
 /** Relabels as a hat, in place, any cloth on the head, and a head scarf with its drape. They are never taken off. */
 export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton): void {
@@ -64,16 +78,21 @@ export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton
     pointsNear(labels, CLOTH, probeAt(JAW, sign), PROBE_RADIUS * unit),
   );
   const isCollar = (at: Point) => GARMENTS.includes(labelAt(labels, at)) && !isScarf(at);
+  const crown = onHead.filter((at) => depthOf(at) < CROWN);
+  const hangsFromCrown = joinedTo(labels, crown, padBox(boxAround([centre]), HEAD_RADIUS * unit, labels));
   // A loosely worn scarf shows hair at one temple.
   const framesFace =
     coveredSides(JAW) === 2 &&
     coveredSides(TEMPLE) >= 1 &&
+    byJaw.some(hangsFromCrown) &&
     byJaw.filter(isCollar).length < 0.7 * byJaw.length;
-  for (const at of onHead) if (labels.data[at.y * labels.width + at.x] !== Label.accessory) markHat(at);
+  // A collar or a hood at the back may stand as high as the ears.
+  for (const at of onHead.filter(hangsFromCrown))
+    if (labels.data[at.y * labels.width + at.x] !== Label.accessory) markHat(at);
   if (!framesFace) {
     // Seen from the side, a scarf or a hood covers only one cheek.
     if ([TEMPLE, CHEEK].some((place) => !coveredSides(place))) return;
-    const aroundHead = pointsNear(labels, CLOTH, centre, HEAD_RADIUS * unit);
+    const aroundHead = pointsNear(labels, CLOTH, centre, HEAD_RADIUS * unit).filter(hangsFromCrown);
     return aroundHead
       .filter((at) => depthOf(at) < CHIN_DEPTH && !onArm(at) && gapToScarf(colorAt(photo, at)) < SHADED_CLOTH)
       .forEach(markHat);

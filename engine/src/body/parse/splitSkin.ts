@@ -12,10 +12,10 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { armLabel, ARMS, LABEL_COUNT, legLabel } from '../labels.ts';
+import { armLabel, ARMS, LABEL_COUNT, legLabel, LEGS } from '../labels.ts';
 import { midHip, midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
-import { regionsOf, relabel } from './regions.ts';
+import { regionsOf, relabel, type Region } from './regions.ts';
 
 /** A chain of bones, and the half-width of the flesh around it in pixels. */
 type Part = { label: number; bones: Point[]; radius: number };
@@ -31,6 +31,8 @@ const TRUNK_RADIUS = 0.36;
 const STRAY_SKIN = { share: 0.12, area: 0.008 };
 /** So does one this small that is mostly on one arm: fingers beside a hip are not thigh. */
 const LONE_HAND = 0.05;
+/** In body units. */
+const MISSED_HAND = { fromArm: 0.2, offLeg: 0.08 };
 /** As a share of the radius. */
 const WELL_INSIDE = 0.8;
 /** In body units: pixels of a row that share one verdict. */
@@ -75,13 +77,26 @@ export function splitSkin(labels: Mask, skeleton: Skeleton): void {
     }
     const main = argMax(counts);
     const rest = region.area - counts[main];
-    const isLoneHand =
-      ARMS.includes(main) &&
-      region.area < LONE_HAND * skeleton.unit ** 2 &&
-      !counts[ARMS[0] + ARMS[1] - main];
-    if (isLoneHand || (rest < STRAY_SKIN.area * skeleton.unit ** 2 && rest < STRAY_SKIN.share * region.area))
+    const isLone = region.area < LONE_HAND * skeleton.unit ** 2 && !ARMS.every((arm) => counts[arm]);
+    const hand =
+      isLone &&
+      (ARMS.includes(main) ? main : LEGS.includes(main) && handBeside(labels, region, parts, skeleton.unit));
+    if (hand) relabel(labels, region, hand);
+    else if (rest < STRAY_SKIN.area * skeleton.unit ** 2 && rest < STRAY_SKIN.share * region.area)
       relabel(labels, region, main);
   }
+}
+
+/** Under a long sleeve the pose misses a wrist by some way. Skin that is near its end and off the thighs is its hand. */
+function handBeside({ width }: Mask, { runs }: Region, parts: Part[], unit: number): number | false {
+  const { start, end } = runs[runs.length >> 1];
+  const middle = point(((start + end) >> 1) % width, start / width);
+  const gaps = (labels: number[]) =>
+    parts
+      .filter(({ label }) => labels.includes(label))
+      .map(({ bones }) => nearestOnLine(bones, middle).distance / unit);
+  const [toArms, toLeg] = [gaps(ARMS), Math.min(...gaps(LEGS))];
+  return Math.min(...toArms) < MISSED_HAND.fromArm && toLeg > MISSED_HAND.offLeg && ARMS[argMin(toArms)];
 }
 
 function nearestPart(parts: Part[], at: Point): number {

@@ -6,7 +6,8 @@ import { Label } from '../types.ts';
 import { regionsOf, relabel, type Region } from './regions.ts';
 
 /** Areas are in square body units. Anything smaller belongs to what surrounds it. */
-const SMALLEST = { garment: 0.006, bag: 0.03, other: 0.0012, looseLock: 0.01, coatTail: 0.05 };
+const SMALLEST = { garment: 0.006, bag: 0.03, other: 0.0012, looseLock: 0.01, coatTail: 0.05, scarfEnd: 0.2 };
+const HANGING_FROM_ABOVE: number[] = [Label.top, Label.outer, Label.dress, Label.scarf];
 /** As a share of the person: what is smaller and does not touch them is part of the scene. */
 const DETACHED_SHARE = 0.008;
 /** In body units below the eyes. */
@@ -35,8 +36,8 @@ function isStray({ label, area, runs }: Region, box: Box, { ankles, hips, eyes, 
   const [top, bottom] = [runs[0], runs[runs.length - 1]].map(({ start }) => box.top + start / box.width);
   if (label === Label.shoes && bottom < Math.min(ankles[0].y, ankles[1].y)) return true;
   if (HEADWEAR.includes(label) && top > eyes[0].y + JAW_DEPTH * unit) return size < SMALLEST.looseLock;
-  if ((label === Label.top || label === Label.outer) && top > Math.min(hips[0].y, hips[1].y))
-    return size < SMALLEST.coatTail;
+  if (HANGING_FROM_ABOVE.includes(label) && top > Math.min(hips[0].y, hips[1].y))
+    return size < (label === Label.scarf ? SMALLEST.scarfEnd : SMALLEST.coatTail);
   if (CLOTHES.includes(label) && label !== Label.belt) return size < SMALLEST.garment;
   return size < (label === Label.bag ? SMALLEST.bag : SMALLEST.other);
 }

@@ -6,9 +6,9 @@ import {
   components,
   crop,
   fillHoles,
+  fillRuns,
   grow,
   intersect,
-  keepComponents,
   largest,
   newMask,
   opening,
@@ -25,7 +25,7 @@ import { ARMS, CLOTHES } from '../labels.ts';
 import { colorAt, paletteGap } from '../parse/colors.ts';
 import { Label, type Figure } from '../types.ts';
 import { boundsAround, keepRows, narrow, type View } from '../view.ts';
-import { hidesHand, isInHand, strapFor, type Outline, type Strap } from './carrying.ts';
+import { isInHand, strapFor, type Outline, type Strap } from './carrying.ts';
 import { tubes } from './zones.ts';
 
 /** The bags that stay when the clothes change, and the straps that they need. All others go with the old top. */
@@ -49,18 +49,18 @@ export function sortBags(person: View, figure: Figure): Bags {
   const labelled = withLabels(view.labels, Label.bag);
   const wearer = without(threshold(view.labels, 0), labelled);
   const joined = closing(labelled, JOIN * unit);
-  components(joined).forEach((_, rank) => {
-    const bag = intersect(
-      labelled,
-      keepComponents(joined, (__, other) => other === rank),
-    );
+  for (const { runs } of components(joined)) {
+    const bag = intersect(labelled, fillRuns(newMask(joined), runs));
     const body = largest(opening(fillHoles(bag, (3 * HANDLE * unit) ** 2), HANDLE * unit));
     const straps = area(body) ? strapsFor(view, figure, bag, body) : null;
     // What stands apart from the person may be a piece of a larger thing, which erasing would only spoil.
-    if (!straps && area(intersect(grow(bag, APART * unit), wearer))) return;
+    if (!straps && area(intersect(grow(bag, APART * unit), wearer))) continue;
     bags.straps.push(...(straps ?? []));
-    paste(bags.kept, union(crop(bags.kept, box), mended(view, bag, body)), box);
-  });
+    // What shows of a shoulder strap would dangle beside the drawn one.
+    const isSlung = straps?.some(({ isHandle }) => !isHandle);
+    const shown = isSlung ? intersect(bag, grow(body, JOIN * unit)) : bag;
+    paste(bags.kept, union(crop(bags.kept, box), mended(view, shown, body)), box);
+  }
   return bags;
 }
 
@@ -69,7 +69,6 @@ function strapsFor(view: View, figure: Figure, bag: Mask, body: Mask): Strap[] |
   const inPhoto = ({ x, y }: Point) => point(x + view.box.left, y + view.box.top);
   const [whole, main] = [bag, body].map((mask) => pointsIn(mask).filter((_, index) => index % 7 === 0));
   const outline: Outline = { whole: whole.map(inPhoto), body: main.map(inPhoto) };
-  if (hidesHand(figure, outline)) return [];
   if (!isWhole(view, body)) return null;
   if (isInHand(figure, outline)) return [];
   if (area(intersect(body, tubes(view, figure.arms, SLEEVE * view.unit))) > MOST.bySleeve * area(body))

@@ -1,3 +1,4 @@
+import type { CreaseAtlas } from '../../dress/shade/atlas.ts';
 import {
   bothSides,
   indexOfValue,
@@ -13,10 +14,12 @@ import {
 import {
   area,
   blur,
+  complement,
   crop,
   grow,
   intersect,
   keepComponents,
+  opening,
   paste,
   threshold,
   union,
@@ -27,13 +30,18 @@ import {
 import { ARMS, CLOTHES, labelAt, LEGS, reach } from '../labels.ts';
 import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure, type Limb } from '../types.ts';
 import { boundsAround, inView, keepRows, narrow, shapeIn, type View } from '../view.ts';
-import { continueCloth } from './cloth.ts';
+import { withoutBulges } from './bulges.ts';
+import { coatRows } from './coat.ts';
+import { continueCloth, type Tailoring } from './cloth.ts';
+import { skirtFolds, trouserFolds } from './drape.ts';
 import { matte, type Edge } from './matte/index.ts';
 import { band, CROTCH, HIPS, WAISTBAND } from './zones.ts';
 
 /** In body units, and square body units. */
 const EASE = 0.014;
-const WIDEST_EASE = 0.12;
+/** At the inseam, and at the side. */
+const WIDEST_EASE = [0.12, 0.45];
+const THREAD = 0.014;
 const FARTHEST_EDGE = 1;
 const HEM_DIP = 0.025;
 const SHORTEST_HEM = 0.1;
@@ -42,6 +50,7 @@ const SMALLEST = { skirt: 0.01, legs: 0.06, piece: 0.04 };
 /** Beside this many times as much legwear, a skirt is only a shirt tail. */
 const LEGWEAR_TO_SKIRT = 7;
 const STEEPEST_FLARE = 0.5;
+const STEEPEST_TAPER = 0.1;
 const SHORTEST = Math.round(1.45 * ROWS_PER_TORSO);
 const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
 const COAT_EDGE: Edge = { inwards: 0.08, outwards: 0.005, doubt: 0.012, mixing: 0, fraying: 0 };
@@ -49,26 +58,36 @@ const BELOW_HEM = [...LEGS, Label.legwear, Label.shoes, Label.background];
 const COVERING = [...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair];
 
 /** The bottoms as they would show if the top, the arms and any bag were gone: legwear first, then a skirt over it. */
-export function wholeBottoms(person: View, figure: Figure, wholeLower: Mask): ColorPatch[] {
+export function wholeBottoms(
+  person: View,
+  figure: Figure,
+  wholeLower: Mask,
+  atlas: CreaseAtlas,
+): ColorPatch[] {
   const { unit } = person;
   const waist = inView(person, figure.torso[WAISTBAND - 3].centre).y;
   const box = boundsAround(keepRows(threshold(person.labels, 0), waist), 3);
   const view = narrow(person, box);
   const lower = withoutCoatEdge(view, crop(wholeLower, box));
-  const legwear = intersect(lower, withLabels(view.labels, Label.legwear));
-  const skirt = without(lower, legwear);
+  const onLegs = withLabels(view.labels, Label.legwear);
+  const [legwear, skirt] = [intersect(lower, onLegs), without(lower, onLegs)].map((cloth) =>
+    withoutBulges(view, figure, cloth),
+  );
   /** What pokes out of the likely shape beside a coat is the coat's own edge. */
-  const complete = (seen: Mask, shape: Mask, seams?: Mask) => {
+  const complete = (seen: Mask, shape: Mask, tailoring?: Tailoring) => {
     const covering = without(withLabels(view.labels, ...COVERING), seen);
     const fringe = without(
-      grow(intersect(covering, withLabels(view.labels, Label.outer, Label.bag)), FRINGE * unit),
+      union(
+        grow(intersect(covering, withLabels(view.labels, Label.outer, Label.bag)), FRINGE * unit),
+        without(seen, grow(opening(seen, THREAD * unit), THREAD * unit)),
+      ),
       shape,
     );
     const joined = keepComponents(
       without(seen, fringe),
       ({ pixels }) => pixels.length > SMALLEST.piece * unit ** 2 || pixels.some((index) => shape.data[index]),
     );
-    return continueCloth(view, joined, intersect(shape, grow(covering, 2)), seams);
+    return continueCloth(view, joined, intersect(shape, grow(covering, 2)), tailoring);
   };
   const legs = figure.legs.map((leg) => trouserLeg(view, leg, legwear));
   const hemRow = lastRowOf(legwear);
@@ -76,19 +95,28 @@ export function wholeBottoms(person: View, figure: Figure, wholeLower: Mask): Co
   if (overThighs > Math.max(SMALLEST.skirt * unit ** 2, area(legwear) / LEGWEAR_TO_SKIRT)) {
     const shape = skirtShape(view, figure, skirt);
     const tights = without(keepRows(union(legs[0], legs[1]), lastRowOf(shape) - 0.1 * unit, hemRow), skirt);
-    return [...(area(legwear) ? [complete(legwear, tights)] : []), complete(skirt, without(shape, legwear))];
+    return [
+      ...(area(legwear) ? [complete(legwear, tights)] : []),
+      complete(skirt, without(shape, legwear), { folds: skirtFolds(view, shape, atlas) }),
+    ];
   }
   const hips = band(view, figure.torso.slice(WAISTBAND, CROTCH + 1), EASE * unit);
   const showsLegs = area(withLabels(view.labels, ...LEGS)) > SMALLEST.legs * unit ** 2;
   const hem = showsLegs ? hemOf(view, legwear, inView(view, figure.torso[SHORTEST].centre).y) : Infinity;
   const shape = threshold(blur(keepRows(union(hips, ...legs), 0, hem), EASE * unit));
   const inseam = figure.torso.slice(HIPS + 2, SHORTEST + 8).map((row) => ({ ...row, halfWidth: 0 }));
+  // The back of a long coat shows between the legs, and passes for them.
+  const coatsBack = keepRows(
+    complement(grow(shape, EASE * unit)),
+    inView(view, figure.torso[CROTCH].centre).y,
+    (coatRows(figure).at(-1)?.flanks[0].y ?? 0) - box.top,
+  );
+  const seen = without(union(legwear, skirt), withLabels(view.labels, Label.skirt, Label.dress), coatsBack);
   return [
-    complete(
-      without(lower, withLabels(view.labels, Label.skirt, Label.dress)),
-      shape,
-      band(view, inseam, 0.7),
-    ),
+    complete(seen, shape, {
+      seams: band(view, inseam, 0.7),
+      folds: trouserFolds(view, figure, legs, atlas),
+    }),
   ];
 }
 
@@ -140,11 +168,11 @@ function bridged(readings: (number | null)[]): number[] {
 /** As loose where it is hidden as where it shows. */
 function trouserLeg(view: View, { sections }: Limb, legwear: Mask): Mask {
   const { unit } = view;
-  const [outer, inner] = SIDE_SIGN.map((sign) => {
+  const [inner, outer] = SIDE_SIGN.map((sign, flank) => {
     const eases = sections.map(({ centre, outward, radius }, index) => {
       if (!index) return EASE * unit;
       const edge = edgeOf(view, legwear, centre, scale(outward, sign));
-      return edge === null || edge - radius > WIDEST_EASE * unit
+      return edge === null || edge - radius > WIDEST_EASE[flank] * unit
         ? null
         : Math.max(edge - radius, -EASE * unit);
     });
@@ -173,7 +201,16 @@ function skirtShape(view: View, { torso }: Figure, skirt: Mask): Mask {
     });
     return bridged(edges).map((x, index) => {
       const { centre, halfWidth } = rows[index];
-      const aside = Math.max(heading.x * (x - centre.x), halfWidth + EASE * unit);
+      // Hips that a thick coat made too wide would put a step in the outline.
+      const limits = edges.flatMap((edge, row) =>
+        edge === null || row < index || row + WAISTBAND <= HIPS
+          ? []
+          : heading.x * (edge - centre.x) + STEEPEST_TAPER * (rows[row].centre.y - centre.y),
+      );
+      const aside = Math.min(
+        Math.max(heading.x * (x - centre.x), halfWidth + EASE * unit),
+        ...limits.slice(0, 3),
+      );
       return point(centre.x + heading.x * aside, Math.min(centre.y, hem - HEM_DIP * unit));
     });
   });

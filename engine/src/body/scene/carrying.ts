@@ -15,7 +15,9 @@ export type Strap = Outline & { anchor: Point; isHandle: boolean };
 const PALM = 0.1;
 const GRIP = 0.17;
 const ABOVE_WRIST = 0.22;
-const HANDLES = { longest: 0.5, aside: 0.22 };
+/** The longest handles that are drawn; those over a bare forearm would not bear a look. */
+const HANDLES = { fromHand: 0.4, fromForearm: 0.07, aside: 0.16 };
+const RESTING = 0.02;
 const FORESHORTENED = 0.36;
 const FARTHEST_FROM_SHOULDER = 0.4;
 const BELOW_HIPS = 0.15;
@@ -28,20 +30,18 @@ const elbowOf = ({ sections }: Arm): Point => sections[SECTIONS_PER_BONE].centre
 const touches = (points: Point[], at: Point, reach: number) =>
   points.some((other) => distance(at, other) < reach);
 
-/** Without such a bag, the arm would end in a stump. */
-export const hidesHand = (figure: Figure, { body }: Outline): boolean =>
-  figure.arms.some((arm) => {
-    const { unit } = figure;
-    const palm = palmOf(arm, unit);
-    const hand = pointsNear(labelsOf(figure), [...ARMS, Label.accessory], palm, GRIP * unit);
-    return arm.handVisible && hand.length < SMALLEST_HAND * unit ** 2 && touches(body, palm, PALM * unit);
-  });
+/** Whether the hand counts as visible only because something that may stay covers it. */
+export function hidesItsHand(figure: Figure, arm: Arm): boolean {
+  const { unit } = figure;
+  const hand = pointsNear(labelsOf(figure), [...ARMS, Label.accessory], palmOf(arm, unit), GRIP * unit);
+  return arm.handVisible && hand.length < SMALLEST_HAND * unit ** 2;
+}
 
 export const isInHand = ({ arms, unit }: Figure, { whole, body }: Outline): boolean =>
   arms.some(
     (arm) =>
       arm.handVisible &&
-      touches(whole, palmOf(arm, unit), GRIP * unit) &&
+      touches(whole, palmOf(arm, unit), PALM * unit) &&
       body[0].y > endOf(arm).centre.y - ABOVE_WRIST * unit,
   );
 
@@ -50,17 +50,15 @@ export function strapFor({ arms, shoulders, torso, unit }: Figure, outline: Outl
   const [top] = outline.whole;
   const hook = arms
     .flatMap((arm) => hookOn(arm, top, unit) ?? [])
-    .find(
-      (at) =>
-        at.y < outline.body[0].y &&
-        distance(at, top) < HANDLES.longest * unit &&
-        Math.abs(at.x - top.x) < HANDLES.aside * unit,
-    );
+    .find((at) => at.y < outline.body[0].y && Math.abs(at.x - top.x) < HANDLES.aside * unit);
   if (hook) return { ...outline, anchor: hook, isHandle: true };
   const asides = shoulders.map(({ middle }) => Math.abs(middle.x - top.x));
   const anchor = shoulders[argMin(asides)].middle;
   const hangs = top.y > anchor.y - PALM * unit && top.y < torso[ROWS_PER_TORSO].centre.y + BELOW_HIPS * unit;
-  return hangs && Math.min(...asides) < FARTHEST_FROM_SHOULDER * unit
+  const liesOnBody = torso.some(({ centre, halfWidth }) =>
+    touches(outline.body, centre, halfWidth - RESTING * unit),
+  );
+  return hangs && liesOnBody && Math.min(...asides) < FARTHEST_FROM_SHOULDER * unit
     ? { ...outline, anchor, isHandle: false }
     : null;
 }
@@ -68,8 +66,9 @@ export function strapFor({ arms, shoulders, torso, unit }: Figure, outline: Outl
 /** A raised forearm carries a bag anywhere along it, and a lowered arm in its hand. */
 function hookOn(arm: Arm, top: Point, unit: number): Point | null {
   const [elbow, wrist] = [elbowOf(arm), endOf(arm).centre];
+  const within = (at: Point, reach: number) => (distance(at, top) < reach * unit ? at : null);
   if (direction(elbow, wrist).y > RAISED_FOREARM && distance(elbow, wrist) > FORESHORTENED * unit)
-    return arm.handVisible ? palmOf(arm, unit) : null;
+    return arm.handVisible ? within(palmOf(arm, unit), HANDLES.fromHand) : null;
   const forearm = arm.sections.slice(SECTIONS_PER_BONE + 3).map(({ centre }) => centre);
-  return forearm[Math.round(nearestOnLine(forearm, top).index)];
+  return within(forearm[Math.round(nearestOnLine(forearm, top).index)], HANDLES.fromForearm);
 }

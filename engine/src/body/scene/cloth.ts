@@ -1,9 +1,10 @@
-import { smoothstep } from '../../geometry/index.ts';
+import { clamp, smoothstep } from '../../geometry/index.ts';
 import {
   area,
   complement,
   crop,
   distanceTo,
+  GAMMA,
   grow,
   intersect,
   shrink,
@@ -30,8 +31,21 @@ const ROUNDING = { reach: 0.09, depth: 0.26 };
 /** For bottoms that are wholly hidden: a plain dark cloth. */
 const UNKNOWN_CLOTH = [44, 46, 54];
 
-/** Extends the visible `cloth` over `hidden`, with its own colour and weave. It is shaded towards `seams` too. */
-export function continueCloth(view: View, cloth: Mask, hidden: Mask, seams?: Mask): ColorPatch {
+/** In body units: made-up folds set in this far from the real cloth. */
+const FOLDS_FROM = 0.1;
+/** In bytes: black cloth shows its folds by a sheen, which this much more brightness stands for. */
+const SHEEN = 22;
+
+/** How made-up cloth is shaded: towards its `seams` as towards its outline, and by `folds` of log brightness. */
+export type Tailoring = { seams?: Mask; folds?: Plane };
+
+/** Extends the visible `cloth` over `hidden`, with its own colour and weave. */
+export function continueCloth(
+  view: View,
+  cloth: Mask,
+  hidden: Mask,
+  { seams, folds }: Tailoring = {},
+): ColorPatch {
   const box = boundsAround(union(cloth, hidden), 3);
   const near = narrow(view, box);
   const seen = crop(cloth, box);
@@ -45,12 +59,20 @@ export function continueCloth(view: View, cloth: Mask, hidden: Mask, seams?: Mas
     crop(seen, part),
     crop(missing, part),
     crop(toOutline, part),
+    folds && crop(crop(folds, box), part),
   );
   return colorPatch(near, withPart(near.picture, painted, part), soften(whole));
 }
 
-function paintMissing({ picture, unit }: View, cloth: Mask, missing: Mask, toOutline: Plane): Pixels {
+function paintMissing(
+  { picture, unit }: View,
+  cloth: Mask,
+  missing: Mask,
+  toOutline: Plane,
+  folds?: Plane,
+): Pixels {
   const toMissing = distanceTo(missing);
+  const toCloth = folds && distanceTo(cloth);
   const clear = intersect(shrink(cloth, EDGE * unit), threshold(toMissing, SHADOW * unit));
   const known = area(clear) > LEAST_CLEAR_AREA * unit ** 2 ? clear : cloth;
   const wanted = without(grow(missing, SHADOW * unit), known);
@@ -62,8 +84,12 @@ function paintMissing({ picture, unit }: View, cloth: Mask, missing: Mask, toOut
     if (!wanted.data[index]) continue;
     const share = smoothstep(SHADOW * unit, 0.55 * SHADOW * unit, toMissing.data[index]);
     const light = 1 - ROUNDING.depth * Math.max(0, 1 - toOutline.data[index] / (ROUNDING.reach * unit)) ** 2;
-    for (let byte = 3 * index; byte < 3 * index + 3; byte++)
-      data[byte] += Math.round((light * painted[byte] - data[byte]) * share);
+    const fold = toCloth ? folds.data[index] * smoothstep(0, FOLDS_FROM * unit, toCloth.data[index]) : 0;
+    const gain = Math.exp(fold / GAMMA);
+    for (let byte = 3 * index; byte < 3 * index + 3; byte++) {
+      const shaded = clamp(gain * (light * painted[byte] + SHEEN) - SHEEN, 0, 255);
+      data[byte] += Math.round((shaded - data[byte]) * share);
+    }
   }
   return { ...picture, data };
 }

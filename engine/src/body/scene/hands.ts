@@ -5,6 +5,7 @@ import {
   distanceTo,
   intersect,
   keepComponents,
+  pick,
   threshold,
   union,
   withLabels,
@@ -12,12 +13,14 @@ import {
   type Mask,
   type Pixels,
 } from '../../image/index.ts';
-import { armLabel, ARMS, CLOTHES } from '../labels.ts';
+import { armLabel, ARMS, CLOTHES, labelAt } from '../labels.ts';
 import { headingOf, palmOf } from '../measure/hand.ts';
+import { settleHiddenHand } from '../measure/hiddenHand.ts';
 import { endOf, outlineOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { Label, type Arm, type ColorPatch, type Figure } from '../types.ts';
 import { colorPatch, discIn, inView, labelsOf, shapeIn, viewAround, type View } from '../view.ts';
+import { hidesItsHand } from './carrying.ts';
 import { matte, type Edge } from './matte/index.ts';
 
 /** In body units. */
@@ -64,8 +67,14 @@ function heldThings(view: View, arm: Arm): Mask {
 }
 
 /** What shows of hands that are left out would float beside the arm. This gives it to the old top, in place. */
-export function dropHiddenHands(figure: Figure): void {
-  const { arms, labels, width, unit } = figure;
+export function dropHiddenHands(figure: Figure, keptBags: Mask): void {
+  const { arms, torso, labels, width, unit } = figure;
+  for (const arm of arms) {
+    const palm = palmOf(arm, unit);
+    // The bag that hid it is gone, and the arm would end in a stump.
+    if (labelAt(labelsOf(figure), palm) === Label.bag && !pick(keptBags, palm) && hidesItsHand(figure, arm))
+      arms[arm.side] = settleHiddenHand({ ...arm, handVisible: false }, arms[1 - arm.side], torso, unit);
+  }
   const shown = arms.filter(({ handVisible }) => handVisible).map((arm) => palmOf(arm, unit));
   for (const arm of arms.filter(({ handVisible, pocket }) => !handVisible && !pocket)) {
     const bones = arm.sections.map(({ centre }) => centre);

@@ -32,6 +32,28 @@ export function faceTest({ centre, chin, halfWidth }: Head): (at: Point) => bool
   };
 }
 
+/** In body units: hair hangs, so what is lower than this where it crosses the throat is a collar's shadow. */
+const SHORTEST_LOCK = 0.07;
+const THROAT = { halfWidths: 1.1, depth: 0.3 };
+
+/** Gives such a band back to the old top, in place. */
+export function clearThroat({ labels, width, height, head, neck, unit }: Figure): void {
+  const reach = THROAT.halfWidths * neck.halfWidth;
+  const ends = [-reach, reach].map((aside, end) =>
+    point(neck.base.x + aside, head.chin.y + end * THROAT.depth * unit),
+  );
+  const box = padBox(boxAround(ends), 0, { width, height });
+  for (let x = box.left; x < box.left + box.width; x++) {
+    for (let y = box.top + 1; y < box.top + box.height; y++) {
+      const isHair = (row: number) => labels[row * width + x] === Label.hair;
+      if (!isHair(y) || isHair(y - 1)) continue;
+      let end = y;
+      while (isHair(end)) end++;
+      if (end - y < SHORTEST_LOCK * unit) for (; y < end; y++) labels[y * width + x] = Label.top;
+    }
+  }
+}
+
 /** Face, hair and headwear: the pixels that no try-on changes. */
 export function headMask(view: View, { head }: Figure): Mask {
   const { labels, box } = view;

@@ -4,12 +4,13 @@ import { CLOTHES } from '../labels.ts';
 import { Label, type Figure } from '../types.ts';
 import { inView, narrow, type View } from '../view.ts';
 import { smoothColors } from './colorField.ts';
+import { strandsAt } from './matte/index.ts';
 
 /** In body units. */
 const AROUND_CHIN = 0.45;
 const WIDEST_GAP = 0.13;
 const LOCK = 0.012;
-const SHADE = { reach: 0.03, depth: 0.5 };
+const SHADE = { reach: 0.03, depth: 0.5, strands: 0.16 };
 
 /** Long hair hangs behind the neck too. Where a collar hid it, this paints it into `scene`, in shadow. */
 export function hangHairBehind(scene: Pixels, person: View, { head, neck, unit }: Figure): void {
@@ -49,8 +50,9 @@ export function hangHairBehind(scene: Pixels, person: View, { head, neck, unit }
     if (share < 0.1) return;
     const [x, y] = [index % part.width, Math.floor(index / part.width)];
     const byte = 3 * ((part.top + y) * scene.width + part.left + x);
+    const light = 1 - SHADE.depth * depth[index] + SHADE.strands * strandsAt(index, part.width, unit);
     for (let channel = 0; channel < 3; channel++) {
-      const shaded = color(channel, x, y) * (1 - SHADE.depth * depth[index]);
+      const shaded = color(channel, x, y) * light;
       scene.data[byte + channel] = lerp(scene.data[byte + channel], shaded, smoothstep(0.3, 0.9, share));
     }
   });

@@ -1,3 +1,4 @@
+import type { CreaseAtlas } from '../../dress/shade/atlas.ts';
 import type { Pair } from '../../geometry/index.ts';
 import {
   area,
@@ -40,16 +41,26 @@ const SLEEVE_EASE = 0.04;
 const WIDEST_FLARE = 0.22;
 const GRIP = 0.2;
 const STRAY = 0.015;
+/** A limb that is covered or moved would leave its outline behind. */
+const SKIN_RIM = 0.009;
 const HIGHEST_BELT = 0.12;
 
-export function splitOutfit(view: View, figure: Figure, head: Mask, shed: Mask, scraps: Mask): Outfit {
+/** What no try-on changes, what may be taken off, and the scraps of that in the background. */
+type Sorted = { head: Mask; shed: Mask; scraps: Mask };
+
+export function splitOutfit(
+  view: View,
+  figure: Figure,
+  { head, shed, scraps }: Sorted,
+  atlas: CreaseAtlas,
+): Outfit {
   const { labels } = view;
   const { upper, lower } = splitAtWaist(view, figure, head, shed);
   const seenThrough = intersect(
     without(withLabels(labels, ...HEADWEAR), head),
     grow(upper, HAIR_EDGE.inwards * view.unit),
   );
-  const bottoms = wholeBottoms(view, figure, lower);
+  const bottoms = wholeBottoms(view, figure, lower, atlas);
   // What passed for bottoms and is no part of them was the coat's.
   const strays = without(lower, ...bottoms.map((patch) => grow(opaqueIn(view, patch), STRAY * view.unit)));
   const [upperScraps, lowerScraps] = shareOut(view, scraps, union(upper, strays), without(lower, strays));
@@ -133,11 +144,13 @@ function replacedArea(view: View, clothes: Mask, skin: Mask, head: Mask): MaskPa
   const box = boundsAround(union(clothes, skin), halo + 3);
   const near = narrow(view, box);
   const toClothes = distanceTo(crop(clothes, box)).data;
-  const [bare, kept] = [crop(skin, box).data, crop(head, box).data];
+  const [bare, kept] = [crop(skin, box), crop(head, box).data];
+  const { data: bySkin } = grow(bare, SKIN_RIM * view.unit);
   const erased = newMask(box);
   for (let index = 0; index < toClothes.length; index++) {
-    const margin = near.labels.data[index] === Label.background ? halo : 1;
-    if (bare[index] || (toClothes[index] <= margin && !kept[index])) erased.data[index] = 1;
+    const isScene = near.labels.data[index] === Label.background;
+    const isRim = isScene ? bySkin[index] || toClothes[index] <= halo : toClothes[index] <= 1;
+    if (bare.data[index] || (isRim && !kept[index])) erased.data[index] = 1;
   }
   return maskPatch(
     near,

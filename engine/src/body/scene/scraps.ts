@@ -5,18 +5,24 @@ import {
   keepComponents,
   newMask,
   threshold,
+  union,
   withLabels,
   without,
   type Mask,
+  type Plane,
 } from '../../image/index.ts';
-import { LEGS } from '../labels.ts';
+import { HEADWEAR, LEGS } from '../labels.ts';
+import { palmOf } from '../measure/hand.ts';
 import { Label, type Figure } from '../types.ts';
-import { inView, keepRows, type View } from '../view.ts';
+import { discIn, inView, keepRows, type View } from '../view.ts';
 import { byPixel, mixtureAt, smoothColors } from './colorField.ts';
+import { findOddities } from './oddities.ts';
 
 /** In body units. */
 export const SCRAP_REACH = 0.11;
 const SMOOTH_CELL = 0.07;
+const SPARED = { hand: 0.16, hair: 0.03 };
+const TOUCHING = 0.03;
 
 /** On the way from the background's colour to the cloth's: how far a scrap has come, next to the cloth and farthest off. */
 const LIKENESS = { near: 0.3, far: 0.7 };
@@ -25,10 +31,37 @@ const FARTHEST = 0.85;
 /** How far a scrap's colour may stray from that way, as a share of its length. */
 const STRAY = 0.35;
 
-/** Fringes, straps and corners of the clothes that the parser left to the background, found by their colour. */
-export function findScraps({ picture, labels, unit }: View, clothes: Mask): Mask {
-  const reach = SCRAP_REACH * unit;
+/** What the parser left to the background, and has to go with the `clothes` beside it. */
+export function findScraps(view: View, figure: Figure, clothes: Mask): Mask {
   const toClothes = distanceTo(clothes);
+  return union(likeCloth(view, clothes, toClothes), unlikeScene(view, figure, toClothes));
+}
+
+/** Stray hairs, fingertips and the shadows of shoes are unlike the scene too, and they stay. */
+function unlikeScene(view: View, { arms, feet, head }: Figure, toClothes: Plane): Mask {
+  const { picture, labels, unit } = view;
+  const person = threshold(labels, 0);
+  const hands = arms
+    .filter(({ handVisible }) => handVisible)
+    .map((arm) => discIn(view, palmOf(arm, unit), SPARED.hand * unit));
+  const [ear, ankle] = [head.centre.y, Math.min(feet[0].ankle.y, feet[1].ankle.y)].map(
+    (y) => y - view.box.top,
+  );
+  const odd = without(
+    findOddities(picture, person, unit),
+    person,
+    threshold(toClothes, SCRAP_REACH * unit),
+    grow(withLabels(labels, ...HEADWEAR), SPARED.hair * unit),
+    ...hands,
+  );
+  return keepComponents(keepRows(odd, ear, ankle), ({ pixels }) =>
+    pixels.some((index) => toClothes.data[index] < TOUCHING * unit),
+  );
+}
+
+/** Fringes, straps and corners of the clothes. */
+function likeCloth({ picture, labels, unit }: View, clothes: Mask, toClothes: Plane): Mask {
+  const reach = SCRAP_REACH * unit;
   const clothColor = smoothColors(picture, clothes, SMOOTH_CELL * unit);
   const sceneColor = smoothColors(
     picture,

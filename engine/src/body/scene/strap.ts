@@ -7,7 +7,7 @@ import {
   point,
   type Point,
 } from '../../geometry/index.ts';
-import { newMask, union, type Triple } from '../../image/index.ts';
+import { grow, intersect, newMask, threshold, union, type Triple } from '../../image/index.ts';
 import { soften } from '../edges.ts';
 import { medianColor } from '../parse/colors.ts';
 import type { ColorPatch } from '../types.ts';
@@ -24,12 +24,12 @@ const SHADE = 0.75;
 export function drawStraps(view: View, straps: Strap[]): ColorPatch {
   const { unit, picture, labels } = view;
   const ribbons = straps.flatMap((strap) =>
-    endsOf(strap, unit).map((end) =>
-      shapeIn(
-        view,
-        ribbon(move(end, direction(strap.anchor, end), OVERLAP * unit), strap.anchor, HALF_WIDTH * unit),
-      ),
-    ),
+    endsOf(strap, unit).map((end) => {
+      const start = move(end, direction(strap.anchor, end), OVERLAP * unit);
+      const shape = shapeIn(view, ribbon(start, strap.anchor, HALF_WIDTH * unit));
+      // Against the scene, the real handles are still there.
+      return strap.isHandle ? intersect(shape, grow(threshold(labels, 0), OVERLAP * unit)) : shape;
+    }),
   );
   const color: Triple = medianColor(
     picture,
@@ -43,7 +43,7 @@ export function drawStraps(view: View, straps: Strap[]): ColorPatch {
 
 /** A strap goes on from what shows of it. Without that, it meets the bag's rim: a handle in two places. */
 function endsOf({ whole: [top], body, isHandle }: Strap, unit: number): Point[] {
-  if (distance(top, body[0]) > RIM * unit) return [top];
+  if (isHandle && distance(top, body[0]) > RIM * unit) return [top];
   const rim = body.filter(({ y }) => y < body[0].y + RIM * unit).sort((a, b) => a.x - b.x);
   const middle = centroid(rim);
   if (!isHandle) return [middle];

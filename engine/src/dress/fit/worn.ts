@@ -1,4 +1,5 @@
 import { LEGS } from '../../body/labels.ts';
+import { coatRows } from '../../body/scene/coat.ts';
 import { Label, type Figure } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import {
@@ -41,9 +42,8 @@ export const wearsDress = (body: Figure): boolean =>
 export const wornHemLevel = (body: Figure): number =>
   linspace(0.5, 1.4, 46).find((level) => shareOfRow(body, level, BELOW_TOP) > 0.4) ?? 1.4;
 
-/** The lowest level at which outerwear in the photo still covers some of the trunk or legs; 0 without any. */
-export const wornCoatLevel = (body: Figure): number =>
-  linspace(2.4, 0.5, 39).find((level) => shareOfRow(body, level, [Label.outer]) > 0.1) ?? 0;
+/** The level of the hem of outerwear in the photo; 0 without any. */
+export const wornCoatLevel = (body: Figure): number => coatRows(body).at(-1)?.level ?? 0;
 
 const LOWEST_TUCK = 0.78;
 

@@ -1,6 +1,6 @@
 import type { Body, ColorPatch } from '../../body/types.ts';
 import { overlap, type Box } from '../../geometry/index.ts';
-import { boundsOf, crop, type Pixels, type Plane } from '../../image/index.ts';
+import { boundsOf, crop, threshold, type Mask, type Pixels, type Plane } from '../../image/index.ts';
 import { allOf, under, withPhotoPixels, type Stencil } from './patch.ts';
 import { shadowOf } from './shadow.ts';
 
@@ -40,6 +40,12 @@ export class Canvas {
   erase(scene: ColorPatch, only?: Stencil, within: Box = scene): void {
     const box = overlap(within, scene);
     this.blend(box, allOf(under(scene), only)(box), scene, 4, 0);
+  }
+
+  /** Where the picture shows the person by now. */
+  figureIn(box: Box): Mask {
+    const { width, height } = this.body;
+    return threshold(crop({ width, height, data: this.figure }, box), 127);
   }
 
   paint(patch: ColorPatch, options: LayerOptions = {}): void {

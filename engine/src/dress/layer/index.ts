@@ -9,12 +9,14 @@ import { layerNewTop } from './clothes.ts';
 import { restoreFace } from './face.ts';
 import { layerHat } from './hat.ts';
 import { layerLegs, layerUncoveredLegs } from './lower.ts';
+import { gatherUnder } from './ownBottoms.ts';
 import { layerOwnShoes } from './ownShoes.ts';
-import { labelled, softened, under } from './patch.ts';
+import { labelled, outside, softened, under } from './patch.ts';
 import { layerOwnTop } from './ownTop.ts';
 import { layerNewLining, layerOwnLining } from './lining.ts';
 import { SHADOW } from './shadow.ts';
 import { layerShoes } from './shoes.ts';
+import { eraseStrays } from './strays.ts';
 import { layerBag, layerGlasses } from './things.ts';
 
 /** Paints the outfit from the back to the front. */
@@ -30,6 +32,8 @@ export function layerOutfit(
   const newTop = Boolean(top ?? outer?.sleeves);
   const { scene, keptLower, keptUpper } = uncover(body, { upper: newTop, lower: newLegs });
   canvas.erase(scene);
+  const overHips = outfit.tuckedAt ? undefined : top;
+  const bottoms = overHips && !newLegs ? gatherUnder(canvas, body, overHips, keptLower) : keptLower;
   if (newTop) layerNewLining(canvas, body, outfit);
   else if (newLegs) layerOwnLining(canvas, body);
 
@@ -40,7 +44,10 @@ export function layerOutfit(
   else canvas.restore(body.foreground.shoes, { only: under(scene) });
 
   if (keptUpper) layerOwnTop(canvas, body, outfit, keptUpper);
-  const dressed = newTop ? layerNewTop(canvas, body, outfit, keptLower, lighting) : undefined;
+  const dressed = newTop ? layerNewTop(canvas, body, outfit, bottoms, lighting) : undefined;
+  if (newLegs && !newTop)
+    canvas.paint(body.foreground.strap, { only: outside(under(body.outfit.upperArea)) });
+  if (newTop || newLegs) eraseStrays(canvas, body);
 
   if (accessories.bag) layerBag(canvas, body, accessories.bag);
   for (const arm of body.arms) layerHand(canvas, body, arm, dressed?.sleeves[arm.side] ?? []);

@@ -1,8 +1,10 @@
 /** The back of a long coat that hangs open shows between and beside the legs. */
+import { coatRows } from '../../body/scene/coat.ts';
 import { Label, type Body } from '../../body/types.ts';
-import { boxAround, linspace, padBox, point, type Point } from '../../geometry/index.ts';
-import { LEVEL, rowAt } from '../fit/anatomy.ts';
+import { boxAround, padBox } from '../../geometry/index.ts';
+import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
+import { wornCoatLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, labelled, under } from './patch.ts';
@@ -14,8 +16,6 @@ const LINING = -1.5;
 const UNKNOWN_LINING = 0.9;
 /** Levels. */
 const BELOW_SLEEVES = 1.4;
-const LOWEST_HEM = 2.8;
-const ROWS = 46;
 
 export function layerNewLining(canvas: Canvas, body: Body, { outer, newLegs }: FittedOutfit): void {
   if (!outer?.torso.gap || outer.hemLevel < LEVEL.crotch) return;
@@ -28,19 +28,12 @@ export function layerNewLining(canvas: Canvas, body: Body, { outer, newLegs }: F
   });
 }
 
-/** The outermost pixels of the person's own coat at a level, if it hangs on both sides there. */
-function coatFlanks(body: Body, level: number): Point[][] {
-  const { x, y } = rowAt(body, level).centre;
-  const start = Math.round(y) * body.width;
-  const row = body.labels.subarray(start, start + body.width);
-  const [left, right] = [row.indexOf(Label.outer), row.lastIndexOf(Label.outer)];
-  return left >= 0 && left < x && right > x ? [[point(left, y), point(right, y)]] : [];
-}
-
 /** Where the old bottoms hid it. */
 export function layerOwnLining(canvas: Canvas, body: Body): void {
-  if (!coatFlanks(body, BELOW_SLEEVES).length) return;
-  const rows = linspace(LEVEL.hips, LOWEST_HEM, ROWS).flatMap((level) => coatFlanks(body, level));
+  if (wornCoatLevel(body) < BELOW_SLEEVES) return;
+  const rows = coatRows(body)
+    .filter(({ level }) => level >= LEVEL.hips)
+    .map(({ flanks }) => flanks);
   const outline = [...rows.map(([left]) => left), ...rows.map(([, right]) => right).reverse()];
   const box = padBox(boxAround(outline), 2, body);
   canvas.darkenIn(box, allOf(inside(outline), under(body.outfit.lowerArea)), UNKNOWN_LINING);

@@ -1,5 +1,5 @@
 import { Label, type Body, type ColorPatch } from '../../body/types.ts';
-import { boxAround, padBox } from '../../geometry/index.ts';
+import { boxAround, overlap, padBox } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { FittedLower } from '../fit/trousers.ts';
@@ -8,12 +8,25 @@ import { renderPart } from '../render/index.ts';
 import { layerOwnArms } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
-import { allOf, anyOf, labelled, outside, softened, under, widened, type Stencil } from './patch.ts';
+import {
+  allOf,
+  anyOf,
+  labelled,
+  outside,
+  softened,
+  under,
+  widened,
+  workedOut,
+  type Stencil,
+} from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { aboveWaistband, between, outFromUnder, trunkOutline, wornSleeves } from './zones.ts';
 
 /** A top darkens as it turns in under itself, over this many body units. */
 const TUCK_SHADE = { reach: 0.025, depth: 0.5 };
+
+/** In pixels. */
+const RIM = 2;
 
 /** Tucks the person's own top or dress in: its corners are rounded off, and the bottoms close over its hem. */
 function layerTucked(
@@ -25,19 +38,27 @@ function layerTucked(
 ): void {
   const above = aboveWaistband(body, bottom.waistLevel);
   const inFront = anyOf(softened(labelled(body, [Label.outer, Label.scarf]), 0.7), ...wornSleeves(body));
+  // Higher up, the top shows whole and the bottoms do not reach it.
+  const waist = padBox(boxAround(trunkOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 1.8)), 0, body);
+  const rest = overlap(padBox(keptUpper, 2 * RIM, body), {
+    left: 0,
+    top: waist.top,
+    width: body.width,
+    height: body.height,
+  });
+  const front = workedOut(inFront, rest);
+  const tuckedAway = workedOut(allOf(outside(above), outside(front)), rest);
   const top = labelled(body, [Label.top, Label.dress]);
-  const waist = between(body, LEVEL.chest, bottom.waistLevel + 0.15);
-  canvas.erase(body.plate, allOf(waist, widened(top, 2), outside(above), outside(inFront)));
+  canvas.erase(body.plate, allOf(widened(top, RIM), tuckedAway), waist);
   layerBottoms(canvas, body, bottom, only);
   canvas.paint(keptUpper, {
     shadow: SHADOW.cloth,
     shadowOnly: under(body.outfit.lowerArea),
-    only: anyOf(above, inFront),
+    only: outside(tuckedAway),
   });
 
-  const box = padBox(boxAround(trunkOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 1.6)), 0, body);
   const turningIn = softened(outside(above), TUCK_SHADE.reach * body.unit);
-  canvas.darkenIn(box, allOf(turningIn, above, top, outside(inFront)), TUCK_SHADE.depth);
+  canvas.darkenIn(waist, allOf(turningIn, top, outside(tuckedAway), outside(front)), TUCK_SHADE.depth);
 }
 
 function layerNewBottoms(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {

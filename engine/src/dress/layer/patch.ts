@@ -1,6 +1,6 @@
 import type { Body, ColorPatch, Figure, MaskPatch, Patch } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
-import { point, type Box, type Point } from '../../geometry/index.ts';
+import { overlap, point, type Box, type Point } from '../../geometry/index.ts';
 import {
   blur,
   crop,
@@ -135,3 +135,15 @@ export const widened =
 /** Works a costly stencil out once. It is empty outside `box`. */
 export const workedOut = (stencil: Stencil, box: Box): Stencil =>
   under({ ...box, data: interleave([stencil(box)]).data });
+
+/** A copy of the patch with the stencil cut out of it. The stencil is empty outside `within`. */
+export function withoutPart(patch: ColorPatch, stencil: Stencil, within: Box): ColorPatch {
+  const box = overlap(within, patch);
+  if (box.width <= 0 || box.height <= 0) return patch;
+  const [data, shares] = [patch.data.slice(), stencil(box).data];
+  for (let y = 0, index = 0; y < box.height; y++) {
+    let alpha = 4 * ((box.top - patch.top + y) * patch.width + box.left - patch.left) + 3;
+    for (let x = 0; x < box.width; x++, alpha += 4) data[alpha] *= 1 - shares[index++];
+  }
+  return { ...patch, data };
+}

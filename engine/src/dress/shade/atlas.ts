@@ -39,7 +39,11 @@ export type CreaseAtlas = Record<(typeof DONORS)[number], Plane>;
 export const TILE = { width: 96, height: 256 };
 export const LEVELS_PER_DEVIATION = 32;
 
-export async function loadCreaseAtlas(): Promise<CreaseAtlas> {
+let loaded: Promise<CreaseAtlas> | undefined;
+
+export const loadCreaseAtlas = (): Promise<CreaseAtlas> => (loaded ??= readCreaseAtlas());
+
+async function readCreaseAtlas(): Promise<CreaseAtlas> {
   const { width, height, data } = await toPixels(sharp(await readWeights('creases.png')).extractChannel(0));
   const sheet = planeOf({ width, height }, (index) => (data[index] - 128) / LEVELS_PER_DEVIATION);
   const tiles = DONORS.map((donor, index) => [

@@ -89,7 +89,7 @@ function priorOf(odds: number, mixing: number): Prior {
 }
 
 /** From -1 to 1, in upright streaks. */
-function strandsAt(index: number, width: number, unit: number): number {
+export function strandsAt(index: number, width: number, unit: number): number {
   const across = (index % width) / Math.max(1.3, STRAND.width * unit);
   const [column, down] = [Math.floor(across), index / width / (STRAND.length * unit)];
   return lerp(strandAt(column, down), strandAt(column + 1, down), across % 1);
