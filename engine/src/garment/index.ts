@@ -5,7 +5,7 @@ import { thumbhashOf } from '../photo/index.ts';
 import { Refusal } from '../refusal.ts';
 import type { AnalysedPiece, GarmentHints, Photo } from '../types.ts';
 import { isStudioPhoto } from './cloth/backdrop.ts';
-import { likeliestType } from './perceive/recognise.ts';
+import { likeliestType, type Recognition } from './perceive/recognise.ts';
 import { survey } from './perceive/survey.ts';
 import { cutOutPiece, pictureOf, type FlatPiece } from './piece.ts';
 import { shapeGarment } from './shape/index.ts';
@@ -22,10 +22,13 @@ export type Reading = Offer<AnalysedPiece & { garment: Garment }>;
 const CUTOUT_WEBP = { quality: 88, alphaQuality: 90, effort: 0 };
 
 const POSSIBLE_WEARER = 0.04;
-/** Refusing a real garment does more harm than tagging something that is none. */
-const SURELY_NOTHING = 0.6;
+/** Between these chances of there being nothing to wear, a sure category saves the photo. */
+const NOTHING = { likely: 0.5, sure: 0.85 };
 /** An accessory can be unlike every training photo and still be clearly of one category; a cat or a sofa is not. */
 const SURE_TYPE = 0.8;
+
+const showsNothing = (chance: number, looks: Recognition[]): boolean =>
+  chance > (likeliestType(looks).confidence < SURE_TYPE ? NOTHING.likely : NOTHING.sure);
 
 export async function findPieces(
   models: Models,
@@ -40,8 +43,7 @@ export async function findPieces(
     chances.person > POSSIBLE_WEARER &&
     (await sightWorn(models, { photo: source.photo, clothes: look, wearer }, hints, stages));
   if (worn) return { pieces: worn.sightings, takes: worn.takes, take: worn.take };
-  if (!look || (chances.nothing > SURELY_NOTHING && likeliestType(looks).confidence < SURE_TYPE))
-    throw new Refusal('no_garment');
+  if (!look || showsNothing(chances.nothing, looks)) throw new Refusal('no_garment');
   const setting = source.alpha || isStudioPhoto(source.photo) ? 'studio' : 'room';
   const sighting = await sight(models, { source, look, angle, setting }, { looks, told: hints.type });
   return { pieces: [sighting], takes: [] };

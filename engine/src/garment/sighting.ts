@@ -69,8 +69,10 @@ export async function sight(
     };
   }
   const { look, marking } = await mark(models, find, cut);
-  const ofShape = told || cut === 'skirt' ? undefined : evidenceOfShape(marking, cut);
+  const ofShape = told ? undefined : evidenceOfShape(marking, cut, find.setting === 'room');
   const named = ofShape ? likeliestType(looks, (type) => evidence(type) + ofShape(type)) : first;
+  // Legs only choose between trousers and shorts, and make the category no surer.
+  const { confidence } = cut === 'trousers' ? first : named;
   const marked = { cut: cutOf(named.type) ?? cut, marking, isOnHanger: isOnHanger(looks) };
-  return { ...find, look, tags: { ...named, pattern }, marked };
+  return { ...find, look, tags: { type: named.type, confidence, pattern }, marked };
 }

@@ -64,6 +64,8 @@ export type Marking = {
   landmarks: Landmarks;
   /** The mean probability that a main point lies close to where it was put. */
   certainty: number;
+  /** How much surer the network is of a waistband than of a neck, shoulders and armpits, from -1 to 1. */
+  waistLead: number;
   sleeves: (typeof SLEEVE_LENGTHS)[number];
   neck: (typeof NECKS)[number];
   /** Set once a strapless garment has been given the points of straps to hang by. */
@@ -124,13 +126,13 @@ export async function findLandmarks(
   const heatMaps = planesOf(output.heat);
   const { map } = resized(silhouette, heatMaps[0]);
   const peaks = heatMaps.map(peakOf);
-  const mainPeaks = MAIN_PAIRS[cut].flatMap((name) =>
-    bothSides((side) => peaks[2 * PAIRED.indexOf(name) + side]),
-  );
+  const certaintyOf = (names: readonly PairedName[]) =>
+    mean(names.flatMap((name) => bothSides((side) => peaks[2 * PAIRED.indexOf(name) + side].mass)));
   const shares = planesOf(output.sleeve_shares);
   return {
     landmarks: moveLandmarks(named(peaks.map(({ at }) => at)), invert(map)),
-    certainty: mean(mainPeaks.map(({ mass }) => mass)),
+    certainty: certaintyOf(MAIN_PAIRS[cut]),
+    waistLead: certaintyOf(['waist']) - certaintyOf(['neck', 'shoulder', 'armpit']),
     sleeves: SLEEVE_LENGTHS[argMax(output.sleeves.data)],
     neck: NECKS[argMax(output.neck.data)],
     sleeveShares: bothSides((side) => placed(shares[side], map)),

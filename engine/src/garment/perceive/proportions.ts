@@ -1,11 +1,17 @@
 import type { GarmentType } from '#contract';
-import { clamp, distance, mean, midpoint } from '../../geometry/index.ts';
-import { isStrapless } from '../shape/straps.ts';
+import { clamp, distance, mean, midpoint, smoothstep } from '../../geometry/index.ts';
 import { cutOf, type Cut, type Marking } from './landmarks.ts';
 import type { Evidence } from './recognise.ts';
 
 /** Length over chest width: nine in ten tops are shorter than this, and nine in ten dresses longer. */
 const DRESS_PROPORTION = { sleeved: 1.85, sleeveless: 1.95 };
+/** Filled out by a body or a shop's form, a garment is this much longer for its width than when it lies flat. */
+const FILLED_LENGTHENING = 1.12;
+/** Landmarks less certain than the first say nothing of length. */
+const CERTAINTY = { none: 0.6, full: 0.92 };
+/** Most skirts' `waistLead` is above this, and nearly all dresses' and tops' below. */
+const SKIRT_LEAD = 0.1;
+const LEAD_WEIGHT = 15;
 /** Inseam over rise: nineteen in twenty shorts are shorter than this, and nearly all trousers longer. */
 const TROUSERS_PROPORTION = 1;
 const WEIGHT = 11;
@@ -17,17 +23,24 @@ const UNLIKELY_WITH_SLEEVES: Record<Marking['sleeves'], GarmentType[]> = {
   long: ['tank_top', 't_shirt'],
 };
 
+const limited = (evidence: number): number => clamp(evidence, -MOST_EVIDENCE, MOST_EVIDENCE) || 0;
 const forLonger = (proportion: number, usual: number): number =>
-  clamp(WEIGHT * Math.log(proportion / usual), -MOST_EVIDENCE, MOST_EVIDENCE) || 0;
+  limited(WEIGHT * Math.log(proportion / usual));
 
-function evidenceOfUpper(marking: Marking): Evidence {
-  const { landmarks, sleeves, neck } = marking;
+function evidenceOfUpperOrSkirt(
+  { landmarks, sleeves, neck, certainty, waistLead }: Marking,
+  isFlat: boolean,
+): Evidence {
   const length = distance(midpoint(...landmarks.neck), midpoint(...landmarks.hem));
-  const usual = DRESS_PROPORTION[sleeves === 'none' ? 'sleeveless' : 'sleeved'];
-  const forLength = forLonger(length / distance(...landmarks.armpit), usual);
+  const usual =
+    DRESS_PROPORTION[sleeves === 'none' ? 'sleeveless' : 'sleeved'] * (isFlat ? 1 : FILLED_LENGTHENING);
+  const forLength =
+    forLonger(length / distance(...landmarks.armpit), usual) *
+    smoothstep(CERTAINTY.none, CERTAINTY.full, certainty);
+  const forWaist = limited(LEAD_WEIGHT * (waistLead - SKIRT_LEAD));
   return (type) => {
-    // What is long and ends in a straight band is as likely to hang from the waist.
-    if (type === 'skirt' && isStrapless(marking)) return forLength;
+    // Length tells a dress from a top, but not from a skirt.
+    if (type === 'skirt') return Math.max(0, forLength) + forWaist;
     if (cutOf(type) !== 'upper') return -Infinity;
     if (type === 'dress') return forLength;
     if (type === 'coat') return forLength / 2;
@@ -43,5 +56,5 @@ function evidenceOfLegs({ landmarks: { waist, crotch, legInner } }: Marking): Ev
 }
 
 /** The backbone sees the garment stretched to a square, so its true proportions are news. */
-export const evidenceOfShape = (marking: Marking, cut: Exclude<Cut, 'skirt'>): Evidence =>
-  cut === 'upper' ? evidenceOfUpper(marking) : evidenceOfLegs(marking);
+export const evidenceOfShape = (marking: Marking, cut: Cut, isFlat: boolean): Evidence =>
+  cut === 'trousers' ? evidenceOfLegs(marking) : evidenceOfUpperOrSkirt(marking, isFlat);

@@ -58,7 +58,7 @@ const shoulderWidth = ({ shoulder, openingTop }: Landmarks): number =>
   mean(SIDES.map((side) => distance(shoulder[side], openingTop[side])));
 
 /** The landmarks lay a neck along a strapless garment's top edge, and it comes out wide and flat. */
-export function isStrapless({ landmarks, sleeves }: Marking): boolean {
+function isStrapless({ landmarks, sleeves }: Marking): boolean {
   const { openingTop, neckLow } = landmarks;
   const { halfChest, riseOf } = chestOf(landmarks);
   const rise = riseOf(midpoint(...openingTop));

@@ -1,0 +1,35 @@
+import { expect, test } from 'vitest';
+import { evidenceOfShape } from '../src/garment/perceive/proportions.ts';
+import { point } from '../src/geometry/index.ts';
+
+const across = (y) => [point(0, y), point(100, y)];
+const marked = (length, rest = {}) => ({
+  landmarks: { neck: across(0), armpit: across(50), hem: across(length) },
+  sleeves: 'short',
+  neck: 'round',
+  certainty: 0.97,
+  waistLead: -0.2,
+  ...rest,
+});
+
+test('a length that makes a flat garment a dress leaves a filled one a top', () => {
+  expect(evidenceOfShape(marked(195), 'upper', true)('dress')).toBeGreaterThan(0);
+  expect(evidenceOfShape(marked(195), 'upper', false)('dress')).toBeLessThan(0);
+  expect(evidenceOfShape(marked(260), 'upper', false)('dress')).toBeGreaterThan(2);
+});
+
+test('landmarks that were guessed say nothing of length', () => {
+  expect(evidenceOfShape(marked(900, { certainty: 0.5 }), 'upper', true)('dress')).toBe(0);
+});
+
+test.each(['upper', 'skirt'])(
+  'the waistband tells a long skirt from a dress, whichever was seen first (%s)',
+  (cut) => {
+    const forSkirt = (waistLead) => {
+      const evidence = evidenceOfShape(marked(260, { waistLead }), cut, true);
+      return evidence('skirt') - evidence('dress');
+    };
+    expect(forSkirt(0.25)).toBeGreaterThan(1);
+    expect(forSkirt(-0.05)).toBeLessThan(-1);
+  },
+);
