@@ -15,7 +15,14 @@ import {
 import { levelling } from './shape/layout.ts';
 
 /** One garment in a photo. `look` shows it upright, after turning the photo by `angle`. */
-export type Find = { source: Source; look: Look; angle: number; setting: 'room' | 'studio' | 'worn' };
+export type Find = {
+  source: Source;
+  look: Look;
+  angle: number;
+  setting: 'room' | 'studio' | 'worn';
+  /** Of a worn garment: that its wearer stands in no studio. */
+  isSnapshot?: boolean;
+};
 
 /** A garment that has been found and named; clothing has been marked too. */
 export type Sighting = Find & {

@@ -1,10 +1,21 @@
-import { clamp, linspace, mean, point, quantile, smoothstep, transform } from '../../geometry/index.ts';
+import {
+  clamp,
+  linspace,
+  mean,
+  median,
+  point,
+  quantile,
+  smoothstep,
+  transform,
+} from '../../geometry/index.ts';
 import { LINEAR_OF_BYTE, lumaOf, pick, type Pixels, type Plane, type Triple } from '../../image/index.ts';
 import type { Placed } from '../view.ts';
 
 const GRID = 48;
-/** A studio's backdrop is bright and even, and changes little from one spot of the border to the next; on a scale of 0 to 255. */
-const STUDIO = { leastBrightness: 200, mostGrain: 0.8, mostSpread: 24 };
+/** A studio's backdrop is pale and has no grain, though it may darken towards the edges; on a scale of 0 to 255. */
+const STUDIO = { leastBrightness: 165, mostGrain: 1.35, mostSpread: 35, mostColor: 20 };
+/** A phone exposes a pale backdrop as grey, so one this bright is a shop's whatever its grain. */
+const STUDIO_WHITE = { darker: 210, lighter: 238 };
 const HIGHLIGHTS = 0.93;
 /** In linear light: what the brightest things in a well exposed photo come out as, and the most that is made up. */
 const WHITE = 0.8;
@@ -22,15 +33,20 @@ function colorAt({ width, height, data }: Pixels, across: number, down: number):
 
 /** Whether a shop took the photo, in which case its light and colours are right as they are. */
 export function isStudioPhoto(photo: Pixels): boolean {
-  const shades = linspace(0, 0.8, GRID).flatMap((down) =>
-    [0.01, 0.99].map((across) => lumaOf(...colorAt(photo, across, down))),
+  const colors = linspace(0, 0.8, GRID).flatMap((down) =>
+    [0.01, 0.99].map((across) => colorAt(photo, across, down)),
   );
-  const steps = shades.slice(2).map((shade, index) => Math.abs(shade - shades[index]));
+  const shades = colors.map((color) => lumaOf(...color));
+  const grain = shades
+    .slice(4)
+    .map((shade, index) => Math.abs(shade - 2 * shades[index + 2] + shades[index]));
   const [darker, lighter] = [quantile(shades, 0.15), quantile(shades, 0.9)];
+  if (median(colors.map((color) => Math.max(...color) - Math.min(...color))) > STUDIO.mostColor) return false;
   return (
-    darker > STUDIO.leastBrightness &&
-    lighter - darker < STUDIO.mostSpread &&
-    quantile(steps, 0.75) < STUDIO.mostGrain
+    (darker > STUDIO_WHITE.darker && lighter > STUDIO_WHITE.lighter) ||
+    (darker > STUDIO.leastBrightness &&
+      lighter - darker < STUDIO.mostSpread &&
+      quantile(grain, 0.7) < STUDIO.mostGrain)
   );
 }
 

@@ -25,6 +25,8 @@ import type { Models } from '../../models/index.ts';
 export type WornPiece = {
   place: 'top' | 'bottom' | 'dress';
   mask: Mask;
+  /** What each pixel of the whole photo shows. */
+  labels: Mask;
   /** Whether the photo's edge cuts off the end by which the piece is known: a top's neck, a bottom's legs. */
   isCropped: boolean;
   mayBe(type: GarmentType): boolean;
@@ -98,6 +100,7 @@ function piecesOf(parsed: Mask): WornPiece[] {
       {
         place,
         mask,
+        labels,
         mayBe,
         isCropped: runsOffAt(mask, place === 'bottom' ? mask.height - 1 - EDGE_ROWS : EDGE_ROWS),
       },
