@@ -158,7 +158,7 @@ describe('cloth', () => {
   const colorAt = ({ data }, x, y) => [...data.subarray(3 * (240 * y + x), 3 * (240 * y + x + 1))];
 
   const colorOf = (picture, context?) =>
-    nameColor(models, sampleColors(picture, everywhere), { isInRoom: false, isJeans: false, ...context });
+    nameColor(models, sampleColors(picture, everywhere), { light: 'studio', type: 't_shirt', ...context });
 
   test.each(Object.entries(COLOR_SWATCHES).filter(([name]) => name !== 'multicolor'))(
     'the swatch for %s gets its own name',
@@ -172,7 +172,7 @@ describe('cloth', () => {
     expect(
       await colorOf(
         painted(() => [52, 74, 110]),
-        { isJeans: true },
+        { type: 'jeans' },
       ),
     ).toBe('blue');
     expect(await colorOf(painted(() => [36, 50, 82]))).toBe('navy');
@@ -191,6 +191,21 @@ describe('cloth', () => {
     );
     expect(await colorOf(printed)).toBe('navy');
     expect(await colorOf(rainbow)).toBe('multicolor');
+  });
+
+  test('a shoe is named for its upper, however thick its white sole', async () => {
+    const shoe = painted((_, y) => (y < 130 && y % 13 > 1 ? [28, 36, 72] : [240, 240, 238]));
+    expect(await colorOf(shoe, { type: 'sneakers' })).toBe('navy');
+  });
+
+  test('what is white in a room is light grey in a studio', async () => {
+    const pale = painted(() => [200, 200, 202]);
+    expect([await colorOf(pale, { light: 'room' }), await colorOf(pale)]).toEqual(['white', 'grey']);
+  });
+
+  test('a red and white check is red, not pink', async () => {
+    const check = painted((x, y) => (((x >> 3) + (y >> 3)) % 2 ? [190, 30, 40] : [240, 238, 236]));
+    expect(await colorOf(check)).toBe('red');
   });
 
   test('a shadow is lifted while a print keeps its colour', () => {

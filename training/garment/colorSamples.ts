@@ -1,13 +1,15 @@
 /** Samples the garments in labels/colors.jsonl as the engine does. Usage: tsx colorSamples.ts CLOTHING_DIR CCP_DIR OUT_FILE */
 import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import type { GarmentType } from '#contract';
 import { findPieces } from '../../engine/src/garment/index.ts';
 import { colorContextOf, layOutPiece } from '../../engine/src/garment/piece.ts';
-import { sampleColors } from '../../engine/src/garment/tags/color.ts';
+import { flagsOf, sampleColors } from '../../engine/src/garment/tags/color.ts';
 import { decode, NO_STAGES, shrink, toPixels, withLabels } from '../../engine/src/image/index.ts';
 import { openModels } from '../../engine/src/models/index.ts';
 
-const CCP_JEANS = 25;
+/** The labels of CCP that stand for a type which the naming allows for. */
+const TYPE_OF_LABEL: Partial<Record<number, GarmentType>> = { 2: 'bag', 25: 'jeans' };
 
 const [clothingDir, ccpDir, outFile] = process.argv.slice(2);
 const { MODELS_DIR } = process.env;
@@ -19,7 +21,7 @@ async function fromStreet(photo: string, label: number) {
   const labels = await toPixels(sharp(`${ccpDir}/masks/${photo}.png`).extractChannel(0));
   const picture = await decode(await readFile(`${ccpDir}/photos/${photo}.jpg`));
   const samples = sampleColors(picture, shrink(withLabels(labels, label), 1.5));
-  return { samples, isInRoom: false, isJeans: label === CCP_JEANS };
+  return { samples, context: flagsOf({ light: 'street', type: TYPE_OF_LABEL[label] ?? 't_shirt' }) };
 }
 
 async function fromPhone(id: string) {
@@ -30,7 +32,7 @@ async function fromPhone(id: string) {
     NO_STAGES,
   );
   const { picture, pure } = await layOutPiece(pieces[0], pieces[0].marked?.marking);
-  return { samples: sampleColors(picture, pure), ...colorContextOf(pieces[0]) };
+  return { samples: sampleColors(picture, pure), context: flagsOf(colorContextOf(pieces[0])) };
 }
 
 const lines = (await readFile(new URL('labels/colors.jsonl', import.meta.url), 'utf8')).trim().split('\n');

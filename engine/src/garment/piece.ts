@@ -58,9 +58,9 @@ export async function layOutPiece(
     : withoutHook(bare, Math.min(...marks[cut === 'upper' ? 'neck' : 'waist'].map(({ y }) => y)));
 }
 
-export const colorContextOf = ({ setting, tags }: Sighting): ColorContext => ({
-  isInRoom: setting === 'room',
-  isJeans: tags.type === 'jeans',
+export const colorContextOf = ({ setting, isSnapshot, tags: { type } }: Sighting): ColorContext => ({
+  light: setting === 'room' ? 'room' : isSnapshot ? 'street' : 'studio',
+  type,
 });
 
 export async function cutOutPiece(models: Models, sighting: Sighting): Promise<FlatPiece> {

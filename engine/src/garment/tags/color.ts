@@ -1,4 +1,4 @@
-import { COLORS, type Color } from '#contract';
+import { CATEGORY_OF_TYPE, COLORS, type Color, type GarmentType } from '#contract';
 import { argMax } from '../../geometry/index.ts';
 import { indexesIn, type Mask, type Pixels } from '../../image/index.ts';
 import type { Models } from '../../models/index.ts';
@@ -7,28 +7,48 @@ const SAMPLES = 256;
 /** Steps of this share never fall into step with stripes. */
 const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
 
-/** People allow for a room's poor light, and call jeans blue in a shade that would be navy on anything else. */
-export type ColorContext = { isInRoom: boolean; isJeans: boolean };
+/** People allow for the light: what is white in a room or a street would be grey in a shop's photo. */
+const LIGHTS = ['room', 'street', 'studio'] as const;
 
-/** The bytes of pixels from all over `mask`, three each. */
-export function sampleColors({ data, channels }: Pixels, mask: Mask): number[] {
+/** Jeans are blue in a shade that would be navy on anything else, and leather that shines is still black. */
+export type ColorContext = { light: (typeof LIGHTS)[number]; type: GarmentType };
+
+const SHINY: GarmentType[] = ['bag', 'belt', 'glasses'];
+
+/** In the order of the network's input. */
+export const flagsOf = ({ light, type }: ColorContext): number[] =>
+  [
+    ...LIGHTS.map((one) => one === light),
+    type === 'jeans',
+    CATEGORY_OF_TYPE[type] === 'shoes',
+    SHINY.includes(type),
+  ].map(Number);
+
+/** How far up its column of the mask a pixel lies, from 0 to 1. A shoe's sole is at the bottom. */
+function heightAt({ width, data }: Mask, index: number): number {
+  let [top, bottom] = [index, index];
+  while (data[top - width]) top -= width;
+  while (data[bottom + width]) bottom += width;
+  return (bottom - index) / (bottom - top + width);
+}
+
+/** Pixels from all over `mask`, each as its red, green, blue and height, from 0 to 1. */
+export function sampleColors({ data, channels }: Pixels, mask: Mask): number[][] {
   const indexes = indexesIn(mask);
   return Array.from({ length: SAMPLES }, (_, place) => {
-    const start = channels * indexes[Math.floor(((place * GOLDEN_SHARE) % 1) * indexes.length)];
-    return [...data.subarray(start, start + 3)];
-  }).flat();
+    const index = indexes[Math.floor(((place * GOLDEN_SHARE) % 1) * indexes.length)];
+    const bytes = data.subarray(channels * index, channels * index + 3);
+    return [...Array.from(bytes, (byte) => byte / 255), heightAt(mask, index)];
+  });
 }
 
 /** A small network names each sample in Oklab, and then the garment by the shares of those names. */
-export async function nameColor(
-  models: Models,
-  samples: number[],
-  { isInRoom, isJeans }: ColorContext,
-): Promise<Color> {
+export async function nameColor(models: Models, samples: number[][], context: ColorContext): Promise<Color> {
   const network = await models.network('colors.onnx');
+  const flags = flagsOf(context);
   const { names } = await network({
-    samples: { data: Float32Array.from(samples, (byte) => byte / 255), dims: [1, SAMPLES, 3] },
-    context: { data: Float32Array.of(Number(isInRoom), Number(isJeans)), dims: [1, 2] },
+    samples: { data: Float32Array.from(samples.flat()), dims: [1, SAMPLES, samples[0].length] },
+    context: { data: Float32Array.from(flags), dims: [1, flags.length] },
   });
   return COLORS[argMax(names.data)];
 }
