@@ -6,10 +6,10 @@ import { accessoryPhoto } from '../../fixtures/accessories.ts';
 import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
-import { measureFootwear } from '../src/body/measure/footwear.ts';
+import { loadDonors } from '../src/body/skin/donors.ts';
+import { standInShoes } from '../src/body/skin/standIns.ts';
 import { Label } from '../src/body/types.ts';
 import { placeShoes } from '../src/dress/accessories/shoes.ts';
-import { standInShoes } from '../src/dress/accessories/standIn.ts';
 import { findPose } from '../src/garment/solid/pose.ts';
 import { liftSkin } from '../src/garment/solid/skin.ts';
 import { argMax, centroid, distance, mean, mix, point } from '../src/geometry/index.ts';
@@ -127,12 +127,16 @@ describe('on a person', () => {
     expect(mean(middles.map(({ x }) => change(point(x, floor + 1))))).toBeLessThan(-8);
   });
 
-  test('plain shoes stand in only for those that a hem hides', () => {
+  test('plain shoes stand in only for those that a hem hides', async () => {
     const low = body.legs[0].sections[30].centre.y * body.width;
     const labels = body.labels.map((label, index) => (label && index > low ? Label.legwear : label));
-    expect(standInShoes(body)).toBeNull();
-    const footwear = measureFootwear({ ...body, channels: 3, data: body.pixels }, { ...body, labels });
-    expect(standInShoes({ ...body, labels, footwear })).toHaveLength(2);
+    expect(body.footwear.standIns).toBeNull();
+    const photo = { ...body, channels: 3, data: body.pixels };
+    const standIns = standInShoes({ photo, figure: { ...body, labels }, donors: await loadDonors() });
+    standIns.forEach(({ shoe, collar }, side) => {
+      expect(Math.abs(shoe.top + shoe.height - body.feet[side].toe.y)).toBeLessThan(0.08 * body.unit);
+      expect(distance(centroid(collar), body.feet[side].ankle)).toBeLessThan(0.15 * body.unit);
+    });
   });
 
   test('shoes under a skirt that reaches the floor are named as covered, unless it is replaced', () => {

@@ -30,7 +30,7 @@ function channelsOf({ shading: [red, green, blue], coverage }: Donor): Plane[] {
 }
 
 /** The contents of `skin.png` and `skin.json`. Tiles are laid in rows, the tallest first. */
-export function packDonors({ legs, arms, chests, hands }: DonorIndex<Donor>): {
+export function packDonors({ legs, arms, chests, hands, shoes }: DonorIndex<Donor>): {
   atlas: Pixels;
   index: DonorIndex;
 } {
@@ -49,6 +49,7 @@ export function packDonors({ legs, arms, chests, hands }: DonorIndex<Donor>): {
     arms: arms.map(place),
     chests: chests.map(place),
     hands: hands.map(place),
+    shoes: shoes.map((pair) => bothSides((side) => place(pair[side]))),
   };
   const bytes = new Uint8ClampedArray(4 * WIDTH * free.bottom);
   for (const { donor, tile } of placed) {

@@ -8,13 +8,15 @@ import { packDonors, type Donor } from './atlas.ts';
 import { chestDonors } from './chests.ts';
 import { handDonor, limbDonors } from './limbs.ts';
 import { readPerson, skinShare, type Person } from './person.ts';
+import { shoeDonor } from './shoes.ts';
 
-/** Sharp skin without jewellery, ink or cast shadows, chosen by a model from contact sheets. A colon names the side. */
+/** Sharp skin without jewellery, ink or cast shadows, and plain low shoes, chosen by a model from contact sheets. A colon names the side. */
 const DONORS = {
   legs: '0011 0169 0173 0214 0225 0275 0333 0354 0484 0521 0537 0553 0554 0615 0626 0632 0740',
   arms: '0014:0 0039:0 0039:1 0131:0 0186:1 0246:0 0331:1 0338:0 0374:1 0388:0 0405:1 0427:0 0428:1 0441:0 0446:1 0465:0 0501:1 0503:0 0497:1 0616:0 0685:1 0690:1 0713:0',
   chests: '0304 0039 0011 0534 0698 0134 0350 0214 0236 0497 0053',
-  hands: '0039:0 0039:1 0031:1 0122:1 0150:0 0154:1 0186:1 0213:0 0374:1 0427:0 0462:0 0503:0 0550:0 0497:1',
+  shoes: '0218 0225 0308 0492 0510 0556',
+  hands: '0039:0 0039:1 0122:1 0150:0 0186:1 0374:1 0427:0 0503:0 0550:0 0497:1',
 };
 const LAST_FITTED = 740;
 /** People of whom more than this share is skin make the averages. */
@@ -45,6 +47,7 @@ const { atlas, index } = packDonors({
     everyone,
   ),
   hands: sided(DONORS.hands, handDonor),
+  shoes: DONORS.shoes.split(' ').map((id) => bothSides((side) => shoeDonor(people[id], side))),
 });
 
 const weights = (name: string) => fileURLToPath(new URL(`../../engine/weights/${name}`, import.meta.url));

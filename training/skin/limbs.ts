@@ -12,10 +12,12 @@ import {
   move,
   pointAt,
   SIDE_SIGN,
+  smoothstep,
   valueAt,
   type Side,
 } from '../../engine/src/geometry/index.ts';
 import {
+  blur,
   fill,
   fillRgb,
   keepComponents,
@@ -42,6 +44,8 @@ const HEM_SHADOW = { arm: 8, leg: 18 };
 /** In log brightness. What is darker is the crease of an elbow or a gap, which would not fall in the same place. */
 const DEEPEST = 1.8;
 const PROFILE_ROWS = 8;
+/** In levels: what is this dark on a hand is the clothes, seen between thumb and finger. */
+const GAP = [-3.4, -2.2] as const;
 const KEPT = { light: 0.8, detail: 1 };
 /** A limb with fewer bare sections than this is not measured well enough to count. */
 const FEWEST_SECTIONS = 12;
@@ -129,9 +133,14 @@ export function handDonor({ figure, labels, colors }: Person, side: Side): Donor
   const locate: Locate = ({ x, y }) => onHand(arm, figure.unit, x, y);
   const skin = unwrap(colors, shrink(own, 1.5), TILES.hand, locate);
   const [outline, places] = [soften(own, 0.3), placesOn(TILES.hand, locate)];
+  const shading = fillRgb(skin.shading, skin.seen);
+  const form = blur(shading[1], 0.6).data;
   return {
-    shading: fillRgb(skin.shading, skin.seen),
-    coverage: planeOf(TILES.hand, (cell) => sample(outline, places[cell].x, places[cell].y)),
+    shading,
+    coverage: planeOf(
+      TILES.hand,
+      (cell) => smoothstep(...GAP, form[cell]) * sample(outline, places[cell].x, places[cell].y),
+    ),
     traits: handTraits(figure, looksOf(skin, side), side),
   };
 }

@@ -24,13 +24,17 @@ import type { Models } from '../../engine/src/models/index.ts';
 /** `colors` is in levels. */
 export type Person = { figure: Figure; labels: Mask; colors: Rgb };
 
-const CCP = { background: 0, hair: 19, skin: 41 };
+const CCP = { background: 0, hair: 19, skin: 41, shoes: [7, 16, 28, 39, 43] };
 
 async function readLabels(ccpDir: string, id: string): Promise<Mask> {
   const file = path.join(ccpDir, 'masks', `${id}.png`);
   const { width, height, data } = await toPixels(sharp(file).extractChannel(0));
   const merged = { [CCP.background]: Label.background, [CCP.hair]: Label.hair, [CCP.skin]: Label.skin };
-  return { width, height, data: data.map((value) => merged[value] ?? Label.top) };
+  return {
+    width,
+    height,
+    data: data.map((value) => merged[value] ?? (CCP.shoes.includes(value) ? Label.shoes : Label.top)),
+  };
 }
 
 export async function skinShare(ccpDir: string, id: string): Promise<number> {

@@ -18,6 +18,7 @@ import { partSeparates } from './scene/separates.ts';
 import { measureComplexion } from './skin/complexion.ts';
 import { loadDonors } from './skin/donors.ts';
 import { bareArms, bareLegs } from './skin/limbs.ts';
+import { standInShoes } from './skin/standIns.ts';
 import { bareTrunk } from './skin/trunk.ts';
 import { Label, type Body, type Figure } from './types.ts';
 import { boundsAround, labelsOf, maskPatch, opaqueIn, viewOf, wholeView } from './view.ts';
@@ -74,6 +75,6 @@ async function undress(photo: Pixels, figure: Figure): Promise<Body> {
       await loadCreaseAtlas(),
     ),
     foreground,
-    footwear: measureFootwear(photo, figure),
+    footwear: { ...measureFootwear(figure), standIns: standInShoes(skin) },
   };
 }

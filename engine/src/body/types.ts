@@ -183,10 +183,13 @@ export type Outfit = {
   inner: ColorPatch;
 };
 
+/** `collar` lies just inside the shoe's opening. */
+export type StandIn = { shoe: ColorPatch; collar: Point[] };
+
 /** What the hems in the photo hide of the person's own shoes. */
 export type Footwear = {
-  /** The sRGB colour of plain shoes that take their place, when too little of them shows. */
-  standIn: [number, number, number] | null;
+  /** Plain shoes that take their place, when too little of them shows. */
+  standIns: Pair<StandIn> | null;
   /** Whether enough of their toes shows to be worn with other long trousers. */
   showsToes: boolean;
   /** Just inside where a hem lay on each shoe. Drawn skin has to come down to all of it. */

@@ -16,7 +16,8 @@ import type { Mask } from '../../image/index.ts';
 import { GARMENTS, labelAt, LEGS } from '../labels.ts';
 import type { Landmark } from '../pose/landmarks.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
-import { Label, type Foot } from '../types.ts';
+import { Label, type Figure, type Foot } from '../types.ts';
+import { labelsOf } from '../view.ts';
 import { pointsNear } from './nearby.ts';
 
 /** In body units, and square body units. */
@@ -24,6 +25,7 @@ const FOOT_SEARCH = 0.42;
 const FOOT_HALF_WIDTH = 0.15;
 /** How far the ankle is above the lowest point of a foot that is seen from the front. */
 const ANKLE_HEIGHT = 0.25;
+const TOE_TO_FLOOR = 0.035;
 const FARTHEST_SHIFT = 0.1;
 export const SMALLEST_SHOE = 0.002;
 
@@ -39,6 +41,17 @@ export function footPoints(
   return pointsNear(labels, [Label.shoes, ...LEGS], own, FOOT_SEARCH * unit).filter(
     (at) => at.y > feet[side].ankle.y && sideways(at, own) < sideways(at, other),
   );
+}
+
+/** The middle of the front of what the foot wears now, and how low it reaches. */
+export function groundOf(figure: Figure, side: Side): { toe: Point; floor: number } {
+  const seen = footPoints(labelsOf(figure), figure.feet, side, figure.unit);
+  const { toe } = figure.feet[side];
+  if (seen.length < SMALLEST_SHOE * figure.unit ** 2)
+    return { toe, floor: toe.y + TOE_TO_FLOOR * figure.unit };
+  const heights = seen.map(({ y }) => y);
+  const low = quantile(heights, 0.6);
+  return { toe: centroid(seen.filter(({ y }) => y >= low)), floor: quantile(heights, 0.995) };
 }
 
 /** Under long trousers and skirts the pose network puts the feet too high. This moves them down to the floor. */

@@ -11,6 +11,7 @@ import { endOf } from './limb.ts';
 const WHOLE_SHOE = 0.026;
 /** In body units. A foot that is closer than the first to the other may be hidden behind it. */
 const ECLIPSED = 0.12;
+const LOWEST_SHOE = 0.155;
 const WIDEST_INSTEP = 0.095;
 export const INTO_SHOE = 0.02;
 const UNKNOWN: Triple = [44, 42, 44];
@@ -29,24 +30,37 @@ function showsTooLittle(labels: Mask, seen: Pair<Point[]>, ankles: Pair<Point>, 
   const whole = WHOLE_SHOE * unit ** 2;
   // The front of an open shoe, with toes in it, passes for a mule.
   const isOpen = seen.flat().some((at) => LEGS.includes(labelAt(labels, at)));
+  const isFlat = (foot: Point[]) => !isOpen && foot[foot.length - 1].y - foot[0].y < LOWEST_SHOE * unit;
   const hidden = SIDES.filter(
     (side) =>
-      seen[side].length < (isOpen ? whole / 2 : whole) && GARMENTS.includes(labelAt(labels, ankles[side])),
+      (seen[side].length < (isOpen ? whole / 2 : whole) || isFlat(seen[side])) &&
+      GARMENTS.includes(labelAt(labels, ankles[side])),
   );
   if (hidden.length !== 1) return hidden.length > 0;
   return seen[1 - hidden[0]].length < 1.5 * whole || Math.abs(ankles[0].x - ankles[1].x) > ECLIPSED * unit;
 }
 
-export function measureFootwear(photo: Pixels, figure: Figure): Footwear {
-  const { feet, legs, unit } = figure;
+function feetOf(figure: Figure) {
   const labels = labelsOf(figure);
-  const seen = bothSides((side) => footPoints(labels, feet, side, unit));
-  const ankles = bothSides((side) => endOf(legs[side]).centre);
-  const leather = seen.flat().filter((at) => labelAt(labels, at) === Label.shoes);
-  const color = () => (leather.length ? medianColor(photo, leather) : UNKNOWN);
   return {
-    standIn: showsTooLittle(labels, seen, ankles, unit) ? color() : null,
-    showsToes: seen.every(({ length }) => length > (WHOLE_SHOE / 2.5) * unit ** 2),
-    hiddenEdges: bothSides((side) => hiddenEdge(labels, seen[side], ankles[side], unit)),
+    labels,
+    seen: bothSides((side) => footPoints(labels, figure.feet, side, figure.unit)),
+    ankles: bothSides((side) => endOf(figure.legs[side]).centre),
+  };
+}
+
+/** The sRGB colour of shoes of which too little shows to be worn with bare legs. Otherwise null. */
+export function hiddenShoeColor(photo: Pixels, figure: Figure): Triple | null {
+  const { labels, seen, ankles } = feetOf(figure);
+  if (!showsTooLittle(labels, seen, ankles, figure.unit)) return null;
+  const leather = seen.flat().filter((at) => labelAt(labels, at) === Label.shoes);
+  return leather.length ? medianColor(photo, leather) : UNKNOWN;
+}
+
+export function measureFootwear(figure: Figure): Omit<Footwear, 'standIns'> {
+  const { labels, seen, ankles } = feetOf(figure);
+  return {
+    showsToes: seen.every(({ length }) => length > (WHOLE_SHOE / 2.5) * figure.unit ** 2),
+    hiddenEdges: bothSides((side) => hiddenEdge(labels, seen[side], ankles[side], figure.unit)),
   };
 }

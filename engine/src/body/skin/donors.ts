@@ -9,13 +9,14 @@ export type Traits = Record<string, number>;
 /** How a real leg's outline departs from a smooth one, at each section, as shares of its radius. */
 export type Contour = { swells: number[]; sways: number[] };
 
-/** One real limb, chest or hand, as `skin.json` lists it. Limbs and hands have their outer edge on the right. */
+/** One real limb, chest, hand or shoe, as `skin.json` lists it. All but chests have their outer edge on the right. */
 export type DonorEntry = { tile: Box; traits: Traits; contour?: Contour };
 export type DonorIndex<Entry = DonorEntry> = {
   arms: Entry[];
   legs: Pair<Entry>[];
   chests: Entry[];
   hands: Entry[];
+  shoes: Pair<Entry>[];
 };
 export type Donors = DonorIndex & { atlas: Pixels };
 
@@ -24,6 +25,7 @@ export const TILES = {
   leg: { width: 48, height: 256 },
   chest: { width: 176, height: 160 },
   hand: { width: 72, height: 96 },
+  shoe: { width: 128, height: 86 },
 } satisfies Record<string, Size>;
 
 /**
@@ -68,6 +70,16 @@ export function coverageOf({ atlas }: Donors, { tile }: DonorEntry, isMirrored: 
 
 export const unlikeness = ({ traits }: DonorEntry, wanted: Traits): number =>
   sum(Object.entries(wanted).map(([name, value]) => (value - traits[name]) ** 2));
+
+/** Both of a pair are one person's, either way round. */
+export const closestPair = (pairs: Pair<DonorEntry>[], wanted: Pair<Traits>): Pair<DonorEntry> =>
+  closest(
+    pairs.flatMap(([left, right]): Pair<DonorEntry>[] => [
+      [left, right],
+      [right, left],
+    ]),
+    ([left, right]) => unlikeness(left, wanted[0]) + unlikeness(right, wanted[1]),
+  );
 
 export const closest = <Choice>(choices: Choice[], cost: (choice: Choice) => number): Choice =>
   choices[argMin(choices.map(cost))];

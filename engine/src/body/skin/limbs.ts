@@ -22,7 +22,7 @@ import { sideLight } from './camera.ts';
 import { limbChart, type Chart, type Cone } from './chart.ts';
 import { perChannel, type Complexion } from './complexion.ts';
 import { withContour } from './contour.ts';
-import { closest, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
+import { closest, closestPair, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
 import { instepOf } from './foot.ts';
 import { groundShade } from './ground.ts';
 import { roomForHand, withHand } from './hand.ts';
@@ -116,8 +116,12 @@ function backOfHand(arm: Arm): Cone | undefined {
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {
-  const { photo, figure, light } = source;
-  const chosen = legDonors(source);
+  const { photo, figure, light, complexion, donors } = source;
+  const looks = { ...complexion, light: sideLight(light) };
+  const chosen = closestPair(
+    donors.legs,
+    bothSides((side) => legTraits(figure, figure.legs[side], looks)),
+  );
   const surveys = bothSides((side) => {
     const leg = withContour(figure.legs[side], chosen[side].contour);
     const instep = instepOf(figure, leg);
@@ -131,18 +135,6 @@ export function bareLegs(source: SkinSource): Pair<ColorPatch> {
     const { picture, coverage } = paintSkin(view.picture, chart, textures[side], layers, light.grain);
     return colorPatch(view, picture, coverage);
   });
-}
-
-/** Both legs are one person's, either way round. */
-function legDonors({ figure, light, complexion, donors }: SkinSource): Pair<DonorEntry> {
-  const wanted = bothSides((side) =>
-    legTraits(figure, figure.legs[side], { ...complexion, light: sideLight(light) }),
-  );
-  const pairs = donors.legs.flatMap(([left, right]): Pair<DonorEntry>[] => [
-    [left, right],
-    [right, left],
-  ]);
-  return closest(pairs, ([left, right]) => unlikeness(left, wanted[0]) + unlikeness(right, wanted[1]));
 }
 
 function survey(

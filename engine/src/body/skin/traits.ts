@@ -7,7 +7,7 @@ import {
   subtract,
   type Side,
 } from '../../geometry/index.ts';
-import { lumaOf } from '../../image/index.ts';
+import { lumaOf, type Triple } from '../../image/index.ts';
 import { SECTIONS_PER_BONE, type Figure, type Limb } from '../types.ts';
 import type { Complexion } from './complexion.ts';
 import type { Traits } from './donors.ts';
@@ -59,13 +59,16 @@ export const armTraits = (figure: Figure, arm: Limb, looks: Looks): Traits => ({
   bend: Math.min(2, Math.abs(bendOf(arm))) / STEPS.bend,
 });
 
+function footTurnOf({ feet, unit }: Figure, side: Side): number {
+  return (SIDE_SIGN[side] * (feet[side].toe.x - feet[side].heel.x)) / unit / STEPS.footTurn;
+}
+
 export function legTraits(figure: Figure, leg: Limb, looks: Looks): Traits {
-  const { heel, toe } = figure.feet[leg.side];
   return {
     ...commonTraits(figure, looks, SIDE_SIGN[leg.side]),
     girth: girthOf(leg, figure.unit),
     knee: bendOf(leg) / STEPS.knee,
-    footTurn: (SIDE_SIGN[leg.side] * (toe.x - heel.x)) / figure.unit / STEPS.footTurn,
+    footTurn: footTurnOf(figure, leg.side),
   };
 }
 
@@ -76,6 +79,11 @@ export function chestTraits(figure: Figure, looks: Looks, sign: number): Traits 
     headYaw: (sign * head.yaw) / STEPS.headYaw,
     neckLength: dot(subtract(head.chin, neck.base), neck.up) / unit / STEPS.neckLength,
   };
+}
+
+export function shoeTraits(figure: Figure, side: Side, tone: Triple): Traits {
+  const { frame, brightness } = commonTraits(figure, { tone, light: 0 }, 1);
+  return { frame: frame / 2, brightness, footTurn: footTurnOf(figure, side) };
 }
 
 export const handTraits = (figure: Figure, looks: Looks, side: Side): Traits =>

@@ -1,17 +1,14 @@
-import { footPoints, SMALLEST_SHOE } from '../../body/measure/feet.ts';
+import { groundOf } from '../../body/measure/feet.ts';
 import { endOf } from '../../body/measure/limb.ts';
 import type { Figure, Limb } from '../../body/types.ts';
-import { labelsOf } from '../../body/view.ts';
 import {
   SIDE_SIGN,
   bothSides,
-  centroid,
   clamp,
   indexOfValue,
   lerp,
   mean,
   point,
-  quantile,
   valueAt,
   type Pair,
   type Point,
@@ -21,7 +18,6 @@ import type { Camera } from '../../solid/space.ts';
 
 /** In body units. */
 const SHOE_LENGTH = 0.5;
-const TOE_TO_FLOOR = 0.035;
 const TOGETHER = 0.13;
 /** In lengths of the shoe. */
 export const ANKLE = { along: 0.21, height: 0.34 };
@@ -46,16 +42,6 @@ export function legAt({ sections }: Limb, y: number): { x: number; radius: numbe
       index,
     ),
   };
-}
-
-/** The middle of the front of what the foot wears now, and how low it reaches. */
-function groundOf(body: Figure, { side }: Limb): { toe: Point; floor: number } {
-  const seen = footPoints(labelsOf(body), body.feet, side, body.unit);
-  const { toe } = body.feet[side];
-  if (seen.length < SMALLEST_SHOE * body.unit ** 2) return { toe, floor: toe.y + TOE_TO_FLOOR * body.unit };
-  const heights = seen.map(({ y }) => y);
-  const low = quantile(heights, 0.6);
-  return { toe: centroid(seen.filter(({ y }) => y >= low)), floor: quantile(heights, 0.995) };
 }
 
 /** By the old shoes and by the pose. Feet that seem to cross, or that stand one behind the other, are misread. */
@@ -83,7 +69,7 @@ function turnsOf(body: Figure, toes: Point[]): Pair<number> {
 /** Stands each shoe where the old one stood, with its opening under the leg. */
 export function stances(body: Figure, last: Last): Pair<Camera> {
   const zoom = SHOE_LENGTH * body.unit;
-  const grounds = body.legs.map((leg) => groundOf(body, leg));
+  const grounds = body.legs.map((leg) => groundOf(body, leg.side));
   const yaws = turnsOf(
     body,
     grounds.map(({ toe }) => toe),

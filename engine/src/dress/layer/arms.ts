@@ -17,6 +17,7 @@ const TURNED = 0.4;
 const CUFF_OVERLAP = 0.035;
 const FADE = 0.015;
 const BELOW_ARMPIT = 0.18;
+const SLEEVE_GAP = 0.27;
 /** An outline, in body units down the arm and radii outwards. */
 const ARMHOLE = [
   [0, 1.2],
@@ -75,8 +76,17 @@ export function layerArm(
   const reach = Math.max(0, ...sleeves.map((sleeve) => sleeve.reach));
   const visible = visiblePart(body, arm, clothes);
   const [armpit, cuff] = [BELOW_ARMPIT * body.unit, reach - CUFF_OVERLAP * body.unit];
-  const bare = reach
-    ? limbBeyond(body, arm, Math.max(cuff, armpit), cuff > armpit ? 0 : FADE)
+  const longest = sleeves.find((sleeve) => sleeve.reach === reach);
+  const bare = longest
+    ? allOf(
+        limbBeyond(body, arm, Math.max(cuff, armpit), cuff > armpit ? 0 : FADE),
+        // The gap between a short sleeve and the trunk shows cloth, down to the sleeve's hem.
+        anyOf(
+          outside(clothes),
+          under(longest.patch),
+          limbBeyond(body, arm, Math.max(reach, SLEEVE_GAP * body.unit)),
+        ),
+      )
     : allOf(limbBeyond(body, arm, 0.6 * armpit, FADE), outside(inside(behindArmhole(body, arm))));
   canvas.paint(skin, { only: allOf(bare, visible), shadow: SHADOW.arm, shadowOnly: outside(under(skin)) });
   canvas.restore(body.foreground.hands[arm.side]);

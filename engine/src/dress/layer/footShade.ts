@@ -9,11 +9,16 @@ type Shade = { sigma: number; depth: number };
 export const TOE_SHADE: Shade = { sigma: 0.003, depth: 0.55 };
 export const HEM_SHADE: Shade = { sigma: 0.018, depth: 0.75 };
 export const COLLAR_SHADE: Shade = { sigma: 0.012, depth: 0.6 };
-/** A wide shadow on the ground, and a dark one right under the sole. */
-export const GROUND_SHADES: Shade[] = [
-  { sigma: 0.035, depth: 0.36 },
-  { sigma: 0.01, depth: 0.82 },
+/** A wide shadow on the ground, a closer one, and a dark one right under the sole. `drop` is in sigmas. */
+const GROUND_SHADES = [
+  { sigma: 0.06, depth: 0.3, drop: -0.1 },
+  { sigma: 0.022, depth: 0.5, drop: 0.5 },
+  { sigma: 0.007, depth: 0.85, drop: 1.1 },
 ];
+/** In body units: room for those shadows. */
+export const AROUND_SHOE = 0.16;
+/** How far side light throws them, in sigmas. */
+const SIDE_THROW = 3;
 
 /** Darkens what is near the `caster`, the ground included, which the shadows of layers leave alone. */
 export function shade(
@@ -25,4 +30,14 @@ export function shade(
   on?: Stencil,
 ): void {
   canvas.darkenIn(box, allOf(softened(caster, sigma * body.unit), on), depth);
+}
+
+export function shadeGround(canvas: Canvas, body: Body, box: Box, sole: Stencil): void {
+  for (const ground of GROUND_SHADES) {
+    const [right, down] = [-SIDE_THROW * body.light.side, ground.drop].map((sigmas) =>
+      Math.round(sigmas * ground.sigma * body.unit),
+    );
+    const fallen: Stencil = (part) => sole({ ...part, left: part.left - right, top: part.top - down });
+    shade(canvas, body, box, fallen, ground);
+  }
 }

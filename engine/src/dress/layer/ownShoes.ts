@@ -5,7 +5,6 @@ import { Label, type Body, type Limb } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import { boxAround, padBox, smoothstep } from '../../geometry/index.ts';
 import { blur, planeOf } from '../../image/index.ts';
-import { standInShoes } from '../accessories/standIn.ts';
 import { limbLength } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { Canvas } from './canvas.ts';
@@ -22,7 +21,7 @@ import {
   workedOut,
   type Stencil,
 } from './patch.ts';
-import { layerShoes } from './shoes.ts';
+import { layerStandIns } from './standIns.ts';
 import { below } from './zones.ts';
 
 /** In body units. */
@@ -62,8 +61,8 @@ function layerUnderTrousers(canvas: Canvas, body: Body): void {
 export function layerOwnShoes(canvas: Canvas, body: Body, { bottom }: FittedOutfit): void {
   const isHidden = (leg: Limb) => (bottom?.reach?.[leg.side] ?? 0) >= limbLength(leg) - INTO_SHOE * body.unit;
   const isUnderTrousers = body.legs.every(isHidden);
-  const standIns = isUnderTrousers && body.footwear.showsToes ? null : standInShoes(body);
-  if (standIns) return layerShoes(canvas, body, standIns, true);
+  const standIns = isUnderTrousers && body.footwear.showsToes ? null : body.footwear.standIns;
+  if (standIns) return layerStandIns(canvas, body, standIns);
   if (isUnderTrousers) return layerUnderTrousers(canvas, body);
   const shins = body.legs.flatMap(({ sections }) => sections.slice(-6).map(({ centre }) => centre));
   const box = padBox(boxAround(shins), AROUND_FOOT * body.unit, body);

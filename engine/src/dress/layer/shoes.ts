@@ -1,28 +1,16 @@
 import { endOf } from '../../body/measure/limb.ts';
 import { Label, type Body } from '../../body/types.ts';
-import { boxAround, move, padBox, point, type Point } from '../../geometry/index.ts';
+import { boxAround, padBox, type Point } from '../../geometry/index.ts';
 import type { PlacedShoe } from '../accessories/shoes.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { drawFoot } from './foot.ts';
-import { COLLAR_SHADE, GROUND_SHADES, HEM_SHADE, shade, TOE_SHADE } from './footShade.ts';
+import { AROUND_SHOE, COLLAR_SHADE, HEM_SHADE, shade, shadeGround, TOE_SHADE } from './footShade.ts';
 import { hemOn, hemsOf, SHREDS, strapless, takeOffShoes } from './oldShoes.ts';
 import { allOf, anyOf, inside, labelled, outside, under, widened, workedOut, type Stencil } from './patch.ts';
 import { below } from './zones.ts';
 
-/** In body units: room for the shadows around a shoe. */
-const MARGIN = 0.12;
-
-const around = (body: Body, points: Point[]) => padBox(boxAround(points), MARGIN * body.unit, body);
-
-function shadeGround(canvas: Canvas, body: Body, { footprint }: PlacedShoe): void {
-  for (const ground of GROUND_SHADES) {
-    const fallen = footprint.map((at) =>
-      move(at, point(-3 * body.light.side, 0.6), ground.sigma * body.unit),
-    );
-    shade(canvas, body, around(body, fallen), inside(fallen), ground);
-  }
-}
+const around = (body: Body, points: Point[]) => padBox(boxAround(points), AROUND_SHOE * body.unit, body);
 
 /** The inside of the shoe, the foot, then the outside. Returns what they cover. */
 function layerShoe(canvas: Canvas, body: Body, shoe: PlacedShoe, newLegs: boolean): Stencil {
@@ -46,7 +34,7 @@ function layerShoe(canvas: Canvas, body: Body, shoe: PlacedShoe, newLegs: boolea
 export function layerShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], newLegs: boolean): void {
   const box = takeOffShoes(canvas, body, shoes, newLegs);
   const [far, near] = shoes;
-  for (const shoe of shoes) shadeGround(canvas, body, shoe);
+  for (const { footprint } of shoes) shadeGround(canvas, body, around(body, footprint), inside(footprint));
   const farShoe = layerShoe(canvas, body, far, newLegs);
   // In a stride, the nearer shin passes in front of the other foot.
   canvas.paint(body.bare.legs[near.leg.side], {
