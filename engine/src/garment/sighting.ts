@@ -38,8 +38,10 @@ export type Clues = {
   evidence?: Evidence;
 };
 
-/** The cosine of the steepest tilt that the landmarks were learnt on. */
-const MOST_TILT = Math.cos(Math.PI / 9);
+/** The cosine of the steepest tilt at which the landmarks hold, about 11 degrees. */
+const MOST_TILT = Math.cos(0.2);
+/** Landmarks of a tilted garment can be sure and wrong, so level ones win unless they are this much less certain. */
+const LEVEL_ADVANTAGE = 0.1;
 
 /** A garment that lies askew is looked at again, level. */
 async function mark(
@@ -53,7 +55,7 @@ async function mark(
   if (!isAskew) return { look, marking };
   const levelLook = await lookClosely(models, source, look.extent, level);
   const again = await findLandmarks(models, levelLook.features, levelLook.silhouette, cut);
-  return levelLook.extent.length && again.certainty > marking.certainty
+  return levelLook.extent.length && again.certainty + LEVEL_ADVANTAGE > marking.certainty
     ? { look: levelLook, marking: again }
     : { look, marking };
 }

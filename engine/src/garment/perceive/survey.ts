@@ -21,13 +21,19 @@ const QUARTER = Math.PI / 2;
 /** A glance sees true proportions and the surroundings, but little detail. */
 const GLANCE_SAY = 0.2;
 const MOST_REFRAMINGS = 2;
-const SURELY_UPRIGHT = 0.85;
+/** The odds of being upright at which no other turn is tried. */
+const SURELY_UPRIGHT = 6;
 /** Most photos are upright as they come. */
 const OWN_ORIENTATION_ODDS = 4;
 
 type Turned = { turns: number; look: Look };
 
-const chanceUpright = ({ look }: Turned): number => chancesOfTurns(look.recognition)[0];
+const usualOdds = (turns: number): number => (turns ? 1 : OWN_ORIENTATION_ODDS);
+
+function oddsOfUpright({ turns, look }: Turned): number {
+  const [chance] = chancesOfTurns(look.recognition);
+  return (usualOdds(turns) * chance) / (1 - chance);
+}
 
 /** Shoes and accessories are photographed from every side, so only clothing has a right way up. */
 function hasRightWayUp({ recognition }: Look): boolean {
@@ -37,7 +43,7 @@ function hasRightWayUp({ recognition }: Look): boolean {
 
 /** Tries the likeliest turn first, and the others only while none looks surely upright. */
 async function lookUpright(models: Models, source: Source, whole: Glance): Promise<Turned> {
-  const chances = chancesOfTurns(whole.recognition);
+  const chances = chancesOfTurns(whole.recognition).map((chance, turns) => chance * usualOdds(turns));
   const order = [0, 1, 2, 3].sort((a, b) => chances[b] - chances[a]);
   let { extent } = whole;
   let reframings = 0;
@@ -53,13 +59,10 @@ async function lookUpright(models: Models, source: Source, whole: Glance): Promi
   for (const turns of order) {
     const turned = await lookTurned(turns);
     if (!tried.length && !hasRightWayUp(turned.look)) return turns ? lookTurned(0) : turned;
-    if (chanceUpright(turned) > SURELY_UPRIGHT) return turned;
+    if (oddsOfUpright(turned) > SURELY_UPRIGHT) return turned;
     tried.push(turned);
   }
-  const odds = tried.map(
-    (one) => (chanceUpright(one) / (1 - chanceUpright(one))) * (one.turns ? 1 : OWN_ORIENTATION_ODDS),
-  );
-  return tried[argMax(odds)];
+  return tried[argMax(tried.map(oddsOfUpright))];
 }
 
 const chancesOf = (looks: Recognition[]) => ({
