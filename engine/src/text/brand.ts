@@ -1,7 +1,7 @@
 import { blur } from '../image/index.ts';
 import { matchBrand } from './brandMatch.ts';
 import { brightness, findInks } from './marks.ts';
-import { readLines } from './ocr.ts';
+import { readLines, type ReadLine } from './ocr.ts';
 import { pageOf, print } from './page.ts';
 import { findRows, strengthOf, type Row } from './rows.ts';
 
@@ -25,17 +25,21 @@ function prominence(row: Row): number {
   return (strengthOf(row) * Math.sqrt(letters.length * letterHeight)) / (1 + scatter);
 }
 
-/** The brand that a cut-out's logo or label names, among known brands and the member's own; null when unsure. */
-export async function readBrand(cutout: Uint8Array, ownBrands: string[]): Promise<string | null> {
-  const grey = await brightness(cutout, WORKING_SIDE);
+/** The most prominent lines of lettering on a garment. */
+export async function readLettering(picture: Uint8Array): Promise<ReadLine[]> {
+  const grey = await brightness(picture, WORKING_SIDE);
   const rows = SURROUND_SIGMAS.flatMap((sigma) => findInks(grey, blur(grey, sigma)))
     .flatMap((ink) => findRows(ink, MIN_LETTERS))
     .filter(isLogoShaped)
     .map((row) => ({ row, rank: prominence(row) }))
     .sort((a, b) => b.rank - a.rank)
     .slice(0, MAX_ROWS);
-  if (rows.length === 0) return null;
+  if (rows.length === 0) return [];
 
   const page = await pageOf(await Promise.all(rows.map(({ row }) => print(row))));
-  return matchBrand(await readLines(page, 'en'), ownBrands);
+  return readLines(page, 'en');
 }
+
+/** The brand that a cut-out's logo or label names, among known brands and the member's own; null when unsure. */
+export const readBrand = async (cutout: Uint8Array, ownBrands: string[]): Promise<string | null> =>
+  matchBrand(await readLettering(cutout), ownBrands);
