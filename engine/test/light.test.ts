@@ -30,7 +30,7 @@ describe('ironing a garment photo', () => {
       maskOf(photo, () => 1),
       [1, 1, 1],
       0.85,
-      false,
+      'possible',
     );
     const kept = (box) => greenRange(ironed, box) / greenRange(photo, box);
 

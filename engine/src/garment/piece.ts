@@ -34,8 +34,9 @@ function relit(layout: Layout, { source, look, tags, marked }: Sighting, color: 
   const { pure } = layout;
   const isEven = hasMainColor(tags.pattern);
   const smoothing = marked && isEven ? SMOOTHING[STRUCTURED.includes(tags.type) ? 'structured' : 'usual'] : 0;
+  const print = tags.pattern === 'graphic' ? 'seen' : marked?.cut === 'upper' ? 'possible' : 'unlikely';
   const balance = whiteBalance(source.photo, look.silhouette);
-  const picture = evenLight(layout.picture, pure, balance, smoothing, tags.pattern === 'graphic');
+  const picture = evenLight(layout.picture, pure, balance, smoothing, print);
   const toned =
     isEven && (color === 'black' || color === 'white') ? restoreTone(picture, pure, color) : picture;
   return { ...layout, picture: placed(toned, layout.picture.map) };

@@ -31,6 +31,9 @@ const LAYER_GAP = { top: 0.002, outer: 0.016 };
 const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'coat', 'cardigan'];
 const LOWEST_WAISTBAND = 0.86;
 
+const clothOf = (garment: UpperGarment | Trousers | Skirt) =>
+  garment.kind === 'upper' ? garment.torso : garment.kind === 'skirt' ? garment.cloth : garment.legs[0].cloth;
+
 export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtlas): FittedOutfit {
   const lightingOf = (garment: UpperGarment | Trousers | Skirt): Lighting => ({
     atlas,
@@ -39,7 +42,7 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
     form: FORM[garment.shown],
     thick: THICK_TYPES.includes(garment.type),
     // It must not depend on the fit, or the folds would jump as that is adjusted.
-    variant: Math.round(body.torsoLength + (garment.kind === 'upper' ? garment.halfChest : 0)),
+    variant: Math.round(body.torsoLength + clothOf(garment).width),
   });
   const draped = underSkirt(body);
   const newLegs = hasNewLegs(outfit);

@@ -32,6 +32,7 @@ const HEM_WAVE = 0.075;
 const HEM_TILT = 0.016;
 const RIPPLE = 0.011;
 const MARGIN = 0.09;
+const DRESS_HEM_KEPT = 0.3;
 /** In points of the outline. */
 const CORNER_ROUNDING = 0.6;
 
@@ -61,12 +62,15 @@ function buildMesh(
     COLUMNS.map(() => point(0, 1)),
     Math.min(0.45 * garment.halfChest, 0.3 * (hemY - armpitY)),
   );
+  // A flared dress lies with its hem in an arc, and hangs with it level.
+  const designZoom = garment.layer === 'dress' ? DRESS_HEM_KEPT * zoom : zoom;
   return ys.map((y) => {
     const toHem = Math.max(0, (y - armpitY) / (hemY - armpitY));
     const inset = 1 - (1 - RIM_INSET) * smoothstep(0, 0.15, toHem);
     return COLUMNS.map((column, index) => {
       const { at, across, level } = placement.place(placement.sourceAt(column, y));
-      const drop = toHem ** 2 * hem.designed[index] * zoom + toHem * HEM_SAG * body.unit * hemCurve(across);
+      const drop =
+        toHem ** 2 * hem.designed[index] * designZoom + toHem * HEM_SAG * body.unit * hemCurve(across);
       // Only the rim is squeezed, so that the print stays where it was placed.
       const source = placement.sourceAt(column * (1 - (1 - inset) * column ** 4), y);
       return {

@@ -16,9 +16,9 @@ export type LayerOptions = {
 /** Less coverage than this changes no byte. */
 const FAINTEST = 0.002;
 /** Skin reddens in shadow, up to this much; an even darkening would look like dirt. */
-const SHADOW_WARMTH = 0.3;
-
-const DEEPEST_SHADOW = 0.8;
+const SHADOW_WARMTH = 0.17;
+/** Light bounces into any shadow, so one nears this share and never reaches it. */
+const DEEPEST_SHADOW = 0.78;
 
 /** The photo, being painted over layer by layer from the back. */
 export class Canvas {
@@ -96,7 +96,7 @@ export class Canvas {
         const depth = darkness.data[index];
         if (depth < 0.004 || !this.figure[pixel]) continue;
         const taken = (shadow * depth * (allowed ? allowed[index] : 1) * this.figure[pixel]) / 255;
-        const lost = Math.min(taken, DEEPEST_SHADOW);
+        const lost = taken / Math.sqrt(1 + (taken / DEEPEST_SHADOW) ** 2);
         const byte = pixel * 3;
         const warmth = Math.min(SHADOW_WARMTH, Math.max(0, 1 - data[byte + 2] / (data[byte] + 1)));
         data[byte] = data[byte] * (1 - lost * (1 - 0.6 * warmth)) + 0.5;

@@ -30,6 +30,9 @@ export const DONORS = [
   'longSkirt',
   'flaredSkirt',
   'fullSkirt',
+  'shortFlaredSkirt',
+  'gatheredSkirt',
+  'flowingSkirt',
 ] as const;
 
 /** The light and shade of real worn clothes, laid flat, in standard deviations of log brightness. */
@@ -54,12 +57,11 @@ async function readCreaseAtlas(): Promise<CreaseAtlas> {
 }
 
 /** A donor's crease at `across` (-1 to 1) and `along` (0 to 1). */
-export const donorAt = (donor: Plane, across: number, along: number): number =>
+const donorAt = (donor: Plane, across: number, along: number): number =>
   sample(donor, ((across + 1) / 2) * (donor.width - 1), along * (donor.height - 1));
 
 /** A furrow shades itself, so a deep one is darker than its depth alone would make it. */
-export const deepened = (shade: number): number =>
-  shade < 0 ? shade * (0.8 - 1.1 * Math.max(shade, -0.8)) : shade;
+const deepened = (shade: number): number => (shade < 0 ? shade * (0.8 - 1.1 * Math.max(shade, -0.8)) : shade);
 
 /** Donors and their gains: the log brightness that each adds for one of its standard deviations. */
 export type Mix = Partial<Record<keyof CreaseAtlas, number>>;

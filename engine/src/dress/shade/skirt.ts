@@ -3,17 +3,13 @@ import { rowAt } from '../fit/anatomy.ts';
 import { hangingShade } from './hanging.ts';
 import { litAround, shadingMap, type Lighting } from './lighting.ts';
 
-const MAP = { width: 112, height: 112 };
+const MAP = { width: 144, height: 96 };
 
-export function shadeSkirt(
-  body: Figure,
-  levels: number[],
-  widths: number[],
-  { atlas, light, relief, form }: Lighting,
-) {
+export function shadeSkirt(body: Figure, levels: number[], widths: number[], lighting: Lighting) {
+  const { light, relief, form } = lighting;
   const hem = levels.length - 1;
   const hanging = hangingShade(
-    atlas,
+    lighting,
     widths[hem] / rowAt(body, levels[hem]).halfWidth,
     levels[hem] - levels[0],
   );

@@ -52,8 +52,9 @@ export function shadeTorso(
   profile: Pick<ProfileRow, 'level' | 'halfWidth'>[],
   span: Pair<number>,
   tuckedAt: number | undefined,
-  { atlas, light, relief, form, thick, variant }: Lighting,
+  lighting: Lighting,
 ) {
+  const { atlas, light, relief, form, thick, variant } = lighting;
   const hem = profile[profile.length - 1];
   const skirted = !tuckedAt && hem.level > SKIRTED;
   const end = tuckedAt ?? (skirted ? LEVEL.hips : hem.level);
@@ -62,7 +63,7 @@ export function shadeTorso(
   // Folds run down to the hip that is pushed out, which in the donors is the left one.
   const sway = rowAt(body, LEVEL.hips).centre.x < rowAt(body, 0).centre.x ? 1 : -1;
   const drop = hem.level - LEVEL.waist;
-  const hanging = hangingShade(atlas, hem.halfWidth / rowAt(body, hem.level).halfWidth, drop);
+  const hanging = hangingShade(lighting, hem.halfWidth / rowAt(body, hem.level).halfWidth, drop);
 
   const stops = [...RUNGS, end];
   const creases = shadingMap(MAP, (along) => {
@@ -72,7 +73,7 @@ export function shadeTorso(
     const upper = (relief - lower) * smoothstep(-0.2, 0.15, level);
     return (across) =>
       (upper && upper * bodice(0.92 * sway * across, down)) +
-      (lower && lower * hanging((variant % 2 ? -sway : sway) * across, (level - LEVEL.waist) / drop));
+      (lower && lower * hanging(across, (level - LEVEL.waist) / drop));
   });
   const ridges = body.shoulders.map(({ neck, tip }) => [neck, tip].map((at) => levelNearShoulders(body, at)));
   const skyAt = (across: number, level: number) => {

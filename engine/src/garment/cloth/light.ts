@@ -117,9 +117,8 @@ function gainsOf(tones: Tones, smoothing: number): Rgb {
   const gains = rgbOf(() => newPlane(room));
   for (let cell = 0; cell < tooRed.length; cell++) {
     const light = ROOM_REMOVED * room.data[cell] + smoothing * creases.data[cell];
-    const share = Math.sqrt(smoothing * weights.data[cell]);
-    const red = share * tooRed[cell];
-    const blue = share * tooBlue[cell];
+    const red = ROOM_REMOVED * tooRed[cell];
+    const blue = ROOM_REMOVED * tooBlue[cell];
     gains[0].data[cell] = Math.exp(-(light + red) / GAMMA);
     gains[1].data[cell] = Math.exp(-(light - lumaOf(red, 0, blue) / lumaOf(0, 1, 0)) / GAMMA);
     gains[2].data[cell] = Math.exp(-(light + blue) / GAMMA);
@@ -157,18 +156,22 @@ function applyGains(row: Uint8Array, start: number, end: number, line: Int32Arra
   }
 }
 
+/** What is known of prints on the cloth. Looking for an unlikely one would mostly spare crumples. */
+type Print = 'seen' | 'possible' | 'unlikely';
+
 /** Takes the room's uneven light, and the share `smoothing` of creases and their tints, out of cloth of one main colour. */
 export function evenLight(
   picture: Pixels,
   pure: Mask,
   balance: Triple,
   smoothing: number,
-  hasPrint = true,
+  print: Print,
 ): Pixels {
   const { width, height, channels } = picture;
   const data = picture.data.slice();
-  const gains = smoothing
-    ? gainsOf(sparingPrints(findTones(picture, pure, hasPrint)), smoothing)
+  const tones = smoothing ? findTones(picture, pure, print === 'seen') : undefined;
+  const gains = tones
+    ? gainsOf(print === 'unlikely' ? tones : sparingPrints(tones), smoothing)
     : rgbOf(() => UNCHANGED);
   const overall = balance.map((gain) => gain ** (1 / GAMMA));
   const line = new Int32Array(3 * (Math.ceil(width / STEP) + 2));
