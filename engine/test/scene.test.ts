@@ -3,7 +3,6 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { analyseBody } from '../src/body/index.ts';
-import { labelAt } from '../src/body/labels.ts';
 import { showsHand } from '../src/body/measure/hand.ts';
 import { sortBags } from '../src/body/scene/bags.ts';
 import { wholeBottoms } from '../src/body/scene/bottoms.ts';
@@ -13,6 +12,7 @@ import { SCENE } from '../src/body/scene/plate.ts';
 import { Label } from '../src/body/types.ts';
 import { labelsOf, wholeView } from '../src/body/view.ts';
 import { loadCreaseAtlas } from '../src/dress/index.ts';
+import { alphaOf } from '../src/dress/layer/patch.ts';
 import { mean, point } from '../src/geometry/index.ts';
 import { area, complement, decode, maskOf, pick, withLabels } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
@@ -109,7 +109,7 @@ describe('a person in gloves', () => {
         for (let x = left; x < right; x++) data.set(color, 3 * (y * body.width + x));
       }
     }
-    const figure = { ...body, labels };
+    const figure = { ...body, labels, arms: body.arms.map((arm) => ({ ...arm, handVisible: true })) };
     return { figure, view: wholeView({ width: body.width, height: body.height, channels: 3, data }, figure) };
   }
   const bagsOf = (color, ...boxes) => {
@@ -117,11 +117,11 @@ describe('a person in gloves', () => {
     return sortBags(view, figure);
   };
 
-  test('keeps them as hands, and has bare arms in the tone of the face', () => {
+  test('loses them with the top, and has drawn hands and arms in the tone of the face', () => {
     [243, 507].forEach((x, side) => {
-      expect(labelAt(labelsOf(body), point(x, 520))).toBe(Label.accessory);
-      expect(body.arms[side].handVisible).toBe(true);
-      expect(bytesAt(body.foreground.hands[side], x, 520)[3]).toBe(255);
+      expect(alphaOf(body.outfit.upperArea, { left: x, top: 520, width: 1, height: 1 }).data[0]).toBe(1);
+      expect(body.arms[side].handDrawn).toBe(true);
+      expect(bytesAt(body.foreground.hands[side], x, 520)[3]).toBe(0);
       const { x: armX, y: armY } = body.arms[side].sections[28].centre;
       expect(
         colorGap(bytesAt(body.bare.arms[side], Math.round(armX), Math.round(armY)), [232, 184, 152]),

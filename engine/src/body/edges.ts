@@ -1,5 +1,5 @@
-import { smoothstep } from '../geometry/index.ts';
-import { toPlane, type Mask, type Plane } from '../image/index.ts';
+import { clamp, smoothstep } from '../geometry/index.ts';
+import { blur, toPlane, type Mask, type Plane } from '../image/index.ts';
 
 const REACH = 2;
 /** A Gaussian of one pixel. */
@@ -43,3 +43,15 @@ function blurredAt({ width, height, data }: Mask, x: number, y: number): number 
 /** The mask as coverage with a smooth edge. A positive `inset`, up to 0.3, pulls the edge in by about a pixel. */
 export const soften = (mask: Mask, inset = 0): Plane =>
   feather(mask, (share) => smoothstep(0.2 + inset, 0.8 + inset / 2, share));
+
+/** In pixels. */
+const EDGE_WIDTH = 1.8;
+
+/** Like `soften`, for a drawn shape: steps shorter than `sigma` are evened out, and the edge stays as sharp. */
+export function smoothEdge(mask: Mask, sigma: number): Plane {
+  const plane = blur(mask, sigma);
+  const steepness = (Math.sqrt(2 * Math.PI) * sigma) / EDGE_WIDTH;
+  for (let index = 0; index < plane.data.length; index++)
+    plane.data[index] = clamp(0.5 + (plane.data[index] - 0.5) * steepness, 0, 1);
+  return plane;
+}

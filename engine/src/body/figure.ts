@@ -16,15 +16,15 @@ export async function checkedFigure(
   photo: Pixels,
   partial: boolean,
   stages: Stages,
-): Promise<Figure> {
+): Promise<{ figure: Figure; suspect: Mask }> {
   if (isTooDark(photo)) throw new Refusal('too_dark');
   const people = await findPeople(models, photo);
   if (!people.length) throw new Refusal('no_person');
   if (hasCompanion(people)) throw new Refusal('several_people');
-  const { skeleton, labels } = await survey(models, photo, people[0], stages);
+  const { skeleton, labels, suspect } = await survey(models, photo, people[0], stages);
   const fault = faultOf(people[0], skeleton, labels, partial);
   if (fault) throw new Refusal(fault);
-  return measured(photo, labels, skeleton, stages);
+  return { figure: await measured(photo, labels, skeleton, stages), suspect };
 }
 
 /** Whoever wears the clothes in a garment photo, though their head or legs be out of frame; null for nobody. */
@@ -38,11 +38,11 @@ export async function findFigure(models: Models, photo: Pixels, stages = NO_STAG
 async function survey(models: Models, photo: Pixels, person: Person, stages: Stages) {
   const seen = completeSkeleton(person.joints, photo);
   const first = await parsePerson(models, photo, person, seen);
-  const mended = withoutStrayArms(first, seen);
+  const mended = withoutStrayArms(first.labels, seen);
   const skeleton = mended ?? seen;
-  const labels = mended ? await parsePerson(models, photo, person, mended) : first;
+  const { labels, suspect } = mended ? await parsePerson(models, photo, person, mended) : first;
   await stages('body-labels', () => labelPicture(photo, labels.data));
-  return { skeleton, labels };
+  return { skeleton, labels, suspect };
 }
 
 async function measured(photo: Pixels, labels: Mask, skeleton: Skeleton, stages: Stages): Promise<Figure> {

@@ -1,5 +1,5 @@
 import { loadCreaseAtlas } from '../dress/shade/atlas.ts';
-import { crop, NO_STAGES, union, withLabels, without, type Pixels } from '../image/index.ts';
+import { crop, NO_STAGES, union, withLabels, without, type Mask, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { checkedFigure } from './figure.ts';
 import { findFolds } from './folds.ts';
@@ -9,7 +9,7 @@ import { measureFootwear } from './measure/footwear.ts';
 import { barePicture } from './pictures.ts';
 import { sortBags } from './scene/bags.ts';
 import { cutForeground } from './scene/foreground.ts';
-import { dropHiddenHands } from './scene/hands.ts';
+import { dropHiddenHands, giveUpCoveredHands } from './scene/hands.ts';
 import { clearThroat, headMask } from './scene/head.ts';
 import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';
@@ -35,23 +35,23 @@ export async function analyseBody(
   { partial = false } = {},
   stages = NO_STAGES,
 ): Promise<Body> {
-  const body = await undress(photo, await checkedFigure(models, photo, partial, stages));
+  const { figure, suspect } = await checkedFigure(models, photo, partial, stages);
+  const body = await undress(photo, figure, suspect);
   await stages('body-uncovered', () => barePicture(body));
   return body;
 }
 
-async function undress(photo: Pixels, figure: Figure): Promise<Body> {
-  const whole = wholeView(photo, figure);
-  partSeparates(whole, figure);
+async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Body> {
+  partSeparates(wholeView(photo, figure), figure);
   clearThroat(figure);
-  const carried = sortBags(whole, figure);
-  dropHiddenHands(figure, carried.kept);
+  giveUpCoveredHands(figure);
+  dropHiddenHands(figure);
   const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SURROUNDINGS * figure.unit));
   const head = headMask(view, figure);
-  const bags = { ...carried, kept: crop(carried.kept, view.box) };
+  const bags = sortBags(view, figure);
   const foreground = cutForeground(photo, figure, view, head, bags);
   const shed = without(withLabels(view.labels, ...CLOTHES, Label.bag), bags.kept);
-  const scraps = union(findScraps(view, figure, shed), hemShadow(view, figure));
+  const scraps = union(findScraps(view, figure, shed, crop(suspect, view.box)), hemShadow(view, figure));
   const light = measureLight(photo, figure);
   const skin = {
     photo,

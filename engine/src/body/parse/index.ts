@@ -1,8 +1,9 @@
 import { boxAround, linspace, padBox, type Box } from '../../geometry/index.ts';
-import { fromPixels, newMask, paste, toPixels, type Mask, type Pixels } from '../../image/index.ts';
+import { complement, fromPixels, newMask, paste, resize, threshold, toPixels, type Mask, type Pixels } from '../../image/index.ts';
 import type { Models } from '../../models/index.ts';
 import type { Pose } from '../pose/landmarks.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
+import { Label } from '../types.ts';
 import { markBeard } from './beard.ts';
 import { classChances, type Chances } from './chances.ts';
 import { cleanSkin } from './cleanSkin.ts';
@@ -20,16 +21,21 @@ const END_MARGIN = 0.12;
 const WIDER_MARGIN = 0.45;
 const MOST_ROWS_CUT = 0.015;
 
-/** A `Label` for each pixel of the photo. */
+/** With less chance than this of being background, a pixel may be a part of the person that was missed. */
+const SURELY_SCENE = 0.96;
+
+/** A `Label` for each pixel of the photo, and the pixels that are not surely background. */
+export type Parsed = { labels: Mask; suspect: Mask };
+
 export async function parsePerson(
   models: Models,
   photo: Pixels,
   pose: Pose,
   skeleton: Skeleton,
-): Promise<Mask> {
-  const labels = newMask(photo);
+): Promise<Parsed> {
+  const [labels, suspect] = [newMask(photo), newMask(photo)];
   let box = personBox(photo, pose, skeleton);
-  if (!box.width || !box.height) return labels;
+  if (!box.width || !box.height) return { labels, suspect };
   let chances = await classChances(models, photo, box);
   if (overflows(chances, box, photo)) {
     box = padBox(box, WIDER_MARGIN * skeleton.unit, photo);
@@ -44,7 +50,8 @@ export async function parsePerson(
   clearCuffs(labels, skeleton);
   splitSkin(labels, skeleton);
   settleGarments(labels, skeleton);
-  return labels;
+  paste(suspect, complement(threshold(resize(chances[Label.background], box), SURELY_SCENE)), box);
+  return { labels, suspect };
 }
 
 /** Whether a train, a wide skirt or a bag goes on past a side of the box. */

@@ -16,6 +16,7 @@ import { armLabel, ARMS, LABEL_COUNT, legLabel, LEGS } from '../labels.ts';
 import { midHip, midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
 import { regionsOf, relabel, type Region } from './regions.ts';
+import { surrounding } from './tidy.ts';
 
 /** A chain of bones, and the half-width of the flesh around it in pixels. */
 type Part = { label: number; bones: Point[]; radius: number };
@@ -31,6 +32,7 @@ const TRUNK_RADIUS = 0.36;
 const STRAY_SKIN = { share: 0.12, area: 0.008 };
 /** So does one this small that is mostly on one arm: fingers beside a hip are not thigh. */
 const LONE_HAND = 0.05;
+const THIGH_CORNER = 0.005;
 /** In body units. */
 const MISSED_HAND = { fromArm: 0.2, offLeg: 0.08 };
 /** As a share of the radius. */
@@ -84,6 +86,11 @@ export function splitSkin(labels: Mask, skeleton: Skeleton): void {
     if (hand) relabel(labels, region, hand);
     else if (rest < STRAY_SKIN.area * skeleton.unit ** 2 && rest < STRAY_SKIN.share * region.area)
       relabel(labels, region, main);
+  }
+  // A corner of a thigh may lie nearer to the hand beside it.
+  for (const region of regionsOf(labels)) {
+    if (!ARMS.includes(region.label) || region.area > THIGH_CORNER * skeleton.unit ** 2) continue;
+    relabel(labels, region, surrounding(labels, region, LEGS) ?? region.label);
   }
 }
 

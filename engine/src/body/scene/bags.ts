@@ -39,6 +39,8 @@ const APART = 0.08;
 const SLEEVE = 0.05;
 /** Shares of a bag's area, and of its rim. With more than these, only a part of it was seen or told from the cloth. */
 const MOST = { inNotches: 0.14, bySleeve: 0.1, blending: 0.2 };
+/** In square body units: a larger bag would not hang from a thin strap. */
+const LARGEST_SLUNG = 0.22;
 const SAME_COLOR = 36;
 
 export function sortBags(person: View, figure: Figure): Bags {
@@ -74,7 +76,7 @@ function strapsFor(view: View, figure: Figure, bag: Mask, body: Mask): Strap[] |
   if (area(intersect(body, tubes(view, figure.arms, SLEEVE * view.unit))) > MOST.bySleeve * area(body))
     return null;
   const strap = strapFor(figure, outline);
-  return strap && [strap];
+  return strap && (strap.isHandle || area(body) < LARGEST_SLUNG * view.unit ** 2) ? [strap] : null;
 }
 
 function isWhole({ picture, labels, unit }: View, body: Mask): boolean {

@@ -20,7 +20,6 @@ import {
   intersect,
   keepComponents,
   opening,
-  paste,
   threshold,
   union,
   withLabels,
@@ -34,7 +33,6 @@ import { withoutBulges } from './bulges.ts';
 import { coatRows } from './coat.ts';
 import { continueCloth, type Tailoring } from './cloth.ts';
 import { skirtFolds, trouserFolds } from './drape.ts';
-import { matte, type Edge } from './matte/index.ts';
 import { band, CROTCH, HIPS, WAISTBAND } from './zones.ts';
 
 /** In body units, and square body units. */
@@ -53,7 +51,7 @@ const STEEPEST_FLARE = 0.5;
 const STEEPEST_TAPER = 0.1;
 const SHORTEST = Math.round(1.45 * ROWS_PER_TORSO);
 const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
-const COAT_EDGE: Edge = { inwards: 0.08, outwards: 0.005, doubt: 0.012, mixing: 0, fraying: 0 };
+const SKIRTS = [Label.skirt, Label.dress];
 const BELOW_HEM = [...LEGS, Label.legwear, Label.shoes, Label.background];
 const COVERING = [...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair];
 
@@ -68,7 +66,7 @@ export function wholeBottoms(
   const waist = inView(person, figure.torso[WAISTBAND - 3].centre).y;
   const box = boundsAround(keepRows(threshold(person.labels, 0), waist), 3);
   const view = narrow(person, box);
-  const lower = withoutCoatEdge(view, crop(wholeLower, box));
+  const lower = crop(wholeLower, box);
   const onLegs = withLabels(view.labels, Label.legwear);
   const [legwear, skirt] = [intersect(lower, onLegs), without(lower, onLegs)].map((cloth) =>
     withoutBulges(view, figure, cloth),
@@ -111,21 +109,13 @@ export function wholeBottoms(
     inView(view, figure.torso[CROTCH].centre).y,
     (coatRows(figure).at(-1)?.flanks[0].y ?? 0) - box.top,
   );
-  const seen = without(union(legwear, skirt), withLabels(view.labels, Label.skirt, Label.dress), coatsBack);
+  const seen = without(union(legwear, skirt), withLabels(view.labels, ...SKIRTS), coatsBack);
   return [
     complete(seen, shape, {
       seams: band(view, inseam, 0.7),
       folds: trouserFolds(view, figure, legs, atlas),
     }),
   ];
-}
-
-/** Bits of a top's hem that were taken for the bottoms would stay on them, and be copied all over. */
-function withoutCoatEdge(view: View, lower: Mask): Mask {
-  const coat = without(withLabels(view.labels, Label.outer, Label.top), lower);
-  const box = boundsAround(intersect(grow(coat, FRINGE * view.unit), lower), 3 * FRINGE * view.unit);
-  const { coverage } = matte(narrow(view, box), crop(lower, box), crop(coat, box), COAT_EDGE);
-  return paste(lower, intersect(crop(lower, box), threshold(coverage, 0.2)), box);
 }
 
 const lastRowOf = ({ data, width }: Mask): number => Math.floor(data.lastIndexOf(1) / width);

@@ -1,19 +1,15 @@
 import { argMin, direction, distance, nearestOnLine, type Point } from '../../geometry/index.ts';
-import { ARMS } from '../labels.ts';
 import { palmOf } from '../measure/hand.ts';
 import { endOf } from '../measure/limb.ts';
-import { pointsNear } from '../measure/nearby.ts';
-import { Label, ROWS_PER_TORSO, SECTIONS_PER_BONE, type Arm, type Figure } from '../types.ts';
-import { labelsOf } from '../view.ts';
+import { ROWS_PER_TORSO, SECTIONS_PER_BONE, type Arm, type Figure } from '../types.ts';
 
 /** Points of a bag, with and without its handles, from the top down. */
 export type Outline = { whole: Point[]; body: Point[] };
 /** What hangs a bag from a shoulder, or by its handles from a hand or forearm. */
 export type Strap = Outline & { anchor: Point; isHandle: boolean };
 
-/** In body units, and square body units. */
+/** In body units. */
 const PALM = 0.1;
-const GRIP = 0.17;
 const ABOVE_WRIST = 0.22;
 /** The longest handles that are drawn; those over a bare forearm would not bear a look. */
 const HANDLES = { fromHand: 0.4, fromForearm: 0.07, aside: 0.16 };
@@ -21,7 +17,6 @@ const RESTING = 0.02;
 const FORESHORTENED = 0.36;
 const FARTHEST_FROM_SHOULDER = 0.4;
 const BELOW_HIPS = 0.15;
-const SMALLEST_HAND = 0.003;
 /** The downward part of its direction. */
 const RAISED_FOREARM = 0.75;
 
@@ -29,13 +24,6 @@ const elbowOf = ({ sections }: Arm): Point => sections[SECTIONS_PER_BONE].centre
 
 const touches = (points: Point[], at: Point, reach: number) =>
   points.some((other) => distance(at, other) < reach);
-
-/** Whether the hand counts as visible only because something that may stay covers it. */
-export function hidesItsHand(figure: Figure, arm: Arm): boolean {
-  const { unit } = figure;
-  const hand = pointsNear(labelsOf(figure), [...ARMS, Label.accessory], palmOf(arm, unit), GRIP * unit);
-  return arm.handVisible && hand.length < SMALLEST_HAND * unit ** 2;
-}
 
 export const isInHand = ({ arms, unit }: Figure, { whole, body }: Outline): boolean =>
   arms.some(

@@ -15,7 +15,7 @@ import {
   type Pixels,
   type Plane,
 } from '../../image/index.ts';
-import { soften } from '../edges.ts';
+import { smoothEdge, soften } from '../edges.ts';
 import type { ColorPatch } from '../types.ts';
 import { boundsAround, colorPatch, narrow, withPart, type View } from '../view.ts';
 import { inpaint, type Surface } from './inpaint/index.ts';
@@ -23,6 +23,7 @@ import { inpaint, type Surface } from './inpaint/index.ts';
 /** In body units. Cloth next to what covered it lies in that thing's shadow, and is painted over too. */
 const SHADOW = 0.04;
 const EDGE = 0.012;
+const STEPS = 0.011;
 const SOURCE_REACH = 0.45;
 const LEAST_CLEAR_AREA = 0.004;
 const CLOTH: Surface = { grain: 'upright', cell: 0.008 };
@@ -46,7 +47,7 @@ export function continueCloth(
   hidden: Mask,
   { seams, folds }: Tailoring = {},
 ): ColorPatch {
-  const box = boundsAround(union(cloth, hidden), 3);
+  const box = boundsAround(union(cloth, hidden), 3 * STEPS * view.unit);
   const near = narrow(view, box);
   const seen = crop(cloth, box);
   const missing = without(crop(hidden, box), seen);
@@ -61,7 +62,7 @@ export function continueCloth(
     crop(toOutline, part),
     folds && crop(crop(folds, box), part),
   );
-  return colorPatch(near, withPart(near.picture, painted, part), soften(whole));
+  return colorPatch(near, withPart(near.picture, painted, part), smoothEdge(whole, STEPS * view.unit));
 }
 
 function paintMissing(

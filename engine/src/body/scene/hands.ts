@@ -5,7 +5,6 @@ import {
   distanceTo,
   intersect,
   keepComponents,
-  pick,
   threshold,
   union,
   withLabels,
@@ -20,7 +19,6 @@ import { endOf, outlineOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { Label, type Arm, type ColorPatch, type Figure } from '../types.ts';
 import { colorPatch, discIn, inView, labelsOf, shapeIn, viewAround, type View } from '../view.ts';
-import { hidesItsHand } from './carrying.ts';
 import { matte, type Edge } from './matte/index.ts';
 
 /** In body units. */
@@ -31,7 +29,7 @@ const CRACK = 0.025;
 
 const FINGERS: Edge = { inwards: 0.05, outwards: 0.02, doubt: 0.006, mixing: 0.05, fraying: 0 };
 
-/** With its rings, its glove and what it holds. */
+/** With its rings and what it holds. */
 export function cutHand(photo: Pixels, figure: Figure, arm: Arm): ColorPatch {
   const { unit } = figure;
   const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
@@ -47,7 +45,7 @@ export function cutHand(photo: Pixels, figure: Figure, arm: Arm): ColorPatch {
   const data = coverage.data.map((share, index) => {
     if (!share) return 0;
     const at = point(index % skin.width, Math.floor(index / skin.width));
-    // Gloves and things have an edge of their own, where skin has to fade into the drawn arm.
+    // Things have an edge of their own, where skin has to fade into the drawn arm.
     if (things.data[index]) return share;
     const pastWrist = smoothstep(0, WRIST_FADE * unit, dot(subtract(at, origin), heading));
     const isByCuff = distance(at, origin) < REACH.grip * unit;
@@ -66,15 +64,31 @@ function heldThings(view: View, arm: Arm): Mask {
   return without(threshold(blur(things, 0.3 * CRACK * unit)), withLabels(labels, ...ARMS, Label.background));
 }
 
-/** What shows of hands that are left out would float beside the arm. This gives it to the old top, in place. */
-export function dropHiddenHands(figure: Figure, keptBags: Mask): void {
-  const { arms, torso, labels, width, unit } = figure;
-  for (const arm of arms) {
-    const palm = palmOf(arm, unit);
-    // The bag that hid it is gone, and the arm would end in a stump.
-    if (labelAt(labelsOf(figure), palm) === Label.bag && !pick(keptBags, palm) && hidesItsHand(figure, arm))
-      arms[arm.side] = settleHiddenHand({ ...arm, handVisible: false }, arms[1 - arm.side], torso, unit);
+/** In square body units. */
+const LEAST_SKIN = 0.005;
+const COVERS: number[] = [Label.accessory, Label.bag];
+
+/** A glove goes with the old top, and so does a bag that no hand is seen to hold. A hand is drawn in its place. */
+export function giveUpCoveredHands(figure: Figure): void {
+  const { arms, torso, unit } = figure;
+  for (const arm of arms.filter(({ handVisible }) => handVisible)) {
+    const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
+    const near = (wanted: number[]) =>
+      pointsNear(labelsOf(figure), wanted, palm, REACH.hand * unit).filter((at) => dot(subtract(at, wrist), heading) > 0).length;
+    const skin = near(ARMS);
+    if (skin > LEAST_SKIN * unit ** 2 || near(COVERS) <= 2 * skin) continue;
+    // A glove's cuff has passed for a bracelet on a bare wrist.
+    const sections = arm.sections.map((section) => ({
+      ...section,
+      bare: section.bare && ARMS.includes(labelAt(labelsOf(figure), section.centre)),
+    }));
+    arms[arm.side] = settleHiddenHand({ ...arm, sections, handVisible: false }, arms[1 - arm.side], torso, unit);
   }
+}
+
+/** What shows of hands that are left out would float beside the arm. In place, this makes it go as a scarf does. */
+export function dropHiddenHands(figure: Figure): void {
+  const { arms, labels, width, unit } = figure;
   const shown = arms.filter(({ handVisible }) => handVisible).map((arm) => palmOf(arm, unit));
   for (const arm of arms.filter(({ handVisible, pocket }) => !handVisible && !pocket)) {
     const bones = arm.sections.map(({ centre }) => centre);
@@ -90,7 +104,7 @@ export function dropHiddenHands(figure: Figure, keptBags: Mask): void {
           .slice(Math.max(0, Math.round(index) - 4), Math.round(index) + 5)
           .some(({ bare }) => bare) && gap < REACH.hand * unit;
       if (!isOnArm && shown.every((palm) => distance(palm, at) > REACH.hand * unit))
-        labels[at.y * width + at.x] = Label.top;
+        labels[at.y * width + at.x] = Label.scarf;
     }
   }
 }

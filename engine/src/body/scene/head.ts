@@ -9,12 +9,13 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import { withLabels, type Mask } from '../../image/index.ts';
-import { HEADWEAR } from '../labels.ts';
+import { CLOTHES, HEADWEAR } from '../labels.ts';
 import { Label, type Figure, type Head } from '../types.ts';
 import { inView, type View } from '../view.ts';
 
 const NEAR_FACE: number[] = [Label.skin, Label.accessory];
-/** As a share of the way from nose to chin: this much of the face is kept whatever its labels say. */
+/** As shares of the way from nose to chin: this much is kept whatever its labels say, and this much unless it is cloth. */
+export const SURELY_FACE = 0.55;
 const FACE_CORE = 0.8;
 /** In pixels: room for the cut-out's edge to fade in. */
 const SOFT_EDGE = 1;
@@ -60,6 +61,7 @@ export function headMask(view: View, { head }: Figure): Mask {
   const mask = withLabels(labels, ...HEADWEAR);
   const isFace = faceTest(head);
   const core = FACE_CORE * distance(head.nose, head.chin) + SOFT_EDGE;
+  const middle = SURELY_FACE * distance(head.nose, head.chin) + SOFT_EDGE;
   const { left, top, width, height } = padBox(
     boxAround([inView(view, head.centre)]),
     HEAD_REACH * head.halfWidth,
@@ -68,7 +70,8 @@ export function headMask(view: View, { head }: Figure): Mask {
   for (let y = top; y < top + height; y++) {
     for (let x = left, index = y * box.width + left; x < left + width; x++, index++) {
       const at = point(x + box.left, y + box.top);
-      if (distance(at, head.nose) < core || (NEAR_FACE.includes(labels.data[index]) && isFace(at)))
+      const label = labels.data[index];
+      if (distance(at, head.nose) < (CLOTHES.includes(label) ? middle : core) || (NEAR_FACE.includes(label) && isFace(at)))
         mask.data[index] = 1;
     }
   }

@@ -1,5 +1,5 @@
 import type { CreaseAtlas } from '../../dress/shade/atlas.ts';
-import type { Pair } from '../../geometry/index.ts';
+import { bothSides, type Pair } from '../../geometry/index.ts';
 import {
   area,
   crop,
@@ -13,33 +13,34 @@ import {
   without,
   type Mask,
 } from '../../image/index.ts';
-import { feather, soften } from '../edges.ts';
+import { feather } from '../edges.ts';
 import { ARMS, HEADWEAR, LEGS } from '../labels.ts';
 import { palmOf } from '../measure/hand.ts';
 import { Label, type Figure, type MaskPatch, type Outfit } from '../types.ts';
 import {
   boundsAround,
-  colorPatch,
   discIn,
   inView,
   keepRows,
   maskPatch,
   narrow,
-  nearMask,
   opaqueIn,
+  shapeIn,
   type View,
 } from '../view.ts';
 import { wholeBottoms } from './bottoms.ts';
 import { HAIR_EDGE } from './hair.ts';
+import { partAtHem, type Halves } from './hem.ts';
 import { innerTop } from './innerTop.ts';
 import { HALO } from './plate.ts';
 import { SCRAP_REACH } from './scraps.ts';
-import { band, CROTCH, HIPS, tubes, WAISTBAND } from './zones.ts';
+import { band, CROTCH, HIPS, sleeveOutline, tubes, WAISTBAND } from './zones.ts';
 
 /** In body units. */
 const SLEEVE_EASE = 0.04;
 const WIDEST_FLARE = 0.22;
 const GRIP = 0.2;
+const CUFF = 0.01;
 const STRAY = 0.015;
 /** A limb that is covered or moved would leave its outline behind. */
 const SKIN_RIM = 0.009;
@@ -55,7 +56,7 @@ export function splitOutfit(
   atlas: CreaseAtlas,
 ): Outfit {
   const { labels } = view;
-  const { upper, lower } = splitAtWaist(view, figure, head, shed);
+  const { upper, lower, lifted } = partAtHem(view, splitAtWaist(view, figure, head, shed));
   const seenThrough = intersect(
     without(withLabels(labels, ...HEADWEAR), head),
     grow(upper, HAIR_EDGE.inwards * view.unit),
@@ -64,6 +65,8 @@ export function splitOutfit(
   // What passed for bottoms and is no part of them was the coat's.
   const strays = without(lower, ...bottoms.map((patch) => grow(opaqueIn(view, patch), STRAY * view.unit)));
   const [upperScraps, lowerScraps] = shareOut(view, scraps, union(upper, strays), without(lower, strays));
+  // Beside the bottoms, what lies on a forearm is its cuff or its watch.
+  const forearms = without(tubes(view, figure.arms, CUFF * view.unit), without(lower, strays));
   return {
     upperArea: replacedArea(
       view,
@@ -71,10 +74,8 @@ export function splitOutfit(
       without(withLabels(labels, Label.skin, ...ARMS), head),
       head,
     ),
-    lowerArea: replacedArea(view, union(lower, lowerScraps), withLabels(labels, ...LEGS), head),
-    upper: nearMask(view, union(upper, withLabels(labels, ...ARMS)), 3, (near, part) =>
-      colorPatch(near, near.picture, soften(part, 0.1)),
-    ),
+    lowerArea: replacedArea(view, union(lower, lowerScraps), withLabels(labels, ...LEGS), intersect(forearms, union(strays, lowerScraps))),
+    upper: lifted,
     lower: bottoms,
     inner: innerTop(view, figure, upper),
   };
@@ -92,12 +93,14 @@ function hangingSleeves(view: View, { torso, unit }: Figure): Mask {
 }
 
 /** A dress counts as a top down to the waist, sleeves included, and as a skirt from there. */
-function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): { upper: Mask; lower: Mask } {
+function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halves {
   const { labels, unit } = view;
   const [waistLevel, hipLevel] = [WAISTBAND, HIPS].map((row) => inView(view, figure.torso[row].centre).y);
   const sleeves = tubes(view, figure.arms, SLEEVE_EASE * unit);
+  const onTrunk = band(view, figure.torso, SLEEVE_EASE * unit);
+  const looseSleeves = without(union(...bothSides((side) => shapeIn(view, sleeveOutline(figure.arms[side])))), onTrunk);
   const skirtOfDress = keepRows(
-    without(withLabels(labels, Label.dress), hangingSleeves(view, figure), sleeves),
+    without(withLabels(labels, Label.dress), hangingSleeves(view, figure), sleeves, looseSleeves),
     waistLevel,
   );
   const hipStart = hipLevel * labels.width;
@@ -105,7 +108,6 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): { upp
     union(withLabels(labels, Label.skirt, Label.legwear), skirtOfDress),
     ({ pixels }) => pixels.some((index) => index > hipStart),
   );
-  const onTrunk = band(view, figure.torso, SLEEVE_EASE * unit);
   // What is held out in a hand, or hangs from an ear, is no part of the outfit.
   const grips = figure.arms
     .filter(({ handVisible }) => handVisible)
@@ -119,7 +121,7 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): { upp
   );
   const trinkets = without(union(jewellery, withLabels(labels, Label.belt)), head);
   const belts = keepRows(
-    intersect(without(trinkets, sleeves), onTrunk),
+    intersect(union(without(trinkets, sleeves), withLabels(labels, Label.belt)), onTrunk),
     waistLevel - (area(skirtOfDress) ? 0 : HIGHEST_BELT * unit),
   );
   const lower = intersect(union(bottoms, belts), union(shed, trinkets));
@@ -139,12 +141,12 @@ function shareOut({ unit }: View, scraps: Mask, upper: Mask, lower: Mask): Pair<
 }
 
 /** Reaches well into the background, where a halo would show, and barely into what stays. */
-function replacedArea(view: View, clothes: Mask, skin: Mask, head: Mask): MaskPatch {
+function replacedArea(view: View, clothes: Mask, skin: Mask, spared: Mask): MaskPatch {
   const halo = HALO * view.unit - 1;
   const box = boundsAround(union(clothes, skin), halo + 3);
   const near = narrow(view, box);
   const toClothes = distanceTo(crop(clothes, box)).data;
-  const [bare, kept] = [crop(skin, box), crop(head, box).data];
+  const [bare, kept] = [crop(skin, box), crop(spared, box).data];
   const { data: bySkin } = grow(bare, SKIN_RIM * view.unit);
   const erased = newMask(box);
   for (let index = 0; index < toClothes.length; index++) {

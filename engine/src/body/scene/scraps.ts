@@ -1,7 +1,9 @@
 import { lerp } from '../../geometry/index.ts';
 import {
+  complement,
   distanceTo,
   grow,
+  intersect,
   keepComponents,
   newMask,
   threshold,
@@ -17,11 +19,13 @@ import { Label, type Figure } from '../types.ts';
 import { discIn, inView, keepRows, type View } from '../view.ts';
 import { byPixel, mixtureAt, smoothColors } from './colorField.ts';
 import { findOddities } from './oddities.ts';
+import { HALO } from './plate.ts';
 
 /** In body units. */
 export const SCRAP_REACH = 0.11;
 const SMOOTH_CELL = 0.07;
-const SPARED = { hand: 0.16, hair: 0.03 };
+const SPARED = { hand: 0.16, rim: 0.03 };
+const FARTHEST_SCRAP = 0.18;
 const TOUCHING = 0.03;
 
 /** On the way from the background's colour to the cloth's: how far a scrap has come, next to the cloth and farthest off. */
@@ -31,32 +35,37 @@ const FARTHEST = 0.85;
 /** How far a scrap's colour may stray from that way, as a share of its length. */
 const STRAY = 0.35;
 
-/** What the parser left to the background, and has to go with the `clothes` beside it. */
-export function findScraps(view: View, figure: Figure, clothes: Mask): Mask {
+/**
+ * What the parser left to the background, and has to go with the `clothes` beside it: what it was not sure of,
+ * what is like the cloth, and what is unlike the scene. To erase a little of the scene does less harm.
+ */
+export function findScraps(view: View, figure: Figure, clothes: Mask, suspect: Mask): Mask {
+  const { picture, labels, unit } = view;
   const toClothes = distanceTo(clothes);
-  return union(likeCloth(view, clothes, toClothes), unlikeScene(view, figure, toClothes));
+  const person = threshold(labels, 0);
+  const doubtful = without(
+    union(suspect, findOddities(picture, person, unit)),
+    person,
+    threshold(toClothes, FARTHEST_SCRAP * unit),
+    spared(view, figure, clothes),
+  );
+  const joined = keepComponents(doubtful, ({ pixels }) =>
+    pixels.some((index) => toClothes.data[index] < TOUCHING * unit),
+  );
+  // The halo goes in any case.
+  return union(likeCloth(view, clothes, toClothes), intersect(joined, threshold(toClothes, HALO * unit)));
 }
 
-/** Stray hairs, fingertips and the shadows of shoes are unlike the scene too, and they stay. */
-function unlikeScene(view: View, { arms, feet, head }: Figure, toClothes: Plane): Mask {
-  const { picture, labels, unit } = view;
-  const person = threshold(labels, 0);
+/** Stray hairs, fingertips, handles and the shadows of shoes are doubtful too, and they stay. */
+function spared(view: View, { arms, feet, head }: Figure, clothes: Mask): Mask {
+  const { labels, unit, box } = view;
   const hands = arms
     .filter(({ handVisible }) => handVisible)
     .map((arm) => discIn(view, palmOf(arm, unit), SPARED.hand * unit));
-  const [ear, ankle] = [head.centre.y, Math.min(feet[0].ankle.y, feet[1].ankle.y)].map(
-    (y) => y - view.box.top,
-  );
-  const odd = without(
-    findOddities(picture, person, unit),
-    person,
-    threshold(toClothes, SCRAP_REACH * unit),
-    grow(withLabels(labels, ...HEADWEAR), SPARED.hair * unit),
-    ...hands,
-  );
-  return keepComponents(keepRows(odd, ear, ankle), ({ pixels }) =>
-    pixels.some((index) => toClothes.data[index] < TOUCHING * unit),
-  );
+  const kept = without(withLabels(labels, ...HEADWEAR, Label.bag, Label.accessory), clothes);
+  const [ear, ankle] = [head.centre.y, Math.min(feet[0].ankle.y, feet[1].ankle.y)].map((y) => y - box.top);
+  const ends = complement(keepRows(complement(newMask(labels)), ear, ankle));
+  return union(ends, grow(kept, SPARED.rim * unit), ...hands);
 }
 
 /** Fringes, straps and corners of the clothes. */

@@ -21,3 +21,18 @@ export function band(view: View, rows: TorsoRow[], margin: number): Mask {
 
 export const tubes = (view: View, [left, right]: Pair<Limb>, margin: number): Mask =>
   union(shapeIn(view, outlineOf(left, margin)), shapeIn(view, outlineOf(right, margin)));
+
+/** In radii of the bare arm: how far a sleeve reaches where nothing tells, inwards and outwards. */
+const SLEEVE = { inner: 1.35, outer: 2.2 };
+
+/** Around an arm and the sleeve that it wears, up to the section `end`. */
+export function sleeveOutline({ sections }: Limb, end = sections.length): Point[] {
+  const worn = sections.slice(0, Math.max(2, end));
+  const outer = worn.map(({ centre, outward, radius, wornOuter }) =>
+    move(centre, outward, Math.max(SLEEVE.outer * radius, (wornOuter ?? 0) + radius / 2)),
+  );
+  const inner = worn.map(({ centre, outward, radius, wornInner }) =>
+    move(centre, outward, -Math.max(SLEEVE.inner * radius, (wornInner ?? 0) + radius / 4)),
+  );
+  return [...outer, ...inner.reverse()];
+}

@@ -1,8 +1,10 @@
+import { CLOTHES } from '../../body/labels.ts';
+import { SURELY_FACE } from '../../body/scene/head.ts';
 import type { Body } from '../../body/types.ts';
 import { boxAround, distance, padBox, smoothstep } from '../../geometry/index.ts';
 import { planeOf } from '../../image/index.ts';
 import type { Canvas } from './canvas.ts';
-import type { Stencil } from './patch.ts';
+import { allOf, anyOf, labelled, outside, widened, type Stencil } from './patch.ts';
 
 /** In distances from nose to chin: the disc that is the photo's own, and where its edge has faded out. */
 const FACE = { exact: 0.81, faded: 0.86 };
@@ -17,8 +19,15 @@ export const middleOfFace =
     );
   };
 
-/** The parser may take a beard or a shadow for clothes, so the face is put back whatever its labels say. */
+/**
+ * The parser may take a beard or a shadow for clothes, so the very middle is put back whatever its labels say.
+ * Further out, a turned face leaves room for a collar.
+ */
 export function restoreFace(canvas: Canvas, body: Body): void {
   const { nose, chin } = body.head;
-  canvas.restoreIn(padBox(boxAround([nose]), FACE.faded * distance(nose, chin), body), middleOfFace(body));
+  const size = distance(nose, chin);
+  const veryMiddle: Stencil = (box) =>
+    planeOf(box, (_, x, y) => Number(Math.hypot(box.left + x - nose.x, box.top + y - nose.y) <= SURELY_FACE * size));
+  const face = widened(anyOf(veryMiddle, outside(labelled(body, CLOTHES))), 0.5);
+  canvas.restoreIn(padBox(boxAround([nose]), FACE.faded * size, body), allOf(middleOfFace(body), face));
 }

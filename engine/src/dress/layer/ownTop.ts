@@ -10,7 +10,7 @@ import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
 import {
   allOf,
-  anyOf,
+  anyOf, inside,
   labelled,
   outside,
   softened,
@@ -20,7 +20,7 @@ import {
   type Stencil,
 } from './patch.ts';
 import { SHADOW } from './shadow.ts';
-import { aboveWaistband, between, outFromUnder, trunkOutline, wornSleeves } from './zones.ts';
+import { aboveWaistband, between, outFromUnder, trunkOutline, wornOutline, wornSleeves } from './zones.ts';
 
 /** A top darkens as it turns in under itself, over this many body units. */
 const TUCK_SHADE = { reach: 0.025, depth: 0.5 };
@@ -49,7 +49,8 @@ function layerTucked(
   const front = workedOut(inFront, rest);
   const tuckedAway = workedOut(allOf(outside(above), outside(front)), rest);
   const top = labelled(body, [Label.top, Label.dress]);
-  canvas.erase(body.plate, allOf(widened(top, RIM), tuckedAway), waist);
+  const onTrunk = inside(wornOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 2 * RIM));
+  canvas.erase(body.plate, allOf(widened(top, RIM), tuckedAway, onTrunk), waist);
   layerBottoms(canvas, body, bottom, only);
   canvas.paint(keptUpper, {
     shadow: SHADOW.cloth,

@@ -1,5 +1,8 @@
+import { CLOTHES, reach } from '../../body/labels.ts';
+import { sleeveOutline } from '../../body/scene/zones.ts';
 import type { Figure, Limb } from '../../body/types.ts';
-import { linspace, move, point, smoothstep, type Point } from '../../geometry/index.ts';
+import { labelsOf } from '../../body/view.ts';
+import { linspace, move, point, scale, smoothstep, type Point } from '../../geometry/index.ts';
 import { planeOf } from '../../image/index.ts';
 import { limbLength, limbTube, rowAt } from '../fit/anatomy.ts';
 import { hemCurve } from '../fit/drape.ts';
@@ -10,6 +13,18 @@ export function trunkOutline(body: Figure, from: number, to: number, widen: numb
   const rows = linspace(from, to, 12).map((level) => rowAt(body, level));
   const edge = (sign: number) =>
     rows.map(({ centre, across, halfWidth }) => move(centre, across, sign * widen * halfWidth));
+  return [...edge(-1), ...edge(1).reverse()];
+}
+
+/** The clothes on the trunk between two levels, up to a gap beside them and `margin` pixels further. */
+export function wornOutline(body: Figure, from: number, to: number, margin: number): Point[] {
+  const rows = linspace(from, to, 24).map((level) => rowAt(body, level));
+  const edge = (sign: number) =>
+    rows.map(({ centre, across, halfWidth }) => {
+      const heading = scale(across, sign);
+      const start = move(centre, heading, 0.8 * halfWidth);
+      return move(start, heading, reach(labelsOf(body), CLOTHES, start, heading, halfWidth).length + margin);
+    });
   return [...edge(-1), ...edge(1).reverse()];
 }
 
@@ -49,13 +64,11 @@ export function limbBeyond(body: Figure, limb: Limb, travelled: number, fade = 0
   return fade ? fadingInside(outline, fade * body.unit) : inside(outline);
 }
 
-const SLEEVE_WIDTH = 1.35;
-
 /** Around each arm, as far down as the photo shows it clothed. */
 export const wornSleeves = ({ arms }: Figure): Stencil[] =>
   arms.map((arm) => {
-    const cuff = arm.sections.find(({ bare }) => bare)?.distance ?? limbLength(arm);
-    return inside(limbTube(arm, 0, cuff, SLEEVE_WIDTH));
+    const cuff = arm.sections.findIndex(({ bare }) => bare);
+    return inside(sleeveOutline(arm, cuff < 0 ? undefined : cuff + 1));
   });
 
 /** By levels below a hem: how wide cloth that comes out from under it can be, for the trunk's width. */
