@@ -1,5 +1,15 @@
 import { boxAround, linspace, padBox, type Box } from '../../geometry/index.ts';
-import { complement, fromPixels, newMask, paste, resize, threshold, toPixels, type Mask, type Pixels } from '../../image/index.ts';
+import {
+  complement,
+  fromPixels,
+  newMask,
+  paste,
+  resize,
+  threshold,
+  toPixels,
+  type Mask,
+  type Pixels,
+} from '../../image/index.ts';
 import type { Models } from '../../models/index.ts';
 import type { Pose } from '../pose/landmarks.ts';
 import type { Skeleton } from '../pose/skeleton.ts';

@@ -43,6 +43,6 @@ export function trouserFolds(view: View, { torso, legs }: Figure, shapes: Mask[]
 
 export function skirtFolds({ unit }: View, shape: Mask, atlas: CreaseAtlas): Plane {
   const { top, height } = boundsAround(shape, 0);
-  const donor = hangingShade(atlas, SKIRT_SPARE, height / unit);
+  const donor = hangingShade({ atlas, variant: 0 }, SKIRT_SPARE, height / unit);
   return lay(newPlane(shape), shape, (across, y) => donor(across, (y - top) / height));
 }

@@ -74,7 +74,9 @@ export function giveUpCoveredHands(figure: Figure): void {
   for (const arm of arms.filter(({ handVisible }) => handVisible)) {
     const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
     const near = (wanted: number[]) =>
-      pointsNear(labelsOf(figure), wanted, palm, REACH.hand * unit).filter((at) => dot(subtract(at, wrist), heading) > 0).length;
+      pointsNear(labelsOf(figure), wanted, palm, REACH.hand * unit).filter(
+        (at) => dot(subtract(at, wrist), heading) > 0,
+      ).length;
     const skin = near(ARMS);
     if (skin > LEAST_SKIN * unit ** 2 || near(COVERS) <= 2 * skin) continue;
     // A glove's cuff has passed for a bracelet on a bare wrist.
@@ -82,7 +84,12 @@ export function giveUpCoveredHands(figure: Figure): void {
       ...section,
       bare: section.bare && ARMS.includes(labelAt(labelsOf(figure), section.centre)),
     }));
-    arms[arm.side] = settleHiddenHand({ ...arm, sections, handVisible: false }, arms[1 - arm.side], torso, unit);
+    arms[arm.side] = settleHiddenHand(
+      { ...arm, sections, handVisible: false },
+      arms[1 - arm.side],
+      torso,
+      unit,
+    );
   }
 }
 

@@ -71,7 +71,10 @@ export function headMask(view: View, { head }: Figure): Mask {
     for (let x = left, index = y * box.width + left; x < left + width; x++, index++) {
       const at = point(x + box.left, y + box.top);
       const label = labels.data[index];
-      if (distance(at, head.nose) < (CLOTHES.includes(label) ? middle : core) || (NEAR_FACE.includes(label) && isFace(at)))
+      if (
+        distance(at, head.nose) < (CLOTHES.includes(label) ? middle : core) ||
+        (NEAR_FACE.includes(label) && isFace(at))
+      )
         mask.data[index] = 1;
     }
   }

@@ -74,7 +74,12 @@ export function splitOutfit(
       without(withLabels(labels, Label.skin, ...ARMS), head),
       head,
     ),
-    lowerArea: replacedArea(view, union(lower, lowerScraps), withLabels(labels, ...LEGS), intersect(forearms, union(strays, lowerScraps))),
+    lowerArea: replacedArea(
+      view,
+      union(lower, lowerScraps),
+      withLabels(labels, ...LEGS),
+      intersect(forearms, union(strays, lowerScraps)),
+    ),
     upper: lifted,
     lower: bottoms,
     inner: innerTop(view, figure, upper),
@@ -98,7 +103,10 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
   const [waistLevel, hipLevel] = [WAISTBAND, HIPS].map((row) => inView(view, figure.torso[row].centre).y);
   const sleeves = tubes(view, figure.arms, SLEEVE_EASE * unit);
   const onTrunk = band(view, figure.torso, SLEEVE_EASE * unit);
-  const looseSleeves = without(union(...bothSides((side) => shapeIn(view, sleeveOutline(figure.arms[side])))), onTrunk);
+  const looseSleeves = without(
+    union(...bothSides((side) => shapeIn(view, sleeveOutline(figure.arms[side])))),
+    onTrunk,
+  );
   const skirtOfDress = keepRows(
     without(withLabels(labels, Label.dress), hangingSleeves(view, figure), sleeves, looseSleeves),
     waistLevel,

@@ -27,7 +27,9 @@ export function restoreFace(canvas: Canvas, body: Body): void {
   const { nose, chin } = body.head;
   const size = distance(nose, chin);
   const veryMiddle: Stencil = (box) =>
-    planeOf(box, (_, x, y) => Number(Math.hypot(box.left + x - nose.x, box.top + y - nose.y) <= SURELY_FACE * size));
+    planeOf(box, (_, x, y) =>
+      Number(Math.hypot(box.left + x - nose.x, box.top + y - nose.y) <= SURELY_FACE * size),
+    );
   const face = widened(anyOf(veryMiddle, outside(labelled(body, CLOTHES))), 0.5);
   canvas.restoreIn(padBox(boxAround([nose]), FACE.faded * size, body), allOf(middleOfFace(body), face));
 }

@@ -10,7 +10,8 @@ import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
 import {
   allOf,
-  anyOf, inside,
+  anyOf,
+  inside,
   labelled,
   outside,
   softened,

@@ -22,7 +22,11 @@ const FLUTINGS: ((flared: number, full: number) => Mix)[] = [
  * The log brightness of cloth that hangs from the waist for `length` levels, and at its hem is `spare` times as
  * wide as the legs under it.
  */
-export function hangingShade({ atlas, variant }: Lighting, spare: number, length: number) {
+export function hangingShade(
+  { atlas, variant }: Pick<Lighting, 'atlas' | 'variant'>,
+  spare: number,
+  length: number,
+) {
   const flared = smoothstep(...SPARE.flared, spare);
   const long = smoothstep(...LONG, length) * (1 - flared);
   const close = mixOf(atlas, { straightSkirt: 0.19 * (1 - flared - long), longSkirt: 0.22 * long });

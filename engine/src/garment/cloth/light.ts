@@ -32,6 +32,8 @@ const STAIN_SIGMA = 0.022;
 const ROOM_REMOVED = 0.9;
 /** In cells. */
 const WEAVE_SIGMA = 0.7;
+/** The log brightness below its surroundings at which a fold is deep, and the squared hue at which it is a trim instead. */
+const DEEP_FOLD = { brightness: [-0.12, -0.45], hue: [1, 0.5] } as const;
 const SAMPLING = 7;
 const UNCHANGED: Plane = { width: 1, height: 1, data: Float32Array.of(1) };
 /** The median depth of shading, in log brightness, from smooth cloth to cloth that is full of folds. */
@@ -109,11 +111,29 @@ function tintOf(hue: Plane, creases: Plane, weights: Plane): Float32Array {
   return tint;
 }
 
+/** Without a print, whatever is dark and a little off colour is a deep fold, and all of its tint is the bed's. */
+function addDeepTints(
+  { brightness, redness, blueness }: Tones,
+  room: Plane,
+  tooRed: Float32Array,
+  tooBlue: Float32Array,
+) {
+  for (let cell = 0; cell < tooRed.length; cell++) {
+    const depth = smoothstep(...DEEP_FOLD.brightness, brightness.data[cell] - room.data[cell]);
+    if (!depth) continue;
+    const share = depth * smoothstep(...DEEP_FOLD.hue, redness.data[cell] ** 2 + blueness.data[cell] ** 2);
+    tooRed[cell] = lerp(tooRed[cell], redness.data[cell], share);
+    tooBlue[cell] = lerp(tooBlue[cell], blueness.data[cell], share);
+  }
+}
+
 /** For each cell, what its bytes are multiplied by: light is a plain power of them. */
-function gainsOf(tones: Tones, smoothing: number): Rgb {
+function gainsOf(seen: Tones, smoothing: number, print: Print): Rgb {
+  const tones = print === 'unlikely' ? seen : sparingPrints(seen);
   const { creases, room } = findShading(tones);
   const { redness, blueness, weights } = tones;
   const [tooRed, tooBlue] = [redness, blueness].map((hue) => tintOf(hue, creases, weights));
+  if (print === 'unlikely') addDeepTints(tones, room, tooRed, tooBlue);
   const gains = rgbOf(() => newPlane(room));
   for (let cell = 0; cell < tooRed.length; cell++) {
     const light = ROOM_REMOVED * room.data[cell] + smoothing * creases.data[cell];
@@ -169,9 +189,8 @@ export function evenLight(
 ): Pixels {
   const { width, height, channels } = picture;
   const data = picture.data.slice();
-  const tones = smoothing ? findTones(picture, pure, print === 'seen') : undefined;
-  const gains = tones
-    ? gainsOf(print === 'unlikely' ? tones : sparingPrints(tones), smoothing)
+  const gains = smoothing
+    ? gainsOf(findTones(picture, pure, print === 'seen'), smoothing, print)
     : rgbOf(() => UNCHANGED);
   const overall = balance.map((gain) => gain ** (1 / GAMMA));
   const line = new Int32Array(3 * (Math.ceil(width / STEP) + 2));
