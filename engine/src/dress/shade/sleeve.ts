@@ -31,6 +31,7 @@ const CUFF_RADIUS = 0.07;
 const SEAM_WIDTH = 0.016;
 const SEAM_SHADOW = 0.2;
 const UNDERARM_SHADOW = 0.9;
+const ARMPIT_SHADOW = 0.3;
 const TOP_LIGHT = 0.45;
 const CAP_LIGHT = 0.16;
 
@@ -66,8 +67,9 @@ export function shadeSleeve(
     const outerRound = lerp(0.6, 1, smoothstep(-0.08, 0.15, down));
     const onCap = CAP_LIGHT * smoothstep(0.2, -0.08, down);
     const seam = SEAM_SHADOW * smoothstep(SEAM_WIDTH * body.unit, 0, travelled - start);
-    const even = 0.25 * light.side * SIDE_SIGN[arm.side] + onCap - seam;
-    const underarm = UNDERARM_SHADOW * hanging * bump(down, 0.36, 0.36);
+    const even = lerp(0.45, 0.25, innerRound) * light.side * SIDE_SIGN[arm.side] + onCap - seam;
+    const underarm =
+      UNDERARM_SHADOW * hanging * bump(down, 0.36, 0.36) + ARMPIT_SHADOW * smoothstep(0.2, -0.08, down);
     const inner = underarmOpenness(body, arm, travelled);
     return (across, index) =>
       even +
@@ -77,7 +79,7 @@ export function shadeSleeve(
           light,
           across < 0 ? inner : 1,
         ) +
-      across * (onCap - TOP_LIGHT * outward.y) -
+      across * (onCap - TOP_LIGHT * innerRound * outward.y) -
       underarm * smoothstep(-0.62, -1.05, across) +
       creases.data[index];
   });

@@ -87,17 +87,17 @@ export function shadeTorso(
   };
   const shading = shadingMap(MAP, (along) => {
     const level = lerp(...span, along);
-    const round = lerp(0.35, 1, smoothstep(-0.05, 0.35, level));
+    const round = lerp(0.45, 1, smoothstep(0.1, 0.4, level));
     const tuck = tuckedAt ? 0.3 * bump(level, tuckedAt + 0.02, 0.07) : 0;
     const even = form * interpolate(level, TOP_LIGHT.levels, TOP_LIGHT.values) - tuck;
-    const underarm = UNDERARM_SHADOW * bump(level, 0.45, 0.35);
+    const underarm = UNDERARM_SHADOW * bump(level, 0.47, 0.3);
     const underChin = CHIN_SHADOW * smoothstep(0.2, -0.12, level);
     const flanks = bothSides((side) => flankOpenness(body, side, level));
     return (across, index) =>
       even +
       (level < LEVEL.armpit ? skyAt(across, level) : 0) +
       form * litAround(across * round, light, flanks[across < 0 ? 0 : 1]) -
-      underarm * smoothstep(0.78, 1, Math.abs(across)) -
+      underarm * (1 - 0.6 * flanks[across < 0 ? 0 : 1]) * smoothstep(0.78, 1, Math.abs(across)) -
       underChin * bump(across, -0.7 * light.side, 0.6) +
       creases.data[index];
   });
