@@ -115,6 +115,23 @@ describe('the body model', () => {
     expect(bytesAt(body.bare.arms[0], forearm)).toEqual([...bytesAt(photoOf(body), forearm), 255]);
   });
 
+  const relit = (change) => {
+    const data = body.pixels.map((value, byte) => Math.min(255, change(value, Math.floor(byte / 3))));
+    return measureLight({ width: body.width, height: body.height, channels: 3, data }, body);
+  };
+
+  test('a rim of light is found on the side that has it', () => {
+    const reach = Math.round(0.04 * body.unit);
+    const { rims } = relit((value, pixel) => (body.labels[pixel + reach] ? value : 1.4 * value));
+    expect(rims[1]).toBeGreaterThan(body.light.rims[1] + 0.2);
+    expect(rims[0]).toBeLessThan(body.light.rims[0] + 0.1);
+  });
+
+  test('a dim person before a burnt-out background gets dim clothes', () => {
+    const { white } = relit((value, pixel) => (body.labels[pixel] ? 0.5 * value : 255));
+    expect(white).toBeLessThan(0.7 * body.light.white);
+  });
+
   test('a pure white backdrop gives neutral light', () => {
     const data = body.pixels.map((value, byte) => (body.labels[Math.floor(byte / 3)] ? value : 255));
     const { tint } = measureLight({ width: body.width, height: body.height, channels: 3, data }, body);
