@@ -9,7 +9,7 @@ import { measureFootwear } from './measure/footwear.ts';
 import { barePicture } from './pictures.ts';
 import { sortBags } from './scene/bags.ts';
 import { cutForeground } from './scene/foreground.ts';
-import { dropHiddenHands, giveUpCoveredHands } from './scene/hands.ts';
+import { dropHiddenHands, giveUpCoveredHands } from './scene/hiddenHands.ts';
 import { clearThroat, headMask } from './scene/head.ts';
 import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';

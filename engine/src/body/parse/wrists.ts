@@ -16,10 +16,16 @@ const LARGEST_CUFF = 0.007;
 /** A cuff's rim passes for a bracelet, and its shadow for skin. This gives both to the sleeve, in place. */
 export function clearCuffs(labels: Mask, { elbows, wrists, unit }: Skeleton): void {
   const { width, data } = labels;
+  const hasSleeve = SIDES.map((side) =>
+    CLOTHES.includes(
+      labelAt(labels, move(wrists[side], direction(wrists[side], elbows[side]), BY_WRIST * unit)),
+    ),
+  );
   for (const region of regionsOf(labels)) {
     if (region.label !== Label.accessory || region.area > LARGEST_CUFF * unit ** 2) continue;
     const { start } = region.runs[region.runs.length >> 1];
-    if (wrists.some((wrist) => distance(wrist, point(start % width, start / width)) < BY_WRIST * unit))
+    const at = point(start % width, start / width);
+    if (SIDES.some((side) => hasSleeve[side] && distance(wrists[side], at) < BY_WRIST * unit))
       relabel(labels, region, surrounding(labels, region, CLOTHES) ?? Label.accessory);
   }
   for (const side of SIDES) {
@@ -30,8 +36,8 @@ export function clearCuffs(labels: Mask, { elbows, wrists, unit }: Skeleton): vo
         at,
         above: [UNDER_CUFF, CUFF_PROBE].map((gap) => labelAt(labels, move(at, upwards, gap * unit))),
       }));
-    const hasSleeve = CLOTHES.includes(labelAt(labels, move(wrists[side], upwards, BY_WRIST * unit)));
     for (const { at, above } of shaded)
-      if (hasSleeve && above.every((label) => CLOTHES.includes(label))) data[at.y * width + at.x] = above[0];
+      if (hasSleeve[side] && above.every((label) => CLOTHES.includes(label)))
+        data[at.y * width + at.x] = above[0];
   }
 }

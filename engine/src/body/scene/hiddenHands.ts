@@ -1,0 +1,89 @@
+import {
+  distance,
+  dot,
+  move,
+  nearestOnLine,
+  perpendicular,
+  quantile,
+  SIDE_SIGN,
+  subtract,
+  type Point,
+} from '../../geometry/index.ts';
+import { armLabel, ARMS, CLOTHES, labelAt } from '../labels.ts';
+import { headingOf, palmOf } from '../measure/hand.ts';
+import { settleHiddenHand } from '../measure/hiddenHand.ts';
+import { endOf } from '../measure/limb.ts';
+import { pointsNear } from '../measure/nearby.ts';
+import { Label, type Arm, type Figure } from '../types.ts';
+import { labelsOf } from '../view.ts';
+import { REACH } from './hands.ts';
+
+/** In square body units: the skin past the wrist of a hand that is covered, in scraps, or half behind the clothes. */
+const SKIN = { covered: 0.005, scraps: 0.0075, half: 0.0125 };
+const COVERS: number[] = [Label.accessory, Label.bag];
+/** In body units. */
+const BESIDE = 0.02;
+const HALF_A_HAND = 0.058;
+/** The share of a hand that lies along clothes which cut it off. */
+const CUT_OFF = 0.25;
+/** The downward part of a forearm's direction. */
+const HANGING = 0.75;
+
+/** Whether what shows of a hand would not pass for one without the clothes around it. */
+function isScrap(figure: Figure, arm: Arm): boolean {
+  const [labels, { unit }] = [labelsOf(figure), figure];
+  const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
+  const pastWrist = (wanted: number[]) =>
+    pointsNear(labels, wanted, palm, REACH.hand * unit).filter((at) => dot(subtract(at, wrist), heading) > 0);
+  const [skin, covers] = [pastWrist(ARMS), pastWrist(COVERS)];
+  const size = skin.length / unit ** 2;
+  if (covers.length > skin.length) return size < SKIN.covered;
+  const isByClothes = (at: Point) =>
+    SIDE_SIGN.some((sign) =>
+      CLOTHES.includes(labelAt(labels, move(at, perpendicular(heading), sign * BESIDE * unit))),
+    );
+  const lengths = skin.map((at) => dot(subtract(at, wrist), heading) / unit);
+  const isHalf = heading.y > HANGING && size < Math.max(SKIN.half, HALF_A_HAND * quantile(lengths, 1));
+  return (isHalf || size < SKIN.scraps) && skin.filter(isByClothes).length > CUT_OFF * skin.length;
+}
+
+/** A hand in a glove, behind a bag or half behind the clothes is drawn anew. */
+export function giveUpCoveredHands(figure: Figure): void {
+  const { arms, torso, unit } = figure;
+  for (const arm of arms.filter((each) => each.handVisible && isScrap(figure, each))) {
+    // A glove's cuff has passed for a bracelet on a bare wrist.
+    const sections = arm.sections.map((section) => ({
+      ...section,
+      bare: section.bare && ARMS.includes(labelAt(labelsOf(figure), section.centre)),
+    }));
+    arms[arm.side] = settleHiddenHand(
+      { ...arm, sections, handVisible: false },
+      arms[1 - arm.side],
+      torso,
+      unit,
+    );
+  }
+}
+
+/** What shows of hands that are left out would float beside the arm. In place, this makes it go as a scarf does. */
+export function dropHiddenHands(figure: Figure): void {
+  const { arms, labels, width, unit } = figure;
+  const shown = arms.filter(({ handVisible }) => handVisible).map((arm) => palmOf(arm, unit));
+  for (const arm of arms.filter(({ handVisible, pocket }) => !handVisible && !pocket)) {
+    const bones = arm.sections.map(({ centre }) => centre);
+    for (const at of pointsNear(
+      labelsOf(figure),
+      [armLabel(arm.side), Label.accessory],
+      palmOf(arm, unit),
+      REACH.held * unit,
+    )) {
+      const { index, distance: gap } = nearestOnLine(bones, at);
+      const isOnArm =
+        arm.sections
+          .slice(Math.max(0, Math.round(index) - 4), Math.round(index) + 5)
+          .some(({ bare }) => bare) && gap < REACH.hand * unit;
+      if (!isOnArm && shown.every((palm) => distance(palm, at) > REACH.hand * unit))
+        labels[at.y * width + at.x] = Label.scarf;
+    }
+  }
+}
