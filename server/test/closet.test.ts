@@ -209,7 +209,10 @@ describe('with the engine', () => {
     const url = await ann.upload(await garmentPhoto('t_shirt', { color: '#c62828', text: 'ADIDAS' }));
     const { body: analysis } = await ann.post('/items/analyse', { url });
     expect(analysis).toMatchObject({ originalUrl: url, category: 'tops', color: 'red', brand: 'Adidas' });
-    expect((await sharp((await ann.get(analysis.imageUrl)).body).stats()).isOpaque).toBe(false);
+    const { body: cutout } = await ann.get(analysis.imageUrl);
+    expect((await sharp(cutout).stats()).isOpaque).toBe(false);
+    expect((await ann.get(`${analysis.imageUrl}?size=medium`)).body).toEqual(cutout);
+    expect((await sharp((await ann.get(`${analysis.imageUrl}?size=thumb`)).body).metadata()).width).toBe(480);
 
     const { takes, ...suggested } = analysis;
     const { body: item } = await ann.post('/items', analysis);

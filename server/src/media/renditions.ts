@@ -18,8 +18,13 @@ async function findRow({ db }: Context, url: string) {
 }
 
 async function makeRendition(ctx: Context, url: string, size: Rendition): Promise<Buffer> {
-  const [{ edited }, original] = await Promise.all([findRow(ctx, url), readPicture(ctx, url)]);
+  const [{ edited, contentType, width, height }, original] = await Promise.all([
+    findRow(ctx, url),
+    readPicture(ctx, url),
+  ]);
   const side = RENDITION_SIDES[size];
+  // A cut-out usually is its own rendition, and encoding it again would only cost time and detail.
+  if (contentType === 'image/webp' && Math.max(width, height) <= side) return original;
   const resized = sharp(original).resize(side, side, { fit: 'inside', withoutEnlargement: true });
   const bytes = await (edited ? resized.withXmp(EDITED_PICTURE_XMP) : resized).webp(WEBP).toBuffer();
   // Pictures must still show when the store is full.
