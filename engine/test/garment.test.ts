@@ -73,6 +73,12 @@ describe('a garment on its own', () => {
     expect(corner / width / height).toBeCloseTo(0.25, 0.8);
   });
 
+  test('levels a garment that lies askew', async () => {
+    const tilted = sharp(await garmentPhoto('t_shirt')).rotate(17, { background: '#e9e6e0' });
+    const { cutout } = await readOne(tilted.toBuffer());
+    expect(await overlap(cutout, 't_shirt')).toBeGreaterThan(0.92);
+  });
+
   test('takes the inside of the back out of the neck', async () => {
     const { garment } = await readOne(garmentPhoto('t_shirt'));
     const { opening } = garment.neck;

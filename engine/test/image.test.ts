@@ -32,6 +32,7 @@ import {
   srgbOf,
   threshold,
   warp,
+  warpPixels,
 } from '../src/image/index.ts';
 
 const SIZE = { width: 120, height: 100 };
@@ -155,4 +156,20 @@ test('a warp, square or turned, and a blur along an outline agree with plain sam
   const indexes = [21, 22, 23, 24, 25, 200, 201, 390];
   const oneByOne = indexes.map((index) => blurAt(plane, [index], 1.5)[0]);
   expect([...blurAt(plane, indexes, 1.5)]).toEqual(oneByOne);
+});
+
+test.each([1, 3, 4])('turning pixels keeps each of %i channels to itself', (channels) => {
+  const size = { width: 30, height: 30 };
+  const valueAt = (x, y, channel) => (channel % 2 ? 255 - 5 * x - channel : 8 * y + channel);
+  const data = Uint8Array.from({ length: 900 * channels }, (_, at) => {
+    const index = Math.floor(at / channels);
+    return valueAt(index % 30, Math.floor(index / 30), at % channels);
+  });
+  const map = similarity(point(15, 15), point(5, 5), 1, 0.4);
+  const turned = warpPixels({ ...size, channels, data }, map, { width: 10, height: 10 }, 0);
+  turned.data.forEach((value, at) => {
+    const index = Math.floor(at / channels);
+    const { x, y } = transform(invert(map), point(index % 10, Math.floor(index / 10)));
+    expect(Math.abs(value - valueAt(x, y, at % channels))).toBeLessThan(1.1);
+  });
 });

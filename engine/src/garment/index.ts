@@ -19,7 +19,8 @@ type Offer<Piece> = { pieces: Piece[]; takes: Take[]; take?: Take };
 export type Analysis = Offer<FlatPiece & AnalysedPiece>;
 export type Reading = Offer<AnalysedPiece & { garment: Garment }>;
 
-const CUTOUT_WEBP = { quality: 88, alphaQuality: 90, effort: 0 };
+/** This `alphaQuality` leaves 16 levels, enough for a soft edge, and few enough to be coded quickly as a palette. */
+const CUTOUT_WEBP = { quality: 88, alphaQuality: 70, effort: 0 };
 
 const POSSIBLE_WEARER = 0.04;
 /** Between these chances of there being nothing to wear, a sure category saves the photo. */

@@ -2,31 +2,45 @@ import { invert, type Affine, type Size } from '../geometry/index.ts';
 import type { Pixels } from './pixels.ts';
 import { PLACE_BITS, toPlace } from './resize.ts';
 
-const mix = (first: number, second: number, share: number): number =>
-  (first << 8) + Math.imul(second - first, share);
+const EVEN_BYTES = 0x00ff00ff;
+const HALVES = 0x00800080;
 
-/** `across` and `down` are 256ths. */
-const sampled = (from: Uint8Array, at: number, right: number, below: number, across: number, down: number) =>
-  (mix(
-    mix(from[at], from[at + right], across),
-    mix(from[at + below], from[at + below + right], across),
-    down,
-  ) +
-    0x8000) >>
-  16;
+/** Mixes two bytes of each word at once. `share` is in 256ths. */
+const mixEven = (first: number, second: number, share: number): number =>
+  (Math.imul(first & EVEN_BYTES, 256 - share) + Math.imul(second & EVEN_BYTES, share) + HALVES) >> 8;
 
+/** A pixel is read as one word, whose spare bytes belong to its neighbours and are dropped. */
 function warpRow({ width, height, channels, data }: Pixels, back: Affine, row: number, to: Uint8Array): void {
+  const words = new DataView(data.buffer, data.byteOffset, data.length);
   const [stepX, stepY] = [toPlace(back.xx), toPlace(back.yx)];
   const stride = width * channels;
+  const lastStart = data.length - stride - channels - 4;
   let x = toPlace(back.xy * row + back.dx);
   let y = toPlace(back.yy * row + back.dy);
   for (let index = 0; index < to.length; index += channels, x = (x + stepX) | 0, y = (y + stepY) | 0) {
     if (x < 0 || y < 0 || x >> PLACE_BITS >= width - 1 || y >> PLACE_BITS >= height - 1) continue;
     const at = (Math.imul(y >> PLACE_BITS, stride) + Math.imul(x >> PLACE_BITS, channels)) | 0;
+    if (at > lastStart) continue;
     const across = (x >> (PLACE_BITS - 8)) & 255;
     const down = (y >> (PLACE_BITS - 8)) & 255;
-    for (let channel = 0; channel < channels; channel++)
-      to[index + channel] = sampled(data, at + channel, channels, stride, across, down);
+    const upperLeft = words.getInt32(at, true);
+    const upperRight = words.getInt32(at + channels, true);
+    const lowerLeft = words.getInt32(at + stride, true);
+    const lowerRight = words.getInt32(at + stride + channels, true);
+    const even = mixEven(
+      mixEven(upperLeft, upperRight, across),
+      mixEven(lowerLeft, lowerRight, across),
+      down,
+    );
+    const odd = mixEven(
+      mixEven(upperLeft >> 8, upperRight >> 8, across),
+      mixEven(lowerLeft >> 8, lowerRight >> 8, across),
+      down,
+    );
+    to[index] = even;
+    if (channels > 1) to[index + 1] = odd;
+    if (channels > 2) to[index + 2] = even >> 16;
+    if (channels > 3) to[index + 3] = odd >> 16;
   }
 }
 

@@ -6,7 +6,7 @@ const SIDE = 48;
 /** What the app shows, blurred, until the picture has loaded. */
 export async function thumbhashOf(picture: Sharp): Promise<string> {
   const { data, info } = await picture
-    .resize(SIDE, SIDE, { fit: 'inside' })
+    .resize(SIDE, SIDE, { fit: 'inside', kernel: 'nearest' })
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -147,32 +147,38 @@ function gainsOf(seen: Tones, smoothing: number, print: Print): Rgb {
 }
 
 /** Gains are whole numbers of this many bits to 1, since integer arithmetic is the fastest. */
-const GAIN_BITS = 12;
+const GAIN_BITS = 14;
 
-/** The gains along one of the picture's rows: three for each cell, with a cell to spare at either end. */
+/** The gains along one of the picture's rows: three for each cell, over `STEP`, with a cell to spare at either end. */
 function gainsAlong(gains: Rgb, overall: number[], y: number, line: Int32Array): void {
   const { width, height } = gains[0];
   const place = clamp((y - 1) / STEP, 0, height - 1);
   const [above, below, down] = [Math.floor(place) * width, Math.ceil(place) * width, place % 1];
   gains.forEach(({ data }, channel) => {
-    const scale = overall[channel] * (1 << GAIN_BITS);
+    const scale = (overall[channel] * (1 << GAIN_BITS)) / STEP;
     for (let cell = 0, x = 0; 3 * cell < line.length; x = Math.min(width - 1, cell++))
       line[3 * cell + channel] = scale * lerp(data[above + x], data[below + x], down);
   });
 }
 
+const gained = (byte: number, line: Int32Array, at: number, steps: number): number =>
+  Math.min(
+    255,
+    (Math.imul(byte, Math.imul(line[at], STEP - steps) + Math.imul(line[at + 3], steps)) +
+      (1 << (GAIN_BITS - 1))) >>
+      GAIN_BITS,
+  );
+
 function applyGains(row: Uint8Array, start: number, end: number, line: Int32Array): void {
-  for (let x = start; x < end; x++) {
-    const cell = ((x + STEP - 1) / STEP) | 0;
-    const steps = x + STEP - 1 - STEP * cell;
-    for (let channel = 0; channel < 3; channel++) {
-      const left = 3 * cell + channel;
-      const gain = (((STEP - steps) * line[left] + steps * line[left + 3]) / STEP) | 0;
-      row[3 * x + channel] = Math.min(
-        255,
-        (row[3 * x + channel] * gain + (1 << (GAIN_BITS - 1))) >> GAIN_BITS,
-      );
-    }
+  let at = 3 * Math.floor((start + STEP - 1) / STEP);
+  let steps = (start + STEP - 1) % STEP;
+  for (let index = 3 * start; index < 3 * end; index += 3) {
+    row[index] = gained(row[index], line, at, steps);
+    row[index + 1] = gained(row[index + 1], line, at + 1, steps);
+    row[index + 2] = gained(row[index + 2], line, at + 2, steps);
+    if (++steps < STEP) continue;
+    steps = 0;
+    at += 3;
   }
 }
 
