@@ -3,7 +3,6 @@ import {
   centroid,
   clamp,
   perpendicular,
-  smoothstep,
   direction,
   dot,
   move,
@@ -32,11 +31,11 @@ const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1.1, 0.75]);
 
 /** In body units, and square body units. */
 const SMALLEST_HAND = 0.003;
-/** As a share of the wrist's radius. */
-const WIDEST_JOIN = 0.5;
+/** As a multiple of the wrist's radius. */
+const WIDEST_JOIN = 1.4;
 const CUFF_DEPTH = 0.04;
-const HAND_LENGTH = { least: 0.16, usual: 0.27 };
-const SHORTEST_FLARE = 0.07;
+const NARROWEST_WRIST = 0.058;
+const HAND_LENGTH = { least: 0.22, most: 0.3 };
 
 /** As far as the wrists. */
 export function measureArms(labels: Mask, skeleton: Skeleton, build: number): Pair<Limb> {
@@ -68,32 +67,29 @@ export function withHand(labels: Mask, limb: Limb, waist: number, unit: number):
 function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
   const wrist = endOf(arm).centre;
   const heading = direction(arm.sections[arm.sections.length - 8].centre, wrist);
-  const cuffEdge = quantile(
-    hand.map((at) => dot(at, heading)),
-    0.03,
+  const heights = hand.map((at) => dot(at, heading));
+  const bandFrom = (edge: number) =>
+    hand.filter((_, index) => heights[index] >= edge && heights[index] < edge + CUFF_DEPTH * unit);
+  // Specks and threads of skin along a cuff are not yet the hand.
+  const bands = [0.02, 0.05, 0.09, 0.14].map((share) => bandFrom(quantile(heights, share)));
+  const atCuff = bands.find(({ length }) => length > NARROWEST_WRIST * CUFF_DEPTH * unit ** 2) ?? bands[0];
+  const cuff = centroid(atCuff);
+  const past = (at: Point) => dot(subtract(at, wrist), heading);
+  const fingertips = quantile(hand.map(past), 0.97);
+  // The wrist is where the pose has it, as far as the hand's length allows, and never on the hand itself.
+  const wristPast = Math.min(
+    clamp(0, fingertips - HAND_LENGTH.most * unit, fingertips - HAND_LENGTH.least * unit),
+    Math.max(past(cuff), 0),
   );
-  const atCuff = hand.filter((at) => dot(at, heading) < cuffEdge + CUFF_DEPTH * unit);
-  const shift = subtract(centroid(atCuff), wrist);
-  // Skin that starts above the wrist is forearm, unless a whole hand would then not fit.
-  const fingertips = quantile(
-    hand.map((at) => dot(subtract(at, wrist), heading)),
-    0.97,
-  );
-  const back = Math.max(0, HAND_LENGTH.least * unit - fingertips);
-  const joined = bendTowards(arm, move(shift, heading, -Math.min(0, dot(shift, heading) + back)));
+  const hidden = past(cuff) - wristPast;
+  const joined = bendTowards(arm, subtract(move(cuff, heading, -hidden), wrist));
+  if (hidden < 0) return joined;
   const places = atCuff.map((at) => dot(at, perpendicular(heading)));
-  const shown = fingertips - dot(subtract(endOf(joined).centre, wrist), heading);
-  const hidden = Math.max(SHORTEST_FLARE * unit, HAND_LENGTH.usual * unit - shown);
-  return widenedTo(joined, (quantile(places, 0.97) - quantile(places, 0.03)) / 2, hidden);
-}
-
-/** A long cuff hides the wrist and the `hidden` part of the hand, over which the arm widens to meet the rest. */
-function widenedTo(arm: Arm, halfWidth: number, hidden: number): Arm {
-  const { radius, distance: end } = endOf(arm);
-  const extra = clamp(halfWidth - radius, 0, WIDEST_JOIN * radius);
-  const sections = arm.sections.map((section) => ({
-    ...section,
-    radius: section.radius + extra * smoothstep(-1.2 * hidden, 0.2 * hidden, section.distance - end),
-  }));
-  return { ...arm, sections };
+  const { radius } = endOf(arm);
+  const halfWidth = clamp(
+    (quantile(places, 0.97) - quantile(places, 0.03)) / 2,
+    radius,
+    WIDEST_JOIN * radius,
+  );
+  return { ...joined, knuckles: { centre: cuff, radius: halfWidth } };
 }

@@ -1,7 +1,17 @@
-import { direction, dot, move, quantile, subtract, type Point } from '../../geometry/index.ts';
+import {
+  direction,
+  dot,
+  move,
+  point,
+  quantile,
+  smoothstep,
+  subtract,
+  type Point,
+} from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
 import { armLabel, ARMS, labelAt } from '../labels.ts';
-import { Label, SECTIONS_PER_BONE, type Limb } from '../types.ts';
+import { Label, SECTIONS_PER_BONE, type Arm, type Limb } from '../types.ts';
+import { inView, type View } from '../view.ts';
 import { endOf } from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
@@ -9,9 +19,13 @@ import { pointsNear } from './nearby.ts';
 const PALM = 0.09;
 const SEARCH = 0.22;
 const LONG_SLEEVE = 0.16;
-const AREA = { least: 0.0055, whole: 0.019, glove: 0.022 };
+const AREA = { least: 0.0075, onHip: 0.012, whole: 0.019, glove: 0.022 };
 /** Less than this, on average, is the edge of a hand behind a skirt. */
-const SLIVER = 0.04;
+const SLIVER = 0.052;
+/** The downward part of a forearm's direction. */
+const HANGING = 0.85;
+/** Past the middle of the first skin that shows. */
+const CUFF_SHADOW = [-0.012, 0.028] as const;
 
 /** Clasped hands may both have got one arm's label, and a glove is an accessory. */
 const HAND = [...ARMS, Label.accessory];
@@ -22,6 +36,17 @@ export const headingOf = (arm: Limb): Point =>
   direction(arm.sections[SECTIONS_PER_BONE].centre, endOf(arm).centre);
 export const palmOf = (arm: Limb, unit: number): Point =>
   move(endOf(arm).centre, headingOf(arm), PALM * unit);
+
+/** For each pixel of the view, from 0 in the old sleeve and its shadow to 1 on the hand. */
+export function pastCuff(view: View, arm: Arm): (index: number) => number {
+  if (!arm.knuckles) return () => 1;
+  const [cuff, heading, { width }] = [inView(view, arm.knuckles.centre), headingOf(arm), view.box];
+  return (index) =>
+    smoothstep(
+      ...CUFF_SHADOW,
+      dot(subtract(point(index % width, Math.floor(index / width)), cuff), heading) / view.unit,
+    );
+}
 
 /** The pixels of the arm's own hand or glove. A sleeve that is too long makes the wrist seem higher than it is. */
 export function handPoints(labels: Mask, arm: Limb, unit: number): Point[] {
@@ -43,5 +68,7 @@ export function showsHand(labels: Mask, arm: Limb, unit: number): boolean {
   const lengths = pointsNear(labels, HAND, palm, SEARCH * unit)
     .map((at) => dot(subtract(at, wrist), heading))
     .filter((length) => length > 0);
-  return lengths.length > Math.max(AREA.least * unit, SLIVER * quantile(lengths, 1)) * unit;
+  // Of a hand on the hip, the fingers alone do not tell how it is held.
+  const least = heading.y > HANGING ? AREA.least : AREA.onHip;
+  return lengths.length > Math.max(least * unit, SLIVER * quantile(lengths, 1)) * unit;
 }

@@ -24,6 +24,8 @@ const MOUTH = { nearest: -0.13, farthest: 0.165, halfWidth: 0.075 };
 const LANES = linspace(-0.045, 0.045, 7);
 /** In body units from the wrist, and square body units: a hand with this much skin so far out is whole. */
 const FINGERS = { from: 0.165, reach: 0.3, area: 0.0065 };
+/** As a multiple of the wrist's radius. */
+const BACK_OF_HAND = 1.2;
 const BEYOND_MOUTH = 0.04;
 const FEWEST_LANES = { bare: 2, covered: 3 };
 /** In body units: a sleeve stands off its arm, which may be moved this far inwards to enter the pocket. */
@@ -91,7 +93,10 @@ export function intoPocket(labels: Mask, arm: Arm, waist: number, unit: number):
   const shift = isBare ? 0 : linspace(0, FARTHEST_SHIFT, 15).find(isBacked);
   if (shift === undefined) return undefined;
   const end = (aside: number) => placeOf(aside - shift, middle + slant * aside);
+  const { radius } = endOf(arm);
+  const centre = placeOf(-shift, Math.max(0, middle) + radius / unit);
   return {
+    knuckles: isBare ? undefined : { centre, radius: BACK_OF_HAND * radius },
     ...bendTowards(hidden, scale(outward, -shift * unit)),
     pocket: [end(-MOUTH.halfWidth), end(MOUTH.halfWidth)],
   };

@@ -28,6 +28,9 @@ export type Chart = {
 /** Pixels farther outside a part than this are not charted. */
 export const UNCHARTED = -12;
 
+/** Along a limb: a part that lies on one this much higher up is in front of it. */
+const FOLDED = 0.22;
+
 export type Cone = Pick<LimbSection, 'centre' | 'radius'>;
 
 function emptyChart(box: Box): Chart {
@@ -76,8 +79,9 @@ function chartSegment(chart: Chart, from: Cone, to: Cone, start: number, end: nu
       const radius = lerp(from.radius, to.radius, share);
       const beyond = ahead - share * length;
       const inside = radius - Math.sqrt(aside * aside + beyond * beyond);
-      if (inside <= depth.data[index]) continue;
-      depth.data[index] = inside;
+      const isFoldedOver = inside > 0 && start - along.data[index] > FOLDED;
+      if (inside <= depth.data[index] && !isFoldedOver) continue;
+      depth.data[index] = Math.max(inside, depth.data[index]);
       across.data[index] = 0.5 + aside / (2 * radius);
       along.data[index] = lerp(start, end, ahead / length);
     }

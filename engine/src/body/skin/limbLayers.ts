@@ -29,6 +29,9 @@ export type LimbKind = {
 export const MIXED_EDGE = 0.007;
 /** Along the limb. Past this so little skin shows that the shadow under a cuff has to do. */
 const NEAR_END = 0.93;
+const BACK_OF_HAND = 0.1;
+/** Sections nearer the trunk than this are never measured as bare. */
+const FIRST_MEASURED = 8;
 /** In body units: beside old clothes the labels are ragged and the colours mixed, and the drawn edge is the cleaner. */
 const BESIDE_CLOTHES = 0.016;
 /** How fast real skin may widen past the drawn outline below a hem, so that the two meet without a step. */
@@ -82,7 +85,11 @@ function clothesOn(labels: Mask, { depth, across, along }: Chart, { end }: LimbK
   for (let index = 0; index < data.length; index++) {
     if (
       data[index] &&
-      !(depth.data[index] > 0 && Math.abs(across.data[index] - 0.5) < 0.25 && along.data[index] < end)
+      !(
+        depth.data[index] > 0 &&
+        Math.abs(across.data[index] - 0.5) < 0.25 &&
+        along.data[index] < end + BACK_OF_HAND
+      )
     )
       data[index] = 0;
   }
@@ -123,12 +130,15 @@ function drawnCoverage(
   const outside = feather(withLabels(labels, Label.background)).data;
   const otherLimb = feather(withLabels(labels, kind.labelOf(limb.side ? 0 : 1))).data;
   const bareAt = smoothAlong(
-    limb.sections.map(({ centre }) => labelAt(labels, inView(view, centre)) === kind.labelOf(limb.side)),
+    limb.sections.map(
+      ({ centre, bare }, index) =>
+        (bare || index < FIRST_MEASURED) && labelAt(labels, inView(view, centre)) === kind.labelOf(limb.side),
+    ),
   );
   const drawn = newPlane(labels);
   for (let index = 0; index < outside.length; index++) {
     if (depth.data[index] < -1) continue;
-    const outlined = along.data[index] > kind.end ? 1 : bareAt(along.data[index]);
+    const outlined = along.data[index] > kind.end + BACK_OF_HAND ? 1 : bareAt(along.data[index]);
     drawn.data[index] =
       smoothstep(-0.9, 0.9, depth.data[index]) *
       smoothstep(

@@ -1,11 +1,7 @@
 import {
   bothSides,
   clamp,
-  dot,
   lerp,
-  midpoint,
-  move,
-  subtract,
   SIDE_SIGN,
   smoothstep,
   type Pair,
@@ -13,8 +9,8 @@ import {
 } from '../../geometry/index.ts';
 import type { Pixels, Rgb, Triple } from '../../image/index.ts';
 import { armLabel, legLabel } from '../labels.ts';
-import { headingOf } from '../measure/hand.ts';
-import { bareCount, endOf } from '../measure/limb.ts';
+import { pastCuff } from '../measure/hand.ts';
+import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import type { Arm, BareSkin, ColorPatch, Figure, Light, Limb } from '../types.ts';
 import { colorPatch, labelsOf, viewOf, type View } from '../view.ts';
@@ -23,6 +19,7 @@ import { limbChart, type Chart, type Cone } from './chart.ts';
 import { perChannel, type Complexion } from './complexion.ts';
 import { withContour } from './contour.ts';
 import { closest, closestPair, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
+import { foldShade, roundElbow } from './elbow.ts';
 import { instepOf } from './foot.ts';
 import { groundShade } from './ground.ts';
 import { roomForHand, withHand } from './hand.ts';
@@ -87,14 +84,22 @@ export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'
   const surveys = bothSides((side) => {
     const arm = figure.arms[side];
     const room = arm.handDrawn ? roomForHand(arm, figure.unit) : [];
-    return survey(source, withContour(arm, chosen[side].contour), ARM, room, backOfHand(arm));
+    return survey(source, withContour(arm, chosen[side].contour), ARM, room, arm.knuckles);
   });
   const textures = texturesOf(source, surveys, chosen, [0, 0, 0], isOnLimb);
   const painted = bothSides((side) => {
     const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
-    const paint = () => paintSkin(view.picture, chart, textures[side], layers, light.grain);
+    const shade = foldShade(view, arm, chart);
+    const paint = () =>
+      roundElbow(
+        view,
+        arm,
+        layers,
+        paintSkin(view.picture, chart, textures[side], { ...layers, shade }, light.grain),
+      );
     const patchOf = ({ picture, coverage }: Painting) => colorPatch(view, picture, coverage);
     fadeShoulder(arm, chart, layers);
+    if (arm.handVisible) fadeAtCuff(view, arm, layers);
     if (!arm.handVisible && !arm.handDrawn) shadeWrist(textures[side]);
     if (!arm.handDrawn) return { whole: patchOf(paint()), pocketed: null };
     const pocketed = arm.pocket ? patchOf(paint()) : null;
@@ -105,14 +110,6 @@ export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'
     arms: bothSides((side) => painted[side].whole),
     pocketed: bothSides((side) => painted[side].pocketed),
   };
-}
-
-/** The back of a hand that a sleeve covered as far as its pocket. */
-function backOfHand(arm: Arm): Cone | undefined {
-  if (!arm.pocket || bareCount(arm, 1.7, 2)) return undefined;
-  const { centre, radius } = endOf(arm);
-  const depth = dot(subtract(midpoint(...arm.pocket), centre), headingOf(arm));
-  return { centre: move(centre, headingOf(arm), Math.max(0, depth) + radius), radius: 1.2 * radius };
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {
@@ -192,6 +189,12 @@ function fadeShoulder({ side }: Arm, { across, along }: Chart, { drawn, real }: 
     drawn.data[index] *= share;
     real.data[index] *= share;
   }
+}
+
+/** A hand's own skin begins with a hard, shaded edge where it came out of a sleeve. */
+function fadeAtCuff(view: View, arm: Arm, { real }: SkinLayers): void {
+  const shown = pastCuff(view, arm);
+  real.data.forEach((share, index) => share && (real.data[index] = share * shown(index)));
 }
 
 /** The little that shows of a hidden hand would lie on top of the drawn one. */

@@ -31,7 +31,7 @@ export function paintSkin(
     // Skin is also drawn just outside the outline, or compression would smear the old clothes into its edge.
     if (real.data[index] >= 1 || (!added && chart.depth.data[index] <= -BLEED)) continue;
     const share = coverage.data[index] ? added / coverage.data[index] : 1;
-    const noise = 255 * Math.sqrt(3) * grain * noiseAt(index);
+    const noise = 255 * grain * noiseAt(index);
     for (let channel = 0; channel < 3; channel++) {
       const lit = shade?.data[index] ? Math.exp(SHADE_IN_SRGB[channel] * shade.data[index]) : 1;
       const painted =

@@ -35,7 +35,7 @@ const OWN_RESPONSE = 0.6;
 /** In cells: the shine lies on what is brighter than its surroundings at this scale. */
 const SHEEN_SCALE = 16;
 /** What is finer than `sigma` cells is wrinkles and blemishes, which would look like dirt if they were deepened. */
-const MARKS = { sigma: 2.5, most: 0.9 };
+const MARKS = { sigma: 2.5, most: 1.2 };
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.75, hue: 0.5 };

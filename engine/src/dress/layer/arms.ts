@@ -98,8 +98,8 @@ export function layerArm(
     });
   }
   shadePocket(canvas, body, arm, anyOf(clothes, allOf(under(skin), visible)));
-  // A raised forearm passes in front of its own short sleeve.
-  if (reach > 0 && reach < jointDistance(arm) && limbBend(arm) > 1) {
+  // A raised forearm passes in front of its own short sleeve or armhole.
+  if (reach < jointDistance(arm) && limbBend(arm) > 1) {
     canvas.paint(skin, { only: allOf(inside(forearmOutline(arm)), visible) });
   }
 }

@@ -2,11 +2,20 @@ import { CLOTHES, reach } from '../../body/labels.ts';
 import { sleeveOutline } from '../../body/scene/zones.ts';
 import type { Figure, Limb } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
-import { linspace, move, point, scale, smoothstep, type Point } from '../../geometry/index.ts';
+import {
+  direction,
+  linspace,
+  move,
+  perpendicular,
+  point,
+  scale,
+  smoothstep,
+  type Point,
+} from '../../geometry/index.ts';
 import { planeOf } from '../../image/index.ts';
-import { limbLength, limbTube, rowAt } from '../fit/anatomy.ts';
+import { jointDistance, limbBend, limbLength, limbTube, rowAt, sectionAt } from '../fit/anatomy.ts';
 import { hemCurve } from '../fit/drape.ts';
-import { fadingInside, inside, type Stencil } from './patch.ts';
+import { anyOf, fadingInside, inside, type Stencil } from './patch.ts';
 
 /** The trunk between two levels, `widen` times as wide. */
 export function trunkOutline(body: Figure, from: number, to: number, widen: number): Point[] {
@@ -57,11 +66,28 @@ export function aboveWaistband(body: Figure, level: number): Stencil {
 
 /** Wide enough for a hand or a foot. */
 const LIMB_ZONE = 2.4;
+const BENT = 0.45;
 
 /** The limb from `travelled` onwards, with its hand or foot. `fade` is in body units. */
 export function limbBeyond(body: Figure, limb: Limb, travelled: number, fade = 0): Stencil {
-  const outline = limbTube(limb, travelled, limbLength(limb) + 0.45 * body.unit, LIMB_ZONE);
-  return fade ? fadingInside(outline, fade * body.unit) : inside(outline);
+  const [first, ...others] = zonesBeyond(body, limb, travelled).map((outline) =>
+    fade ? fadingInside(outline, fade * body.unit) : inside(outline),
+  );
+  return anyOf(first, ...others);
+}
+
+/** One outline would cross itself around a bent joint, so each bone then has its own, which reaches past the joint. */
+function zonesBeyond(body: Figure, limb: Limb, travelled: number): Point[][] {
+  const [joint, end] = [jointDistance(limb), limbLength(limb) + 0.45 * body.unit];
+  if (limbBend(limb) < BENT || travelled > joint) return [limbTube(limb, travelled, end, LIMB_ZONE)];
+  const { centre, radius } = sectionAt(limb, joint);
+  return [travelled, end].map((stop) => {
+    const far = sectionAt(limb, stop).centre;
+    const heading = direction(far, centre);
+    const near = move(centre, heading, LIMB_ZONE * radius);
+    const aside = (at: Point, sign: number) => move(at, perpendicular(heading), sign * LIMB_ZONE * radius);
+    return [aside(far, 1), aside(near, 1), aside(near, -1), aside(far, -1)];
+  });
 }
 
 /** Around each arm, as far down as the photo shows it clothed. */

@@ -1,0 +1,52 @@
+import { direction, distance, dot, point, smoothstep } from '../../geometry/index.ts';
+import { blur, interleave, maskedBlur, maskOf, planeOf, toRgb, type Plane } from '../../image/index.ts';
+import { SECTIONS_PER_BONE, type Limb } from '../types.ts';
+import { inView, type View } from '../view.ts';
+import type { Chart } from './chart.ts';
+import type { Painting, SkinLayers } from './paint.ts';
+
+/** The cosine of the bend from which an elbow counts as bent. */
+const BENT = 0.75;
+/** In body units: how far from the joint its shading is smoothed, and by how much. Its point is also darker. */
+const JOINT = { from: 0.08, to: 0.16, sigma: 0.011, shade: 0.25 };
+/** The shadow of a raised forearm on its upper arm, in body units and log brightness. */
+const FOLD = { sigma: 0.02, depth: 1.7 };
+/** Along the arm. */
+const FOREARM = 0.6;
+const UPPER_ARM = 0.45;
+
+function isBent({ sections }: Limb): boolean {
+  const [shoulder, elbow, wrist] = [0, 1, 2].map((bone) => sections[bone * SECTIONS_PER_BONE].centre);
+  return dot(direction(shoulder, elbow), direction(elbow, wrist)) < BENT;
+}
+
+/** Without it a folded arm would be one lump. */
+export function foldShade(view: View, arm: Limb, { along, depth }: Chart): Plane | undefined {
+  if (!isBent(arm)) return undefined;
+  const forearm = maskOf(along, (index) => depth.data[index] > 0 && along.data[index] > FOREARM);
+  const { data: near } = blur(forearm, FOLD.sigma * view.unit);
+  return planeOf(
+    along,
+    (index) =>
+      -FOLD.depth * near[index] * smoothstep(FOREARM, UPPER_ARM, along.data[index]) -
+      JOINT.shade * smoothstep(0.12, 0, Math.abs(along.data[index] - 0.5)),
+  );
+}
+
+/** A straight donor's shading breaks into wedges around a bent joint. */
+export function roundElbow(view: View, arm: Limb, { real }: SkinLayers, painting: Painting): Painting {
+  if (!isBent(arm)) return painting;
+  const { picture, coverage } = painting;
+  const elbow = inView(view, arm.sections[SECTIONS_PER_BONE].centre);
+  const { data: shares } = planeOf(
+    coverage,
+    (index, x, y) =>
+      coverage.data[index] &&
+      (1 - real.data[index]) * smoothstep(JOINT.to, JOINT.from, distance(point(x, y), elbow) / view.unit),
+  );
+  const channels = toRgb(picture).map((plane) => {
+    const smooth = maskedBlur(plane, coverage, JOINT.sigma * view.unit).data;
+    return planeOf(plane, (index) => plane.data[index] + shares[index] * (smooth[index] - plane.data[index]));
+  });
+  return { picture: interleave(channels), coverage };
+}
