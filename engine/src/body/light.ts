@@ -10,7 +10,7 @@ const SKY_SHARE = 0.45;
 const BACKLIGHT = { level: 0.75, share: [0.02, 0.12], always: 0.35, dimmest: 0.45 } as const;
 const PALEST_SKIN = 0.62;
 const BURNT_OUT = 1.35;
-const DARKEST = { share: 0.012, lightest: 0.02, lift: 0.7 };
+const DARKEST = { share: 0.012, lightest: 0.02, lift: 0.85, haze: 0.007 };
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
 const TINT_SHARE = 0.3;
 const MAX_TINT = 0.13;
@@ -91,9 +91,10 @@ function blackOf(colors: Triple[]): Triple {
   const darkUpTo = quantile(levels, DARKEST.share) + ROUNDING;
   const darkest = colors.filter((_, index) => levels[index] <= darkUpTo);
   const level = mean(darkest.map((color) => lumaOf(...color)));
-  // Where nothing is near black, the darkest things have colours of their own.
-  const trust = Math.min(1, DARKEST.lightest / level) ** 2;
-  const lift = (channel: number) => DARKEST.lift * trust * median(darkest.map((color) => color[channel]));
+  // Where nothing is near black, the darkest things have colours of their own, and only a haze is assumed.
+  const trust = smoothstep(3 * DARKEST.lightest, DARKEST.lightest, level);
+  const lift = (channel: number) =>
+    lerp(DARKEST.haze, DARKEST.lift * median(darkest.map((color) => color[channel])), trust);
   return [lift(0), lift(1), lift(2)];
 }
 

@@ -8,6 +8,7 @@ import {
   lerp,
   mix,
   move,
+  point,
   subtract,
   type Pair,
   type Pin,
@@ -36,6 +37,23 @@ const SITS: Record<NeckStyle, Sit> = {
 const DEEPEST_LAPEL = 0.6;
 /** How far along the shoulder a strap or a wide neck may slip. */
 const FURTHEST_REST = { sleeved: 0.62, sleeveless: 0.42 };
+
+const PINNED = [0, 0.12, 0.25, 0.38, 0.5, 0.62, 0.75, 0.88, 1];
+/** How far an opening's two halves are made alike, and a ribbed one is made round. */
+const EVENING = { mirrored: 0.45, round: 0.7 };
+
+/**
+ * An opening lies as it fell, and a neck pulls it into shape. Points run from -0.5 to 0.5 across it, and from 0 to 1
+ * down it.
+ */
+function evened(style: NeckStyle, shape: Point[]): Point[] {
+  return shape.map((at, index) => {
+    const twin = shape[shape.length - 1 - index];
+    const even = mix(at, point(-twin.x, twin.y), EVENING.mirrored);
+    if (style !== 'crew' && style !== 'roll') return even;
+    return point(even.x, lerp(even.y, Math.max(0, 1 - 4 * even.x ** 2) ** 0.7, EVENING.round));
+  });
+}
 
 /** Pins the garment's neck to the wearer's: `value` is where each point of the garment goes. */
 export function neckPins(
@@ -75,10 +93,16 @@ export function neckPins(
   const snug = (2.1 * halfWidth) / distance(...rests);
   const wantedSpan = sit.rise[0] > 0 ? snug * (style === 'hood' ? 1.1 : 1) : Math.max(span, snug);
   const toChest = subtract(rowAt(body, 0.2).centre, move(base, up, -0.2 * body.torsoLength));
-  const along = [0, 0.15, 0.32, 0.5, 0.68, 0.85, 1].map((share) => {
-    const at = opening[Math.round(share * (opening.length - 1))];
-    const drop = lerp(top, bottom, (depthOf(at) - highest) / (lowest - highest));
-    const across = 0.5 + ((shareOf(at) - shareOf(ends[0])) / span - 0.5) * wantedSpan;
+  const pinned = PINNED.map((share) => opening[Math.round(share * (opening.length - 1))]);
+  const shape = evened(
+    style,
+    pinned.map((at) =>
+      point((shareOf(at) - shareOf(ends[0])) / span - 0.5, (depthOf(at) - highest) / (lowest - highest)),
+    ),
+  );
+  const along = pinned.map((at, index) => {
+    const drop = lerp(top, bottom, shape[index].y);
+    const across = 0.5 + shape[index].x * wantedSpan;
     const hung = move(mix(...rests, across), up, -drop);
     const turned = move(
       hung,

@@ -4,7 +4,7 @@ import { LINEAR_OF_BYTE, srgbOf, type Mask, type Pixels } from '../../image/inde
 /** In linear light: black and white cloth as a shop photographs them. */
 const BLACK = 0.014;
 const WHITE = 0.78;
-const CORRECTED = { black: 0.72, white: 0.68 };
+const CORRECTED = { black: 0.72, cast: 0.9, white: 0.68 };
 const MOST_GAIN = 1.5;
 const SAMPLING = 53;
 
@@ -20,9 +20,11 @@ function medianOf({ data }: Pixels, mask: Mask, channel: number): number {
  * corrected by taking light away and white by a gain, which leaves a print of the opposite tone as it is.
  */
 export function restoreTone(picture: Pixels, mask: Mask, tone: 'black' | 'white'): Pixels {
-  const curves = [0, 1, 2].map((channel) => {
-    const seen = medianOf(picture, mask, channel);
-    const veil = tone === 'black' ? CORRECTED.black * Math.max(0, seen - BLACK) : 0;
+  const medians = [0, 1, 2].map((channel) => medianOf(picture, mask, channel));
+  const darkest = Math.min(...medians);
+  const curves = medians.map((seen) => {
+    const cast = CORRECTED.cast * (seen - darkest);
+    const veil = tone === 'black' ? cast + CORRECTED.black * Math.max(0, darkest - BLACK) : 0;
     const gain = tone === 'white' ? Math.min(MOST_GAIN, Math.max(1, WHITE / seen) ** CORRECTED.white) : 1;
     // The veil fades out below the cloth's own tone, so that its folds are not crushed.
     return Uint8Array.from(
