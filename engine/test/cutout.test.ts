@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { Label } from '../src/body/types.ts';
 import { isStudioPhoto } from '../src/garment/cloth/backdrop.ts';
+import { calmEdges } from '../src/garment/cloth/matte.ts';
 import { outlineOf } from '../src/garment/worn/outline.ts';
-import { newMask, pick, planeOf, withLabels } from '../src/image/index.ts';
+import { newMask, pick, planeOf, threshold, withLabels } from '../src/image/index.ts';
 
 const size = { width: 200, height: 240 };
 
@@ -33,6 +34,21 @@ describe('the outline of a worn garment', () => {
   test('the gap between an arm and the trunk stays open', () => {
     expect(outlineWith(Label.background, [55, 90, 70, 170])(62, 130).whole).toBe(0);
   });
+});
+
+test('a vague edge is evened out, while a crisp one keeps its teeth', () => {
+  const toothed = (softness) =>
+    Float32Array.from({ length: size.width * size.height }, (_, index) => {
+      const [x, y] = [index % size.width, Math.floor(index / size.width)];
+      return 1 / (1 + Math.exp((x - 100 - 4 * Math.sin(y / 2)) / softness));
+    });
+  const roughness = (softness) => {
+    const { data } = threshold(calmEdges({ ...size, data: toothed(softness) }));
+    const ends = [100, 103, 106, 109, 112].map((y) => data.indexOf(0, y * size.width) % size.width);
+    return Math.max(...ends) - Math.min(...ends);
+  };
+  expect(roughness(3)).toBeLessThanOrEqual(2);
+  expect(roughness(0.3)).toBeGreaterThanOrEqual(6);
 });
 
 describe('a studio', () => {

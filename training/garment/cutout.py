@@ -10,9 +10,9 @@ from training.common.backbone import TOKEN_CHANNELS, normalise
 from training.common.layers import conv_block, upsample
 from training.common.paths import THREADS, WEIGHTS_DIR
 from training.garment.fitting import export, fit, stack, tokens_of
-from training.garment.samples import DETAIL_SIZE, Sample, load_samples
+from training.garment.samples import CLUTTER_DIR, DETAIL_SIZE, Sample, load_samples
 
-STEPS, BATCH = 1500, 8
+STEPS, BATCH = 2400, 8
 GRID, WIDTH = 18, 128
 # The sharpening stage costs most and is local, so it trains on a window of this many tokens a side.
 WINDOW = 8
@@ -132,6 +132,7 @@ def overlap(network: Cutout, sample: Sample) -> float:
 def main() -> None:
     torch.manual_seed(0)
     samples, network = load_samples(lambda sample: sample.truth.alpha is not None), Cutout()
+    samples += load_samples(lambda _: True, CLUTTER_DIR)
     training = [sample for sample in samples if not sample.validation]
     fit(network, training, lambda batch: batch_loss(network, batch), STEPS, BATCH)
     inputs = {"tokens": (1, GRID, GRID, TOKEN_CHANNELS), "rgb": (1, 3, DETAIL_SIZE, DETAIL_SIZE)}

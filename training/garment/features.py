@@ -5,6 +5,7 @@ import zlib
 from collections.abc import Callable, Iterator
 from dataclasses import replace
 from functools import partial
+from pathlib import Path
 
 import numpy as np
 from numpy.random import Generator
@@ -112,7 +113,8 @@ def other_recipes(folders: argparse.Namespace, floors: list[np.ndarray]) -> Iter
         yield f"empty-{index}", index % VALIDATION_EVERY == 0, partial(empty, index)
 
 
-def recipes(folders: argparse.Namespace) -> Iterator[Recipe]:
+def read_subjects(folders: argparse.Namespace) -> tuple[dict[str, Subject], list[np.ndarray]]:
+    """The outlined garments, and the bare floors beside them."""
     labels = {row["image"]: row["label"] for row in read_index(folders)}
     subjects = {
         id: Subject(read_rgb(folders.large_set / "images" / f"{id}.jpg"), alpha, truth_of(id, labels[id]))
@@ -120,6 +122,11 @@ def recipes(folders: argparse.Namespace) -> Iterator[Recipe]:
         if (alpha := read_outline(id)) is not None
     }
     floors = [floor for one in subjects.values() if (floor := staging.bare_floor(one.image, one.alpha)) is not None]
+    return subjects, floors
+
+
+def recipes(folders: argparse.Namespace) -> Iterator[Recipe]:
+    subjects, floors = read_subjects(folders)
     for photo in list_photos(folders):
         is_outlined_validation = photo.id in subjects and validates(photo.id)
         yield f"photo-{photo.id}", photo.split == "validation" or is_outlined_validation, partial(turned_photo, photo)
@@ -127,14 +134,14 @@ def recipes(folders: argparse.Namespace) -> Iterator[Recipe]:
     yield from garment_recipes(subjects, floors)
 
 
-def main() -> None:
-    folders, backbone = parse_folders(__doc__), Backbone()
-    SAMPLES_DIR.mkdir(parents=True, exist_ok=True)
-    for name, is_validation, make in recipes(folders):
-        path = SAMPLES_DIR / f"{name}.pickle"
+def make_samples(wanted: Iterator[Recipe], folder: Path) -> None:
+    backbone = Backbone()
+    folder.mkdir(parents=True, exist_ok=True)
+    for name, is_validation, make in wanted:
+        path = folder / f"{name}.pickle"
         if not path.exists() and (picture := make(np.random.default_rng(zlib.crc32(name.encode())))):
             save_sample(backbone, path, *picture, is_validation)
 
 
 if __name__ == "__main__":
-    main()
+    make_samples(recipes(parse_folders(__doc__)), SAMPLES_DIR)

@@ -7,15 +7,18 @@ from collections import Counter
 from dataclasses import dataclass
 from pathlib import Path
 
+import cv2
 import numpy as np
 
 from training.common.paths import CACHE_DIR
+from training.garment.names import read_labels
 
 OUTLINES_DIR = CACHE_DIR / "garment" / "outlines"
 UNUSED_LABELS = {"Not sure", "Other", "Skip", "Body"}
 MOST_PER_LABEL = 230
 # Where the teacher and the rough mask differ by more than this, one of them has taken the wrong thing.
 LEAST_OVERLAP = 0.86
+TOP_EDGES = read_labels("top-edges")
 
 
 @dataclass(frozen=True)
@@ -65,9 +68,17 @@ def list_photos(folders: argparse.Namespace) -> list[Photo]:
     return chosen
 
 
+def without_hanger(alpha: np.ndarray, id: str) -> np.ndarray:
+    """The teacher mostly takes a hanger for part of the garment, so what lies above the labelled edge is dropped."""
+    if id not in TOP_EDGES:
+        return alpha
+    edge = TOP_EDGES[id]["points"]
+    return cv2.fillPoly(alpha, [np.int32([[edge[0][0], -1], *edge, [edge[-1][0], -1]])], 0, cv2.LINE_AA)
+
+
 def read_outline(id: str) -> np.ndarray | None:
     path = OUTLINES_DIR / f"{id}.npz"
     if not path.exists():
         return None
     with np.load(path) as outline:
-        return outline["alpha"] if outline["overlap"] > LEAST_OVERLAP else None
+        return without_hanger(outline["alpha"], id) if outline["overlap"] > LEAST_OVERLAP else None

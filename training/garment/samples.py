@@ -15,6 +15,7 @@ from training.common.paths import CACHE_DIR
 BACKBONE_SIZE = 252
 DETAIL_SIZE = 504
 SAMPLES_DIR = CACHE_DIR / "garment" / "samples"
+CLUTTER_DIR = CACHE_DIR / "garment" / "clutter"
 
 
 @dataclass

@@ -64,9 +64,13 @@ def reframed(subject: Subject, is_close: bool, random: Generator) -> Subject:
     return Subject(image, alpha, replace(subject.truth, points=points))
 
 
+def shaved(alpha: np.ndarray) -> np.ndarray:
+    """From 0 to 1, and a pixel smaller, so that none of the old backdrop comes along."""
+    return cv2.GaussianBlur(np.float32(cv2.erode(alpha, np.ones((3, 3))) > 127), (0, 0), 0.7)
+
+
 def restaged(view: Subject, floors: list[np.ndarray], random: Generator) -> Subject:
-    # A pixel is shaved off, so that none of the old backdrop comes along.
-    alpha = cv2.GaussianBlur(np.float32(cv2.erode(view.alpha, np.ones((3, 3))) > 127), (0, 0), 0.7)
+    alpha = shaved(view.alpha)
     cloth, truth = view.image.astype(np.float32), view.truth
     in_studio, trick = random.random() < 0.62, random.random()
     backdrop = staging.studio(random) if in_studio else staging.tiled(floors[random.integers(len(floors))], random)

@@ -4,6 +4,7 @@ import type { GarmentTags } from '../types.ts';
 import { whiteBalance } from './cloth/backdrop.ts';
 import { cutCloth } from './cloth/cut.ts';
 import { evenLight } from './cloth/light.ts';
+import { calmEdges } from './cloth/matte.ts';
 import { restoreTone } from './cloth/tone.ts';
 import { moveLandmarks, type Marking } from './perceive/landmarks.ts';
 import { withoutHanger, withoutHook } from './shape/hanger.ts';
@@ -50,13 +51,16 @@ export async function layOutPiece(
   const { cut } = marked;
   const isSleeveless = cut === 'upper' && marking.sleeves === 'none';
   const extent = isSleeveless ? [...look.extent, ...marking.landmarks.openingTop] : look.extent;
-  const layout = await layOut(source, { ...look, extent }, levelling(marked.marking.landmarks, cut));
+  const silhouette = source.alpha ? look.silhouette : placed(calmEdges(look.silhouette), look.silhouette.map);
+  const layout = await layOut(
+    source,
+    { ...look, extent, silhouette },
+    levelling(marked.marking.landmarks, cut),
+  );
   if (source.alpha) return layout;
   const marks = moveLandmarks(marking.landmarks, layout.picture.map);
   const bare = marked.isOnHanger && !marking.strapless ? withoutHanger(layout, marks, cut) : layout;
-  return isSleeveless
-    ? bare
-    : withoutHook(bare, Math.min(...marks[cut === 'upper' ? 'neck' : 'waist'].map(({ y }) => y)));
+  return isSleeveless ? bare : withoutHook(bare, marks[cut === 'upper' ? 'neck' : 'waist']);
 }
 
 export const colorContextOf = ({ setting, isSnapshot, tags: { type } }: Sighting): ColorContext => ({

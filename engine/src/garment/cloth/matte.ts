@@ -1,5 +1,6 @@
 import { clamp, lerp, smoothstep } from '../../geometry/index.ts';
 import {
+  blur,
   blurAt,
   newMask,
   fillRgb,
@@ -25,6 +26,12 @@ const COLOR_WEIGHT = 0.65;
 /** Slightly inside the edge, where no backdrop is mixed into the cloth. */
 const EDGE_LEVEL = 0.53;
 const EDGE_SIGMA = 1.5;
+
+/** In pixels of the network's answer: how far a vague edge is evened out. */
+const CALM_SIGMA = 4.5;
+/** The mean doubt, from 0 to 1, around a crisp edge and around a vague one. */
+const DOUBT = { crisp: 0.16, vague: 0.34 };
+const CALM_STEEPNESS = 5;
 
 type ColorSums = { sums: Rgb; counts: Plane };
 
@@ -83,6 +90,20 @@ function judged(picture: Pixels, index: number, prior: number, cloth: Rgb, backd
     smoothstep(THIRD_COLOR.clear, THIRD_COLOR.faint, unexplained) *
     smoothstep(0, FULL_DOUBT, Math.min(prior, 1 - prior));
   return lerp(prior, share, say);
+}
+
+/** Where cloth and backdrop look alike, the network's edge wanders after their patterns. A hem or a seam runs straight on. */
+export function calmEdges(chance: Plane): Plane {
+  const doubt = blur(
+    { ...chance, data: chance.data.map((prior) => 4 * prior * (1 - prior)) },
+    CALM_SIGMA,
+  ).data;
+  const calm = blur(chance, CALM_SIGMA);
+  for (let index = 0; index < doubt.length; index++) {
+    const even = clamp(0.5 + CALM_STEEPNESS * (calm.data[index] - 0.5), 0, 1);
+    calm.data[index] = lerp(chance.data[index], even, smoothstep(DOUBT.crisp, DOUBT.vague, doubt[index]));
+  }
+  return calm;
 }
 
 /** Before a pale, plain backdrop whatever has a strong colour is the thing itself, such as a gum sole that looks like a floor. */

@@ -6,6 +6,7 @@ import {
   move,
   padBox,
   point,
+  smoothSeries,
   type Pair,
   type Point,
 } from '../../geometry/index.ts';
@@ -29,9 +30,13 @@ import type { Layout } from './layout.ts';
 /** Of the picture's longer side: half the thickness of a hook or a rail. */
 const WIRE_RADIUS = 0.014;
 
-/** Drops whatever is thin above row `top`, where shoulders or a waistband end and only a collar or a hood goes on. */
-export function withoutHook(layout: Layout, top: number): Layout {
+/** Of the width between the `ends`: a bar and its clips reach this far below them. */
+const BAR_DEPTH = 0.1;
+
+/** Drops whatever is thin around and above the `ends` of a neck or a waistband, where only a collar or a hood goes on. */
+export function withoutHook(layout: Layout, ends: Pair<Point>): Layout {
   const { silhouette, pure } = layout;
+  const top = Math.max(...ends.map(({ y }) => y)) + BAR_DEPTH * distance(...ends);
   const radius = WIRE_RADIUS * Math.max(silhouette.width, silhouette.height);
   const above = padBox({ left: 0, top: 0, width: silhouette.width, height: Math.floor(top) }, 0, silhouette);
   if (!above.height) return layout;
@@ -78,7 +83,9 @@ function aboveTopEdge(cloth: Mask, [left, right]: Pair<number>, lowest: number, 
     while (y < lowest && !data[y * width + left + column]) y++;
     return y;
   });
-  const edge = medianFilter(tops, Math.ceil(radius)).map((y, column) => point(left + column, y));
+  const edge = smoothSeries(medianFilter(tops, Math.ceil(radius)), radius / 3).map((y, column) =>
+    point(left + column, y),
+  );
   return fillPolygon(cloth, [point(left, -1), ...edge, point(right, -1)]);
 }
 
