@@ -15,10 +15,11 @@ export const newPlane = ({ width, height }: Size): Plane => ({
   height,
   data: new Float32Array(width * height),
 });
+/** Its buffer holds whole words, so that it can be read four pixels at a time. */
 export const newMask = ({ width, height }: Size): Mask => ({
   width,
   height,
-  data: new Uint8Array(width * height),
+  data: new Uint8Array(new ArrayBuffer(4 * Math.ceil((width * height) / 4)), 0, width * height),
 });
 
 export function planeOf(size: Size, value: PerPixel<number>): Plane {

@@ -42,11 +42,19 @@ function packed({ data }: Mask): Int32Array {
   return words;
 }
 
+/** The same words, to be read only: no copy is made of a mask that lies on whole words. */
+function wordsOf(mask: Mask): Int32Array {
+  const { buffer, byteOffset, length } = mask.data;
+  const count = Math.ceil(length / 4);
+  const isAligned = byteOffset % 4 === 0 && byteOffset + 4 * count <= buffer.byteLength;
+  return isAligned ? new Int32Array(buffer, byteOffset, count) : packed(mask);
+}
+
 const combining =
   (merge: (into: Int32Array, other: Int32Array) => void) =>
   (first: Mask, ...others: Mask[]): Mask => {
     const words = packed(first);
-    for (const other of others) merge(words, packed(other));
+    for (const other of others) merge(words, wordsOf(other));
     return unpacked(words, first);
   };
 

@@ -16,6 +16,7 @@ import {
 } from '../../image/index.ts';
 import { normalisedPlanes, type Features } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
+import type { Floats } from '../../models/onnx.ts';
 import {
   extentOf,
   frameAround,
@@ -58,18 +59,20 @@ function mainParts(solid: Mask): Mask {
   return keepComponents(solid, ({ size }) => size >= smallest);
 }
 
-async function predictSilhouette(models: Models, { tokens }: Features, detail: Pixels): Promise<Plane> {
+async function predictSilhouette(models: Models, { tokens }: Features, rgb: Floats): Promise<Plane> {
   const network = await models.network('cutout.onnx');
-  return planesOf((await network({ tokens, rgb: normalisedPlanes(detail) })).garment)[0];
+  return planesOf((await network({ tokens, rgb })).garment)[0];
 }
 
 async function look(models: Models, { photo, alpha }: Source, frame: Frame): Promise<Look> {
   const detail = await viewOf(photo, resized(frame, DETAIL_SIZE));
   const { map } = resized(detail, BACKBONE_SIZE);
-  const features = await models.features(await resizePixels(detail, BACKBONE_SIZE));
+  const shrinking = resizePixels(detail, BACKBONE_SIZE);
+  const rgb = normalisedPlanes(detail);
+  const features = await models.features(await shrinking);
   const everything = alpha
     ? reduce(channelOf(await viewOf(alpha, resized(frame, DETAIL_SIZE), 0), 0), 2)
-    : await predictSilhouette(models, features, detail);
+    : await predictSilhouette(models, features, rgb);
   const probes = await models.network('tags.onnx');
   const main = mainParts(threshold(everything));
   return {
