@@ -3,6 +3,7 @@ import { betterExtent } from '../src/garment/perceive/framing.ts';
 import { evidenceOfShape } from '../src/garment/perceive/proportions.ts';
 import { withoutHanger } from '../src/garment/shape/hanger.ts';
 import { withStraps } from '../src/garment/shape/straps.ts';
+import { withSoundYoke } from '../src/garment/shape/symmetry.ts';
 import { turn } from '../src/garment/view.ts';
 import { boxAround, point } from '../src/geometry/index.ts';
 import { boundsOf, interleave, maskOf, pick, planeOf, rgbOf } from '../src/image/index.ts';
@@ -82,4 +83,11 @@ test('a stored picture keeps its alpha exactly, and its colour where it is clear
   data.forEach((value, index) =>
     expect(Math.abs(parts[0].data[index] - value)).toBeLessThanOrEqual(index % 4 === 3 ? 0 : 2),
   );
+});
+
+test('a yoke point that lands on the wrong side is put back by its twin', () => {
+  const { landmarks } = sleeveless(pair(45, -110), pair(95, -90), -70);
+  const sound = { ...landmarks, openingMiddle: pair(30, -80) };
+  expect(withSoundYoke(sound)).toEqual(sound);
+  expect(withSoundYoke({ ...sound, openingTop: [point(140, -100), point(45, -110)] })).toEqual(sound);
 });

@@ -19,6 +19,7 @@ import type { Layout } from './layout.ts';
 import { aboveCollar, aboveOpening, backOfCollar, findNeck, standsUp } from './neck.ts';
 import { shapeSleeves } from './sleeves.ts';
 import { hasThinStraps, withDrawnStraps, withoutLoops } from './straps.ts';
+import { withSoundYoke } from './symmetry.ts';
 import { measureTrunk, type Trunk } from './trunk.ts';
 
 type UpperShape = Pick<UpperGarment, 'torso' | 'neck' | 'shoulders' | 'halfChest' | 'sides' | 'sleeves'>;
@@ -65,7 +66,7 @@ export function shapeUpper(
   hasPrint: boolean,
 ): UpperShape | null {
   const { picture, silhouette, pure } = layout;
-  const marks = moveLandmarks(marking.landmarks, picture.map);
+  const marks = withSoundYoke(moveLandmarks(marking.landmarks, picture.map));
   const sleeveParts =
     marking.sleeves === 'none'
       ? undefined
