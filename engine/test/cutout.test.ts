@@ -51,6 +51,12 @@ test('a vague edge is evened out, while a crisp one keeps its teeth', () => {
   expect(roughness(0.3)).toBeGreaterThanOrEqual(6);
 });
 
+test('a narrow gap between two legs is not evened out', () => {
+  const legs = planeOf(size, () => 1);
+  for (let y = 0; y < size.height; y++) legs.data.fill(0.3, y * size.width + 98, y * size.width + 103);
+  expect(pick(calmEdges(legs), { x: 100, y: 120 })).toBeLessThan(0.5);
+});
+
 describe('a studio', () => {
   const backdrop = (shadeAt) => ({
     ...size,

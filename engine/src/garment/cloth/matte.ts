@@ -32,6 +32,8 @@ const CALM_SIGMA = 4.5;
 /** The mean doubt, from 0 to 1, around a crisp edge and around a vague one. */
 const DOUBT = { crisp: 0.16, vague: 0.34 };
 const CALM_STEEPNESS = 5;
+/** The share of cloth in the wider surroundings of an outer edge, and of a narrow gap, which must stay open. */
+const SURROUNDED = { edge: 0.6, gap: 0.72 };
 
 type ColorSums = { sums: Rgb; counts: Plane };
 
@@ -99,9 +101,13 @@ export function calmEdges(chance: Plane): Plane {
     CALM_SIGMA,
   ).data;
   const calm = blur(chance, CALM_SIGMA);
+  const around = blur(chance, 2.5 * CALM_SIGMA).data;
   for (let index = 0; index < doubt.length; index++) {
     const even = clamp(0.5 + CALM_STEEPNESS * (calm.data[index] - 0.5), 0, 1);
-    calm.data[index] = lerp(chance.data[index], even, smoothstep(DOUBT.crisp, DOUBT.vague, doubt[index]));
+    const say =
+      smoothstep(DOUBT.crisp, DOUBT.vague, doubt[index]) *
+      smoothstep(SURROUNDED.gap, SURROUNDED.edge, around[index]);
+    calm.data[index] = lerp(chance.data[index], even, say);
   }
   return calm;
 }
