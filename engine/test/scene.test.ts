@@ -8,11 +8,16 @@ import { sortBags } from '../src/body/scene/bags.ts';
 import { wholeBottoms } from '../src/body/scene/bottoms.ts';
 import { matteHead } from '../src/body/scene/hair.ts';
 import { inpaint } from '../src/body/scene/inpaint/index.ts';
+import { withCleanRim } from '../src/body/scene/matte/rim.ts';
+import { findOddities } from '../src/body/scene/oddities.ts';
 import { SCENE } from '../src/body/scene/plate.ts';
+import { partSeparates } from '../src/body/scene/separates.ts';
 import { Label } from '../src/body/types.ts';
 import { labelsOf, wholeView } from '../src/body/view.ts';
 import { loadCreaseAtlas } from '../src/dress/index.ts';
+import { Canvas } from '../src/dress/layer/canvas.ts';
 import { alphaOf } from '../src/dress/layer/patch.ts';
+import { eraseStrays } from '../src/dress/layer/strays.ts';
 import { mean, point } from '../src/geometry/index.ts';
 import { area, complement, decode, maskOf, pick, withLabels } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
@@ -88,6 +93,27 @@ test('hair is lifted off the old top strand by strand, without its colour', () =
   expect(pick(lifted.coverage, point(61, 89))).toBeGreaterThan(0.9);
 });
 
+test('a white cuff on a pale wall is found beside the person, and a door frame is not', () => {
+  const size = { width: 300, height: 300 };
+  const cover = maskOf(size, (_, x) => Math.abs(x - 150) < 40);
+  const isCuff = (x, y) => x >= 190 && x < 202 && Math.abs(y - 80) < 20;
+  const picture = pictureOf(size, (x, y) =>
+    isCuff(x, y) ? [244, 244, 244] : x < 110 && y > 150 ? [120, 80, 40] : [228, 228, 226],
+  );
+  const odd = findOddities(picture, { surface: complement(cover), cover, least: 5 }, 250);
+  expect([point(196, 80), point(196, 200), point(104, 220)].map((at) => pick(odd, at))).toEqual([1, 0, 0]);
+});
+
+test('the rim of a hand keeps none of the colour of the cloth behind it', () => {
+  const [size, skin, cloth] = [{ width: 60, height: 60 }, [220, 170, 140], [10, 10, 90]];
+  const within = (radius) => maskOf(size, (_, x, y) => Math.hypot(x - 30, y - 30) < radius);
+  const [hand, labels] = [within(17), within(18)];
+  const picture = pictureOf(size, (x, y) => (hand.data[y * size.width + x] ? skin : cloth));
+  const view = { box: { left: 0, top: 0, ...size }, picture, labels, unit: 400 };
+  const cleaned = withCleanRim(view, labels, complement(labels));
+  expect(colorGap(colorAt(cleaned.picture, 47, 30), skin)).toBeLessThan(20);
+});
+
 describe('a person in gloves', () => {
   const TROUSERS = [52, 70, 107];
   let body;
@@ -146,6 +172,38 @@ describe('a person in gloves', () => {
       area(bagsOf([200, 160, 40], [330, 380, 360, 480], [330, 450, 430, 480], [400, 380, 430, 480]).kept),
     ).toBe(0);
     expect(area(bagsOf([170, 56, 46], [340, 350, 420, 430]).kept)).toBe(0);
+  });
+
+  test('loses a bag whose strap would pass through the air', () => {
+    expect(area(bagsOf([200, 160, 40], [505, 330, 575, 400]).kept)).toBe(0);
+  });
+
+  test('has a top and a skirt where a dress is of two cloths, and a dress where it is of one', () => {
+    const labelsAfter = (skirtColor) => {
+      const { view, figure } = wearing(Label.dress, [176, 58, 48], [300, 260, 450, 700]);
+      for (let y = 470; y < 700; y++)
+        for (let x = 300; x < 450; x++) view.picture.data.set(skirtColor, 3 * (y * body.width + x));
+      partSeparates(view, figure);
+      return [460, 480].map((y) => pick(labelsOf(figure), point(375, y)));
+    };
+    expect(labelsAfter(TROUSERS)).toEqual([Label.top, Label.skirt]);
+    expect(labelsAfter([170, 56, 46])).toEqual([Label.dress, Label.dress]);
+  });
+
+  test('is left with nothing that floats beside the figure', () => {
+    // With its forearm gone, one glove hangs from nothing.
+    const { figure } = wearing(Label.background, [0, 0, 0], [200, 440, 280, 490]);
+    const canvas = new Canvas(figure);
+    eraseStrays(canvas, figure);
+    expect(colorGap(colorAt(canvas.pixels, 243, 520), colorAt(canvas.pixels, 190, 520))).toBeLessThan(15);
+    expect(colorAt(canvas.pixels, 507, 520)).toEqual(colorAt({ ...body, data: body.pixels }, 507, 520));
+  });
+
+  test('has trousers of their own outline, though a phone beside them was taken for them', async () => {
+    const { view, figure } = wearing(Label.legwear, TROUSERS, [440, 560, 478, 585]);
+    const lower = withLabels(view.labels, Label.legwear);
+    const [trousers] = wholeBottoms(view, figure, lower, await loadCreaseAtlas());
+    expect([bytesAt(trousers, 474, 572)[3], bytesAt(trousers, 430, 572)[3]]).toEqual([0, 255]);
   });
 
   test('has whole trousers under a coat, with nothing of the coat on them', async () => {

@@ -3,6 +3,7 @@ import {
   bothSides,
   indexOfValue,
   interpolate,
+  linspace,
   move,
   point,
   quantile,
@@ -20,6 +21,8 @@ import {
   intersect,
   keepComponents,
   opening,
+  ray,
+  shrink,
   threshold,
   union,
   withLabels,
@@ -33,6 +36,7 @@ import { withoutBulges } from './bulges.ts';
 import { coatRows } from './coat.ts';
 import { continueCloth, type Tailoring } from './cloth.ts';
 import { skirtFolds, trouserFolds } from './drape.ts';
+import { findOddities } from './oddities.ts';
 import { band, CROTCH, HIPS, WAISTBAND } from './zones.ts';
 
 /** In body units, and square body units. */
@@ -41,16 +45,21 @@ const EASE = 0.014;
 const WIDEST_EASE = [0.12, 0.45];
 const THREAD = 0.014;
 const FARTHEST_EDGE = 1;
-const HEM_DIP = 0.025;
+const HEM_DIP = 0.035;
+const HEM_WAVE = 0.006;
 const SHORTEST_HEM = 0.1;
 const FRINGE = 0.05;
-const SMALLEST = { skirt: 0.01, legs: 0.06, piece: 0.04 };
+const SMALLEST = { skirt: 0.01, legs: 0.06, piece: 0.15 };
 /** Beside this many times as much legwear, a skirt is only a shirt tail. */
 const LEGWEAR_TO_SKIRT = 7;
 const STEEPEST_FLARE = 0.5;
+/** As a share of the body's width: an edge further in is that of a slit or a slanting hem. */
+const NARROWEST = 0.75;
 const STEEPEST_TAPER = 0.1;
 const SHORTEST = Math.round(1.45 * ROWS_PER_TORSO);
 const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
+/** In bytes. */
+const FOREIGN = 24;
 const SKIRTS = [Label.skirt, Label.dress];
 const BELOW_HEM = [...LEGS, Label.legwear, Label.shoes, Label.background];
 const COVERING = [...CLOTHES, ...ARMS, Label.bag, Label.accessory, Label.hair];
@@ -66,7 +75,7 @@ export function wholeBottoms(
   const waist = inView(person, figure.torso[WAISTBAND - 3].centre).y;
   const box = boundsAround(keepRows(threshold(person.labels, 0), waist), 3);
   const view = narrow(person, box);
-  const lower = crop(wholeLower, box);
+  const lower = withoutForeignBits(view, crop(wholeLower, box));
   const onLegs = withLabels(view.labels, Label.legwear);
   const [legwear, skirt] = [intersect(lower, onLegs), without(lower, onLegs)].map((cloth) =>
     withoutBulges(view, figure, cloth),
@@ -118,6 +127,17 @@ export function wholeBottoms(
   ];
 }
 
+/** Edges of a coat, a glove or a bag that were taken for the bottoms would stay on them, and be copied all over. */
+function withoutForeignBits({ picture, labels, unit }: View, lower: Mask): Mask {
+  const cover = without(withLabels(labels, ...COVERING), lower);
+  const odd = findOddities(
+    picture,
+    { surface: shrink(lower, (EASE * unit) / 2), cover, least: FOREIGN },
+    unit,
+  );
+  return without(lower, grow(odd, EASE * unit));
+}
+
 const lastRowOf = ({ data, width }: Mask): number => Math.floor(data.lastIndexOf(1) / width);
 
 /** The row at which `cloth` ends. Where something covers all of its hem, that is no higher than `shortest`. */
@@ -161,8 +181,11 @@ function trouserLeg(view: View, { sections }: Limb, legwear: Mask): Mask {
   const [inner, outer] = SIDE_SIGN.map((sign, flank) => {
     const eases = sections.map(({ centre, outward, radius }, index) => {
       if (!index) return EASE * unit;
-      const edge = edgeOf(view, legwear, centre, scale(outward, sign));
-      return edge === null || edge - radius > WIDEST_EASE[flank] * unit
+      const heading = scale(outward, sign);
+      const edge = edgeOf(view, legwear, centre, heading);
+      // A wide leg counts only where all of it shows, since a bag beside it may pass for its edge.
+      const shown = ray(legwear, inView(view, centre), heading, WIDEST_EASE[flank] * unit + radius);
+      return edge === null || edge > Math.max(radius + WIDEST_EASE[0] * unit, shown + EASE * unit)
         ? null
         : Math.max(edge - radius, -EASE * unit);
     });
@@ -187,10 +210,16 @@ function skirtShape(view: View, { torso }: Figure, skirt: Mask): Mask {
       const edge = index + WAISTBAND > HIPS ? shown[index] : halfWidth + EASE * unit;
       // What stands out further than a skirt can flare is a cuff.
       const widest = halfWidth + FRINGE * unit + STEEPEST_FLARE * Math.max(0, centre.y - levels[HIPS]);
-      return edge === null || edge > widest ? null : centre.x + heading.x * edge;
+      return edge === null || edge > widest || edge < NARROWEST * halfWidth
+        ? null
+        : centre.x + heading.x * edge;
     });
-    return bridged(edges).map((x, index) => {
+    const isSeen = edges.slice(HIPS - WAISTBAND + 1).some((edge) => edge !== null);
+    return bridged(edges).map((seenAt, index) => {
       const { centre, halfWidth } = rows[index];
+      // With no edge in sight, it is a pencil skirt that follows the legs.
+      const pencil = torso[HIPS].halfWidth - STEEPEST_TAPER * (centre.y - levels[HIPS]);
+      const x = isSeen || centre.y < levels[HIPS] ? seenAt : centre.x + heading.x * pencil;
       // Hips that a thick coat made too wide would put a step in the outline.
       const limits = edges.flatMap((edge, row) =>
         edge === null || row < index || row + WAISTBAND <= HIPS
@@ -205,8 +234,9 @@ function skirtShape(view: View, { torso }: Figure, skirt: Mask): Mask {
     });
   });
   const ends = [left, right].map((flank) => flank[flank.length - 1].x);
-  const dip = [0.15, 0.35, 0.65, 0.85].map((share) =>
-    point(ends[0] + share * (ends[1] - ends[0]), hem - HEM_DIP * unit * (2 * share - 1) ** 2),
-  );
+  const dip = linspace(0.06, 0.94, 16).map((share) => {
+    const wave = HEM_WAVE * (Math.sin(13 * share) + 0.6 * Math.sin(23 * share + 1));
+    return point(ends[0] + share * (ends[1] - ends[0]), hem + unit * (wave - HEM_DIP * (2 * share - 1) ** 2));
+  });
   return shapeIn(view, [...left, ...dip, ...right.reverse()]);
 }

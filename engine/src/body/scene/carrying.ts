@@ -43,8 +43,9 @@ export function strapFor({ arms, shoulders, torso, unit }: Figure, outline: Outl
   const asides = shoulders.map(({ middle }) => Math.abs(middle.x - top.x));
   const anchor = shoulders[argMin(asides)].middle;
   const hangs = top.y > anchor.y - PALM * unit && top.y < torso[ROWS_PER_TORSO].centre.y + BELOW_HIPS * unit;
-  const liesOnBody = torso.some(({ centre, halfWidth }) =>
-    touches(outline.body, centre, halfWidth - RESTING * unit),
+  // A drawn strap passes on the chest, and looks like a stick in the air.
+  const liesOnBody = torso.some(
+    ({ centre, halfWidth }) => distance(top, centre) < halfWidth + RESTING * unit,
   );
   return hangs && liesOnBody && Math.min(...asides) < FARTHEST_FROM_SHOULDER * unit
     ? { ...outline, anchor, isHandle: false }

@@ -15,15 +15,15 @@ import {
 import { soften } from '../edges.ts';
 import { ARMS } from '../labels.ts';
 import type { ColorPatch } from '../types.ts';
-import { boundsAround, colorPatch, narrow, withPart, type View } from '../view.ts';
+import { boundsAround, colorPatch, narrow, nearMask, type View } from '../view.ts';
 import { matte, type Edge } from './matte/index.ts';
 
 /** What is worn above the waist, and below it. */
 export type Halves = { upper: Mask; lower: Mask };
 
-const HEM: Edge = { inwards: 0.045, outwards: 0.08, doubt: 0.011, mixing: 0.03, fraying: 0 };
+const HEM: Edge = { inwards: 0.045, outwards: 0.08, doubt: 0.011, mixing: 0, fraying: 0 };
 /** In body units. */
-const SURROUNDINGS = 0.15;
+const SURROUNDINGS = 0.12;
 const RAGGED = 0.007;
 /** The outermost pixel of the top has some of the bottoms' colour. */
 const INSET = 0.15;
@@ -35,14 +35,19 @@ export function partAtHem(view: View, halves: Halves): Halves & { lifted: ColorP
   const above = union(halves.upper, arms);
   const box = boundsAround(intersect(grow(halves.upper, 2), halves.lower), SURROUNDINGS * unit);
   const [thing, cloth] = [crop(above, box), crop(halves.lower, box)];
-  const { coverage, picture } = matte(narrow(view, box), thing, cloth, HEM);
+  const { coverage } = matte(narrow(view, box), thing, cloth, HEM);
   const both = union(thing, cloth);
   // Edges against the scene are no part of the question.
   const deepInside = shrink(both, 2);
   const isTop = union(intersect(threshold(coverage), deepInside), without(thing, deepInside));
   const smoothTop = threshold(maskedBlur(toPlane(isTop), both, RAGGED * unit));
-  const lower = without(paste(union(halves.lower), without(both, smoothTop), box), arms);
+  const lower = without(
+    paste({ ...halves.lower, data: halves.lower.data.slice() }, without(both, smoothTop), box),
+    arms,
+  );
   const upper = without(union(halves.upper, halves.lower), lower);
-  const colors = withPart({ ...view.picture, data: view.picture.data.slice() }, picture, box);
-  return { upper, lower, lifted: colorPatch(view, colors, soften(union(upper, arms), INSET)) };
+  const lifted = nearMask(view, union(upper, arms), 3, (near, part) =>
+    colorPatch(near, near.picture, soften(part, INSET)),
+  );
+  return { upper, lower, lifted };
 }

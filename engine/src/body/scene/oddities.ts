@@ -3,6 +3,7 @@ import {
   distanceTo,
   keepComponents,
   maskOf,
+  multiply,
   newMask,
   resize,
   threshold,
@@ -10,13 +11,13 @@ import {
   type Pixels,
 } from '../../image/index.ts';
 
-/** In body units. The scene is read in cells, and all cells of a block are held against the same examples. */
+/** In body units. The picture is read in cells, and all cells of a block are held against the same examples. */
 const CELL = 0.016;
 const BLOCK = 0.1;
 const EXAMPLES = { from: 0.11, to: 0.3 };
 const FEWEST_EXAMPLES = 25;
-/** In bytes: how far a colour has to be from all examples, on a bare wall and at most. */
-const UNLIKE = { least: 5, most: 34 };
+/** In bytes: how far a colour has to be from all examples, however mixed they are. */
+const MOST_UNLIKE = 34;
 /** The same, in the examples' own spread of brightness. */
 const SPREADS = 0.7;
 
@@ -50,17 +51,21 @@ function squaredGapToNearest(
   return nearest;
 }
 
+/** A surface that goes on behind a `cover`. `least` is the faintest difference in colour that counts, in bytes. */
+export type Search = { surface: Mask; cover: Mask; least: number };
+
 /**
- * What lies close to the `person` and looks like nothing in the scene a little further off. On a plain wall that
+ * What lies on the surface close to the cover, and looks like nothing a little further off. On a plain wall that
  * takes in a white cuff and the clothes' own shadow; in a street, only what is vivid.
  */
-export function findOddities(picture: Pixels, person: Mask, unit: number): Mask {
+export function findOddities(picture: Pixels, { surface, cover, least }: Search, unit: number): Mask {
   const cell = Math.max(2, Math.round(CELL * unit));
   const size = { width: Math.floor(picture.width / cell), height: Math.floor(picture.height / cell) };
   const colors = cellColors(picture, size.width, size.height, cell);
-  const { data: gaps } = distanceTo(
-    maskOf(size, (_, x, y) => person.data[(y * cell + (cell >> 1)) * person.width + x * cell + (cell >> 1)]),
+  const [covered, shown] = [cover, surface].map(({ width, data }) =>
+    maskOf(size, (_, x, y) => data[(y * cell + (cell >> 1)) * width + x * cell + (cell >> 1)]),
   );
+  const { data: gaps } = multiply(distanceTo(covered), shown);
   const [near, far, block] = [EXAMPLES.from, EXAMPLES.to, BLOCK].map((length) =>
     Math.round((length * unit) / cell),
   );
@@ -80,12 +85,12 @@ export function findOddities(picture: Pixels, person: Mask, unit: number): Mask 
       if (examples.length < FEWEST_EXAMPLES) continue;
       const greens = examples.map((index) => colors[3 * index + 1]);
       const spread = quantile(greens, 0.9) - quantile(greens, 0.1);
-      const enough = clamp(SPREADS * spread, UNLIKE.least, UNLIKE.most) ** 2;
+      const enough = clamp(SPREADS * spread, least, MOST_UNLIKE) ** 2;
       for (const index of doubtful)
         if (squaredGapToNearest(colors, index, examples, enough) > enough) odd.data[index] = 1;
     }
   }
-  // What goes on further is a thing in the scene.
+  // What goes on further is a part of the surface.
   const close = keepComponents(odd, ({ pixels }) => pixels.every((index) => gaps[index] < near - 2));
   return threshold(resize(close, picture, 1 / cell), 0.3);
 }

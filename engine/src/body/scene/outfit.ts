@@ -3,11 +3,10 @@ import { bothSides, type Pair } from '../../geometry/index.ts';
 import {
   area,
   crop,
-  distanceTo,
   grow,
   intersect,
   keepComponents,
-  newMask,
+  threshold,
   union,
   withLabels,
   without,
@@ -153,15 +152,12 @@ function replacedArea(view: View, clothes: Mask, skin: Mask, spared: Mask): Mask
   const halo = HALO * view.unit - 1;
   const box = boundsAround(union(clothes, skin), halo + 3);
   const near = narrow(view, box);
-  const toClothes = distanceTo(crop(clothes, box)).data;
-  const [bare, kept] = [crop(skin, box), crop(spared, box).data];
-  const { data: bySkin } = grow(bare, SKIN_RIM * view.unit);
-  const erased = newMask(box);
-  for (let index = 0; index < toClothes.length; index++) {
-    const isScene = near.labels.data[index] === Label.background;
-    const isRim = isScene ? bySkin[index] || toClothes[index] <= halo : toClothes[index] <= 1;
-    if (bare.data[index] || (isRim && !kept[index])) erased.data[index] = 1;
-  }
+  const [worn, bare] = [crop(clothes, box), crop(skin, box)];
+  const inScene = without(
+    union(grow(worn, halo), grow(bare, SKIN_RIM * view.unit)),
+    threshold(near.labels, 0),
+  );
+  const erased = union(bare, without(union(inScene, grow(worn, 1)), crop(spared, box)));
   return maskPatch(
     near,
     feather(erased, (share) => Math.min(1, 1.5 * share)),

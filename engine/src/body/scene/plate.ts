@@ -1,4 +1,15 @@
-import { complement, grow, threshold, union, without, type Pixels } from '../../image/index.ts';
+import { lerp } from '../../geometry/index.ts';
+import {
+  complement,
+  grow,
+  intersect,
+  runsOf,
+  threshold,
+  union,
+  without,
+  type Mask,
+  type Pixels,
+} from '../../image/index.ts';
 import { palmOf } from '../measure/hand.ts';
 import type { ColorPatch, Figure, MaskPatch } from '../types.ts';
 import { boundsAround, colorPatch, discIn, labelsOf, maskIn, viewOf } from '../view.ts';
@@ -21,9 +32,21 @@ export function paintPlate(photo: Pixels, figure: Figure, scraps: MaskPatch): Co
   const hidden = grow(union(threshold(labels, 0), maskIn(view, scraps)), HALO * unit);
   const known = complement(hidden);
   const hands = figure.arms.map((arm) => discIn(view, palmOf(arm, unit), HELD_REACH * unit));
-  // The middle of the trunk is always covered again.
-  const wanted = without(hidden, band(view, figure.torso.slice(ARMPIT, HIPS), -CORE_DEPTH * unit));
+  // The middle of the trunk is all but always covered again, so a plain guess will do there.
+  const core = intersect(hidden, band(view, figure.torso.slice(ARMPIT, HIPS), -CORE_DEPTH * unit));
+  const wanted = without(hidden, core);
   const scene = inpaint(picture, { known, usable: without(known, ...hands), wanted }, SCENE, unit);
+  bridge(scene, core);
   hangHairBehind(scene, view, figure);
   return colorPatch(view, scene, hidden);
+}
+
+/** Blends each row of a `gap` from the colour before it to the colour after it. */
+function bridge({ data }: Pixels, gap: Mask): void {
+  const runs = runsOf(gap);
+  for (let run = 0; run < runs.length; run += 2) {
+    const [start, end] = [3 * runs[run], 3 * runs[run + 1]];
+    for (let byte = start; byte < end; byte++)
+      data[byte] = lerp(data[start - 3 + (byte % 3)], data[end + (byte % 3)], (byte - start) / (end - start));
+  }
 }

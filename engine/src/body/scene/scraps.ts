@@ -1,11 +1,13 @@
-import { lerp } from '../../geometry/index.ts';
+import { lerp, point } from '../../geometry/index.ts';
 import {
+  area,
   complement,
   distanceTo,
   grow,
   intersect,
   keepComponents,
   newMask,
+  shrink,
   threshold,
   union,
   withLabels,
@@ -16,7 +18,7 @@ import {
 import { HEADWEAR, LEGS } from '../labels.ts';
 import { palmOf } from '../measure/hand.ts';
 import { Label, type Figure } from '../types.ts';
-import { discIn, inView, keepRows, type View } from '../view.ts';
+import { discIn, inView, keepRows, shapeIn, type View } from '../view.ts';
 import { byPixel, mixtureAt, smoothColors } from './colorField.ts';
 import { findOddities } from './oddities.ts';
 import { HALO } from './plate.ts';
@@ -26,8 +28,11 @@ export const SCRAP_REACH = 0.11;
 const SMOOTH_CELL = 0.07;
 const SPARED = { hand: 0.16, rim: 0.03 };
 const FARTHEST_SCRAP = 0.18;
+const HELD = { aside: 0.28, down: 0.9, thick: 0.07 };
 const TOUCHING = 0.03;
 
+/** In bytes: what still shows on a bare wall. */
+const FAINTEST = 5;
 /** On the way from the background's colour to the cloth's: how far a scrap has come, next to the cloth and farthest off. */
 const LIKENESS = { near: 0.3, far: 0.7 };
 /** As a share of the reach. */
@@ -43,9 +48,14 @@ export function findScraps(view: View, figure: Figure, clothes: Mask, suspect: M
   const { picture, labels, unit } = view;
   const toClothes = distanceTo(clothes);
   const person = threshold(labels, 0);
+  const held = heldInScene(view, figure, suspect);
   const doubtful = without(
-    union(suspect, findOddities(picture, person, unit)),
+    union(
+      suspect,
+      findOddities(picture, { surface: complement(person), cover: person, least: FAINTEST }, unit),
+    ),
     person,
+    held,
     threshold(toClothes, FARTHEST_SCRAP * unit),
     spared(view, figure, clothes),
   );
@@ -53,7 +63,31 @@ export function findScraps(view: View, figure: Figure, clothes: Mask, suspect: M
     pixels.some((index) => toClothes.data[index] < TOUCHING * unit),
   );
   // The halo goes in any case.
-  return union(likeCloth(view, clothes, toClothes), intersect(joined, threshold(toClothes, HALO * unit)));
+  return union(
+    without(likeCloth(view, clothes, toClothes), held),
+    intersect(joined, threshold(toClothes, HALO * unit)),
+  );
+}
+
+/** A paper bag or an umbrella that the parser hardly saw stays whole, with the way up to the hand that holds it. */
+function heldInScene(view: View, { arms }: Figure, suspect: Mask): Mask {
+  const { labels, unit } = view;
+  const unworn = intersect(suspect, withLabels(labels, Label.background, Label.bag, Label.accessory));
+  const under = arms
+    .filter(({ handVisible }) => handVisible)
+    .map((arm) => {
+      const { x, y } = palmOf(arm, unit);
+      const [aside, down] = [HELD.aside * unit, HELD.down * unit];
+      return shapeIn(view, [
+        point(x, y - aside),
+        point(x + aside, y),
+        point(x + aside, y + down),
+        point(x - aside, y + down),
+        point(x - aside, y),
+      ]);
+    });
+  const holdsThing = (zone: Mask) => area(shrink(intersect(unworn, zone), HELD.thick * unit)) > 0;
+  return union(newMask(labels), ...under.filter(holdsThing));
 }
 
 /** Stray hairs, fingertips, handles and the shadows of shoes are doubtful too, and they stay. */
