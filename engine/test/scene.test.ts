@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { analyseBody } from '../src/body/index.ts';
-import { showsHand } from '../src/body/measure/hand.ts';
+import { palmOf, showsHand } from '../src/body/measure/hand.ts';
 import { sortBags } from '../src/body/scene/bags.ts';
 import { wholeBottoms } from '../src/body/scene/bottoms.ts';
 import { matteHead } from '../src/body/scene/hair.ts';
@@ -161,7 +161,8 @@ describe('a person in gloves', () => {
   });
 
   test('keeps a bag in the hand, and gives a strap to one at the hip', () => {
-    const held = bagsOf([200, 160, 40], [480, 545, 580, 650]);
+    const palm = Math.round(palmOf(body.arms[1], body.unit).y);
+    const held = bagsOf([200, 160, 40], [470, palm + 8, 580, 650]);
     expect([pick(held.kept, point(530, 600)), held.straps.length]).toEqual([1, 0]);
     const slung = bagsOf([200, 160, 40], [340, 400, 420, 470]);
     expect([pick(slung.kept, point(380, 440)), slung.straps.length]).toEqual([1, 1]);
