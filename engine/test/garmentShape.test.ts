@@ -90,4 +90,5 @@ test('a yoke point that lands on the wrong side is put back by its twin', () => 
   const sound = { ...landmarks, openingMiddle: pair(30, -80) };
   expect(withSoundYoke(sound)).toEqual(sound);
   expect(withSoundYoke({ ...sound, openingTop: [point(140, -100), point(45, -110)] })).toEqual(sound);
+  expect(withSoundYoke({ ...sound, armpit: [point(98, 3), point(100, 0)] })).toEqual(sound);
 });

@@ -23,17 +23,21 @@ import { findPrints } from './prints.ts';
 const STEP = 3;
 /** Added to linear light before taking its logarithm, so that noise in black cloth does not count as creases. */
 const BLACK_FLOOR = 0.012;
-/** How unlike the cloth's main colour a pixel may be, in hue and in log brightness, and still be that colour. */
+/** How unlike the cloth's main colour a pixel may be, in hue and in log brightness, and still be that colour. Only shadows stray far. */
 const SAME = { printed: { hue: 0.7, brightness: 1 }, plain: { hue: 1.1, brightness: 2.1 } };
 /** Shares of the picture's longer side: shading narrower than the first is seams, wider than the second is the room. */
 const CREASE_SIGMA = 0.004;
 const ROOM_SIGMA = 0.035;
 const STAIN_SIGMA = 0.022;
 const ROOM_REMOVED = 0.9;
+/** With less of the main colour around it than this, a place's light is not known, and it is left as it is. */
+const NEAR_MAIN_COLOR = { sigma: 0.045, shares: [0.02, 0.4] } as const;
 /** In cells. */
 const WEAVE_SIGMA = 0.7;
 /** The log brightness below its surroundings at which a fold is deep, and the squared hue at which it is a trim instead. */
 const DEEP_FOLD = { brightness: [-0.12, -0.45], hue: [1, 0.5] } as const;
+/** The blur that leaves only panels, and the squared hues at which cloth is surely one and surely not. */
+const PANEL = { sigma: 0.012, hue: [0.13, 0.06] } as const;
 const SAMPLING = 7;
 const UNCHANGED: Plane = { width: 1, height: 1, data: Float32Array.of(1) };
 /** The median depth of shading, in log brightness, from smooth cloth to cloth that is full of folds. */
@@ -70,11 +74,24 @@ function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones {
     const cell = cells[place];
     const hue =
       (redness.data[cell] * redness.data[cell] + blueness.data[cell] * blueness.data[cell]) / same.hue ** 2;
-    const level = brightness.data[cell] / same.brightness;
+    const level =
+      brightness.data[cell] / (brightness.data[cell] > 0 ? SAME.printed.brightness : same.brightness);
     const likeness = Math.max(0, 1 - hue - level * level * level * level);
     weights.data[cell] = likeness * likeness;
   }
   return { brightness, redness, blueness, weights, inside };
+}
+
+/** A panel of another colour, however near, is not light: it is broad, and its hue differs more than a lamp's could. */
+function sparingPanels(tones: Tones): Tones {
+  const { redness, blueness, weights, inside } = tones;
+  const sigma = PANEL.sigma * Math.max(inside.width, inside.height);
+  const [red, blue] = [redness, blueness].map((hue) => maskedBlur(hue, inside, sigma).data);
+  const spared = planeOf(
+    weights,
+    (cell) => weights.data[cell] * smoothstep(...PANEL.hue, red[cell] ** 2 + blue[cell] ** 2),
+  );
+  return { ...tones, weights: spared };
 }
 
 /** A print of nearly the cloth's colour passes for creases, and would be ironed away with them. */
@@ -129,16 +146,18 @@ function addDeepTints(
 
 /** For each cell, what its bytes are multiplied by: light is a plain power of them. */
 function gainsOf(seen: Tones, smoothing: number, print: Print): Rgb {
-  const tones = print === 'unlikely' ? seen : sparingPrints(seen);
+  const tones = sparingPanels(print === 'unlikely' ? seen : sparingPrints(seen));
   const { creases, room } = findShading(tones);
   const { redness, blueness, weights } = tones;
   const [tooRed, tooBlue] = [redness, blueness].map((hue) => tintOf(hue, creases, weights));
   if (print === 'unlikely') addDeepTints(tones, room, tooRed, tooBlue);
+  const nearness = blur(weights, NEAR_MAIN_COLOR.sigma * Math.max(room.width, room.height)).data;
   const gains = rgbOf(() => newPlane(room));
   for (let cell = 0; cell < tooRed.length; cell++) {
-    const light = ROOM_REMOVED * room.data[cell] + smoothing * creases.data[cell];
-    const red = ROOM_REMOVED * tooRed[cell];
-    const blue = ROOM_REMOVED * tooBlue[cell];
+    const removed = ROOM_REMOVED * smoothstep(...NEAR_MAIN_COLOR.shares, nearness[cell]);
+    const light = removed * room.data[cell] + smoothing * creases.data[cell];
+    const red = removed * tooRed[cell];
+    const blue = removed * tooBlue[cell];
     gains[0].data[cell] = Math.exp(-(light + red) / GAMMA);
     gains[1].data[cell] = Math.exp(-(light - lumaOf(red, 0, blue) / lumaOf(0, 1, 0)) / GAMMA);
     gains[2].data[cell] = Math.exp(-(light + blue) / GAMMA);
