@@ -215,6 +215,12 @@ export function bendTowards<Kind extends Limb>(limb: Kind, shift: Point): Kind {
   return { ...limb, sections };
 }
 
+/** The cosine of the bend at the elbow or knee. */
+export function straightnessOf({ sections }: Limb): number {
+  const [root, joint, end] = [0, 1, 2].map((bone) => sections[bone * SECTIONS_PER_BONE].centre);
+  return dot(direction(root, joint), direction(joint, end));
+}
+
 export const endOf = ({ sections }: Limb): LimbSection => sections[sections.length - 1];
 
 export const outlineOf = ({ sections }: Limb, margin = 0): Point[] => [

@@ -29,18 +29,21 @@ const BLACK_LEVEL = 0.004;
 export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLACK_LEVEL));
 
 /**
- * A region is read where it is lit, between the quantiles of its `band`: its shadows depend on cuffs, hair and beards.
+ * A region is read between the quantiles of its `band`: below it are the shadows of cuffs and hair, and above it shine.
  * `offset` is how that colour differs from the arms' tone on CCP's people, and the rest is how well it predicts the
  * tone of the limbs and of the chest, by area.
  */
 const REGIONS = {
-  arms: { band: [0.45, 0.9], offset: [0.2, 0.18, 0.25], limbs: 1, chest: 0.5 },
-  legs: { band: [0.45, 0.9], offset: [-0.05, -0.05, -0.05], limbs: 0.2, chest: 0.05 },
-  chest: { band: [0.6, 0.95], offset: [0.1, 0.12, 0.15], limbs: 0.15, chest: 0.6 },
-  face: { band: [0.68, 0.96], offset: [0.12, 0.11, 0.17], limbs: 0.4, chest: 1 },
+  arms: { band: [0.35, 0.8], offset: [0.08, 0.04, 0.09], limbs: 1, chest: 0.5 },
+  legs: { band: [0.35, 0.8], offset: [-0.2, -0.2, -0.2], limbs: 0.2, chest: 0.05 },
+  chest: { band: [0.45, 0.85], offset: [0, 0, 0], limbs: 0.15, chest: 0.6 },
+  face: { band: [0.45, 0.85], offset: [-0.1, -0.13, -0.12], limbs: 0.4, chest: 1 },
 } satisfies Record<string, { band: Pair<number>; offset: Triple; limbs: number; chest: number }>;
 type Region = keyof typeof REGIONS;
 type Part = 'limbs' | 'chest';
+
+/** A region this much darker than the brightest lies in the shade of a brim or a coat, and counts for little. */
+const IN_SHADE = { levels: [0.9, 1.8], trust: 0.15 } as const;
 
 const SAMPLES = 2000;
 const FEWEST_PIXELS = 20;
@@ -53,7 +56,7 @@ const FLUSH_REMOVED = 0.28;
 /** A face that the camera overexposed must not leave the limbs without any shading. */
 const PALEST = 1.1;
 /** Log of red over blue. */
-const WARMEST = 1.8;
+const WARMEST = 1.95;
 /** Skin with less than this share of the face's warmth is tattooed. */
 const INK_WARMTH = 0.5;
 /** Dark skin is seen mostly by its shine, which models it more deeply: the log brightness at which that begins and is full. */
@@ -96,9 +99,14 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
       area: pixels[region].length,
     }));
   if (!readings.length) return NEUTRAL;
+  const brightest = Math.max(...readings.map(({ level }) => level));
+  const weightOf = (reading: (typeof readings)[number], part: Part) =>
+    reading[part] *
+    reading.area *
+    lerp(1, IN_SHADE.trust, smoothstep(...IN_SHADE.levels, brightest - reading.level));
   const average = (value: (reading: (typeof readings)[number]) => number, part: Part = 'limbs') =>
-    sum(readings.map((reading) => reading[part] * reading.area * value(reading))) /
-    sum(readings.map((reading) => reading[part] * reading.area));
+    sum(readings.map((reading) => weightOf(reading, part) * value(reading))) /
+    sum(readings.map((reading) => weightOf(reading, part)));
   const toneOf = (part: Part) =>
     unflushed(perChannel((channel) => average(({ tone, offset }) => tone[channel] - offset[channel], part)));
   const tone = toneOf('limbs');
@@ -145,7 +153,7 @@ function unflushed(tone: Triple): Triple {
   );
 }
 
-function readRegion({ data }: Pixels, pixels: number[], band: Pair<number>): Coloring {
+function readRegion({ data }: Pixels, pixels: number[], band: Pair<number>): Coloring & { level: number } {
   const colors = thinned(pixels).map((index) =>
     perChannel((channel) => LEVEL_OF_BYTE[data[3 * index + channel]]),
   );
@@ -160,6 +168,7 @@ function readRegion({ data }: Pixels, pixels: number[], band: Pair<number>): Col
   const spread = quantile(levels, 0.8) - quantile(levels, 0.3);
   return {
     tone: between(...band),
+    level: median(levels),
     response: perChannel((channel) =>
       clamp(rise[channel] / mean(rise), 1 - MAX_HUE_SHIFT, 1 + MAX_HUE_SHIFT),
     ),

@@ -1,5 +1,6 @@
 import {
   blurSeries,
+  clamp,
   dot,
   lerp,
   move,
@@ -8,7 +9,7 @@ import {
   smoothstep,
   subtract,
 } from '../../geometry/index.ts';
-import { ALONG_LIMB } from '../measure/limb.ts';
+import { ALONG_LIMB, straightnessOf } from '../measure/limb.ts';
 import type { Limb } from '../types.ts';
 import type { Contour } from './donors.ts';
 
@@ -16,6 +17,9 @@ import type { Contour } from './donors.ts';
 const FINE = 6;
 /** The upper part must stay inside sleeves and shorts, and the end must meet its hand or shoe. */
 const SHAPED = ALONG_LIMB.map((along) => smoothstep(0.55, 0.85, along) * smoothstep(1.85, 1.5, along));
+const STRAIGHT = [0.8, 0.95] as const;
+/** In radii. */
+const MOST_SWAY = 0.2;
 
 export function contourOf({ sections }: Limb): Contour {
   const centres = smoothLine(
@@ -42,9 +46,15 @@ export function withContour(limb: Limb, donor?: Contour): Limb {
     limb.sections.map(({ bare }) => Number(bare)),
     2,
   );
+  // The sways of a bent limb are its pose.
+  const straightness = smoothstep(...STRAIGHT, straightnessOf(limb));
+  const sways = blurSeries(
+    donor.sways.map((sway, index) => clamp(sway - own.sways[index], -MOST_SWAY, MOST_SWAY)),
+    1.5,
+  );
   const sections = limb.sections.map((section, index) => {
     const share = SHAPED[index] * smoothstep(0.3, 0, nearSkin[index]);
-    const sway = share * (donor.sways[index] - own.sways[index]) * section.radius;
+    const sway = share * straightness * sways[index] * section.radius;
     const swell = lerp(1, (1 + donor.swells[index]) / (1 + own.swells[index]), share);
     return {
       ...section,

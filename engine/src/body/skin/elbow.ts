@@ -1,5 +1,6 @@
-import { direction, distance, dot, point, smoothstep } from '../../geometry/index.ts';
+import { distance, point, smoothstep } from '../../geometry/index.ts';
 import { blur, interleave, maskedBlur, maskOf, planeOf, toRgb, type Plane } from '../../image/index.ts';
+import { straightnessOf } from '../measure/limb.ts';
 import { SECTIONS_PER_BONE, type Limb } from '../types.ts';
 import { inView, type View } from '../view.ts';
 import type { Chart } from './chart.ts';
@@ -15,10 +16,7 @@ const FOLD = { sigma: 0.02, depth: 1.7 };
 const FOREARM = 0.6;
 const UPPER_ARM = 0.45;
 
-function isBent({ sections }: Limb): boolean {
-  const [shoulder, elbow, wrist] = [0, 1, 2].map((bone) => sections[bone * SECTIONS_PER_BONE].centre);
-  return dot(direction(shoulder, elbow), direction(elbow, wrist)) < BENT;
-}
+const isBent = (arm: Limb): boolean => straightnessOf(arm) < BENT;
 
 /** Without it a folded arm would be one lump. */
 export function foldShade(view: View, arm: Limb, { along, depth }: Chart): Plane | undefined {

@@ -27,6 +27,7 @@ import { limbLayers, type LimbKind } from './limbLayers.ts';
 import { paintSkin, type Painting, type SkinLayers } from './paint.ts';
 import {
   depthOf,
+  lightFromAbove,
   matchSwatches,
   roundness,
   shadeSkin,
@@ -44,7 +45,7 @@ export type SkinSource = {
   donors: Donors;
 };
 
-type Survey = { view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[] };
+type Survey = { limb: Limb; view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[] };
 
 const ARM: LimbKind = { labelOf: armLabel, hemShadow: 0.05, end: 1, jewelleryFrom: 0.7 };
 const LEG: LimbKind = { labelOf: legLabel, hemShadow: 0.11, end: Infinity, jewelleryFrom: Infinity };
@@ -151,7 +152,7 @@ function survey(
   const chart = limbChart(figure, limb, MARGIN * unit, [...extremity, ...room], tip);
   const view = viewOf(photo, figure, chart.box);
   const { clear, ...layers } = limbLayers(view, chart, limb, kind);
-  return { view, chart, layers, swatches: swatchesOf(view.picture, chart, clear, unit) };
+  return { limb, view, chart, layers, swatches: swatchesOf(view.picture, chart, clear, unit) };
 }
 
 function texturesOf(
@@ -168,7 +169,8 @@ function texturesOf(
     const contrast = clamp((wanted / depthOf(shading)) ** MODELLING.evened, ...MODELLING.range);
     const lacking = sideLight(light) - contrast * SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
     const texture = shadeSkin(shading, { ...complexion, contrast }, offset, roundness(RELIGHT * lacking));
-    const { swatches } = surveys[side];
+    const { swatches, limb } = surveys[side];
+    lightFromAbove(texture, limb);
     matchSwatches(texture, together.filter(tellsTone), [TONE]);
     matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);
     matchSwatches(texture, swatches.filter(isOnLimb), [OWN_LIGHT]);

@@ -1,4 +1,14 @@
-import { clamp, lerp, linspace, mean, smoothstep, type Size } from '../../geometry/index.ts';
+import {
+  clamp,
+  lerp,
+  linspace,
+  mean,
+  quantile,
+  smoothstep,
+  tangents,
+  valueAt,
+  type Size,
+} from '../../geometry/index.ts';
 import {
   blur,
   luma,
@@ -12,6 +22,7 @@ import {
   type Rgb,
   type Triple,
 } from '../../image/index.ts';
+import type { Limb } from '../types.ts';
 import { LEVEL_OF_BYTE } from './camera.ts';
 import type { Chart } from './chart.ts';
 import { perChannel, type Complexion } from './complexion.ts';
@@ -29,13 +40,18 @@ const MOTTLE = { brightness: 0.015, blush: 0.018 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
 const RIM_SHADE = 0.22;
 /** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
-const SHEEN = { pale: 0.016, dark: 0.055 };
+const SHEEN = { pale: 0.016, dark: 0.05 };
 /** The donor's shadows bring the rest of their redness along. */
 const OWN_RESPONSE = 0.6;
 /** In cells: the shine lies on what is brighter than its surroundings at this scale. */
 const SHEEN_SCALE = 16;
+/** It begins and is full at these quantiles of that relief, which are at least this far apart. */
+const SHEEN_SHARES = [0.4, 0.985];
+const FLATTEST = 0.2;
 /** What is finer than `sigma` cells is wrinkles and blemishes, which would look like dirt if they were deepened. */
 const MARKS = { sigma: 2.5, most: 1.2 };
+/** In levels, from the middle of a level limb to its upper edge. */
+const SKYLIGHT = 0.75;
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.75, hue: 0.5 };
@@ -85,8 +101,11 @@ export function shadeSkin(
       Math.max(MOTTLE.brightness, roughness) * freckling[cell],
   );
   const broad = blur(modelling, Math.min(SHEEN_SCALE, 0.25 * form.width)).data;
-  const sheen = modelling.data.map(
-    (level, cell) => lerp(SHEEN.pale, SHEEN.dark, shine) * smoothstep(-0.03, 0.38, level - broad[cell]) ** 2,
+  const relief = modelling.data.map((level, cell) => level - broad[cell]);
+  const [dull, glossy] = SHEEN_SHARES.map((share) => quantile(relief, share));
+  const sheen = relief.map(
+    (level) =>
+      lerp(SHEEN.pale, SHEEN.dark, shine) * smoothstep(dull, Math.max(glossy, dull + FLATTEST), level) ** 2,
   );
   const lit = Math.exp(0.4 * tone[0]);
   return rgbOf((channel) => {
@@ -103,6 +122,17 @@ export function shadeSkin(
       return Math.log(Math.exp(color) + lit * sheen[cell]);
     });
   });
+}
+
+/** Donors hang straight down. This lights the upper edge of what does not, in place. */
+export function lightFromAbove(texture: Rgb, { sections }: Limb): void {
+  const leanings = tangents(sections.map(({ centre }) => centre)).map(({ x }) => x);
+  for (const { width, height, data } of texture) {
+    for (let y = 0, cell = 0; y < height; y++) {
+      const slope = SKYLIGHT * valueAt(leanings, (y / (height - 1)) * (leanings.length - 1));
+      for (let x = 0; x < width; x++) data[cell++] += slope * ((2 * x) / (width - 1) - 1);
+    }
+  }
 }
 
 export function swatchesOf(picture: Pixels, chart: Chart, clear: Mask, unit: number): Swatch[] {

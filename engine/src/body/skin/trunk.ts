@@ -56,10 +56,12 @@ const ARMPIT_ROW = 6;
 /** On the trunk's chart. */
 const SHOULDER_END = onChestChart(0, 0.26).y;
 /** Log brightness, and reach in body units: skin turns from the light at its outline, and lies in the shade of the jaw. */
-const RIM = { depth: 0.2, skylight: 0.12, reach: 0.05 };
+const RIM = { depth: 0.2, skylight: 0.3, reach: 0.06 };
 const UNDER_JAW = { depth: 0.4, reach: 0.04 };
 /** An open chest slopes towards the sky, and is that much paler than the arms. */
-const SKYLIT: Triple = [0.11, 0.2, 0.27];
+const SKYLIT: Triple = [0.13, 0.21, 0.26];
+/** Tiles lean to an average, which is flatter than any one chest: the contrast in soft light and in hard. */
+const MODELLING = [1.15, 1.5] as const;
 /** A throat lies in the chin's shadow, and says nothing of how light the chest below it is. */
 const THROAT_END = onChestChart(0, -0.07).y;
 const BROAD_SCALES: Scale[] = [{ width: 3, height: 3, doubt: 0.002 }];
@@ -133,7 +135,11 @@ function chestTexture({ figure, light, complexion, donors }: SkinSource): Rgb {
   const lightAt = (across: number) => 0.6 * lacking * Math.tanh(4 * across);
   return shadeSkin(
     shadingOf(donors, donor, sign < 0),
-    { ...complexion, tone: complexion.chestTone },
+    {
+      ...complexion,
+      tone: complexion.chestTone,
+      contrast: complexion.contrast * lerp(...MODELLING, light.hardness),
+    },
     SKYLIT,
     lightAt,
   );

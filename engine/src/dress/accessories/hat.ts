@@ -38,11 +38,13 @@ export type PlacedHat = Worn & { temples: Pair<Point>; overhang: number };
 /** Radians. */
 const MOST_YAW = 1;
 /** A hat is worn tipped back, so it is seen from below. */
-const PITCH: Record<HatStyle, number> = { cap: -0.14, knit: -0.34, bucket: -0.12, brimmed: -0.22 };
+const PITCH: Record<HatStyle, number> = { cap: -0.04, knit: -0.34, bucket: -0.12, brimmed: -0.22 };
 /** In half widths of the skull: the height of its front edge over the eyes. */
 const ABOVE_EYES: Record<HatStyle, number> = { cap: 0.36, knit: 0.46, bucket: 0.3, brimmed: 0.46 };
 const SAG: Record<HatStyle, number> = { cap: 0.36, knit: 0.24, bucket: 0.16, brimmed: 0.04 };
-const OVERHANG: Record<HatStyle, number> = { cap: 0.42, knit: 0.12, bucket: 0.34, brimmed: 0.42 };
+const OVERHANG: Record<HatStyle, number> = { cap: 0.42, knit: 0.15, bucket: 0.34, brimmed: 0.42 };
+/** A worn peak is bent into an arch, and seems wider for being nearer the camera, as the crown seems lower. */
+const PEAK = { curl: 0.2, flare: 0.06, crown: 0.88 };
 const HAIR_WIDTHS = [1.08, 1.36] as const;
 /** The skull lies behind the ears, so it moves away from the side that the face turns to. */
 const BEHIND_EARS = 0.35;
@@ -91,7 +93,12 @@ const pulledDown =
   ({ block: { style, height } }: Hat, project: Projection): Projection =>
   ([x, y, z]) => {
     const back = interpolate(z / BLOCK_DEPTH, [-1, -0.1, 1], [-0.6, 1.05, 0]) * clamp(1 - y / height, 0, 1);
-    return project([x, y - SAG[style] * back, z]);
+    const onPeak = style === 'cap' ? smoothstep(1, 1.5, Math.hypot(x, z / BLOCK_DEPTH)) : 0;
+    return project([
+      x * (1 + PEAK.flare * onPeak),
+      (style === 'cap' ? PEAK.crown : 1) * y - SAG[style] * back - PEAK.curl * onPeak * x ** 2,
+      z,
+    ]);
   };
 
 /** A head scarf, a hood or a floppy brim reaches below the ears, and what is under it is unknown. */
@@ -126,7 +133,7 @@ export function placeHat(body: Body, hat: Hat): PlacedHat | SkipReason {
     isBefore: ({ depth }) => depth + 0.1 * camera.zoom,
     // The seam between a crown and its brim lies in shade.
     occlusion: (sheet, up) =>
-      sheet ? lerp(0.6, 1.06, smoothstep(1, 0.6, up)) : lerp(0.7, 1, smoothstep(0, 0.1, up)),
+      sheet ? lerp(0.55, 1.14, smoothstep(1, 0.6, up)) : lerp(0.6, 1, smoothstep(0, 0.14, up)),
   });
   const level = pulledDown(hat, projection({ ...camera, yaw: 0 }));
   return {

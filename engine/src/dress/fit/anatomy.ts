@@ -1,3 +1,4 @@
+import { straightnessOf } from '../../body/measure/limb.ts';
 import {
   ROWS_PER_TORSO,
   SECTIONS_PER_BONE,
@@ -7,7 +8,6 @@ import {
 } from '../../body/types.ts';
 import {
   clamp,
-  direction,
   dot,
   indexOfValue,
   lerp,
@@ -85,10 +85,7 @@ export function sectionAt(limb: Limb, travelled: number): Section {
 }
 
 /** 0 for a straight limb, 1 for a right angle at the elbow or knee. */
-export function limbBend({ sections }: Limb): number {
-  const [root, joint, end] = [0, 1, 2].map((bone) => sections[bone * SECTIONS_PER_BONE].centre);
-  return 1 - dot(direction(root, joint), direction(joint, end));
-}
+export const limbBend = (limb: Limb): number => 1 - straightnessOf(limb);
 
 const TUBE_SECTIONS = 24;
 

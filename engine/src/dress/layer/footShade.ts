@@ -11,8 +11,8 @@ export const HEM_SHADE: Shade = { sigma: 0.018, depth: 0.75 };
 export const COLLAR_SHADE: Shade = { sigma: 0.012, depth: 0.6 };
 /** A wide shadow on the ground, a closer one, and a dark one right under the sole. `drop` is in sigmas. */
 const GROUND_SHADES = [
-  { sigma: 0.06, depth: 0.3, drop: -0.1 },
-  { sigma: 0.022, depth: 0.5, drop: 0.5 },
+  { sigma: 0.06, depth: 0.38, drop: 0.1 },
+  { sigma: 0.022, depth: 0.6, drop: 0.8 },
   { sigma: 0.007, depth: 0.85, drop: 1.1 },
 ];
 /** In body units: room for those shadows. */

@@ -44,7 +44,7 @@ import {
 /** In body units: stray hairs stand this far out of what is labelled as hair. */
 const WISPS = 0.055;
 const AROUND_HEAD = 0.56;
-const FOREHEAD_SHADE = 0.5;
+const FOREHEAD_SHADE = 0.66;
 /** In distances from nose to chin. */
 const SHADE_FADED = 1.08;
 const HEAD = [Label.hair, Label.skin, Label.glasses, Label.accessory];
