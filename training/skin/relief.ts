@@ -41,7 +41,7 @@ const STROKES = {
       [0.265, 0.2],
     ],
     width: 0.02,
-    gain: -0.17,
+    gain: -0.26,
   },
   deltoid: {
     line: [
@@ -50,7 +50,7 @@ const STROKES = {
       [0.34, 0.12],
     ],
     width: 0.028,
-    gain: 0.17,
+    gain: 0.27,
   },
   breast: {
     line: [

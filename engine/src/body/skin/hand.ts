@@ -8,16 +8,16 @@ import { UNCHARTED, type Chart } from './chart.ts';
 import { closest, coverageOf, shadingOf, unlikeness } from './donors.ts';
 import { HAND_SPAN, handFrame, onHand } from './handFrame.ts';
 import type { SkinSource } from './limbs.ts';
+import type { HandTile } from './otherHand.ts';
 import { paintSkin, type Painting } from './paint.ts';
 import { sampleChart, shadeSkin } from './texture.ts';
 import { handTraits } from './traits.ts';
 
 /** In body units from the wrist: the forearm gives way to the hand between these. */
-const JOIN = { from: -0.055, to: -0.005 };
+const JOIN = { from: -0.055, middle: -0.025, to: -0.005 };
 /** On the arm's chart, the same place. */
 const ARM_JOIN = 0.96;
-const SIZES = { least: 0.92, most: 1.22 };
-const USUAL_WRIST = 0.047;
+const SIZES = { least: 0.92, most: 1.15 };
 const LIGHT_SHARE = 0.8;
 
 const alongTile = (fromWrist: number) => (fromWrist + HAND_SPAN.above) / (HAND_SPAN.above + HAND_SPAN.below);
@@ -26,16 +26,19 @@ const alongTile = (fromWrist: number) => (fromWrist + HAND_SPAN.above) / (HAND_S
 export const roomForHand = (arm: Arm, unit: number): Point[] =>
   [0, 1].flatMap((across) => [0, 1].map((along) => onHand(arm, unit, across, along)));
 
-/** Where a donor's wrist crosses its tile. */
-function wristOf(coverage: Plane): number {
-  const places = linspace(0, 1, coverage.width);
-  return mean(places.filter((across) => sampleChart(coverage, across, alongTile(JOIN.to)) > 0.5));
+/** Where a hand's wrist crosses its tile, and its radius in body units. */
+function wristOf(coverage: Plane): { middle: number; radius: number } {
+  const places = linspace(0, 1, coverage.width).filter(
+    (across) => sampleChart(coverage, across, alongTile(JOIN.middle)) > 0.5,
+  );
+  return { middle: mean(places), radius: (HAND_SPAN.halfWidth * places.length) / coverage.width };
 }
 
 function handChart(view: View, arm: Arm, coverage: Plane): Chart {
   const { wrist, down, right } = handFrame(arm);
-  const size = view.unit * clamp(endOf(arm).radius / view.unit / USUAL_WRIST, SIZES.least, SIZES.most);
-  const [origin, middle] = [inView(view, wrist), wristOf(coverage)];
+  const { middle, radius } = wristOf(coverage);
+  const size = view.unit * clamp(endOf(arm).radius / view.unit / radius, SIZES.least, SIZES.most);
+  const origin = inView(view, wrist);
   const measured = (axis: Point, place: (length: number) => number) =>
     planeOf(view.box, (_, x, y) => place(((x - origin.x) * axis.x + (y - origin.y) * axis.y) / size));
   const across = measured(right, (aside) => middle + aside / (2 * HAND_SPAN.halfWidth));
@@ -50,25 +53,26 @@ function handChart(view: View, arm: Arm, coverage: Plane): Chart {
   };
 }
 
-/** Ends the painted `forearm` in the closest donor's hand, in the colour that its `texture` has at the wrist. */
+export function donorHand({ figure, donors, complexion, light }: SkinSource, { side }: Arm): HandTile {
+  const wanted = handTraits(figure, { ...complexion, light: sideLight(light) }, side);
+  const donor = closest(donors.hands, (hand) => unlikeness(hand, wanted));
+  const lightAt = (across: number) => LIGHT_SHARE * sideLight(light) * across;
+  return {
+    skin: shadeSkin(shadingOf(donors, donor, side === 0), complexion, [0, 0, 0], lightAt),
+    coverage: coverageOf(donors, donor, side === 0),
+  };
+}
+
+/** Ends the painted `forearm` in a hand, in the colour that its `texture` has at the wrist. */
 export function withHand(
-  source: SkinSource,
   view: View,
   arm: Arm,
   forearm: Painting,
   texture: Rgb,
+  { skin, coverage }: HandTile,
+  grain: number,
 ): Painting {
-  const { donors, complexion, light } = source;
-  const wanted = handTraits(source.figure, { ...complexion, light: sideLight(light) }, arm.side);
-  const donor = closest(donors.hands, (hand) => unlikeness(hand, wanted));
-  const coverage = coverageOf(donors, donor, arm.side === 0);
-  const skin = shadeSkin(
-    shadingOf(donors, donor, arm.side === 0),
-    complexion,
-    [0, 0, 0],
-    (across) => LIGHT_SHARE * sideLight(light) * across,
-  );
-  const middle = wristOf(coverage);
+  const { middle } = wristOf(coverage);
   skin.forEach((plane, channel) => {
     const steps = linspace(-1, 1, 7).map(
       (aside) =>
@@ -92,5 +96,5 @@ export function withHand(
     (index) =>
       forearm.coverage.data[index] * (depth.data[index] > 0 ? smoothstep(to, from, along.data[index]) : 1),
   );
-  return paintSkin(forearm.picture, chart, skin, { drawn, real }, light.grain);
+  return paintSkin(forearm.picture, chart, skin, { drawn, real }, grain);
 }

@@ -22,8 +22,9 @@ import { closest, closestPair, shadingOf, unlikeness, type DonorEntry, type Dono
 import { foldShade, roundElbow } from './elbow.ts';
 import { instepOf } from './foot.ts';
 import { groundShade } from './ground.ts';
-import { roomForHand, withHand } from './hand.ts';
+import { donorHand, roomForHand, withHand } from './hand.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
+import { mirroredHand } from './otherHand.ts';
 import { paintSkin, type Painting, type SkinLayers } from './paint.ts';
 import {
   depthOf,
@@ -85,32 +86,42 @@ export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'
   const surveys = bothSides((side) => {
     const arm = figure.arms[side];
     const room = arm.handDrawn ? roomForHand(arm, figure.unit) : [];
-    return survey(source, withContour(arm, chosen[side].contour), ARM, room, arm.knuckles);
+    return survey(
+      source,
+      withContour(arm, chosen[side].contour),
+      ARM,
+      room,
+      arm.handVisible || arm.pocket ? arm.knuckles : undefined,
+    );
   });
   const textures = texturesOf(source, surveys, chosen, [0, 0, 0], isOnLimb);
-  const painted = bothSides((side) => {
+  const patches = bothSides((side) => {
     const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
-    const shade = foldShade(view, arm, chart);
-    const paint = () =>
-      roundElbow(
-        view,
-        arm,
-        layers,
-        paintSkin(view.picture, chart, textures[side], { ...layers, shade }, light.grain),
-      );
-    const patchOf = ({ picture, coverage }: Painting) => colorPatch(view, picture, coverage);
     fadeShoulder(arm, chart, layers);
     if (arm.handVisible) fadeAtCuff(view, arm, layers);
-    if (!arm.handVisible && !arm.handDrawn) shadeWrist(textures[side]);
-    if (!arm.handDrawn) return { whole: patchOf(paint()), pocketed: null };
-    const pocketed = arm.pocket ? patchOf(paint()) : null;
-    dropOwnHand(chart, layers);
-    return { whole: patchOf(withHand(source, view, arm, paint(), textures[side])), pocketed };
+    else if (!arm.handDrawn) shadeWrist(textures[side]);
+    return patchOf(view, paintArm(arm, surveys[side], textures[side], light));
   });
-  return {
-    arms: bothSides((side) => painted[side].whole),
-    pocketed: bothSides((side) => painted[side].pocketed),
+  const withDrawnHand = (arm: Arm) => {
+    const [{ view, chart, layers }, texture, other] = [surveys[arm.side], textures[arm.side], 1 - arm.side];
+    const hand = mirroredHand(figure, light, figure.arms[other], patches[other]) ?? donorHand(source, arm);
+    dropOwnHand(chart, layers);
+    const forearm = paintArm(arm, surveys[arm.side], texture, light);
+    return patchOf(view, withHand(view, arm, forearm, texture, hand, light.grain));
   };
+  return {
+    arms: bothSides((side) =>
+      figure.arms[side].handDrawn ? withDrawnHand(figure.arms[side]) : patches[side],
+    ),
+    pocketed: bothSides((side) => (figure.arms[side].pocket ? patches[side] : null)),
+  };
+}
+
+const patchOf = (view: View, { picture, coverage }: Painting) => colorPatch(view, picture, coverage);
+
+function paintArm(arm: Arm, { view, chart, layers }: Survey, texture: Rgb, { grain }: Light): Painting {
+  const shade = foldShade(view, arm, chart);
+  return roundElbow(view, arm, layers, paintSkin(view.picture, chart, texture, { ...layers, shade }, grain));
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {
@@ -130,8 +141,7 @@ export function bareLegs(source: SkinSource): Pair<ColorPatch> {
   const textures = texturesOf(source, surveys, chosen, offset, () => true);
   return bothSides((side) => {
     const { view, chart, layers } = surveys[side];
-    const { picture, coverage } = paintSkin(view.picture, chart, textures[side], layers, light.grain);
-    return colorPatch(view, picture, coverage);
+    return patchOf(view, paintSkin(view.picture, chart, textures[side], layers, light.grain));
   });
 }
 

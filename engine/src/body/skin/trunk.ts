@@ -59,7 +59,7 @@ const SHOULDER_END = onChestChart(0, 0.26).y;
 const RIM = { depth: 0.2, skylight: 0.3, reach: 0.06 };
 const UNDER_JAW = { depth: 0.4, reach: 0.04 };
 /** An open chest slopes towards the sky, and is that much paler than the arms. */
-const SKYLIT: Triple = [0.13, 0.21, 0.26];
+const SKYLIT: Triple = [0.06, 0.12, 0.16];
 /** Tiles lean to an average, which is flatter than any one chest: the contrast in soft light and in hard. */
 const MODELLING = [1.15, 1.5] as const;
 /** A throat lies in the chin's shadow, and says nothing of how light the chest below it is. */

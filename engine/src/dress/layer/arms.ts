@@ -39,8 +39,7 @@ export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnS
 
 /** Where an arm shows, if some of it passes behind the `clothes` on the trunk. */
 function visiblePart(body: Body, arm: Arm, clothes: Stencil): Stencil | undefined {
-  const pocket = insidePocket(body, arm);
-  if (pocket) return outside(pocket);
+  if (arm.pocket) return outside(insidePocket(body, arm, arm.pocket));
   if (!arm.far && !arm.behind) return undefined;
   return outside(
     allOf(clothes, limbBeyond(body, arm, arm.far ? 0.1 * body.unit : 0.8 * jointDistance(arm), 2 * FADE)),
@@ -88,7 +87,10 @@ export function layerArm(
         ),
       )
     : allOf(limbBeyond(body, arm, 0.6 * armpit, FADE), outside(inside(behindArmhole(body, arm))));
-  canvas.paint(skin, { only: allOf(bare, visible), shadow: SHADOW.arm, shadowOnly: outside(under(skin)) });
+  // What the photo shows of a hand in a pocket has the true edge.
+  const shown =
+    visible && arm.pocket ? anyOf(visible, softened(labelled(body, [Label.arm + arm.side]), 0.7)) : visible;
+  canvas.paint(skin, { only: allOf(bare, shown), shadow: SHADOW.arm, shadowOnly: outside(under(skin)) });
   canvas.restore(body.foreground.hands[arm.side]);
   for (const { patch } of sleeves) {
     canvas.paint(patch, {
@@ -97,7 +99,7 @@ export function layerArm(
       shadowOnly: limbBeyond(body, arm, 0.7 * armpit, 2 * FADE),
     });
   }
-  shadePocket(canvas, body, arm, anyOf(clothes, allOf(under(skin), visible)));
+  shadePocket(canvas, body, arm, clothes);
   // A raised forearm passes in front of its own short sleeve or armhole.
   if (reach < jointDistance(arm) && limbBend(arm) > 1) {
     canvas.paint(skin, { only: allOf(inside(forearmOutline(arm)), visible) });

@@ -94,11 +94,10 @@ export function settlePockets(body: Body, outfit: FittedOutfit): { body: Body; o
   return { body: { ...body, arms, bare: { ...body.bare, arms: skins } }, outfit: { ...outfit, top, outer } };
 }
 
-/** What has gone into the pocket, if the arm is in one. */
-export function insidePocket({ unit }: Body, arm: Arm): Stencil | undefined {
-  if (!arm.pocket) return undefined;
-  const along = direction(...arm.pocket);
-  const edge = [move(arm.pocket[0], along, -0.1 * unit), move(arm.pocket[1], along, 0.1 * unit)];
+/** What lies past the mouth of the arm's pocket. */
+export function insidePocket({ unit }: Body, arm: Arm, [inner, outer]: Pair<Point>): Stencil {
+  const along = direction(inner, outer);
+  const edge = [move(inner, along, -0.1 * unit), move(outer, along, 0.1 * unit)];
   return inside([...edge, ...edge.toReversed().map((at) => move(at, headingOf(arm), 0.4 * unit))]);
 }
 
