@@ -1,6 +1,6 @@
 import { CATEGORY_OF_TYPE } from '#contract';
 import { cutCloth } from '../cloth/cut.ts';
-import { measureFolds } from '../cloth/light.ts';
+import { measureFolds } from '../cloth/shading.ts';
 import { moveLandmarks, type Marking } from '../perceive/landmarks.ts';
 import { hasMainColor, type FlatPiece } from '../piece.ts';
 import type { Garment } from '../types.ts';

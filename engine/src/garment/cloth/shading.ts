@@ -1,0 +1,110 @@
+/** Tells the light and shade on cloth of one main colour from its prints, trims and panels. */
+import { median, quantile, smoothstep } from '../../geometry/index.ts';
+import {
+  blur,
+  indexesIn,
+  LINEAR_OF_BYTE,
+  lumaOf,
+  maskedBlur,
+  newMask,
+  newPlane,
+  planeOf,
+  type Mask,
+  type Pixels,
+  type Plane,
+} from '../../image/index.ts';
+import { findPrints } from './prints.ts';
+
+/** Light is worked out on every third pixel of every third row: finer than that is the cloth's own weave. */
+export const STEP = 3;
+/** Added to linear light before taking its logarithm, so that noise in black cloth does not count as creases. */
+const BLACK_FLOOR = 0.012;
+/** How unlike the main colour a pixel may be, in hue and in log brightness, and still be that colour. */
+const SAME = { printed: { hue: 0.7, brightness: 1 }, plain: { hue: 1.1, brightness: 2.1 } };
+/** Shares of the picture's longer side: shading narrower than the first is seams, wider than the second is the room. */
+const CREASE_SIGMA = 0.004;
+const ROOM_SIGMA = 0.035;
+/** In cells. */
+const WEAVE_SIGMA = 0.7;
+/** The blur that leaves only panels, and the squared hues at which cloth is surely one and surely not. */
+const PANEL = { sigma: 0.012, hue: [0.13, 0.06] } as const;
+export const SAMPLING = 7;
+/** The median depth of shading, in log brightness, from smooth cloth to cloth that is full of folds. */
+const FOLD_DEPTH = { smooth: 0.03, folded: 0.14 };
+
+/** Logarithms, relative to the cloth's main colour. `weights` is 1 on that colour and 0 on prints and trims. */
+export type Tones = { brightness: Plane; redness: Plane; blueness: Plane; weights: Plane; inside: Mask };
+
+const LOG_OF_BYTE = LINEAR_OF_BYTE.map((light) => Math.log(light + BLACK_FLOOR));
+
+export function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones {
+  const size = { width: Math.floor(picture.width / STEP), height: Math.floor(picture.height / STEP) };
+  const [brightness, redness, blueness, weights] = Array.from({ length: 4 }, () => newPlane(size));
+  const inside = newMask(size);
+  for (let y = 0, cell = 0; y < size.height; y++) {
+    for (let x = 0, index = (STEP * y + 1) * picture.width + 1; x < size.width; x++, cell++, index += STEP) {
+      if (!pure.data[index]) continue;
+      const red = LOG_OF_BYTE[picture.data[3 * index]];
+      const blue = LOG_OF_BYTE[picture.data[3 * index + 2]];
+      const level = lumaOf(red, LOG_OF_BYTE[picture.data[3 * index + 1]], blue);
+      inside.data[cell] = 1;
+      brightness.data[cell] = level;
+      redness.data[cell] = red - level;
+      blueness.data[cell] = blue - level;
+    }
+  }
+  const cells = indexesIn(inside);
+  for (const { data } of [brightness, redness, blueness]) {
+    const usual = median(samplesOf(data, cells));
+    for (let place = 0; place < cells.length; place++) data[cells[place]] -= usual;
+  }
+  const same = SAME[hasPrint ? 'printed' : 'plain'];
+  for (let place = 0; place < cells.length; place++) {
+    const cell = cells[place];
+    const hue =
+      (redness.data[cell] * redness.data[cell] + blueness.data[cell] * blueness.data[cell]) / same.hue ** 2;
+    const level =
+      brightness.data[cell] / (brightness.data[cell] > 0 ? SAME.printed.brightness : same.brightness);
+    const likeness = Math.max(0, 1 - hue - level * level * level * level);
+    weights.data[cell] = likeness * likeness;
+  }
+  return { brightness, redness, blueness, weights, inside };
+}
+
+/** A panel of another colour, however near, is not light: it is broad, and its hue differs more than a lamp's could. */
+export function sparingPanels(tones: Tones): Tones {
+  const { redness, blueness, weights, inside } = tones;
+  const sigma = PANEL.sigma * Math.max(inside.width, inside.height);
+  const [red, blue] = [redness, blueness].map((hue) => maskedBlur(hue, inside, sigma).data);
+  const spared = planeOf(
+    weights,
+    (cell) => weights.data[cell] * smoothstep(...PANEL.hue, red[cell] ** 2 + blue[cell] ** 2),
+  );
+  return { ...tones, weights: spared };
+}
+
+/** A print of nearly the cloth's colour passes for creases, and would be ironed away with them. */
+export function sparingPrints(tones: Tones): Tones {
+  const { brightness, redness, blueness, weights, inside } = tones;
+  const prints = findPrints([blur(brightness, WEAVE_SIGMA), redness, blueness], inside).data;
+  return { ...tones, weights: planeOf(weights, (cell) => weights.data[cell] * (1 - prints[cell])) };
+}
+
+const samplesOf = (values: Float32Array, cells: Int32Array): number[] =>
+  Array.from({ length: Math.ceil(cells.length / SAMPLING) }, (_, place) => values[cells[place * SAMPLING]]);
+
+export function findShading({ brightness, weights }: Tones): { creases: Plane; room: Plane } {
+  const longer = Math.max(weights.width, weights.height);
+  const room = maskedBlur(brightness, weights, ROOM_SIGMA * longer);
+  const rest = newPlane(room);
+  for (let cell = 0; cell < rest.data.length; cell++)
+    rest.data[cell] = (brightness.data[cell] - room.data[cell]) * weights.data[cell];
+  return { creases: blur(rest, CREASE_SIGMA * longer), room };
+}
+
+/** How folded cloth of one main colour looks, from 0 to 1. */
+export function measureFolds(picture: Pixels, pure: Mask, hasPrint: boolean): number {
+  const tones = findTones(picture, pure, hasPrint);
+  const depths = samplesOf(findShading(tones).creases.data, indexesIn(tones.inside)).map(Math.abs);
+  return smoothstep(FOLD_DEPTH.smooth, FOLD_DEPTH.folded, quantile(depths, 0.75) || 0);
+}
