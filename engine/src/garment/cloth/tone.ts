@@ -4,7 +4,7 @@ import { LINEAR_OF_BYTE, srgbOf, type Mask, type Pixels } from '../../image/inde
 /** In linear light: black and white cloth as a shop photographs them. */
 const BLACK = 0.014;
 const WHITE = 0.78;
-const CORRECTED = { black: 0.72, cast: 0.9, white: 0.68 };
+const CORRECTED = { black: 0.72, cast: 0.9, white: 0.6 };
 const MOST_GAIN = 1.5;
 const SAMPLING = 53;
 
