@@ -51,8 +51,6 @@ const BESIDE_ARM = { least: 0.92, most: 1.25, touchingWithin: 1.5 };
 const ARM_SLACK = 0.05;
 /** A hanging arm touches the ribs and the hips, but clears the waist. */
 const WAIST_GAP = { stops: [ARMPIT, WAIST, HIPS], gaps: [0, 0.1, 0] };
-/** As multiples of the usual half-width: the outlines at which cloth comes to stand off the waist, and stops. */
-const BRIDGED = { from: [0.95, 1.18], until: [1.6, 1.25] } as const;
 /** The weight of a reading, by what bounded it. */
 const TRUST = { outline: 1, bareArm: 0.4, sleeve: 0.25, guess: 0.05 };
 const RIBS_OVER_SHOULDERS = 0.46;
@@ -78,9 +76,7 @@ export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Limb>,
       lerp(width, Math.min(width, inCoat), bulk * (1 - COAT.leastKept)),
     ),
   );
-  const seen = usual.map(
-    ({ halfWidth }, index) => halfWidth * underCloth((left[index] + right[index]) / 2, DOWN_TORSO[index]),
-  );
+  const seen = usual.map(({ halfWidth }, index) => (halfWidth * (left[index] + right[index])) / 2);
   const widths = limitRibs(usual, limitWidths(labels, usual, seen), distance(...skeleton.shoulders));
   return smoothRows(
     usual.map(({ centre, across, halfWidth }, index) => ({
@@ -90,13 +86,6 @@ export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Limb>,
     })),
   );
 }
-
-/** Cloth bridges the hollow of a waist, unless the body is large enough to fill it. */
-const underCloth = (width: number, down: number): number =>
-  width -
-  interpolate(down, WAIST_GAP.stops, WAIST_GAP.gaps) *
-    smoothstep(...BRIDGED.from, width) *
-    smoothstep(...BRIDGED.until, width);
 
 /** Up at the armpits a sleeve merges with the trunk, but the ribs always end inside the shoulder joints. */
 function limitRibs(usual: TorsoRow[], widths: number[], shoulderWidth: number): number[] {
