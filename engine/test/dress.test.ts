@@ -24,7 +24,7 @@ import {
   shrink,
   withLabels,
 } from '../src/image/index.ts';
-import { openStore, storeGarment } from '../src/store/index.ts';
+import { openStore, storeBody, storeGarment } from '../src/store/index.ts';
 
 // Every piece has a hue of its own, so that a pixel tells whose it is.
 const HUES = {
@@ -247,6 +247,17 @@ describe('pieces that are not clothes, or cannot be worn', () => {
       { index: 0, reason: 'covered' },
     ]);
     expect((await wear(['t_shirt', 'parka'], { open: true })).skipped).toEqual([]);
+  });
+
+  test('a skirt under the person’s own long coat is named as covered', async () => {
+    const labels = body.labels.map((label) =>
+      label === Label.legwear || label === Label.top ? Label.outer : label,
+    );
+    const inCoat = await storeBody({ ...body, labels }, photo);
+    const shortSkirt = (wearer) =>
+      engine.dress(wearer, [pieces.skirt], { ...DEFAULT_FIT, length: -2, ease: -2 });
+    expect((await shortSkirt(inCoat)).skipped).toEqual([{ index: 0, reason: 'covered' }]);
+    expect((await shortSkirt(prepared)).skipped).toEqual([]);
   });
 
   test('the photo never comes back unchanged', async () => {

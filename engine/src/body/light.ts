@@ -10,7 +10,7 @@ const SKY_SHARE = 0.45;
 const BACKLIGHT = { level: 0.75, share: [0.02, 0.12], always: 0.35, dimmest: 0.45 } as const;
 const PALEST_SKIN = 0.62;
 const BURNT_OUT = 1.35;
-const DARKEST = { share: 0.012, lightest: 0.02, lift: 0.85, haze: 0.007 };
+const DARKEST = { share: 0.012, lightest: 0.011, lift: 0.85, haze: 0.005 };
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
 const TINT_SHARE = 0.3;
 const MAX_TINT = 0.13;

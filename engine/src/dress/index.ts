@@ -1,10 +1,12 @@
 import type { Fit } from '#contract';
-import type { Body } from '../body/types.ts';
+import { Label, type Body } from '../body/types.ts';
 import type { Garment } from '../garment/types.ts';
 import { NO_STAGES, type Pixels, type Stages } from '../image/index.ts';
 import { Refusal } from '../refusal.ts';
 import type { Look } from '../types.ts';
 import { fitOutfit, type FittedOutfit } from './fit/index.ts';
+import { placesOf } from './fit/strip.ts';
+import { showsAt } from './fit/worn.ts';
 import { Canvas } from './layer/canvas.ts';
 import { layerOutfit } from './layer/index.ts';
 import { settlePockets } from './layer/pockets.ts';
@@ -14,6 +16,8 @@ export { loadCreaseAtlas } from './shade/atlas.ts';
 import { placeAccessories } from './accessories/index.ts';
 import { type CreaseAtlas } from './shade/atlas.ts';
 import { type Part } from './part.ts';
+
+const ALL_BUT_A_GLIMPSE = 0.85;
 
 function outlinesOf({ bottom, top, outer }: FittedOutfit) {
   const uppers = [top, outer].flatMap((upper) =>
@@ -33,6 +37,13 @@ function coveredPieces(outfit: Outfit, { top, bottom, outer }: FittedOutfit): Ga
     ...(outfit.top && top && !showsTop && lowestOf([top.torso]) < hem ? [outfit.top] : []),
     ...(outfit.bottom && bottom && lowestOf(bottom.parts) < hem ? [outfit.bottom] : []),
   ];
+}
+
+/** New bottoms go under the person's own coat, which stays when the top does. */
+function underOwnCoat(body: Body, outfit: Outfit, { top, bottom, outer }: FittedOutfit): Garment[] {
+  if (top || outer || !bottom || !outfit.bottom) return [];
+  const places = bottom.parts.flatMap(({ mesh }) => placesOf(mesh.flat()));
+  return showsAt(body, places, [Label.outer, Label.bag], ALL_BUT_A_GLIMPSE) ? [outfit.bottom] : [];
 }
 
 /** Finds each garment its place. Refuses when none of them can be worn in this photo. */
@@ -56,7 +67,7 @@ export async function dressBody(
   const canvas = new Canvas(body);
   const fitted = fitOutfit(body, outfit, fit, atlas);
   skipped.push(
-    ...coveredPieces(outfit, fitted).map((garment) => ({
+    ...[...coveredPieces(outfit, fitted), ...underOwnCoat(body, outfit, fitted)].map((garment) => ({
       index: garments.indexOf(garment),
       reason: 'covered' as const,
     })),

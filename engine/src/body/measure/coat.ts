@@ -4,6 +4,7 @@ import {
   direction,
   distance,
   dot,
+  lerp,
   linspace,
   mean,
   mix,
@@ -18,6 +19,7 @@ import type { Mask } from '../../image/index.ts';
 import { CLOTHES, labelAt, SKIN } from '../labels.ts';
 import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label, type Head } from '../types.ts';
+import { stoutestLegs } from './legs.ts';
 
 const BULKY: number[] = [Label.outer, Label.scarf];
 /** In body units, from CCP's people with and without coats. */
@@ -25,9 +27,11 @@ const SHOULDERS = { usual: 0.65, padding: 0.016 };
 const ELBOWS = { pastShoulders: 0.06, padding: 0.018, akimbo: 0.24 };
 const CHIN_TO_SHOULDERS = { usual: 0.22, farthestDrop: 0.04 };
 /** Of what a joint in a coat lies beyond the usual, this share is put down to the coat. */
-const COAT_SHARE = 0.35;
+const COAT_SHARE = { usual: 0.35, overSlimLegs: 0.45 };
 /** Past this a coat is not that thick, and the person is that large. */
-const THICKEST = 0.018;
+const THICKEST = { usual: 0.018, overSlimLegs: 0.035 };
+/** As multiples of average legs: those of a large build, and those that rule one out. */
+const SLIM_LEGS = [1.3, 1.08] as const;
 
 /** From 0 to 1: how far a coat or a scarf hides the shape of the shoulders and upper arms. */
 export function bulkOf(labels: Mask, skeleton: Skeleton): number {
@@ -44,11 +48,15 @@ export function bulkOf(labels: Mask, skeleton: Skeleton): number {
 }
 
 /** The pose network follows a coat's outline, and so puts the joints wider and higher than they are. */
-export function underCoat(skeleton: Skeleton, head: Head, bulk: number): Skeleton {
+export function underCoat(labels: Mask, skeleton: Skeleton, head: Head, bulk: number): Skeleton {
   const { shoulders, elbows, unit } = skeleton;
   const across = direction(...shoulders);
   const [up, middle] = [perpendicular(across), midShoulder(skeleton)];
-  const excess = (length: number, usual: number) => clamp(COAT_SHARE * (length / unit - usual), 0, THICKEST);
+  const slim = smoothstep(...SLIM_LEGS, stoutestLegs(labels, skeleton));
+  const [share, thickest] = [COAT_SHARE, THICKEST].map(({ usual, overSlimLegs }) =>
+    lerp(usual, overSlimLegs, slim),
+  );
+  const excess = (length: number, usual: number) => clamp(share * (length / unit - usual), 0, thickest);
   const narrowing = (SHOULDERS.padding + excess(distance(...shoulders), SHOULDERS.usual)) / 2;
   const shortfall = CHIN_TO_SHOULDERS.usual - dot(subtract(head.chin, middle), up) / unit;
   const drop = clamp(0.6 * shortfall, 0, CHIN_TO_SHOULDERS.farthestDrop);

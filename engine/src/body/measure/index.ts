@@ -21,7 +21,7 @@ const FAR_ARM_YAW = 0.7;
 export function measureFigure(labels: Mask, pose: Skeleton): Figure {
   const head = measureHead(labels, pose);
   const bulk = bulkOf(labels, pose);
-  const skeleton = underCoat(standOnFloor(labels, pose), head, bulk);
+  const skeleton = underCoat(labels, standOnFloor(labels, pose), head, bulk);
   const { unit, ankles, heels, toes } = skeleton;
   // The arms bound the trunk, and the trunk tells how stout the arms are.
   const trunk = measureTorso(labels, skeleton, measureArms(labels, skeleton, 1), bulk);

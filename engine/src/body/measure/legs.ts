@@ -3,12 +3,16 @@ import {
   centroid,
   clamp,
   lerp,
+  linspace,
   mix,
   move,
   point,
+  quantile,
   SIDE_SIGN,
+  SIDES,
   smoothstep,
   sum,
+  valueAt,
   type Pair,
   type Point,
   type Side,
@@ -16,7 +20,7 @@ import {
 import type { Mask } from '../../image/index.ts';
 import { GARMENTS, legLabel, LEGS, reach } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
-import { Label, type Limb, type TorsoRow } from '../types.ts';
+import { Label, SECTIONS_PER_BONE, type Limb, type TorsoRow } from '../types.ts';
 import { SMALLEST_SHOE } from './feet.ts';
 import { bareCount, bendTowards, endOf, limbProfile, measureLimbs, type LimbGuess } from './limb.ts';
 import { pointsNear } from './nearby.ts';
@@ -41,6 +45,7 @@ const SHOE_SEARCH = 0.16;
 const SHOE_HALF_WIDTH = 0.12;
 const SHOE_OPENING = 0.06;
 const FARTHEST_SHIFT = 0.08;
+const CALF_SHARES = linspace(0, 0.4, 8);
 
 export function measureLegs(labels: Mask, skeleton: Skeleton, hips: TorsoRow, build: number): Pair<Limb> {
   const legs = measureLimbs(
@@ -50,6 +55,22 @@ export function measureLegs(labels: Mask, skeleton: Skeleton, hips: TorsoRow, bu
   return bothSides((side) =>
     bareCount(legs[side], 1.45, 1.8) ? legs[side] : joinShoe(legs[side], labels, skeleton.unit),
   );
+}
+
+/** How many times as thick as average the legs are at most, by their outline about the knee. Infinity where none shows. */
+export function stoutestLegs(labels: Mask, { knees, ankles, unit }: Skeleton): number {
+  const girths = SIDES.flatMap((side) =>
+    CALF_SHARES.flatMap((share) => {
+      const at = mix(knees[side], ankles[side], share);
+      const walks = SIDE_SIGN.map((sign) =>
+        reach(labels, [Label.legwear, Label.shoes, ...LEGS], at, point(sign, 0), unit),
+      );
+      const usual = 2 * unit * valueAt(LEG_RADII, SECTIONS_PER_BONE * (1 + share));
+      const width = sum(walks.map(({ length }) => length));
+      return width && walks.every(({ stop }) => stop === Label.background) ? [width / usual] : [];
+    }),
+  );
+  return girths.length < CALF_SHARES.length / 2 ? Infinity : quantile(girths, 0.3);
 }
 
 function guessLeg(labels: Mask, skeleton: Skeleton, side: Side, hips: TorsoRow, build: number): LimbGuess {

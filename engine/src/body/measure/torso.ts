@@ -27,6 +27,7 @@ import { ARMS, CLOTHES, labelAt, LEGS, reach } from '../labels.ts';
 import { midHip, midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label, ROWS_PER_TORSO, type Limb, type TorsoRow } from '../types.ts';
 import { meanReading, smoothReadings, UNSEEN, type Reading } from './estimate.ts';
+import { stoutestLegs } from './legs.ts';
 
 /** Where each row lies: 0 at the shoulders and 1 at the hips. */
 const DOWN_TORSO = linspace(0, 3, 3 * ROWS_PER_TORSO + 1);
@@ -41,8 +42,8 @@ const BROAD_SHOULDERS = 0.65;
 const USUAL_TRUNK = 0.295;
 /** As a multiple of the usual half-width. */
 const WIDEST = 1.6;
-/** A coat's shape says nothing of the body in it, but one wider than the `usual` tells of a larger build. */
-const COAT = { usual: 1.1, body: 1.04, telling: 0.85, leastKept: 0.2 };
+/** A coat's shape says nothing of the body in it, but one wider than the `usual` tells of a larger build, unless the legs under it are slim. */
+const COAT = { usual: 1.1, body: 1.04, telling: 0.85, leastKept: 0.2, slimLegs: 1, overLegs: 1.3 };
 /** The share of the outline's width that is cloth and air. */
 const CLOTH_EASE = 0.025;
 /** As multiples of the usual half-width. An arm that hangs against the trunk stands in for its outline. */
@@ -70,7 +71,8 @@ export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Limb>,
     }),
   );
   const overall = meanReading(readings.flat(), 1, 1.5);
-  const inCoat = COAT.body + COAT.telling * Math.max(0, overall - COAT.usual);
+  const byLegs = COAT.overLegs * (stoutestLegs(labels, skeleton) - COAT.slimLegs);
+  const inCoat = COAT.body + Math.max(0, Math.min(COAT.telling * (overall - COAT.usual), byLegs));
   const [left, right] = readings.map((flank) =>
     medianFilter(smoothReadings(flank, 1.3, overall, 0.04), 2).map((width) =>
       lerp(width, Math.min(width, inCoat), bulk * (1 - COAT.leastKept)),

@@ -19,9 +19,9 @@ const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.belt];
 const BELOW_TOP: number[] = [...BOTTOMS, ...LEGS, Label.dress, Label.skin];
 const PROBES = linspace(-0.7, 0.7, 9);
 
-/** Whether the photo shows one of `labels` at most of the points. */
-export const showsAt = (body: Figure, points: Point[], labels: number[]): boolean =>
-  points.filter((at) => labels.includes(pick(labelsOf(body), at))).length > points.length / 2;
+/** Whether the photo shows one of `labels` at more than `share` of the points. */
+export const showsAt = (body: Figure, points: Point[], labels: number[], share = 0.5): boolean =>
+  points.filter((at) => labels.includes(pick(labelsOf(body), at))).length > share * points.length;
 
 function shareOfRow(body: Figure, level: number, wanted: number[]): number {
   const { centre, across, halfWidth } = rowAt(body, level);

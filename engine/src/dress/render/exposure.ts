@@ -3,7 +3,7 @@ import { lerp, smoothstep } from '../../geometry/index.ts';
 import { linearOf, planeOf, srgbOf } from '../../image/index.ts';
 
 /** Even black cloth shines a little, which is all that shows its creases. */
-const SHEEN = [0.0034, 0.0036, 0.0048];
+const SHEEN = [0.0026, 0.0028, 0.0037];
 /** A camera's curve presses the deepest shadows towards black, by about this much light. */
 const TOE = 0.0075;
 /** Light bounces about in the folds of pale cloth, so its shadows are weaker, and those of coloured cloth richer. */
@@ -38,9 +38,9 @@ const exposureOf = ({ white }: Light): number => white ** 0.8;
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
   const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.sqrt(reflected));
-  const seen =
-    (reflected * shaded + SHEEN[channel] * brightness ** 3) * exposureOf(light) * light.tint[channel];
-  const lit = (seen * seen) / (seen + TOE) + light.black[channel] * Math.exp(-seen / LIFT_REACH);
+  const seen = reflected * shaded * exposureOf(light) * light.tint[channel];
+  const sheen = SHEEN[channel] * brightness ** 3;
+  const lit = (seen * seen) / (seen + TOE) + sheen + light.black[channel] * Math.exp(-seen / LIFT_REACH);
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
 }
