@@ -5,9 +5,9 @@ import {
   blur,
   boundsOf,
   closing,
-  complement,
   fillHoles,
   grow,
+  indexesIn,
   intersect,
   keepComponents,
   newMask,
@@ -53,7 +53,7 @@ const holesOf = (mask: Mask): Mask => without(fillHoles(mask), mask);
  * cloth where the parser sees a face or a bag.
  */
 function agreedWith(clothes: Plane, mask: Mask): Mask {
-  const doubted = intersect(mask, complement(threshold(clothes, LEAST_CLOTHES_CHANCE)));
+  const doubted = without(mask, threshold(clothes, LEAST_CLOTHES_CHANCE));
   const gaps = keepComponents(doubted, (gap) => elongation(gap, mask.width) > UPRIGHT);
   const prints = keepComponents(holesOf(mask), (hole) => meanIn(hole, clothes) > 0.5);
   return union(area(gaps) < (1 - LEAST_AGREED) * area(mask) ? without(mask, gaps) : mask, prints);
@@ -62,8 +62,8 @@ function agreedWith(clothes: Plane, mask: Mask): Mask {
 /** The stretches of `cover` with cloth at both ends, `step` apart in the data: 1 along rows, the width down columns. */
 function bridges(cloth: Mask, cover: Mask, step: number, longest: number): Mask {
   const bridged = newMask(cloth);
-  for (let start = step; start < cloth.data.length; start++) {
-    if (!cover.data[start] || !cloth.data[start - step]) continue;
+  for (const start of indexesIn(cover)) {
+    if (!cloth.data[start - step]) continue;
     let end = start;
     while (cover.data[end]) end += step;
     if (!cloth.data[end] || end - start > longest * step) continue;
@@ -82,6 +82,7 @@ function bitesIn(cloth: Mask, labels: Mask, size: number): Mask {
     bridges(cloth, cover, cloth.width, LONGEST_BITE * size),
     bridges(cloth, coverOf(CARRIED), 1, LONGEST_BITE * size),
   );
+  if (!area(bridged)) return bridged;
   const notches = intersect(closing(cloth, BITE_RADIUS * size), bridged);
   // An arm that hangs beside the trunk has cloth above and below it too.
   return keepComponents(notches, (notch) => elongation(notch, cloth.width) < SLIVER);
