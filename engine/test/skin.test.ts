@@ -9,7 +9,8 @@ import { bareArms, bareLegs } from '../src/body/skin/limbs.ts';
 import { bareTrunk } from '../src/body/skin/trunk.ts';
 import { Label } from '../src/body/types.ts';
 import { wholeView } from '../src/body/view.ts';
-import { distance, linspace, mean, move, nearestOnLine, point } from '../src/geometry/index.ts';
+import { settlePockets } from '../src/dress/layer/pockets.ts';
+import { distance, linspace, mean, midpoint, move, nearestOnLine, point } from '../src/geometry/index.ts';
 import { newMask } from '../src/image/index.ts';
 
 const [SIZE, UNIT] = [{ width: 260, height: 520 }, 140];
@@ -19,7 +20,15 @@ const at = (x, y) => ({ ...point(SIZE.width / 2 + x * UNIT, 95 + y * UNIT), dept
 const pair = (x, y) => [at(-x, y), at(x, y)];
 
 /** Joints and labels of a person made of round strokes, so that no network has to run. */
-function drawPerson({ coat = 0, build = 1, hands = true, raised = false, shorts = false } = {}) {
+function drawPerson({
+  coat = 0,
+  build = 1,
+  hands = true,
+  raised = false,
+  pocket = false,
+  cuff = 0,
+  shorts = false,
+} = {}) {
   const skeleton = {
     unit: UNIT,
     nose: at(0, -0.37),
@@ -28,7 +37,11 @@ function drawPerson({ coat = 0, build = 1, hands = true, raised = false, shorts 
     mouth: pair(0.04, -0.31),
     shoulders: pair(0.325 * build, 0),
     elbows: raised ? pair(0.62, -0.3) : pair(0.4 * build, 0.52),
-    wrists: raised ? pair(0.27, -0.55) : pair(0.43 * build, 0.98),
+    wrists: raised
+      ? pair(0.27, -0.55)
+      : pocket
+        ? [at(-0.43, 0.98), at(0.26, 0.93)]
+        : pair(0.43 * build, 0.98),
     hips: pair(0.18, 1),
     knees: pair(0.17 * build, 1.8),
     ankles: pair(0.16, 2.55),
@@ -54,14 +67,15 @@ function drawPerson({ coat = 0, build = 1, hands = true, raised = false, shorts 
     );
     stroke(Label.legwear, 0.15 * build, hips[side], move(knees[side], point(0, -0.1), UNIT));
     stroke(Label.shoes, 0.08, at(side ? 0.16 : -0.16, 2.62), toes[side]);
-    if (hands) stroke(Label.arm + side, 0.055, wrists[side], move(wrists[side], point(0, 0.22), UNIT));
+    if (hands && !(pocket && side))
+      stroke(Label.arm + side, 0.055, wrists[side], move(wrists[side], point(0, 0.22), UNIT));
     stroke(
       top,
       0.075 * build + coat,
       at(0, -0.1),
       shoulders[side],
       elbows[side],
-      move(wrists[side], point(0, -0.08), UNIT),
+      move(wrists[side], point(0, cuff - 0.08), UNIT),
     );
   }
   stroke(top, 0.28 * build + 1.5 * coat, at(0, 0.2), at(0, 0.85));
@@ -118,7 +132,7 @@ describe('under a coat', () => {
 });
 
 describe.each(Object.entries(TONES))('%s skin', (_, tone) => {
-  test('an arm whose hand is in a pocket ends in a hand of that tone', () => {
+  test('an arm whose hand is out of sight ends in a hand of that tone', () => {
     const source = skinSource(drawPerson({ hands: false }), tone);
     bareArms(source).arms.forEach((patch, side) => {
       const palm = bytesAt(patch, palmOf(source.figure.arms[side], UNIT));
@@ -129,13 +143,12 @@ describe.each(Object.entries(TONES))('%s skin', (_, tone) => {
 
   test('a drawn leg is round, has a knee, and is lit from the side that the photo is', () => {
     const person = drawPerson();
-    const [fromLeft, fromRight] = [-0.35, 0.35].map(
-      (side) => bareLegs(skinSource(person, tone, { side }))[0],
-    );
-    const greens = (patch, aside) => greensAlong(patch, person.figure.legs[0], aside);
+    const [fromLeft, fromRight] = [-0.35, 0.35].map((side) => bareLegs(skinSource(person, tone, { side })));
+    const greens = (legs, aside) =>
+      legs.flatMap((patch, side) => greensAlong(patch, person.figure.legs[side], aside));
     expect(mean(greens(fromLeft, -0.6)) / mean(greens(fromLeft, 0.6))).toBeGreaterThan(1.08);
     expect(mean(greens(fromRight, 0.6)) / mean(greens(fromRight, -0.6))).toBeGreaterThan(1.08);
-    const middle = greens(fromLeft, 0);
+    const middle = greens([fromLeft[0]], 0);
     expect(Math.max(...middle) / Math.min(...middle)).toBeGreaterThan(1.08);
   });
 
@@ -148,6 +161,55 @@ describe.each(Object.entries(TONES))('%s skin', (_, tone) => {
     for (const bytes of below) expect(bytes[3]).toBe(255);
     expect(below[0][1]).toBeLessThan(0.9 * below[7][1]);
   });
+});
+
+describe('a hand in a pocket', () => {
+  const person = drawPerson({ pocket: true });
+  const { figure } = person;
+  const settled = (outfit) => {
+    const body = { ...figure, bare: bareArms(skinSource(person)) };
+    const worn = settlePockets(body, outfit);
+    return {
+      ...worn,
+      palm: bytesAt(worn.body.bare.arms[1], move(palmOf(figure.arms[1], UNIT), point(0, 0.1), UNIT)),
+    };
+  };
+  const topTo = (hemLevel) => ({
+    hemLevel,
+    torso: { mesh: [], outline: [at(-0.26, hemLevel), at(0.26, hemLevel)] },
+    halfWidthAt: () => 0.36 * UNIT,
+  });
+
+  test('stays there, and the hem of a new top rides up on that side alone', () => {
+    const { outfit, palm } = settled({ top: topTo(1.05) });
+    const [left, right] = outfit.top.torso.outline;
+    expect(palm[3]).toBe(0);
+    expect(right.y).toBeLessThan(midpoint(...figure.arms[1].pocket).y);
+    expect(left.y).toBeCloseTo(at(0, 1.05).y, 0);
+  });
+
+  test('is drawn when a dress takes the pocket away', () => {
+    const { body, palm } = settled({ top: topTo(1.8), newLegs: true });
+    expect(body.arms[1].pocket).toBeUndefined();
+    expect(palm[3]).toBe(255);
+  });
+});
+
+test('under a long cuff the arm ends at the wrist, and the back of the hand is drawn', () => {
+  const person = drawPerson({ cuff: 0.1 });
+  const [arm] = person.figure.arms;
+  expect(arm.handVisible).toBe(true);
+  expect(distance(arm.sections.at(-1).centre, at(-0.43, 0.98))).toBeLessThan(0.04 * UNIT);
+  const [patch] = bareArms(skinSource(person)).arms;
+  for (const y of linspace(0.95, 1.2, 12)) expect(bytesAt(patch, at(-0.43, y))[3]).toBe(255);
+});
+
+test('a face in the shade of a brim does not darken the arms', () => {
+  const person = drawPerson();
+  const [lit, shaded] = [1, 0.4].map(
+    (gain) => skinSource(person, TONES.light, {}, (y) => (y < at(0, 0).y ? gain : 1)).complexion.tone[1],
+  );
+  expect(lit - shaded).toBeLessThan(0.25);
 });
 
 test('no hand is drawn on an arm that reaches behind the head', () => {

@@ -35,7 +35,7 @@ import {
 import type { Donor } from './atlas.ts';
 import { averageOf, completed } from './complete.ts';
 import type { Person } from './person.ts';
-import { placesOn, unwrap, type Locate, type Unwrapped } from './unwrap.ts';
+import { placesOn, slopeAcross, unwrap, type Locate, type Unwrapped } from './unwrap.ts';
 
 /** Limbs are read a little inside their outline, where no background mixes in. */
 const INSET = 0.92;
@@ -46,6 +46,8 @@ const DEEPEST = 1.8;
 const PROFILE_ROWS = 8;
 /** In levels: what is this dark on a hand is the clothes, seen between thumb and finger. */
 const GAP = [-3.4, -2.2] as const;
+/** Unwrapping and drawing each blur the lines between fingers, and this much is put back. */
+const FINGERS = { sigma: 1.5, gain: 0.7 };
 const KEPT = { light: 0.8, detail: 1 };
 /** A limb with fewer bare sections than this is not measured well enough to count. */
 const FEWEST_SECTIONS = 12;
@@ -122,8 +124,14 @@ export function limbDonors(kind: 'arm' | 'leg', everyone: Person[]): (person: Pe
         return level < 0 ? DEEPEST * Math.tanh(level / DEEPEST) : level;
       });
     });
+    // Any limb is darker towards the body, which says nothing of the light.
+    const light = slopeAcross(shading, skin.seen) - slopeAcross(average, skin.seen);
     const traitsOf = kind === 'arm' ? armTraits : legTraits;
-    return { shading, traits: traitsOf(person.figure, limb, looksOf(skin, side)), contour: contourOf(limb) };
+    return {
+      shading,
+      traits: traitsOf(person.figure, limb, looksOf({ ...skin, light }, side)),
+      contour: contourOf(limb),
+    };
   };
 }
 
@@ -133,8 +141,15 @@ export function handDonor({ figure, labels, colors }: Person, side: Side): Donor
   const locate: Locate = ({ x, y }) => onHand(arm, figure.unit, x, y);
   const skin = unwrap(colors, shrink(own, 1.5), TILES.hand, locate);
   const [outline, places] = [soften(own, 0.3), placesOn(TILES.hand, locate)];
-  const shading = fillRgb(skin.shading, skin.seen);
-  const form = blur(shading[1], 0.6).data;
+  const filled = fillRgb(skin.shading, skin.seen);
+  const form = blur(filled[1], 0.6).data;
+  const broad = blur(filled[1], FINGERS.sigma).data;
+  const shading = rgbOf((channel) =>
+    planeOf(
+      skin.seen,
+      (cell) => filled[channel].data[cell] + FINGERS.gain * Math.tanh(filled[1].data[cell] - broad[cell]),
+    ),
+  );
   return {
     shading,
     coverage: planeOf(

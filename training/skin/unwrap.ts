@@ -37,7 +37,7 @@ export function unwrap(colors: Rgb, skin: Mask, size: Size, locate: Locate): Unw
 }
 
 /** The change in log brightness from the middle to the right edge. */
-function slopeAcross(shading: Rgb, seen: Mask): number {
+export function slopeAcross(shading: Rgb, seen: Mask): number {
   const places = valuesIn(
     planeOf(seen, (_, x) => (2 * x) / (seen.width - 1) - 1),
     seen,

@@ -9,6 +9,7 @@ import { endOf } from './limb.ts';
 
 /** In square body units: with less than this showing under a hem, a foot would end in a scrap. */
 const WHOLE_SHOE = 0.026;
+const TOES = 0.003;
 /** In body units. A foot that is closer than the first to the other may be hidden behind it. */
 const ECLIPSED = 0.12;
 const LOWEST_SHOE = 0.155;
@@ -29,7 +30,7 @@ function hiddenEdge(labels: Mask, seen: Point[], ankle: Point, unit: number): Po
 function showsTooLittle(labels: Mask, seen: Pair<Point[]>, ankles: Pair<Point>, unit: number): boolean {
   const whole = WHOLE_SHOE * unit ** 2;
   // The front of an open shoe, with toes in it, passes for a mule.
-  const isOpen = seen.flat().some((at) => LEGS.includes(labelAt(labels, at)));
+  const isOpen = seen.flat().filter((at) => LEGS.includes(labelAt(labels, at))).length > TOES * unit ** 2;
   const isFlat = (foot: Point[]) => !isOpen && foot[foot.length - 1].y - foot[0].y < LOWEST_SHOE * unit;
   const hidden = SIDES.filter(
     (side) =>

@@ -5,6 +5,7 @@ import {
   lerp,
   clamp,
   direction,
+  distance,
   dot,
   interpolate,
   linspace,
@@ -75,6 +76,7 @@ const TAPER = {
   ratios: [1.22, 1.06],
   most: 1.15,
 } as const;
+const STEEPEST_TAPER = 0.2;
 const JOINT_ROUNDING = 1.6;
 
 /** A covered limb takes after the bare parts of the pair. */
@@ -104,7 +106,7 @@ function survey(labels: Mask, guess: LimbGuess): Survey {
 }
 
 function fitLimb(guess: LimbGuess, { bone, outwards, sightings }: Survey, girth: number): Limb {
-  const radii = estimateRadii(sightings, guess.radii, girth);
+  const radii = evenlyTapered(estimateRadii(sightings, guess.radii, girth), bone, sightings);
   const [root, joint, end] = guess.joints;
   const bend = smoothstep(...BENT, dot(direction(root, joint), direction(joint, end)));
   const readings = sightings.map((sighting, index) => {
@@ -181,6 +183,16 @@ function estimateRadii(sightings: Sighting[], expected: number[], girth: number)
     return { value: clamp(inside, 0.88 * girth, widest), weight: 0.1 };
   });
   return smoothReadings(readings, 1.4, girth, 0.001).map((ratio, index) => ratio * expected[index]);
+}
+
+/** A limb that points at the camera would swell to a ball in the little length that it has. */
+function evenlyTapered(radii: number[], bone: Point[], sightings: Sighting[]): number[] {
+  const tapered = [...radii];
+  for (let index = radii.length - 2; index >= 0; index--) {
+    const widest = tapered[index + 1] + STEEPEST_TAPER * distance(bone[index], bone[index + 1]);
+    if (!sightings[index].bare) tapered[index] = Math.min(radii[index], widest);
+  }
+  return tapered;
 }
 
 function offsetReading({ worn, bare }: Sighting, radius: number, bulge: number): Reading {

@@ -15,7 +15,7 @@ import type { Mask } from '../../image/index.ts';
 import { armLabel, labelAt, reach } from '../labels.ts';
 import { Label, type Arm } from '../types.ts';
 import { headingOf } from './hand.ts';
-import { bendTowards, endOf } from './limb.ts';
+import { bareCount, bendTowards, endOf } from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
 /** In body units past the wrist: a pocket's mouth lies between these. */
@@ -96,7 +96,7 @@ export function intoPocket(labels: Mask, arm: Arm, waist: number, unit: number):
   const { radius } = endOf(arm);
   const centre = placeOf(-shift, Math.max(0, middle) + radius / unit);
   return {
-    knuckles: isBare ? undefined : { centre, radius: BACK_OF_HAND * radius },
+    knuckles: bareCount(arm, 1.7, 2) ? undefined : { centre, radius: BACK_OF_HAND * radius },
     ...bendTowards(hidden, scale(outward, -shift * unit)),
     pocket: [end(-MOUTH.halfWidth), end(MOUTH.halfWidth)],
   };

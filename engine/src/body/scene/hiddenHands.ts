@@ -9,7 +9,7 @@ import {
   subtract,
   type Point,
 } from '../../geometry/index.ts';
-import { armLabel, ARMS, CLOTHES, labelAt } from '../labels.ts';
+import { armLabel, ARMS, CLOTHES, labelAt, LEGS } from '../labels.ts';
 import { headingOf, palmOf } from '../measure/hand.ts';
 import { settleHiddenHand } from '../measure/hiddenHand.ts';
 import { endOf } from '../measure/limb.ts';
@@ -23,6 +23,7 @@ const SKIN = { covered: 0.005, scraps: 0.0075, half: 0.0125 };
 const COVERS: number[] = [Label.accessory, Label.bag];
 /** In body units. */
 const BESIDE = 0.02;
+const ABOVE_LEGS = 0.2;
 const HALF_A_HAND = 0.058;
 /** The share of a hand that lies along clothes which cut it off. */
 const CUT_OFF = 0.25;
@@ -85,5 +86,10 @@ export function dropHiddenHands(figure: Figure): void {
       if (!isOnArm && shown.every((palm) => distance(palm, at) > REACH.hand * unit))
         labels[at.y * width + at.x] = Label.scarf;
     }
+    // Fingers beside a hip pass for a thigh, where the clothes show none.
+    const bareLegs = figure.legs.flatMap(({ sections }) => sections.filter(({ bare }) => bare));
+    for (const at of pointsNear(labelsOf(figure), LEGS, palmOf(arm, unit), REACH.hand * unit))
+      if (bareLegs.every(({ centre }) => centre.y > at.y + ABOVE_LEGS * unit))
+        labels[at.y * width + at.x] = Label.scarf;
   }
 }

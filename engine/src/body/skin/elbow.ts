@@ -1,6 +1,6 @@
 import { distance, point, smoothstep } from '../../geometry/index.ts';
 import { blur, interleave, maskedBlur, maskOf, planeOf, toRgb, type Plane } from '../../image/index.ts';
-import { straightnessOf } from '../measure/limb.ts';
+import { endOf, straightnessOf } from '../measure/limb.ts';
 import { SECTIONS_PER_BONE, type Limb } from '../types.ts';
 import { inView, type View } from '../view.ts';
 import type { Chart } from './chart.ts';
@@ -8,6 +8,8 @@ import type { Painting, SkinLayers } from './paint.ts';
 
 /** The cosine of the bend from which an elbow counts as bent. */
 const BENT = 0.75;
+/** So does one in an arm of less than this many upper arms, whose forearm points at the camera. */
+const FORESHORTENED = 1.55;
 /** In body units: how far from the joint its shading is smoothed, and by how much. Its point is also darker. */
 const JOINT = { from: 0.08, to: 0.16, sigma: 0.011, shade: 0.25 };
 /** The shadow of a raised forearm on its upper arm, in body units and log brightness. */
@@ -16,7 +18,9 @@ const FOLD = { sigma: 0.02, depth: 1.7 };
 const FOREARM = 0.6;
 const UPPER_ARM = 0.45;
 
-const isBent = (arm: Limb): boolean => straightnessOf(arm) < BENT;
+const isBent = (arm: Limb): boolean =>
+  straightnessOf(arm) < BENT ||
+  endOf(arm).distance < FORESHORTENED * arm.sections[SECTIONS_PER_BONE].distance;
 
 /** Without it a folded arm would be one lump. */
 export function foldShade(view: View, arm: Limb, { along, depth }: Chart): Plane | undefined {

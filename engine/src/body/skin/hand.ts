@@ -1,4 +1,4 @@
-import { clamp, linspace, mean, smoothstep, type Point } from '../../geometry/index.ts';
+import { clamp, lerp, linspace, mean, smoothstep, type Point } from '../../geometry/index.ts';
 import { planeOf, type Plane, type Rgb } from '../../image/index.ts';
 import { endOf } from '../measure/limb.ts';
 import type { Arm } from '../types.ts';
@@ -17,7 +17,8 @@ import { handTraits } from './traits.ts';
 const JOIN = { from: -0.055, middle: -0.025, to: -0.005 };
 /** On the arm's chart, the same place. */
 const ARM_JOIN = 0.96;
-const SIZES = { least: 0.92, most: 1.15 };
+const PALM = 0.12;
+const SIZES = { least: 0.9, most: 1.07 };
 const LIGHT_SHARE = 0.8;
 
 const alongTile = (fromWrist: number) => (fromWrist + HAND_SPAN.above) / (HAND_SPAN.above + HAND_SPAN.below);
@@ -37,12 +38,16 @@ function wristOf(coverage: Plane): { middle: number; radius: number } {
 function handChart(view: View, arm: Arm, coverage: Plane): Chart {
   const { wrist, down, right } = handFrame(arm);
   const { middle, radius } = wristOf(coverage);
-  const size = view.unit * clamp(endOf(arm).radius / view.unit / radius, SIZES.least, SIZES.most);
+  const atWrist = endOf(arm).radius / radius;
+  const size = view.unit * clamp(atWrist / view.unit, SIZES.least, SIZES.most);
   const origin = inView(view, wrist);
-  const measured = (axis: Point, place: (length: number) => number) =>
-    planeOf(view.box, (_, x, y) => place(((x - origin.x) * axis.x + (y - origin.y) * axis.y) / size));
-  const across = measured(right, (aside) => middle + aside / (2 * HAND_SPAN.halfWidth));
-  const along = measured(down, alongTile);
+  const measure = (axis: Point, x: number, y: number) => (x - origin.x) * axis.x + (y - origin.y) * axis.y;
+  const along = planeOf(view.box, (_, x, y) => alongTile(measure(down, x, y) / size));
+  const across = planeOf(view.box, (_, x, y) => {
+    // Its wrist is as wide as the arm's, or there would be a step.
+    const breadth = lerp(atWrist, size, smoothstep(0, PALM * view.unit, measure(down, x, y)));
+    return middle + measure(right, x, y) / breadth / (2 * HAND_SPAN.halfWidth);
+  });
   const isOnTile = (index: number) =>
     Math.max(Math.abs(across.data[index] - 0.5), Math.abs(along.data[index] - 0.5)) < 0.5;
   return {

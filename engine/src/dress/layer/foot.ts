@@ -14,6 +14,7 @@ import {
 import { legAt } from '../accessories/stance.ts';
 import { coverage } from '../render/coverage.ts';
 import { grainAt } from '../render/exposure.ts';
+import { bump } from '../shade/lighting.ts';
 
 /** In body units: the stretch of shin above the ankle that the foot takes its colours from and fades into. */
 const SHIN = { from: 0.02, to: 0.14 };
@@ -22,6 +23,9 @@ const STEPS = 0.012;
 const COLUMNS = 9;
 /** The outline leaves the ankle straight and flares late, as an instep does. */
 const FLARE = 1.5;
+/** Shares of the colour: the foot turns from the light at its sides, most of all under the ankle bones. */
+const RIM_SHADE = 0.12;
+const HOLLOW = { at: 0.01, height: 0.05, depth: 0.16 };
 
 /** The shin's colours from its left edge to its right, each the median over a few rows. */
 function shinColors(body: Body, leg: Limb, ankle: number): number[][] {
@@ -74,12 +78,15 @@ export function drawFoot(body: Body, leg: Limb, ankle: number, rim: Point[], fro
   for (let y = box.top, index = 0; y < box.top + box.height; y++) {
     const { left, right } = spans[clamp(y - top, 0, spans.length - 1)];
     const shown = smoothstep(top, from, y);
+    const hollow = bump((y - ankle) / body.unit, HOLLOW.at, HOLLOW.height);
     for (let x = box.left; x < box.left + box.width; x++, index++) {
       const column = clamp((x - left) / Math.max(1, right - left), 0, 0.999) * (COLUMNS - 1);
       const [before, after] = [colors[column | 0], colors[(column | 0) + 1]];
+      const aside = Math.abs((2 * column) / (COLUMNS - 1) - 1);
+      const lit = 1 - shown * aside ** 2 * (RIM_SHADE + HOLLOW.depth * hollow);
       for (let channel = 0; channel < 3; channel++)
         data[4 * index + channel] =
-          lerp(before[channel], after[channel], column % 1) + grainAt(x, y, body.light);
+          lit * lerp(before[channel], after[channel], column % 1) + grainAt(x, y, body.light);
       data[4 * index + 3] = 255 * shown * covered[index];
     }
   }

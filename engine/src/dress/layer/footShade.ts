@@ -7,7 +7,7 @@ import { allOf, softened, type Stencil } from './patch.ts';
 type Shade = { sigma: number; depth: number };
 
 export const TOE_SHADE: Shade = { sigma: 0.003, depth: 0.55 };
-export const HEM_SHADE: Shade = { sigma: 0.018, depth: 0.75 };
+export const HEM_SHADE: Shade = { sigma: 0.026, depth: 0.95 };
 export const COLLAR_SHADE: Shade = { sigma: 0.012, depth: 0.6 };
 /** A wide shadow on the ground, a closer one, and a dark one right under the sole. `drop` is in sigmas. */
 const GROUND_SHADES = [

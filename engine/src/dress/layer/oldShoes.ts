@@ -37,7 +37,7 @@ export const hemsOf =
   (box) => {
     const smooth = softened(labelled(body, HEMS), SHREDS * body.unit)(box).data;
     const { data } = softened(labelled(body, HEMS), 0.7)(box);
-    return planeOf(box, (index) => data[index] * smoothstep(0.45, 0.55, smooth[index]));
+    return planeOf(box, (index) => smoothstep(0.5, 1, data[index]) * smoothstep(0.5, 0.6, smooth[index]));
   };
 
 /** The lowest height at which clothes that stay cover the leg. */

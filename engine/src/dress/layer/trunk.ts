@@ -1,5 +1,15 @@
 import { Label, type Body } from '../../body/types.ts';
-import { boxAround, midpoint, move, padBox, type Point } from '../../geometry/index.ts';
+import {
+  boxAround,
+  dot,
+  midpoint,
+  move,
+  padBox,
+  SIDE_SIGN,
+  SIDES,
+  subtract,
+  type Point,
+} from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
 import { fitBaseLayer } from '../fit/baseLayer.ts';
@@ -16,14 +26,23 @@ import { between, limbBeyond, trunkOutline } from './zones.ts';
 const BACK_DIM = -0.2;
 /** `reach` is in body units. */
 const OPENING_SHADE = { reach: 0.045, depth: 0.3 };
+/** In half widths of the neck, and body units. */
+const WIDEST_NECK = 1.25;
+const PAST_NECKLINE = 0.025;
 const BASE_LAYER_HEM = 0.86;
 
 /** Under sleeves, skin shows only through the neck's opening. */
-function neckZone(body: Body): Point[] {
-  const { up } = body.neck;
-  const [left, right] = body.shoulders.map(({ middle, tip }) =>
-    move(midpoint(middle, tip), up, -0.02 * body.unit),
-  );
+function neckZone(body: Body, neckline: Point[]): Point[] {
+  const { base, up, halfWidth } = body.neck;
+  const { across } = body.torso[0];
+  const [left, right] = SIDES.map((side) => {
+    const { middle, tip } = body.shoulders[side];
+    const shoulder = move(midpoint(middle, tip), up, -0.02 * body.unit);
+    const outOf = (at: Point) => SIDE_SIGN[side] * dot(subtract(at, base), across);
+    // Real skin may stand higher than the new shoulder, and would show along it.
+    const opening = Math.max(WIDEST_NECK * halfWidth, ...neckline.map(outOf)) + PAST_NECKLINE * body.unit;
+    return move(shoulder, across, SIDE_SIGN[side] * Math.min(0, opening - outOf(shoulder)));
+  });
   const chest = trunkOutline(body, LEVEL.chest + 0.1, LEVEL.chest + 0.1, 0.6);
   return [
     move(left, up, body.unit),
@@ -45,7 +64,11 @@ function shadeNeckOpening(canvas: Canvas, body: Body, neckline: Point[]): void {
       : [beside, move(beside, body.neck.up, body.unit)];
   });
   const lit = fadingInside([...neckline, ...ends], 0.4 * OPENING_SHADE.reach * body.unit);
-  canvas.darkenIn(box, allOf(outside(lit), under(body.bare.trunk)), OPENING_SHADE.depth);
+  canvas.darkenIn(
+    box,
+    allOf(outside(lit), under(body.bare.trunk), inside(neckZone(body, neckline))),
+    OPENING_SHADE.depth,
+  );
 }
 
 /** Everything behind the clothes' fronts: collars' backs, neck, chest and upper arms. */
@@ -55,7 +78,7 @@ export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): vo
   const shoulders = hasSleeves
     ? []
     : [between(body, -1, LEVEL.armpit), inside(trunkOutline(body, 0, LEVEL.chest + 0.1, 0.92))];
-  canvas.paint(body.bare.trunk, { only: anyOf(inside(neckZone(body)), ...shoulders) });
+  canvas.paint(body.bare.trunk, { only: anyOf(inside(neckZone(body, uppers[0].neckline)), ...shoulders) });
   if (uppers[0].sleeves) shadeNeckOpening(canvas, body, uppers[0].neckline);
   for (const arm of body.arms) {
     const reach = Math.max(0, ...uppers.map(({ sleeves }) => sleeves?.[arm.side].reach ?? 0));
