@@ -7,13 +7,25 @@ import {
   nearestOnLine,
   padBox,
   perpendicular,
+  point,
   SIDE_SIGN,
   SIDES,
   subtract,
   type Box,
   type Point,
 } from '../../geometry/index.ts';
-import { crop, keepComponents, withLabels, type Mask, type Pixels } from '../../image/index.ts';
+import {
+  crop,
+  intersect,
+  keepComponents,
+  maskedBlur,
+  newPlane,
+  pointsIn,
+  threshold,
+  withLabels,
+  type Mask,
+  type Pixels,
+} from '../../image/index.ts';
 import { CLOTHES, GARMENTS, labelAt } from '../labels.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
@@ -32,6 +44,7 @@ const CHIN_DEPTH = 0.18;
 const RAISED_ARM = 0.13;
 /** A head scarf keeps all that lies this near the throat, and what has its colours up to the larger distance. */
 const DRAPE = { sure: 0.19, farthest: 0.42 };
+const RAGGED = 0.025;
 const SAME_CLOTH = 42;
 const SHADED_CLOTH = 70;
 
@@ -102,5 +115,21 @@ export function markHeadCovering(photo: Pixels, labels: Mask, skeleton: Skeleton
   const drape = pointsNear(labels, CLOTH, throat, DRAPE.farthest * unit).filter(
     (at) => depthOf(at) < CHIN_DEPTH || isScarf(at),
   );
-  [...drape, ...pointsNear(labels, CLOTH, throat, DRAPE.sure * unit)].forEach(markHat);
+  const box = padBox(boxAround([throat]), DRAPE.farthest * unit, labels);
+  evened(
+    labels,
+    [...drape, ...pointsNear(labels, CLOTH, throat, DRAPE.sure * unit)],
+    box,
+    RAGGED * unit,
+  ).forEach(markHat);
+}
+
+/** The cloth that lies mostly among the `points`: colours alone give a torn edge. */
+function evened(labels: Mask, points: Point[], box: Box, sigma: number): Point[] {
+  const cloth = withLabels(crop(labels, box), ...CLOTH);
+  const chosen = newPlane(box);
+  for (const { x, y } of points) chosen.data[(y - box.top) * box.width + x - box.left] = 1;
+  return pointsIn(intersect(cloth, threshold(maskedBlur(chosen, cloth, sigma)))).map(({ x, y }) =>
+    point(box.left + x, box.top + y),
+  );
 }

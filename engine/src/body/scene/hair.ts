@@ -11,12 +11,14 @@ import {
   withLabels,
   without,
   type Mask,
+  type Plane,
 } from '../../image/index.ts';
 import { CLOTHES } from '../labels.ts';
 import { Label } from '../types.ts';
 import type { View } from '../view.ts';
 import { byPixel, smoothColors } from './colorField.ts';
-import { CLEAN_EDGE, matte, type Edge, type Matte } from './matte/index.ts';
+import { CLEAN_EDGE, matte, strandsAt, type Edge, type Matte } from './matte/index.ts';
+import { withCleanRim } from './matte/rim.ts';
 import { soften } from '../edges.ts';
 
 export const HAIR_EDGE: Edge = { inwards: 0.11, outwards: 0.05, doubt: 0.009, mixing: 0.5, fraying: 0.022 };
@@ -31,11 +33,13 @@ export function matteHead(view: View, head: Mask): Matte {
   const cloth = without(withLabels(view.labels, ...CLOTHES), head);
   const hair = intersect(head, withLabels(view.labels, Label.hair));
   const rest = without(head, hair);
-  const [strands, face] = [matte(view, hair, cloth, HAIR_EDGE), matte(view, rest, cloth, CLEAN_EDGE)];
+  const strands = matte(view, hair, cloth, HAIR_EDGE);
+  const face = withCleanRim(view, threshold(matte(view, rest, cloth, CLEAN_EDGE).coverage), cloth);
   removeTint(strands, view, hair, cloth);
   // Neither cut-out may leave a seam where it meets the other.
   const whole = soften(head, 0.15).data;
   const [toHair, toRest, toCloth] = [hair, rest, cloth].map((mask) => distanceTo(mask).data);
+  comb(strands.coverage, toCloth, view.unit);
   for (let index = 0; index < whole.length; index++) {
     const { coverage, picture } = toHair[index] < toRest[index] ? strands : face;
     const isSeam = toHair[index] + toRest[index] < 3.5 && toCloth[index] > 2 && coverage.data[index] > 0.1;
@@ -48,6 +52,25 @@ export function matteHead(view: View, head: Mask): Matte {
     ({ pixels }) => pixels.length > SPECK * view.unit ** 2,
   );
   return { ...strands, coverage: multiply(strands.coverage, grow(pieces, 2)) };
+}
+
+/** In body units: half the length of the shortest strand, and how far from the old clothes strands are combed. */
+const COMB = { reach: 0.022, depth: 0.03 };
+/** The share of that length that has to be hair, and how much it varies from strand to strand. */
+const FILLED = { from: 0.3, to: 0.62, spread: 0.16 };
+
+/** Hair hangs. This fades out, in place, the specks and stripes that a pattern leaves in it, and frays blunt ends. */
+function comb({ width, height, data }: Plane, toCloth: Float32Array, unit: number): void {
+  const reach = Math.max(1, Math.round(COMB.reach * unit));
+  const before = data.slice();
+  for (let index = reach * width; index < (height - reach) * width; index++) {
+    if (!before[index] || toCloth[index] > COMB.depth * unit) continue;
+    let filled = 0;
+    for (let step = -reach; step <= reach; step++) filled += before[index + step * width] / (2 * reach + 1);
+    if (filled > FILLED.to + FILLED.spread) continue;
+    const varied = filled + FILLED.spread * strandsAt(index, width, unit);
+    data[index] = Math.min(before[index], smoothstep(FILLED.from, FILLED.to, varied));
+  }
 }
 
 /** Bright cloth shines through hair and onto it. This takes its hue out, and leaves the brightness. */

@@ -7,6 +7,7 @@ import {
   intersect,
   keepComponents,
   newMask,
+  opening,
   shrink,
   threshold,
   union,
@@ -23,12 +24,13 @@ import { byPixel, mixtureAt, smoothColors } from './colorField.ts';
 import { findOddities } from './oddities.ts';
 import { HALO } from './plate.ts';
 
-/** In body units. */
+/** In body units, and square body units. */
 export const SCRAP_REACH = 0.11;
 const SMOOTH_CELL = 0.07;
 const SPARED = { hand: 0.16, rim: 0.03 };
 const FARTHEST_SCRAP = 0.18;
 const HELD = { aside: 0.28, down: 0.9, thick: 0.07 };
+const THING = { radius: 0.02, area: 0.025 };
 const TOUCHING = 0.03;
 
 /** In bytes: what still shows on a bare wall. */
@@ -68,6 +70,10 @@ export function findScraps(view: View, figure: Figure, clothes: Mask, suspect: M
     intersect(joined, threshold(toClothes, HALO * unit)),
   );
 }
+
+/** A doubt as large as this is about a door frame or a passer-by. */
+const sceneThings = ({ unit }: View, doubtful: Mask): Mask =>
+  keepComponents(opening(doubtful, THING.radius * unit), ({ size }) => size > THING.area * unit ** 2);
 
 /** A paper bag or an umbrella that the parser hardly saw stays whole, with the way up to the hand that holds it. */
 function heldInScene(view: View, { arms }: Figure, suspect: Mask): Mask {

@@ -4,7 +4,7 @@ import type { Body } from '../../body/types.ts';
 import { boxAround, distance, padBox, smoothstep } from '../../geometry/index.ts';
 import { planeOf } from '../../image/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, labelled, outside, widened, type Stencil } from './patch.ts';
+import { allOf, anyOf, labelled, outside, type Stencil } from './patch.ts';
 
 /** In distances from nose to chin: the disc that is the photo's own, and where its edge has faded out. */
 const FACE = { exact: 0.81, faded: 0.86 };
@@ -30,6 +30,6 @@ export function restoreFace(canvas: Canvas, body: Body): void {
     planeOf(box, (_, x, y) =>
       Number(Math.hypot(box.left + x - nose.x, box.top + y - nose.y) <= SURELY_FACE * size),
     );
-  const face = widened(anyOf(veryMiddle, outside(labelled(body, CLOTHES))), 0.5);
+  const face = anyOf(veryMiddle, outside(labelled(body, CLOTHES)));
   canvas.restoreIn(padBox(boxAround([nose]), FACE.faded * size, body), allOf(middleOfFace(body), face));
 }
