@@ -17,7 +17,6 @@ import { Label } from '../types.ts';
 import { markBeard } from './beard.ts';
 import { classChances, type Chances } from './chances.ts';
 import { cleanSkin } from './cleanSkin.ts';
-import { dropFalseSkin } from './falseSkin.ts';
 import { settleGarments } from './garments.ts';
 import { markHeadCovering } from './headCovering.ts';
 import { mendArms } from './mendArms.ts';
@@ -60,7 +59,6 @@ export async function parsePerson(
   cleanSkin(photo, labels, skeleton);
   clearCuffs(labels, skeleton);
   splitSkin(labels, skeleton);
-  dropFalseSkin(photo, labels, skeleton);
   settleGarments(labels, skeleton);
   paste(suspect, complement(threshold(resize(chances[Label.background], box), SURELY_SCENE)), box);
   return { labels, suspect };

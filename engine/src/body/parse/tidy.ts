@@ -24,8 +24,11 @@ export function tidyLabels(labels: Mask, box: Box, skeleton: Skeleton): Mask {
   for (const region of detached)
     if (region.area < DETACHED_SHARE * person.area) relabel(labels, region, Label.background);
   for (const region of regionsOf(labels)) {
-    if (isStray(region, box, skeleton))
-      relabel(labels, region, surrounding(labels, region) ?? Label.background);
+    if (!isStray(region, box, skeleton)) continue;
+    const heir = surrounding(labels, region) ?? Label.background;
+    const isCloth = CLOTHES.includes(region.label) && region.area > SMALLEST.garment * skeleton.unit ** 2;
+    // A loose end of cloth has to keep a label by which it is erased.
+    if (!isCloth || CLOTHES.includes(heir)) relabel(labels, region, heir);
   }
   return labels;
 }

@@ -7,7 +7,7 @@ import { inView, type View } from '../view.ts';
 const LOWEST = Math.round(1.6 * ROWS_PER_TORSO);
 /** In body units. */
 const LOOK_DOWN = 0.4;
-const HEM = 0.14;
+const HEM = 0.26;
 const SLACK = 0.012;
 /** In square body units: more than this is a skirt in the wind. */
 const LARGEST = 0.025;

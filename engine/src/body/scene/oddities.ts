@@ -1,18 +1,17 @@
 import { clamp, quantile } from '../../geometry/index.ts';
 import {
   distanceTo,
+  indexesIn,
   keepComponents,
-  maskOf,
   multiply,
   newMask,
-  resize,
   threshold,
   type Mask,
   type Pixels,
 } from '../../image/index.ts';
+import { Cells } from './cells.ts';
 
-/** In body units. The picture is read in cells, and all cells of a block are held against the same examples. */
-const CELL = 0.016;
+/** In body units. All cells of a block are held against the same examples. */
 const BLOCK = 0.1;
 const EXAMPLES = { from: 0.11, to: 0.3 };
 const FEWEST_EXAMPLES = 25;
@@ -20,36 +19,6 @@ const FEWEST_EXAMPLES = 25;
 const MOST_UNLIKE = 34;
 /** The same, in the examples' own spread of brightness. */
 const SPREADS = 0.7;
-
-/** The picture in cells: the colour of each is the mean of its corners. */
-function cellColors({ width, data }: Pixels, columns: number, rows: number, cell: number): Float32Array {
-  const colors = new Float32Array(3 * columns * rows);
-  const corners = [0, cell - 1, (cell - 1) * width, (cell - 1) * (width + 1)];
-  for (let index = 0; index < columns * rows; index++) {
-    const first = cell * (Math.floor(index / columns) * width + (index % columns));
-    for (const corner of corners)
-      for (let channel = 0; channel < 3; channel++)
-        colors[3 * index + channel] += data[3 * (first + corner) + channel] / corners.length;
-  }
-  return colors;
-}
-
-function squaredGapToNearest(
-  colors: Float32Array,
-  index: number,
-  examples: number[],
-  enough: number,
-): number {
-  let nearest = Infinity;
-  for (let entry = 0; entry < examples.length && nearest > enough; entry++) {
-    const other = 3 * examples[entry];
-    const red = colors[3 * index] - colors[other];
-    const green = colors[3 * index + 1] - colors[other + 1];
-    const blue = colors[3 * index + 2] - colors[other + 2];
-    nearest = Math.min(nearest, red * red + green * green + blue * blue);
-  }
-  return nearest;
-}
 
 /** A surface that goes on behind a `cover`. `least` is the faintest difference in colour that counts, in bytes. */
 export type Search = { surface: Mask; cover: Mask; least: number };
@@ -59,13 +28,9 @@ export type Search = { surface: Mask; cover: Mask; least: number };
  * takes in a white cuff and the clothes' own shadow; in a street, only what is vivid.
  */
 export function findOddities(picture: Pixels, { surface, cover, least }: Search, unit: number): Mask {
-  const cell = Math.max(2, Math.round(CELL * unit));
-  const size = { width: Math.floor(picture.width / cell), height: Math.floor(picture.height / cell) };
-  const colors = cellColors(picture, size.width, size.height, cell);
-  const [covered, shown] = [cover, surface].map(({ width, data }) =>
-    maskOf(size, (_, x, y) => data[(y * cell + (cell >> 1)) * width + x * cell + (cell >> 1)]),
-  );
-  const { data: gaps } = multiply(distanceTo(covered), shown);
+  const cells = new Cells(picture, unit);
+  const { size, side: cell } = cells;
+  const { data: gaps } = multiply(distanceTo(cells.sampled(cover)), cells.sampled(surface));
   const [near, far, block] = [EXAMPLES.from, EXAMPLES.to, BLOCK].map((length) =>
     Math.round((length * unit) / cell),
   );
@@ -83,14 +48,38 @@ export function findOddities(picture: Pixels, { surface, cover, least }: Search,
       if (!doubtful.length) continue;
       const examples = cellsIn(left - far, top - far, block + 2 * far, 2, near, far);
       if (examples.length < FEWEST_EXAMPLES) continue;
-      const greens = examples.map((index) => colors[3 * index + 1]);
+      const greens = examples.map((index) => cells.colors[3 * index + 1]);
       const spread = quantile(greens, 0.9) - quantile(greens, 0.1);
       const enough = clamp(SPREADS * spread, least, MOST_UNLIKE) ** 2;
       for (const index of doubtful)
-        if (squaredGapToNearest(colors, index, examples, enough) > enough) odd.data[index] = 1;
+        if (examples.every((other) => cells.squaredGap(index, other) > enough)) odd.data[index] = 1;
     }
   }
   // What goes on further is a part of the surface.
   const close = keepComponents(odd, ({ pixels }) => pixels.every((index) => gaps[index] < near - 2));
-  return threshold(resize(close, picture, 1 / cell), 0.3);
+  return cells.enlarged(close);
+}
+
+/** In body units. */
+const OPEN_SCENE = 0.19;
+/** In bytes: neighbouring cells that differ less show the same thing. */
+const SAME_THING = 11;
+
+/** The part of the scene that runs on, without an edge, to well away from the `person`: a wall, a frame, a shadow. */
+export function openScene(picture: Pixels, person: Mask, unit: number): Mask {
+  const cells = new Cells(picture, unit);
+  const { width } = cells.size;
+  const gaps = distanceTo(cells.sampled(person));
+  const reached = threshold(gaps, (OPEN_SCENE * unit) / cells.side);
+  const queue = Array.from(indexesIn(reached));
+  for (const index of queue) {
+    for (const step of [-1, 1, -width, width]) {
+      const next = index + step;
+      if (reached.data[next] !== 0 || !gaps.data[next] || cells.squaredGap(index, next) > SAME_THING ** 2)
+        continue;
+      reached.data[next] = 1;
+      queue.push(next);
+    }
+  }
+  return cells.enlarged(reached);
 }

@@ -7,7 +7,6 @@ import {
   intersect,
   keepComponents,
   newMask,
-  opening,
   shrink,
   threshold,
   union,
@@ -21,16 +20,15 @@ import { palmOf } from '../measure/hand.ts';
 import { Label, type Figure } from '../types.ts';
 import { discIn, inView, keepRows, shapeIn, type View } from '../view.ts';
 import { byPixel, mixtureAt, smoothColors } from './colorField.ts';
-import { findOddities } from './oddities.ts';
+import { findOddities, openScene } from './oddities.ts';
 import { HALO } from './plate.ts';
 
-/** In body units, and square body units. */
+/** In body units. */
 export const SCRAP_REACH = 0.11;
 const SMOOTH_CELL = 0.07;
 const SPARED = { hand: 0.16, rim: 0.03 };
 const FARTHEST_SCRAP = 0.18;
-const HELD = { aside: 0.28, down: 0.9, thick: 0.07 };
-const THING = { radius: 0.02, area: 0.025 };
+const HELD = { aside: 0.28, down: 0.9, thick: 0.05 };
 const TOUCHING = 0.03;
 
 /** In bytes: what still shows on a bare wall. */
@@ -50,14 +48,15 @@ export function findScraps(view: View, figure: Figure, clothes: Mask, suspect: M
   const { picture, labels, unit } = view;
   const toClothes = distanceTo(clothes);
   const person = threshold(labels, 0);
-  const held = heldInScene(view, figure, suspect);
+  const unsure = without(suspect, person);
   const doubtful = without(
     union(
-      suspect,
+      unsure,
       findOddities(picture, { surface: complement(person), cover: person, least: FAINTEST }, unit),
     ),
     person,
-    held,
+    openScene(picture, person, unit),
+    heldInScene(view, figure, unsure),
     threshold(toClothes, FARTHEST_SCRAP * unit),
     spared(view, figure, clothes),
   );
@@ -65,20 +64,12 @@ export function findScraps(view: View, figure: Figure, clothes: Mask, suspect: M
     pixels.some((index) => toClothes.data[index] < TOUCHING * unit),
   );
   // The halo goes in any case.
-  return union(
-    without(likeCloth(view, clothes, toClothes), held),
-    intersect(joined, threshold(toClothes, HALO * unit)),
-  );
+  return union(likeCloth(view, clothes, toClothes), intersect(joined, threshold(toClothes, HALO * unit)));
 }
 
-/** A doubt as large as this is about a door frame or a passer-by. */
-const sceneThings = ({ unit }: View, doubtful: Mask): Mask =>
-  keepComponents(opening(doubtful, THING.radius * unit), ({ size }) => size > THING.area * unit ** 2);
-
 /** A paper bag or an umbrella that the parser hardly saw stays whole, with the way up to the hand that holds it. */
-function heldInScene(view: View, { arms }: Figure, suspect: Mask): Mask {
+function heldInScene(view: View, { arms }: Figure, unsure: Mask): Mask {
   const { labels, unit } = view;
-  const unworn = intersect(suspect, withLabels(labels, Label.background, Label.bag, Label.accessory));
   const under = arms
     .filter(({ handVisible }) => handVisible)
     .map((arm) => {
@@ -92,7 +83,7 @@ function heldInScene(view: View, { arms }: Figure, suspect: Mask): Mask {
         point(x - aside, y),
       ]);
     });
-  const holdsThing = (zone: Mask) => area(shrink(intersect(unworn, zone), HELD.thick * unit)) > 0;
+  const holdsThing = (zone: Mask) => area(shrink(intersect(unsure, zone), HELD.thick * unit)) > 0;
   return union(newMask(labels), ...under.filter(holdsThing));
 }
 
