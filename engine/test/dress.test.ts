@@ -9,10 +9,11 @@ import { normalisePhoto, openEngine } from '#engine';
 import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
+import { bendTowards } from '../src/body/measure/limb.ts';
 import { faceTest } from '../src/body/scene/head.ts';
 import { Label } from '../src/body/types.ts';
 import { rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
-import { distance, linspace, move } from '../src/geometry/index.ts';
+import { distance, linspace, move, point, subtract } from '../src/geometry/index.ts';
 import {
   area,
   boundsOf,
@@ -135,6 +136,17 @@ describe('a try-on', () => {
       expect(pick(short.shown('skin'), onLimb(leg, 0.85))).toBe(1);
       expect(pick(long.shown('trousers'), onLimb(leg, 0.85))).toBe(1);
     }
+  });
+
+  test('a sleeve goes round the elbow of a folded arm, and on to the wrist', async () => {
+    const [arm, other] = body.arms;
+    const raised = move(onLimb(arm, 0), point(-0.25, 0.15), body.unit);
+    const folded = bendTowards(arm, subtract(raised, onLimb(arm, 1)));
+    const wearer = await storeBody({ ...body, arms: [folded, other] }, photo);
+    const { picture } = await engine.dress(wearer, [pieces.shirt], DEFAULT_FIT, 'png');
+    const shirt = shownIn(await decode(picture))('shirt');
+
+    for (const share of linspace(0.2, 0.9, 15)) expect(pick(shirt, onLimb(folded, share))).toBe(1);
   });
 
   test('writes each stage’s picture when asked', async () => {

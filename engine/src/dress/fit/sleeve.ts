@@ -23,6 +23,7 @@ import { shadeSleeve } from '../shade/sleeve.ts';
 import { sectionAt } from './anatomy.ts';
 import { ARMPIT_DISTANCE } from './armpit.ts';
 import { followWorn } from './drape.ts';
+import { hinged, isFolded, straightened } from './elbow.ts';
 import { CAP_END, type Shoulder } from './shoulder.ts';
 import type { SleeveCut } from './sleeveCut.ts';
 import { placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
@@ -103,17 +104,23 @@ function squareTo(outer: Point[], inner: Point[]): Point[] {
   );
 }
 
+/** `reach` is the distance down the arm. A `forearm` is the lower half, where that lies over the upper. */
+export type FittedSleeve = { part: Part; forearm?: Part; reach: number };
+
 export function fitSleeve(
   body: Figure,
-  arm: Arm,
+  posed: Arm,
   sleeve: Sleeve,
   cut: SleeveCut,
   shoulder: Shoulder,
   armpit: Point,
   lighting: Lighting,
-): Part {
+): FittedSleeve {
+  const { reach } = cut;
+  const isHinged = isFolded(body, posed, reach);
+  const arm = isHinged ? straightened(posed) : posed;
   const flare = sleeve.reach === 'upperArm' ? SHORT_FLARE * body.unit : 0;
-  const { outward } = sectionAt(arm, cut.reach);
+  const { outward } = sectionAt(arm, reach);
   const outer = outerEdge(body, arm, cut, shoulder).map((at, row) =>
     move(at, outward, flare * (row / ROWS) ** 3),
   );
@@ -125,14 +132,17 @@ export function fitSleeve(
     flatOuter,
   ];
   const mesh = tubeMesh(source, [inner, outer], linspace(0, 1, ROWS), CUFF_SAG * body.unit);
-  const { shading, creases } = shadeSleeve(body, arm, cut.reach, lighting);
+  const { shading, creases } = shadeSleeve(body, posed, reach, lighting);
   const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
-  return {
+  const edges: Edges = [edge(0), edge(-1)];
+  const cuff = placesOf(mesh[ROWS - 1]);
+  const part = {
     cloth: sleeve.cloth,
     mesh: withMargin(mesh, 2 * RIPPLE * body.unit),
-    outline: [...edge(0), ...placesOf(mesh[ROWS - 1]), ...edge(-1).reverse()],
+    outline: [...edges[0], ...cuff, ...edges[1].toReversed()],
     shading,
     creases,
     borrowsFrom: [Label.top, Label.outer, Label.dress],
   };
+  return isHinged ? { ...hinged(posed, part, edges, cuff), reach } : { part, reach };
 }

@@ -9,7 +9,7 @@ import { placeTrunk, wornOpen } from './placement.ts';
 import { trunkProfile, type Underneath } from './profile.ts';
 import { roundShoulder } from './shoulder.ts';
 import { easeFor, sizeUpper } from './size.ts';
-import { fitSleeve } from './sleeve.ts';
+import { fitSleeve, type FittedSleeve } from './sleeve.ts';
 import { cutSleeve } from './sleeveCut.ts';
 import { fitTorso } from './torso.ts';
 
@@ -17,8 +17,7 @@ export type FittedUpper = {
   torso: Part;
   /** The back of a collar or hood, which goes behind the neck. */
   back?: Part;
-  /** `reach` is the distance down the arm. */
-  sleeves?: Pair<{ part: Part; reach: number }>;
+  sleeves?: Pair<FittedSleeve>;
   neckline: Point[];
   hemLevel: number;
   halfWidthAt(level: number): number;
@@ -83,18 +82,9 @@ export function fitUpper(
     },
     sleeves:
       cuts &&
-      bothSides((side) => ({
-        part: fitSleeve(
-          body,
-          body.arms[side],
-          sleeves[side],
-          cuts[side],
-          shoulders[side],
-          armpits[side],
-          lighting,
-        ),
-        reach: cuts[side].reach,
-      })),
+      bothSides((side) =>
+        fitSleeve(body, body.arms[side], sleeves[side], cuts[side], shoulders[side], armpits[side], lighting),
+      ),
     neckline,
     hemLevel: size.hemLevel,
     halfWidthAt: (level) => (level > size.hemLevel ? 0 : interpolate(level, levels, widths)),

@@ -1,5 +1,6 @@
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
-import { SIDE_SIGN, boxAround, move, padBox, type Point } from '../../geometry/index.ts';
+import { SIDE_SIGN, boxAround, move, padBox, smoothstep, type Point } from '../../geometry/index.ts';
+import { planeOf } from '../../image/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
@@ -9,7 +10,7 @@ import { insidePocket, shadePocket } from './pockets.ts';
 import { SHADOW } from './shadow.ts';
 import { between, limbBeyond } from './zones.ts';
 
-export type DrawnSleeve = { patch: ColorPatch; reach: number };
+export type DrawnSleeve = { patch: ColorPatch; forearm?: ColorPatch; reach: number };
 
 /** Radians. */
 const TURNED = 0.4;
@@ -17,6 +18,7 @@ const TURNED = 0.4;
 const CUFF_OVERLAP = 0.035;
 const FADE = 0.015;
 const BELOW_ARMPIT = 0.18;
+const AT_ELBOW = [0.1, 0.2] as const;
 const SLEEVE_GAP = 0.27;
 /** An outline, in body units down the arm and radii outwards. */
 const ARMHOLE = [
@@ -34,7 +36,11 @@ export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnS
   const sleeves = uppers.flatMap((upper) => upper.sleeves?.[arm.side] ?? []);
   return sleeves
     .filter(({ reach }, layer) => sleeves.slice(layer + 1).every((over) => over.reach < reach))
-    .map(({ part, reach }) => ({ patch: renderPart(body, part), reach }));
+    .map(({ part, forearm, reach }) => ({
+      patch: renderPart(body, part),
+      forearm: forearm && renderPart(body, forearm),
+      reach,
+    }));
 }
 
 /** Where an arm shows, if some of it passes behind the `clothes` on the trunk. */
@@ -61,6 +67,15 @@ function forearmOutline(arm: Arm): Point[] {
   const tube = limbTube(arm, 1.3 * elbow, limbLength(arm), 1.05);
   const atElbow = (at: Point) => move(at, heading, -0.35 * elbow);
   return [atElbow(tube[0]), ...tube, atElbow(tube[tube.length - 1])];
+}
+
+/** The two halves of a hinged sleeve are one cloth at the elbow, so neither shades the other there. */
+function awayFromElbow({ unit }: Body, arm: Arm): Stencil {
+  const { centre } = sectionAt(arm, jointDistance(arm));
+  return (box) =>
+    planeOf(box, (_, x, y) =>
+      smoothstep(...AT_ELBOW, Math.hypot(box.left + x - centre.x, box.top + y - centre.y) / unit),
+    );
 }
 
 /** The arm as it hangs in front of the trunk: skin from the cuff or the armpit on, then its sleeves. */
@@ -92,12 +107,14 @@ export function layerArm(
     visible && arm.pocket ? anyOf(visible, softened(labelled(body, [Label.arm + arm.side]), 0.7)) : visible;
   canvas.paint(skin, { only: allOf(bare, shown), shadow: SHADOW.arm, shadowOnly: outside(under(skin)) });
   canvas.restore(body.foreground.hands[arm.side]);
-  for (const { patch } of sleeves) {
+  for (const { patch, forearm } of sleeves) {
     canvas.paint(patch, {
       only: visible,
       shadow: SHADOW.sleeve,
       shadowOnly: limbBeyond(body, arm, 0.7 * armpit, 2 * FADE),
     });
+    if (forearm)
+      canvas.paint(forearm, { only: visible, shadow: SHADOW.sleeve, shadowOnly: awayFromElbow(body, arm) });
   }
   shadePocket(canvas, body, arm, clothes);
   // A raised forearm passes in front of its own short sleeve or armhole.

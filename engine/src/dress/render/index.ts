@@ -18,6 +18,8 @@ const CREASE_SHIFT = 0.012;
 const GLOSS = { from: -0.3, gain: 0.8, reach: 0.45 };
 /** The photo's grain is read on skin, whose pores are part of it, and cloth brings its own weave. */
 const CLOTH_GRAIN = 0.55;
+/** The 8-bit chroma above which cloth is dimmed, and the log brightness that each further level costs. */
+const VIVID = { from: 120, perLevel: 0.003 };
 /** The share of the old clothes' creases that is carried over. */
 const BORROWED_GAIN = 0.75;
 
@@ -33,6 +35,15 @@ function oldCrease({ folds }: Body, x: number, y: number): number {
   if (column < 0 || column >= folds.width || row < 0 || row >= folds.height) return 0;
   const record = (row * folds.width + column) * 2;
   return ((folds.data[record] - 128) / FOLD_SCALE) * (folds.data[record + 1] / 255);
+}
+
+/** Pictures for sale show pure colours as bright as a screen can, which leaves no room for light on them. */
+function vividDimming(color: number): number {
+  const red = color & 255;
+  const green = (color >> 8) & 255;
+  const blue = (color >> 16) & 255;
+  const chroma = Math.max(red, green, blue) - Math.min(red, green, blue);
+  return chroma > VIVID.from ? VIVID.perLevel * (chroma - VIVID.from) : 0;
 }
 
 /** Fades inwards, since there is no cloth past the mesh. */
@@ -72,7 +83,7 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const sourceY = fields[record + Field.sourceY] + shift * footprints[triangle * 4 + 3];
       const color = texture.read(sourceX, sourceY, footprints, triangle);
 
-      const shade = relief.shade + borrowed + dim;
+      const shade = relief.shade + borrowed + dim - vividDimming(color);
       const row = exposureRow(shade);
       const red = exposure[row + (color & 255)];
       const green = exposure[row + 256 + ((color >> 8) & 255)];

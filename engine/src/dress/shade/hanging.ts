@@ -29,7 +29,7 @@ export function hangingShade(
 ) {
   const flared = smoothstep(...SPARE.flared, spare);
   const long = smoothstep(...LONG, length) * (1 - flared);
-  const close = mixOf(atlas, { straightSkirt: 0.19 * (1 - flared - long), longSkirt: 0.22 * long });
+  const close = mixOf(atlas, { straightSkirt: 0.15 * (1 - flared - long), longSkirt: 0.22 * long });
   const fluted = mixOf(atlas, FLUTINGS[variant % FLUTINGS.length](flared, smoothstep(...SPARE.full, spare)));
   const inside = variant % 2 ? -0.85 : 0.85;
   return (across: number, along: number): number =>

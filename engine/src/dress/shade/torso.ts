@@ -29,7 +29,7 @@ const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix[]> = {
   thin: [
     { fittedTorso: 0.15, softTorso: 0.15, stiffTorso: 0.1 },
     { softTorso: 0.18, stiffTorso: 0.1, looseTorso: 0.06 },
-    { crumpledTorso: 0.07, fittedTorso: 0.12, softTorso: 0.11 },
+    { fittedTorso: 0.13, tuckedTorso: 0.07, softTorso: 0.12 },
   ],
   thick: [
     { thickTorso: 0.17, looseTorso: 0.07, fittedTorso: 0.08 },

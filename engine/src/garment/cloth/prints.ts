@@ -1,4 +1,4 @@
-import { quantile, smoothstep } from '../../geometry/index.ts';
+import { interpolate, quantile, smoothstep } from '../../geometry/index.ts';
 import {
   blur,
   newPlane,
@@ -19,6 +19,8 @@ const SPREAD = 2;
 const LEAST_BUSYNESS = 0.008;
 /** How many times as busy as the rest of the cloth a print is. */
 const PRINT = [1.8, 2.5] as const;
+/** Small prints are on the chest, so lower down it takes this many times as much. */
+const LOW_DOUBT = { heights: [0.5, 0.7], factors: [1, 1.7] };
 /** Cloth crumples near its outline, so a print counts only this far inside it: the blur, and the shares of it on cloth. */
 const INTERIOR = { sigma: 3.5, shares: [0.88, 0.98] } as const;
 
@@ -66,9 +68,11 @@ export function findPrints(planes: Plane[], inside: Mask): Plane {
   );
   const found = planeOf(
     xx,
-    (block) =>
-      smoothstep(...PRINT, busyness.data[block] / usual) *
-      smoothstep(...INTERIOR.shares, onCloth.data[block]),
+    (block, _, row) =>
+      smoothstep(
+        ...PRINT,
+        busyness.data[block] / (usual * interpolate(row / xx.height, LOW_DOUBT.heights, LOW_DOUBT.factors)),
+      ) * smoothstep(...INTERIOR.shares, onCloth.data[block]),
   );
   const { data } = blur(found, SPREAD);
   return resize(
