@@ -139,7 +139,7 @@ export function handDonor({ figure, labels, colors }: Person, side: Side): Donor
   const arm = figure.arms[side];
   const own = keepComponents(withLabels(labels, armLabel(side)), (_, rank) => rank === 0);
   const locate: Locate = ({ x, y }) => onHand(arm, figure.unit, x, y);
-  const skin = unwrap(colors, shrink(own, 1.5), TILES.hand, locate);
+  const skin = unwrap(colors, shrink(own, 2.2), TILES.hand, locate);
   const [outline, places] = [soften(own, 0.3), placesOn(TILES.hand, locate)];
   const filled = fillRgb(skin.shading, skin.seen);
   const form = blur(filled[1], 0.6).data;

@@ -7,7 +7,7 @@ import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
 import { allOf, anyOf, inside, under, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
-import { layerBase, layerSkin, layerWornTop } from './trunk.ts';
+import { layerBase, layerSkin, layerWornTop, shadeOpenings } from './trunk.ts';
 import { aboveWaistband, between, trunkOutline } from './zones.ts';
 
 /** The log brightness that a top loses between the fronts of a jacket. */
@@ -55,10 +55,11 @@ export function layerNewTop(
   lighting: Lighting,
 ): { clothes: Stencil; sleeves: DrawnSleeve[][] } {
   const uppers = [outfit.top, outfit.outer].filter((upper) => upper !== undefined);
-  layerSkin(canvas, body, uppers);
+  const skin = layerSkin(canvas, body, uppers);
   layerBase(canvas, body, outfit, lighting);
   const [first, ...others] = layerTrunk(canvas, body, outfit, keptLower).map(under);
   const clothes = anyOf(first, ...others);
+  shadeOpenings(canvas, body, skin, clothes);
   const sleeves = body.arms.map((arm) => drawSleeves(body, arm, uppers));
   // Of crossed arms, the one whose hand is tucked away lies underneath.
   const arms = body.arms.toSorted((a, b) => Number(a.handVisible) - Number(b.handVisible));

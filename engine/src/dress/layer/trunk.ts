@@ -1,16 +1,6 @@
 import { Label, type Body } from '../../body/types.ts';
-import {
-  boxAround,
-  dot,
-  midpoint,
-  move,
-  padBox,
-  SIDE_SIGN,
-  SIDES,
-  subtract,
-  type Point,
-} from '../../geometry/index.ts';
-import { LEVEL } from '../fit/anatomy.ts';
+import { dot, midpoint, move, padBox, SIDE_SIGN, SIDES, subtract, type Point } from '../../geometry/index.ts';
+import { LEVEL, rowAt } from '../fit/anatomy.ts';
 import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
 import { fitBaseLayer } from '../fit/baseLayer.ts';
 import type { FittedOutfit } from '../fit/index.ts';
@@ -19,13 +9,13 @@ import { wornHemLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, fadingInside, inside, labelled, outside, under } from './patch.ts';
+import { allOf, anyOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
 import { between, limbBeyond, trunkOutline } from './zones.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
 const BACK_DIM = -0.2;
-/** `reach` is in body units. */
-const OPENING_SHADE = { reach: 0.045, depth: 0.3 };
+/** `sigma` is in body units. */
+const OPENING_SHADE = { sigma: 0.014, depth: 0.45 };
 /** In half widths of the neck, and body units. */
 const WIDEST_NECK = 1.25;
 const PAST_NECKLINE = 0.025;
@@ -54,32 +44,23 @@ function neckZone(body: Body, neckline: Point[]): Point[] {
   ];
 }
 
-/** Skin darkens as it goes down into the opening. */
-function shadeNeckOpening(canvas: Canvas, body: Body, neckline: Point[]): void {
-  const box = padBox(boxAround(neckline), OPENING_SHADE.reach * body.unit, body);
-  const ends = [neckline[neckline.length - 1], neckline[0]].flatMap((end, index) => {
-    const beside = move(end, body.torso[0].across, (index ? -1 : 1) * body.unit);
-    return index
-      ? [move(beside, body.neck.up, body.unit), beside]
-      : [beside, move(beside, body.neck.up, body.unit)];
-  });
-  const lit = fadingInside([...neckline, ...ends], 0.4 * OPENING_SHADE.reach * body.unit);
-  canvas.darkenIn(
-    box,
-    allOf(outside(lit), under(body.bare.trunk), inside(neckZone(body, neckline))),
-    OPENING_SHADE.depth,
-  );
+/** Skin darkens as it goes in under the `clothes`, along a neckline, a strap or an armhole. */
+export function shadeOpenings(canvas: Canvas, body: Body, skin: Stencil, clothes: Stencil): void {
+  const { trunk } = body.bare;
+  const box = { ...trunk, height: Math.round(rowAt(body, LEVEL.chest + 0.1).centre.y) - trunk.top };
+  const near = softened(clothes, OPENING_SHADE.sigma * body.unit);
+  canvas.darkenIn(padBox(box, 0, body), allOf(near, outside(clothes), skin), OPENING_SHADE.depth);
 }
 
-/** Everything behind the clothes' fronts: collars' backs, neck, chest and upper arms. */
-export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): void {
+/** Everything behind the clothes' fronts: collars' backs, neck, chest and upper arms. Returns where the trunk's skin is. */
+export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): Stencil {
   for (const { back } of uppers.toReversed()) if (back) canvas.paint(renderPart(body, back, BACK_DIM));
   const hasSleeves = uppers.some(({ sleeves }) => sleeves);
   const shoulders = hasSleeves
     ? []
     : [between(body, -1, LEVEL.armpit), inside(trunkOutline(body, 0, LEVEL.chest + 0.1, 0.92))];
-  canvas.paint(body.bare.trunk, { only: anyOf(inside(neckZone(body, uppers[0].neckline)), ...shoulders) });
-  if (uppers[0].sleeves) shadeNeckOpening(canvas, body, uppers[0].neckline);
+  const zone = anyOf(inside(neckZone(body, uppers[0].neckline)), ...shoulders);
+  canvas.paint(body.bare.trunk, { only: zone });
   for (const arm of body.arms) {
     const reach = Math.max(0, ...uppers.map(({ sleeves }) => sleeves?.[arm.side].reach ?? 0));
     if (reach > 2 * ARMPIT_DISTANCE * body.unit) continue;
@@ -90,6 +71,7 @@ export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): vo
       ),
     });
   }
+  return allOf(under(body.bare.trunk), zone);
 }
 
 /** Fills what the outfit would leave bare between chest and waistband. Goes under the bottoms. */
