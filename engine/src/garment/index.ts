@@ -44,7 +44,8 @@ export async function findPieces(
     chances.person > POSSIBLE_WEARER &&
     (await sightWorn(models, { photo: source.photo, clothes: look, wearer }, hints, stages));
   if (worn) return { pieces: worn.sightings, takes: worn.takes, take: worn.take };
-  if (!look || showsNothing(chances.nothing, looks)) throw new Refusal('no_garment');
+  // A told type is the member's word that there is a garment, as for a closet item that is prepared again.
+  if (!look || (!hints.type && showsNothing(chances.nothing, looks))) throw new Refusal('no_garment');
   const setting = source.alpha || isStudioPhoto(source.photo) ? 'studio' : 'room';
   const sighting = await sight(models, { source, look, angle, setting }, { looks, told: hints.type });
   return { pieces: [sighting], takes: [] };
