@@ -12,7 +12,7 @@ import { readConfig } from '../../server/src/platform/config.ts';
 import { bendTowards } from '../src/body/measure/limb.ts';
 import { faceTest } from '../src/body/scene/head.ts';
 import { Label } from '../src/body/types.ts';
-import { rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
+import { jointDistance, rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
 import { distance, linspace, move, point, subtract } from '../src/geometry/index.ts';
 import {
   area,
@@ -144,9 +144,12 @@ describe('a try-on', () => {
     const folded = bendTowards(arm, subtract(raised, onLimb(arm, 1)));
     const wearer = await storeBody({ ...body, arms: [folded, other] }, photo);
     const { picture } = await engine.dress(wearer, [pieces.shirt], DEFAULT_FIT, 'png');
-    const shirt = shownIn(await decode(picture))('shirt');
+    const pixels = await decode(picture);
+    const blue = maskOf(pixels, (index) => pixels.data[3 * index + 2] > pixels.data[3 * index] + 10);
+    const { centre, radius } = sectionAt(folded, jointDistance(folded));
 
-    for (const share of linspace(0.2, 0.9, 15)) expect(pick(shirt, onLimb(folded, share))).toBe(1);
+    for (const share of linspace(0.2, 0.9, 15)) expect(pick(blue, onLimb(folded, share))).toBe(1);
+    expect(pick(blue, move(centre, point(0, 1), 0.8 * radius))).toBe(1);
   });
 
   test('writes each stage’s picture when asked', async () => {
