@@ -195,7 +195,7 @@ describe('a person in gloves', () => {
     // With its forearm gone, one glove hangs from nothing.
     const { figure } = wearing(Label.background, [0, 0, 0], [200, 440, 280, 490]);
     const canvas = new Canvas(figure);
-    eraseStrays(canvas, figure);
+    eraseStrays(canvas, figure, body.outfit.upperArea);
     expect(colorGap(colorAt(canvas.pixels, 243, 520), colorAt(canvas.pixels, 190, 520))).toBeLessThan(15);
     expect(colorAt(canvas.pixels, 507, 520)).toEqual(colorAt({ ...body, data: body.pixels }, 507, 520));
   });

@@ -1,4 +1,4 @@
-import { boxAround, linspace, move, padBox, point, type Box, type Point } from '../geometry/index.ts';
+import { boxAround, clamp, linspace, move, padBox, point, type Box, type Point } from '../geometry/index.ts';
 import {
   boundsOf,
   crop,
@@ -102,6 +102,15 @@ export function colorPatch(view: View, picture: Pixels, coverage: Grid): ColorPa
     data[4 * index + 3] = alpha[index];
   }
   return { ...place, data };
+}
+
+/** The rows of a patch between two heights in the photo. They share its bytes. */
+export function rowsOf(patch: ColorPatch, from: number, to: number): ColorPatch {
+  const [first, end] = [from, Math.max(from, to)].map((y) =>
+    clamp(Math.round(y) - patch.top, 0, patch.height),
+  );
+  const data = patch.data.subarray(4 * first * patch.width, 4 * end * patch.width);
+  return { ...patch, top: patch.top + first, height: end - first, data };
 }
 
 /** A patch that lies within the view, as a mask of the view's size. */

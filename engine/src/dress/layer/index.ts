@@ -47,7 +47,7 @@ export function layerOutfit(
   const dressed = newTop ? layerNewTop(canvas, body, outfit, bottoms, lighting) : undefined;
   if (newLegs && !newTop)
     canvas.paint(body.foreground.strap, { only: outside(under(body.outfit.upperArea)) });
-  if (newTop || newLegs) eraseStrays(canvas, body);
+  if (newTop || newLegs) eraseStrays(canvas, body, scene);
 
   if (accessories.bag) layerBag(canvas, body, accessories.bag);
   for (const arm of body.arms) layerHand(canvas, body, arm, dressed?.sleeves[arm.side] ?? []);

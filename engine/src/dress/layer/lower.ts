@@ -1,10 +1,11 @@
 import type { Body, ColorPatch } from '../../body/types.ts';
-import { SIDES, padBox, point, smoothstep } from '../../geometry/index.ts';
+import { rowsOf } from '../../body/view.ts';
+import { SIDES, padBox, smoothstep } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedLower } from '../fit/trousers.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, fadingInside, inside, outside, under, widened, type Stencil } from './patch.ts';
+import { allOf, anyOf, fadingInside, outside, under, widened, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { limbBeyond, trunkOutline } from './zones.ts';
 import { type Part } from '../part.ts';
@@ -45,19 +46,17 @@ export function layerLegs(canvas: Canvas, body: Body, { top, bottom }: FittedOut
   }
 }
 
+/** In pixels. */
+const RIM = 3;
+
 /** A long coat may have hidden some of the legs below the bottoms that stay. */
 export function layerUncoveredLegs(canvas: Canvas, body: Body): void {
   const { lower, upperArea } = body.outfit;
   const hem = Math.max(...lower.map(({ top, height }) => top + height)) - 3 * HEM_OVERLAP * body.unit;
-  const belowHem = inside([
-    point(0, hem),
-    point(body.width, hem),
-    point(body.width, body.height),
-    point(0, body.height),
-  ]);
-  if (upperArea.top + upperArea.height < hem) return;
-  for (const side of backToFront(body))
-    canvas.paint(body.bare.legs[side], { only: allOf(widened(under(upperArea), 1), belowHem) });
+  for (const side of backToFront(body)) {
+    const leg = rowsOf(body.bare.legs[side], hem, upperArea.top + upperArea.height + RIM);
+    if (leg.height) canvas.paint(leg, { only: widened(under(upperArea), 1) });
+  }
 }
 
 export function layerBottoms(

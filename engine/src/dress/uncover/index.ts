@@ -1,4 +1,5 @@
 import type { Body, ColorPatch, MaskPatch } from '../../body/types.ts';
+import { rowsOf } from '../../body/view.ts';
 
 /** Which halves of the outfit are taken off. */
 export type Replaced = { upper: boolean; lower: boolean };
@@ -11,12 +12,18 @@ export type Uncovered = {
   keptLower: ColorPatch[];
 };
 
-export function uncover({ plate, outfit }: Body, { upper, lower }: Replaced): Uncovered {
+export function uncover(body: Body, { upper, lower }: Replaced): Uncovered {
+  const { outfit } = body;
+  const areas = [...(upper ? [outfit.upperArea] : []), ...(lower ? [outfit.lowerArea] : [])];
+  const plate = rowsOf(
+    body.plate,
+    Math.min(body.height, ...areas.map(({ top }) => top)),
+    Math.max(0, ...areas.map(({ top, height }) => top + height)),
+  );
   const data = plate.data.slice();
   for (let alpha = 3; alpha < data.length; alpha += 4) data[alpha] = 0;
   const scene = { ...plate, data };
-  if (upper) reveal(scene, plate, outfit.upperArea);
-  if (lower) reveal(scene, plate, outfit.lowerArea);
+  for (const area of areas) reveal(scene, plate, area);
   return { scene, keptUpper: upper ? null : outfit.upper, keptLower: lower ? [] : outfit.lower };
 }
 
