@@ -55,11 +55,11 @@ export function layerNewTop(
   lighting: Lighting,
 ): { clothes: Stencil; sleeves: DrawnSleeve[][] } {
   const uppers = [outfit.top, outfit.outer].filter((upper) => upper !== undefined);
-  const skin = layerSkin(canvas, body, uppers);
+  const openings = layerSkin(canvas, body, uppers);
   layerBase(canvas, body, outfit, lighting);
   const [first, ...others] = layerTrunk(canvas, body, outfit, keptLower).map(under);
   const clothes = anyOf(first, ...others);
-  shadeOpenings(canvas, body, skin, clothes);
+  shadeOpenings(canvas, body, openings, clothes);
   const sleeves = body.arms.map((arm) => drawSleeves(body, arm, uppers));
   // Of crossed arms, the one whose hand is tucked away lies underneath.
   const arms = body.arms.toSorted((a, b) => Number(a.handVisible) - Number(b.handVisible));

@@ -1,5 +1,18 @@
 import { Label, type Body } from '../../body/types.ts';
-import { dot, midpoint, move, padBox, SIDE_SIGN, SIDES, subtract, type Point } from '../../geometry/index.ts';
+import {
+  dot,
+  midpoint,
+  move,
+  boxAround,
+  overlap,
+  padBox,
+  SIDE_SIGN,
+  SIDES,
+  subtract,
+  type Box,
+  type Point,
+} from '../../geometry/index.ts';
+import { blur, planeOf } from '../../image/index.ts';
 import { LEVEL, rowAt } from '../fit/anatomy.ts';
 import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
 import { fitBaseLayer } from '../fit/baseLayer.ts';
@@ -9,7 +22,7 @@ import { wornHemLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, inside, labelled, outside, under, type Stencil } from './patch.ts';
 import { between, limbBeyond, trunkOutline } from './zones.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
@@ -19,7 +32,11 @@ const OPENING_SHADE = { sigma: 0.014, depth: 0.45 };
 /** In half widths of the neck, and body units. */
 const WIDEST_NECK = 1.25;
 const PAST_NECKLINE = 0.025;
+const AROUND_NECKLINE = 0.06;
 const BASE_LAYER_HEM = 0.86;
+
+/** Where the trunk's skin is, and the box in which any of it may show. */
+type Openings = { skin: Stencil; box: Box };
 
 /** Under sleeves, skin shows only through the neck's opening. */
 function neckZone(body: Body, neckline: Point[]): Point[] {
@@ -45,15 +62,17 @@ function neckZone(body: Body, neckline: Point[]): Point[] {
 }
 
 /** Skin darkens as it goes in under the `clothes`, along a neckline, a strap or an armhole. */
-export function shadeOpenings(canvas: Canvas, body: Body, skin: Stencil, clothes: Stencil): void {
-  const { trunk } = body.bare;
-  const box = { ...trunk, height: Math.round(rowAt(body, LEVEL.chest + 0.1).centre.y) - trunk.top };
-  const near = softened(clothes, OPENING_SHADE.sigma * body.unit);
-  canvas.darkenIn(padBox(box, 0, body), allOf(near, outside(clothes), skin), OPENING_SHADE.depth);
+export function shadeOpenings(canvas: Canvas, body: Body, { box, skin }: Openings, clothes: Stencil): void {
+  const covered = clothes(box);
+  const [near, bare] = [blur(covered, OPENING_SHADE.sigma * body.unit).data, skin(box).data];
+  canvas.darken(
+    box,
+    planeOf(box, (index) => OPENING_SHADE.depth * near[index] * (1 - covered.data[index]) * bare[index]),
+  );
 }
 
-/** Everything behind the clothes' fronts: collars' backs, neck, chest and upper arms. Returns where the trunk's skin is. */
-export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): Stencil {
+/** Everything behind the clothes' fronts: collars' backs, neck, chest and upper arms. */
+export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): Openings {
   for (const { back } of uppers.toReversed()) if (back) canvas.paint(renderPart(body, back, BACK_DIM));
   const hasSleeves = uppers.some(({ sleeves }) => sleeves);
   const shoulders = hasSleeves
@@ -71,7 +90,14 @@ export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): St
       ),
     });
   }
-  return allOf(under(body.bare.trunk), zone);
+  const { trunk } = body.bare;
+  const chest = { ...trunk, height: Math.round(rowAt(body, LEVEL.chest + 0.1).centre.y) - trunk.top };
+  const aroundNeck = padBox(
+    boxAround([...uppers[0].neckline, body.head.chin]),
+    AROUND_NECKLINE * body.unit,
+    body,
+  );
+  return { skin: allOf(under(trunk), zone), box: overlap(chest, hasSleeves ? aroundNeck : chest) };
 }
 
 /** Fills what the outfit would leave bare between chest and waistband. Goes under the bottoms. */
