@@ -59,6 +59,9 @@ const COMB = { reach: 0.022, depth: 0.03 };
 /** The share of that length that has to be hair, and how much it varies from strand to strand. */
 const FILLED = { from: 0.3, to: 0.62, spread: 0.16 };
 
+/** Less coverage than this is no strand. */
+const THINNEST = 0.3;
+
 /** Hair hangs. This fades out, in place, the specks and stripes that a pattern leaves in it, and frays blunt ends. */
 function comb({ width, height, data }: Plane, toCloth: Float32Array, unit: number): void {
   const reach = Math.max(1, Math.round(COMB.reach * unit));
@@ -66,7 +69,8 @@ function comb({ width, height, data }: Plane, toCloth: Float32Array, unit: numbe
   for (let index = reach * width; index < (height - reach) * width; index++) {
     if (!before[index] || toCloth[index] > COMB.depth * unit) continue;
     let filled = 0;
-    for (let step = -reach; step <= reach; step++) filled += before[index + step * width] / (2 * reach + 1);
+    for (let step = -reach; step <= reach; step++)
+      if (before[index + step * width] > THINNEST) filled += 1 / (2 * reach + 1);
     if (filled > FILLED.to + FILLED.spread) continue;
     const varied = filled + FILLED.spread * strandsAt(index, width, unit);
     data[index] = Math.min(before[index], smoothstep(FILLED.from, FILLED.to, varied));

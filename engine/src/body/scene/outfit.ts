@@ -131,7 +131,10 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
     intersect(union(without(trinkets, sleeves), withLabels(labels, Label.belt)), onTrunk),
     waistLevel - (area(skirtOfDress) ? 0 : HIGHEST_BELT * unit),
   );
-  const lower = intersect(union(bottoms, belts), union(shed, trinkets));
+  // A belt around a coat stays with the coat.
+  const { data: byBottoms } = grow(bottoms, 2);
+  const onBottoms = keepComponents(belts, ({ pixels }) => pixels.some((index) => byBottoms[index]));
+  const lower = intersect(union(bottoms, onBottoms), union(shed, trinkets));
   return { lower, upper: without(union(shed, trinkets), lower, head) };
 }
 
