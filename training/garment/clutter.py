@@ -16,7 +16,8 @@ from training.garment.samples import CLUTTER_DIR
 from training.garment.samples import DETAIL_SIZE as SIZE
 from training.garment.views import Subject
 
-VIEWS_OF_HUNG = 3
+VIEWS_OF_HUNG, VIEWS_WITH_SLITS = 3, 2
+SLIT_POINTS = ("armpit", "hem", "cuffInner")
 PATTERNS_FOR_RUGS = ("patterned", "checked", "striped")
 # Of the photo's area.
 SPECK = 0.001
@@ -82,8 +83,28 @@ def cut_off(image: np.ndarray, alpha: np.ndarray, random: Generator) -> None:
     np.rot90(image, turns)[:depth], np.rot90(alpha, turns)[:depth] = views.OUTSIDE_GREY, 0
 
 
+def close_view(subject: Subject, random: Generator) -> Subject:
+    return views.reframed(replace(subject, image=views.recoloured(subject.image, random)), True, random)
+
+
+def with_slits(subject: Subject, props: Props, random: Generator) -> Picture:
+    """Narrow, dark gaps under the arms, which the teacher's outlines close."""
+    framed = close_view(subject, random)
+    armpits, hems, cuffs = (views.pair(framed.truth.points, name) for name in SLIT_POINTS)
+    for armpit, hem, cuff in zip(armpits, hems, cuffs):
+        end, width = hem + random.uniform(0.3, 0.8) * (cuff - hem), random.uniform(2, 9)
+        middle = armpit + random.uniform(0.3, 0.7) * (end - armpit)
+        slit = [armpit, middle - [width, 0], end, middle + [width, 0]]
+        cv2.fillPoly(framed.alpha, [np.int32(slit)], 0)
+    alpha = views.shaved(framed.alpha)
+    floor = staging.tiled(props.floors[random.integers(len(props.floors))], random)
+    shade = 1 - random.uniform(0.3, 0.9) * cv2.GaussianBlur(alpha, (0, 0), random.uniform(4, 12))
+    image = staging.blend(framed.image, alpha, floor * shade[..., None])
+    return views.finished(Subject(np.uint8(image), np.uint8(255 * alpha), framed.truth), True)
+
+
 def cluttered(subject: Subject, props: Props, is_hung: bool, random: Generator) -> Picture:
-    framed = views.reframed(replace(subject, image=views.recoloured(subject.image, random)), True, random)
+    framed = close_view(subject, random)
     alpha, cloth = views.shaved(framed.alpha), np.float32(framed.image)
     if random.random() < 0.2:  # Black cloth is the commonest, and the easiest to mix up with hangers and shadows.
         cloth *= min(1, random.uniform(20, 50) / cloth[alpha > 0.5].mean())
@@ -115,6 +136,9 @@ def recipes(folders: argparse.Namespace) -> Iterator[Recipe]:
             makers += [partial(view, subject, True, None)] * VIEWS_OF_HUNG
         elif hanging_points(subject) is not None:
             makers.append(partial(cluttered, subject, props, True))
+        is_marked = all(views.pair(subject.truth.points, name) is not None for name in SLIT_POINTS)
+        if is_marked and subject.truth.sleeves == "long":
+            makers += [partial(with_slits, subject, props)] * VIEWS_WITH_SLITS
         yield from ((f"{id}-{index}", validates(id), make) for index, make in enumerate(makers))
 
 

@@ -12,7 +12,7 @@ from training.common.paths import THREADS, WEIGHTS_DIR
 from training.garment.fitting import export, fit, stack, tokens_of
 from training.garment.samples import CLUTTER_DIR, DETAIL_SIZE, Sample, load_samples
 
-STEPS, BATCH = 2400, 8
+STEPS, BATCH = 3200, 8
 GRID, WIDTH = 18, 128
 # The sharpening stage costs most and is local, so it trains on a window of this many tokens a side.
 WINDOW = 8
