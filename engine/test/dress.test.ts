@@ -140,7 +140,7 @@ describe('a try-on', () => {
 
   test('a sleeve goes round the elbow of a folded arm, and on to the wrist', async () => {
     const [arm, other] = body.arms;
-    const raised = move(onLimb(arm, 0), point(-0.25, 0.15), body.unit);
+    const raised = move(onLimb(arm, 0), point(-0.12, 0.1), body.unit);
     const folded = bendTowards(arm, subtract(raised, onLimb(arm, 1)));
     const wearer = await storeBody({ ...body, arms: [folded, other] }, photo);
     const { picture } = await engine.dress(wearer, [pieces.shirt], DEFAULT_FIT, 'png');
@@ -149,7 +149,8 @@ describe('a try-on', () => {
     const { centre, radius } = sectionAt(folded, jointDistance(folded));
 
     for (const share of linspace(0.2, 0.9, 15)) expect(pick(blue, onLimb(folded, share))).toBe(1);
-    expect(pick(blue, move(centre, point(0, 1), 0.8 * radius))).toBe(1);
+    for (const angle of linspace(0, Math.PI, 9))
+      expect(pick(blue, move(centre, point(Math.cos(angle), Math.sin(angle)), radius))).toBe(1);
   });
 
   test('writes each stage’s picture when asked', async () => {
