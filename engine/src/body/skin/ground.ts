@@ -7,9 +7,9 @@ import { perChannel } from './complexion.ts';
 /** The ground's brightness as a share of white, from a pale floor to asphalt. */
 const GROUND = [0.6, 0.15] as const;
 /** What the darkest ground costs the legs, in levels. */
-const DIMMEST: Triple = [-0.46, -0.47, -0.5];
+const DIMMEST: Triple = [-0.38, -0.39, -0.42];
 /** The share of the ground's hue that it casts on the legs. */
-const BOUNCE = 0.25;
+const BOUNCE = 0.18;
 const STRONGEST_HUE = 0.4;
 const FLARE = 0.01;
 /** In body units around the ankles. */

@@ -112,9 +112,12 @@ export function shadeSkin(
     // The measured tone has its sheen in it already, and adding it twice would lighten dark skin.
     const measured = Math.exp(tone[channel] + offset[channel]);
     const base = Math.log(Math.max(measured - lit * mean(sheen), measured / 2));
+    // The donor's hue varies over the skin, but must not tint the whole.
+    const tint = mean(donor[channel].data) - mean(form.data);
     return planeOf(form, (cell) => {
       const color =
-        base +
+        base -
+        tint +
         lerp(1, response[channel], OWN_RESPONSE) * shading[cell] +
         donor[channel].data[cell] -
         form.data[cell] +

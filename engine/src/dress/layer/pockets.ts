@@ -25,7 +25,7 @@ import type { Canvas } from './canvas.ts';
 import { allOf, inside, softened, type Stencil } from './patch.ts';
 
 /** In body units. A wrist pushes a hem up by as much as `highest`, to `clear` of the pocket. */
-const HITCH = { highest: 0.2, clear: 0.05, width: 0.2, reach: 0.55 };
+const HITCH = { highest: 0.2, clear: 0.04, width: 0.2, reach: 0.55 };
 /** In body units: how far outside new bottoms the middle of a mouth may lie, since a hand bulges its pocket. */
 const BULGE = 0.015;
 /** The shadow inside a mouth. Lengths are in body units, and `bow` is how far the hand pulls the edge down. */
@@ -34,8 +34,14 @@ const LIP = { width: 0.012, bow: 0.008, sigma: 0.004, depth: 0.6 };
 const mouthOf = (pocket: Pair<Point>) => midpoint(...pocket);
 
 /** In pixels: how far the garment hangs over a pocket. */
-const overhang = (body: Body, { hemLevel }: FittedUpper, pocket: Pair<Point>): number =>
-  (hemLevel - levelAtHeight(body, mouthOf(pocket).y)) * body.torsoLength + HITCH.clear * body.unit;
+function overhang(body: Body, { hemLevel, torso }: FittedUpper, pocket: Pair<Point>): number {
+  const mouth = mouthOf(pocket);
+  const below = (torso.outline ?? []).filter(
+    ({ x }) => Math.abs(x - mouth.x) < (HITCH.width / 2) * body.unit,
+  );
+  const hem = Math.max(rowAt(body, hemLevel).centre.y, ...below.map(({ y }) => y));
+  return hem - mouth.y + HITCH.clear * body.unit;
+}
 
 /** A garment that is too long to ride up has the pocket itself. */
 const isLong = (body: Body, upper: FittedUpper, pocket: Pair<Point>): boolean =>
