@@ -37,6 +37,10 @@ export function faceTest({ centre, chin, halfWidth }: Head): (at: Point) => bool
 const SHORTEST_LOCK = 0.07;
 const THROAT = { halfWidths: 1.1, depth: 0.3 };
 
+/** Labels here are left as the parser gave them, since all but cloth is put back from the photo. */
+export const isMidFace = ({ nose, chin }: Head, at: Point): boolean =>
+  distance(at, nose) <= FACE_CORE * distance(nose, chin);
+
 /** Gives such a band back to the old top, in place. */
 export function clearThroat({ labels, width, height, head, neck, unit }: Figure): void {
   const reach = THROAT.halfWidths * neck.halfWidth;
@@ -47,7 +51,7 @@ export function clearThroat({ labels, width, height, head, neck, unit }: Figure)
   for (let x = box.left; x < box.left + box.width; x++) {
     for (let y = box.top + 1; y < box.top + box.height; y++) {
       const isHair = (row: number) => labels[row * width + x] === Label.hair;
-      if (!isHair(y) || isHair(y - 1)) continue;
+      if (!isHair(y) || isHair(y - 1) || isMidFace(head, point(x, y))) continue;
       let end = y;
       while (isHair(end)) end++;
       if (end - y < SHORTEST_LOCK * unit) for (; y < end; y++) labels[y * width + x] = Label.top;

@@ -17,6 +17,7 @@ import { pointsNear } from '../measure/nearby.ts';
 import { Label, type Arm, type Figure } from '../types.ts';
 import { labelsOf } from '../view.ts';
 import { REACH } from './hands.ts';
+import { isMidFace } from './head.ts';
 
 /** In square body units: the skin past the wrist of a hand that is covered, in scraps, or half behind the clothes. */
 const SKIN = { covered: 0.005, scraps: 0.0075, half: 0.0125 };
@@ -83,7 +84,11 @@ export function dropHiddenHands(figure: Figure): void {
         arm.sections
           .slice(Math.max(0, Math.round(index) - 4), Math.round(index) + 5)
           .some(({ bare }) => bare) && gap < REACH.hand * unit;
-      if (!isOnArm && shown.every((palm) => distance(palm, at) > REACH.hand * unit))
+      if (
+        !isOnArm &&
+        !isMidFace(figure.head, at) &&
+        shown.every((palm) => distance(palm, at) > REACH.hand * unit)
+      )
         labels[at.y * width + at.x] = Label.scarf;
     }
     // Fingers beside a hip pass for a thigh, where the clothes show none.

@@ -33,7 +33,7 @@ import { partAtHem, type Halves } from './hem.ts';
 import { innerTop } from './innerTop.ts';
 import { HALO } from './plate.ts';
 import { SCRAP_REACH } from './scraps.ts';
-import { band, CROTCH, HIPS, sleeveOutline, tubes, WAISTBAND } from './zones.ts';
+import { band, CROTCH, cuffOutline, HIPS, sleeveOutline, tubes, WAISTBAND } from './zones.ts';
 
 /** In body units. */
 const SLEEVE_EASE = 0.04;
@@ -100,7 +100,8 @@ function hangingSleeves(view: View, { torso, unit }: Figure): Mask {
 function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halves {
   const { labels, unit } = view;
   const [waistLevel, hipLevel] = [WAISTBAND, HIPS].map((row) => inView(view, figure.torso[row].centre).y);
-  const sleeves = tubes(view, figure.arms, SLEEVE_EASE * unit);
+  const cuffs = figure.arms.map((arm) => shapeIn(view, cuffOutline(figure, arm)));
+  const sleeves = union(tubes(view, figure.arms, SLEEVE_EASE * unit), ...cuffs);
   const onTrunk = band(view, figure.torso, SLEEVE_EASE * unit);
   const looseSleeves = without(
     union(...bothSides((side) => shapeIn(view, sleeveOutline(figure.arms[side])))),

@@ -1,8 +1,10 @@
 import { bothSides, move, SIDE_SIGN, type Pair, type Point } from '../../geometry/index.ts';
 import { union, type Mask } from '../../image/index.ts';
-import { outlineOf } from '../measure/limb.ts';
-import { ROWS_PER_TORSO, type Limb, type TorsoRow } from '../types.ts';
-import { shapeIn, type View } from '../view.ts';
+import { armLabel, CLOTHES, reach } from '../labels.ts';
+import { headingOf } from '../measure/hand.ts';
+import { endOf, outlineOf } from '../measure/limb.ts';
+import { ROWS_PER_TORSO, type Figure, type Limb, type TorsoRow } from '../types.ts';
+import { labelsOf, shapeIn, type View } from '../view.ts';
 
 /** Rows of the torso. */
 export const ARMPIT = Math.round(0.3 * ROWS_PER_TORSO);
@@ -35,4 +37,21 @@ export function sleeveOutline({ sections }: Limb, end = sections.length): Point[
     move(centre, outward, -Math.max(SLEEVE.inner * radius, (wornInner ?? 0) + radius / 4)),
   );
   return [...outer, ...inner.reverse()];
+}
+
+/** In body units. */
+const LONGEST_CUFF = 0.16;
+
+/** Around what a long sleeve covers past the wrist, as far as the hand. It has no area where no hand follows. */
+export function cuffOutline(figure: Figure, arm: Limb): Point[] {
+  const [{ centre, outward, radius }, heading] = [endOf(arm), headingOf(arm)];
+  const { length, stop } = reach(labelsOf(figure), CLOTHES, centre, heading, LONGEST_CUFF * figure.unit);
+  const end = move(centre, heading, length && stop === armLabel(arm.side) ? length + radius / 2 : 0);
+  const aside = SLEEVE.inner * radius;
+  return [
+    move(centre, outward, aside),
+    move(end, outward, aside),
+    move(end, outward, -aside),
+    move(centre, outward, -aside),
+  ];
 }

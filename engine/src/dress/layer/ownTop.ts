@@ -55,7 +55,7 @@ function layerTucked(
   layerBottoms(canvas, body, bottom, only);
   canvas.paint(keptUpper, {
     shadow: SHADOW.cloth,
-    shadowOnly: under(body.outfit.lowerArea),
+    shadowOnly: allOf(under(body.outfit.lowerArea), tuckedAway),
     only: outside(tuckedAway),
   });
 

@@ -1,5 +1,5 @@
 import { CLOTHES, reach } from '../../body/labels.ts';
-import { sleeveOutline } from '../../body/scene/zones.ts';
+import { cuffOutline, sleeveOutline } from '../../body/scene/zones.ts';
 import type { Figure, Limb } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import {
@@ -25,14 +25,18 @@ export function trunkOutline(body: Figure, from: number, to: number, widen: numb
   return [...edge(-1), ...edge(1).reverse()];
 }
 
+/** In half-widths of the trunk: where its clothes may end. Further out is a sleeve. */
+const WORN = { from: 0.8, to: 1.18 };
+
 /** The clothes on the trunk between two levels, up to a gap beside them and `margin` pixels further. */
 export function wornOutline(body: Figure, from: number, to: number, margin: number): Point[] {
   const rows = linspace(from, to, 24).map((level) => rowAt(body, level));
   const edge = (sign: number) =>
     rows.map(({ centre, across, halfWidth }) => {
       const heading = scale(across, sign);
-      const start = move(centre, heading, 0.8 * halfWidth);
-      return move(start, heading, reach(labelsOf(body), CLOTHES, start, heading, halfWidth).length + margin);
+      const start = move(centre, heading, WORN.from * halfWidth);
+      const limit = (WORN.to - WORN.from) * halfWidth;
+      return move(start, heading, reach(labelsOf(body), CLOTHES, start, heading, limit).length + margin);
     });
   return [...edge(-1), ...edge(1).reverse()];
 }
@@ -91,10 +95,12 @@ function zonesBeyond(body: Figure, limb: Limb, travelled: number): Point[][] {
 }
 
 /** Around each arm, as far down as the photo shows it clothed. */
-export const wornSleeves = ({ arms }: Figure): Stencil[] =>
-  arms.map((arm) => {
+export const wornSleeves = (body: Figure): Stencil[] =>
+  body.arms.flatMap((arm) => {
     const cuff = arm.sections.findIndex(({ bare }) => bare);
-    return inside(sleeveOutline(arm, cuff < 0 ? undefined : cuff + 1));
+    return (cuff < 0 ? [sleeveOutline(arm), cuffOutline(body, arm)] : [sleeveOutline(arm, cuff + 1)]).map(
+      inside,
+    );
   });
 
 /** By levels below a hem: how wide cloth that comes out from under it can be, for the trunk's width. */
