@@ -34,10 +34,10 @@ export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLAC
  * tone of the limbs and of the chest, by area.
  */
 const REGIONS = {
-  arms: { band: [0.35, 0.8], offset: [0.08, 0.04, 0.09], limbs: 1, chest: 0.5 },
-  legs: { band: [0.35, 0.8], offset: [-0.2, -0.2, -0.2], limbs: 0.2, chest: 0.05 },
+  arms: { band: [0.25, 0.7], offset: [0.08, 0.04, 0.09], limbs: 1, chest: 0.5 },
+  legs: { band: [0.35, 0.8], offset: [-0.4, -0.4, -0.4], limbs: 0.08, chest: 0.05 },
   chest: { band: [0.45, 0.85], offset: [0, 0, 0], limbs: 0.15, chest: 0.6 },
-  face: { band: [0.45, 0.85], offset: [-0.1, -0.13, -0.12], limbs: 0.4, chest: 1 },
+  face: { band: [0.45, 0.85], offset: [-0.15, -0.17, -0.16], limbs: 0.4, chest: 1 },
 } satisfies Record<string, { band: Pair<number>; offset: Triple; limbs: number; chest: number }>;
 type Region = keyof typeof REGIONS;
 type Part = 'limbs' | 'chest';
@@ -89,8 +89,10 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
   }
   const faceWarmth = median(pixels.face.map((index) => warmthAt(picture, index)));
   const isInk = (index: number) => warmthAt(picture, index) < INK_WARMTH * faceWarmth;
+  // Hands are seldom tattooed, and often as cool as ink where they are lit.
   for (const region of ['arms', 'legs'] as const)
-    pixels[region] = pixels[region].filter((index) => !isInk(index));
+    if (pixels[region].length > MORE_THAN_HANDS * unit ** 2)
+      pixels[region] = pixels[region].filter((index) => !isInk(index));
   const readings = (Object.keys(REGIONS) as Region[])
     .filter((region) => pixels[region].length >= FEWEST_PIXELS)
     .map((region) => ({
@@ -168,7 +170,7 @@ function readRegion({ data }: Pixels, pixels: number[], band: Pair<number>): Col
   const spread = quantile(levels, 0.8) - quantile(levels, 0.3);
   return {
     tone: between(...band),
-    level: median(levels),
+    level: quantile(levels, 0.65),
     response: perChannel((channel) =>
       clamp(rise[channel] / mean(rise), 1 - MAX_HUE_SHIFT, 1 + MAX_HUE_SHIFT),
     ),

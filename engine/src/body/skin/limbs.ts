@@ -64,7 +64,7 @@ const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 const MODELLING = { soft: 0.54, hard: 0.74, evened: 0.7, range: [0.8, 1.9] } as const;
 
 /** How legs differ from the same person's arms: far less than they do in CCP, whose light falls from straight above. */
-const LEG_TONE: Triple = [-0.3, -0.28, -0.25];
+const LEG_TONE: Triple = [-0.26, -0.28, -0.27];
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
 const TONE: Scale = { width: 1, height: 1, doubt: 0.008 };
