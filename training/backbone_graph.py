@@ -71,17 +71,28 @@ class Graph:
         return self.layer("Gemm", source, name, transB=1)
 
 
+def resized_positions(graph: Graph, positions: str, patches: str) -> str:
+    """Bicubic, one axis after the other. Only an identity matrix goes through Resize, which is slow."""
+    identity = graph.constant(np.eye(POSITION_GRID, dtype=np.float32))
+
+    def weights(axis: int) -> str:
+        length = graph.op("Shape", patches, start=axis, end=axis + 1)
+        shape = graph.op("Concat", length, graph.integers(POSITION_GRID), axis=0)
+        return graph.op("Resize", identity, "", "", shape, mode="cubic", cubic_coeff_a=-0.75)
+
+    rows = graph.op("MatMul", weights(2), graph.reshape(positions, POSITION_GRID, -1))
+    return graph.reshape(graph.op("MatMul", weights(3), graph.reshape(rows, -1, POSITION_GRID, WIDTH)), -1, WIDTH)
+
+
 def embed(graph: Graph) -> str:
     """Position embeddings are resized in the graph, so that it serves every picture size."""
     patches = graph.layer("Conv", "image", "embeddings.patch_embeddings.projection", strides=[TOKEN_SIZE] * 2)
     positions = graph.reshape(graph.weight("embeddings.position_embeddings"), -1, WIDTH)
-    grid = graph.op("Transpose", graph.rows(positions, 1, 1 + POSITION_GRID**2))
-    grid = graph.reshape(grid, 1, WIDTH, POSITION_GRID, POSITION_GRID)
-    grid = graph.op("Resize", grid, "", "", graph.op("Shape", patches), mode="cubic", cubic_coeff_a=-0.75)
+    grid = resized_positions(graph, graph.rows(positions, 1, 1 + POSITION_GRID**2), patches)
     summary = graph.op(
         "Add", graph.reshape(graph.weight("embeddings.cls_token"), 1, WIDTH), graph.rows(positions, 0, 1)
     )
-    tokens = graph.op("Transpose", graph.reshape(graph.op("Add", patches, grid), WIDTH, -1))
+    tokens = graph.op("Add", graph.op("Transpose", graph.reshape(patches, WIDTH, -1)), grid)
     return graph.op("Concat", summary, tokens, axis=0)
 
 
