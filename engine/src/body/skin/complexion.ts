@@ -43,7 +43,7 @@ type Region = keyof typeof REGIONS;
 type Part = 'limbs' | 'chest';
 
 /** A region this much darker than the brightest lies in the shade of a brim or a coat, and counts for little. */
-const IN_SHADE = { levels: [0.9, 1.8], trust: 0.15 } as const;
+const IN_SHADE = { levels: [0.9, 1.8], trust: 0.1 } as const;
 
 const SAMPLES = 2000;
 const FEWEST_PIXELS = 20;

@@ -22,7 +22,7 @@ import { wornHemLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, inside, labelled, outside, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, inside, labelled, under, type Stencil } from './patch.ts';
 import { between, limbBeyond, trunkOutline } from './zones.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
