@@ -41,6 +41,15 @@ describe('ironing a garment photo', () => {
       expect(ironed.data[byte]).toBeCloseTo(photo.data[byte], -1);
   });
 
+  it('leaves a white panel clearly paler and less coloured than lilac cloth', async () => {
+    const { ironed } = await iron(
+      '<rect width="100%" height="100%" fill="#aca0b8"/><rect width="100%" height="200" fill="#d0d0d0"/>',
+    );
+    const [, green, blue] = ironed.data.subarray(3 * (100 * SIDE + 300));
+    expect(green).toBeGreaterThan(185);
+    expect(blue - green).toBeLessThan(10);
+  });
+
   it.each([
     ['paler', '#b4b4b4'],
     ['darker', '#7c7c7c'],

@@ -20,6 +20,7 @@ import {
   sparingPanels,
   sparingPrints,
   STEP,
+  type Shading,
   type Tones,
 } from './shading.ts';
 
@@ -30,20 +31,26 @@ const ROOM_REMOVED = 0.9;
 const NEAR_MAIN_COLOR = { sigma: 0.045, shares: [0.02, 0.4] } as const;
 /** The log brightness below its surroundings at which a fold is deep, and the squared hue at which it is a trim instead. */
 const DEEP_FOLD = { brightness: [-0.12, -0.45], hue: [1, 0.5] } as const;
+/** In logarithms. A panel of a near colour passes for light, so this bounds the harm; only shade has much tint. */
+const MOST_REMOVED = { light: 0.22, shade: 0.6, tint: 0.04, tintPerShade: 0.25 };
 const UNCHANGED: Plane = { width: 1, height: 1, data: Float32Array.of(1) };
 
 /**
  * A fold's shadow is tinted by the bed, and shimmers like shot silk if it is brightened and keeps that tint. Only
  * what is broad or goes with the creases counts, so a print that differs in hue alone is left.
  */
-function tintOf(hue: Plane, creases: Plane, weights: Plane): Float32Array {
+function tintOf(hue: Plane, { creases, room }: Shading, weights: Plane): Float32Array {
   const { data: tint } = maskedBlur(hue, weights, STAIN_SIGMA * Math.max(hue.width, hue.height));
   let [together, spread] = [0, 1e-6];
   for (let cell = 0; cell < tint.length; cell += SAMPLING) {
     together += weights.data[cell] * creases.data[cell] * (hue.data[cell] - tint[cell]);
     spread += weights.data[cell] * creases.data[cell] ** 2;
   }
-  for (let cell = 0; cell < tint.length; cell++) tint[cell] += (together / spread) * creases.data[cell];
+  for (let cell = 0; cell < tint.length; cell++) {
+    const most =
+      MOST_REMOVED.tint + MOST_REMOVED.tintPerShade * clamp(-room.data[cell], 0, MOST_REMOVED.shade);
+    tint[cell] = clamp(tint[cell], -most, most) + (together / spread) * creases.data[cell];
+  }
   return tint;
 }
 
@@ -65,16 +72,19 @@ function addDeepTints(
 
 /** For each cell, what its bytes are multiplied by: light is a plain power of them. */
 function gainsOf(seen: Tones, smoothing: number, print: Print): Rgb {
-  const tones = sparingPanels(print === 'unlikely' ? seen : sparingPrints(seen));
+  const main = sparingPanels(seen);
+  const tones = print === 'unlikely' ? main : sparingPrints(main);
   const { creases, room } = findShading(tones);
   const { redness, blueness, weights } = tones;
-  const [tooRed, tooBlue] = [redness, blueness].map((hue) => tintOf(hue, creases, weights));
+  const [tooRed, tooBlue] = [redness, blueness].map((hue) => tintOf(hue, { creases, room }, weights));
   if (print === 'unlikely') addDeepTints(tones, room, tooRed, tooBlue);
-  const nearness = blur(weights, NEAR_MAIN_COLOR.sigma * Math.max(room.width, room.height)).data;
+  const nearness = blur(main.weights, NEAR_MAIN_COLOR.sigma * Math.max(room.width, room.height)).data;
   const gains = rgbOf(() => newPlane(room));
   for (let cell = 0; cell < tooRed.length; cell++) {
     const removed = ROOM_REMOVED * smoothstep(...NEAR_MAIN_COLOR.shares, nearness[cell]);
-    const light = removed * room.data[cell] + smoothing * creases.data[cell];
+    const light =
+      removed * clamp(room.data[cell], -MOST_REMOVED.shade, MOST_REMOVED.light) +
+      smoothing * creases.data[cell];
     const red = removed * tooRed[cell];
     const blue = removed * tooBlue[cell];
     gains[0].data[cell] = Math.exp(-(light + red) / GAMMA);

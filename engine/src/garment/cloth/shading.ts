@@ -35,6 +35,8 @@ const FOLD_DEPTH = { smooth: 0.03, folded: 0.14 };
 /** Logarithms, relative to the cloth's main colour. `weights` is 1 on that colour and 0 on prints and trims. */
 export type Tones = { brightness: Plane; redness: Plane; blueness: Plane; weights: Plane; inside: Mask };
 
+export type Shading = { creases: Plane; room: Plane };
+
 const LOG_OF_BYTE = LINEAR_OF_BYTE.map((light) => Math.log(light + BLACK_FLOOR));
 
 export function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones {
@@ -93,7 +95,7 @@ export function sparingPrints(tones: Tones): Tones {
 const samplesOf = (values: Float32Array, cells: Int32Array): number[] =>
   Array.from({ length: Math.ceil(cells.length / SAMPLING) }, (_, place) => values[cells[place * SAMPLING]]);
 
-export function findShading({ brightness, weights }: Tones): { creases: Plane; room: Plane } {
+export function findShading({ brightness, weights }: Tones): Shading {
   const longer = Math.max(weights.width, weights.height);
   const room = maskedBlur(brightness, weights, ROOM_SIGMA * longer);
   const rest = newPlane(room);
