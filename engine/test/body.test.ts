@@ -127,9 +127,11 @@ describe('the body model', () => {
     expect(rims[0]).toBeLessThan(body.light.rims[0] + 0.1);
   });
 
-  test('a dim person before a burnt-out background gets dim clothes', () => {
-    const { white } = relit((value, pixel) => (body.labels[pixel] ? 0.5 * value : 255));
-    expect(white).toBeLessThan(0.7 * body.light.white);
+  test('flare from a burnt-out background dims new clothes, and dark skin before a white wall does not', () => {
+    const before = (flare) =>
+      relit((value, pixel) => (body.labels[pixel] ? flare + 0.35 * value : 255)).white;
+    expect(before(40)).toBeLessThan(0.7 * before(0));
+    expect(before(0)).toBeGreaterThan(0.8);
   });
 
   test('a pure white backdrop gives neutral light', () => {

@@ -7,7 +7,7 @@ import { Label, type Figure, type Light } from './types.ts';
 const SAMPLES = 20_000;
 const WHITE = { least: 0.45, most: 0.86, mostOverBrightest: 1.6 };
 const SKY_SHARE = 0.45;
-const BACKLIGHT = { level: 0.75, share: [0.02, 0.12], always: 0.35, dimmest: 0.45 } as const;
+const BACKLIGHT = { level: 0.85, share: [0.02, 0.1], flare: [0.01, 0.02], dimmest: 0.45 } as const;
 const PALEST_SKIN = 0.62;
 const BURNT_OUT = 1.35;
 const DARKEST = { share: 0.012, lightest: 0.011, lift: 0.85, haze: 0.005 };
@@ -39,7 +39,7 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
       againstTheLight(
         Math.sqrt(whiteOf(colors) * whiteOf(belowSky)),
         colors,
-        colorsOf([...SKIN, ...GARMENTS]),
+        colors.filter((_, at) => figure.labels[indexes[at]]),
       ),
       whiteBySkin(colorsOf(SKIN)),
     ),
@@ -68,11 +68,21 @@ function whiteOf(colors: Triple[]): number {
   return clamp(brightest, Math.min(WHITE.least, WHITE.mostOverBrightest * brightest), WHITE.most);
 }
 
-/** Before a burnt-out background the person is in their own shade, unless something on them is bright. */
+/**
+ * Before a burnt-out background the person is in their own shade. Only flare tells that from someone with dark
+ * skin and clothes before a white wall: it leaves nothing on them black.
+ */
 function againstTheLight(white: number, colors: Triple[], person: Triple[]): number {
   const burnt = colors.filter((color) => Math.min(...color) > BACKLIGHT.level).length / colors.length;
+  const darkest =
+    quantile(
+      person.map((color) => lumaOf(...color)),
+      DARKEST.share,
+    ) || 0;
   const shaded = clamp(Math.sqrt(brightestOf(person) / white) || 1, BACKLIGHT.dimmest, 1);
-  return white * lerp(1, shaded, lerp(BACKLIGHT.always, 1, smoothstep(...BACKLIGHT.share, burnt)));
+  return (
+    white * lerp(1, shaded, smoothstep(...BACKLIGHT.share, burnt) * smoothstep(...BACKLIGHT.flare, darkest))
+  );
 }
 
 /** A flash or the sun can light the person far more than the scene, and white is brighter than any skin. */
