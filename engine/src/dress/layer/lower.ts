@@ -1,7 +1,7 @@
 import type { Body, ColorPatch } from '../../body/types.ts';
 import { rowsOf } from '../../body/view.ts';
-import { SIDES, padBox, smoothstep } from '../../geometry/index.ts';
-import { LEVEL } from '../fit/anatomy.ts';
+import { padBox, smoothstep } from '../../geometry/index.ts';
+import { backToFront, LEVEL } from '../fit/anatomy.ts';
 import type { FittedLower } from '../fit/trousers.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
@@ -14,9 +14,6 @@ import { planeOf } from '../../image/index.ts';
 
 /** In body units: skin starts this far inside a hem, so that none shows beside the cloth higher up. */
 const HEM_OVERLAP = 0.05;
-
-/** Of two legs, the one whose foot stands higher in the picture is further away. */
-const backToFront = ({ feet }: Body) => (feet[0].toe.y > feet[1].toe.y ? SIDES.toReversed() : SIDES);
 
 /** A skirt keeps the light from the legs far below its hem. `reach` is in body units. */
 const SKIRT_SHADE = { reach: 0.26, depth: 0.26 };

@@ -4,7 +4,7 @@ import { LEVEL, downLeg, jointDistance, limbLength } from '../fit/anatomy.ts';
 import { mixOf, type Mix } from './atlas.ts';
 import { stackingAt } from './folds.ts';
 import { bump, litAround, shadingMap, type Lighting } from './lighting.ts';
-import { inseamOpenness } from './openness.ts';
+import { behindOtherLeg, inseamOpenness } from './openness.ts';
 
 const MAP = { width: 48, height: 256 };
 /** How many times as wide as the knee a leg is as it comes to cling, and to hang free. */
@@ -15,6 +15,7 @@ const RUNGS = { short: [0, 0.5, 1], long: [0, 0.2, 0.6, 1] };
 /** In body units. */
 const HEM_RADIUS = 0.11;
 const CROTCH_SHADOW = 0.4;
+const CROSSING_SHADOW = 0.5;
 
 /** `span` is the stretch of the leg from waist to hem; `across` runs from the inseam to the side. */
 export function shadeLeg(
@@ -56,6 +57,8 @@ export function shadeLeg(
     const apart = smoothstep(-0.14, 0.1, belowCrotch);
     const hollow = CROTCH_SHADOW * bump(belowCrotch, 0.04, 0.2);
     const inseam = inseamOpenness(body, limb, lerp(...span, along));
+    const crossing =
+      CROSSING_SHADOW * smoothstep(0, 0.3, belowCrotch) * behindOtherLeg(body, limb, lerp(...span, along));
     return (across, index) =>
       form *
         lerp(
@@ -64,6 +67,7 @@ export function shadeLeg(
           apart,
         ) -
       hollow * smoothstep(-0.3, -1, across) -
+      crossing -
       0.05 * belowCrotch +
       creases.data[index];
   });
