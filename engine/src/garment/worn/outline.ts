@@ -1,3 +1,4 @@
+import { SKIN } from '../../body/labels.ts';
 import { Label } from '../../body/types.ts';
 import { mean } from '../../geometry/index.ts';
 import {
@@ -36,7 +37,6 @@ const OUTLINE_SIGMA = 0.005;
 /** Times as tall as wide. */
 const UPRIGHT = 2;
 const SLIVER = 4.5;
-const LIMBS = [Label.skin, Label.arm, Label.arm + 1, Label.leg, Label.leg + 1];
 const CARRIED = [Label.hair, Label.bag, Label.accessory];
 
 /** How many times as tall as wide. */
@@ -76,7 +76,7 @@ function bridges(cloth: Mask, cover: Mask, step: number, longest: number): Mask 
 function bitesIn(cloth: Mask, labels: Mask, size: number): Mask {
   const coverOf = (wanted: number[]) =>
     without(grow(withLabels(labels, ...wanted), COVER_FRINGE * size), cloth);
-  const cover = coverOf([...LIMBS, ...CARRIED]);
+  const cover = coverOf([...SKIN, ...CARRIED]);
   // Skin is bridged only from above, so that a neckline stays open.
   const bridged = union(
     bridges(cloth, cover, cloth.width, LONGEST_BITE * size),
