@@ -6,7 +6,7 @@ import { Refusal } from '../refusal.ts';
 import type { Look } from '../types.ts';
 import { fitOutfit, type FittedOutfit } from './fit/index.ts';
 import { placesOf } from './fit/strip.ts';
-import { showsAt } from './fit/worn.ts';
+import { shareShowing } from './fit/worn.ts';
 import { Canvas } from './layer/canvas.ts';
 import { layerOutfit } from './layer/index.ts';
 import { settlePockets } from './layer/pockets.ts';
@@ -43,7 +43,7 @@ function coveredPieces(outfit: Outfit, { top, bottom, outer }: FittedOutfit): Ga
 function underOwnCoat(body: Body, outfit: Outfit, { top, bottom, outer }: FittedOutfit): Garment[] {
   if (top || outer || !bottom || !outfit.bottom) return [];
   const places = bottom.parts.flatMap(({ mesh }) => placesOf(mesh.flat()));
-  return showsAt(body, places, [Label.outer, Label.bag], ALL_BUT_A_GLIMPSE) ? [outfit.bottom] : [];
+  return shareShowing(body, places, [Label.outer, Label.bag]) > ALL_BUT_A_GLIMPSE ? [outfit.bottom] : [];
 }
 
 /** Finds each garment its place. Refuses when none of them can be worn in this photo. */

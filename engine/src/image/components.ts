@@ -18,6 +18,10 @@ export class Component {
   get pixels(): Int32Array {
     return (this.#pixels ??= indexesOfRuns(this.runs));
   }
+
+  overlaps({ data }: Mask): boolean {
+    return this.pixels.some((index) => data[index]);
+  }
 }
 
 /** Groups the runs that touch from row to row, by union-find. */

@@ -19,7 +19,9 @@ import type { Mask } from '../../image/index.ts';
 import { CLOTHES, labelAt, SKIN } from '../labels.ts';
 import { midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label, type Head } from '../types.ts';
-import { stoutestLegs } from './legs.ts';
+
+/** What tells a coat's thickness from the body's: `bulkOf` the coat, and the `stoutestLegs` that can be under it. */
+export type Coat = { bulk: number; legGirth: number };
 
 const BULKY: number[] = [Label.outer, Label.scarf];
 /** In body units, from CCP's people with and without coats. */
@@ -48,11 +50,11 @@ export function bulkOf(labels: Mask, skeleton: Skeleton): number {
 }
 
 /** The pose network follows a coat's outline, and so puts the joints wider and higher than they are. */
-export function underCoat(labels: Mask, skeleton: Skeleton, head: Head, bulk: number): Skeleton {
+export function underCoat(skeleton: Skeleton, head: Head, { bulk, legGirth }: Coat): Skeleton {
   const { shoulders, elbows, unit } = skeleton;
   const across = direction(...shoulders);
   const [up, middle] = [perpendicular(across), midShoulder(skeleton)];
-  const slim = smoothstep(...SLIM_LEGS, stoutestLegs(labels, skeleton));
+  const slim = smoothstep(...SLIM_LEGS, legGirth);
   const [share, thickest] = [COAT_SHARE, THICKEST].map(({ usual, overSlimLegs }) =>
     lerp(usual, overSlimLegs, slim),
   );

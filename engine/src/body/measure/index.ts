@@ -8,7 +8,7 @@ import { bulkOf, underCoat } from './coat.ts';
 import { standOnFloor } from './feet.ts';
 import { measureHead } from './head.ts';
 import { settleHiddenHand } from './hiddenHand.ts';
-import { measureLegs } from './legs.ts';
+import { measureLegs, stoutestLegs } from './legs.ts';
 import { measureNeck, measureShoulders } from './shoulders.ts';
 import { buildOf, measureTorso, spanLegs } from './torso.ts';
 
@@ -20,11 +20,12 @@ const FAR_ARM_YAW = 0.7;
 
 export function measureFigure(labels: Mask, pose: Skeleton): Figure {
   const head = measureHead(labels, pose);
-  const bulk = bulkOf(labels, pose);
-  const skeleton = underCoat(labels, standOnFloor(labels, pose), head, bulk);
+  const standing = standOnFloor(labels, pose);
+  const coat = { bulk: bulkOf(labels, pose), legGirth: stoutestLegs(labels, standing) };
+  const skeleton = underCoat(standing, head, coat);
   const { unit, ankles, heels, toes } = skeleton;
   // The arms bound the trunk, and the trunk tells how stout the arms are.
-  const trunk = measureTorso(labels, skeleton, measureArms(labels, skeleton, 1), bulk);
+  const trunk = measureTorso(labels, skeleton, measureArms(labels, skeleton, 1), coat);
   const build = buildOf(trunk, skeleton);
   const legs = measureLegs(labels, skeleton, trunk[ROWS_PER_TORSO], build);
   const torso = spanLegs(trunk, legs);
@@ -40,7 +41,7 @@ export function measureFigure(labels: Mask, pose: Skeleton): Figure {
     unit,
     torso,
     torsoLength: torsoLength(skeleton),
-    shoulders: measureShoulders(labels, skeleton, neck, head, bulk),
+    shoulders: measureShoulders(labels, skeleton, neck, head, coat.bulk),
     neck,
     head,
     arms: bothSides((side) => {

@@ -26,8 +26,8 @@ import type { Mask } from '../../image/index.ts';
 import { ARMS, CLOTHES, labelAt, LEGS, reach } from '../labels.ts';
 import { midHip, midShoulder, type Skeleton } from '../pose/skeleton.ts';
 import { Label, ROWS_PER_TORSO, type Limb, type TorsoRow } from '../types.ts';
+import type { Coat } from './coat.ts';
 import { meanReading, smoothReadings, UNSEEN, type Reading } from './estimate.ts';
-import { stoutestLegs } from './legs.ts';
 
 /** Where each row lies: 0 at the shoulders and 1 at the hips. */
 const DOWN_TORSO = linspace(0, 3, 3 * ROWS_PER_TORSO + 1);
@@ -59,7 +59,12 @@ const HIPS_OVER_WAIST = 1.2;
 const TRUNK = [...CLOTHES, ...LEGS, Label.skin, Label.accessory, Label.hair];
 
 /** The trunk down to the hips; `spanLegs` corrects the rows below. */
-export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Limb>, bulk: number): TorsoRow[] {
+export function measureTorso(
+  labels: Mask,
+  skeleton: Skeleton,
+  arms: Pair<Limb>,
+  { bulk, legGirth }: Coat,
+): TorsoRow[] {
   const usual = usualTorso(skeleton);
   const readings = bothSides((side) =>
     usual.map((row, index) => {
@@ -71,7 +76,7 @@ export function measureTorso(labels: Mask, skeleton: Skeleton, arms: Pair<Limb>,
     }),
   );
   const overall = meanReading(readings.flat(), 1, 1.5);
-  const byLegs = COAT.overLegs * (stoutestLegs(labels, skeleton) - COAT.slimLegs);
+  const byLegs = COAT.overLegs * (legGirth - COAT.slimLegs);
   const inCoat = COAT.body + Math.max(0, Math.min(COAT.telling * (overall - COAT.usual), byLegs));
   const [left, right] = readings.map((flank) =>
     medianFilter(smoothReadings(flank, 1.3, overall, 0.04), 2).map((width) =>

@@ -65,7 +65,7 @@ export function wholeBottoms(
     );
     const joined = keepComponents(
       without(seen, fringe),
-      ({ pixels }) => pixels.length > SMALLEST.piece * unit ** 2 || pixels.some((index) => shape.data[index]),
+      (piece) => piece.size > SMALLEST.piece * unit ** 2 || piece.overlaps(shape),
     );
     return continueCloth(view, joined, intersect(shape, grow(covering, 2)), tailoring);
   };

@@ -67,9 +67,9 @@ export function cutHand(photo: Pixels, figure: Figure, arm: Arm): ColorPatch {
 /** Whole, and with a smooth outline. */
 function heldThings(view: View, arm: Arm): Mask {
   const { labels, unit } = view;
-  const grip = discIn(view, palmOf(arm, unit), REACH.grip * unit).data;
-  const things = keepComponents(closing(withLabels(labels, Label.accessory), CRACK * unit), ({ pixels }) =>
-    pixels.some((index) => grip[index]),
+  const grip = discIn(view, palmOf(arm, unit), REACH.grip * unit);
+  const things = keepComponents(closing(withLabels(labels, Label.accessory), CRACK * unit), (thing) =>
+    thing.overlaps(grip),
   );
   return without(threshold(blur(things, 0.3 * CRACK * unit)), withLabels(labels, ...ARMS, Label.background));
 }

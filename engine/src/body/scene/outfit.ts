@@ -120,8 +120,9 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
   const grips = figure.arms
     .filter(({ handVisible }) => handVisible)
     .map((arm) => discIn(view, palmOf(arm, unit), GRIP * unit));
-  const loose = keepComponents(withLabels(labels, Label.accessory), ({ pixels }) =>
-    grips.every(({ data }) => !pixels.some((index) => data[index])),
+  const loose = keepComponents(
+    withLabels(labels, Label.accessory),
+    (thing) => !grips.some((grip) => thing.overlaps(grip)),
   );
   const jewellery = union(
     keepRows(loose, inView(view, figure.head.centre).y),
@@ -133,8 +134,8 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
     waistLevel - (area(skirtOfDress) ? 0 : HIGHEST_BELT * unit),
   );
   // A belt around a coat stays with the coat.
-  const { data: byBottoms } = grow(bottoms, 2);
-  const onBottoms = keepComponents(belts, ({ pixels }) => pixels.some((index) => byBottoms[index]));
+  const byBottoms = grow(bottoms, 2);
+  const onBottoms = keepComponents(belts, (belt) => belt.overlaps(byBottoms));
   const lower = intersect(union(bottoms, onBottoms), union(shed, trinkets));
   return { lower, upper: without(union(shed, trinkets), lower, head) };
 }

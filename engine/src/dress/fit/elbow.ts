@@ -69,14 +69,14 @@ function cap(from: Point, to: Point, towards: Point): Point[] {
   );
 }
 
-/** `sleeve` lies on the straightened arm, between `inner` and `outer`. */
+/** `sleeve` lies on the `straight` arm, between `inner` and `outer`. */
 export function hinged(
   arm: Arm,
+  straight: Arm,
   sleeve: Part,
   [inner, outer]: Edges,
   cuff: Point[],
 ): { part: Part; forearm: Part } {
-  const straight = straightened(arm);
   const [elbow, wrist] = [jointDistance(arm), limbLength(arm)].map(
     (travelled) => sectionAt(straight, travelled).centre,
   );

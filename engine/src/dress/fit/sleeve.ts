@@ -144,5 +144,5 @@ export function fitSleeve(
     creases,
     borrowsFrom: [Label.top, Label.outer, Label.dress],
   };
-  return isHinged ? { ...hinged(posed, part, edges, cuff), reach } : { part, reach };
+  return isHinged ? { ...hinged(posed, arm, part, edges, cuff), reach } : { part, reach };
 }

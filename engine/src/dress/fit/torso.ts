@@ -32,6 +32,7 @@ const HEM_WAVE = 0.075;
 const HEM_TILT = 0.016;
 const RIPPLE = 0.011;
 const MARGIN = 0.09;
+/** The share of its hem's curve that a dress keeps. */
 const DRESS_HEM_KEPT = 0.3;
 /** In points of the outline. */
 const CORNER_ROUNDING = 0.6;

@@ -19,16 +19,21 @@ const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.belt];
 const BELOW_TOP: number[] = [...BOTTOMS, ...LEGS, Label.dress, Label.skin];
 const PROBES = linspace(-0.7, 0.7, 9);
 
-/** Whether the photo shows one of `labels` at more than `share` of the points. */
-export const showsAt = (body: Figure, points: Point[], labels: number[], share = 0.5): boolean =>
-  points.filter((at) => labels.includes(pick(labelsOf(body), at))).length > share * points.length;
+/** The share of the points at which the photo shows one of `labels`. */
+export const shareShowing = (body: Figure, points: Point[], labels: number[]): number =>
+  points.filter((at) => labels.includes(pick(labelsOf(body), at))).length / points.length;
+
+/** Whether the photo shows one of `labels` at most of the points. */
+export const showsAt = (body: Figure, points: Point[], labels: number[]): boolean =>
+  shareShowing(body, points, labels) > 0.5;
 
 function shareOfRow(body: Figure, level: number, wanted: number[]): number {
   const { centre, across, halfWidth } = rowAt(body, level);
-  const hits = PROBES.filter((probe) =>
-    wanted.includes(pick(labelsOf(body), move(centre, across, probe * halfWidth))),
+  return shareShowing(
+    body,
+    PROBES.map((probe) => move(centre, across, probe * halfWidth)),
+    wanted,
   );
-  return hits.length / PROBES.length;
 }
 
 /** The level at which the bottoms in the photo begin to show; Infinity for a dress or under a long coat. */

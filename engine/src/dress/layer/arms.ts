@@ -1,11 +1,10 @@
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
 import { SIDE_SIGN, boxAround, move, padBox, smoothstep, type Point } from '../../geometry/index.ts';
-import { planeOf } from '../../image/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, around, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
 import { insidePocket, shadePocket } from './pockets.ts';
 import { SHADOW } from './shadow.ts';
 import { between, limbBeyond } from './zones.ts';
@@ -72,10 +71,7 @@ function forearmOutline(arm: Arm): Point[] {
 /** The two halves of a hinged sleeve are one cloth at the elbow, so neither shades the other there. */
 function awayFromElbow({ unit }: Body, arm: Arm): Stencil {
   const { centre } = sectionAt(arm, jointDistance(arm));
-  return (box) =>
-    planeOf(box, (_, x, y) =>
-      smoothstep(...AT_ELBOW, Math.hypot(box.left + x - centre.x, box.top + y - centre.y) / unit),
-    );
+  return around(centre, (gap) => smoothstep(...AT_ELBOW, gap / unit));
 }
 
 /** The arm as it hangs in front of the trunk: skin from the cuff or the armpit on, then its sleeves. */

@@ -2,22 +2,17 @@ import { CLOTHES } from '../../body/labels.ts';
 import { SURELY_FACE } from '../../body/scene/head.ts';
 import type { Body } from '../../body/types.ts';
 import { boxAround, distance, padBox, smoothstep } from '../../geometry/index.ts';
-import { planeOf } from '../../image/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, labelled, outside, type Stencil } from './patch.ts';
+import { allOf, anyOf, around, labelled, outside, type Stencil } from './patch.ts';
 
 /** In distances from nose to chin: the disc that is the photo's own, and where its edge has faded out. */
 const FACE = { exact: 0.81, faded: 0.86 };
 
 /** The middle of the face, fading out at `faded` distances from nose to chin. */
-export const middleOfFace =
-  ({ head: { nose, chin } }: Body, faded = FACE.faded): Stencil =>
-  (box) => {
-    const size = distance(nose, chin);
-    return planeOf(box, (_, x, y) =>
-      smoothstep(faded, FACE.exact, Math.hypot(box.left + x - nose.x, box.top + y - nose.y) / size),
-    );
-  };
+export function middleOfFace({ head: { nose, chin } }: Body, faded = FACE.faded): Stencil {
+  const size = distance(nose, chin);
+  return around(nose, (gap) => smoothstep(faded, FACE.exact, gap / size));
+}
 
 /**
  * The parser may take a beard or a shadow for clothes, so the very middle is put back whatever its labels say.
@@ -26,10 +21,7 @@ export const middleOfFace =
 export function restoreFace(canvas: Canvas, body: Body): void {
   const { nose, chin } = body.head;
   const size = distance(nose, chin);
-  const veryMiddle: Stencil = (box) =>
-    planeOf(box, (_, x, y) =>
-      Number(Math.hypot(box.left + x - nose.x, box.top + y - nose.y) <= SURELY_FACE * size),
-    );
+  const veryMiddle = around(nose, (gap) => Number(gap <= SURELY_FACE * size));
   const face = anyOf(veryMiddle, outside(labelled(body, CLOTHES)));
   canvas.restoreIn(padBox(boxAround([nose]), FACE.faded * size, body), allOf(middleOfFace(body), face));
 }

@@ -6,6 +6,7 @@ import {
   crop,
   interleave,
   newPlane,
+  planeOf,
   resize,
   toPlane,
   withLabels,
@@ -58,6 +59,12 @@ export const inside =
   (outline: readonly Point[]): Stencil =>
   (box) =>
     coverage(box, outline);
+
+/** Coverage by the distance from `centre`, in pixels. */
+export const around =
+  (centre: Point, coverageAt: (gap: number) => number): Stencil =>
+  (box) =>
+    planeOf(box, (_, x, y) => coverageAt(Math.hypot(box.left + x - centre.x, box.top + y - centre.y)));
 
 export const under =
   (patch: Patch): Stencil =>
