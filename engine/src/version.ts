@@ -1,2 +1,2 @@
 /** Raise it when prepared bodies or garments change in shape or quality, so that stored ones are made again. */
-export const ENGINE_VERSION = 3;
+export const ENGINE_VERSION = 4;
