@@ -1,6 +1,6 @@
 /** Writes engine/weights/creases.png. Usage: tsx training/creases/fit.ts CCP_DIR */
 import { fileURLToPath } from 'node:url';
-import { DONORS, LEVELS_PER_DEVIATION, TILE } from '../../engine/src/dress/shade/atlas.ts';
+import { DONORS, LEVELS_PER_DEVIATION, TILE } from '../../engine/src/creases/atlas.ts';
 import { fromPixels, interleave, newPlane, paste } from '../../engine/src/image/index.ts';
 // Plain garments in soft light, with little in front of them. Their edges are model-labelled.
 import SOURCES from './donors.json' with { type: 'json' };

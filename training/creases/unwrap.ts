@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { TILE } from '../../engine/src/dress/shade/atlas.ts';
+import { TILE } from '../../engine/src/creases/atlas.ts';
 import {
   argMax,
   lerp,

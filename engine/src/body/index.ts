@@ -1,4 +1,4 @@
-import { loadCreaseAtlas } from '../dress/shade/atlas.ts';
+import { loadCreaseAtlas } from '../creases/atlas.ts';
 import { crop, NO_STAGES, union, withLabels, without, type Mask, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { checkedFigure } from './figure.ts';

@@ -12,9 +12,9 @@ import { layerOutfit } from './layer/index.ts';
 import { settlePockets } from './layer/pockets.ts';
 import { sortOutfit, type Outfit } from './outfit.ts';
 
-export { loadCreaseAtlas } from './shade/atlas.ts';
+export { loadCreaseAtlas } from '../creases/atlas.ts';
 import { placeAccessories } from './accessories/index.ts';
-import { type CreaseAtlas } from './shade/atlas.ts';
+import { type CreaseAtlas } from '../creases/atlas.ts';
 import { type Part } from './part.ts';
 
 const ALL_BUT_A_GLIMPSE = 0.85;

@@ -1,4 +1,4 @@
-import type { CreaseAtlas } from '../../dress/shade/atlas.ts';
+import type { CreaseAtlas } from '../../creases/atlas.ts';
 import {
   area,
   blur,

@@ -1,5 +1,5 @@
-import { mixOf, type CreaseAtlas } from '../../dress/shade/atlas.ts';
-import { hangingShade } from '../../dress/shade/hanging.ts';
+import { mixOf, type CreaseAtlas } from '../../creases/atlas.ts';
+import { hangingShade } from '../../creases/hanging.ts';
 import { interpolate, SIDE_SIGN, SIDES } from '../../geometry/index.ts';
 import { newPlane, runsOf, type Mask, type Plane } from '../../image/index.ts';
 import { SECTIONS_PER_BONE, type Figure } from '../types.ts';

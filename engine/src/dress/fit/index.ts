@@ -3,7 +3,7 @@ import type { Body } from '../../body/types.ts';
 import type { Skirt, Trousers, UpperGarment } from '../../garment/types.ts';
 import { clamp } from '../../geometry/index.ts';
 import { hasNewLegs, type Outfit } from '../outfit.ts';
-import type { CreaseAtlas } from '../shade/atlas.ts';
+import type { CreaseAtlas } from '../../creases/atlas.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { LEVEL } from './anatomy.ts';
 import { underSkirt } from './drape.ts';

@@ -1,7 +1,7 @@
 import type { Figure, Limb } from '../../body/types.ts';
 import { SIDE_SIGN, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, downLeg, jointDistance, limbLength } from '../fit/anatomy.ts';
-import { mixOf, type Mix } from './atlas.ts';
+import { mixOf, type Mix } from '../../creases/atlas.ts';
 import { stackingAt } from './folds.ts';
 import { bump, litAround, shadingMap, type Lighting } from './lighting.ts';
 import { behindOtherLeg, inseamOpenness } from './openness.ts';

@@ -1,7 +1,7 @@
 import type { Light } from '../../body/types.ts';
 import { lerp, smoothstep } from '../../geometry/index.ts';
 import { newPlane, type Plane } from '../../image/index.ts';
-import type { CreaseAtlas } from './atlas.ts';
+import type { CreaseAtlas } from '../../creases/atlas.ts';
 
 /** What shading a part needs besides its shape. */
 export type Lighting = {

@@ -1,6 +1,6 @@
 import type { Figure } from '../../body/types.ts';
 import { rowAt } from '../fit/anatomy.ts';
-import { hangingShade } from './hanging.ts';
+import { hangingShade } from '../../creases/hanging.ts';
 import { litAround, shadingMap, type Lighting } from './lighting.ts';
 
 const MAP = { width: 144, height: 96 };

@@ -2,7 +2,7 @@ import type { Arm, Figure } from '../../body/types.ts';
 import { SIDE_SIGN, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { jointDistance, limbBend, limbLength, sectionAt } from '../fit/anatomy.ts';
 import { SLEEVE_CAP } from '../fit/size.ts';
-import { mixOf, type Mix } from './atlas.ts';
+import { mixOf, type Mix } from '../../creases/atlas.ts';
 import { stackingAt } from './folds.ts';
 import { bump, litAround, shadingMap, type Lighting } from './lighting.ts';
 import { underarmOpenness } from './openness.ts';

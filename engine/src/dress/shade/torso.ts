@@ -2,8 +2,8 @@ import type { Figure } from '../../body/types.ts';
 import { bothSides, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, levelNearShoulders, rowAt } from '../fit/anatomy.ts';
 import type { ProfileRow } from '../fit/profile.ts';
-import { mixOf, type Mix } from './atlas.ts';
-import { hangingShade } from './hanging.ts';
+import { mixOf, type Mix } from '../../creases/atlas.ts';
+import { hangingShade } from '../../creases/hanging.ts';
 import { bump, litAround, shadingMap, type Lighting } from './lighting.ts';
 import { flankOpenness } from './openness.ts';
 

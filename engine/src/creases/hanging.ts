@@ -1,6 +1,5 @@
-import { smoothstep } from '../../geometry/index.ts';
-import { mixOf, type Mix } from './atlas.ts';
-import type { Lighting } from './lighting.ts';
+import { smoothstep } from '../geometry/index.ts';
+import { mixOf, type CreaseAtlas, type Mix } from './atlas.ts';
 
 /** How many times as wide as the body cloth is when it begins to flute, and when it falls in many folds. */
 const SPARE = { flared: [1.04, 1.25], full: [1.2, 1.5] } as const;
@@ -23,7 +22,7 @@ const FLUTINGS: ((flared: number, full: number) => Mix)[] = [
  * wide as the legs under it.
  */
 export function hangingShade(
-  { atlas, variant }: Pick<Lighting, 'atlas' | 'variant'>,
+  { atlas, variant }: { atlas: CreaseAtlas; variant: number },
   spare: number,
   length: number,
 ) {

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { crop, planeOf, sample, toPixels, type Plane } from '../../image/index.ts';
-import { readWeights } from '../../models/onnx.ts';
+import { crop, planeOf, sample, toPixels, type Plane } from '../image/index.ts';
+import { readWeights } from '../models/onnx.ts';
 
 export const DONORS = [
   'fittedTorso',
