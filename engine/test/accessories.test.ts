@@ -7,6 +7,7 @@ import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { loadDonors } from '../src/body/skin/donors.ts';
+import { measureFootwear } from '../src/body/measure/footwear.ts';
 import { standInShoes } from '../src/body/skin/standIns.ts';
 import { Label } from '../src/body/types.ts';
 import { placeShoes } from '../src/dress/accessories/shoes.ts';
@@ -132,7 +133,8 @@ describe('on a person', () => {
     const labels = body.labels.map((label, index) => (label && index > low ? Label.legwear : label));
     expect(body.footwear.standIns).toBeNull();
     const photo = { ...body, channels: 3, data: body.pixels };
-    const standIns = standInShoes({ photo, figure: { ...body, labels }, donors: await loadDonors() });
+    const source = { photo, figure: { ...body, labels }, donors: await loadDonors() };
+    const { standIns } = measureFootwear(photo, source.figure, (color) => standInShoes(source, color));
     standIns.forEach(({ shoe, collar }, side) => {
       expect(Math.abs(shoe.top + shoe.height - body.feet[side].toe.y)).toBeLessThan(0.08 * body.unit);
       expect(distance(centroid(collar), body.feet[side].ankle)).toBeLessThan(0.15 * body.unit);

@@ -6,7 +6,8 @@ import { fromPixels } from '../../engine/src/image/index.ts';
 import { openModels } from '../../engine/src/models/index.ts';
 import { packDonors, type Donor } from './atlas.ts';
 import { chestDonors } from './chests.ts';
-import { handDonor, limbDonors } from './limbs.ts';
+import { handDonor } from './hands.ts';
+import { limbDonors } from './limbs.ts';
 import { readPerson, skinShare, type Person } from './person.ts';
 import { shoeDonor } from './shoes.ts';
 
@@ -16,7 +17,7 @@ const DONORS = {
   arms: '0014:0 0039:0 0039:1 0131:0 0186:1 0246:0 0331:1 0338:0 0374:1 0388:0 0405:1 0427:0 0428:1 0441:0 0446:1 0465:0 0501:1 0503:0 0497:1 0616:0 0685:1 0690:1 0713:0',
   chests: '0304 0039 0698 0134 0214 0236',
   shoes: '0218 0225 0308 0492 0510 0556',
-  hands: '0039:0 0122:1 0186:1 0427:0 0550:0 0497:1',
+  hands: '0036:1 0186:1 0213:1 0690:1',
 };
 const LAST_FITTED = 740;
 /** People of whom more than this share is skin make the averages. */

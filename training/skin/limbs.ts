@@ -1,26 +1,24 @@
 import { armLabel, legLabel } from '../../engine/src/body/labels.ts';
 import { contourOf } from '../../engine/src/body/skin/contour.ts';
 import { TILES } from '../../engine/src/body/skin/donors.ts';
-import { onHand } from '../../engine/src/body/skin/handFrame.ts';
-import { armTraits, handTraits, legTraits } from '../../engine/src/body/skin/traits.ts';
-import { soften } from '../../engine/src/body/edges.ts';
+import { armTraits, legTraits } from '../../engine/src/body/skin/traits.ts';
 import { bareCount } from '../../engine/src/body/measure/limb.ts';
 import { Label, type Limb } from '../../engine/src/body/types.ts';
 import {
+  lerp,
+  linspace,
   mean,
   median,
   move,
   pointAt,
+  quantile,
   SIDE_SIGN,
   smoothstep,
   valueAt,
   type Side,
 } from '../../engine/src/geometry/index.ts';
 import {
-  blur,
   fill,
-  fillRgb,
-  keepComponents,
   maskOf,
   planeOf,
   rgbOf,
@@ -35,7 +33,7 @@ import {
 import type { Donor } from './atlas.ts';
 import { averageOf, completed } from './complete.ts';
 import type { Person } from './person.ts';
-import { placesOn, slopeAcross, unwrap, type Locate, type Unwrapped } from './unwrap.ts';
+import { slopeAcross, unwrap, type Locate, type Unwrapped } from './unwrap.ts';
 
 /** Limbs are read a little inside their outline, where no background mixes in. */
 const INSET = 0.92;
@@ -44,10 +42,10 @@ const HEM_SHADOW = { arm: 8, leg: 18 };
 /** In log brightness. What is darker is the crease of an elbow or a gap, which would not fall in the same place. */
 const DEEPEST = 1.8;
 const PROFILE_ROWS = 8;
-/** In levels: what is this dark on a hand is the clothes, seen between thumb and finger. */
-const GAP = [-3.4, -2.2] as const;
-/** Unwrapping and drawing each blur the lines between fingers, and this much is put back. */
-const FINGERS = { sigma: 1.5, gain: 0.7 };
+/** Along the arm. Above this a donor's armpit and the edge of their top would draw a ring, like a flexed muscle. */
+const PLAIN_ARM = { from: 0.2, to: 0.3 };
+/** How much of the arm's shading is left at the shoulder joint, where it merges with the chest. */
+const AT_JOINT = 0.55;
 const KEPT = { light: 0.8, detail: 1 };
 /** A limb with fewer bare sections than this is not measured well enough to count. */
 const FEWEST_SECTIONS = 12;
@@ -100,8 +98,22 @@ function unwrapLimb({ labels, colors }: Person, limb: Limb, kind: 'arm' | 'leg')
   };
 }
 
+/** Carries the middle of the upper arm on up to the shoulder. */
+function withPlainShoulder(plane: Plane): Plane {
+  const { from, to } = PLAIN_ARM;
+  const profile = Array.from(rowOf(plane, 0), (_, x) =>
+    mean(linspace(from, to, PROFILE_ROWS).map((along) => sample(plane, x, along * plane.height))),
+  );
+  const lit = quantile(profile, 0.7);
+  return planeOf(plane, (cell, x, y) => {
+    const along = y / plane.height;
+    const plain = lerp(lit, profile[x], lerp(AT_JOINT, 1, smoothstep(0, from, along)));
+    return lerp(plain, plane.data[cell], smoothstep(from, to, along));
+  });
+}
+
 /** The traits want the light as the photo has it, and the tile has the left limb mirrored. */
-const looksOf = ({ tone, light }: Unwrapped, side: Side) => ({ tone, light: SIDE_SIGN[side] * light });
+export const looksOf = ({ tone, light }: Unwrapped, side: Side) => ({ tone, light: SIDE_SIGN[side] * light });
 
 /** Makes donors of arms or of legs, which the average of `everyone` completes. */
 export function limbDonors(kind: 'arm' | 'leg', everyone: Person[]): (person: Person, side: Side) => Donor {
@@ -117,7 +129,7 @@ export function limbDonors(kind: 'arm' | 'leg', everyone: Person[]): (person: Pe
     const skin = unwrapLimb(person, limb, kind);
     const whole = completed(skin, average, KEPT, lengthwise);
     const shading = rgbOf((channel) => {
-      const { data } = whole[channel];
+      const { data } = kind === 'arm' ? withPlainShoulder(whole[channel]) : whole[channel];
       const middle = median(data.subarray(Math.round(data.length / 4)));
       return planeOf(skin.seen, (cell) => {
         const level = data[cell] - middle;
@@ -132,30 +144,5 @@ export function limbDonors(kind: 'arm' | 'leg', everyone: Person[]): (person: Pe
       traits: traitsOf(person.figure, limb, looksOf({ ...skin, light }, side)),
       contour: contourOf(limb),
     };
-  };
-}
-
-export function handDonor({ figure, labels, colors }: Person, side: Side): Donor {
-  const arm = figure.arms[side];
-  const own = keepComponents(withLabels(labels, armLabel(side)), (_, rank) => rank === 0);
-  const locate: Locate = ({ x, y }) => onHand(arm, figure.unit, x, y);
-  const skin = unwrap(colors, shrink(own, 2.2), TILES.hand, locate);
-  const [outline, places] = [soften(own, 0.3), placesOn(TILES.hand, locate)];
-  const filled = fillRgb(skin.shading, skin.seen);
-  const form = blur(filled[1], 0.6).data;
-  const broad = blur(filled[1], FINGERS.sigma).data;
-  const shading = rgbOf((channel) =>
-    planeOf(
-      skin.seen,
-      (cell) => filled[channel].data[cell] + FINGERS.gain * Math.tanh(filled[1].data[cell] - broad[cell]),
-    ),
-  );
-  return {
-    shading,
-    coverage: planeOf(
-      TILES.hand,
-      (cell) => smoothstep(...GAP, form[cell]) * sample(outline, places[cell].x, places[cell].y),
-    ),
-    traits: handTraits(figure, looksOf(skin, side), side),
   };
 }

@@ -17,6 +17,7 @@ import { findScraps, hemShadow } from './scene/scraps.ts';
 import { partSeparates } from './scene/separates.ts';
 import { measureComplexion } from './skin/complexion.ts';
 import { loadDonors } from './skin/donors.ts';
+import { openFingerGaps } from './skin/fingerGaps.ts';
 import { bareArms, bareLegs } from './skin/limbs.ts';
 import { standInShoes } from './skin/standIns.ts';
 import { bareTrunk } from './skin/trunk.ts';
@@ -46,6 +47,7 @@ async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Bo
   clearThroat(figure);
   giveUpCoveredHands(figure);
   dropHiddenHands(figure);
+  openFingerGaps(photo, figure);
   const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SURROUNDINGS * figure.unit));
   const head = headMask(view, figure);
   const bags = sortBags(view, figure);
@@ -75,6 +77,6 @@ async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Bo
       await loadCreaseAtlas(),
     ),
     foreground,
-    footwear: { ...measureFootwear(figure), standIns: standInShoes(skin) },
+    footwear: measureFootwear(photo, figure, (color) => standInShoes(skin, color)),
   };
 }

@@ -22,17 +22,19 @@ import { intoPocket } from './pocket.ts';
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
   [0, 0.25, 0.6, 0.95, 1.25, 1.6, 1.9, 2],
-  [0.079, 0.081, 0.074, 0.066, 0.072, 0.058, 0.046, 0.047],
+  [0.075, 0.078, 0.067, 0.062, 0.069, 0.055, 0.043, 0.045],
 );
 /** How far the muscles put its middle outside the bone. */
-const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.012, 0.005, -0.003, 0.005, 0]);
+const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.01, 0, -0.005, 0.005, 0]);
 /** How fast each section grows with the build: the upper arm most, the wrist least. */
 const FLESHINESS = limbProfile([0, 0.5, 1.3, 2], [1.1, 1.4, 1.1, 0.75]);
 
 /** In body units, and square body units. */
 const SMALLEST_HAND = 0.003;
 /** As a multiple of the wrist's radius. */
-const WIDEST_JOIN = 1.4;
+const JOIN = { narrowest: 0.85, widest: 1.45 };
+/** How fast the back of a hand widens from the wrist, on each side. */
+const STEEPEST_HAND = 0.33;
 const CUFF_DEPTH = 0.04;
 const NARROWEST_WRIST = 0.058;
 const HAND_LENGTH = { least: 0.22, most: 0.3 };
@@ -76,20 +78,19 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
   const cuff = centroid(atCuff);
   const past = (at: Point) => dot(subtract(at, wrist), heading);
   const fingertips = quantile(hand.map(past), 0.97);
-  // The wrist is where the pose has it, as far as the hand's length allows, and never on the hand itself.
-  const wristPast = Math.min(
-    clamp(0, fingertips - HAND_LENGTH.most * unit, fingertips - HAND_LENGTH.least * unit),
-    Math.max(past(cuff), 0),
-  );
-  const hidden = past(cuff) - wristPast;
-  const joined = bendTowards(arm, subtract(move(cuff, heading, -hidden), wrist));
-  if (hidden < 0) return joined;
   const places = atCuff.map((at) => dot(at, perpendicular(heading)));
   const { radius } = endOf(arm);
   const halfWidth = clamp(
     (quantile(places, 0.97) - quantile(places, 0.03)) / 2,
-    radius,
-    WIDEST_JOIN * radius,
+    JOIN.narrowest * radius,
+    JOIN.widest * radius,
   );
-  return { ...joined, knuckles: { centre: cuff, radius: halfWidth } };
+  // The wrist is where the pose has it, as far as the hand's length allows, and never where the hand is already wide.
+  const wristPast = Math.min(
+    clamp(0, fingertips - HAND_LENGTH.most * unit, fingertips - HAND_LENGTH.least * unit),
+    halfWidth > radius ? past(cuff) - (halfWidth - radius) / STEEPEST_HAND : Math.max(past(cuff), 0),
+  );
+  const hidden = past(cuff) - wristPast;
+  const joined = bendTowards(arm, subtract(move(cuff, heading, -hidden), wrist));
+  return hidden < 0 ? joined : { ...joined, knuckles: { centre: cuff, radius: halfWidth } };
 }

@@ -41,26 +41,23 @@ function showsTooLittle(labels: Mask, seen: Pair<Point[]>, ankles: Pair<Point>, 
   return seen[1 - hidden[0]].length < 1.5 * whole || Math.abs(ankles[0].x - ankles[1].x) > ECLIPSED * unit;
 }
 
-function feetOf(figure: Figure) {
-  const labels = labelsOf(figure);
-  return {
-    labels,
-    seen: bothSides((side) => footPoints(labels, figure.feet, side, figure.unit)),
-    ankles: bothSides((side) => endOf(figure.legs[side]).centre),
-  };
-}
-
-/** The sRGB colour of shoes of which too little shows to be worn with bare legs. Otherwise null. */
-export function hiddenShoeColor(photo: Pixels, figure: Figure): Triple | null {
-  const { labels, seen, ankles } = feetOf(figure);
-  if (!showsTooLittle(labels, seen, ankles, figure.unit)) return null;
-  const leather = seen.flat().filter((at) => labelAt(labels, at) === Label.shoes);
+function shoeColor(photo: Pixels, labels: Mask, seen: Point[]): Triple {
+  const leather = seen.filter((at) => labelAt(labels, at) === Label.shoes);
   return leather.length ? medianColor(photo, leather) : UNKNOWN;
 }
 
-export function measureFootwear(figure: Figure): Omit<Footwear, 'standIns'> {
-  const { labels, seen, ankles } = feetOf(figure);
+/** `standInsOf` draws plain shoes in an sRGB colour, for when too little of the person's own shows. */
+export function measureFootwear(
+  photo: Pixels,
+  figure: Figure,
+  standInsOf: (color: Triple) => Footwear['standIns'],
+): Footwear {
+  const labels = labelsOf(figure);
+  const seen = bothSides((side) => footPoints(labels, figure.feet, side, figure.unit));
+  const ankles = bothSides((side) => endOf(figure.legs[side]).centre);
+  const isHidden = showsTooLittle(labels, seen, ankles, figure.unit);
   return {
+    standIns: isHidden ? standInsOf(shoeColor(photo, labels, seen.flat())) : null,
     showsToes: seen.every(({ length }) => length > (WHOLE_SHOE / 2.5) * figure.unit ** 2),
     hiddenEdges: bothSides((side) => hiddenEdge(labels, seen[side], ankles[side], figure.unit)),
   };

@@ -1,6 +1,9 @@
 import {
+  centroid,
+  cross,
   direction,
   dot,
+  mix,
   move,
   point,
   quantile,
@@ -10,8 +13,8 @@ import {
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
 import { armLabel, ARMS, labelAt } from '../labels.ts';
-import { Label, SECTIONS_PER_BONE, type Arm, type Limb } from '../types.ts';
-import { inView, type View } from '../view.ts';
+import { Label, SECTIONS_PER_BONE, type Arm, type Figure, type Limb } from '../types.ts';
+import { inView, labelsOf, type View } from '../view.ts';
 import { endOf } from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
@@ -19,13 +22,13 @@ import { pointsNear } from './nearby.ts';
 const PALM = 0.09;
 const SEARCH = 0.22;
 const LONG_SLEEVE = 0.16;
-const AREA = { least: 0.0075, onHip: 0.012, whole: 0.019, glove: 0.022 };
+const AREA = { least: 0.012, whole: 0.019, glove: 0.022 };
 /** Less than this, on average, is the edge of a hand behind a skirt. */
 const SLIVER = 0.052;
-/** The downward part of a forearm's direction. */
-const HANGING = 0.85;
 /** Past the middle of the first skin that shows. */
-const CUFF_SHADOW = [-0.012, 0.028] as const;
+const CUFF_SHADOW = [-0.008, 0.036] as const;
+/** How fast a hand may widen from there: by this times the square of the way gone. */
+const WIDENING = 14;
 
 /** Clasped hands may both have got one arm's label, and a glove is an accessory. */
 const HAND = [...ARMS, Label.accessory];
@@ -41,11 +44,22 @@ export const palmOf = (arm: Limb, unit: number): Point =>
 export function pastCuff(view: View, arm: Arm): (index: number) => number {
   if (!arm.knuckles) return () => 1;
   const [cuff, heading, { width }] = [inView(view, arm.knuckles.centre), headingOf(arm), view.box];
-  return (index) =>
-    smoothstep(
-      ...CUFF_SHADOW,
-      dot(subtract(point(index % width, Math.floor(index / width)), cuff), heading) / view.unit,
-    );
+  const { radius } = arm.knuckles;
+  return (index) => {
+    const offset = subtract(point(index % width, Math.floor(index / width)), cuff);
+    const [past, aside] = [dot(offset, heading), Math.abs(cross(offset, heading))];
+    // The corners that the cuff cut would stand out from the drawn wrist.
+    const isWithin = smoothstep(1, -1, aside - radius - (WIDENING * Math.max(0, past) ** 2) / view.unit);
+    return smoothstep(...CUFF_SHADOW, past / view.unit) * isWithin;
+  };
+}
+
+/** Where the arm's drawn skin ends, under its real hand. That also bridges a bracelet which went with the old clothes. */
+export function backOfHand(figure: Figure, arm: Arm): Arm['knuckles'] {
+  if (arm.knuckles) return arm.knuckles;
+  const hand = handPoints(labelsOf(figure), arm, figure.unit);
+  const { centre, radius } = endOf(arm);
+  return hand.length ? { centre: mix(centre, centroid(hand), 0.8), radius: 0.6 * radius } : undefined;
 }
 
 /** The pixels of the arm's own hand or glove. A sleeve that is too long makes the wrist seem higher than it is. */
@@ -68,7 +82,5 @@ export function showsHand(labels: Mask, arm: Limb, unit: number): boolean {
   const lengths = pointsNear(labels, HAND, palm, SEARCH * unit)
     .map((at) => dot(subtract(at, wrist), heading))
     .filter((length) => length > 0);
-  // Of a hand on the hip, the fingers alone do not tell how it is held.
-  const least = heading.y > HANGING ? AREA.least : AREA.onHip;
-  return lengths.length > Math.max(least * unit, SLIVER * quantile(lengths, 1)) * unit;
+  return lengths.length > Math.max(AREA.least * unit, SLIVER * quantile(lengths, 1)) * unit;
 }

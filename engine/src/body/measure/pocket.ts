@@ -12,7 +12,7 @@ import {
   scale,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { armLabel, labelAt, reach } from '../labels.ts';
+import { armLabel, ARMS, labelAt, reach } from '../labels.ts';
 import { Label, type Arm } from '../types.ts';
 import { headingOf } from './hand.ts';
 import { bareCount, bendTowards, endOf } from './limb.ts';
@@ -56,7 +56,7 @@ export function intoPocket(labels: Mask, arm: Arm, waist: number, unit: number):
     move(move(wrist, outward, aside * unit), heading, past * unit);
   const skin = [armLabel(arm.side), Label.accessory];
   const isSkinAt = (aside: number, past: number) => skin.includes(labelAt(labels, placeOf(aside, past)));
-  const fingers = pointsNear(labels, [armLabel(arm.side)], wrist, FINGERS.reach * unit).filter(
+  const fingers = pointsNear(labels, ARMS, wrist, FINGERS.reach * unit).filter(
     (at) => distance(at, wrist) > FINGERS.from * unit && dot(subtract(at, wrist), heading) > 0,
   );
   if (fingers.length > FINGERS.area * unit ** 2) return undefined;

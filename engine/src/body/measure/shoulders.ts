@@ -29,10 +29,10 @@ type Range = { least: number; usual: number; most: number };
 const NECK_HALF_WIDTH = { least: 0.088, most: 0.15 };
 const COVERED_NECK = { least: 0.095, most: 0.145 };
 const FARTHEST_NECK_SHIFT = 0.04;
-const JOINT_TO_TIP: Range = { least: 0.05, usual: 0.076, most: 0.115 };
+const JOINT_TO_TIP: Range = { least: 0.05, usual: 0.076, most: 0.105 };
 const TIP_TO_MIDDLE: Range = { least: 0.03, usual: 0.055, most: 0.085 };
 const MIDDLE_TO_NECK = 0.045;
-const PADDING = { cloth: 0.005, coat: 0.02 };
+const PADDING = { cloth: 0.011, coat: 0.024 };
 /** The neck meets the shoulder at least this far below the chin, unless the head is bowed or the shoulder raised. */
 const BELOW_CHIN = 0.035;
 const FLATTEST_RISE = 0.022;

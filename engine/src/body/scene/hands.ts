@@ -46,7 +46,11 @@ export function cutHand(photo: Pixels, figure: Figure, arm: Arm): ColorPatch {
   const clothes = without(withLabels(view.labels, ...CLOTHES), things);
   const labelled = union(skin, things);
   const missed = threshold(matte(view, labelled, clothes, FINGERS).coverage, SURELY_FINGER);
-  const { picture, coverage } = withCleanRim(view, union(labelled, missed), clothes);
+  const { picture, coverage } = withCleanRim(
+    view,
+    union(labelled, missed),
+    union(clothes, withLabels(view.labels, Label.background)),
+  );
   const toCuff = distanceTo(intersect(clothes, forearm)).data;
   const shown = pastCuff(view, arm);
   const origin = inView(view, wrist);

@@ -1,5 +1,5 @@
-import { clamp, lerp, linspace, mean, smoothstep, type Point } from '../../geometry/index.ts';
-import { planeOf, type Plane, type Rgb } from '../../image/index.ts';
+import { clamp, lerp, linspace, mean, median, smoothstep, type Point } from '../../geometry/index.ts';
+import { boundsOf, planeOf, threshold, valuesIn, type Plane, type Rgb } from '../../image/index.ts';
 import { endOf } from '../measure/limb.ts';
 import type { Arm } from '../types.ts';
 import { inView, type View } from '../view.ts';
@@ -7,46 +7,55 @@ import { sideLight } from './camera.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import { closest, coverageOf, shadingOf, unlikeness } from './donors.ts';
 import { HAND_SPAN, handFrame, onHand } from './handFrame.ts';
+import { onTexture } from './limbEnd.ts';
 import type { SkinSource } from './limbs.ts';
 import type { HandTile } from './otherHand.ts';
 import { paintSkin, type Painting } from './paint.ts';
 import { sampleChart, shadeSkin } from './texture.ts';
 import { handTraits } from './traits.ts';
 
-/** In body units from the wrist: the forearm gives way to the hand between these. */
-const JOIN = { from: -0.055, middle: -0.025, to: -0.005 };
-/** On the arm's chart, the same place. */
-const ARM_JOIN = 0.96;
-const PALM = 0.12;
-const SIZES = { least: 0.9, most: 1.07 };
+/** Where a hand's wrist crosses its tile, and its radius in the tile's body units. */
+type Wrist = { middle: number; radius: number };
+
+/** In body units from the wrist: the forearm gives way to the hand between the first two, which is its own by the last. */
+const JOIN = { from: -0.06, to: -0.01, palm: 0.08 };
+/** On the arm's chart: the same place, and the forearm whose tone a hand takes. */
+const ARM_JOIN = 0.95;
+const FOREARM = linspace(0.7, ARM_JOIN, 6);
+/** In half-widths of the wrist. */
+const ASIDES = linspace(-0.7, 0.7, 7);
+/** In body units: a relaxed hand's length, and what each step of the wrist's radius past the `usualWrist` adds. */
+const LENGTH = { usual: 0.275, usualWrist: 0.046, byWrist: 2, most: 0.31 };
+/** A relaxed hand does not go on in line with a slanted forearm: it sinks by this share of the slant. */
+const DROOP = 0.55;
 const LIGHT_SHARE = 0.8;
 
-const alongTile = (fromWrist: number) => (fromWrist + HAND_SPAN.above) / (HAND_SPAN.above + HAND_SPAN.below);
+const TILE_LENGTH = HAND_SPAN.above + HAND_SPAN.below;
+const alongTile = (fromWrist: number) => (fromWrist + HAND_SPAN.above) / TILE_LENGTH;
 
 /** The corners of the hand that `withHand` draws. */
 export const roomForHand = (arm: Arm, unit: number): Point[] =>
   [0, 1].flatMap((across) => [0, 1].map((along) => onHand(arm, unit, across, along)));
 
-/** Where a hand's wrist crosses its tile, and its radius in body units. */
-function wristOf(coverage: Plane): { middle: number; radius: number } {
+function wristOf(coverage: Plane): Wrist {
   const places = linspace(0, 1, coverage.width).filter(
-    (across) => sampleChart(coverage, across, alongTile(JOIN.middle)) > 0.5,
+    (across) => sampleChart(coverage, across, alongTile((JOIN.from + JOIN.to) / 2)) > 0.5,
   );
   return { middle: mean(places), radius: (HAND_SPAN.halfWidth * places.length) / coverage.width };
 }
 
-function handChart(view: View, arm: Arm, coverage: Plane): Chart {
+function handChart(view: View, arm: Arm, { middle, radius }: Wrist, scale: number): Chart {
   const { wrist, down, right } = handFrame(arm);
-  const { middle, radius } = wristOf(coverage);
-  const atWrist = endOf(arm).radius / radius;
-  const size = view.unit * clamp(atWrist / view.unit, SIZES.least, SIZES.most);
+  const [atWrist, size] = [endOf(arm).radius / radius, scale * view.unit];
   const origin = inView(view, wrist);
   const measure = (axis: Point, x: number, y: number) => (x - origin.x) * axis.x + (y - origin.y) * axis.y;
   const along = planeOf(view.box, (_, x, y) => alongTile(measure(down, x, y) / size));
   const across = planeOf(view.box, (_, x, y) => {
+    const past = measure(down, x, y);
     // Its wrist is as wide as the arm's, or there would be a step.
-    const breadth = lerp(atWrist, size, smoothstep(0, PALM * view.unit, measure(down, x, y)));
-    return middle + measure(right, x, y) / breadth / (2 * HAND_SPAN.halfWidth);
+    const onPalm = smoothstep(JOIN.from, JOIN.palm, past / view.unit);
+    const sunk = DROOP * right.y * Math.max(0, past) * onPalm;
+    return middle + (measure(right, x, y) - sunk) / lerp(atWrist, size, onPalm) / (2 * HAND_SPAN.halfWidth);
   });
   const isOnTile = (index: number) =>
     Math.max(Math.abs(across.data[index] - 0.5), Math.abs(along.data[index] - 0.5)) < 0.5;
@@ -58,42 +67,60 @@ function handChart(view: View, arm: Arm, coverage: Plane): Chart {
   };
 }
 
-export function donorHand({ figure, donors, complexion, light }: SkinSource, { side }: Arm): HandTile {
-  const wanted = handTraits(figure, { ...complexion, light: sideLight(light) }, side);
+export function donorHand({ figure, donors, complexion, light }: SkinSource, arm: Arm): HandTile {
+  const wanted = handTraits(figure, { ...complexion, light: sideLight(light) }, arm.side);
   const donor = closest(donors.hands, (hand) => unlikeness(hand, wanted));
   const lightAt = (across: number) => LIGHT_SHARE * sideLight(light) * across;
+  const coverage = coverageOf(donors, donor, arm.side === 0);
+  const { height } = boundsOf(coverage, 0.5) ?? coverage;
+  const stoutness = endOf(arm).radius / figure.unit - LENGTH.usualWrist;
+  const length = clamp(LENGTH.usual + LENGTH.byWrist * stoutness, LENGTH.usual, LENGTH.most);
   return {
-    skin: shadeSkin(shadingOf(donors, donor, side === 0), complexion, [0, 0, 0], lightAt),
-    coverage: coverageOf(donors, donor, side === 0),
+    skin: shadeSkin(shadingOf(donors, donor, arm.side === 0), complexion, [0, 0, 0], lightAt),
+    coverage,
+    scale: length / ((TILE_LENGTH * height) / coverage.height - HAND_SPAN.above),
   };
 }
 
-/** Ends the painted `forearm` in a hand, in the colour that its `texture` has at the wrist. */
+/** In place: the whole hand takes the tone of the `forearm`, and its wrist the light and shade where they meet. */
+function matchForearm({ skin, coverage }: HandTile, { middle, radius }: Wrist, forearm: Rgb): void {
+  const [hand, halfWidth] = [threshold(coverage), radius / (2 * HAND_SPAN.halfWidth)];
+  skin.forEach((plane, channel) => {
+    const onArm = (aside: number, along: number) =>
+      sampleChart(forearm[channel], 0.5 + aside / 2, onTexture(along));
+    const tone = median(FOREARM.flatMap((along) => ASIDES.map((aside) => onArm(aside, along))));
+    const overall = tone - median(valuesIn(plane, hand));
+    const atJoin = mean(
+      ASIDES.map(
+        (aside) =>
+          onArm(aside, ARM_JOIN) - sampleChart(plane, middle + halfWidth * aside, alongTile(JOIN.to)),
+      ),
+    );
+    plane.data.forEach((level, cell) => {
+      const onPalm = smoothstep(alongTile(JOIN.to), alongTile(2 * JOIN.palm), cell / plane.data.length);
+      plane.data[cell] = level + lerp(atJoin, overall, onPalm);
+    });
+  });
+}
+
+/** Ends the painted `forearm` in a hand, in the colours of its `texture`. */
 export function withHand(
   view: View,
   arm: Arm,
   forearm: Painting,
   texture: Rgb,
-  { skin, coverage }: HandTile,
+  hand: HandTile,
   grain: number,
 ): Painting {
-  const { middle } = wristOf(coverage);
-  skin.forEach((plane, channel) => {
-    const steps = linspace(-1, 1, 7).map(
-      (aside) =>
-        sampleChart(texture[channel], 0.5 + 0.35 * aside, ARM_JOIN) -
-        sampleChart(plane, middle + 0.08 * aside, alongTile(JOIN.to)),
-    );
-    const step = mean(steps);
-    plane.data.forEach((level, cell) => (plane.data[cell] = level + step));
-  });
-
-  const chart = handChart(view, arm, coverage);
+  const wrist = wristOf(hand.coverage);
+  matchForearm(hand, wrist, texture);
+  const chart = handChart(view, arm, wrist, hand.scale);
   const [from, to] = [alongTile(JOIN.from), alongTile(JOIN.to)];
   const { across, along, depth } = chart;
   const drawn = planeOf(view.box, (index) =>
     depth.data[index] > 0
-      ? sampleChart(coverage, across.data[index], along.data[index]) * smoothstep(0, from, along.data[index])
+      ? sampleChart(hand.coverage, across.data[index], along.data[index]) *
+        smoothstep(0, from, along.data[index])
       : 0,
   );
   const real = planeOf(
@@ -101,5 +128,5 @@ export function withHand(
     (index) =>
       forearm.coverage.data[index] * (depth.data[index] > 0 ? smoothstep(to, from, along.data[index]) : 1),
   );
-  return paintSkin(forearm.picture, chart, skin, { drawn, real }, grain);
+  return paintSkin(forearm.picture, chart, hand.skin, { drawn, real }, grain);
 }

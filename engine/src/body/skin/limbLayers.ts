@@ -29,6 +29,8 @@ export type LimbKind = {
 export const MIXED_EDGE = 0.007;
 /** Along the limb. Past this so little skin shows that the shadow under a cuff has to do. */
 const NEAR_END = 0.93;
+/** Skin that is faded further than this gives no colour. */
+const CLEAR = 0.7;
 const BACK_OF_HAND = 0.1;
 /** Sections nearer the trunk than this are never measured as bare. */
 const FIRST_MEASURED = 8;
@@ -43,6 +45,7 @@ export function limbLayers(
   chart: Chart,
   limb: Limb,
   kind: LimbKind,
+  shown: (index: number) => number = () => 1,
 ): SkinLayers & { clear: Mask } {
   const { labels, unit } = view;
   const [depth, along] = [chart.depth.data, chart.along.data];
@@ -59,8 +62,10 @@ export function limbLayers(
   const clear = newMask(skin);
   for (let index = 0; index < depth.length; index++) {
     if (!real.data[index]) continue;
+    real.data[index] *= shown(index);
     if (
       inner[index] &&
+      real.data[index] > CLEAR &&
       depth[index] > 0 &&
       toHem[index] > (along[index] > NEAR_END ? 0.45 * kind.hemShadow * unit : 0.65 * shadow)
     )
@@ -138,7 +143,10 @@ function drawnCoverage(
   const drawn = newPlane(labels);
   for (let index = 0; index < outside.length; index++) {
     if (depth.data[index] < -1) continue;
-    const outlined = along.data[index] > kind.end + BACK_OF_HAND ? 1 : bareAt(along.data[index]);
+    const outlined = Math.max(
+      bareAt(along.data[index]),
+      smoothstep(0.7, 1.3, (along.data[index] - kind.end) / BACK_OF_HAND),
+    );
     drawn.data[index] =
       smoothstep(-0.9, 0.9, depth.data[index]) *
       smoothstep(

@@ -9,7 +9,7 @@ import {
 } from '../../geometry/index.ts';
 import type { Pixels, Rgb, Triple } from '../../image/index.ts';
 import { armLabel, legLabel } from '../labels.ts';
-import { pastCuff } from '../measure/hand.ts';
+import { backOfHand, pastCuff } from '../measure/hand.ts';
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import type { Arm, BareSkin, ColorPatch, Figure, Light, Limb } from '../types.ts';
@@ -23,6 +23,7 @@ import { foldShade, roundElbow } from './elbow.ts';
 import { instepOf } from './foot.ts';
 import { groundShade } from './ground.ts';
 import { donorHand, roomForHand, withHand } from './hand.ts';
+import { blendTowardsEnd, onTexture, textureChart, withEnd } from './limbEnd.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
 import { mirroredHand } from './otherHand.ts';
 import { paintSkin, type Painting, type SkinLayers } from './paint.ts';
@@ -54,28 +55,32 @@ const LEG: LimbKind = { labelOf: legLabel, hemShadow: 0.11, end: Infinity, jewel
 const EXTREMITY = 0.4;
 const MARGIN = 0.1;
 /** Along the arm. */
-const SHOULDER_FADE = { from: 0.07, to: 0.175, slant: 0.08 };
+const SHOULDER_FADE = { from: 0.02, to: 0.15, slant: 0.12 };
 /** How much of the difference between the donor's light and the photo's is made up. */
-const RELIGHT = 0.9;
+const RELIGHT = 1.2;
+/** The limb on the light's side is brighter all over, by this share of the light's slope across one limb. */
+const NEARER_LIGHT = 0.3;
 const OWN_WRIST = { from: 0.85, to: 0.93 };
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 
 /** The deviation of log brightness over a real limb, by the light, and how far a donor's is brought to it. */
-const MODELLING = { soft: 0.54, hard: 0.74, evened: 0.7, range: [0.8, 1.9] } as const;
+const MODELLING = { soft: 0.66, hard: 0.9, evened: 0.7, range: [0.9, 2] } as const;
 
+/** Tone is read mostly from hands and faces, which are redder than arms. */
+const ARM_TONE: Triple = [-0.02, 0.02, 0.01];
 /** How legs differ from the same person's arms: far less than they do in CCP, whose light falls from straight above. */
-const LEG_TONE: Triple = [-0.26, -0.28, -0.27];
+const LEG_TONE: Triple = [-0.25, -0.25, -0.26];
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
 const TONE: Scale = { width: 1, height: 1, doubt: 0.008 };
 const PAIR_LIGHT: Scale = { width: 7, height: 1, doubt: 0.008 };
 const OWN_LIGHT: Scale = { width: 8, height: 4, doubt: 0.0008 };
 const SEAM_SCALES: Scale[] = [
-  { width: 8, height: 14, doubt: 0.00007 },
-  { width: 16, height: 40, doubt: 0.000006 },
+  { width: 8, height: 16, doubt: 0.00007 },
+  { width: 16, height: 48, doubt: 0.000006 },
 ];
 /** A hand or a foot is lit in its own way. The hands are in the complexion already, but only feet tell how dim legs are. */
-const isOnLimb = ({ along }: Swatch) => along < 0.97;
+const isOnLimb = ({ along }: Swatch) => along < onTexture(0.97);
 
 export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'> {
   const { figure, light, complexion, donors } = source;
@@ -91,15 +96,15 @@ export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'
       withContour(arm, chosen[side].contour),
       ARM,
       room,
-      arm.handVisible || arm.pocket ? arm.knuckles : undefined,
+      arm.handVisible ? backOfHand(figure, arm) : arm.pocket && arm.knuckles,
+      arm.handVisible ? (view) => pastCuff(view, arm) : undefined,
     );
   });
-  const textures = texturesOf(source, surveys, chosen, [0, 0, 0], isOnLimb);
+  const textures = texturesOf(source, surveys, chosen, ARM_TONE, isOnLimb);
   const patches = bothSides((side) => {
     const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
     fadeShoulder(arm, chart, layers);
-    if (arm.handVisible) fadeAtCuff(view, arm, layers);
-    else if (!arm.handDrawn) shadeWrist(textures[side]);
+    if (!arm.handVisible && !arm.handDrawn) shadeWrist(textures[side]);
     return patchOf(view, paintArm(arm, surveys[side], textures[side], light));
   });
   const withDrawnHand = (arm: Arm) => {
@@ -121,7 +126,12 @@ const patchOf = (view: View, { picture, coverage }: Painting) => colorPatch(view
 
 function paintArm(arm: Arm, { view, chart, layers }: Survey, texture: Rgb, { grain }: Light): Painting {
   const shade = foldShade(view, arm, chart);
-  return roundElbow(view, arm, layers, paintSkin(view.picture, chart, texture, { ...layers, shade }, grain));
+  return roundElbow(
+    view,
+    arm,
+    layers,
+    paintSkin(view.picture, textureChart(chart), texture, { ...layers, shade }, grain),
+  );
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {
@@ -141,16 +151,18 @@ export function bareLegs(source: SkinSource): Pair<ColorPatch> {
   const textures = texturesOf(source, surveys, chosen, offset, () => true);
   return bothSides((side) => {
     const { view, chart, layers } = surveys[side];
-    return patchOf(view, paintSkin(view.picture, chart, textures[side], layers, light.grain));
+    return patchOf(view, paintSkin(view.picture, textureChart(chart), textures[side], layers, light.grain));
   });
 }
 
+/** `shownIn` fades out real skin that is of no use, such as the hard, shaded edge where a hand came out of its sleeve. */
 function survey(
   { photo, figure }: SkinSource,
   limb: Limb,
   kind: LimbKind,
   room: Point[],
   tip?: Cone,
+  shownIn?: (view: View) => (index: number) => number,
 ): Survey {
   const { unit } = figure;
   const extremity = pointsNear(
@@ -161,8 +173,8 @@ function survey(
   );
   const chart = limbChart(figure, limb, MARGIN * unit, [...extremity, ...room], tip);
   const view = viewOf(photo, figure, chart.box);
-  const { clear, ...layers } = limbLayers(view, chart, limb, kind);
-  return { limb, view, chart, layers, swatches: swatchesOf(view.picture, chart, clear, unit) };
+  const { clear, ...layers } = limbLayers(view, chart, limb, kind, shownIn?.(view));
+  return { limb, view, chart, layers, swatches: swatchesOf(view.picture, textureChart(chart), clear, unit) };
 }
 
 function texturesOf(
@@ -178,12 +190,23 @@ function texturesOf(
     const wanted = complexion.contrast * lerp(MODELLING.soft, MODELLING.hard, light.hardness);
     const contrast = clamp((wanted / depthOf(shading)) ** MODELLING.evened, ...MODELLING.range);
     const lacking = sideLight(light) - contrast * SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
-    const texture = shadeSkin(shading, { ...complexion, contrast }, offset, roundness(RELIGHT * lacking));
+    const nearer = NEARER_LIGHT * SIDE_SIGN[side] * sideLight(light);
+    const skin = shadeSkin(
+      shading,
+      { ...complexion, contrast },
+      perChannel((channel) => offset[channel] + nearer),
+      roundness(RELIGHT * lacking, light.rims),
+    );
     const { swatches, limb } = surveys[side];
-    lightFromAbove(texture, limb);
+    lightFromAbove(skin, limb);
+    const texture = withEnd(skin);
     matchSwatches(texture, together.filter(tellsTone), [TONE]);
     matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);
     matchSwatches(texture, swatches.filter(isOnLimb), [OWN_LIGHT]);
+    blendTowardsEnd(
+      texture,
+      swatches.filter((swatch) => !isOnLimb(swatch)),
+    );
     return matchSwatches(texture, swatches, SEAM_SCALES);
   });
 }
@@ -203,12 +226,6 @@ function fadeShoulder({ side }: Arm, { across, along }: Chart, { drawn, real }: 
   }
 }
 
-/** A hand's own skin begins with a hard, shaded edge where it came out of a sleeve. */
-function fadeAtCuff(view: View, arm: Arm, { real }: SkinLayers): void {
-  const shown = pastCuff(view, arm);
-  real.data.forEach((share, index) => share && (real.data[index] = share * shown(index)));
-}
-
 /** The little that shows of a hidden hand would lie on top of the drawn one. */
 function dropOwnHand({ along }: Chart, { real }: SkinLayers): void {
   real.data.forEach(
@@ -221,7 +238,9 @@ function shadeWrist(texture: Rgb): void {
   for (const { data } of texture) {
     data.forEach(
       (_, cell) =>
-        (data[cell] -= HIDDEN_HAND_SHADE.depth * smoothstep(HIDDEN_HAND_SHADE.from, 1, cell / data.length)),
+        (data[cell] -=
+          HIDDEN_HAND_SHADE.depth *
+          smoothstep(onTexture(HIDDEN_HAND_SHADE.from), onTexture(1), cell / data.length)),
     );
   }
 }

@@ -9,8 +9,8 @@ import { labelsOf } from '../view.ts';
 import { LEVEL_OF_BYTE, sideLight } from './camera.ts';
 import { HAND_SPAN, onHand } from './handFrame.ts';
 
-/** A hand as it is drawn: its colours in levels, and its outline. */
-export type HandTile = { skin: Rgb; coverage: Plane };
+/** A hand as it is drawn: its colours in levels, its outline, and by how much it is enlarged. */
+export type HandTile = { skin: Rgb; coverage: Plane; scale: number };
 
 /** In body units and square body units: what a whole hand that hangs empty has at least. */
 const WHOLE = { area: 0.021, length: 0.23, reach: 0.28 };
@@ -55,5 +55,6 @@ export function mirroredHand(figure: Figure, light: Light, arm: Arm, patch: Colo
   return {
     skin: rgbOf((channel) => read(channel, (byte) => LEVEL_OF_BYTE[byte], relight)),
     coverage: read(3, (byte) => byte / 255),
+    scale: 1,
   };
 }

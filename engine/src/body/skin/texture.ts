@@ -3,10 +3,12 @@ import {
   lerp,
   linspace,
   mean,
+  median,
   quantile,
   smoothstep,
   tangents,
   valueAt,
+  type Pair,
   type Size,
 } from '../../geometry/index.ts';
 import {
@@ -39,8 +41,12 @@ const SWATCHES = 5000;
 const MOTTLE = { brightness: 0.015, blush: 0.018 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
 const RIM_SHADE = 0.22;
-/** Skin reflects some light without colouring it. That is lost on pale skin, and gives dark skin its highlights. */
-const SHEEN = { pale: 0.016, dark: 0.05 };
+/** Skin reflects some light without colouring it. That pales the highlights, and is all that dark skin has of them. */
+const SHEEN = { pale: 0.05, dark: 0.06 };
+/** The same at the outline, where skin mirrors its surroundings. */
+const GRAZING = 0.03;
+/** How much of the photo's rim light falls on drawn skin. */
+const RIM_LIGHT = 0.8;
 /** The donor's shadows bring the rest of their redness along. */
 const OWN_RESPONSE = 0.6;
 /** In cells: the shine lies on what is brighter than its surroundings at this scale. */
@@ -51,7 +57,7 @@ const FLATTEST = 0.2;
 /** What is finer than `sigma` cells is wrinkles and blemishes, which would look like dirt if they were deepened. */
 const MARKS = { sigma: 2.5, most: 1.2 };
 /** In levels, from the middle of a level limb to its upper edge. */
-const SKYLIGHT = 0.75;
+const SKYLIGHT = 1.1;
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.75, hue: 0.5 };
@@ -75,9 +81,9 @@ export function depthOf([, { data }]: Rgb): number {
 
 /** What makes a limb round: its rims, and `light` from the right beyond what the donor stood in. */
 export const roundness =
-  (light: number) =>
+  (light: number, rims: Pair<number>) =>
   (across: number): number =>
-    light * across + RIM_SHADE * (0.2 - across ** 4);
+    light * across + 0.2 * RIM_SHADE + (RIM_LIGHT * rims[Number(across > 0)] - RIM_SHADE) * across ** 4;
 
 /**
  * A donor's shading in this person's complexion, in levels.
@@ -91,7 +97,8 @@ export function shadeSkin(
 ): Rgb {
   const form = luma(donor);
   const [freckling, flush] = [mottle(form, 0, 0.75), mottle(form, form.data.length, 2.3)];
-  const light = linspace(-1, 1, form.width).map(lightAt);
+  const places = linspace(-1, 1, form.width);
+  const light = places.map(lightAt);
   const smooth = blur(form, MARKS.sigma).data;
   const modelling = planeOf(form, (cell, x) => contrast * smooth[cell] + light[x]);
   const shading = modelling.data.map(
@@ -104,14 +111,15 @@ export function shadeSkin(
   const relief = modelling.data.map((level, cell) => level - broad[cell]);
   const [dull, glossy] = SHEEN_SHARES.map((share) => quantile(relief, share));
   const sheen = relief.map(
-    (level) =>
+    (level, cell) =>
+      GRAZING * places[cell % form.width] ** 4 +
       lerp(SHEEN.pale, SHEEN.dark, shine) * smoothstep(dull, Math.max(glossy, dull + FLATTEST), level) ** 2,
   );
   const lit = Math.exp(0.4 * tone[0]);
   return rgbOf((channel) => {
     // The measured tone has its sheen in it already, and adding it twice would lighten dark skin.
     const measured = Math.exp(tone[channel] + offset[channel]);
-    const base = Math.log(Math.max(measured - lit * mean(sheen), measured / 2));
+    const base = Math.log(Math.max(measured - lit * median(sheen), measured / 2));
     // The donor's hue varies over the skin, but must not tint the whole.
     const tint = mean(donor[channel].data) - mean(form.data);
     return planeOf(form, (cell) => {

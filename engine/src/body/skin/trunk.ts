@@ -15,12 +15,14 @@ import {
   type Side,
 } from '../../geometry/index.ts';
 import {
+  blur,
   complement,
   distanceTo,
   grow,
   intersect,
   maskOf,
   planeOf,
+  sample,
   shrink,
   union,
   withLabels,
@@ -31,10 +33,10 @@ import {
   type Rgb,
   type Triple,
 } from '../../image/index.ts';
-import { feather, soften } from '../edges.ts';
+import { feather, smoothEdge, soften } from '../edges.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
 import { headMask } from '../scene/head.ts';
-import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
+import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure, type Light } from '../types.ts';
 import { colorPatch, shapeIn, viewAround, type View } from '../view.ts';
 import { sideLight } from './camera.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
@@ -50,14 +52,17 @@ import { chestTraits, STEPS } from './traits.ts';
 const COLLAR_SHADOW = 0.035;
 /** In pixels. */
 const HAIR_OVERLAP = 4;
+const ROUNDING = 1.5;
 /** The trunk includes the arms down to this section, and its own rows from the armpits to the hips. */
 const SHOULDER_SECTIONS = 8;
 const ARMPIT_ROW = 6;
 /** On the trunk's chart. */
 const SHOULDER_END = onChestChart(0, 0.26).y;
 /** Log brightness, and reach in body units: skin turns from the light at its outline, and lies in the shade of the jaw. */
-const RIM = { depth: 0.2, skylight: 0.3, reach: 0.06 };
+const RIM = { depth: 0.2, skylight: 0.2, reach: 0.06 };
 const UNDER_JAW = { depth: 0.4, reach: 0.04 };
+/** The head's own shadow: how far it falls down and, for each unit of side light, aside; its blur in soft light and hard. */
+const HEAD_SHADOW = { depth: [0.3, 0.7], drop: 0.06, aside: 0.1, sigma: [0.02, 0.008] } as const;
 /** An open chest slopes towards the sky, and is that much paler than the arms. */
 const SKYLIT: Triple = [0.06, 0.12, 0.16];
 /** Tiles lean to an average, which is flatter than any one chest: the contrast in soft light and in hard. */
@@ -89,8 +94,8 @@ function flankOf({ shoulders, arms, torso, unit }: Figure, side: Side): Point[] 
   const cap = cubicBezier(
     [
       line.middle,
-      move(line.tip, direction(line.middle, line.tip), -0.3 * bend),
-      move(deltoid, direction(upperArm[0].centre, root.centre), 1.6 * bend),
+      move(line.tip, direction(line.middle, line.tip), 0.1 * bend),
+      move(deltoid, direction(upperArm[0].centre, root.centre), 1.9 * bend),
       deltoid,
     ],
     12,
@@ -146,18 +151,21 @@ function chestTexture({ figure, light, complexion, donors }: SkinSource): Rgb {
 }
 
 /** What follows this person's own outline and jaw, in log brightness. */
-function occlusion({ labels, unit }: View, shape: Mask, head: Mask): Plane {
+function occlusion({ labels, unit }: View, shape: Mask, head: Mask, { side, hardness }: Light): Plane {
+  const shadow = blur(head, lerp(...HEAD_SHADOW.sigma, hardness) * unit);
+  const [aside, drop] = [HEAD_SHADOW.aside * side * unit, HEAD_SHADOW.drop * unit];
   const toEdge = distanceTo(complement(shape)).data;
   const toHead = distanceTo(head).data;
   const nearness = (length: number, reach: number) => Math.max(0, 1 - length / (reach * unit)) ** 2;
   const belowTop = new Float32Array(shape.width);
-  return planeOf(labels, (index, x) => {
+  return planeOf(labels, (index, x, y) => {
     if (!shape.data[index]) return (belowTop[x] = 0);
     // An edge that is as near straight up as any other way faces the sky, and is lit.
     const facesUp = smoothstep(0.55, 0.9, toEdge[index] / ++belowTop[x]);
     return (
       lerp(-RIM.depth, RIM.skylight, facesUp) * nearness(toEdge[index], RIM.reach) -
-      UNDER_JAW.depth * nearness(toHead[index], UNDER_JAW.reach)
+      UNDER_JAW.depth * nearness(toHead[index], UNDER_JAW.reach) -
+      lerp(...HEAD_SHADOW.depth, hardness) * sample(shadow, x + aside, y - drop)
     );
   });
 }
@@ -171,7 +179,7 @@ export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatc
   const view = viewAround(photo, figure, outline, 0.06);
   const { labels } = view;
   const shape = shapeIn(view, outline);
-  const inside = feather(shape);
+  const inside = smoothEdge(shape, ROUNDING);
   const around = grow(shape, BLEED).data;
   const chart = chestChart(
     figure,
@@ -205,7 +213,7 @@ export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatc
   const drawn = planeOf(
     labels,
     (index) =>
-      smoothstep(0.08, 0.92, inside.data[index]) *
+      inside.data[index] *
       smoothstep(0.85, 0.4, outside[index] * smoothstep(0, COLLAR_SHADOW * unit, toCollar[index])),
   );
   // The photo also goes on under the hair's soft edge, or drawn skin would outline it.
@@ -217,7 +225,7 @@ export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatc
       soft[index] *
         (head.data[index] || smoothstep(0.2 * COLLAR_SHADOW * unit, COLLAR_SHADOW * unit, toCollar[index])),
   );
-  const layers = { drawn, real, shade: occlusion(view, shape, head) };
+  const layers = { drawn, real, shade: occlusion(view, shape, head, light) };
   const { picture, coverage } = paintSkin(view.picture, chart, texture, layers, light.grain);
   return colorPatch(view, picture, coverage);
 }

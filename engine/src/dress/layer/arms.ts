@@ -19,6 +19,7 @@ const FADE = 0.015;
 const BELOW_ARMPIT = 0.18;
 const AT_ELBOW = [0.1, 0.2] as const;
 const SLEEVE_GAP = 0.27;
+const HAND = { length: 0.2, radii: 1.4 };
 /** An outline, in body units down the arm and radii outwards. */
 const ARMHOLE = [
   [0, 1.2],
@@ -115,7 +116,14 @@ export function layerArm(
   shadePocket(canvas, body, arm, clothes);
   // A raised forearm passes in front of its own short sleeve or armhole.
   if (reach < jointDistance(arm) && limbBend(arm) > 1) {
-    canvas.paint(skin, { only: allOf(inside(forearmOutline(arm)), visible) });
+    const backOfHand = limbTube(
+      arm,
+      limbLength(arm) - 1,
+      limbLength(arm) + HAND.length * body.unit,
+      HAND.radii,
+    );
+    const forearm = anyOf(inside(forearmOutline(arm)), inside(backOfHand));
+    canvas.paint(skin, { only: allOf(forearm, visible) });
   }
 }
 

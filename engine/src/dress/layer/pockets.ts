@@ -54,10 +54,15 @@ function keepsPocket(body: Body, arm: Arm, { top, outer, bottom }: FittedOutfit)
   const { centre, across } = rowAt(body, level);
   const out = SIDE_SIGN[side] * dot(subtract(mouthOf(pocket), centre), across);
   const long = [outer, top].find((upper) => upper && isLong(body, upper, pocket));
-  // Few dresses have pockets, and a coat's is made up only for the sake of a real hand.
+  // Few dresses have pockets, and other new ones are made up only for the sake of a real hand.
   if (long)
     return long === outer && bareCount(arm, 1.7, 2) > 0 && out < long.halfWidthAt(level) - BULGE * body.unit;
-  return !bottom || (level > bottom.waistLevel && out < bottom.halfWidthAt(level) + BULGE * body.unit);
+  return (
+    !bottom ||
+    (bareCount(arm, 1.7, 2) > 0 &&
+      level > bottom.waistLevel &&
+      out < bottom.halfWidthAt(level) + BULGE * body.unit)
+  );
 }
 
 function hitched(body: Body, upper: FittedUpper, pockets: Pair<Point>[]): FittedUpper {
