@@ -21,7 +21,6 @@ async function iron(shapes) {
     ironed: evenLight(
       photo,
       maskOf(photo, () => 1),
-      [1, 1, 1],
       0.85,
       'possible',
     ),

@@ -1,9 +1,8 @@
-import { CATEGORY_OF_TYPE, type Color, type GarmentType, type Pattern } from '#contract';
+import { CATEGORY_OF_TYPE, type Color } from '#contract';
 import type { Models } from '../models/index.ts';
 import type { GarmentTags } from '../types.ts';
 import { whiteBalance } from './cloth/backdrop.ts';
 import { cutCloth } from './cloth/cut.ts';
-import { evenLight } from './cloth/light.ts';
 import { calmEdges } from './cloth/matte.ts';
 import { restoreTone } from './cloth/tone.ts';
 import { moveLandmarks, type Marking } from './perceive/landmarks.ts';
@@ -12,6 +11,7 @@ import { layOut, levelling, type Layout } from './shape/layout.ts';
 import { withStraps } from './shape/straps.ts';
 import type { Sighting } from './sighting.ts';
 import { nameColor, sampleColors, type ColorContext } from './tags/color.ts';
+import { hasMainColor } from './tags/pattern.ts';
 import type { Cloth } from './types.ts';
 import { placed, turn } from './view.ts';
 
@@ -24,23 +24,12 @@ export type FlatPiece = Pick<Sighting, 'setting' | 'bearing'> & {
 
 /** In pixels: as far as a lossy format or a smaller copy mixes colours across the outline. */
 const BLEED = 5;
-/** How much of a plain garment's creases is ironed out. Fading, quilting and lapels look like creases too. */
-const SMOOTHING = { usual: 0.85, structured: 0.58 };
-const STRUCTURED: GarmentType[] = ['jeans', 'shorts', 'blazer', 'jacket', 'coat', 'skirt'];
 
-export const hasMainColor = (pattern: Pattern): boolean => pattern === 'plain' || pattern === 'graphic';
-
-/** Takes the room out of the picture: its lamp's colour, its shadows and the creases of lying on a bed. */
-function relit(layout: Layout, { source, look, tags, marked }: Sighting, color: Color): Layout {
-  const { pure } = layout;
-  const isEven = hasMainColor(tags.pattern);
-  const smoothing = marked && isEven ? SMOOTHING[STRUCTURED.includes(tags.type) ? 'structured' : 'usual'] : 0;
-  const print = tags.pattern === 'graphic' ? 'seen' : marked?.cut === 'upper' ? 'possible' : 'unlikely';
-  const balance = whiteBalance(source.photo, look.silhouette);
-  const picture = evenLight(layout.picture, pure, balance, smoothing, print);
-  const toned =
-    isEven && (color === 'black' || color === 'white') ? restoreTone(picture, pure, color) : picture;
-  return { ...layout, picture: placed(toned, layout.picture.map) };
+/** Takes the room's lamp and the phone's exposure out of the picture. */
+function relit(layout: Layout, { source, look, tags }: Sighting, color: Color): Layout {
+  const tone = hasMainColor(tags.pattern) && (color === 'black' || color === 'white') ? color : undefined;
+  const picture = restoreTone(layout.picture, layout.pure, whiteBalance(source.photo, look.silhouette), tone);
+  return { ...layout, picture: placed(picture, layout.picture.map) };
 }
 
 export async function layOutPiece(

@@ -11,7 +11,6 @@ import {
   type Pixels,
   type Plane,
   type Rgb,
-  type Triple,
 } from '../../image/index.ts';
 import {
   findShading,
@@ -20,20 +19,20 @@ import {
   sparingPanels,
   sparingPrints,
   STEP,
+  understatementAt,
   type Shading,
   type Tones,
 } from './shading.ts';
 
 /** As a share of the picture's longer side: the narrowest tint that is the room's. */
-const STAIN_SIGMA = 0.022;
+const STAIN_SIGMA = 0.009;
 const ROOM_REMOVED = 0.9;
 /** With less of the main colour around it than this, a place's light is not known, and it is left as it is. */
 const NEAR_MAIN_COLOR = { sigma: 0.045, shares: [0.02, 0.4] } as const;
 /** The log brightness below its surroundings at which a fold is deep, and the squared hue at which it is a trim instead. */
 const DEEP_FOLD = { brightness: [-0.12, -0.45], hue: [1, 0.5] } as const;
 /** In logarithms. A panel of a near colour passes for light, so this bounds the harm; only shade has much tint. */
-const MOST_REMOVED = { light: 0.22, shade: 0.6, tint: 0.04, tintPerShade: 0.25 };
-const UNCHANGED: Plane = { width: 1, height: 1, data: Float32Array.of(1) };
+const MOST_REMOVED = { light: 0.22, shade: 0.6, tint: 0.04, tintPerShade: 0.4 };
 
 /**
  * A fold's shadow is tinted by the bed, and shimmers like shot silk if it is brightened and keeps that tint. Only
@@ -48,7 +47,8 @@ function tintOf(hue: Plane, { creases, room }: Shading, weights: Plane): Float32
   }
   for (let cell = 0; cell < tint.length; cell++) {
     const most =
-      MOST_REMOVED.tint + MOST_REMOVED.tintPerShade * clamp(-room.data[cell], 0, MOST_REMOVED.shade);
+      MOST_REMOVED.tint +
+      MOST_REMOVED.tintPerShade * clamp(-room.data[cell] - creases.data[cell], 0, MOST_REMOVED.shade);
     tint[cell] = clamp(tint[cell], -most, most) + (together / spread) * creases.data[cell];
   }
   return tint;
@@ -85,8 +85,9 @@ function gainsOf(seen: Tones, smoothing: number, print: Print): Rgb {
     const light =
       removed * clamp(room.data[cell], -MOST_REMOVED.shade, MOST_REMOVED.light) +
       smoothing * creases.data[cell];
-    const red = removed * tooRed[cell];
-    const blue = removed * tooBlue[cell];
+    const untinting = removed * understatementAt(tones, cell);
+    const red = untinting * tooRed[cell];
+    const blue = untinting * tooBlue[cell];
     gains[0].data[cell] = Math.exp(-(light + red) / GAMMA);
     gains[1].data[cell] = Math.exp(-(light - lumaOf(red, 0, blue) / lumaOf(0, 1, 0)) / GAMMA);
     gains[2].data[cell] = Math.exp(-(light + blue) / GAMMA);
@@ -98,12 +99,12 @@ function gainsOf(seen: Tones, smoothing: number, print: Print): Rgb {
 const GAIN_BITS = 14;
 
 /** The gains along one of the picture's rows: three for each cell, over `STEP`, with a cell to spare at either end. */
-function gainsAlong(gains: Rgb, overall: number[], y: number, line: Int32Array): void {
+function gainsAlong(gains: Rgb, y: number, line: Int32Array): void {
   const { width, height } = gains[0];
   const place = clamp((y - 1) / STEP, 0, height - 1);
   const [above, below, down] = [Math.floor(place) * width, Math.ceil(place) * width, place % 1];
+  const scale = (1 << GAIN_BITS) / STEP;
   gains.forEach(({ data }, channel) => {
-    const scale = (overall[channel] * (1 << GAIN_BITS)) / STEP;
     for (let cell = 0, x = 0; 3 * cell < line.length; x = Math.min(width - 1, cell++))
       line[3 * cell + channel] = scale * lerp(data[above + x], data[below + x], down);
   });
@@ -134,24 +135,15 @@ function applyGains(row: Uint8Array, start: number, end: number, line: Int32Arra
 type Print = 'seen' | 'possible' | 'unlikely';
 
 /** Takes the room's uneven light, and the share `smoothing` of creases and their tints, out of cloth of one main colour. */
-export function evenLight(
-  picture: Pixels,
-  pure: Mask,
-  balance: Triple,
-  smoothing: number,
-  print: Print,
-): Pixels {
+export function evenLight(picture: Pixels, pure: Mask, smoothing: number, print: Print): Pixels {
   const { width, height, channels } = picture;
   const data = picture.data.slice();
-  const gains = smoothing
-    ? gainsOf(findTones(picture, pure, print === 'seen'), smoothing, print)
-    : rgbOf(() => UNCHANGED);
-  const overall = balance.map((gain) => gain ** (1 / GAMMA));
+  const gains = gainsOf(findTones(picture, pure, print === 'seen'), smoothing, print);
   const line = new Int32Array(3 * (Math.ceil(width / STEP) + 2));
   const runs = runsOf(pure);
   for (let y = 0, run = 0; y < height; y++) {
     const [start, end] = [y * width, (y + 1) * width];
-    if (runs[run] < end) gainsAlong(gains, overall, y, line);
+    if (runs[run] < end) gainsAlong(gains, y, line);
     for (; runs[run] < end; run += 2)
       applyGains(data.subarray(3 * start, 3 * end), runs[run] - start, runs[run + 1] - start, line);
   }

@@ -1,17 +1,19 @@
 /** Tells the light and shade on cloth of one main colour from its prints, trims and panels. */
-import { median, quantile, smoothstep } from '../../geometry/index.ts';
+import { median, quantile, smoothstep, sum } from '../../geometry/index.ts';
 import {
   blur,
   indexesIn,
   LINEAR_OF_BYTE,
   lumaOf,
   maskedBlur,
-  newMask,
+  maskOf,
   newPlane,
   planeOf,
+  rgbOf,
   type Mask,
   type Pixels,
   type Plane,
+  type Rgb,
 } from '../../image/index.ts';
 import { findPrints } from './prints.ts';
 
@@ -19,6 +21,9 @@ import { findPrints } from './prints.ts';
 export const STEP = 3;
 /** Added to linear light before taking its logarithm, so that noise in black cloth does not count as creases. */
 const BLACK_FLOOR = 0.012;
+/** Keeps the main colour of pitch-black cloth from being zero. */
+const FAINTEST = 0.0005;
+const MOST_UNDERSTATED = 2.2;
 /** How unlike the main colour a pixel may be, in hue and in log brightness, and still be that colour. */
 const SAME = { printed: { hue: 0.7, brightness: 1 }, plain: { hue: 1.1, brightness: 2.1 } };
 /** Shares of the picture's longer side: shading narrower than the first is seams, wider than the second is the room. */
@@ -33,32 +38,45 @@ export const SAMPLING = 7;
 const FOLD_DEPTH = { smooth: 0.03, folded: 0.14 };
 
 /** Logarithms, relative to the cloth's main colour. `weights` is 1 on that colour and 0 on prints and trims. */
-export type Tones = { brightness: Plane; redness: Plane; blueness: Plane; weights: Plane; inside: Mask };
+export type Tones = {
+  brightness: Plane;
+  redness: Plane;
+  blueness: Plane;
+  weights: Plane;
+  inside: Mask;
+  /** The main colour's strongest channel, in linear light. */ strongest: number;
+};
 
 export type Shading = { creases: Plane; room: Plane };
 
-const LOG_OF_BYTE = LINEAR_OF_BYTE.map((light) => Math.log(light + BLACK_FLOOR));
-
-export function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones {
+/** The cells that lie on the cloth, and their colours in linear light. */
+function cellColors(picture: Pixels, pure: Mask): { inside: Mask; colors: Rgb } {
   const size = { width: Math.floor(picture.width / STEP), height: Math.floor(picture.height / STEP) };
-  const [brightness, redness, blueness, weights] = Array.from({ length: 4 }, () => newPlane(size));
-  const inside = newMask(size);
-  for (let y = 0, cell = 0; y < size.height; y++) {
-    for (let x = 0, index = (STEP * y + 1) * picture.width + 1; x < size.width; x++, cell++, index += STEP) {
-      if (!pure.data[index]) continue;
-      const red = LOG_OF_BYTE[picture.data[3 * index]];
-      const blue = LOG_OF_BYTE[picture.data[3 * index + 2]];
-      const level = lumaOf(red, LOG_OF_BYTE[picture.data[3 * index + 1]], blue);
-      inside.data[cell] = 1;
-      brightness.data[cell] = level;
-      redness.data[cell] = red - level;
-      blueness.data[cell] = blue - level;
-    }
-  }
+  const indexAt = (x: number, y: number) => (STEP * y + 1) * picture.width + STEP * x + 1;
+  return {
+    inside: maskOf(size, (_, x, y) => pure.data[indexAt(x, y)]),
+    colors: rgbOf((channel) =>
+      planeOf(size, (_, x, y) => LINEAR_OF_BYTE[picture.data[3 * indexAt(x, y) + channel]]),
+    ),
+  };
+}
+
+/** Hue is measured from the main colour in the same shade, or a strong colour's shadows would count as another hue. */
+export function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones {
+  const { inside, colors } = cellColors(picture, pure);
+  const [brightness, redness, blueness, weights] = Array.from({ length: 4 }, () => newPlane(inside));
   const cells = indexesIn(inside);
-  for (const { data } of [brightness, redness, blueness]) {
-    const usual = median(samplesOf(data, cells));
-    for (let place = 0; place < cells.length; place++) data[cells[place]] -= usual;
+  const main = colors.map(({ data }) => median(samplesOf(data, cells)) + FAINTEST);
+  const [total, strongest] = [sum(main), Math.max(...main)];
+  const [red, green, blue] = colors.map(({ data }) => data);
+  const over = (seen: number, expected: number) => Math.log((seen + BLACK_FLOOR) / (expected + BLACK_FLOOR));
+  for (const cell of cells) {
+    const share = (red[cell] + green[cell] + blue[cell]) / total;
+    const [tooRed, tooBlue] = [over(red[cell], share * main[0]), over(blue[cell], share * main[2])];
+    const level = lumaOf(tooRed, over(green[cell], share * main[1]), tooBlue);
+    brightness.data[cell] = over(share * strongest, strongest);
+    redness.data[cell] = tooRed - level;
+    blueness.data[cell] = tooBlue - level;
   }
   const same = SAME[hasPrint ? 'printed' : 'plain'];
   for (let place = 0; place < cells.length; place++) {
@@ -70,7 +88,13 @@ export function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones
     const likeness = Math.max(0, 1 - hue - level * level * level * level);
     weights.data[cell] = likeness * likeness;
   }
-  return { brightness, redness, blueness, weights, inside };
+  return { brightness, redness, blueness, weights, inside, strongest };
+}
+
+/** How many times as large a difference of hue really is at a cell, where the floor has hidden part of it. */
+export function understatementAt({ brightness, strongest }: Tones, cell: number): number {
+  const floored = (strongest + BLACK_FLOOR) * Math.exp(brightness.data[cell]);
+  return floored / Math.max(floored - BLACK_FLOOR, floored / MOST_UNDERSTATED);
 }
 
 /** A panel of another colour, however near, is not light: it is broad, and its hue differs more than a lamp's could. */

@@ -1,11 +1,11 @@
 import { median } from '../../geometry/index.ts';
-import { LINEAR_OF_BYTE, srgbOf, type Mask, type Pixels } from '../../image/index.ts';
+import { LINEAR_OF_BYTE, srgbOf, type Mask, type Pixels, type Triple } from '../../image/index.ts';
 
 /** In linear light: black and white cloth as a shop photographs them. */
 const BLACK = 0.014;
-const WHITE = 0.78;
-const CORRECTED = { black: 0.72, cast: 0.9, white: 0.6 };
-const MOST_GAIN = 1.5;
+const WHITE = 0.84;
+const CORRECTED = { black: 0.72, cast: 0.9, white: 0.85 };
+const MOST_GAIN = 1.8;
 const SAMPLING = 53;
 
 function medianOf({ data }: Pixels, mask: Mask, channel: number): number {
@@ -16,24 +16,24 @@ function medianOf({ data }: Pixels, mask: Mask, channel: number): number {
 }
 
 /**
- * A phone exposes for grey, so black cloth comes out charcoal or brown, and white cloth dull. Black is
- * corrected by taking light away and white by a gain, which leaves a print of the opposite tone as it is.
+ * Undoes the room's lamp by the gains in `balance`. A phone also exposes for grey, so black cloth comes out charcoal
+ * or brown, and white cloth dull. Black is corrected by taking light away and white by a gain, which leaves a print
+ * of the opposite tone as it is.
  */
-export function restoreTone(picture: Pixels, mask: Mask, tone: 'black' | 'white'): Pixels {
-  const medians = [0, 1, 2].map((channel) => medianOf(picture, mask, channel));
+export function restoreTone(picture: Pixels, mask: Mask, balance: Triple, tone?: 'black' | 'white'): Pixels {
+  const medians = balance.map((lamp, channel) => lamp * medianOf(picture, mask, channel));
   const darkest = Math.min(...medians);
-  const curves = medians.map((seen) => {
+  const [red, green, blue] = medians.map((seen, channel) => {
     const cast = CORRECTED.cast * (seen - darkest);
     const veil = tone === 'black' ? cast + CORRECTED.black * Math.max(0, darkest - BLACK) : 0;
     const gain = tone === 'white' ? Math.min(MOST_GAIN, Math.max(1, WHITE / seen) ** CORRECTED.white) : 1;
-    // The veil fades out below the cloth's own tone, so that its folds are not crushed.
-    return Uint8Array.from(
-      LINEAR_OF_BYTE,
-      (light) => 255 * srgbOf(gain * (light - veil * Math.min(1, light / (seen + 1e-6)))) + 0.5,
-    );
+    return Uint8Array.from(LINEAR_OF_BYTE, (photographed) => {
+      const light = balance[channel] * photographed;
+      // The veil fades out below the cloth's own tone, so that its folds are not crushed.
+      return 255 * srgbOf(gain * (light - veil * Math.min(1, light / (seen + 1e-6)))) + 0.5;
+    });
   });
   const data = new Uint8Array(picture.data.length);
-  const [red, green, blue] = curves;
   for (let index = 0; index < data.length; index += 3) {
     data[index] = red[picture.data[index]];
     data[index + 1] = green[picture.data[index + 1]];
