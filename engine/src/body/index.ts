@@ -5,6 +5,7 @@ import { checkedFigure } from './figure.ts';
 import { findFolds } from './folds.ts';
 import { CLOTHES } from './labels.ts';
 import { measureLight } from './light.ts';
+import { readLightField } from './lightField.ts';
 import { measureFootwear } from './measure/footwear.ts';
 import { barePicture } from './pictures.ts';
 import { sortBags } from './scene/bags.ts';
@@ -21,6 +22,7 @@ import { openFingerGaps } from './skin/fingerGaps.ts';
 import { bareArms, bareLegs } from './skin/limbs.ts';
 import { standInShoes } from './skin/standIns.ts';
 import { bareTrunk } from './skin/trunk.ts';
+import { studyOf } from './study.ts';
 import { Label, type Body, type Figure } from './types.ts';
 import { boundsAround, labelsOf, maskPatch, opaqueIn, viewOf, wholeView } from './view.ts';
 
@@ -55,6 +57,7 @@ async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Bo
   const shed = without(withLabels(view.labels, ...CLOTHES, Label.bag), bags.kept);
   const scraps = union(findScraps(view, figure, shed, crop(suspect, view.box)), hemShadow(view, figure));
   const light = measureLight(photo, figure);
+  const study = await studyOf(view);
   const skin = {
     photo,
     figure,
@@ -67,7 +70,8 @@ async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Bo
     ...figure,
     pixels: photo.data,
     light,
-    folds: await findFolds(view),
+    lightField: readLightField(study, view.box),
+    folds: findFolds(study, view.box),
     plate: paintPlate(photo, figure, maskPatch(view, scraps)),
     bare: { trunk: bareTrunk(skin, arms), arms, pocketed, legs: bareLegs(skin) },
     outfit: splitOutfit(

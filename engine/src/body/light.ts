@@ -13,7 +13,9 @@ const BURNT_OUT = 1.35;
 const DARKEST = { share: 0.012, lightest: 0.011, lift: 0.85, haze: 0.005 };
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
 const TINT_SHARE = 0.3;
-const MAX_TINT = 0.13;
+const MAX_TINT = 0.16;
+/** Paint, wood and skin are warm, but greyish things are seldom blue or lilac unless the light is. */
+const COOL_GREYS = { levels: [0.06, 0.8], purity: 0.45, share: 0.55, blueness: [0.98, 1.06] } as const;
 /** Cloth counts as white above this level and purity, and is trusted as its share of the outfit grows. */
 const PALE = { level: 0.2, purity: 0.72, share: [0.08, 0.3], trust: 0.5, albedo: 0.8 } as const;
 const MAX_GRAIN = 0.008;
@@ -117,8 +119,19 @@ function castOf(colors: Triple[]): Triple {
 function tintOf(colors: Triple[]): Triple {
   const levels = colors.map((color) => lumaOf(...color));
   const brightFrom = quantile(levels, 0.75) - ROUNDING;
-  const [red, green, blue] = castOf(colors.filter((_, index) => levels[index] >= brightFrom));
-  return [red ** TINT_SHARE, green ** TINT_SHARE, blue ** TINT_SHARE];
+  const bright = castOf(colors.filter((_, index) => levels[index] >= brightFrom));
+  const [dimmest, brightest] = COOL_GREYS.levels;
+  const greys = colors.filter(
+    (color, index) =>
+      levels[index] > dimmest &&
+      levels[index] < brightest &&
+      Math.min(...color) > COOL_GREYS.purity * Math.max(...color),
+  );
+  const grey = greys.length ? castOf(greys) : bright;
+  const coolness = smoothstep(...COOL_GREYS.blueness, grey[2] / grey[1]);
+  const gain = (channel: number) =>
+    lerp(bright[channel] ** TINT_SHARE, grey[channel] ** COOL_GREYS.share, coolness);
+  return [gain(0), gain(1), gain(2)];
 }
 
 /** White clothes on the person show the light's strength and colour far better than the scene behind them does. */

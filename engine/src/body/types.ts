@@ -4,6 +4,7 @@
  */
 
 import type { Pair, Point, Side } from '../geometry/index.ts';
+import type { Plane } from '../image/index.ts';
 
 /** What a pixel shows. Skin is split by the part of the body that it belongs to. */
 export const Label = {
@@ -131,6 +132,9 @@ export type Light = {
 export type Folds = Patch;
 export const FOLD_SCALE = 127;
 
+/** Broad light and shade on the person, as log brightness. `corner` and `cellSize` place the cells in the photo. */
+export type LightField = { corner: Point; cellSize: number; cells: Plane };
+
 export type Figure = {
   width: number;
   height: number;
@@ -202,6 +206,7 @@ export type Body = Figure & {
   /** The photo: three sRGB bytes a pixel. */
   pixels: Uint8Array;
   light: Light;
+  lightField: LightField;
   folds: Folds;
   /** The scene without the person, opaque over the person and a margin around them. */
   plate: ColorPatch;

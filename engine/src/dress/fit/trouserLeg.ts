@@ -36,7 +36,7 @@ const MOST_SLACK = 0.11;
 const WAIST_DIP = 0.035;
 const HEM_SAG = 0.05;
 const RIPPLE = 0.011;
-const THIGH_GAP = 0.014;
+const THIGH_GAP = 0.024;
 const WORN_TOLERANCE = 0.03;
 const SEAT_BLEND = 0.4;
 /** How fast a leg may narrow, in pixels for each pixel down. */

@@ -5,8 +5,8 @@ import { blur, newPlane, reduce, resize, type Plane } from '../../image/index.ts
 /** How dark a shadow each kind of layer casts; the further it stands off the body, the darker. */
 export const SHADOW = {
   strap: 0.4,
-  hand: 0.7,
-  hair: 0.55,
+  hand: 0.95,
+  hair: 0.8,
   thing: 0.7,
   arm: 1.15,
   cloth: 1.2,
@@ -16,10 +16,10 @@ export const SHADOW = {
 };
 
 /** In body units: the wide shade under anything that stands off the body, and the shadow of the main light. */
-const AMBIENT = { sigma: 0.045, drop: 0.025, depth: 0.24 };
+const AMBIENT = { sigma: 0.05, drop: 0.04, depth: 0.28 };
 const castBy = ({ hardness }: Light) => ({
-  sigma: lerp(0.008, 0.005, hardness),
-  drop: lerp(0.01, 0.035, hardness),
+  sigma: lerp(0.011, 0.006, hardness),
+  drop: lerp(0.017, 0.045, hardness),
   depth: 0.46,
 });
 /** How far side light throws a shadow for its drop. */

@@ -14,6 +14,10 @@ const LIFT_REACH = 0.1;
 const KNEE = 0.78;
 /** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
 const WHITE_HEADROOM = 0.17;
+/** Pale cloth is dyed and washed with brighteners, which make it bluer in daylight than a white wall. */
+const BRIGHTENER = [1.01, 1, 1.06];
+/** The light that fills a shadow is cooler than the main one: each channel's gain for a unit of log brightness lost. */
+const FILL_COLOR = [-0.01, -0.01, 0.06];
 /** The standard deviation of `noiseAt`, once the part has been sharpened. */
 const NOISE_SPREAD = 0.62;
 
@@ -38,7 +42,8 @@ const exposureOf = ({ white }: Light): number => white ** 0.8;
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
   const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.sqrt(reflected));
-  const seen = reflected * shaded * exposureOf(light) * light.tint[channel];
+  const cast = BRIGHTENER[channel] ** reflected * brightness ** -FILL_COLOR[channel];
+  const seen = reflected * shaded * exposureOf(light) * light.tint[channel] * cast;
   const sheen = SHEEN[channel] * brightness ** 3;
   const lit = (seen * seen) / (seen + TOE) + sheen + light.black[channel] * Math.exp(-seen / LIFT_REACH);
   const over = (lit - KNEE) / (1 - KNEE);

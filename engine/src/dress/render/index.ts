@@ -1,11 +1,12 @@
 import { FOLD_SCALE, type Body, type ColorPatch } from '../../body/types.ts';
+import { labelsOf } from '../../body/view.ts';
 import { boxAround, padBox, smoothstep, type Box } from '../../geometry/index.ts';
-import { blur, maskOf, pick, planeOf, type Plane } from '../../image/index.ts';
+import { blur, maskOf, pick, planeOf, sample, type Plane } from '../../image/index.ts';
 import { placesOf } from '../fit/strip.ts';
-import type { Part, Vertex } from '../part.ts';
+import type { Part } from '../part.ts';
 import { coverage } from './coverage.ts';
 import { exposureRow, exposureTable, grainAt } from './exposure.ts';
-import { FIELDS, Field, rasterise } from './raster.ts';
+import { FIELDS, Field, rasterise, type Lender } from './raster.ts';
 import { sharpen } from './sharpen.ts';
 import { Texture } from './texture.ts';
 import { Relief } from './relief.ts';
@@ -13,19 +14,24 @@ import { Relief } from './relief.ts';
 /** In pixels. */
 const MESH_EDGE_SIGMA = 0.8;
 /** How far a crease shifts the print, in body units for each unit of log brightness. */
-const CREASE_SHIFT = 0.012;
+const CREASE_SHIFT = 0.021;
 /** Lit fibres reflect some white, without which a pure colour would show no shape. It lifts only the weakest channels. */
 const GLOSS = { from: -0.3, gain: 0.8, reach: 0.45 };
 /** The photo's grain is read on skin, whose pores are part of it, and cloth brings its own weave. */
 const CLOTH_GRAIN = 0.55;
 /** The 8-bit chroma above which cloth is dimmed, and the log brightness that each further level costs. */
 const VIVID = { from: 120, perLevel: 0.003 };
-/** The share of the old clothes' creases that is carried over. */
-const BORROWED_GAIN = 0.75;
+/** The shares that are carried over of the old clothes' creases, and of the broad light on them. */
+const BORROWED_GAIN = 0.7;
+const FIELD_GAIN = 0.8;
 
-function borrowing(body: Body, part: Part): (vertex: Vertex) => number {
-  const labels = { width: body.width, height: body.height, data: body.labels };
-  return ({ at }) => (part.borrowsFrom.includes(pick(labels, at)) ? BORROWED_GAIN : 0);
+function lenderOf(body: Body, part: Part): Lender {
+  const labels = labelsOf(body);
+  const { corner, cellSize, cells } = body.lightField;
+  return ({ at }) => [
+    part.borrowsFrom.includes(pick(labels, at)) ? BORROWED_GAIN : 0,
+    FIELD_GAIN * sample(cells, (at.x - corner.x) / cellSize - 0.5, (at.y - corner.y) / cellSize - 0.5),
+  ];
 }
 
 /** The log brightness of the old clothes' creases at a pixel, as far as it can be trusted. */
@@ -58,7 +64,7 @@ function meshCoverage(box: Box, fields: Float32Array): Plane {
 /** Draws one part at the photo's own resolution, lit as the photo is. `dim` is added to its log brightness. */
 export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
   const box = padBox(boxAround(part.trim ?? part.outline ?? placesOf(part.mesh.flat())), 2, body);
-  const { fields, footprints } = rasterise(part.mesh, box, borrowing(body, part));
+  const { fields, footprints } = rasterise(part.mesh, box, lenderOf(body, part));
   const solid = (part.outline ? coverage(box, part.outline) : meshCoverage(box, fields)).data;
   const trim = part.trim ? coverage(box, part.trim).data : solid;
   const gap = part.gap && coverage(box, part.gap).data;
@@ -83,7 +89,7 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const sourceY = fields[record + Field.sourceY] + shift * footprints[triangle * 4 + 3];
       const color = texture.read(sourceX, sourceY, footprints, triangle);
 
-      const shade = relief.shade + borrowed + dim - vividDimming(color);
+      const shade = relief.shade + borrowed + fields[record + Field.light] + dim - vividDimming(color);
       const row = exposureRow(shade);
       const red = exposure[row + (color & 255)];
       const green = exposure[row + 256 + ((color >> 8) & 255)];

@@ -2,9 +2,17 @@ import type { Box } from '../../geometry/index.ts';
 import type { Mesh, Vertex } from '../part.ts';
 
 /** What is known of the cloth at each pixel, as offsets into its record. */
-export const Field = { sourceX: 0, sourceY: 1, across: 2, along: 3, borrowed: 4, triangle: 5 } as const;
-export const FIELDS = 6;
-const BLENDED_FIELDS = 5;
+export const Field = {
+  sourceX: 0,
+  sourceY: 1,
+  across: 2,
+  along: 3,
+  borrowed: 4,
+  light: 5,
+  triangle: 6,
+} as const;
+export const FIELDS = 7;
+const BLENDED_FIELDS = 6;
 
 export type Surface = {
   /** `FIELDS` numbers for each pixel of the box. `triangle` counts from 1, and is 0 where there is no cloth. */
@@ -75,13 +83,16 @@ function clearedFields(length: number): Float32Array {
   return scratch.subarray(0, length).fill(0);
 }
 
-/** The surface is valid until the next call. `borrowed` says how far the old clothes' creases apply at a vertex. */
-export function rasterise(mesh: Mesh, box: Box, borrowed: (vertex: Vertex) => number): Surface {
+/** What the body photo lends a vertex: how far the old clothes' creases apply, and the broad light. */
+export type Lender = (vertex: Vertex) => [borrowed: number, light: number];
+
+/** The surface is valid until the next call. */
+export function rasterise(mesh: Mesh, box: Box, lend: Lender): Surface {
   const corners = mesh.map((row) =>
     row.map((vertex) => ({
       x: vertex.at.x - box.left,
       y: vertex.at.y - box.top,
-      values: [vertex.source.x, vertex.source.y, vertex.across, vertex.along, borrowed(vertex)],
+      values: [vertex.source.x, vertex.source.y, vertex.across, vertex.along, ...lend(vertex)],
     })),
   );
   const surface = {

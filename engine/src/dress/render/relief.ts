@@ -6,7 +6,7 @@ import type { Part } from '../part.ts';
 const RAKING = 4;
 const MOST_RAKING = 0.35;
 /** Mixing and resampling soften the donors' folds. This gives them the contrast of photographed ones, in cells of the map. */
-const CRISPNESS = 0.9;
+const CRISPNESS = 1.2;
 const CRISP_SIGMA = 2.5;
 
 /** Reads a part's shading and its creases in one go, since every pixel needs both at the same place. */
@@ -31,7 +31,7 @@ export class Relief {
       const crispness = CRISPNESS * (matched[index] - soft[index]);
       this.pairs[2 * index] =
         shading.data[index] + crispness - clamp(raking * slope, -MOST_RAKING, MOST_RAKING);
-      this.pairs[2 * index + 1] = matched[index];
+      this.pairs[2 * index + 1] = soft[index];
     }
   }
 

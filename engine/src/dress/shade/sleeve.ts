@@ -80,7 +80,7 @@ export function shadeSleeve(
           across < 0 ? inner : 1,
         ) +
       across * (onCap - TOP_LIGHT * innerRound * outward.y) -
-      underarm * smoothstep(-0.62, -1.05, across) +
+      underarm * smoothstep(-0.76, -1.05, across) +
       creases.data[index];
   });
   return { shading, creases };

@@ -9,12 +9,14 @@ import { flankOpenness } from './openness.ts';
 
 const MAP = { width: 112, height: 176 };
 const UNDERARM_SHADOW = 0.5;
-const CHIN_SHADOW = 0.28;
+const CHIN_SHADOW = 0.42;
 /** Light from above, by level: bright on the shoulders and the top of the chest, dimmer below it. */
 const TOP_LIGHT = {
   levels: [-0.2, 0.05, 0.25, 0.5, 0.8, 1.1, 3],
   values: [0.2, 0.12, 0.04, -0.04, 0.02, 0, -0.15],
 };
+/** The chest stands out on either side of the breastbone: lit above its crest, and shaded below. */
+const CHEST = { crest: 0.36, above: 0.2, below: 0.17, across: 0.42, width: 0.62, light: 0.15, shade: 0.24 };
 /** The tops of the shoulders face the sky: how much brighter they are, and for how many levels down. */
 const SKY = { light: 0.42, depth: 0.085 };
 /** Where the neck's side lies across the yoke. */
@@ -27,24 +29,28 @@ const SKIRTED = 1.35;
 /** Each way of hanging has a few mixes of real garments, so that not every look creases alike. */
 const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix[]> = {
   thin: [
-    { fittedTorso: 0.15, softTorso: 0.15, stiffTorso: 0.1 },
-    { softTorso: 0.18, stiffTorso: 0.1, looseTorso: 0.06 },
-    { fittedTorso: 0.13, tuckedTorso: 0.07, softTorso: 0.12 },
+    { fittedTorso: 0.28, softTorso: 0.08 },
+    { softTorso: 0.28, stiffTorso: 0.08 },
+    { stiffTorso: 0.22, softTorso: 0.14 },
   ],
   thick: [
-    { thickTorso: 0.17, looseTorso: 0.07, fittedTorso: 0.08 },
-    { blousedTorso: 0.19, stiffTorso: 0.09, tuckedTorso: 0.06 },
+    { thickTorso: 0.26, fittedTorso: 0.1 },
+    { blousedTorso: 0.26, softTorso: 0.08 },
+    { fittedTorso: 0.26, looseTorso: 0.08 },
   ],
-  tucked: [
-    { softTorso: 0.2, tuckedTorso: 0.17 },
-    { crumpledTorso: 0.17, softTorso: 0.14 },
-    { blousedTorso: 0.19, tuckedTorso: 0.12 },
-  ],
-  bodice: [
-    { fittedTorso: 0.16, stiffTorso: 0.14 },
-    { stiffTorso: 0.15, softTorso: 0.14 },
-  ],
+  tucked: [{ tuckedTorso: 0.3, softTorso: 0.1 }, { crumpledTorso: 0.26 }, { blousedTorso: 0.28 }],
+  bodice: [{ fittedTorso: 0.26 }, { softTorso: 0.24, stiffTorso: 0.08 }],
 };
+
+function chestShade(across: number, level: number): number {
+  const aside = Math.abs(across) - CHEST.across;
+  // The crest rises towards the armpit and the breastbone.
+  const down = level - CHEST.crest + 0.3 * aside ** 2;
+  const lit = CHEST.light * bump(down, -0.45 * CHEST.above, CHEST.above) * bump(aside, 0, CHEST.width);
+  return (
+    lit - CHEST.shade * bump(down, 0.75 * CHEST.below, CHEST.below) * bump(aside, 0.08, 1.25 * CHEST.width)
+  );
+}
 
 /** `span` is the levels at which `along` is 0 and 1. */
 export function shadeTorso(
@@ -95,9 +101,10 @@ export function shadeTorso(
     const flanks = bothSides((side) => flankOpenness(body, side, level));
     return (across, index) =>
       even +
+      (level < LEVEL.hips ? form * chestShade(across - 0.45 * Math.sin(body.yaw), level) : 0) +
       (level < LEVEL.armpit ? skyAt(across, level) : 0) +
       form * litAround(across * round, light, flanks[across < 0 ? 0 : 1]) -
-      underarm * (1 - 0.6 * flanks[across < 0 ? 0 : 1]) * smoothstep(0.78, 1, Math.abs(across)) -
+      underarm * (1 - 0.6 * flanks[across < 0 ? 0 : 1]) * smoothstep(0.86, 1, Math.abs(across)) -
       underChin * bump(across, -0.7 * light.side, 0.6) +
       creases.data[index];
   });
