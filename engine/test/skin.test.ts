@@ -219,7 +219,9 @@ test('no hand is drawn on an arm that reaches behind the head', () => {
 test("the old hem's shadow does not stay on a real shin", () => {
   const person = drawPerson({ shorts: true });
   const [shaded, lit] = [0.5, 1].map((gain) => {
-    const source = skinSource(person, TONES.light, {}, (y) => (y > UNIT && y < at(0, 1.99).y ? gain : 1));
+    const source = skinSource(person, TONES.light, {}, (y) =>
+      y > at(0, 1.5).y && y < at(0, 1.99).y ? gain : 1,
+    );
     return bytesAt(bareLegs(source)[1], at(0.167, 1.95))[1];
   });
   expect(shaded / lit).toBeGreaterThan(0.8);
