@@ -1,7 +1,10 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { readLightField } from '../src/body/lightField.ts';
+import { studyOf } from '../src/body/study.ts';
+import { Label } from '../src/body/types.ts';
 import { evenLight } from '../src/garment/cloth/light.ts';
-import { maskOf, toPixels } from '../src/image/index.ts';
+import { maskOf, sample, toPixels } from '../src/image/index.ts';
 
 const SIDE = 600;
 
@@ -13,9 +16,11 @@ const greenRange = ({ data }, { left, top, width, height }) => {
   return Math.max(...greens) - Math.min(...greens);
 };
 
+const drawn = (shapes) =>
+  toPixels(sharp(Buffer.from(`<svg width="${SIDE}" height="${SIDE}">${shapes}</svg>`)).removeAlpha());
+
 async function iron(shapes) {
-  const drawing = `<svg width="${SIDE}" height="${SIDE}">${shapes}</svg>`;
-  const photo = await toPixels(sharp(Buffer.from(drawing)).removeAlpha());
+  const photo = await drawn(shapes);
   return {
     photo,
     ironed: evenLight(
@@ -63,5 +68,48 @@ describe('ironing a garment photo', () => {
 
     expect(kept({ left: 290, top: 400, width: 4, height: 100 })).toBeLessThan(0.5);
     expect(ironed.data[3 * (215 * SIDE + 330) + 1]).toBeCloseTo(parseInt(ink.slice(1, 3), 16), -1);
+  });
+});
+
+it('irons a deep fold out of a strong colour as out of a grey', async () => {
+  const { photo, ironed } = await iron(`
+    <filter id="soft" filterUnits="userSpaceOnUse"><feGaussianBlur stdDeviation="4"/></filter>
+    <rect width="100%" height="100%" fill="#04a008"/>
+    <path d="M0 450H600" stroke="black" stroke-opacity="0.4" stroke-width="20" filter="url(#soft)"/>
+  `);
+  const across = { left: 290, top: 400, width: 4, height: 100 };
+  expect(greenRange(ironed, across) / greenRange(photo, across)).toBeLessThan(0.55);
+});
+
+describe('the broad light on a person', () => {
+  const box = { left: 0, top: 0, width: SIDE, height: SIDE };
+  const SIDE_LIGHT = `
+    <linearGradient id="shade"><stop stop-opacity="0.45"/><stop offset="1" stop-opacity="0"/></linearGradient>
+    <rect width="100%" height="100%" fill="url(#shade)"/>`;
+
+  /** The log brightness by which the right of a top is read to be brighter than its left. */
+  async function slopeOn(shapes) {
+    const labels = { ...box, data: new Uint8Array(SIDE * SIDE).fill(Label.top) };
+    const study = await studyOf({ box, picture: await drawn(shapes), labels, unit: SIDE / 1.5 });
+    const { cells } = readLightField(study, box);
+    const at = (share) => sample(cells, share * cells.width, cells.height / 2);
+    return at(0.85) - at(0.15);
+  }
+
+  it.each([
+    ['navy', '<rect width="100%" height="100%" fill="#3a4a70"/>'],
+    ['red', '<rect width="100%" height="100%" fill="#d02020"/>'],
+    [
+      'striped',
+      '<rect width="100%" height="100%" fill="#ddd"/><path d="M300 0V600" stroke="#444" stroke-width="600" stroke-dasharray="8"/>',
+    ],
+  ])('is read from %s cloth', async (_, cloth) => {
+    expect(await slopeOn(cloth + SIDE_LIGHT)).toBeGreaterThan(0.45);
+  });
+
+  it('is not read from panels of two colours', async () => {
+    const panels =
+      '<rect width="100%" height="100%" fill="#f0d040"/><rect width="45%" height="100%" fill="#3050a0"/>';
+    expect(Math.abs(await slopeOn(panels))).toBeLessThan(0.05);
   });
 });

@@ -39,8 +39,8 @@ export type Neck = {
   sides: Pair<Point>;
   /** The front edge of the opening, left to right. The torso's cloth is already cut away above it. */
   opening: Point[];
-  /** Off the shoulder with sleeves, and strapless without: then `sides` are where straps would end, and none is drawn. */
-  baresShoulders?: boolean;
+  /** Then `sides` are where straps would end, and none is drawn. */
+  isStrapless?: boolean;
   /** What rises behind the wearer's neck (the back of a collar, a hood), without the shop's tag. */
   back?: Cloth;
 };

@@ -24,7 +24,6 @@ import type { Trunk } from './trunk.ts';
 // Lengths are in half chests.
 const SNAP_REACH = 0.1;
 const WIDEST_CREW = 1.05;
-const WIDEST_NECK = 1.55;
 const DEEPEST_CREW = 0.55;
 /** How far cloth may rise above the shoulder seams. Higher is a hanger's hook, or a hood that is laid out. */
 const RISE: Record<NeckStyle, number> = {
@@ -60,9 +59,7 @@ export function findNeck(layout: Layout, marks: Landmarks, marking: Marking, tru
     const seam = snapToOutline(layout.silhouette, marks.neck[side], SNAP_REACH * halfChest);
     return hangsFromStraps ? midpoint(seam, shoulders[side]) : seam;
   });
-  const isOffShoulder =
-    style === 'wide' && !hangsFromStraps && distance(...marks.openingTop) > WIDEST_NECK * halfChest;
-  return { style, sides, opening, baresShoulders: marking.strapless === true || isOffShoulder };
+  return { style, sides, opening, isStrapless: marking.strapless };
 }
 
 export const standsUp = (style: NeckStyle): boolean =>

@@ -83,7 +83,7 @@ export function shapeUpper(
   const hasStraps = !sleeveParts && !standsUp(neck.style);
   const isLooped = hasStraps && hasThinStraps(silhouette, marks, halfChest);
   const tidied = isLooped ? withoutLoops(shape, marks.openingMiddle, halfChest) : shape;
-  const torso = hasStraps && !neck.baresShoulders ? withDrawnStraps(tidied, neck.opening, halfChest) : shape;
+  const torso = hasStraps && !neck.isStrapless ? withDrawnStraps(tidied, neck.opening, halfChest) : shape;
   const hidden = sleeveParts ? [underFoldedSleeves(sleeveParts, trunk)] : [];
   const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn, ...hidden);
   return {
