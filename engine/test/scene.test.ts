@@ -19,7 +19,7 @@ import { Canvas } from '../src/dress/layer/canvas.ts';
 import { alphaOf } from '../src/dress/layer/patch.ts';
 import { eraseStrays } from '../src/dress/layer/strays.ts';
 import { mean, point } from '../src/geometry/index.ts';
-import { area, complement, decode, maskOf, pick, withLabels } from '../src/image/index.ts';
+import { area, complement, decode, maskOf, newMask, pick, withLabels } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
 
 function pictureOf({ width, height }, colorAt) {
@@ -140,7 +140,7 @@ describe('a person in gloves', () => {
   }
   const bagsOf = (color, ...boxes) => {
     const { view, figure } = wearing(Label.bag, color, ...boxes);
-    return sortBags(view, figure);
+    return sortBags(view, figure, newMask(view.labels));
   };
 
   test('loses them with the top, and has drawn hands and arms in the tone of the face', () => {

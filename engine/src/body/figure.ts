@@ -21,10 +21,10 @@ export async function checkedFigure(
   const people = await findPeople(models, photo);
   if (!people.length) throw new Refusal('no_person');
   if (hasCompanion(people)) throw new Refusal('several_people');
-  const { skeleton, labels, suspect } = await survey(models, photo, people[0], stages);
+  const { skeleton, labels, findSuspect } = await survey(models, photo, people[0], stages);
   const fault = faultOf(people[0], skeleton, labels, partial);
   if (fault) throw new Refusal(fault);
-  return { figure: await measured(photo, labels, skeleton, stages), suspect };
+  return { figure: await measured(photo, labels, skeleton, stages), suspect: findSuspect() };
 }
 
 /** Whoever wears the clothes in a garment photo, though their head or legs be out of frame; null for nobody. */
@@ -40,9 +40,9 @@ async function survey(models: Models, photo: Pixels, person: Person, stages: Sta
   const first = await parsePerson(models, photo, person, seen);
   const mended = withoutStrayArms(first.labels, seen);
   const skeleton = mended ?? seen;
-  const { labels, suspect } = mended ? await parsePerson(models, photo, person, mended) : first;
+  const { labels, findSuspect } = mended ? await parsePerson(models, photo, person, mended) : first;
   await stages('body-labels', () => labelPicture(photo, labels.data));
-  return { skeleton, labels, suspect };
+  return { skeleton, labels, findSuspect };
 }
 
 async function measured(photo: Pixels, labels: Mask, skeleton: Skeleton, stages: Stages): Promise<Figure> {

@@ -1,5 +1,5 @@
 import { loadCreaseAtlas } from '../creases/atlas.ts';
-import { crop, NO_STAGES, union, withLabels, without, type Mask, type Pixels } from '../image/index.ts';
+import { NO_STAGES, union, withLabels, without, type Mask, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { checkedFigure } from './figure.ts';
 import { findFolds } from './folds.ts';
@@ -8,14 +8,14 @@ import { measureLight } from './light.ts';
 import { readLightField } from './lightField.ts';
 import { measureFootwear } from './measure/footwear.ts';
 import { barePicture } from './pictures.ts';
-import { sortBags } from './scene/bags.ts';
 import { cutForeground } from './scene/foreground.ts';
-import { dropHiddenHands, giveUpCoveredHands } from './scene/hiddenHands.ts';
+import { giveUpCoveredHands } from './scene/hiddenHands.ts';
 import { clearThroat, headMask } from './scene/head.ts';
 import { splitOutfit } from './scene/outfit.ts';
 import { paintPlate } from './scene/plate.ts';
 import { findScraps, hemShadow } from './scene/scraps.ts';
 import { partSeparates } from './scene/separates.ts';
+import { settleThings } from './scene/things.ts';
 import { measureComplexion } from './skin/complexion.ts';
 import { loadDonors } from './skin/donors.ts';
 import { openFingerGaps } from './skin/fingerGaps.ts';
@@ -24,12 +24,9 @@ import { standInShoes } from './skin/standIns.ts';
 import { bareTrunk } from './skin/trunk.ts';
 import { studyOf } from './study.ts';
 import { Label, type Body, type Figure } from './types.ts';
-import { boundsAround, labelsOf, maskPatch, opaqueIn, viewOf, wholeView } from './view.ts';
+import { maskPatch, opaqueIn, wholeView } from './view.ts';
 
 export { findFigure } from './figure.ts';
-
-/** In body units: how far from the person scraps of their clothes are looked for, with room to spare. */
-const SURROUNDINGS = 0.22;
 
 /** Everything about the person that a try-on needs. Rejects with a `Refusal` when the photo will not do. */
 export async function analyseBody(
@@ -48,14 +45,12 @@ async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Bo
   partSeparates(wholeView(photo, figure), figure);
   clearThroat(figure);
   giveUpCoveredHands(figure);
-  dropHiddenHands(figure);
   openFingerGaps(photo, figure);
-  const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SURROUNDINGS * figure.unit));
+  const { view, unclaimed, bags } = settleThings(photo, figure, suspect);
   const head = headMask(view, figure);
-  const bags = sortBags(view, figure);
   const foreground = cutForeground(photo, figure, view, head, bags);
   const shed = without(withLabels(view.labels, ...CLOTHES, Label.bag), bags.kept);
-  const scraps = union(findScraps(view, figure, shed, crop(suspect, view.box)), hemShadow(view, figure));
+  const scraps = union(findScraps(view, figure, shed, unclaimed, bags), hemShadow(view, figure));
   const light = measureLight(photo, figure);
   const study = await studyOf(view);
   const skin = {
@@ -72,12 +67,12 @@ async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Bo
     light,
     lightField: readLightField(study, view.box),
     folds: findFolds(study, view.box),
-    plate: paintPlate(photo, figure, maskPatch(view, scraps)),
+    plate: paintPlate(photo, figure, maskPatch(view, union(scraps, bags.shreds))),
     bare: { trunk: bareTrunk(skin, arms), arms, pocketed, legs: bareLegs(skin) },
     outfit: splitOutfit(
       view,
       figure,
-      { head: opaqueIn(view, foreground.head), shed, scraps },
+      { head: opaqueIn(view, foreground.head), shed, scraps, shreds: bags.shreds },
       await loadCreaseAtlas(),
     ),
     foreground,

@@ -2,6 +2,7 @@ import { argMax, sum, type Box } from '../../geometry/index.ts';
 import { fromPixels, toPixels, type Pixels, type Plane } from '../../image/index.ts';
 import { inputSize } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
+import type { Floats } from '../../models/onnx.ts';
 import { Label } from '../types.ts';
 
 /** For each class of the parser, in the order of `Label`, its chance over a box of the photo. */
@@ -9,7 +10,12 @@ export type Chances = Plane[];
 
 const TOKEN_COUNT = 800;
 
-export async function classChances(models: Models, photo: Pixels, box: Box): Promise<Chances> {
+/** With the backbone's tokens, from which they were read. */
+export async function classChances(
+  models: Models,
+  photo: Pixels,
+  box: Box,
+): Promise<{ chances: Chances; tokens: Floats }> {
   const size = inputSize(box.width, box.height, TOKEN_COUNT);
   const input = await toPixels(
     fromPixels(photo).extract(box).resize(size.width, size.height, { fit: 'fill' }),
@@ -21,7 +27,7 @@ export async function classChances(models: Models, photo: Pixels, box: Box): Pro
   const planes = Array.from({ length: classes }, (_, label) => {
     return { width, height, data: data.subarray(label * width * height, (label + 1) * width * height) };
   });
-  return settleOutfit(softmax(planes));
+  return { chances: settleOutfit(softmax(planes)), tokens };
 }
 
 function softmax(planes: Plane[]): Chances {

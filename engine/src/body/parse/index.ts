@@ -1,12 +1,14 @@
 import { boxAround, linspace, padBox, type Box } from '../../geometry/index.ts';
 import {
   complement,
+  crop,
   fromPixels,
   newMask,
   paste,
   resize,
   threshold,
   toPixels,
+  union,
   type Mask,
   type Pixels,
 } from '../../image/index.ts';
@@ -19,6 +21,7 @@ import { classChances, type Chances } from './chances.ts';
 import { cleanSkin } from './cleanSkin.ts';
 import { settleGarments } from './garments.ts';
 import { markHeadCovering } from './headCovering.ts';
+import { likeWearer } from './likeness.ts';
 import { mendArms } from './mendArms.ts';
 import { sharpenLabels } from './sharpen.ts';
 import { splitSkin } from './splitSkin.ts';
@@ -34,8 +37,8 @@ const MOST_ROWS_CUT = 0.015;
 /** With less chance than this of being background, a pixel may be a part of the person that was missed. */
 const SURELY_SCENE = 0.96;
 
-/** A `Label` for each pixel of the photo, and the pixels that are not surely background. */
-export type Parsed = { labels: Mask; suspect: Mask };
+/** A `Label` for each pixel of the photo, and on demand the pixels that are not surely background. */
+export type Parsed = { labels: Mask; findSuspect: () => Mask };
 
 export async function parsePerson(
   models: Models,
@@ -43,13 +46,13 @@ export async function parsePerson(
   pose: Pose,
   skeleton: Skeleton,
 ): Promise<Parsed> {
-  const [labels, suspect] = [newMask(photo), newMask(photo)];
+  const labels = newMask(photo);
   let box = personBox(photo, pose, skeleton);
-  if (!box.width || !box.height) return { labels, suspect };
-  let chances = await classChances(models, photo, box);
+  if (!box.width || !box.height) return { labels, findSuspect: () => newMask(photo) };
+  let { chances, tokens } = await classChances(models, photo, box);
   if (overflows(chances, box, photo)) {
     box = padBox(box, WIDER_MARGIN * skeleton.unit, photo);
-    chances = await classChances(models, photo, box);
+    ({ chances, tokens } = await classChances(models, photo, box));
   }
   const picture = await toPixels(fromPixels(photo).extract(box));
   paste(labels, tidyLabels(sharpenLabels(chances, picture, skeleton.unit), box, skeleton), box);
@@ -60,8 +63,12 @@ export async function parsePerson(
   clearCuffs(labels, skeleton);
   splitSkin(labels, skeleton);
   settleGarments(labels, skeleton);
-  paste(suspect, complement(threshold(resize(chances[Label.background], box), SURELY_SCENE)), box);
-  return { labels, suspect };
+  const findSuspect = () => {
+    const unsure = complement(threshold(resize(chances[Label.background], box), SURELY_SCENE));
+    const alike = likeWearer(tokens, threshold(crop(labels, box), 0), unsure);
+    return paste(newMask(photo), union(unsure, alike), box);
+  };
+  return { labels, findSuspect };
 }
 
 /** Whether a train, a wide skirt or a bag goes on past a side of the box. */

@@ -25,45 +25,74 @@ import { ARMS, CLOTHES } from '../labels.ts';
 import { colorAt, paletteGap } from '../parse/colors.ts';
 import { Label, type Figure } from '../types.ts';
 import { boundsAround, keepRows, narrow, type View } from '../view.ts';
-import { isInHand, strapFor, type Outline, type Strap } from './carrying.ts';
-import { tubes } from './zones.ts';
+import { hangsFree, isInHand, strapFor, type Outline, type Strap } from './carrying.ts';
+import { band, tubes } from './zones.ts';
 
-/** The bags that stay when the clothes change, and the straps that they need. All others go with the old top. */
-export type Bags = { kept: Mask; straps: Strap[] };
+/** What becomes of all that the person carries, when the top changes. */
+export type Bags = {
+  /** What stays in front of new clothes, and the straps that it needs. */
+  kept: Mask;
+  straps: Strap[];
+  /** What the parser left to the background of things that stay, and of those that go. */
+  inScene: Mask;
+  shreds: Mask;
+};
 
 /** In body units. */
 const JOIN = 0.025;
 const HANDLE = 0.035;
 const NOTCH = 0.3;
+const ARM = 0.09;
 const APART = 0.08;
 const SLEEVE = 0.05;
 /** Shares of a bag's area, and of its rim. With more than these, only a part of it was seen or told from the cloth. */
-const MOST = { inNotches: 0.14, bySleeve: 0.1, blending: 0.2 };
+const MOST = { inNotches: 0.14, bySleeve: 0.1, blending: 0.2, behind: 0.24 };
 /** In square body units: a larger bag would not hang from a thin strap. */
 const LARGEST_SLUNG = 0.22;
+const LARGEST_SHRED = 0.12;
+/** What is smaller shows too little to be recognised, and passes for a scrap. */
+const SMALLEST = 0.045;
 const SAME_COLOR = 36;
 
-export function sortBags(person: View, figure: Figure): Bags {
+/** Each thing, with its `missed` parts and whatever an arm cuts off from it, stays whole or goes whole. */
+export function sortBags(person: View, figure: Figure, missed: Mask): Bags {
   const { labels, unit } = person;
-  const bags: Bags = { kept: newMask(labels), straps: [] };
-  const box = boundsAround(withLabels(labels, Label.bag), 1.1 * NOTCH * unit);
+  const bags: Bags = { kept: newMask(labels), straps: [], inScene: newMask(labels), shreds: newMask(labels) };
+  const box = boundsAround(union(withLabels(labels, Label.bag), missed), 1.1 * NOTCH * unit);
   const view = narrow(person, box);
+  const add = (to: Mask, part: Mask) => paste(to, union(crop(to, box), part), box);
   const labelled = withLabels(view.labels, Label.bag);
+  const all = union(labelled, crop(missed, box));
   const wearer = without(threshold(view.labels, 0), labelled);
-  const joined = closing(labelled, JOIN * unit);
+  const arms = tubes(view, figure.arms, SLEEVE * unit);
+  const underArms = intersect(closing(all, ARM * unit), union(arms, withLabels(view.labels, ...ARMS)));
+  const joined = union(closing(all, JOIN * unit), underArms);
   for (const { runs } of components(joined)) {
-    const bag = intersect(labelled, fillRuns(newMask(joined), runs));
-    const body = largest(opening(fillHoles(bag, (3 * HANDLE * unit) ** 2), HANDLE * unit));
+    const whole = intersect(all, fillRuns(newMask(joined), runs));
+    const [bag, unlabelled] = [intersect(whole, labelled), without(whole, labelled)];
+    const body = bodyOf(bag, arms, unit);
     const straps = area(body) ? strapsFor(view, figure, bag, body) : null;
-    // What stands apart from the person may be a piece of a larger thing, which erasing would only spoil.
-    if (!straps && area(intersect(grow(bag, APART * unit), wearer))) continue;
+    // What stands apart from the person, or was hardly seen, may be a piece of a larger thing. Erasing would spoil it.
+    const isApart = !area(intersect(grow(whole, APART * unit), wearer));
+    const isOfScene = isApart || area(unlabelled) > LARGEST_SHRED * unit ** 2;
+    if (!straps && !isOfScene) {
+      add(bags.shreds, unlabelled);
+      continue;
+    }
     bags.straps.push(...(straps ?? []));
     // What shows of a shoulder strap would dangle beside the drawn one.
     const isSlung = straps?.some(({ isHandle }) => !isHandle);
     const shown = isSlung ? intersect(bag, grow(body, JOIN * unit)) : bag;
-    paste(bags.kept, union(crop(bags.kept, box), mended(view, shown, body)), box);
+    add(bags.kept, mended(view, shown, body));
+    add(bags.inScene, grow(unlabelled, ARM * unit));
   }
   return bags;
+}
+
+/** Without handles, and with what the `arms` hide of its middle. */
+function bodyOf(bag: Mask, arms: Mask, unit: number): Mask {
+  const solid = opening(fillHoles(bag, (3 * HANDLE * unit) ** 2), HANDLE * unit);
+  return largest(union(solid, intersect(closing(solid, ARM * unit), arms)));
 }
 
 /** None for a bag in a hand; null for one that has to go. Its `body` is the bag without handles. */
@@ -71,7 +100,8 @@ function strapsFor(view: View, figure: Figure, bag: Mask, body: Mask): Strap[] |
   const inPhoto = ({ x, y }: Point) => point(x + view.box.left, y + view.box.top);
   const [whole, main] = [bag, body].map((mask) => pointsIn(mask).filter((_, index) => index % 7 === 0));
   const outline: Outline = { whole: whole.map(inPhoto), body: main.map(inPhoto) };
-  if (!isWhole(view, body)) return null;
+  if (area(body) < SMALLEST * view.unit ** 2 || !isWhole(view, body)) return null;
+  if (!hangsFree(figure, outline) && isTuckedBehind(view, figure, body)) return null;
   if (isInHand(figure, outline)) return [];
   if (area(intersect(body, tubes(view, figure.arms, SLEEVE * view.unit))) > MOST.bySleeve * area(body))
     return null;
@@ -79,10 +109,22 @@ function strapsFor(view: View, figure: Figure, bag: Mask, body: Mask): Strap[] |
   return strap && (strap.isHandle || area(body) < LARGEST_SLUNG * view.unit ** 2) ? [strap] : null;
 }
 
+const rimOf = (body: Mask, unit: number): Mask =>
+  without(grow(body, JOIN * unit), grow(body, JOIN * unit - 1.5));
+
+/** Whether an arm, or clothes that stand out from the body, hide an end of it. Without them it would look cut off. */
+function isTuckedBehind(view: View, { torso, arms, legs }: Figure, body: Mask): boolean {
+  const { labels, unit } = view;
+  const bare = union(band(view, torso, -JOIN * unit), tubes(view, legs, -JOIN * unit));
+  const loose = without(withLabels(labels, ...CLOTHES), bare);
+  const rim = rimOf(body, unit);
+  return area(intersect(rim, union(loose, tubes(view, arms, 0)))) > MOST.behind * area(rim);
+}
+
 function isWhole({ picture, labels, unit }: View, body: Mask): boolean {
   const clothes = withLabels(labels, ...CLOTHES);
   const notches = intersect(without(closing(body, NOTCH * unit), body), clothes);
-  const rim = without(grow(body, JOIN * unit), grow(body, JOIN * unit - 1.5));
+  const rim = rimOf(body, unit);
   const gapToBag = paletteGap(picture, pointsIn(shrink(body, JOIN * unit)));
   const blending = pointsIn(intersect(rim, clothes)).filter(
     (at) => gapToBag(colorAt(picture, at)) < SAME_COLOR,

@@ -33,6 +33,13 @@ export const isInHand = ({ arms, unit }: Figure, { whole, body }: Outline): bool
       body[0].y > endOf(arm).centre.y - ABOVE_WRIST * unit,
   );
 
+/** Whether all of it hangs below a hand. */
+export const hangsFree = ({ arms, unit }: Figure, { body: [top] }: Outline): boolean =>
+  arms.some((arm) => {
+    const palm = palmOf(arm, unit);
+    return top.y > palm.y && Math.abs(top.x - palm.x) < HANDLES.fromHand * unit;
+  });
+
 /** Null when there is nothing above the bag to hang it from. */
 export function strapFor({ arms, shoulders, torso, unit }: Figure, outline: Outline): Strap | null {
   const [top] = outline.whole;

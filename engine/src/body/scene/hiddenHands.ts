@@ -9,6 +9,7 @@ import {
   subtract,
   type Point,
 } from '../../geometry/index.ts';
+import type { Mask } from '../../image/index.ts';
 import { armLabel, ARMS, CLOTHES, labelAt, LEGS } from '../labels.ts';
 import { headingOf, palmOf } from '../measure/hand.ts';
 import { settleHiddenHand } from '../measure/hiddenHand.ts';
@@ -19,8 +20,9 @@ import { labelsOf } from '../view.ts';
 import { REACH } from './hands.ts';
 import { isMidFace } from './head.ts';
 
-/** In square body units: the skin past the wrist of a hand that is covered, in scraps, or half behind the clothes. */
-const SKIN = { covered: 0.005, scraps: 0.0075, half: 0.0125 };
+/** In square body units: the skin past the wrist of a hand that is covered, in scraps, half behind the clothes, or whole. */
+const SKIN = { covered: 0.005, scraps: 0.0075, half: 0.0125, whole: 0.022 };
+const LEAST_HELD = 0.003;
 const COVERS: number[] = [Label.accessory, Label.bag];
 /** In body units. */
 const BESIDE = 0.02;
@@ -49,10 +51,28 @@ function isScrap(figure: Figure, arm: Arm): boolean {
   return (isHalf || size < SKIN.scraps) && skin.filter(isByClothes).length > CUT_OFF * skin.length;
 }
 
+/** Whether a thing that is `lost` hid enough of the hand to leave it maimed. */
+function isMaimed(figure: Figure, arm: Arm, lost: Mask): boolean {
+  const { unit } = figure;
+  const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
+  const skin = pointsNear(labelsOf(figure), ARMS, palm, REACH.hand * unit).filter(
+    (at) => dot(subtract(at, wrist), heading) > 0,
+  );
+  const held = pointsNear(lost, [1], palm, REACH.grip * unit).length;
+  return heading.y > HANGING && held > LEAST_HELD * unit ** 2 && skin.length < SKIN.whole * unit ** 2;
+}
+
 /** A hand in a glove, behind a bag or half behind the clothes is drawn anew. */
-export function giveUpCoveredHands(figure: Figure): void {
+export const giveUpCoveredHands = (figure: Figure): void =>
+  giveUpHands(figure, (arm) => isScrap(figure, arm));
+
+/** So is one that was closed around a thing that is erased. */
+export const giveUpEmptiedHands = (figure: Figure, lost: Mask): void =>
+  giveUpHands(figure, (arm) => isMaimed(figure, arm, lost));
+
+function giveUpHands(figure: Figure, isSpoilt: (arm: Arm) => boolean): void {
   const { arms, torso, unit } = figure;
-  for (const arm of arms.filter((each) => each.handVisible && isScrap(figure, each))) {
+  for (const arm of arms.filter((each) => each.handVisible && isSpoilt(each))) {
     // A glove's cuff has passed for a bracelet on a bare wrist.
     const sections = arm.sections.map((section) => ({
       ...section,
@@ -65,10 +85,11 @@ export function giveUpCoveredHands(figure: Figure): void {
       unit,
     );
   }
+  dropHiddenHands(figure);
 }
 
 /** What shows of hands that are left out would float beside the arm. In place, this makes it go as a scarf does. */
-export function dropHiddenHands(figure: Figure): void {
+function dropHiddenHands(figure: Figure): void {
   const { arms, labels, width, unit } = figure;
   const shown = arms.filter(({ handVisible }) => handVisible).map((arm) => palmOf(arm, unit));
   for (const arm of arms.filter(({ handVisible, pocket }) => !handVisible && !pocket)) {

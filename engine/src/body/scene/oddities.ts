@@ -6,6 +6,7 @@ import {
   multiply,
   newMask,
   threshold,
+  without,
   type Mask,
   type Pixels,
 } from '../../image/index.ts';
@@ -65,18 +66,25 @@ const OPEN_SCENE = 0.19;
 /** In bytes: neighbouring cells that differ less show the same thing. */
 const SAME_THING = 11;
 
+/** In bytes: how far its colour may drift within what is suspect, or a soft edge would lead into a scrap. */
+const MOST_DRIFT = 24;
+
 /** The part of the scene that runs on, without an edge, to well away from the `person`: a wall, a frame, a shadow. */
-export function openScene(picture: Pixels, person: Mask, unit: number): Mask {
+export function openScene(picture: Pixels, person: Mask, suspect: Mask, unit: number): Mask {
   const cells = new Cells(picture, unit);
   const { width } = cells.size;
   const gaps = distanceTo(cells.sampled(person));
-  const reached = threshold(gaps, (OPEN_SCENE * unit) / cells.side);
+  const doubtful = cells.sampled(suspect);
+  const reached = without(threshold(gaps, (OPEN_SCENE * unit) / cells.side), doubtful);
+  const lastSure = Int32Array.from(reached.data.keys());
   const queue = Array.from(indexesIn(reached));
   for (const index of queue) {
     for (const step of [-1, 1, -width, width]) {
       const next = index + step;
       if (reached.data[next] !== 0 || !gaps.data[next] || cells.squaredGap(index, next) > SAME_THING ** 2)
         continue;
+      if (cells.squaredGap(lastSure[index], next) > MOST_DRIFT ** 2) continue;
+      if (doubtful.data[next]) lastSure[next] = lastSure[index];
       reached.data[next] = 1;
       queue.push(next);
     }

@@ -1,11 +1,14 @@
 import type { CreaseAtlas } from '../../creases/atlas.ts';
-import { bothSides, type Pair } from '../../geometry/index.ts';
+import { bothSides } from '../../geometry/index.ts';
 import {
   area,
   crop,
+  distanceTo,
   grow,
+  indexesIn,
   intersect,
   keepComponents,
+  newMask,
   threshold,
   union,
   withLabels,
@@ -32,7 +35,6 @@ import { HAIR_EDGE } from './hair.ts';
 import { partAtHem, type Halves } from './hem.ts';
 import { innerTop } from './innerTop.ts';
 import { HALO } from './plate.ts';
-import { SCRAP_REACH } from './scraps.ts';
 import { band, CROTCH, cuffOutline, HIPS, sleeveOutline, tubes, WAISTBAND } from './zones.ts';
 
 /** In body units. */
@@ -45,13 +47,13 @@ const STRAY = 0.015;
 const SKIN_RIM = 0.009;
 const HIGHEST_BELT = 0.12;
 
-/** What no try-on changes, what may be taken off, and the scraps of that in the background. */
-type Sorted = { head: Mask; shed: Mask; scraps: Mask };
+/** What no try-on changes, what may be taken off, and the scraps of clothes and shreds of bags in the background. */
+type Sorted = { head: Mask; shed: Mask; scraps: Mask; shreds: Mask };
 
 export function splitOutfit(
   view: View,
   figure: Figure,
-  { head, shed, scraps }: Sorted,
+  { head, shed, scraps, shreds }: Sorted,
   atlas: CreaseAtlas,
 ): Outfit {
   const { labels } = view;
@@ -63,9 +65,11 @@ export function splitOutfit(
   const bottoms = wholeBottoms(view, figure, lower, atlas);
   // What passed for bottoms and is no part of them was the coat's.
   const strays = without(lower, ...bottoms.map((patch) => grow(opaqueIn(view, patch), STRAY * view.unit)));
-  const [upperScraps, lowerScraps] = shareOut(view, scraps, union(upper, strays), without(lower, strays));
+  const above = union(upper, strays, shreds, withLabels(labels, ...ARMS));
   // Beside the bottoms, what lies on a forearm is its cuff or its watch.
   const forearms = without(tubes(view, figure.arms, CUFF * view.unit), without(lower, strays));
+  const lowerScraps = nearerTo(without(lower, strays), above, without(scraps, forearms));
+  const upperScraps = union(without(scraps, lowerScraps), shreds);
   return {
     upperArea: replacedArea(
       view,
@@ -77,7 +81,7 @@ export function splitOutfit(
       view,
       union(lower, lowerScraps),
       withLabels(labels, ...LEGS),
-      intersect(forearms, union(strays, lowerScraps)),
+      intersect(forearms, strays),
     ),
     upper: lifted,
     lower: bottoms,
@@ -140,16 +144,12 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
   return { lower, upper: without(union(shed, trinkets), lower, head) };
 }
 
-/** Each scrap goes with the half of the outfit that has more pixels around it. */
-function shareOut({ unit }: View, scraps: Mask, upper: Mask, lower: Mask): Pair<Mask> {
-  const { width } = scraps;
-  const reach = Math.round(SCRAP_REACH * unit);
-  const steps = [0.15, 0.5, 1, 1.3].flatMap((share) =>
-    [-1, 1, -width, width].map((step) => step * Math.round(share * reach)),
-  );
-  const count = ({ data }: Mask, index: number) => steps.filter((step) => data[index + step]).length;
-  const ofUpper = keepComponents(scraps, ({ pixels: [first] }) => count(upper, first) >= count(lower, first));
-  return [ofUpper, without(scraps, ofUpper)];
+/** The part of `scraps` that is nearer to `first` than to `second`. */
+function nearerTo(first: Mask, second: Mask, scraps: Mask): Mask {
+  const [toFirst, toSecond] = [first, second].map((mask) => distanceTo(mask).data);
+  const nearer = newMask(scraps);
+  for (const index of indexesIn(scraps)) nearer.data[index] = Number(toFirst[index] < toSecond[index]);
+  return nearer;
 }
 
 /** Reaches well into the background, where a halo would show, and barely into what stays. */

@@ -1,4 +1,4 @@
-import { lerp } from '../../geometry/index.ts';
+import { boxAround, lerp, padBox, point } from '../../geometry/index.ts';
 import {
   complement,
   grow,
@@ -21,13 +21,16 @@ import { ARMPIT, band, HIPS } from './zones.ts';
 export const HALO = 0.018;
 /** What a hand holds may pass for background, and must not be repeated. */
 const HELD_REACH = 0.22;
-const SOURCE_REACH = 0.32;
+const SOURCE_REACH = 0.3;
 const CORE_DEPTH = 0.08;
 export const SCENE: Surface = { grain: 'level', cell: 0.0115 };
 
 /** What is behind the person, pieced together from their surroundings. */
 export function paintPlate(photo: Pixels, figure: Figure, scraps: MaskPatch): ColorPatch {
-  const view = viewOf(photo, figure, boundsAround(labelsOf(figure), SOURCE_REACH * figure.unit));
+  const corners = [boundsAround(labelsOf(figure), 0), scraps]
+    .filter(({ width }) => width)
+    .flatMap(({ left, top, width, height }) => [point(left, top), point(left + width - 1, top + height - 1)]);
+  const view = viewOf(photo, figure, padBox(boxAround(corners), SOURCE_REACH * figure.unit, photo));
   const { picture, labels, unit } = view;
   const hidden = grow(union(threshold(labels, 0), maskIn(view, scraps)), HALO * unit);
   const known = complement(hidden);

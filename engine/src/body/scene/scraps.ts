@@ -1,13 +1,13 @@
-import { lerp, point } from '../../geometry/index.ts';
+import { lerp } from '../../geometry/index.ts';
 import {
-  area,
   complement,
   distanceTo,
   grow,
   intersect,
   keepComponents,
   newMask,
-  shrink,
+  opening,
+  pointsIn,
   threshold,
   union,
   withLabels,
@@ -15,24 +15,26 @@ import {
   type Mask,
   type Plane,
 } from '../../image/index.ts';
-import { HEADWEAR, LEGS } from '../labels.ts';
+import { ARMS, HEADWEAR, LEGS } from '../labels.ts';
 import { palmOf } from '../measure/hand.ts';
-import { Label, type Figure } from '../types.ts';
-import { discIn, inView, keepRows, shapeIn, type View } from '../view.ts';
+import { colorAt, paletteGap } from '../parse/colors.ts';
+import { Label, type Arm, type Figure } from '../types.ts';
+import { discIn, inView, keepRows, type View } from '../view.ts';
+import type { Bags } from './bags.ts';
 import { byPixel, mixtureAt, smoothColors } from './colorField.ts';
 import { findOddities, openScene } from './oddities.ts';
 import { HALO } from './plate.ts';
 
 /** In body units. */
-export const SCRAP_REACH = 0.11;
+const SCRAP_REACH = 0.11;
 const SMOOTH_CELL = 0.07;
-const SPARED = { hand: 0.16, rim: 0.03 };
+const SPARED = { hand: 0.2, finger: 0.05, rim: 0.03 };
 const FARTHEST_SCRAP = 0.18;
-const HELD = { aside: 0.28, down: 0.9, thick: 0.05 };
 const TOUCHING = 0.03;
 
 /** In bytes: what still shows on a bare wall. */
 const FAINTEST = 5;
+const SAME_SKIN = 34;
 /** On the way from the background's colour to the cloth's: how far a scrap has come, next to the cloth and farthest off. */
 const LIKENESS = { near: 0.3, far: 0.7 };
 /** As a share of the reach. */
@@ -40,63 +42,50 @@ const FARTHEST = 0.85;
 /** How far a scrap's colour may stray from that way, as a share of its length. */
 const STRAY = 0.35;
 
-/**
- * What the parser left to the background, and has to go with the `clothes` beside it: what it was not sure of,
- * what is like the cloth, and what is unlike the scene. To erase a little of the scene does less harm.
- */
-export function findScraps(view: View, figure: Figure, clothes: Mask, suspect: Mask): Mask {
-  const { picture, labels, unit } = view;
-  const toClothes = distanceTo(clothes);
+/** What the parser left to the background, though it is `suspect` or unlike the scene, and does not go on into the scene. */
+export function findUnclaimed({ picture, labels, unit }: View, suspect: Mask): Mask {
   const person = threshold(labels, 0);
-  const unsure = without(suspect, person);
-  const doubtful = without(
-    union(
-      unsure,
-      findOddities(picture, { surface: complement(person), cover: person, least: FAINTEST }, unit),
-    ),
-    person,
-    openScene(picture, person, unit),
-    heldInScene(view, figure, unsure),
-    threshold(toClothes, FARTHEST_SCRAP * unit),
-    spared(view, figure, clothes),
-  );
-  const joined = keepComponents(doubtful, ({ pixels }) =>
-    pixels.some((index) => toClothes.data[index] < TOUCHING * unit),
-  );
-  // The halo goes in any case.
-  return union(likeCloth(view, clothes, toClothes), intersect(joined, threshold(toClothes, HALO * unit)));
+  const odd = findOddities(picture, { surface: complement(person), cover: person, least: FAINTEST }, unit);
+  return without(union(suspect, odd), person, openScene(picture, person, suspect, unit));
 }
 
-/** A paper bag or an umbrella that the parser hardly saw stays whole, with the way up to the hand that holds it. */
-function heldInScene(view: View, { arms }: Figure, unsure: Mask): Mask {
+/** What has to go with the `clothes` beside it. To erase a little of the scene does less harm than to leave a scrap. */
+export function findScraps(view: View, figure: Figure, clothes: Mask, unclaimed: Mask, bags: Bags): Mask {
   const { labels, unit } = view;
-  const under = arms
-    .filter(({ handVisible }) => handVisible)
-    .map((arm) => {
-      const { x, y } = palmOf(arm, unit);
-      const [aside, down] = [HELD.aside * unit, HELD.down * unit];
-      return shapeIn(view, [
-        point(x, y - aside),
-        point(x + aside, y),
-        point(x + aside, y + down),
-        point(x - aside, y + down),
-        point(x - aside, y),
-      ]);
-    });
-  const holdsThing = (zone: Mask) => area(shrink(intersect(unsure, zone), HELD.thick * unit)) > 0;
-  return union(newMask(labels), ...under.filter(holdsThing));
+  const toClothes = distanceTo(clothes);
+  const worn = union(clothes, withLabels(labels, ...ARMS));
+  const near = intersect(unclaimed, grow(worn, FARTHEST_SCRAP * unit));
+  const touching = grow(worn, TOUCHING * unit);
+  const joined = keepComponents(without(near, spared(view, figure, bags)), (scrap) =>
+    scrap.overlaps(touching),
+  );
+  // The halo goes in any case.
+  return without(
+    union(likeCloth(view, clothes, toClothes), intersect(joined, threshold(toClothes, HALO * unit))),
+    bags.inScene,
+  );
 }
 
 /** Stray hairs, fingertips, handles and the shadows of shoes are doubtful too, and they stay. */
-function spared(view: View, { arms, feet, head }: Figure, clothes: Mask): Mask {
+function spared(view: View, { arms, feet, head }: Figure, { kept }: Bags): Mask {
   const { labels, unit, box } = view;
-  const hands = arms
-    .filter(({ handVisible }) => handVisible)
-    .map((arm) => discIn(view, palmOf(arm, unit), SPARED.hand * unit));
-  const kept = without(withLabels(labels, ...HEADWEAR, Label.bag, Label.accessory), clothes);
+  const hands = arms.filter(({ handVisible }) => handVisible).map((arm) => fingertips(view, arm));
+  const staying = union(withLabels(labels, ...HEADWEAR), kept);
   const [ear, ankle] = [head.centre.y, Math.min(feet[0].ankle.y, feet[1].ankle.y)].map((y) => y - box.top);
   const ends = complement(keepRows(complement(newMask(labels)), ear, ankle));
-  return union(ends, grow(kept, SPARED.rim * unit), ...hands);
+  return union(ends, grow(staying, SPARED.rim * unit), ...hands);
+}
+
+/** What has a hand's colour, and lies close to it. */
+function fingertips(view: View, arm: Arm): Mask {
+  const { picture, labels, unit } = view;
+  const around = discIn(view, palmOf(arm, unit), SPARED.hand * unit);
+  const hand = intersect(withLabels(labels, ...ARMS), around);
+  const gapToSkin = paletteGap(picture, pointsIn(hand));
+  const tips = newMask(labels);
+  for (const at of pointsIn(without(grow(hand, SPARED.finger * unit), threshold(labels, 0))))
+    tips.data[at.y * labels.width + at.x] = Number(gapToSkin(colorAt(picture, at)) < SAME_SKIN);
+  return grow(opening(tips, 1), HALO * unit);
 }
 
 /** Fringes, straps and corners of the clothes. */
