@@ -16,7 +16,7 @@ import {
   type Mask,
 } from '../../image/index.ts';
 import { ARMS, CLOTHES, LEGS } from '../labels.ts';
-import { Label, ROWS_PER_TORSO, type ColorPatch, type Figure } from '../types.ts';
+import { Label, type ColorPatch, type Figure } from '../types.ts';
 import { boundsAround, inView, keepRows, narrow, type View } from '../view.ts';
 import { withoutBulges } from './bulges.ts';
 import { coatRows } from './coat.ts';
@@ -24,14 +24,13 @@ import { continueCloth, type Tailoring } from './cloth.ts';
 import { skirtFolds, trouserFolds } from './drape.ts';
 import { findOddities } from './oddities.ts';
 import { EASE, FRINGE, hemOf, SHORTEST, skirtShape, trouserLeg } from './silhouette.ts';
-import { band, CROTCH, HIPS, WAISTBAND } from './zones.ts';
+import { band, CROTCH, HIPS, KNEES, WAISTBAND } from './zones.ts';
 
 /** In body units, and square body units. */
 const THREAD = 0.014;
 const SMALLEST = { skirt: 0.01, legs: 0.06, piece: 0.15 };
 /** Beside this many times as much legwear, a skirt is only a shirt tail. */
 const LEGWEAR_TO_SKIRT = 7;
-const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
 /** In bytes. */
 const FOREIGN = 24;
 const SKIRTS = [Label.skirt, Label.dress];

@@ -22,7 +22,7 @@ import { boundsAround, discIn, labelsOf, shapeIn, viewOf, type View } from '../v
 import { sortBags, type Bags } from './bags.ts';
 import { giveUpEmptiedHands } from './hiddenHands.ts';
 import { findUnclaimed } from './scraps.ts';
-import { ARMPIT, tubes } from './zones.ts';
+import { ARMPIT, band, CROTCH, KNEES, tubes } from './zones.ts';
 
 /** In body units: how far from the person scraps of their clothes are looked for, with room to spare. */
 const SURROUNDINGS = 0.16;
@@ -55,7 +55,7 @@ const LARGEST_RING = 0.003;
 const ON_ARM = 0.7;
 
 /**
- * The parser calls one thing part bag and part accessory. In place, this labels as a bag what a hand carries or what
+ * The parser calls one thing part bag and part accessory. In place, this labels as a bag what a hand carries, or what
  * hangs on a bag, so that it stays or goes in one piece. Jewellery, and a phone that is held up, remain accessories.
  */
 function labelHeldThings(view: View, figure: Figure): void {
@@ -64,7 +64,8 @@ function labelHeldThings(view: View, figure: Figure): void {
   const grips = arms
     .filter((arm) => arm.handVisible && palmOf(arm, unit).y > torso[ARMPIT].centre.y + GRIP * unit)
     .map((arm) => discIn(view, palmOf(arm, unit), GRIP * unit));
-  const near = union(grow(withLabels(labels, Label.bag), BESIDE_BAG * unit), ...grips);
+  const thighs = band(view, torso.slice(CROTCH, KNEES), unit);
+  const near = union(grow(withLabels(labels, Label.bag), BESIDE_BAG * unit), ...grips, thighs);
   const { data: onArms } = tubes(view, arms, BRACELET * unit);
   const held = keepComponents(
     withLabels(labels, Label.accessory),
@@ -85,10 +86,11 @@ const LOAD = { aside: 0.28, down: 0.9 };
 function missedParts(view: View, { arms }: Figure, suspect: Mask, unclaimed: Mask): Mask {
   const { labels, unit } = view;
   const person = threshold(labels, 0);
+  const bags = withLabels(labels, Label.bag);
   const withRim = grow(person, RIM * unit);
   const cores = union(
     opening(without(unclaimed, withRim), THINNEST.unclaimed * unit),
-    without(opening(without(suspect, person), (RIM / 2 + THINNEST.suspect) * unit), withRim),
+    without(opening(without(suspect, without(person, bags)), (RIM / 2 + THINNEST.suspect) * unit), withRim),
   );
   const underHands = arms
     .filter(({ handVisible }) => handVisible)
@@ -103,7 +105,7 @@ function missedParts(view: View, { arms }: Figure, suspect: Mask, unclaimed: Mas
         point(x - aside, y),
       ]);
     });
-  const carried = union(grow(withLabels(labels, Label.bag), 1.5 * RIM * unit), ...underHands);
+  const carried = union(grow(bags, 1.5 * RIM * unit), ...underHands);
   const loads = keepComponents(cores, (core) => core.overlaps(carried));
   return without(intersect(union(suspect, unclaimed), grow(loads, RIM * unit)), person);
 }

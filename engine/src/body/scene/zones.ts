@@ -11,6 +11,7 @@ export const ARMPIT = Math.round(0.3 * ROWS_PER_TORSO);
 export const WAISTBAND = Math.round(0.72 * ROWS_PER_TORSO);
 export const HIPS = ROWS_PER_TORSO;
 export const CROTCH = Math.round(1.22 * ROWS_PER_TORSO);
+export const KNEES = Math.round(1.8 * ROWS_PER_TORSO);
 
 export const flanksOf = ({ centre, across, halfWidth }: TorsoRow, margin: number): Pair<Point> =>
   bothSides((side) => move(centre, across, SIDE_SIGN[side] * (halfWidth + margin)));
