@@ -222,7 +222,9 @@ test("the old hem's shadow does not stay on a real shin", () => {
     const source = skinSource(person, TONES.light, {}, (y) =>
       y > at(0, 1.5).y && y < at(0, 1.99).y ? gain : 1,
     );
-    return bytesAt(bareLegs(source)[1], at(0.167, 1.95))[1];
+    const [, leg] = bareLegs(source);
+    // One point alone may lie in the drawn knee's own crease.
+    return mean(linspace(1.8, 2, 9).map((y) => bytesAt(leg, at(0.167, y))[1]));
   });
   expect(shaded / lit).toBeGreaterThan(0.8);
 });
