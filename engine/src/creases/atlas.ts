@@ -61,7 +61,7 @@ const donorAt = (donor: Plane, across: number, along: number): number =>
   sample(donor, ((across + 1) / 2) * (donor.width - 1), along * (donor.height - 1));
 
 /** A furrow shades itself, so a deep one is darker than its depth alone would make it. */
-const deepened = (shade: number): number => (shade < 0 ? shade * (0.8 - 1.1 * Math.max(shade, -0.8)) : shade);
+const deepened = (shade: number): number => (shade < 0 ? shade * (0.8 - 0.6 * Math.max(shade, -0.8)) : shade);
 
 /** Donors and their gains: the log brightness that each adds for one of its standard deviations. */
 export type Mix = Partial<Record<keyof CreaseAtlas, number>>;

@@ -10,7 +10,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Mesh, Part } from '../part.ts';
-import type { Lighting } from '../shade/lighting.ts';
+import { bump, type Lighting } from '../shade/lighting.ts';
 import { shadeTorso } from '../shade/torso.ts';
 import { armpitOf, meetArm } from './armpit.ts';
 import { hemCurve } from './drape.ts';
@@ -28,7 +28,9 @@ const YOKE_ROWS = 28;
 const TRUNK_ROWS = 48;
 /** In body units. */
 const HEM_SAG = 0.058;
-const HEM_WAVE = 0.075;
+const HEM_WAVE = { top: 0.075, outer: 0.075, dress: 0.17 };
+/** Rows bow as they go round the chest. */
+const CHEST_BOW = 0.045;
 const HEM_TILT = 0.016;
 const RIPPLE = 0.011;
 const MARGIN = 0.09;
@@ -71,7 +73,7 @@ function buildMesh(
     return COLUMNS.map((column, index) => {
       const { at, across, level } = placement.place(placement.sourceAt(column, y));
       const drop =
-        toHem ** 2 * hem.designed[index] * designZoom + toHem * HEM_SAG * body.unit * hemCurve(across);
+        toHem ** 2 * hem.designed[index] * designZoom + (toHem * HEM_SAG + CHEST_BOW * bump(level, 0.45, 0.4)) * body.unit * hemCurve(across);
       // Only the rim is squeezed, so that the print stays where it was placed.
       const source = placement.sourceAt(column * (1 - (1 - inset) * column ** 4), y);
       return {
@@ -106,7 +108,7 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
     row.map((vertex, column) => {
       const { across, along } = vertex;
       const unevenness =
-        HEM_WAVE * waves[column] +
+        HEM_WAVE[garment.layer] * waves[column] +
         HEM_TILT * (Math.sin(3.4 * across + 0.6) + 0.35 * Math.sin(9 * across + 2));
       const wave = body.unit * Math.max(0, along) ** 4 * unevenness;
       return { ...vertex, at: point(vertex.at.x, vertex.at.y + wave) };

@@ -4,6 +4,8 @@ import type { Part } from '../part.ts';
 
 /** Light from the side brightens the flank of a fold that faces it, by this much of its slope. */
 const RAKING = 4;
+/** No light is quite even, and a fold without a lit flank looks painted on. */
+const LEAST_SIDE = 0.25;
 const MOST_RAKING = 0.35;
 /** Mixing and resampling soften the donors' folds. This gives them the contrast of photographed ones, in cells of the map. */
 const CRISPNESS = 1.2;
@@ -23,7 +25,7 @@ export class Relief {
     const matched = resize(creases, shading).data;
     const soft = blur({ width, height, data: matched }, CRISP_SIGMA).data;
     const middle = mesh[mesh.length >> 1];
-    const raking = RAKING * sideLight * Math.sign(middle[middle.length - 1].at.x - middle[0].at.x);
+    const raking = RAKING * (sideLight + (sideLight < 0 ? -LEAST_SIDE : LEAST_SIDE)) * Math.sign(middle[middle.length - 1].at.x - middle[0].at.x);
     [this.width, this.height] = [width, height];
     this.pairs = new Float32Array(2 * (width * (height + 1) + 1));
     for (let index = 0; index < matched.length; index++) {

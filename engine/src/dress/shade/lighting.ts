@@ -34,8 +34,8 @@ export function shadingMap(
 }
 
 const EDGE_FALLOFF = 0.5;
-const OPEN_FALLOFF = 0.08;
-const CREVICE = 0.36;
+const OPEN_FALLOFF = 0.26;
+const CREVICE = 0.48;
 
 /** A cylinder darkens towards its edges, and more on the side away from the light. */
 export function roundness(across: number, sideLight: number): number {
@@ -50,7 +50,7 @@ export function roundness(across: number, sideLight: number): number {
 export function litAround(facing: number, { side, rims }: Light, openness = 1): number {
   const squared = facing * facing;
   const open = side * facing + rims[facing < 0 ? 0 : 1] * squared * Math.abs(facing) - OPEN_FALLOFF * squared;
-  return lerp(side * facing - CREVICE * squared * squared, open, openness) + 0.04;
+  return lerp(side * facing - CREVICE * squared * (0.4 + 0.6 * squared), open, openness) + 0.09;
 }
 
 /** A smooth bump that is 1 at `centre` and 0 at `radius` from it. */

@@ -32,6 +32,7 @@ const NEAR_MAIN_COLOR = { sigma: 0.045, shares: [0.02, 0.4] } as const;
 /** The log brightness below its surroundings at which a fold is deep, and the squared hue at which it is a trim instead. */
 const DEEP_FOLD = { brightness: [-0.12, -0.45], hue: [1, 0.5] } as const;
 /** In logarithms. A panel of a near colour passes for light, so this bounds the harm; only shade has much tint. */
+const DETAIL_FADE = 0.08;
 const MOST_REMOVED = { light: 0.22, shade: 0.6, tint: 0.04, tintPerShade: 0.4 };
 
 /**
@@ -71,21 +72,25 @@ function addDeepTints(
 }
 
 /** For each cell, what its bytes are multiplied by: light is a plain power of them. */
-function gainsOf(seen: Tones, smoothing: number, print: Print): Rgb {
+function gainsOf(seen: Tones, { smoothing, deepest, detailed, print }: Ironing): Rgb {
   const main = sparingPanels(seen);
   const tones = print === 'unlikely' ? main : sparingPrints(main);
   const { creases, room } = findShading(tones);
-  const { redness, blueness, weights } = tones;
+  const { brightness, redness, blueness, weights } = tones;
   const [tooRed, tooBlue] = [redness, blueness].map((hue) => tintOf(hue, { creases, room }, weights));
   if (print === 'unlikely') addDeepTints(tones, room, tooRed, tooBlue);
   const nearness = blur(main.weights, NEAR_MAIN_COLOR.sigma * Math.max(room.width, room.height)).data;
   const gains = rgbOf(() => newPlane(room));
   for (let cell = 0; cell < tooRed.length; cell++) {
     const removed = ROOM_REMOVED * smoothstep(...NEAR_MAIN_COLOR.shares, nearness[cell]);
-    const light =
+    const left = brightness.data[cell] - room.data[cell] - smoothing * creases.data[cell];
+    const pressed = weights.data[cell] * smoothstep(detailed - DETAIL_FADE, detailed, cell / tooRed.length);
+    const seenLight =
       removed * clamp(room.data[cell], -MOST_REMOVED.shade, MOST_REMOVED.light) +
-      smoothing * creases.data[cell];
-    const untinting = removed * understatementAt(tones, cell);
+      smoothing * creases.data[cell] +
+      pressed * (left - deepest * Math.tanh(left / deepest));
+    const light = seenLight * understatementAt(tones, weights.data[cell] * (brightness.data[cell] - seenLight / 2));
+    const untinting = removed * understatementAt(tones, brightness.data[cell]);
     const red = untinting * tooRed[cell];
     const blue = untinting * tooBlue[cell];
     gains[0].data[cell] = Math.exp(-(light + red) / GAMMA);
@@ -134,11 +139,21 @@ function applyGains(row: Uint8Array, start: number, end: number, line: Int32Arra
 /** What is known of prints on the cloth. Looking for an unlikely one would mostly spare crumples. */
 type Print = 'seen' | 'possible' | 'unlikely';
 
-/** Takes the room's uneven light, and the share `smoothing` of creases and their tints, out of cloth of one main colour. */
-export function evenLight(picture: Pixels, pure: Mask, smoothing: number, print: Print): Pixels {
+export type Ironing = {
+  /** The share of soft creases that goes. */
+  smoothing: number;
+  /** In log brightness. Sharp creases are pressed to this depth, which leaves a faint seam as it is. */
+  deepest: number;
+  /** The share of the height, from the top, that has a collar or pockets and is not pressed. */
+  detailed: number;
+  print: Print;
+};
+
+/** Takes the room's uneven light, and creases with their tints, out of cloth of one main colour. */
+export function evenLight(picture: Pixels, pure: Mask, ironing: Ironing): Pixels {
   const { width, height, channels } = picture;
   const data = picture.data.slice();
-  const gains = gainsOf(findTones(picture, pure, print === 'seen'), smoothing, print);
+  const gains = gainsOf(findTones(picture, pure, ironing.print === 'seen'), ironing);
   const line = new Int32Array(3 * (Math.ceil(width / STEP) + 2));
   const runs = runsOf(pure);
   for (let y = 0, run = 0; y < height; y++) {

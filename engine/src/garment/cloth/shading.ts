@@ -2,14 +2,17 @@
 import { median, quantile, smoothstep, sum } from '../../geometry/index.ts';
 import {
   blur,
+  channelOf,
+  crop,
   indexesIn,
-  LINEAR_OF_BYTE,
   lumaOf,
   maskedBlur,
   maskOf,
   newPlane,
   planeOf,
+  reduce,
   rgbOf,
+  toLinear,
   type Mask,
   type Pixels,
   type Plane,
@@ -17,13 +20,15 @@ import {
 } from '../../image/index.ts';
 import { findPrints } from './prints.ts';
 
-/** Light is worked out on every third pixel of every third row: finer than that is the cloth's own weave. */
+/** Light is worked out in cells of three pixels a side: finer than that is the cloth's own weave. */
 export const STEP = 3;
 /** Added to linear light before taking its logarithm, so that noise in black cloth does not count as creases. */
 const BLACK_FLOOR = 0.012;
 /** Keeps the main colour of pitch-black cloth from being zero. */
 const FAINTEST = 0.0005;
 const MOST_UNDERSTATED = 2.2;
+/** The weak channels of a strong colour swing widely with sheen and clipping, and the eye hardly sees it. */
+const WEAK_CHANNEL = 0.15;
 /** How unlike the main colour a pixel may be, in hue and in log brightness, and still be that colour. */
 const SAME = { printed: { hue: 0.7, brightness: 1 }, plain: { hue: 1.1, brightness: 2.1 } };
 /** Shares of the picture's longer side: shading narrower than the first is seams, wider than the second is the room. */
@@ -52,13 +57,11 @@ export type Shading = { creases: Plane; room: Plane };
 /** The cells that lie on the cloth, and their colours in linear light. */
 function cellColors(picture: Pixels, pure: Mask): { inside: Mask; colors: Rgb } {
   const size = { width: Math.floor(picture.width / STEP), height: Math.floor(picture.height / STEP) };
-  const indexAt = (x: number, y: number) => (STEP * y + 1) * picture.width + STEP * x + 1;
-  return {
-    inside: maskOf(size, (_, x, y) => pure.data[indexAt(x, y)]),
-    colors: rgbOf((channel) =>
-      planeOf(size, (_, x, y) => LINEAR_OF_BYTE[picture.data[3 * indexAt(x, y) + channel]]),
-    ),
-  };
+  const middleOf = (x: number, y: number) => (STEP * y + 1) * picture.width + STEP * x + 1;
+  const inside = maskOf(size, (_, x, y) => pure.data[middleOf(x, y)]);
+  // A cell's mean, or the weave would beat against the grid.
+  const colors = toLinear(rgbOf((channel) => crop(reduce(channelOf(picture, channel), STEP), { ...size, left: 0, top: 0 })));
+  return { inside, colors };
 }
 
 /** Hue is measured from the main colour in the same shade, or a strong colour's shadows would count as another hue. */
@@ -67,14 +70,16 @@ export function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones
   const [brightness, redness, blueness, weights] = Array.from({ length: 4 }, () => newPlane(inside));
   const cells = indexesIn(inside);
   const main = colors.map(({ data }) => median(samplesOf(data, cells)) + FAINTEST);
-  const [total, strongest] = [sum(main), Math.max(...main)];
+  const [total, strongest, weakest] = [sum(main), Math.max(...main), Math.min(...main)];
   const [red, green, blue] = colors.map(({ data }) => data);
-  const over = (seen: number, expected: number) => Math.log((seen + BLACK_FLOOR) / (expected + BLACK_FLOOR));
+  const over = (seen: number, expected: number, floor: number) => Math.log((seen + floor) / (expected + floor));
   for (const cell of cells) {
     const share = (red[cell] + green[cell] + blue[cell]) / total;
-    const [tooRed, tooBlue] = [over(red[cell], share * main[0]), over(blue[cell], share * main[2])];
-    const level = lumaOf(tooRed, over(green[cell], share * main[1]), tooBlue);
-    brightness.data[cell] = over(share * strongest, strongest);
+    const floor = BLACK_FLOOR + WEAK_CHANNEL * share * (strongest - weakest);
+    const tooRed = over(red[cell], share * main[0], floor);
+    const tooBlue = over(blue[cell], share * main[2], floor);
+    const level = lumaOf(tooRed, over(green[cell], share * main[1], floor), tooBlue);
+    brightness.data[cell] = over(share * strongest, strongest, BLACK_FLOOR);
     redness.data[cell] = tooRed - level;
     blueness.data[cell] = tooBlue - level;
   }
@@ -91,9 +96,9 @@ export function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones
   return { brightness, redness, blueness, weights, inside, strongest };
 }
 
-/** How many times as large a difference of hue really is at a cell, where the floor has hidden part of it. */
-export function understatementAt({ brightness, strongest }: Tones, cell: number): number {
-  const floored = (strongest + BLACK_FLOOR) * Math.exp(brightness.data[cell]);
+/** How many times as large a difference really is at a log brightness, where the floor has hidden part of it. */
+export function understatementAt({ strongest }: Tones, brightness: number): number {
+  const floored = (strongest + BLACK_FLOOR) * Math.exp(brightness);
   return floored / Math.max(floored - BLACK_FLOOR, floored / MOST_UNDERSTATED);
 }
 

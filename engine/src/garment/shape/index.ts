@@ -1,34 +1,18 @@
-import { CATEGORY_OF_TYPE, type GarmentType } from '#contract';
+import { CATEGORY_OF_TYPE } from '#contract';
 import { cutCloth } from '../cloth/cut.ts';
-import { evenLight } from '../cloth/light.ts';
 import { measureFolds } from '../cloth/shading.ts';
 import { moveLandmarks, type Marking } from '../perceive/landmarks.ts';
 import type { FlatPiece } from '../piece.ts';
 import { hasMainColor } from '../tags/pattern.ts';
 import type { Garment } from '../types.ts';
-import { placed } from '../view.ts';
 import { shapeAccessory } from './accessory.ts';
+import { ironed } from './iron.ts';
 import { shapeSkirt, shapeTrousers } from './lower.ts';
 import { recutSleeves } from './recut.ts';
 import { shapeUpper } from './upper.ts';
 
 /** For patterned cloth, whose folds cannot be told from its pattern. */
 const USUAL_FOLDS = { room: 0.3, studio: 0.45 };
-
-/** How much of a plain garment's creases is ironed out. Fading, quilting and lapels look like creases too. */
-const SMOOTHING = { usual: 0.8, structured: 0.45 };
-const STRUCTURED: GarmentType[] = ['jeans', 'trousers', 'shorts', 'blazer', 'jacket', 'coat', 'skirt'];
-
-/** Without the room's shadows, and the creases of lying on a bed. */
-function ironed(piece: FlatPiece): FlatPiece {
-  const { layout, setting, tags } = piece;
-  if (setting !== 'room' || !hasMainColor(tags.pattern)) return piece;
-  const smoothing = SMOOTHING[STRUCTURED.includes(tags.type) ? 'structured' : 'usual'];
-  const isUpper = CATEGORY_OF_TYPE[tags.type] !== 'bottoms';
-  const print = tags.pattern === 'graphic' ? 'seen' : isUpper ? 'possible' : 'unlikely';
-  const picture = evenLight(layout.picture, layout.pure, smoothing, print);
-  return { ...piece, layout: { ...layout, picture: placed(picture, layout.picture.map) } };
-}
 
 function foldsOf({ layout, setting, tags: { pattern } }: FlatPiece): number {
   if (setting === 'worn') return 1;
