@@ -26,7 +26,9 @@ import { unwrap, type Unwrapped } from './unwrap.ts';
 const JAW_MARGIN = 3;
 const CLOTH_MARGIN = 3;
 /** Collarbones and tendons are faint in soft light, and unwrapping blurs them. */
-const KEPT = { light: 0.7, detail: 1.3 };
+const KEPT = { light: 0.7, detail: 1.05 };
+/** In cells. So few people show their shoulders that anything finer in the average is their straps and chance. */
+const AVERAGE_SIGMA = 3.2;
 const RELIEF = 1.25;
 /** The open chest, whose tone the tiles are relative to. */
 const OPEN = [onChestChart(-0.3, -0.06), onChestChart(0.3, 0.12)];
@@ -56,7 +58,7 @@ const isOpen = ({ x, y }: Point) => x > OPEN[0].x && x < OPEN[1].x && y > OPEN[0
 
 export function chestDonors(people: Person[], everyone: Person[]): Donor[] {
   const chests = everyone.map(unwrapChest);
-  const average = averageOf([...chests, ...chests.map(mirrored)], 1.5);
+  const average = averageOf([...chests, ...chests.map(mirrored)], AVERAGE_SIGMA);
   const open = maskOf(TILES.chest, (_, x, y) => isOpen(point(x / TILES.chest.width, y / TILES.chest.height)));
   const relief = chestRelief().data;
   return people.map((person) => {

@@ -25,13 +25,13 @@ export type Coat = { bulk: number; legGirth: number };
 
 const BULKY: number[] = [Label.outer, Label.scarf];
 /** In body units, from CCP's people with and without coats. */
-const SHOULDERS = { usual: 0.65, padding: 0.016 };
+const SHOULDERS = { usual: 0.635, padding: 0.016 };
 const ELBOWS = { pastShoulders: 0.06, padding: 0.018, akimbo: 0.24 };
 const CHIN_TO_SHOULDERS = { usual: 0.22, farthestDrop: 0.04 };
 /** Of what a joint in a coat lies beyond the usual, this share is put down to the coat. */
-const COAT_SHARE = { usual: 0.35, overSlimLegs: 0.45 };
+const COAT_SHARE = { usual: 0.4, overSlimLegs: 0.6 };
 /** Past this a coat is not that thick, and the person is that large. */
-const THICKEST = { usual: 0.018, overSlimLegs: 0.035 };
+const THICKEST = { usual: 0.028, overSlimLegs: 0.05 };
 /** As multiples of average legs: those of a large build, and those that rule one out. */
 const SLIM_LEGS = [1.3, 1.08] as const;
 

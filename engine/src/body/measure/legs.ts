@@ -45,7 +45,7 @@ const SHOE_SEARCH = 0.16;
 const SHOE_HALF_WIDTH = 0.12;
 const SHOE_OPENING = 0.06;
 const FARTHEST_SHIFT = 0.08;
-const CALF_SHARES = linspace(0, 0.4, 8);
+const CALF_SHARES = linspace(0, 0.65, 12);
 
 export function measureLegs(labels: Mask, skeleton: Skeleton, hips: TorsoRow, build: number): Pair<Limb> {
   const legs = measureLimbs(
@@ -57,7 +57,7 @@ export function measureLegs(labels: Mask, skeleton: Skeleton, hips: TorsoRow, bu
   );
 }
 
-/** How many times as thick as average the legs are at most, by their outline about the knee. Infinity where none shows. */
+/** How many times as thick as average the legs are at most, by their outline at the knee and calf. Infinity where none shows. */
 export function stoutestLegs(labels: Mask, { knees, ankles, unit }: Skeleton): number {
   const girths = SIDES.flatMap((side) =>
     CALF_SHARES.flatMap((share) => {
@@ -70,7 +70,7 @@ export function stoutestLegs(labels: Mask, { knees, ankles, unit }: Skeleton): n
       return width && walks.every(({ stop }) => stop === Label.background) ? [width / usual] : [];
     }),
   );
-  return girths.length < CALF_SHARES.length / 2 ? Infinity : quantile(girths, 0.3);
+  return girths.length < CALF_SHARES.length / 3 ? Infinity : quantile(girths, 0.3);
 }
 
 function guessLeg(labels: Mask, skeleton: Skeleton, side: Side, hips: TorsoRow, build: number): LimbGuess {

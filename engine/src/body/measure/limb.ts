@@ -1,4 +1,5 @@
 import {
+  add,
   arcLengths,
   blurSeries,
   bothSides,
@@ -12,6 +13,7 @@ import {
   median,
   move,
   perpendicular,
+  point,
   pointAt,
   scale,
   SIDE_SIGN,
@@ -208,13 +210,13 @@ function offsetReading({ worn, bare }: Sighting, radius: number, bulge: number):
   return { value: clamp(0, room - LOOSEST_FIT * radius, room - CLOTH_EASE * radius), weight: 0.4 };
 }
 
-/** Moves the limb's end by `shift`, and its lower half ever less towards the joint. */
-export function bendTowards<Kind extends Limb>(limb: Kind, shift: Point): Kind {
-  const shares = ALONG_LIMB.map((along) => Math.max(0, along - 1));
-  const centres = limb.sections.map(({ centre }, index) => move(centre, shift, shares[index]));
+/** Moves the limb's end by `shift` and its joint by `jointShift`, and what lies between and above them ever less. */
+export function bendTowards<Kind extends Limb>(limb: Kind, shift: Point, jointShift = point(0, 0)): Kind {
+  const shifts = ALONG_LIMB.map((along) => pointAt([point(0, 0), jointShift, shift], along));
+  const centres = limb.sections.map(({ centre }, index) => add(centre, shifts[index]));
   const [distances, outwards] = [arcLengths(centres), outwardsOf(smoothLine(centres, 1.5), limb.side)];
   const sections = limb.sections.map((section, index): LimbSection => {
-    const sideways = shares[index] * (shift.x * section.outward.x + shift.y * section.outward.y);
+    const sideways = dot(shifts[index], section.outward);
     return {
       ...section,
       centre: centres[index],

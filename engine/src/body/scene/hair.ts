@@ -1,5 +1,6 @@
 import { smoothstep } from '../../geometry/index.ts';
 import {
+  blur,
   distanceTo,
   grow,
   intersect,
@@ -35,6 +36,7 @@ export function matteHead(view: View, head: Mask): Matte {
   const rest = without(head, hair);
   const strands = matte(view, hair, cloth, HAIR_EDGE);
   const face = withCleanRim(view, threshold(matte(view, rest, cloth, CLEAN_EDGE).coverage), cloth);
+  featherJaw(face.coverage, cloth, view.unit);
   removeTint(strands, view, hair, cloth);
   // Neither cut-out may leave a seam where it meets the other.
   const whole = soften(head, 0.15).data;
@@ -52,6 +54,16 @@ export function matteHead(view: View, head: Mask): Matte {
     ({ pixels }) => pixels.length > SPECK * view.unit ** 2,
   );
   return { ...strands, coverage: multiply(strands.coverage, grow(pieces, 2)) };
+}
+
+/** `sigma` is in body units. The face fades in as the share of cloth around it falls between these. */
+const JAW_EDGE = { sigma: 0.011, cloth: [0.55, 0.12] } as const;
+
+/** A collar's ragged edge would show on a drawn neck. In place, this lets the face fade into that. */
+function featherJaw({ data }: Plane, cloth: Mask, unit: number): void {
+  const { data: near } = blur(cloth, JAW_EDGE.sigma * unit);
+  for (let index = 0; index < data.length; index++)
+    if (data[index]) data[index] *= smoothstep(...JAW_EDGE.cloth, near[index]);
 }
 
 /** In body units: half the length of the shortest strand, and how far from the old clothes strands are combed. */

@@ -9,7 +9,7 @@ import type { Light } from '../types.ts';
 const ROLL_OFF = 0.85;
 const FLARE = 0.004;
 /** How much deeper shading is in levels than in the photo, at a middling tone. */
-const DEEPENING = 1.35;
+export const DEEPENING = 1.35;
 
 export const LEVEL_OF_BYTE = LINEAR_OF_BYTE.map((linear) =>
   Math.log(linear / (1 - ROLL_OFF * linear) + FLARE),

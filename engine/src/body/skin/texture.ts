@@ -25,7 +25,7 @@ import {
   type Triple,
 } from '../../image/index.ts';
 import type { Limb } from '../types.ts';
-import { LEVEL_OF_BYTE } from './camera.ts';
+import { DEEPENING, LEVEL_OF_BYTE } from './camera.ts';
 import type { Chart } from './chart.ts';
 import { perChannel, type Complexion } from './complexion.ts';
 import { noiseAt } from './noise.ts';
@@ -146,14 +146,23 @@ export function lightFromAbove(texture: Rgb, { sections }: Limb): void {
   }
 }
 
-export function swatchesOf(picture: Pixels, chart: Chart, clear: Mask, unit: number): Swatch[] {
+/** `shade` is what `paintSkin` will add to the texture, in log brightness, and is left out of the swatches. */
+export function swatchesOf(
+  picture: Pixels,
+  chart: Chart,
+  clear: Mask,
+  unit: number,
+  shade?: Plane,
+): Swatch[] {
   const stride = Math.max(1, Math.round(unit / Math.sqrt(SWATCHES * 4)));
   const weight = (stride / unit) ** 2;
   const swatches: Swatch[] = [];
   for (let y = 0; y < clear.height; y += stride) {
     for (let index = y * clear.width; index < (y + 1) * clear.width; index += stride) {
       if (!clear.data[index]) continue;
-      const color = perChannel((channel) => LEVEL_OF_BYTE[picture.data[3 * index + channel]]);
+      const color = perChannel(
+        (channel) => LEVEL_OF_BYTE[picture.data[3 * index + channel]] - DEEPENING * (shade?.data[index] ?? 0),
+      );
       swatches.push({
         across: clamp(chart.across.data[index], 0, 1),
         along: clamp(chart.along.data[index], 0, 1),
