@@ -218,7 +218,7 @@ describe('cloth', () => {
   test('a shadow is lifted while a print keeps its colour', () => {
     const shaded = (x) => [60, 110, 190].map((value) => value * (0.85 + (0.3 * x) / 240));
     const picture = painted((x, y) => (Math.hypot(x - 120, y - 120) < 20 ? [250, 210, 30] : shaded(x)));
-    const even = evenLight(picture, everywhere, { smoothing: 0.6, deepest: 0.3, detailed: 0, print: 'seen' });
+    const even = evenLight(picture, everywhere, { smoothing: 0.6, detailed: 0, print: 'seen' });
     const slope = (pixels) => colorAt(pixels, 200, 40)[2] - colorAt(pixels, 40, 40)[2];
     expect(slope(even)).toBeLessThan(slope(picture) / 3);
     colorAt(even, 120, 120).forEach((value, channel) =>
@@ -230,7 +230,11 @@ describe('cloth', () => {
     const folded = painted((x) =>
       [150, 110, 90].map((value, channel) => value * (1 + 0.04 * (3 + channel) * Math.sin(x / 4))),
     );
-    const ironed = evenLight(folded, everywhere, { smoothing: 0.85, deepest: 0.3, detailed: 0, print: 'unlikely' });
+    const ironed = evenLight(folded, everywhere, {
+      smoothing: 0.85,
+      detailed: 0,
+      print: 'unlikely',
+    });
     expect(
       measureFolds(
         painted(() => [150, 110, 90]),

@@ -26,7 +26,7 @@ async function iron(shapes) {
     ironed: evenLight(
       photo,
       maskOf(photo, () => 1),
-      { smoothing: 0.8, deepest: 0.16, detailed: 0.2, print: 'possible' },
+      { smoothing: 0.8, detailed: 0.2, print: 'possible' },
     ),
   };
 }

@@ -23,7 +23,7 @@ const DONORS = [Label.top, Label.dress, Label.legwear];
 const SEAM_MARGIN = 0.015;
 const CREASE_SIGMAS = { fine: 0.016, broad: 0.085 };
 const HUE_SIGMA = 0.009;
-const USUAL_DEPTH = 0.1;
+const USUAL_DEPTH = 0.08;
 const PRINT_CONTRAST = 0.65;
 const PRINT_HUE = 0.09;
 const PRINT_MARGIN = 0.035;
@@ -78,6 +78,6 @@ function addCreases(creases: Creases, study: Study, cloth: Mask): void {
   blur(plain, 0.012 * unit).data.forEach((inside, index) => {
     if (inside < 0.5) return;
     creases.trust.data[index] = plainness * smoothstep(0.55, 0.95, inside);
-    creases.shading.data[index] = clamp(gain * relief.data[index], -0.3, 0.15);
+    creases.shading.data[index] = clamp(gain * relief.data[index], -0.2, 0.15);
   });
 }

@@ -15,7 +15,7 @@ import {
 } from '../image/index.ts';
 import { GARMENTS, LEGS } from './labels.ts';
 import { hueDeviation, textureOf, type Study } from './study.ts';
-import type { LightField } from './types.ts';
+import { Label, type LightField } from './types.ts';
 
 /** In body units: the margin left at a seam, the blurs for plain cloth and for a pattern, and the field's own. */
 const MARGIN = 0.015;
@@ -31,11 +31,15 @@ const RANGE = [-0.7, 0.45] as const;
 const DOUBT = 0.12;
 /** In the study's pixels. */
 const CELL = 3;
+/** A coat or a skirt has lapels and folds of its own, which would come through as stains. */
+const STANDING_OFF: number[] = [Label.outer, Label.skirt];
+const STANDING_OFF_SIGMA = 0.11;
 const SURFACES = [...GARMENTS.map((label) => [label]), LEGS];
 
-function readSurface(study: Study, surface: Mask, light: Plane, trust: Plane): void {
+function readSurface(study: Study, surface: Mask, leastSigma: number, [light, trust]: Plane[]): void {
   const { rgb, brightness, unit } = study;
-  const sigma = unit * lerp(...PATTERN_SIGMA, smoothstep(...EVEN.texture, textureOf(study, surface)));
+  const patterned = smoothstep(...EVEN.texture, textureOf(study, surface));
+  const sigma = unit * Math.max(leastSigma, lerp(...PATTERN_SIGMA, patterned));
   const [levels, hue] = [maskedBlur(brightness, surface, sigma), hueDeviation(rgb, surface, sigma)];
   const seen = valuesIn(levels, surface);
   const usual = median(seen);
@@ -63,7 +67,8 @@ export function readLightField(study: Study, box: Box): LightField {
   const [light, trust] = [newPlane(labels), newPlane(labels)];
   for (const kinds of SURFACES) {
     const surface = shrink(withLabels(labels, ...kinds), MARGIN * unit);
-    if (area(surface) > SMALLEST_AREA * unit ** 2) readSurface(study, surface, light, trust);
+    if (area(surface) > SMALLEST_AREA * unit ** 2)
+      readSurface(study, surface, STANDING_OFF.includes(kinds[0]) ? STANDING_OFF_SIGMA : 0, [light, trust]);
   }
   const [sums, weights] = [multiply(light, trust), trust].map((plane) =>
     blur(reduce(plane, CELL), (FIELD_SIGMA * unit) / CELL),

@@ -37,7 +37,7 @@ const ARMPIT_LEVELS = { sleeved: [0.26, 0.36], sleeveless: [0.25, 0.38] } as con
 /** A flare lies wider than it hangs. */
 const FLARE_POWER = { top: 0.45, outer: 0.55, dress: 0.7 };
 /** How fast cloth may close in below the chest, in pixels for each pixel down, at the usual ease. */
-const TAPER = { top: 0.13, outer: 0.08, dress: 0.3 };
+const TAPER = { top: 0.17, outer: 0.08, dress: 0.3 };
 const TAPER_PER_STEP = 1.6;
 /** How fast it may widen above something that sticks out. */
 const STEEPEST_FLARE = 0.35;

@@ -9,13 +9,14 @@ import { LEVEL, levelAtHeight, levelNearShoulders, limbLength, rowAt } from './a
  * between what its kind usually measures and what its own proportions say. Lengths are in body units.
  */
 
-const USUAL_TOP_LENGTH = 1.14;
+const USUAL_TOP_LENGTH = 1.11;
 const USUAL_LENGTH: Partial<Record<GarmentType, number>> = {
   tank_top: 1.1,
   blouse: 1.1,
   shirt: 1.2,
-  hoodie: 1.16,
-  jacket: 1.23,
+  sweater: 1.07,
+  hoodie: 1.11,
+  jacket: 1.18,
   cardigan: 1.22,
   blazer: 1.3,
   coat: 1.65,

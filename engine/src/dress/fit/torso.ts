@@ -73,7 +73,8 @@ function buildMesh(
     return COLUMNS.map((column, index) => {
       const { at, across, level } = placement.place(placement.sourceAt(column, y));
       const drop =
-        toHem ** 2 * hem.designed[index] * designZoom + (toHem * HEM_SAG + CHEST_BOW * bump(level, 0.45, 0.4)) * body.unit * hemCurve(across);
+        toHem ** 2 * hem.designed[index] * designZoom +
+        (toHem * HEM_SAG + CHEST_BOW * bump(level, 0.45, 0.4)) * body.unit * hemCurve(across);
       // Only the rim is squeezed, so that the print stays where it was placed.
       const source = placement.sourceAt(column * (1 - (1 - inset) * column ** 4), y);
       return {

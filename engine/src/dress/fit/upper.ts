@@ -24,10 +24,10 @@ export type FittedUpper = {
 };
 
 /** In body units. */
-const EASE = { top: 0.018, dress: 0.012, outer: 0.034 };
-const THICK_TOP_EASE = 0.026;
+const EASE = { top: 0.014, dress: 0.012, outer: 0.034 };
+const THICK_TOP_EASE = 0.02;
 /** The share of the ease by which cloth stands off the shoulder; a looser fit rests on it all the same. */
-const SHOULDER_LIFT = 0.4;
+const SHOULDER_LIFT = 0.55;
 
 /** The back of a collar spans the opening, no higher than its ends. */
 const behindNeck = (neckline: Point[]): Point[] =>

@@ -1,6 +1,6 @@
 import type { Light } from '../../body/types.ts';
 import { lerp, smoothstep } from '../../geometry/index.ts';
-import { linearOf, planeOf, srgbOf } from '../../image/index.ts';
+import { LINEAR_OF_BYTE, linearOf, planeOf, srgbOf } from '../../image/index.ts';
 
 /** Even black cloth shines a little, which is all that shows its creases. */
 const SHEEN = [0.0026, 0.0028, 0.0037];
@@ -13,7 +13,7 @@ const LIFT_REACH = 0.1;
 /** Above this, whites roll off instead of clipping. */
 const KNEE = 0.78;
 /** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
-const WHITE_HEADROOM = 0.17;
+const WHITE_HEADROOM = 0.13;
 /** Pale cloth is dyed and washed with brighteners, which make it bluer in daylight than a white wall. */
 const BRIGHTENER = [1.01, 1, 1.06];
 /** The light that fills a shadow is cooler than the main one: each channel's gain for a unit of log brightness lost. */
@@ -45,7 +45,7 @@ function expose(srgb: number, channel: number, brightness: number, light: Light)
   const cast = BRIGHTENER[channel] ** reflected * brightness ** -FILL_COLOR[channel];
   const seen = reflected * shaded * exposureOf(light) * light.tint[channel] * cast;
   const sheen = SHEEN[channel] * brightness ** 3;
-  const lit = (seen * seen) / (seen + TOE) + sheen + light.black[channel] * Math.exp(-seen / LIFT_REACH);
+  const lit = (seen * seen) / (seen + TOE) + sheen;
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
 }
@@ -74,6 +74,16 @@ export function exposureTable(light: Light): Uint8Array {
   tables.set(light, table);
   return table;
 }
+
+/**
+ * The 8-bit levels that the photo's own black adds, at `256 * channel` plus a colour's brightest channel. Going by
+ * each channel's own level would turn the shadows of a strong colour grey.
+ */
+export const liftTable = ({ black }: Light): Float32Array =>
+  Float32Array.from({ length: 3 * 256 }, (_, index) => {
+    const level = LINEAR_OF_BYTE[index & 255];
+    return 255 * (srgbOf(level + black[index >> 8] * Math.exp(-level / LIFT_REACH)) - srgbOf(level));
+  });
 
 /** `shade` is a log brightness. */
 export function exposureRow(shade: number): number {

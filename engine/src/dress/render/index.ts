@@ -1,11 +1,12 @@
 import { FOLD_SCALE, type Body, type ColorPatch } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
-import { boxAround, padBox, smoothstep, type Box } from '../../geometry/index.ts';
-import { blur, maskOf, pick, planeOf, sample, type Plane } from '../../image/index.ts';
+import type { Cloth } from '../../garment/types.ts';
+import { boxAround, linspace, median, padBox, smoothstep, type Box } from '../../geometry/index.ts';
+import { blur, lumaOf, maskOf, pick, planeOf, sample, type Plane } from '../../image/index.ts';
 import { placesOf } from '../fit/strip.ts';
 import type { Part } from '../part.ts';
 import { coverage } from './coverage.ts';
-import { exposureRow, exposureTable, grainAt } from './exposure.ts';
+import { exposureRow, exposureTable, grainAt, liftTable } from './exposure.ts';
 import { FIELDS, Field, rasterise, type Lender } from './raster.ts';
 import { sharpen } from './sharpen.ts';
 import { Texture } from './texture.ts';
@@ -16,14 +17,14 @@ const MESH_EDGE_SIGMA = 0.8;
 /** How far a crease shifts the print, in body units for each unit of log brightness. */
 const CREASE_SHIFT = 0.021;
 /** Lit fibres reflect some white, without which a pure colour would show no shape. It lifts only the weakest channels. */
-const GLOSS = { from: -0.3, gain: 0.8, reach: 0.45 };
+const GLOSS = { from: -0.3, gain: 0.55, reach: 0.45 };
 /** The photo's grain is read on skin, whose pores are part of it, and cloth brings its own weave. */
 const CLOTH_GRAIN = 0.55;
 /** The 8-bit chroma above which cloth is dimmed, and the log brightness that each further level costs. */
-const VIVID = { from: 120, perLevel: 0.003 };
+const VIVID = { from: 110, perLevel: 0.0055, samples: 293 };
 /** The shares that are carried over of the old clothes' creases, and of the broad light on them. */
 const BORROWED_GAIN = 0.7;
-const FIELD_GAIN = 0.8;
+const FIELD_GAIN = 0.72;
 
 function lenderOf(body: Body, part: Part): Lender {
   const labels = labelsOf(body);
@@ -43,13 +44,18 @@ function oldCrease({ folds }: Body, x: number, y: number): number {
   return ((folds.data[record] - 128) / FOLD_SCALE) * (folds.data[record + 1] / 255);
 }
 
-/** Pictures for sale show pure colours as bright as a screen can, which leaves no room for light on them. */
-function vividDimming(color: number): number {
-  const red = color & 255;
-  const green = (color >> 8) & 255;
-  const blue = (color >> 16) & 255;
-  const chroma = Math.max(red, green, blue) - Math.min(red, green, blue);
-  return chroma > VIVID.from ? VIVID.perLevel * (chroma - VIVID.from) : 0;
+/**
+ * Pictures for sale show pure colours as bright as a screen can, which leaves no room for light on them. The whole
+ * cloth is dimmed alike, or its own shading would be flattened.
+ */
+function vividDimming({ data }: Cloth): number {
+  const dimmings = linspace(0, data.length / 4 - 1, VIVID.samples).map((place) => {
+    const [red, green, blue] = data.subarray(4 * Math.floor(place));
+    const chroma = Math.max(red, green, blue) - Math.min(red, green, blue);
+    // A dimmed yellow turns olive.
+    return Math.max(0, chroma - VIVID.from) * (1 - lumaOf(red, green, blue) / 255);
+  });
+  return VIVID.perLevel * median(dimmings);
 }
 
 /** Fades inwards, since there is no cloth past the mesh. */
@@ -73,6 +79,8 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
   const texture = new Texture(part.cloth);
   const { light } = body;
   const exposure = exposureTable(light);
+  const lifts = liftTable(light);
+  const level = dim - vividDimming(part.cloth);
   const bytes = new Uint8ClampedArray(box.width * box.height * 4);
 
   const drawRow = (y: number, start: number) => {
@@ -89,7 +97,7 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const sourceY = fields[record + Field.sourceY] + shift * footprints[triangle * 4 + 3];
       const color = texture.read(sourceX, sourceY, footprints, triangle);
 
-      const shade = relief.shade + borrowed + fields[record + Field.light] + dim - vividDimming(color);
+      const shade = relief.shade + borrowed + fields[record + Field.light] + level;
       const row = exposureRow(shade);
       const red = exposure[row + (color & 255)];
       const green = exposure[row + 256 + ((color >> 8) & 255)];
@@ -97,9 +105,11 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const brightest = Math.max(red, green, blue);
       const gloss = shade > GLOSS.from ? GLOSS.gain * (shade - GLOSS.from) : 0;
       const grain = CLOTH_GRAIN * grainAt(x, y, light);
-      bytes[index * 4] = red + grain + gloss * Math.max(0, GLOSS.reach * brightest - red);
-      bytes[index * 4 + 1] = green + grain + gloss * Math.max(0, GLOSS.reach * brightest - green);
-      bytes[index * 4 + 2] = blue + grain + gloss * Math.max(0, GLOSS.reach * brightest - blue);
+      bytes[index * 4] = red + lifts[brightest] + grain + gloss * Math.max(0, GLOSS.reach * brightest - red);
+      bytes[index * 4 + 1] =
+        green + lifts[256 + brightest] + grain + gloss * Math.max(0, GLOSS.reach * brightest - green);
+      bytes[index * 4 + 2] =
+        blue + lifts[512 + brightest] + grain + gloss * Math.max(0, GLOSS.reach * brightest - blue);
       const covered =
         solid[index] > 0.998 ? 1 : Math.max(solid[index], trim[index] * smoothstep(25, 230, color >>> 24));
       bytes[index * 4 + 3] = 255 * covered * (gap ? 1 - gap[index] : 1);

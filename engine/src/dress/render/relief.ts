@@ -25,7 +25,10 @@ export class Relief {
     const matched = resize(creases, shading).data;
     const soft = blur({ width, height, data: matched }, CRISP_SIGMA).data;
     const middle = mesh[mesh.length >> 1];
-    const raking = RAKING * (sideLight + (sideLight < 0 ? -LEAST_SIDE : LEAST_SIDE)) * Math.sign(middle[middle.length - 1].at.x - middle[0].at.x);
+    const raking =
+      RAKING *
+      (sideLight + (sideLight < 0 ? -LEAST_SIDE : LEAST_SIDE)) *
+      Math.sign(middle[middle.length - 1].at.x - middle[0].at.x);
     [this.width, this.height] = [width, height];
     this.pairs = new Float32Array(2 * (width * (height + 1) + 1));
     for (let index = 0; index < matched.length; index++) {

@@ -31,7 +31,7 @@ const CUFF_RADIUS = 0.07;
 const SEAM_WIDTH = 0.016;
 const SEAM_SHADOW = 0.2;
 const UNDERARM_SHADOW = 0.9;
-const ARMPIT_SHADOW = 0.3;
+const ARMPIT_SHADOW = 0.12;
 const TOP_LIGHT = 0.45;
 const CAP_LIGHT = 0.16;
 

@@ -13,10 +13,10 @@ const CHIN_SHADOW = 0.42;
 /** Light from above, by level: bright on the shoulders and the top of the chest, dimmer below it. */
 const TOP_LIGHT = {
   levels: [-0.2, 0.05, 0.25, 0.5, 0.8, 1.1, 3],
-  values: [0.2, 0.12, 0.04, -0.04, 0.02, 0, -0.15],
+  values: [0.12, 0.05, 0, -0.01, 0.04, 0.02, -0.12],
 };
 /** The chest stands out on either side of the breastbone: lit above its crest, and shaded below. */
-const CHEST = { crest: 0.36, above: 0.2, below: 0.17, across: 0.42, width: 0.62, light: 0.15, shade: 0.24 };
+const CHEST = { crest: 0.36, above: 0.2, below: 0.17, across: 0.42, width: 0.62, light: 0.12, shade: 0.19 };
 /** The tops of the shoulders face the sky: how much brighter they are, and for how many levels down. */
 const SKY = { light: 0.42, depth: 0.085 };
 /** Where the neck's side lies across the yoke. */

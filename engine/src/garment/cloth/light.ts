@@ -32,7 +32,8 @@ const NEAR_MAIN_COLOR = { sigma: 0.045, shares: [0.02, 0.4] } as const;
 /** The log brightness below its surroundings at which a fold is deep, and the squared hue at which it is a trim instead. */
 const DEEP_FOLD = { brightness: [-0.12, -0.45], hue: [1, 0.5] } as const;
 /** In logarithms. A panel of a near colour passes for light, so this bounds the harm; only shade has much tint. */
-const DETAIL_FADE = 0.08;
+/** Around a collar or pockets only soft creases go, and less of them. `fade` is a share of the height. */
+const DETAIL = { smoothing: 0.35, fade: 0.1 };
 const MOST_REMOVED = { light: 0.22, shade: 0.6, tint: 0.04, tintPerShade: 0.4 };
 
 /**
@@ -72,7 +73,7 @@ function addDeepTints(
 }
 
 /** For each cell, what its bytes are multiplied by: light is a plain power of them. */
-function gainsOf(seen: Tones, { smoothing, deepest, detailed, print }: Ironing): Rgb {
+function gainsOf(seen: Tones, { smoothing, detailed, print }: Ironing): Rgb {
   const main = sparingPanels(seen);
   const tones = print === 'unlikely' ? main : sparingPrints(main);
   const { creases, room } = findShading(tones);
@@ -83,13 +84,14 @@ function gainsOf(seen: Tones, { smoothing, deepest, detailed, print }: Ironing):
   const gains = rgbOf(() => newPlane(room));
   for (let cell = 0; cell < tooRed.length; cell++) {
     const removed = ROOM_REMOVED * smoothstep(...NEAR_MAIN_COLOR.shares, nearness[cell]);
-    const left = brightness.data[cell] - room.data[cell] - smoothing * creases.data[cell];
-    const pressed = weights.data[cell] * smoothstep(detailed - DETAIL_FADE, detailed, cell / tooRed.length);
+    // Creases go at every scale alike, or their sharp middles would be left as scratches.
+    const crease = weights.data[cell] * (brightness.data[cell] - room.data[cell]);
+    const plainness = smoothstep(detailed - DETAIL.fade, detailed, cell / tooRed.length);
     const seenLight =
       removed * clamp(room.data[cell], -MOST_REMOVED.shade, MOST_REMOVED.light) +
-      smoothing * creases.data[cell] +
-      pressed * (left - deepest * Math.tanh(left / deepest));
-    const light = seenLight * understatementAt(tones, weights.data[cell] * (brightness.data[cell] - seenLight / 2));
+      smoothing * lerp(DETAIL.smoothing * creases.data[cell], crease, plainness);
+    const light =
+      seenLight * understatementAt(tones, weights.data[cell] * (brightness.data[cell] - seenLight / 2));
     const untinting = removed * understatementAt(tones, brightness.data[cell]);
     const red = untinting * tooRed[cell];
     const blue = untinting * tooBlue[cell];
@@ -140,11 +142,9 @@ function applyGains(row: Uint8Array, start: number, end: number, line: Int32Arra
 type Print = 'seen' | 'possible' | 'unlikely';
 
 export type Ironing = {
-  /** The share of soft creases that goes. */
+  /** The share of creases that goes. */
   smoothing: number;
-  /** In log brightness. Sharp creases are pressed to this depth, which leaves a faint seam as it is. */
-  deepest: number;
-  /** The share of the height, from the top, that has a collar or pockets and is not pressed. */
+  /** The share of the height, from the top, that has a collar or pockets. */
   detailed: number;
   print: Print;
 };

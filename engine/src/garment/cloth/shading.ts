@@ -60,7 +60,9 @@ function cellColors(picture: Pixels, pure: Mask): { inside: Mask; colors: Rgb } 
   const middleOf = (x: number, y: number) => (STEP * y + 1) * picture.width + STEP * x + 1;
   const inside = maskOf(size, (_, x, y) => pure.data[middleOf(x, y)]);
   // A cell's mean, or the weave would beat against the grid.
-  const colors = toLinear(rgbOf((channel) => crop(reduce(channelOf(picture, channel), STEP), { ...size, left: 0, top: 0 })));
+  const colors = toLinear(
+    rgbOf((channel) => crop(reduce(channelOf(picture, channel), STEP), { ...size, left: 0, top: 0 })),
+  );
   return { inside, colors };
 }
 
@@ -72,7 +74,8 @@ export function findTones(picture: Pixels, pure: Mask, hasPrint: boolean): Tones
   const main = colors.map(({ data }) => median(samplesOf(data, cells)) + FAINTEST);
   const [total, strongest, weakest] = [sum(main), Math.max(...main), Math.min(...main)];
   const [red, green, blue] = colors.map(({ data }) => data);
-  const over = (seen: number, expected: number, floor: number) => Math.log((seen + floor) / (expected + floor));
+  const over = (seen: number, expected: number, floor: number) =>
+    Math.log((seen + floor) / (expected + floor));
   for (const cell of cells) {
     const share = (red[cell] + green[cell] + blue[cell]) / total;
     const floor = BLACK_FLOOR + WEAK_CHANNEL * share * (strongest - weakest);

@@ -1,18 +1,20 @@
-import { median } from '../../geometry/index.ts';
+import { quantile } from '../../geometry/index.ts';
 import { LINEAR_OF_BYTE, srgbOf, type Mask, type Pixels, type Triple } from '../../image/index.ts';
 
 /** In linear light: black and white cloth as a shop photographs them. */
 const BLACK = 0.014;
-const WHITE = 0.84;
-const CORRECTED = { black: 0.72, cast: 0.9, white: 0.85 };
-const MOST_GAIN = 1.8;
+const WHITE = 0.8;
+const CORRECTED = { black: 0.72, cast: 0.9, white: 0.8 };
+const MOST_GAIN = 1.9;
+/** The lit side of a fold must not burn out. */
+const HIGHLIGHTS = 0.85;
 const SAMPLING = 53;
 
-function medianOf({ data }: Pixels, mask: Mask, channel: number): number {
+function levelOf({ data }: Pixels, mask: Mask, channel: number, share: number): number {
   const values: number[] = [];
   for (let index = 0; index < mask.data.length; index += SAMPLING)
     if (mask.data[index]) values.push(data[3 * index + channel]);
-  return LINEAR_OF_BYTE[Math.round(median(values))];
+  return LINEAR_OF_BYTE[Math.round(quantile(values, share))];
 }
 
 /**
@@ -21,12 +23,14 @@ function medianOf({ data }: Pixels, mask: Mask, channel: number): number {
  * of the opposite tone as it is.
  */
 export function restoreTone(picture: Pixels, mask: Mask, balance: Triple, tone?: 'black' | 'white'): Pixels {
-  const medians = balance.map((lamp, channel) => lamp * medianOf(picture, mask, channel));
+  const medians = balance.map((lamp, channel) => lamp * levelOf(picture, mask, channel, 0.5));
   const darkest = Math.min(...medians);
+  const room = 1 / (balance[1] * levelOf(picture, mask, 1, HIGHLIGHTS));
+  const whitest = Math.min(WHITE, Math.min(room, MOST_GAIN) * medians[1]);
   const [red, green, blue] = medians.map((seen, channel) => {
     const cast = CORRECTED.cast * (seen - darkest);
     const veil = tone === 'black' ? cast + CORRECTED.black * Math.max(0, darkest - BLACK) : 0;
-    const gain = tone === 'white' ? Math.min(MOST_GAIN, Math.max(1, WHITE / seen) ** CORRECTED.white) : 1;
+    const gain = tone === 'white' ? Math.max(1, whitest / (seen + 1e-6)) ** CORRECTED.white : 1;
     return Uint8Array.from(LINEAR_OF_BYTE, (photographed) => {
       const light = balance[channel] * photographed;
       // The veil fades out below the cloth's own tone, so that its folds are not crushed.

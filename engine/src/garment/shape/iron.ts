@@ -4,22 +4,26 @@ import type { FlatPiece } from '../piece.ts';
 import { hasMainColor } from '../tags/pattern.ts';
 import { placed } from '../view.ts';
 
-const SMOOTH = { smoothing: 0.8, deepest: 0.16, detailed: 0.2 };
-/** Fading, quilting, cables, pleats and lapels look like creases too. */
-const STRUCTURED = { smoothing: 0.5, deepest: 0.45, detailed: 0.3 };
+const SMOOTH = { smoothing: 0.75, detailed: 0.2 };
+/** Gathers, cables, plackets and fading look like creases too. */
+const TEXTURED = { smoothing: 0.5, detailed: 0.3 };
+/** So do quilting and lapels, and thick cloth lies much as it hangs. */
+const PADDED = { smoothing: 0.25, detailed: 0.3 };
 const IRONING: Partial<Record<GarmentType, Omit<Ironing, 'print'>>> = {
-  shirt: { ...SMOOTH, deepest: 0.3 },
-  sweater: { ...SMOOTH, deepest: 0.3 },
-  hoodie: { ...SMOOTH, deepest: 0.3, detailed: 0.4 },
-  trousers: { ...SMOOTH, smoothing: 0.7, detailed: 0.3 },
+  trousers: { ...SMOOTH, detailed: 0.3 },
   joggers: { ...SMOOTH, detailed: 0.3 },
-  jeans: { ...STRUCTURED, deepest: 0.3 },
-  skirt: { ...STRUCTURED, deepest: 0.25 },
-  shorts: STRUCTURED,
-  blazer: STRUCTURED,
-  jacket: STRUCTURED,
-  coat: STRUCTURED,
-  cardigan: STRUCTURED,
+  shirt: TEXTURED,
+  blouse: TEXTURED,
+  sweater: TEXTURED,
+  hoodie: TEXTURED,
+  cardigan: TEXTURED,
+  dress: TEXTURED,
+  skirt: TEXTURED,
+  shorts: TEXTURED,
+  jeans: TEXTURED,
+  blazer: PADDED,
+  jacket: PADDED,
+  coat: PADDED,
 };
 
 /** Clothing without the room's shadows, and the creases of lying on a bed. */
