@@ -100,7 +100,7 @@ export const hemWaves = (creases: Plane, columns: number[]): number[] =>
   finerThan(
     blurSeries(
       columns.map((across) => shadingAt(creases, 0.9 * across, 0.96)),
-      1.2,
+      1.6,
     ),
     BROADEST_RIPPLE,
   );

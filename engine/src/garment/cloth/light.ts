@@ -1,5 +1,6 @@
-import { clamp, lerp, smoothstep } from '../../geometry/index.ts';
+import { clamp, lerp, smoothstep, sum } from '../../geometry/index.ts';
 import {
+  area,
   blur,
   GAMMA,
   lumaOf,
@@ -32,6 +33,8 @@ const NEAR_MAIN_COLOR = { sigma: 0.045, shares: [0.02, 0.4] } as const;
 /** The log brightness below its surroundings at which a fold is deep, and the squared hue at which it is a trim instead. */
 const DEEP_FOLD = { brightness: [-0.12, -0.45], hue: [1, 0.5] } as const;
 /** In logarithms. A panel of a near colour passes for light, so this bounds the harm; only shade has much tint. */
+/** Where much is too light or dark to count as the main colour, ironing the rest would leave it standing in patches. */
+const PLAIN_SHARE = [0.55, 0.8] as const;
 /** Around a collar or pockets only soft creases go, and less of them. `fade` is a share of the height. */
 const DETAIL = { smoothing: 0.35, fade: 0.1 };
 const MOST_REMOVED = { light: 0.22, shade: 0.6, tint: 0.04, tintPerShade: 0.4 };
@@ -73,7 +76,8 @@ function addDeepTints(
 }
 
 /** For each cell, what its bytes are multiplied by: light is a plain power of them. */
-function gainsOf(seen: Tones, { smoothing, detailed, print }: Ironing): Rgb {
+function gainsOf(seen: Tones, ironing: Ironing): Rgb {
+  const { detailed, print } = ironing;
   const main = sparingPanels(seen);
   const tones = print === 'unlikely' ? main : sparingPrints(main);
   const { creases, room } = findShading(tones);
@@ -81,6 +85,8 @@ function gainsOf(seen: Tones, { smoothing, detailed, print }: Ironing): Rgb {
   const [tooRed, tooBlue] = [redness, blueness].map((hue) => tintOf(hue, { creases, room }, weights));
   if (print === 'unlikely') addDeepTints(tones, room, tooRed, tooBlue);
   const nearness = blur(main.weights, NEAR_MAIN_COLOR.sigma * Math.max(room.width, room.height)).data;
+  const plainShare = sum(main.weights.data) / area(main.inside);
+  const smoothing = ironing.smoothing * (print === 'seen' ? 1 : smoothstep(...PLAIN_SHARE, plainShare));
   const gains = rgbOf(() => newPlane(room));
   for (let cell = 0; cell < tooRed.length; cell++) {
     const removed = ROOM_REMOVED * smoothstep(...NEAR_MAIN_COLOR.shares, nearness[cell]);
