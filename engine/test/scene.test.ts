@@ -51,6 +51,17 @@ describe('inpainting', () => {
     expect(mean(errors.filter((__, byte) => wanted.data[Math.floor(byte / 3)]))).toBeLessThan(2);
   });
 
+  test.each([
+    ['a slanting kerb', (x, y) => y - 0.4 * x > 25],
+    ['a door frame', (x) => x > 88 && x < 96],
+  ])('keeps %s straight', (_, isDark) => {
+    const scene = (x, y) => (isDark(x, y) ? [70, 60, 50] : [210, 205, 195]);
+    const photo = pictureOf(size, (x, y) => (wanted.data[y * size.width + x] ? [255, 0, 0] : scene(x, y)));
+    const [painted, truth] = [inpaint(photo, job, SCENE, 100), pictureOf(size, scene)];
+    const wrong = maskOf(size, (index) => Math.abs(truth.data[3 * index] - painted.data[3 * index]) > 70);
+    expect(area(wrong) / area(wanted)).toBeLessThan(0.02);
+  });
+
   test('changes no known pixel and leaves nothing of the hole, whatever its shape', () => {
     const boxes = fc.array(fc.tuple(fc.nat(60), fc.nat(50), fc.nat(40), fc.nat(40)), { maxLength: 3 });
     const property = fc.property(boxes, (holes) => {

@@ -1,36 +1,33 @@
 import { sample, type Pixels } from '../../../image/index.ts';
-import { firstGuess, guessFrom, type Grain } from './guess.ts';
 import { channelPlane, coarser, finestLevel, type Job, type Level } from './level.ts';
+import { traceLines, type Grain } from './lines.ts';
 import { Matches, STRIDE } from './matches.ts';
 import { hideSeams } from './seams.ts';
 
 /** `cell` is the finest detail that is matched, in body units; what is copied keeps the photo's own sharpness. */
 export type Surface = { grain: Grain; cell: number };
 
-/** From the coarsest level to the finest: rounds of matching, and how many cells a match may jump. */
-const SCHEDULE = [
-  { rounds: 4, reach: 32 },
-  { rounds: 3, reach: 8 },
-  { rounds: 2, reach: 4 },
-];
+/** From the coarsest level to the finest: how many cells a match may jump. */
+const REACHES = [32, 8, 4];
+const ROUNDS = 2;
 /** With fewer patches to choose from, a level would repeat them. */
 const FEWEST_SOURCES = 24;
 
 /** Paints the wanted pixels with pieces of the usable ones, from coarse to fine (Wexler et al., 2007). */
 export function inpaint(picture: Pixels, job: Job, { grain, cell }: Surface, unit: number): Pixels {
   const levels = [finestLevel(picture, job, Math.max(1, Math.round(cell * unit)))];
-  while (levels.length < SCHEDULE.length) levels.unshift(coarser(levels[0]));
+  while (levels.length < REACHES.length) levels.unshift(coarser(levels[0]));
   let matches: Matches | undefined;
   for (const [depth, level] of levels.entries()) {
-    if (depth && levels[depth - 1].known.includes(1)) guessFrom(level, levels[depth - 1]);
-    else firstGuess(level, grain);
+    const lines = traceLines(level, grain);
+    level.values.set(lines.colors);
     if (level.sources.reduce((count, isSource) => count + isSource, 0) < FEWEST_SOURCES) continue;
     const coarse = matches;
-    matches = new Matches(level, grain, unit);
+    matches = new Matches(level, lines, grain, unit);
     matches.start(coarse);
-    for (let round = 0; round < SCHEDULE[depth].rounds; round++) {
+    for (let round = 0; round < ROUNDS; round++) {
       if (round || coarse) matches.vote();
-      matches.improve(SCHEDULE[depth].reach);
+      matches.improve(REACHES[depth]);
     }
   }
   const bytes = new Uint8ClampedArray(picture.data);

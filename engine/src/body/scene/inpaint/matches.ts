@@ -1,7 +1,7 @@
-import { clamp } from '../../../geometry/index.ts';
+import { clamp, lerp } from '../../../geometry/index.ts';
 import { noiseAt } from '../../skin/noise.ts';
-import type { Grain } from './guess.ts';
 import { CHANNELS, RADIUS, type Level } from './level.ts';
+import type { Grain, Lines } from './lines.ts';
 
 /** Patches are laid every so many cells. */
 export const STRIDE = 2;
@@ -13,7 +13,9 @@ const TINT_FORGIVEN = 0.8;
 /** The cost, in squared bytes, of fetching a patch from one body unit away. */
 const TRAVEL = { withGrain: 60, againstGrain: 9000 };
 /** A patch costs this much more for each fair share of uses, or the plainest one would be repeated everywhere. */
-const REUSE = 0.3;
+const REUSE = 0.2;
+/** Where a line is sure, its colour has this share in each round's guess, or it would wander off. */
+const LINE_HOLD = 0.8;
 const FIRST_TRIES = 30;
 
 /** PatchMatch (Barnes et al., 2009): for a grid of patches over the wanted cells, the known patch most like each. */
@@ -25,6 +27,7 @@ export class Matches {
   readonly nodes: number[] = [];
   private readonly says: Float32Array;
   private readonly travel: number[];
+  private readonly usualCosine: number;
   private readonly places: number[] = [];
   private readonly uses: Float32Array;
   private draws = 0;
@@ -32,6 +35,7 @@ export class Matches {
 
   constructor(
     readonly level: Level,
+    private readonly lines: Lines,
     grain: Grain,
     unit: number,
   ) {
@@ -54,8 +58,8 @@ export class Matches {
     isNeeded.forEach((needed, node) => needed && this.nodes.push(node));
     this.uses = new Float32Array(known.length);
     level.sources.forEach((isSource, index) => isSource && this.places.push(index));
-    const costs = [TRAVEL.withGrain, TRAVEL.againstGrain].map((cost) => cost * (cell / unit) ** 2);
-    this.travel = grain === 'level' ? costs : costs.reverse();
+    this.travel = [TRAVEL.withGrain, TRAVEL.againstGrain].map((cost) => cost * (cell / unit) ** 2);
+    this.usualCosine = grain === 'level' ? 1 : -1;
   }
 
   /** Starts from the coarser level's matches, and from random ones where those do not hold. */
@@ -99,6 +103,7 @@ export class Matches {
   /** Repaints the wanted cells with the average of the patches that lie over them. Their roughness stays as guessed. */
   vote(): void {
     const { width, height, values, known } = this.level;
+    const { colors, cosines, sines } = this.lines;
     const [totals, counts] = [new Float32Array(values.length), new Uint8Array(known.length)];
     for (const node of this.nodes) {
       const [x, y] = [STRIDE * (node % this.columns), STRIDE * Math.floor(node / this.columns)];
@@ -114,8 +119,9 @@ export class Matches {
     }
     for (let index = 0; index < known.length; index++) {
       if (known[index] || !counts[index]) continue;
+      const hold = LINE_HOLD * Math.sqrt(cosines.data[index] ** 2 + sines.data[index] ** 2);
       for (let entry = CHANNELS * index; entry < CHANNELS * index + 3; entry++)
-        values[entry] = totals[entry] / counts[index];
+        values[entry] = lerp(totals[entry] / counts[index], colors[entry], hold);
     }
   }
 
@@ -127,12 +133,23 @@ export class Matches {
     this.uses[y * this.level.width + x] += change / (1 + this.nodes.length / this.places.length);
   }
 
+  /** Patches are cheap to fetch along a cell's line, and along the grain as far as it has none. */
+  private travelCost(cell: number, right: number, down: number): number {
+    const cosine = this.lines.cosines.data[cell];
+    const sine = this.lines.sines.data[cell];
+    const unsure = 1 - Math.sqrt(cosine * cosine + sine * sine);
+    const squared = right * right + down * down;
+    const aligned =
+      (cosine + unsure * this.usualCosine) * (right * right - down * down) + 2 * sine * right * down;
+    return this.travel[0] * squared + (this.travel[1] * (squared - aligned)) / 2;
+  }
+
   private consider(node: number, right: number, down: number): void {
     const { width, height, values, sources } = this.level;
     const x = STRIDE * (node % this.columns);
     const y = STRIDE * Math.floor(node / this.columns);
     if (!(x + right >= 0 && x + right < width && sources[(y + down) * width + x + right])) return;
-    const travel = this.travel[0] * right * right + this.travel[1] * down * down;
+    const travel = this.travelCost(Math.min(height - 1, y) * width + Math.min(width - 1, x), right, down);
     if (travel >= this.best) return;
     const shift = CHANNELS * (down * width + right);
     let squares = 0;

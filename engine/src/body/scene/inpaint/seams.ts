@@ -1,6 +1,10 @@
+import { clamp } from '../../../geometry/index.ts';
 import { fill, newPlane } from '../../../image/index.ts';
 import { CHANNELS } from './level.ts';
 import { STRIDE, type Matches } from './matches.ts';
+
+/** In bytes: a wider gap is an edge that was missed, and spreading it would leave a smudge. */
+const MOST_MISS = 14;
 
 /**
  * Patches at the rim of a gap never quite match the cells beside it, which would draw the gap's outline.
@@ -24,7 +28,8 @@ export function hideSeams(matches: Matches): Matches {
         count++;
         for (let channel = 0; channel < 3; channel++) {
           const miss = values[entry + channel] - values[entry + shift + channel] - tints[3 * node + channel];
-          misses[channel].data[node] += (miss - misses[channel].data[node]) / count;
+          misses[channel].data[node] +=
+            (clamp(miss, -MOST_MISS, MOST_MISS) - misses[channel].data[node]) / count;
         }
       }
     }
