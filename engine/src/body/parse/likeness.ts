@@ -14,9 +14,10 @@ import type { Floats } from '../../models/onnx.ts';
 
 /** The backbone's last block tells things from each other best. */
 const CHANNELS = TOKEN_CHANNELS / 4;
-/** In tokens: the scene's examples lie this far from all that may be the person. */
+/** In tokens: the scene's examples lie this far from all that may be the person, and their things no further than this. */
 const CLEAR_OF_PERSON = 1.5;
-const MOST_EXAMPLES = 120;
+const FARTHEST = 4;
+const MOST_EXAMPLES = 90;
 const NEIGHBOURS = 3;
 /** In cosines: how much more like the person than like the scene a token has to be. */
 const LEAD = 0.2;
@@ -38,9 +39,14 @@ function directionsOf({ data }: Floats): Float32Array[] {
 }
 
 function product(a: Float32Array, b: Float32Array): number {
-  let total = 0;
-  for (let channel = 0; channel < CHANNELS; channel++) total += a[channel] * b[channel];
-  return total;
+  // Two sums at once, so that neither waits for the other.
+  let even = 0;
+  let odd = 0;
+  for (let channel = 0; channel < CHANNELS; channel += 2) {
+    even += a[channel] * b[channel];
+    odd += a[channel + 1] * b[channel + 1];
+  }
+  return even + odd;
 }
 
 /** The share of each token's square that the mask covers. */
@@ -76,7 +82,9 @@ export function likeWearer(tokens: Floats, person: Mask, suspect: Mask): Mask {
     );
   const leads = newPlane(grid);
   leads.data.forEach((_, token) => {
-    leads.data[token] = onPerson.data[token] ? 3 * LEAD : likeness(token, own) - likeness(token, scene);
+    if (onPerson.data[token]) leads.data[token] = 3 * LEAD;
+    else if (toSuspect.data[token] <= FARTHEST)
+      leads.data[token] = likeness(token, own) - likeness(token, scene);
   });
   return threshold(resize(leads, person), LEAD);
 }

@@ -1,8 +1,10 @@
-import type { Size } from '../../geometry/index.ts';
+import { clamp, type Size } from '../../geometry/index.ts';
 import { maskOf, resize, threshold, type Mask, type Pixels } from '../../image/index.ts';
 
 /** In body units. */
 const SIDE = 0.016;
+/** As a share of the brightness in bytes. */
+const DEEPEST_SHADE = 0.7;
 
 /** A picture in small squares. The colour of each is the mean of its corners. */
 export class Cells {
@@ -35,6 +37,16 @@ export class Cells {
     const green = colors[3 * first + 1] - colors[3 * second + 1];
     const blue = colors[3 * first + 2] - colors[3 * second + 2];
     return red * red + green * green + blue * blue;
+  }
+
+  /** The same, but that the second may lie in the kind of shadow that a person casts on a wall. */
+  squaredGapInShade(lit: number, shaded: number): number {
+    const { colors } = this;
+    const light = clamp(colors[3 * shaded + 1] / (colors[3 * lit + 1] + 1), DEEPEST_SHADE, 1);
+    let total = 0;
+    for (let channel = 0; channel < 3; channel++)
+      total += (light * colors[3 * lit + channel] - colors[3 * shaded + channel]) ** 2;
+    return total;
   }
 
   /** A mask of the picture's size, at the middle of each cell. */

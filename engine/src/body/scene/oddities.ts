@@ -83,7 +83,7 @@ export function openScene(picture: Pixels, person: Mask, suspect: Mask, unit: nu
       const next = index + step;
       if (reached.data[next] !== 0 || !gaps.data[next] || cells.squaredGap(index, next) > SAME_THING ** 2)
         continue;
-      if (cells.squaredGap(lastSure[index], next) > MOST_DRIFT ** 2) continue;
+      if (cells.squaredGapInShade(lastSure[index], next) > MOST_DRIFT ** 2) continue;
       if (doubtful.data[next]) lastSure[next] = lastSure[index];
       reached.data[next] = 1;
       queue.push(next);

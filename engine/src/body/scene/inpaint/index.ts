@@ -8,7 +8,7 @@ import { hideSeams } from './seams.ts';
 export type Surface = { grain: Grain; cell: number };
 
 /** From the coarsest level to the finest: how many cells a match may jump. */
-const REACHES = [32, 8, 4];
+const REACHES = [32, 8, 2];
 const ROUNDS = 2;
 /** With fewer patches to choose from, a level would repeat them. */
 const FEWEST_SOURCES = 24;

@@ -1,5 +1,6 @@
 import { clamp, lerp } from '../../../geometry/index.ts';
 import { noiseAt } from '../../skin/noise.ts';
+import { surenessAt } from './directions.ts';
 import { CHANNELS, RADIUS, type Level } from './level.ts';
 import type { Grain, Lines } from './lines.ts';
 
@@ -10,11 +11,14 @@ const GUESS_SAY = 0.35;
 /** A patch may be lightened or tinted by this many bytes to fit, so that gradients stay smooth. */
 const MOST_TINT = 10;
 const TINT_FORGIVEN = 0.8;
+/** On a bare wall, a lit patch may stand in for one in a shadow this deep. */
+const MOST_SHADE = 90;
+const SHADE_FORGIVEN = 0.99;
 /** The cost, in squared bytes, of fetching a patch from one body unit away. */
 const TRAVEL = { withGrain: 60, againstGrain: 9000 };
 /** A patch costs this much more for each fair share of uses, or the plainest one would be repeated everywhere. */
 const REUSE = 0.2;
-/** Where a line is sure, its colour has this share in each round's guess, or it would wander off. */
+/** On a sure line or a bare wall, the traced colour has this share in each round's guess, or it would wander off. */
 const LINE_HOLD = 0.8;
 const FIRST_TRIES = 30;
 
@@ -35,7 +39,7 @@ export class Matches {
 
   constructor(
     readonly level: Level,
-    private readonly lines: Lines,
+    readonly lines: Lines,
     grain: Grain,
     unit: number,
   ) {
@@ -73,6 +77,8 @@ export class Matches {
         const parent = 2 * ((row >> 1) * coarse.columns + (column >> 1));
         this.consider(node, 2 * coarse.shifts[parent], 2 * coarse.shifts[parent + 1]);
       }
+      for (const place of this.placesInRow(STRIDE * row, STRIDE * column))
+        this.consider(node, (place % width) - STRIDE * column, Math.floor(place / width) - STRIDE * row);
       for (let tries = this.best < Infinity ? 0 : FIRST_TRIES; tries > 0; tries--) {
         const place = places[Math.floor(((this.random() + 1) / 2) * places.length)];
         this.consider(node, (place % width) - STRIDE * column, Math.floor(place / width) - STRIDE * row);
@@ -103,7 +109,7 @@ export class Matches {
   /** Repaints the wanted cells with the average of the patches that lie over them. Their roughness stays as guessed. */
   vote(): void {
     const { width, height, values, known } = this.level;
-    const { colors, cosines, sines } = this.lines;
+    const { colors, plainness } = this.lines;
     const [totals, counts] = [new Float32Array(values.length), new Uint8Array(known.length)];
     for (const node of this.nodes) {
       const [x, y] = [STRIDE * (node % this.columns), STRIDE * Math.floor(node / this.columns)];
@@ -119,10 +125,18 @@ export class Matches {
     }
     for (let index = 0; index < known.length; index++) {
       if (known[index] || !counts[index]) continue;
-      const hold = LINE_HOLD * Math.sqrt(cosines.data[index] ** 2 + sines.data[index] ** 2);
+      const hold = LINE_HOLD * Math.max(plainness.data[index], surenessAt(this.lines, index));
       for (let entry = CHANNELS * index; entry < CHANNELS * index + 3; entry++)
         values[entry] = lerp(totals[entry] / counts[index], colors[entry], hold);
     }
+  }
+
+  /** The nearest sources before and after a cell, which lie in its row if that has any. A coarser level may have had none there. */
+  private placesInRow(y: number, x: number): number[] {
+    const { sources, width } = this.level;
+    return [sources.lastIndexOf(1, y * width + x), sources.indexOf(1, y * width + x)].filter(
+      (place) => place >= 0,
+    );
   }
 
   private random = (): number => noiseAt(++this.draws);
@@ -137,7 +151,7 @@ export class Matches {
   private travelCost(cell: number, right: number, down: number): number {
     const cosine = this.lines.cosines.data[cell];
     const sine = this.lines.sines.data[cell];
-    const unsure = 1 - Math.sqrt(cosine * cosine + sine * sine);
+    const unsure = 1 - surenessAt(this.lines, cell);
     const squared = right * right + down * down;
     const aligned =
       (cosine + unsure * this.usualCosine) * (right * right - down * down) + 2 * sine * right * down;
@@ -149,7 +163,8 @@ export class Matches {
     const x = STRIDE * (node % this.columns);
     const y = STRIDE * Math.floor(node / this.columns);
     if (!(x + right >= 0 && x + right < width && sources[(y + down) * width + x + right])) return;
-    const travel = this.travelCost(Math.min(height - 1, y) * width + Math.min(width - 1, x), right, down);
+    const cell = Math.min(height - 1, y) * width + Math.min(width - 1, x);
+    const travel = this.travelCost(cell, right, down);
     if (travel >= this.best) return;
     const shift = CHANNELS * (down * width + right);
     let squares = 0;
@@ -159,7 +174,12 @@ export class Matches {
     let blues = 0;
     for (let row = Math.max(0, y - RADIUS); row <= Math.min(height - 1, y + RADIUS); row++) {
       const end = row * width + Math.min(width - 1, x + RADIUS);
-      for (let index = row * width + Math.max(0, x - RADIUS); index <= end; index++) {
+      // Every other cell, as on a chessboard, tells as much as all.
+      for (
+        let index = row * width + Math.max(0, x - RADIUS) + ((row - y + RADIUS) & 1);
+        index <= end;
+        index += 2
+      ) {
         const say = this.says[index];
         const entry = CHANNELS * index;
         const red = values[entry] - values[entry + shift];
@@ -173,16 +193,23 @@ export class Matches {
         blues += say * blue;
       }
     }
-    const forgiven = savedBy(reds / weight) + savedBy(greens / weight) + savedBy(blues / weight);
+    const shade =
+      this.lines.plainness.data[cell] *
+      clamp((reds + greens + blues) / (3 * weight), -MOST_SHADE, MOST_SHADE);
+    const red = reds / weight - shade;
+    const green = greens / weight - shade;
+    const blue = blues / weight - shade;
+    const misfit = squares / weight - SHADE_FORGIVEN * shade * (3 * shade + 2 * (red + green + blue));
+    const forgiven = savedBy(red) + savedBy(green) + savedBy(blue);
     const wear = 1 + REUSE * this.uses[(y + down) * width + x + right];
-    const cost = wear * (squares / weight - TINT_FORGIVEN * forgiven) + travel;
+    const cost = wear * (misfit - TINT_FORGIVEN * forgiven) + travel;
     if (cost >= this.best) return;
     this.best = cost;
     this.shifts[2 * node] = right;
     this.shifts[2 * node + 1] = down;
-    this.tints[3 * node] = tintFor(reds / weight);
-    this.tints[3 * node + 1] = tintFor(greens / weight);
-    this.tints[3 * node + 2] = tintFor(blues / weight);
+    this.tints[3 * node] = shade + tintFor(red);
+    this.tints[3 * node + 1] = shade + tintFor(green);
+    this.tints[3 * node + 2] = shade + tintFor(blue);
   }
 }
 

@@ -1,17 +1,17 @@
-import { clamp } from '../../../geometry/index.ts';
+import { clamp, lerp } from '../../../geometry/index.ts';
 import { fill, newPlane } from '../../../image/index.ts';
 import { CHANNELS } from './level.ts';
 import { STRIDE, type Matches } from './matches.ts';
 
 /** In bytes: a wider gap is an edge that was missed, and spreading it would leave a smudge. */
-const MOST_MISS = 14;
+const MOST_MISS = { busy: 14, plain: 80 };
 
 /**
  * Patches at the rim of a gap never quite match the cells beside it, which would draw the gap's outline.
  * This tints them until they do, and lets the tint fade inwards.
  */
 export function hideSeams(matches: Matches): Matches {
-  const { level, nodes, columns, shifts, tints } = matches;
+  const { level, lines, nodes, columns, shifts, tints } = matches;
   const { width, height, values, known } = level;
   const grid = { width: columns, height: shifts.length / 2 / columns };
   const onRim = newPlane(grid);
@@ -26,10 +26,10 @@ export function hideSeams(matches: Matches): Matches {
         const entry = CHANNELS * (row * width + column);
         onRim.data[node] = 1;
         count++;
+        const most = lerp(MOST_MISS.busy, MOST_MISS.plain, lines.plainness.data[row * width + column]);
         for (let channel = 0; channel < 3; channel++) {
           const miss = values[entry + channel] - values[entry + shift + channel] - tints[3 * node + channel];
-          misses[channel].data[node] +=
-            (clamp(miss, -MOST_MISS, MOST_MISS) - misses[channel].data[node]) / count;
+          misses[channel].data[node] += (clamp(miss, -most, most) - misses[channel].data[node]) / count;
         }
       }
     }
