@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { GARMENT_TYPES } from '#contract';
 import { evidenceOfShape } from '../src/garment/perceive/proportions.ts';
+import { blended, likeliestType } from '../src/garment/perceive/recognise.ts';
 import { point } from '../src/geometry/index.ts';
 
 const across = (y) => [point(0, y), point(100, y)];
@@ -33,3 +35,21 @@ test.each(['upper', 'skirt'])(
     expect(forSkirt(-0.05)).toBeLessThan(-1);
   },
 );
+
+test('length does not make a dress of a coat with long sleeves', () => {
+  const evidence = evidenceOfShape(marked(260, { sleeves: 'long' }), 'upper', true);
+  expect(evidence('coat')).toBe(evidence('dress'));
+  expect(evidence('jacket')).toBeGreaterThan(evidence('shirt'));
+});
+
+test('a glance that is sure of a hat tips a close call, and does not overrule a clear one', () => {
+  const seeing = (logits) => ({
+    scene: [],
+    turns: [],
+    pattern: [],
+    hanger: [],
+    type: GARMENT_TYPES.map((type) => logits[type] ?? -20),
+  });
+  const named = (hat) => likeliestType([blended(seeing({ tank_top: 0, hat }), seeing({ hat: 0 }), 0.2)]).type;
+  expect([named(-0.3), named(-2)]).toEqual(['hat', 'tank_top']);
+});

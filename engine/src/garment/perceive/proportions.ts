@@ -43,7 +43,9 @@ function evidenceOfUpperOrSkirt(
     if (type === 'skirt') return Math.max(0, forLength) + forWaist;
     if (cutOf(type) !== 'upper') return -Infinity;
     if (type === 'dress') return forLength;
-    if (type === 'coat') return forLength / 2;
+    // Nor from a coat, which a jacket or a cardigan is when it is long.
+    if (type === 'coat') return sleeves === 'long' ? Math.max(forLength, forLength / 2) : forLength / 2;
+    if (sleeves === 'long' && (type === 'jacket' || type === 'cardigan')) return Math.max(0, forLength / 2);
     const lacksNeck = (type === 'hoodie' && neck !== 'hood') || (type === 't_shirt' && neck === 'collar');
     return lacksNeck || UNLIKELY_WITH_SLEEVES[sleeves].includes(type) ? UNLIKELY : 0;
   };

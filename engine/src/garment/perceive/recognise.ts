@@ -36,10 +36,15 @@ export const recognitionOf = ({
   hanger: [...hanger.data],
 });
 
-/** `say` is the second one's share. */
-export function blended(first: Recognition, second: Recognition, say: number): Recognition {
+/** In log odds. A glance goes by the outline, and can be quite sure that a halter top is a hat. */
+const GLANCE_SUREST = 4;
+
+/** `say` is the glance's share. */
+export function blended(close: Recognition, glance: Recognition, say: number): Recognition {
+  const least = Math.max(...glance.type) - GLANCE_SUREST;
+  const modest = { ...glance, type: glance.type.map((logit) => Math.max(logit, least)) };
   const mixed = (key: keyof Recognition) =>
-    first[key].map((logit, index) => lerp(logit, second[key][index], say));
+    close[key].map((logit, index) => lerp(logit, modest[key][index], say));
   return {
     scene: mixed('scene'),
     turns: mixed('turns'),
