@@ -4,9 +4,15 @@ import { readLightField } from '../src/body/lightField.ts';
 import { studyOf } from '../src/body/study.ts';
 import { Label } from '../src/body/types.ts';
 import { evenLight } from '../src/garment/cloth/light.ts';
+import { withoutSideLight } from '../src/garment/cloth/sideLight.ts';
 import { maskOf, sample, toPixels } from '../src/image/index.ts';
 
 const SIDE = 600;
+const SIDE_LIGHT = `
+    <linearGradient id="shade"><stop stop-opacity="0.45"/><stop offset="1" stop-opacity="0"/></linearGradient>
+    <rect width="100%" height="100%" fill="url(#shade)"/>`;
+const STRIPES =
+  '<rect width="100%" height="100%" fill="#ddd"/><path d="M300 0V600" stroke="#444" stroke-width="600" stroke-dasharray="8"/>';
 
 const greenRange = ({ data }, { left, top, width, height }) => {
   const greens = Array.from(
@@ -82,9 +88,6 @@ it('irons a deep fold out of a strong colour as out of a grey', async () => {
 
 describe('the broad light on a person', () => {
   const box = { left: 0, top: 0, width: SIDE, height: SIDE };
-  const SIDE_LIGHT = `
-    <linearGradient id="shade"><stop stop-opacity="0.45"/><stop offset="1" stop-opacity="0"/></linearGradient>
-    <rect width="100%" height="100%" fill="url(#shade)"/>`;
 
   /** The log brightness by which the right of a top is read to be brighter than its left. */
   async function slopeOn(shapes) {
@@ -98,10 +101,7 @@ describe('the broad light on a person', () => {
   it.each([
     ['navy', '<rect width="100%" height="100%" fill="#3a4a70"/>'],
     ['red', '<rect width="100%" height="100%" fill="#d02020"/>'],
-    [
-      'striped',
-      '<rect width="100%" height="100%" fill="#ddd"/><path d="M300 0V600" stroke="#444" stroke-width="600" stroke-dasharray="8"/>',
-    ],
+    ['striped', STRIPES],
   ])('is read from %s cloth', async (_, cloth) => {
     expect(await slopeOn(cloth + SIDE_LIGHT)).toBeGreaterThan(0.45);
   });
@@ -110,5 +110,32 @@ describe('the broad light on a person', () => {
     const panels =
       '<rect width="100%" height="100%" fill="#f0d040"/><rect width="45%" height="100%" fill="#3050a0"/>';
     expect(Math.abs(await slopeOn(panels))).toBeLessThan(0.05);
+  });
+});
+
+describe('a garment’s own side light', () => {
+  async function sidesOf(shapes) {
+    const photo = await drawn(shapes);
+    const even = withoutSideLight(
+      photo,
+      maskOf(photo, () => 1),
+    );
+    return [photo, even].map(({ data }) => [90, 510].map((x) => data[3 * (304 * SIDE + x) + 1]));
+  }
+
+  it('is taken out of a pattern', async () => {
+    const [[left, right], [evenLeft, evenRight]] = await sidesOf(STRIPES + SIDE_LIGHT);
+    expect(Math.abs(evenRight - evenLeft)).toBeLessThan((right - left) / 3);
+  });
+
+  it.each([
+    ['two greys', '#909090', '#c8c8c8'],
+    ['black and white', '#181818', '#f0f0f0'],
+    ['two colours', '#3050a0', '#a05030'],
+  ])('is not read into halves of %s', async (_, left, right) => {
+    const [before, after] = await sidesOf(
+      `<rect width="100%" height="100%" fill="${right}"/><rect width="50%" height="100%" fill="${left}"/>`,
+    );
+    expect(after).toEqual(before);
   });
 });

@@ -1,5 +1,7 @@
 import { CATEGORY_OF_TYPE, type GarmentType } from '#contract';
+import type { GarmentTags } from '../../types.ts';
 import { evenLight, type Ironing } from '../cloth/light.ts';
+import { withoutSideLight } from '../cloth/sideLight.ts';
 import type { FlatPiece } from '../piece.ts';
 import { hasMainColor } from '../tags/pattern.ts';
 import { placed } from '../view.ts';
@@ -26,12 +28,21 @@ const IRONING: Partial<Record<GarmentType, Omit<Ironing, 'print'>>> = {
   coat: PADDED,
 };
 
-/** Clothing without the room's shadows, and the creases of lying on a bed. */
+function ironingOf({ type, pattern }: GarmentTags): Ironing {
+  const isUpper = CATEGORY_OF_TYPE[type] !== 'bottoms';
+  return {
+    ...(IRONING[type] ?? SMOOTH),
+    print: pattern === 'graphic' ? 'seen' : isUpper ? 'possible' : 'unlikely',
+  };
+}
+
+/** Clothing without light from one side. Plain cloth also loses a room's shadows, and the creases of lying on a bed. */
 export function ironed(piece: FlatPiece): FlatPiece {
   const { layout, setting, tags } = piece;
-  if (setting !== 'room' || !hasMainColor(tags.pattern)) return piece;
-  const isUpper = CATEGORY_OF_TYPE[tags.type] !== 'bottoms';
-  const print = tags.pattern === 'graphic' ? 'seen' : isUpper ? 'possible' : 'unlikely';
-  const picture = evenLight(layout.picture, layout.pure, { ...(IRONING[tags.type] ?? SMOOTH), print });
+  const frontLit = withoutSideLight(layout.picture, layout.pure);
+  const picture =
+    setting === 'room' && hasMainColor(tags.pattern)
+      ? evenLight(frontLit, layout.pure, ironingOf(tags))
+      : frontLit;
   return { ...piece, layout: { ...layout, picture: placed(picture, layout.picture.map) } };
 }
