@@ -47,7 +47,7 @@ const isA = (category: Category) => (type: GarmentType) => CATEGORY_OF_TYPE[type
 
 /** The pose network needs a face, which shops often crop away; the parser alone does not. */
 async function labelsWithoutPose(models: Models, photo: Pixels): Promise<Mask> {
-  const chances = await classChances(models, photo, {
+  const { chances } = await classChances(models, photo, {
     left: 0,
     top: 0,
     width: photo.width,
