@@ -15,7 +15,7 @@ import type { Mask } from '../../image/index.ts';
 import { armLabel, CLOTHES } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, type Arm, type Limb } from '../types.ts';
-import { handPoints, showsHand } from './hand.ts';
+import { handPoints, pointsAtCamera, showsHand } from './hand.ts';
 import { bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
 import { intoPocket } from './pocket.ts';
 
@@ -61,7 +61,8 @@ export function withHand(labels: Mask, limb: Limb, waist: number, unit: number):
   const pocketed = intoPocket(labels, arm, waist, unit);
   if (pocketed) return pocketed;
   const isJoined = hand.length > SMALLEST_HAND * unit ** 2 && bareCount(arm, 1.3, 1.8) < 3;
-  const joined = isJoined ? joinHand(arm, hand, unit) : arm;
+  const moved = isJoined ? joinHand(arm, hand, unit) : arm;
+  const joined = [arm, moved].some((each) => pointsAtCamera(each, unit)) ? arm : moved;
   return showsHand(labels, joined, unit) ? joined : { ...arm, handVisible: false };
 }
 

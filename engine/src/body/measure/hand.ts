@@ -2,9 +2,11 @@ import {
   centroid,
   cross,
   direction,
+  distance,
   dot,
   mix,
   move,
+  nearestOnLine,
   point,
   quantile,
   smoothstep,
@@ -21,6 +23,8 @@ import { pointsNear } from './nearby.ts';
 /** In body units, and square body units. */
 const PALM = 0.09;
 const SEARCH = 0.22;
+const SHORT_FOREARM = 0.19;
+const OFF_ARM = 0.075;
 const LONG_SLEEVE = 0.16;
 const AREA = { least: 0.012, whole: 0.019, glove: 0.022 };
 /** Less than this, on average, is the edge of a hand behind a skirt. */
@@ -37,6 +41,9 @@ const STAYS_IN_FRONT: number[] = [Label.bag, Label.hair, Label.hat, Label.skin];
 
 export const headingOf = (arm: Limb): Point =>
   direction(arm.sections[SECTIONS_PER_BONE].centre, endOf(arm).centre);
+/** Such a forearm tells nothing of which way its hand is turned. */
+export const pointsAtCamera = (arm: Limb, unit: number): boolean =>
+  distance(arm.sections[SECTIONS_PER_BONE].centre, endOf(arm).centre) < SHORT_FOREARM * unit;
 export const palmOf = (arm: Limb, unit: number): Point =>
   move(endOf(arm).centre, headingOf(arm), PALM * unit);
 
@@ -59,7 +66,12 @@ export function backOfHand(figure: Figure, arm: Arm): Arm['knuckles'] {
   if (arm.knuckles) return arm.knuckles;
   const hand = handPoints(labelsOf(figure), arm, figure.unit);
   const { centre, radius } = endOf(arm);
-  return hand.length ? { centre: mix(centre, centroid(hand), 0.8), radius: 0.6 * radius } : undefined;
+  return hand.length
+    ? {
+        centre: mix(centre, centroid(hand), 0.8),
+        radius: (pointsAtCamera(arm, figure.unit) ? 1 : 0.6) * radius,
+      }
+    : undefined;
 }
 
 /** The pixels of the arm's own hand or glove. A sleeve that is too long makes the wrist seem higher than it is. */
@@ -74,13 +86,22 @@ export function handPoints(labels: Mask, arm: Limb, unit: number): Point[] {
   return further.length > 1.5 * near.length ? further : near;
 }
 
+/** The `wanted` pixels within `reach` body units of the palm that are not on the arm: past its wrist, or bent aside from it. */
+export function pastWrist(labels: Mask, arm: Limb, wanted: number[], reach: number, unit: number): Point[] {
+  const [wrist, heading] = [endOf(arm).centre, headingOf(arm)];
+  const bones = [0, 1, 2].map((joint) => arm.sections[joint * SECTIONS_PER_BONE].centre);
+  const isAside = (at: Point) =>
+    labelAt(labels, at) === armLabel(arm.side) && nearestOnLine(bones, at).distance > OFF_ARM * unit;
+  return pointsNear(labels, wanted, palmOf(arm, unit), reach * unit).filter(
+    (at) => dot(subtract(at, wrist), heading) > 0 || isAside(at),
+  );
+}
+
 /** False for a hand that is out of sight, or shows so little that it would be a scrap. */
 export function showsHand(labels: Mask, arm: Limb, unit: number): boolean {
   const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
   if (STAYS_IN_FRONT.includes(labelAt(labels, palm))) return true;
   if (pointsNear(labels, [Label.accessory], palm, SEARCH * unit).length > AREA.glove * unit ** 2) return true;
-  const lengths = pointsNear(labels, HAND, palm, SEARCH * unit)
-    .map((at) => dot(subtract(at, wrist), heading))
-    .filter((length) => length > 0);
+  const lengths = pastWrist(labels, arm, HAND, SEARCH, unit).map((at) => dot(subtract(at, wrist), heading));
   return lengths.length > Math.max(AREA.least * unit, SLIVER * quantile(lengths, 1)) * unit;
 }

@@ -10,6 +10,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import { SECTIONS_PER_BONE, type Arm, type TorsoRow } from '../types.ts';
+import { pointsAtCamera } from './hand.ts';
 import { bareCount, bendTowards, endOf } from './limb.ts';
 
 /** All in body units. */
@@ -81,8 +82,13 @@ function behindBack(arm: Arm, torso: TorsoRow[], unit: number, canMove: boolean)
  * An arm whose hand is out of sight must not end in a stump. It is tucked under the other arm if they cross,
  * hangs with a drawn hand if its elbow allows, or goes behind the back, which suits any garment; a pocket would not.
  */
-export function settleHiddenHand(arm: Arm, other: Arm, torso: TorsoRow[], unit: number): Arm {
-  if (arm.handVisible || arm.pocket) return arm;
+export function settleHiddenHand(seen: Arm, other: Arm, torso: TorsoRow[], unit: number): Arm {
+  if (seen.handVisible || seen.pocket) return seen;
+  // What passed for the skin of a forearm that points at the camera is its hand.
+  const arm =
+    pointsAtCamera(seen, unit) && !bareCount(seen, 0, 0.7)
+      ? { ...seen, sections: seen.sections.map((section) => ({ ...section, bare: false })) }
+      : seen;
   const canMove = bareCount(arm, 1.1, 1.7) === 0;
   const showsWrist = !canMove && bareCount(arm, 1.5, 2) > 0;
   const isAtHead = endOf(arm).centre.y < torso[0].centre.y - HEAD_LEVEL * unit;

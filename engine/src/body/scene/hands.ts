@@ -13,7 +13,7 @@ import {
   type Pixels,
 } from '../../image/index.ts';
 import { armLabel, ARMS, CLOTHES } from '../labels.ts';
-import { headingOf, palmOf, pastCuff } from '../measure/hand.ts';
+import { headingOf, palmOf, pastCuff, pointsAtCamera } from '../measure/hand.ts';
 import { endOf, outlineOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import { Label, type Arm, type ColorPatch, type Figure } from '../types.ts';
@@ -53,13 +53,14 @@ export function cutHand(photo: Pixels, figure: Figure, arm: Arm): ColorPatch {
   );
   const toCuff = distanceTo(intersect(clothes, forearm)).data;
   const shown = pastCuff(view, arm);
+  const isEndOn = pointsAtCamera(arm, unit);
   const origin = inView(view, wrist);
   const data = coverage.data.map((share, index) => {
     if (!share) return 0;
     const at = point(index % skin.width, Math.floor(index / skin.width));
     // Things have an edge of their own, where skin has to fade into the drawn arm.
     if (things.data[index]) return forearm.data[index] && shown(index) < 0.1 ? 0 : share;
-    const pastWrist = smoothstep(0, WRIST_FADE * unit, dot(subtract(at, origin), heading));
+    const pastWrist = isEndOn ? 1 : smoothstep(0, WRIST_FADE * unit, dot(subtract(at, origin), heading));
     const isByCuff = distance(at, inView(view, arm.knuckles?.centre ?? wrist)) < REACH.grip * unit;
     return (
       share * pastWrist * shown(index) * (isByCuff ? smoothstep(0, CUFF.shadow * unit, toCuff[index]) : 1)

@@ -1,4 +1,5 @@
 import {
+  centroid,
   distance,
   dot,
   move,
@@ -11,11 +12,11 @@ import {
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
 import { armLabel, ARMS, CLOTHES, labelAt, LEGS } from '../labels.ts';
-import { headingOf, palmOf } from '../measure/hand.ts';
+import { headingOf, palmOf, pastWrist, pointsAtCamera } from '../measure/hand.ts';
 import { settleHiddenHand } from '../measure/hiddenHand.ts';
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
-import { Label, type Arm, type Figure } from '../types.ts';
+import { Label, SECTIONS_PER_BONE, type Arm, type Figure } from '../types.ts';
 import { labelsOf } from '../view.ts';
 import { REACH } from './hands.ts';
 import { isMidFace } from './head.ts';
@@ -26,8 +27,11 @@ const LEAST_HELD = 0.003;
 const COVERS: number[] = [Label.accessory, Label.bag];
 /** In body units. */
 const BESIDE = 0.02;
+const FROM_ELBOW = 0.95;
 const ABOVE_LEGS = 0.2;
 const HALF_A_HAND = 0.058;
+/** In sections. */
+const PAST_BARE = 4.5;
 /** The share of a hand that lies along clothes which cut it off. */
 const CUT_OFF = 0.25;
 /** The downward part of a forearm's direction. */
@@ -36,10 +40,8 @@ const HANGING = 0.75;
 /** Whether what shows of a hand would not pass for one without the clothes around it. */
 function isScrap(figure: Figure, arm: Arm): boolean {
   const [labels, { unit }] = [labelsOf(figure), figure];
-  const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
-  const pastWrist = (wanted: number[]) =>
-    pointsNear(labels, wanted, palm, REACH.hand * unit).filter((at) => dot(subtract(at, wrist), heading) > 0);
-  const [skin, covers] = [pastWrist(ARMS), pastWrist(COVERS)];
+  const [wrist, heading] = [endOf(arm).centre, headingOf(arm)];
+  const [skin, covers] = [ARMS, COVERS].map((wanted) => pastWrist(labels, arm, wanted, REACH.hand, unit));
   const size = skin.length / unit ** 2;
   if (covers.length > skin.length) return size < SKIN.covered;
   const isByClothes = (at: Point) =>
@@ -54,12 +56,13 @@ function isScrap(figure: Figure, arm: Arm): boolean {
 /** Whether a thing that is `lost` hid enough of the hand to leave it maimed. */
 function isMaimed(figure: Figure, arm: Arm, lost: Mask): boolean {
   const { unit } = figure;
-  const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
-  const skin = pointsNear(labelsOf(figure), ARMS, palm, REACH.hand * unit).filter(
-    (at) => dot(subtract(at, wrist), heading) > 0,
-  );
-  const held = pointsNear(lost, [1], palm, REACH.grip * unit).length;
-  return heading.y > HANGING && held > LEAST_HELD * unit ** 2 && skin.length < SKIN.whole * unit ** 2;
+  const skin = pastWrist(labelsOf(figure), arm, ARMS, REACH.hand, unit);
+  if (
+    !skin.length ||
+    pointsNear(lost, [1], centroid(skin), REACH.grip * unit).length < LEAST_HELD * unit ** 2
+  )
+    return false;
+  return skin.length < SKIN.whole * unit ** 2 || pointsAtCamera(arm, unit);
 }
 
 /** A hand in a glove, behind a bag or half behind the clothes is drawn anew. */
@@ -94,17 +97,20 @@ function dropHiddenHands(figure: Figure): void {
   const shown = arms.filter(({ handVisible }) => handVisible).map((arm) => palmOf(arm, unit));
   for (const arm of arms.filter(({ handVisible, pocket }) => !handVisible && !pocket)) {
     const bones = arm.sections.map(({ centre }) => centre);
-    for (const at of pointsNear(
+    const lastBare = arm.sections.findLastIndex(({ bare }) => bare);
+    // An arm that was hung by the side has left its hand behind.
+    const own = pointsNear(
       labelsOf(figure),
-      [armLabel(arm.side), Label.accessory],
-      palmOf(arm, unit),
-      REACH.held * unit,
-    )) {
+      [armLabel(arm.side)],
+      bones[SECTIONS_PER_BONE],
+      FROM_ELBOW * unit,
+    );
+    for (const at of [
+      ...own,
+      ...pointsNear(labelsOf(figure), [Label.accessory], palmOf(arm, unit), REACH.held * unit),
+    ]) {
       const { index, distance: gap } = nearestOnLine(bones, at);
-      const isOnArm =
-        arm.sections
-          .slice(Math.max(0, Math.round(index) - 4), Math.round(index) + 5)
-          .some(({ bare }) => bare) && gap < REACH.hand * unit;
+      const isOnArm = lastBare >= 0 && index < lastBare + PAST_BARE && gap < REACH.hand * unit;
       if (
         !isOnArm &&
         !isMidFace(figure.head, at) &&

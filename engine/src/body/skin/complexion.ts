@@ -54,7 +54,7 @@ const MAX_HUE_SHIFT = 0.2;
 const USUAL_YELLOWNESS = 0.55;
 const FLUSH_REMOVED = 0.28;
 /** A face that the camera overexposed must not leave the limbs without any shading. */
-const PALEST = 1.1;
+const PALEST = 0.8;
 /** Log of red over blue. */
 const WARMEST = 1.95;
 /** Skin with less than this share of the face's warmth is tattooed. */

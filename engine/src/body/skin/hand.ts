@@ -28,6 +28,9 @@ const ASIDES = linspace(-0.7, 0.7, 7);
 const LENGTH = { usual: 0.275, usualWrist: 0.046, byWrist: 2, most: 0.31 };
 /** A relaxed hand does not go on in line with a slanted forearm: it sinks by this share of the slant. */
 const DROOP = 0.55;
+/** In levels: a hanging hand turns further from the sky than its arm. */
+const HAND_SHADE = 0.12;
+const MODELLING = 1.3;
 const LIGHT_SHARE = 0.8;
 
 const TILE_LENGTH = HAND_SPAN.above + HAND_SPAN.below;
@@ -76,7 +79,12 @@ export function donorHand({ figure, donors, complexion, light }: SkinSource, arm
   const stoutness = endOf(arm).radius / figure.unit - LENGTH.usualWrist;
   const length = clamp(LENGTH.usual + LENGTH.byWrist * stoutness, LENGTH.usual, LENGTH.most);
   return {
-    skin: shadeSkin(shadingOf(donors, donor, arm.side === 0), complexion, [0, 0, 0], lightAt),
+    skin: shadeSkin(
+      shadingOf(donors, donor, arm.side === 0),
+      { ...complexion, contrast: MODELLING * complexion.contrast },
+      [0, 0, 0],
+      lightAt,
+    ),
     coverage,
     scale: length / ((TILE_LENGTH * height) / coverage.height - HAND_SPAN.above),
   };
@@ -89,7 +97,7 @@ function matchForearm({ skin, coverage }: HandTile, { middle, radius }: Wrist, f
     const onArm = (aside: number, along: number) =>
       sampleChart(forearm[channel], 0.5 + aside / 2, onTexture(along));
     const tone = median(FOREARM.flatMap((along) => ASIDES.map((aside) => onArm(aside, along))));
-    const overall = tone - median(valuesIn(plane, hand));
+    const overall = tone - HAND_SHADE - median(valuesIn(plane, hand));
     const atJoin = mean(
       ASIDES.map(
         (aside) =>

@@ -1,5 +1,5 @@
 import type { Body, ColorPatch } from '../../body/types.ts';
-import { overlap, type Box } from '../../geometry/index.ts';
+import { clamp, overlap, type Box } from '../../geometry/index.ts';
 import { boundsOf, crop, threshold, type Mask, type Pixels, type Plane } from '../../image/index.ts';
 import { allOf, under, withPhotoPixels, type Stencil } from './patch.ts';
 import { shadowOf } from './shadow.ts';
@@ -15,8 +15,8 @@ export type LayerOptions = {
 
 /** Less coverage than this changes no byte. */
 const FAINTEST = 0.002;
-/** Skin reddens in shadow, up to this much; an even darkening would look like dirt. */
-const SHADOW_WARMTH = 0.17;
+/** Skin reddens in shadow, and pale skin more than its colour tells; an even darkening would look like dirt. */
+const SHADOW_WARMTH = { gain: 2.5, most: 0.26 };
 /** Light bounces into any shadow, so one nears this share and never reaches it. */
 const DEEPEST_SHADOW = 0.78;
 
@@ -54,7 +54,10 @@ export class Canvas {
 
   /** Takes a share of the light from each pixel of `box`. */
   darken(box: Box, shares: Plane): void {
-    this.blend(box, shares, { ...box, data: new Uint8Array(shares.data.length * 4) }, 4, 255);
+    shares.data.forEach((share, index) => {
+      const row = box.top + Math.floor(index / box.width);
+      if (share > FAINTEST) this.dim(row * this.pixels.width + box.left + (index % box.width), share);
+    });
   }
 
   /** Takes the share `depth` of the light wherever the stencil shows. */
@@ -86,7 +89,7 @@ export class Canvas {
   private castShadow(box: Box, alpha: Plane, shadow: number, shadowOnly?: Stencil): void {
     const { around, darkness } = shadowOf(this.body, box, alpha);
     const allowed = shadowOnly?.(around).data;
-    const { data, width } = this.pixels;
+    const { width } = this.pixels;
     for (let y = 0, index = 0; y < around.height; y++) {
       for (
         let x = 0, pixel = (around.top + y) * width + around.left;
@@ -96,14 +99,17 @@ export class Canvas {
         const depth = darkness.data[index];
         if (depth < 0.004 || !this.figure[pixel]) continue;
         const taken = (shadow * depth * (allowed ? allowed[index] : 1) * this.figure[pixel]) / 255;
-        const lost = taken / Math.sqrt(1 + (taken / DEEPEST_SHADOW) ** 2);
-        const byte = pixel * 3;
-        const warmth = Math.min(SHADOW_WARMTH, Math.max(0, 1 - data[byte + 2] / (data[byte] + 1)));
-        data[byte] = data[byte] * (1 - lost * (1 - 0.6 * warmth)) + 0.5;
-        data[byte + 1] = data[byte + 1] * (1 - lost * (1 + 0.1 * warmth)) + 0.5;
-        data[byte + 2] = data[byte + 2] * (1 - lost * (1 + 0.4 * warmth)) + 0.5;
+        this.dim(pixel, taken / Math.sqrt(1 + (taken / DEEPEST_SHADOW) ** 2));
       }
     }
+  }
+
+  private dim(pixel: number, lost: number): void {
+    const [{ data }, byte] = [this.pixels, pixel * 3];
+    const warmth = clamp(SHADOW_WARMTH.gain * (1 - data[byte + 2] / (data[byte] + 1)), 0, SHADOW_WARMTH.most);
+    data[byte] = data[byte] * (1 - lost * (1 - 0.6 * warmth)) + 0.5;
+    data[byte + 1] = data[byte + 1] * (1 - lost * (1 + 0.1 * warmth)) + 0.5;
+    data[byte + 2] = data[byte + 2] * (1 - lost * (1 + 0.4 * warmth)) + 0.5;
   }
 
   private blend(

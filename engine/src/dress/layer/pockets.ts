@@ -24,8 +24,8 @@ import type { FittedUpper } from '../fit/upper.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, softened, type Stencil } from './patch.ts';
 
-/** In body units. A wrist pushes a hem up by as much as `highest`, to `clear` of the pocket. */
-const HITCH = { highest: 0.2, clear: 0.04, width: 0.2, reach: 0.55 };
+/** In body units. A wrist pushes a hem up by as much as `highest`, to `clear` of the pocket; two lift all `between` them by that share. */
+const HITCH = { highest: 0.2, clear: 0.04, width: 0.2, reach: 0.55, between: 0.7 };
 /** In body units: how far outside new bottoms the middle of a mouth may lie, since a hand bulges its pocket. */
 const BULGE = 0.015;
 /** The shadow inside a mouth. Lengths are in body units, and `bow` is how far the hand pulls the edge down. */
@@ -70,12 +70,16 @@ function hitched(body: Body, upper: FittedUpper, pockets: Pair<Point>[]): Fitted
     from: mouthOf(pocket),
     by: isLong(body, upper, pocket) ? 0 : Math.max(0, overhang(body, upper, pocket)),
   }));
+  const between = lifts.length > 1 ? HITCH.between * Math.min(...lifts.map(({ by }) => by)) : 0;
   const hem = rowAt(body, upper.hemLevel).centre.y;
   const lifted = (at: Point) => {
     const beside = lifts.map(
       ({ from, by }) => by * Math.exp(-(((at.x - from.x) / (HITCH.width * body.unit)) ** 2)),
     );
-    return point(at.x, at.y - Math.max(...beside) * smoothstep(hem - HITCH.reach * body.unit, hem, at.y));
+    return point(
+      at.x,
+      at.y - Math.max(between, ...beside) * smoothstep(hem - HITCH.reach * body.unit, hem, at.y),
+    );
   };
   const { mesh, outline, gap } = upper.torso;
   const torso = {
