@@ -8,11 +8,14 @@ const SAMPLES = 20_000;
 const WHITE = { least: 0.45, most: 0.86, mostOverBrightest: 1.6 };
 const SKY_SHARE = 0.45;
 const BACKLIGHT = { level: 0.85, share: [0.02, 0.1], flare: [0.01, 0.02], dimmest: 0.45 } as const;
-const PALEST_SKIN = 0.62;
+/** The shares of red and of green light that it reflects. */
+const PALEST_SKIN = [0.82, 0.62];
 const BURNT_OUT = 1.35;
 const DARKEST = { share: 0.012, lightest: 0.011, lift: 0.85, haze: 0.005 };
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
-const TINT_SHARE = 0.3;
+const TINT_SHARE = 0.22;
+/** Below these levels even the brightest of them say nothing of the light. */
+const TELLING = [0.03, 0.15] as const;
 const MAX_TINT = 0.16;
 /** Paint, wood and skin are warm, but greyish things are seldom blue or lilac unless the light is. */
 const COOL_GREYS = { levels: [0.06, 0.8], purity: 0.45, share: 0.55, blueness: [0.98, 1.06] } as const;
@@ -45,7 +48,7 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
       ),
       whiteBySkin(colorsOf(SKIN)),
     ),
-    tint: tintOf(colorsOf([Label.background, ...SKIN])),
+    tint: tintOf(colorsOf([Label.background])),
   };
   return {
     ...byWhiteClothes(scene, colorsOf(GARMENTS)),
@@ -89,12 +92,14 @@ function againstTheLight(white: number, colors: Triple[], person: Triple[]): num
 
 /** A flash or the sun can light the person far more than the scene, and white is brighter than any skin. */
 function whiteBySkin(skin: Triple[]): number {
-  const lit =
-    quantile(
-      skin.map(([, green]) => green),
-      0.9,
-    ) || 0;
-  return Math.min(lit / PALEST_SKIN, BURNT_OUT);
+  const whites = PALEST_SKIN.map(
+    (reflected, channel) =>
+      (quantile(
+        skin.map((color) => color[channel]),
+        0.9,
+      ) || 0) / reflected,
+  );
+  return Math.min(Math.max(...whites), BURNT_OUT);
 }
 
 /** Haze, flare and filters lift the darkest things in view, and give them a colour. */
@@ -129,8 +134,9 @@ function tintOf(colors: Triple[]): Triple {
   );
   const grey = greys.length ? castOf(greys) : bright;
   const coolness = smoothstep(...COOL_GREYS.blueness, grey[2] / grey[1]);
+  const telling = smoothstep(...TELLING, brightFrom);
   const gain = (channel: number) =>
-    lerp(bright[channel] ** TINT_SHARE, grey[channel] ** COOL_GREYS.share, coolness);
+    telling ? lerp(bright[channel] ** TINT_SHARE, grey[channel] ** COOL_GREYS.share, coolness) ** telling : 1;
   return [gain(0), gain(1), gain(2)];
 }
 

@@ -19,6 +19,8 @@ const FAINTEST = 0.002;
 const SHADOW_WARMTH = { gain: 2.5, most: 0.26 };
 /** Light bounces into any shadow, so one nears this share and never reaches it. */
 const DEEPEST_SHADOW = 0.78;
+/** White cloth fills this share of its own shadows. */
+const BOUNCE = 0.55;
 
 /** The photo, being painted over layer by layer from the back. */
 export class Canvas {
@@ -89,7 +91,7 @@ export class Canvas {
   private castShadow(box: Box, alpha: Plane, shadow: number, shadowOnly?: Stencil): void {
     const { around, darkness } = shadowOf(this.body, box, alpha);
     const allowed = shadowOnly?.(around).data;
-    const { width } = this.pixels;
+    const { data, width } = this.pixels;
     for (let y = 0, index = 0; y < around.height; y++) {
       for (
         let x = 0, pixel = (around.top + y) * width + around.left;
@@ -99,7 +101,9 @@ export class Canvas {
         const depth = darkness.data[index];
         if (depth < 0.004 || !this.figure[pixel]) continue;
         const taken = (shadow * depth * (allowed ? allowed[index] : 1) * this.figure[pixel]) / 255;
-        this.dim(pixel, taken / Math.sqrt(1 + (taken / DEEPEST_SHADOW) ** 2));
+        const whiteness = Math.min(data[3 * pixel], data[3 * pixel + 2]) / 255;
+        const lost = taken / Math.sqrt(1 + (taken / DEEPEST_SHADOW) ** 2);
+        this.dim(pixel, lost * (1 - BOUNCE * whiteness * whiteness));
       }
     }
   }

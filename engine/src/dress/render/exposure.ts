@@ -7,7 +7,7 @@ const SHEEN = [0.0026, 0.0028, 0.0037];
 /** A camera's curve presses the deepest shadows towards black, by about this much light. */
 const TOE = 0.0075;
 /** Light bounces about in the folds of pale cloth, so its shadows are weaker, and those of coloured cloth richer. */
-const CONTRAST = { black: 1.4, white: 0.74 };
+const CONTRAST = { black: 1.4, white: 0.64 };
 /** The photo's own black lifts and colours cloth that is darker than about this. */
 const LIFT_REACH = 0.1;
 /** Above this, whites roll off instead of clipping. */
