@@ -55,7 +55,7 @@ export async function parsePerson(
     ({ chances, tokens } = await classChances(models, photo, box));
   }
   const picture = await toPixels(fromPixels(photo).extract(box));
-  paste(labels, tidyLabels(sharpenLabels(chances, picture, skeleton.unit), box, skeleton), box);
+  paste(labels, tidyLabels(sharpenLabels(chances, picture, skeleton.unit), picture, box, skeleton), box);
   markHeadCovering(photo, labels, skeleton);
   markBeard(photo, labels, skeleton);
   mendArms(photo, labels, skeleton);

@@ -1,8 +1,10 @@
-import { argMax, type Box } from '../../geometry/index.ts';
-import { threshold, type Mask } from '../../image/index.ts';
+import { argMax, centroid, point, type Box } from '../../geometry/index.ts';
+import { threshold, type Mask, type Pixels } from '../../image/index.ts';
 import { CLOTHES, HEADWEAR, LABEL_COUNT } from '../labels.ts';
+import { pointsNear } from '../measure/nearby.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
+import { medianColor, paletteGap } from './colors.ts';
 import { regionsOf, relabel, type Region } from './regions.ts';
 
 /** Areas are in square body units. Anything smaller belongs to what surrounds it. */
@@ -15,8 +17,8 @@ const JAW_DEPTH = 0.35;
 /** From this many pixels to a body unit, edges are smoothed over two pixels. */
 const LARGE_UNIT = 300;
 
-/** Smooths ragged edges and gives specks to what surrounds them, in place. `labels` covers `box` of the photo. */
-export function tidyLabels(labels: Mask, box: Box, skeleton: Skeleton): Mask {
+/** Smooths ragged edges and gives specks to what surrounds them, in place. `labels` and `picture` cover `box` of the photo. */
+export function tidyLabels(labels: Mask, picture: Pixels, box: Box, skeleton: Skeleton): Mask {
   smoothEdges(labels, skeleton.unit > LARGE_UNIT ? 2 : 1);
   const [person, ...detached] = regionsOf(threshold(labels, 0))
     .filter(({ label }) => label)
@@ -28,9 +30,30 @@ export function tidyLabels(labels: Mask, box: Box, skeleton: Skeleton): Mask {
     const heir = surrounding(labels, region) ?? Label.background;
     const isCloth = CLOTHES.includes(region.label) && region.area > SMALLEST.garment * skeleton.unit ** 2;
     // A loose end of cloth has to keep a label by which it is erased.
-    if (!isCloth || CLOTHES.includes(heir)) relabel(labels, region, heir);
+    if (isCloth ? CLOTHES.includes(heir) : !isForeignTo(heir, region, labels, picture, skeleton.unit))
+      relabel(labels, region, heir);
   }
   return labels;
+}
+
+/** In body units, and in bytes. */
+const NEARBY = 0.12;
+const SAME_COLOR = 48;
+
+/**
+ * Hair and skin are kept, and so would a corner of a bag or a collar be that was given to them. It is not, if it
+ * has another colour. A spot within the skin may be a tattoo.
+ */
+function isForeignTo(heir: number, region: Region, labels: Mask, picture: Pixels, unit: number): boolean {
+  const isWorn = region.label === Label.bag || CLOTHES.includes(region.label);
+  const isKept =
+    heir === Label.hair || (heir === Label.skin && surrounding(labels, region, [Label.background]) !== null);
+  if (!isWorn || !isKept || region.area < (SMALLEST.other * unit ** 2) / 2) return false;
+  const middles = region.runs
+    .map(({ start, end }) => (start + end) >> 1)
+    .map((index) => point(index % labels.width, Math.floor(index / labels.width)));
+  const gapToHeir = paletteGap(picture, pointsNear(labels, [heir], centroid(middles), NEARBY * unit));
+  return gapToHeir(medianColor(picture, middles)) > SAME_COLOR;
 }
 
 /** Specks, and what is far from its place: shoes from the feet, hair from the head, a top from the trunk. */

@@ -4,6 +4,7 @@ import {
   complement,
   crop,
   distanceTo,
+  fillHoles,
   GAMMA,
   grow,
   intersect,
@@ -18,6 +19,7 @@ import {
 import { smoothEdge, soften } from '../edges.ts';
 import type { ColorPatch } from '../types.ts';
 import { boundsAround, colorPatch, narrow, withPart, type View } from '../view.ts';
+import { evenCloth } from './evenCloth.ts';
 import { inpaint, type Surface } from './inpaint/index.ts';
 
 /** In body units. Cloth next to what covered it lies in that thing's shadow, and is painted over too. */
@@ -26,6 +28,7 @@ const EDGE = 0.012;
 const STEPS = 0.011;
 const SOURCE_REACH = 0.45;
 const LEAST_CLEAR_AREA = 0.004;
+const LARGEST_HOLE = 0.012;
 const CLOTH: Surface = { grain: 'upright', cell: 0.008 };
 /** Cloth darkens where it turns away at its outline. */
 const ROUNDING = { reach: 0.09, depth: 0.26 };
@@ -50,8 +53,11 @@ export function continueCloth(
   const box = boundsAround(union(cloth, hidden), 3 * STEPS * view.unit);
   const near = narrow(view, box);
   const seen = crop(cloth, box);
-  const missing = without(crop(hidden, box), seen);
-  const whole = union(seen, missing);
+  const covered = crop(hidden, box);
+  const whole = area(without(covered, seen))
+    ? fillHoles(union(seen, covered), LARGEST_HOLE * view.unit ** 2)
+    : seen;
+  const missing = without(whole, seen);
   if (!area(missing)) return colorPatch(near, near.picture, soften(whole));
   const toOutline = distanceTo(complement(seams ? without(whole, crop(seams, box)) : whole));
   const part = boundsAround(missing, SOURCE_REACH * view.unit);
@@ -63,6 +69,12 @@ export function continueCloth(
     folds && crop(crop(folds, box), part),
   );
   return colorPatch(near, withPart(near.picture, painted, part), smoothEdge(whole, STEPS * view.unit));
+}
+
+function wovenOn(picture: Pixels, known: Mask, wanted: Mask, unit: number): Uint8Array {
+  const painted = inpaint(picture, { known, usable: known, wanted }, CLOTH, unit);
+  evenCloth(painted, known, wanted, unit);
+  return painted.data;
 }
 
 function paintMissing(
@@ -78,7 +90,7 @@ function paintMissing(
   const known = area(clear) > LEAST_CLEAR_AREA * unit ** 2 ? clear : cloth;
   const wanted = without(grow(missing, SHADOW * unit), known);
   const painted = area(known)
-    ? inpaint(picture, { known, usable: known, wanted }, CLOTH, unit).data
+    ? wovenOn(picture, known, wanted, unit)
     : picture.data.map((_, byte) => UNKNOWN_CLOTH[byte % 3]);
   const data = picture.data.slice();
   for (let index = 0; index < wanted.data.length; index++) {

@@ -5,6 +5,7 @@ import {
   grow,
   intersect,
   keepComponents,
+  largest,
   multiply,
   lumaOf,
   threshold,
@@ -27,6 +28,7 @@ export const HAIR_EDGE: Edge = { inwards: 0.11, outwards: 0.05, doubt: 0.009, mi
 const FAINTEST_TINT = 22;
 /** In body units, and square body units. */
 const CELL = 0.05;
+const PARTING = 0.015;
 const SPECK = 0.0015;
 
 /** The head, with the old clothes taken out from between its strands of hair and from under its jaw. */
@@ -49,9 +51,11 @@ export function matteHead(view: View, head: Mask): Matte {
     if (picture === face.picture)
       strands.picture.data.set(picture.data.subarray(3 * index, 3 * index + 3), 3 * index);
   }
+  // A lock that came out from under a scarf would hang from nothing.
+  const joined = largest(grow(head, PARTING * view.unit));
   const pieces = keepComponents(
     threshold(strands.coverage, 0.3),
-    ({ pixels }) => pixels.length > SPECK * view.unit ** 2,
+    (piece) => piece.size > SPECK * view.unit ** 2 && piece.overlaps(joined),
   );
   return { ...strands, coverage: multiply(strands.coverage, grow(pieces, 2)) };
 }

@@ -84,7 +84,7 @@ export function traceLines(level: Level, grain: Grain): Lines {
     // A line with the grain goes far, and one across it only if it comes out again: floor boards end at a wall.
     const withGrain = Math.cos(angle - usual) ** 8;
     for (const turn of [0, Math.PI]) {
-      const guess = 1 - sureness * withGrain;
+      const guess = 1 - sureness * Math.max(withGrain, 1 - rim.plainness.data[index]);
       cast(index, rayFrom(level, index, usual + turn).path, { near: guess, far: guess }, 0, 0);
       if (!sureness) continue;
       const { path, exit } = rayFrom(level, index, angle + turn);
