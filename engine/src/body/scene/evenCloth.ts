@@ -2,7 +2,7 @@ import { clamp, smoothstep } from '../../geometry/index.ts';
 import { channelOf, fill, indexesIn, maskedBlur, union, type Mask, type Pixels } from '../../image/index.ts';
 
 /** In body units: finer changes are the cloth's weave and print, and broader ones its form. */
-const BLOTCH = { finest: 0.014, broadest: 0.09 };
+const BLOTCH = { finest: 0.014, broadest: 0.04 };
 /** The mean contrast of the fine changes, from a plain cloth to a printed one. */
 const PRINTED = [0.11, 0.155] as const;
 /** The most that a plain weave differs from its mean. More is the edge of a shadow. */

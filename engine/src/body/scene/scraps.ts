@@ -28,7 +28,7 @@ import { HALO } from './plate.ts';
 /** In body units. */
 const SCRAP_REACH = 0.11;
 const SMOOTH_CELL = 0.07;
-const SPARED = { hand: 0.2, finger: 0.05, rim: 0.03 };
+const SPARED = { hand: 0.2, finger: 0.05, thinnest: 0.009, rim: 0.03 };
 const FARTHEST_SCRAP = 0.18;
 const TOUCHING = 0.03;
 
@@ -85,7 +85,7 @@ function fingertips(view: View, arm: Arm): Mask {
   const tips = newMask(labels);
   for (const at of pointsIn(without(grow(hand, SPARED.finger * unit), threshold(labels, 0))))
     tips.data[at.y * labels.width + at.x] = Number(gapToSkin(colorAt(picture, at)) < SAME_SKIN);
-  return grow(opening(tips, 1), HALO * unit);
+  return grow(opening(tips, SPARED.thinnest * unit), SPARED.thinnest * unit);
 }
 
 /** Fringes, straps and corners of the clothes. */
