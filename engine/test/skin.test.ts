@@ -4,6 +4,7 @@ import { palmOf } from '../src/body/measure/hand.ts';
 import { measureFigure } from '../src/body/measure/index.ts';
 import { headMask } from '../src/body/scene/head.ts';
 import { measureComplexion } from '../src/body/skin/complexion.ts';
+import { openFingerGaps } from '../src/body/skin/fingerGaps.ts';
 import { loadDonors } from '../src/body/skin/donors.ts';
 import { bareArms, bareLegs } from '../src/body/skin/limbs.ts';
 import { bareTrunk } from '../src/body/skin/trunk.ts';
@@ -28,6 +29,7 @@ function drawPerson({
   pocket = false,
   cuff = 0,
   shorts = false,
+  waving = false,
 } = {}) {
   const skeleton = {
     unit: UNIT,
@@ -36,12 +38,14 @@ function drawPerson({
     ears: pair(0.125, -0.42),
     mouth: pair(0.04, -0.31),
     shoulders: pair(0.325 * build, 0),
-    elbows: raised ? pair(0.62, -0.3) : pair(0.4 * build, 0.52),
+    elbows: raised ? pair(0.62, -0.3) : waving ? pair(0.65, 0.4) : pair(0.4 * build, 0.52),
     wrists: raised
       ? pair(0.27, -0.55)
-      : pocket
-        ? [at(-0.43, 0.98), at(0.26, 0.93)]
-        : pair(0.43 * build, 0.98),
+      : waving
+        ? pair(0.75, 0.2)
+        : pocket
+          ? [at(-0.43, 0.98), at(0.26, 0.93)]
+          : pair(0.43 * build, 0.98),
     hips: pair(0.18, 1),
     knees: pair(0.17 * build, 1.8),
     ankles: pair(0.16, 2.55),
@@ -227,4 +231,33 @@ test("the old hem's shadow does not stay on a real shin", () => {
     return mean(linspace(1.8, 2, 9).map((y) => bytesAt(leg, at(0.167, y))[1]));
   });
   expect(shaded / lit).toBeGreaterThan(0.8);
+});
+
+test('an arm that shows neither skin nor hand hangs by the side, and ends in a hand of the usual length', () => {
+  const source = skinSource(drawPerson({ hands: false, waving: true }));
+  const [{ sections }, patch] = [source.figure.arms[1], bareArms(source).arms[1]];
+  const wrist = sections.at(-1).centre;
+  expect(distance(wrist, at(0.4, 0.95))).toBeLessThan(0.1 * UNIT);
+  expect((patch.top + patch.height - wrist.y) / UNIT).toBeCloseTo(0.28, 1);
+});
+
+test('a pale wall between the fingers is given back to the background, and a nail is not', () => {
+  const { photo, figure } = skinSource(drawPerson(), TONES.dark);
+  const [gap, nail] = [at(0.43, 1.14), at(0.43, 1.2)].map(
+    ({ x, y }) => Math.round(y) * SIZE.width + Math.round(x),
+  );
+  figure.labels.forEach((label, index) => label || photo.data.fill(225, 3 * index, 3 * index + 3));
+  photo.data.set([222, 222, 220], 3 * gap);
+  photo.data.set([230, 195, 180], 3 * nail);
+  openFingerGaps(photo, figure);
+  expect([figure.labels[gap], figure.labels[nail]]).toEqual([Label.background, Label.arm + 1]);
+});
+
+test('a hand 30% darker than the face meets its forearm with less than half that step', () => {
+  const person = drawPerson({ cuff: 0.03 });
+  const source = skinSource(person, TONES.light, {}, (y) => (y > at(0, 0).y ? 0.7 : 1));
+  const [patch] = bareArms(source).arms;
+  const greens = linspace(0.85, 1.15, 11).map((y) => bytesAt(patch, at(-0.425, y))[1]);
+  for (const [index, green] of greens.slice(1).entries())
+    expect(Math.abs(green / greens[index] - 1)).toBeLessThan(0.15);
 });

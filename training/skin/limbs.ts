@@ -5,15 +5,11 @@ import { armTraits, legTraits } from '../../engine/src/body/skin/traits.ts';
 import { bareCount } from '../../engine/src/body/measure/limb.ts';
 import { Label, type Limb } from '../../engine/src/body/types.ts';
 import {
-  lerp,
-  linspace,
   mean,
   median,
   move,
   pointAt,
-  quantile,
   SIDE_SIGN,
-  smoothstep,
   valueAt,
   type Side,
 } from '../../engine/src/geometry/index.ts';
@@ -22,7 +18,6 @@ import {
   maskOf,
   planeOf,
   rgbOf,
-  sample,
   shrink,
   withLabels,
   threshold,
@@ -34,6 +29,7 @@ import type { Donor } from './atlas.ts';
 import { averageOf, completed } from './complete.ts';
 import type { Person } from './person.ts';
 import { slopeAcross, unwrap, type Locate, type Unwrapped } from './unwrap.ts';
+import { withUpperArm } from './upperArm.ts';
 
 /** Limbs are read a little inside their outline, where no background mixes in. */
 const INSET = 0.92;
@@ -42,10 +38,6 @@ const HEM_SHADOW = { arm: 8, leg: 18 };
 /** In log brightness. What is darker is the crease of an elbow or a gap, which would not fall in the same place. */
 const DEEPEST = 1.8;
 const PROFILE_ROWS = 8;
-/** Along the arm. Above this a donor's armpit and the edge of their top would draw a ring, like a flexed muscle. */
-const PLAIN_ARM = { from: 0.2, to: 0.3 };
-/** How much of the arm's shading is left at the shoulder joint, where it merges with the chest. */
-const AT_JOINT = 0.55;
 const KEPT = { light: 0.8, detail: 1 };
 /** A limb with fewer bare sections than this is not measured well enough to count. */
 const FEWEST_SECTIONS = 12;
@@ -98,20 +90,6 @@ function unwrapLimb({ labels, colors }: Person, limb: Limb, kind: 'arm' | 'leg')
   };
 }
 
-/** Carries the middle of the upper arm on up to the shoulder. */
-function withPlainShoulder(plane: Plane): Plane {
-  const { from, to } = PLAIN_ARM;
-  const profile = Array.from(rowOf(plane, 0), (_, x) =>
-    mean(linspace(from, to, PROFILE_ROWS).map((along) => sample(plane, x, along * plane.height))),
-  );
-  const lit = quantile(profile, 0.7);
-  return planeOf(plane, (cell, x, y) => {
-    const along = y / plane.height;
-    const plain = lerp(lit, profile[x], lerp(AT_JOINT, 1, smoothstep(0, from, along)));
-    return lerp(plain, plane.data[cell], smoothstep(from, to, along));
-  });
-}
-
 /** The traits want the light as the photo has it, and the tile has the left limb mirrored. */
 export const looksOf = ({ tone, light }: Unwrapped, side: Side) => ({ tone, light: SIDE_SIGN[side] * light });
 
@@ -129,7 +107,7 @@ export function limbDonors(kind: 'arm' | 'leg', everyone: Person[]): (person: Pe
     const skin = unwrapLimb(person, limb, kind);
     const whole = completed(skin, average, KEPT, lengthwise);
     const shading = rgbOf((channel) => {
-      const { data } = kind === 'arm' ? withPlainShoulder(whole[channel]) : whole[channel];
+      const { data } = kind === 'arm' ? withUpperArm(whole[channel]) : whole[channel];
       const middle = median(data.subarray(Math.round(data.length / 4)));
       return planeOf(skin.seen, (cell) => {
         const level = data[cell] - middle;

@@ -22,7 +22,7 @@ import { intoPocket } from './pocket.ts';
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
   [0, 0.25, 0.6, 0.95, 1.25, 1.6, 1.9, 2],
-  [0.075, 0.078, 0.067, 0.062, 0.069, 0.055, 0.043, 0.045],
+  [0.075, 0.078, 0.067, 0.062, 0.069, 0.056, 0.046, 0.047],
 );
 /** How far the muscles put its middle outside the bone. */
 const ARM_BULGES = limbProfile([0, 0.3, 0.6, 1, 1.3, 2], [0, 0.01, 0, -0.005, 0.005, 0]);

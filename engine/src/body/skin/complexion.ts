@@ -22,8 +22,8 @@ type Coloring = {
   contrast: number;
 };
 
-/** `shine` is from 0 to 1, and `roughness` the deviation of log brightness that hair and freckles give bare arms. */
-export type Complexion = Coloring & { chestTone: Triple; shine: number; roughness: number };
+/** `peak` is the level of the brightest real skin, `shine` is from 0 to 1, and `roughness` the deviation of log brightness that hair and freckles give bare arms. */
+export type Complexion = Coloring & { chestTone: Triple; peak: number; shine: number; roughness: number };
 
 const BLACK_LEVEL = 0.004;
 export const LOG_OF_BYTE = LINEAR_OF_BYTE.map((linear) => Math.log(linear + BLACK_LEVEL));
@@ -55,6 +55,8 @@ const USUAL_YELLOWNESS = 0.55;
 const FLUSH_REMOVED = 0.28;
 /** A face that the camera overexposed must not leave the limbs without any shading. */
 const PALEST = 0.8;
+/** In levels: a limb is round, however evenly the face is lit. */
+const LEAST_HIGHLIGHT = 0.7;
 /** Log of red over blue. */
 const WARMEST = 1.95;
 /** Skin with less than this share of the face's warmth is tattooed. */
@@ -71,6 +73,7 @@ const NEUTRAL: Complexion = {
   chestTone: [-0.6, -1.25, -1.6],
   response: [1, 1, 1],
   contrast: 1,
+  peak: Infinity,
   shine: 0,
   roughness: 0,
 };
@@ -116,6 +119,7 @@ export function measureComplexion({ picture, labels, unit }: View, head: Mask): 
   return {
     tone,
     chestTone: toneOf('chest'),
+    peak: Math.max(lumaOf(...tone) + LEAST_HIGHLIGHT, ...readings.map(({ peak }) => peak)),
     shine,
     roughness: pixels.arms.length > MORE_THAN_HANDS * unit ** 2 ? roughnessOf(picture, pixels.arms, unit) : 0,
     response: perChannel((channel) => average(({ response }) => response[channel])),
@@ -155,7 +159,11 @@ function unflushed(tone: Triple): Triple {
   );
 }
 
-function readRegion({ data }: Pixels, pixels: number[], band: Pair<number>): Coloring & { level: number } {
+function readRegion(
+  { data }: Pixels,
+  pixels: number[],
+  band: Pair<number>,
+): Coloring & { level: number; peak: number } {
   const colors = thinned(pixels).map((index) =>
     perChannel((channel) => LEVEL_OF_BYTE[data[3 * index + channel]]),
   );
@@ -171,6 +179,7 @@ function readRegion({ data }: Pixels, pixels: number[], band: Pair<number>): Col
   return {
     tone: between(...band),
     level: quantile(levels, 0.65),
+    peak: quantile(levels, 0.95),
     response: perChannel((channel) =>
       clamp(rise[channel] / mean(rise), 1 - MAX_HUE_SHIFT, 1 + MAX_HUE_SHIFT),
     ),

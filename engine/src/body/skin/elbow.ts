@@ -12,8 +12,8 @@ const BENT = 0.75;
 const FORESHORTENED = 1.55;
 /** In body units: how far from the joint its shading is smoothed, and by how much. Its point is also darker. */
 const JOINT = { from: 0.08, to: 0.16, sigma: 0.011, shade: 0.25 };
-/** The shadow of a raised forearm on its upper arm, in body units and log brightness. */
-const FOLD = { sigma: 0.02, depth: 1.7 };
+/** The shadow of a raised forearm on its upper arm, in body units and log brightness, and how far its edge is smoothed. */
+const FOLD = { sigma: 0.028, depth: 1.9, smoothing: 0.7 };
 /** Along the arm. */
 const FOREARM = 0.6;
 const UPPER_ARM = 0.45;
@@ -35,16 +35,32 @@ export function foldShade(view: View, arm: Limb, { along, depth }: Chart): Plane
   );
 }
 
-/** A straight donor's shading breaks into wedges around a bent joint. */
-export function roundElbow(view: View, arm: Limb, { real }: SkinLayers, painting: Painting): Painting {
+/** A straight donor's shading breaks into wedges around a bent joint, and a folded forearm has a jagged edge. */
+export function roundElbow(
+  view: View,
+  arm: Limb,
+  { along }: Chart,
+  { real }: SkinLayers,
+  painting: Painting,
+): Painting {
   if (!isBent(arm)) return painting;
   const { picture, coverage } = painting;
   const elbow = inView(view, arm.sections[SECTIONS_PER_BONE].centre);
+  const isAtFold = (index: number) =>
+    [-1, 1, -along.width, along.width].some(
+      (step) =>
+        coverage.data[index + step] > 0 &&
+        Math.abs(along.data[index + step] - along.data[index]) > FOREARM - UPPER_ARM,
+    );
   const { data: shares } = planeOf(
     coverage,
     (index, x, y) =>
       coverage.data[index] &&
-      (1 - real.data[index]) * smoothstep(JOINT.to, JOINT.from, distance(point(x, y), elbow) / view.unit),
+      (1 - real.data[index]) *
+        Math.max(
+          isAtFold(index) ? FOLD.smoothing : 0,
+          smoothstep(JOINT.to, JOINT.from, distance(point(x, y), elbow) / view.unit),
+        ),
   );
   const channels = toRgb(picture).map((plane) => {
     const smooth = maskedBlur(plane, coverage, JOINT.sigma * view.unit).data;

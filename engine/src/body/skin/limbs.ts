@@ -15,7 +15,7 @@ import { pointsNear } from '../measure/nearby.ts';
 import type { Arm, BareSkin, ColorPatch, Figure, Light, Limb } from '../types.ts';
 import { colorPatch, labelsOf, viewOf, type View } from '../view.ts';
 import { sideLight } from './camera.ts';
-import { limbChart, type Chart, type Cone } from './chart.ts';
+import { limbChart, UNCHARTED, type Chart, type Cone } from './chart.ts';
 import { perChannel, type Complexion } from './complexion.ts';
 import { withContour } from './contour.ts';
 import { closest, closestPair, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
@@ -34,6 +34,7 @@ import {
   roundness,
   shadeSkin,
   swatchesOf,
+  underPeak,
   type Scale,
   type Swatch,
 } from './texture.ts';
@@ -126,12 +127,8 @@ const patchOf = (view: View, { picture, coverage }: Painting) => colorPatch(view
 
 function paintArm(arm: Arm, { view, chart, layers }: Survey, texture: Rgb, { grain }: Light): Painting {
   const shade = foldShade(view, arm, chart);
-  return roundElbow(
-    view,
-    arm,
-    layers,
-    paintSkin(view.picture, textureChart(chart), texture, { ...layers, shade }, grain),
-  );
+  const painting = paintSkin(view.picture, textureChart(chart), texture, { ...layers, shade }, grain);
+  return roundElbow(view, arm, chart, layers, painting);
 }
 
 export function bareLegs(source: SkinSource): Pair<ColorPatch> {
@@ -199,7 +196,7 @@ function texturesOf(
     );
     const { swatches, limb } = surveys[side];
     lightFromAbove(skin, limb);
-    const texture = withEnd(skin);
+    const texture = withEnd(underPeak(skin, complexion));
     matchSwatches(texture, together.filter(tellsTone), [TONE]);
     matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);
     matchSwatches(texture, swatches.filter(isOnLimb), [OWN_LIGHT]);
@@ -227,10 +224,13 @@ function fadeShoulder({ side }: Arm, { across, along }: Chart, { drawn, real }: 
 }
 
 /** The little that shows of a hidden hand would lie on top of the drawn one. */
-function dropOwnHand({ along }: Chart, { real }: SkinLayers): void {
+function dropOwnHand({ along, depth }: Chart, { real }: SkinLayers): void {
   real.data.forEach(
     (share, index) =>
-      (real.data[index] = share && share * smoothstep(OWN_WRIST.to, OWN_WRIST.from, along.data[index])),
+      (real.data[index] =
+        share && depth.data[index] > UNCHARTED
+          ? share * smoothstep(OWN_WRIST.to, OWN_WRIST.from, along.data[index])
+          : 0),
   );
 }
 

@@ -38,7 +38,7 @@ export type Scale = Size & { doubt: number };
 
 const SWATCHES = 5000;
 
-const MOTTLE = { brightness: 0.015, blush: 0.018 };
+const MOTTLE = { brightness: 0.025, blush: 0.018 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
 const RIM_SHADE = 0.22;
 /** Skin reflects some light without colouring it. That pales the highlights, and is all that dark skin has of them. */
@@ -58,6 +58,8 @@ const FLATTEST = 0.2;
 const MARKS = { sigma: 2.5, most: 1.2 };
 /** In levels, from the middle of a level limb to its upper edge. */
 const SKYLIGHT = 1.1;
+/** In levels below the brightest real skin: where drawn skin begins to roll off. */
+const PEAK_KNEE = 0.35;
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.75, hue: 0.5 };
@@ -133,6 +135,16 @@ export function shadeSkin(
       return Math.log(Math.exp(color) + lit * sheen[cell]);
     });
   });
+}
+
+/** Lights that add up to more than any of the person's real skin gets would bleach a limb. This rolls them off, in place. */
+export function underPeak(texture: Rgb, { peak }: Complexion): Rgb {
+  luma(texture).data.forEach((level, cell) => {
+    const excess = level - (peak - PEAK_KNEE);
+    if (excess > 0)
+      for (const { data } of texture) data[cell] -= excess - PEAK_KNEE * Math.log1p(excess / PEAK_KNEE);
+  });
+  return texture;
 }
 
 /** Donors hang straight down. This lights the upper edge of what does not, in place. */

@@ -26,7 +26,7 @@ import { closest, shadingOf, unlikeness } from './donors.ts';
 import { MIXED_EDGE } from './limbLayers.ts';
 import type { SkinSource } from './limbs.ts';
 import { BLEED, paintSkin } from './paint.ts';
-import { matchSwatches, shadeSkin, swatchesOf, type Scale, type Swatch } from './texture.ts';
+import { matchSwatches, shadeSkin, swatchesOf, underPeak, type Scale, type Swatch } from './texture.ts';
 import { chestTraits, STEPS } from './traits.ts';
 import { bareOutline } from './trunkOutline.ts';
 import { trunkShade } from './trunkShade.ts';
@@ -134,7 +134,7 @@ export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatc
   ];
   const open = swatches.filter(({ along }) => along > THROAT_END);
   const texture = matchSwatches(
-    matchSwatches(chestTexture(source), open, BROAD_SCALES),
+    underPeak(matchSwatches(chestTexture(source), open, BROAD_SCALES), source.complexion),
     swatches,
     CLOSE_SCALES,
   );

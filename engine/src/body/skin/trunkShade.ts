@@ -4,7 +4,9 @@ import type { Arm, Figure, Light } from '../types.ts';
 import { inView, type View } from '../view.ts';
 
 /** Log brightness, and reach in body units: skin turns from the light at its outline, and lies in the shade of the jaw. */
-const RIM = { depth: 0.2, skylight: 0.2, reach: 0.06 };
+const RIM = { depth: 0.2, skylight: 0.08, reach: 0.06 };
+/** In pixels: right at the outline, the steps of its pixels would swing the slope. */
+const STEADY = 3;
 const UNDER_JAW = { depth: 0.3, reach: 0.04 };
 /** The head's own shadow: how far it falls down and, for each unit of side light, aside; its blur in soft light and hard. */
 const HEAD_SHADOW = { depth: [0.15, 0.6], drop: 0.06, aside: 0.1, sigma: [0.02, 0.008] } as const;
@@ -36,7 +38,7 @@ export function trunkShade(
   const shade = planeOf(labels, (index, x, y) => {
     if (!shape.data[index]) return (belowTop[x] = 0);
     // An edge that is as near straight up as any other way faces the sky, and is lit.
-    const facesUp = smoothstep(0.55, 0.9, toEdge[index] / ++belowTop[x]);
+    const facesUp = smoothstep(0.55, 0.9, (toEdge[index] + STEADY) / (++belowTop[x] + STEADY));
     return (
       lerp(-RIM.depth, RIM.skylight, facesUp) * nearness(toEdge[index], RIM.reach) -
       UNDER_JAW.depth * nearness(toHead[index], UNDER_JAW.reach) -
