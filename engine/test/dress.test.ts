@@ -13,7 +13,8 @@ import { bendTowards } from '../src/body/measure/limb.ts';
 import { faceTest } from '../src/body/scene/head.ts';
 import { Label } from '../src/body/types.ts';
 import { jointDistance, rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
-import { distance, linspace, move, point, subtract } from '../src/geometry/index.ts';
+import { pressedByHands } from '../src/dress/fit/press.ts';
+import { distance, linspace, move, point, pointAt, subtract } from '../src/geometry/index.ts';
 import {
   area,
   boundsOf,
@@ -151,6 +152,26 @@ describe('a try-on', () => {
     for (const share of linspace(0.2, 0.9, 15)) expect(pick(blue, onLimb(folded, share))).toBe(1);
     for (const angle of linspace(0, Math.PI, 9))
       expect(pick(blue, move(centre, point(Math.cos(angle), Math.sin(angle)), radius))).toBe(1);
+  });
+
+  test('a hand on the hip presses its side of a loose top to the body', () => {
+    const [arm, other] = body.arms;
+    const joints = [onLimb(arm, 0), onTrunk(0.35, -2.2), onTrunk(0.7, -1.1)];
+    const centres = linspace(0, 2, arm.sections.length).map((index) => pointAt(joints, index));
+    const sections = arm.sections.map((section, index) => ({ ...section, centre: centres[index] }));
+    const levels = [0.2, 0.7, 1.2];
+    const profile = levels.map((level) => ({ level, halfWidth: 1.15 * rowAt(body, level).halfWidth }));
+    const mesh = levels.map((along) =>
+      [-1, 1].map((across) => ({ at: onTrunk(along, 1.15 * across), across, along })),
+    );
+    const moves = (arms) =>
+      pressedByHands({ ...body, arms }, mesh, profile, (along) => along).map((row, index) =>
+        row.map(({ at }, side) => Math.round(at.x - mesh[index][side].at.x)),
+      );
+
+    const [chest, [pressed, opposite], hem] = moves([{ ...arm, sections }, other]);
+    expect(pressed).toBeGreaterThanOrEqual(0.14 * rowAt(body, 0.7).halfWidth);
+    expect([...chest, opposite, ...hem, ...moves(body.arms).flat()].every((move) => move === 0)).toBe(true);
   });
 
   test('writes each stage’s picture when asked', async () => {

@@ -10,7 +10,7 @@ const SKY_SHARE = 0.45;
 const BACKLIGHT = { level: 0.85, share: [0.02, 0.1], flare: [0.01, 0.02], dimmest: 0.45 } as const;
 /** The shares of red and of green light that it reflects. */
 const PALEST_SKIN = [0.82, 0.62];
-const BURNT_OUT = 1.35;
+const BURNT_OUT = 1.1;
 const DARKEST = { share: 0.012, lightest: 0.011, lift: 0.85, haze: 0.005 };
 /** Bright surfaces have colours of their own, so only part of their cast is taken for the light's. */
 const TINT_SHARE = 0.22;

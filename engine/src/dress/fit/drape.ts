@@ -39,6 +39,12 @@ export const turn = (across: number, yaw: number): number =>
 /** How far a hem has dropped, as a share of its sag: it is the front half of an ellipse. */
 export const hemCurve = (across: number): number => Math.sqrt(1 - 0.9 * Math.min(1, across * across)) - 0.7;
 
+/**
+ * In body units for each unit of log brightness: how far folds wave a hem that is `spare` times as wide as the body.
+ * A close one has no cloth to wave with.
+ */
+export const hemWaviness = (spare: number): number => lerp(0.06, 0.16, smoothstep(1.1, 1.45, spare));
+
 /** In pixels for each pixel down: how fast a skirt can close in under a knee that pushes it out. */
 const SKIRT_TAPER = 0.07;
 

@@ -23,7 +23,7 @@ import type { Mesh } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { shadeSkirt } from '../shade/skirt.ts';
 import { LEVEL, levelAtHeight, rowAt } from './anatomy.ts';
-import { hang, hemCurve, turn, wrap } from './drape.ts';
+import { hang, hemCurve, hemWaviness, turn, wrap } from './drape.ts';
 import { traceHem } from './hem.ts';
 import { easeFor } from './size.ts';
 import { RIM_INSET, placesOf, rippledEdge, hemWaves, withMargin } from './strip.ts';
@@ -35,7 +35,6 @@ const COLUMNS = linspace(-1, 1, 41);
 const EASE = 0.012;
 const AVERAGE_HALF_WAIST = 0.26;
 const SAG = { waist: 0.045, hem: 0.11 };
-const HEM_WAVE = 0.17;
 const RIPPLE = 0.005;
 const LENGTH_PER_STEP = 0.16;
 const WAIST_LEVEL = 0.66;
@@ -102,16 +101,14 @@ export function fitSkirt(
     creases,
     COLUMNS.map((column) => turn(wrap(column, BULGE), body.yaw)),
   );
-  // A close hem has no spare cloth to wave with.
-  const flare = clamp(3 * (widths[ROWS - 1] / around[ROWS - 1] - 0.92), 0.25, 1);
+  const waviness = hemWaviness(widths[ROWS - 1] / around[ROWS - 1]);
   const mesh: Mesh = levels.map((level, row) => {
     const { centre, across: sideways } = rowAt(body, level);
     const along = row / (ROWS - 1);
     return COLUMNS.map((column, index) => {
       const across = turn(wrap(column, BULGE), body.yaw);
       const at = move(centre, sideways, across * widths[row]);
-      const drop =
-        lerp(SAG.waist, SAG.hem, along) * hemCurve(across) + HEM_WAVE * flare * along ** 3 * waves[index];
+      const drop = lerp(SAG.waist, SAG.hem, along) * hemCurve(across) + waviness * along ** 3 * waves[index];
       const source = move(flatAt(column * RIM_INSET, row), headings[index], along ** 2 * hem.found[index]);
       return { at: point(at.x, at.y + drop * body.unit), source, across, along };
     });

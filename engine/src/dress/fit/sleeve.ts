@@ -40,7 +40,7 @@ const SHORTEST_SEAM = 0.06;
 const SQUARE_FROM = 0.62;
 const BLEND = { outer: 0.25, inner: 0.45 };
 /** A short sleeve falls straight from the shoulder, so its hem stands off the arm. */
-const SHORT_FLARE = 0.02;
+const SHORT_FLARE = 0.011;
 const CUFF_SAG = 0.036;
 const RIPPLE = 0.011;
 const WORN_TOLERANCE = 0.022;

@@ -47,7 +47,7 @@ export function cutSleeve(
   const reach = reachOf(body, arm, garment, sleeve, zoom);
   const flat = halfWidths([sleeve.outer, sleeve.inner]);
   const stops = linspace(0, reach, flat.length);
-  const roomiest = 1.28 + 0.08 * fit.ease;
+  const roomiest = (sleeve.reach === 'upperArm' ? 1.18 : 1.28) + 0.08 * fit.ease;
   const radii = stops.map((travelled, row) => {
     const { radius } = sectionAt(arm, travelled);
     const own = flat[sleeve.reach === 'upperArm' ? flat.length - 1 : row] * zoom * FLAT_TO_ROUND;

@@ -2,6 +2,7 @@ import { Label, type Figure } from '../../body/types.ts';
 import type { UpperGarment } from '../../garment/types.ts';
 import {
   bothSides,
+  lerp,
   linspace,
   point,
   smoothLine,
@@ -12,10 +13,12 @@ import {
 import type { Mesh, Part } from '../part.ts';
 import { bump, type Lighting } from '../shade/lighting.ts';
 import { shadeTorso } from '../shade/torso.ts';
+import { rowAt } from './anatomy.ts';
 import { armpitOf, meetArm } from './armpit.ts';
-import { hemCurve } from './drape.ts';
+import { hemCurve, hemWaviness } from './drape.ts';
 import { traceHem } from './hem.ts';
 import type { Placement } from './placement.ts';
+import { pressedByHands } from './press.ts';
 import type { ProfileRow } from './profile.ts';
 import type { Shoulder } from './shoulder.ts';
 import { RIM_INSET, placesOf, rippledEdge, hemWaves, withMargin } from './strip.ts';
@@ -28,7 +31,6 @@ const YOKE_ROWS = 28;
 const TRUNK_ROWS = 48;
 /** In body units. */
 const HEM_SAG = 0.058;
-const HEM_WAVE = { top: 0.075, outer: 0.075, dress: 0.17 };
 /** Rows bow as they go round the chest. */
 const CHEST_BOW = 0.045;
 const HEM_TILT = 0.016;
@@ -100,16 +102,21 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   const { profile, placement } = layout;
   const span: Pair<number> = [-0.3, profile[profile.length - 1].level];
   const { shading, creases } = shadeTorso(body, profile, span, layout.tuckedAt, lighting);
-  const even = buildMesh(body, garment, layout, span);
+  const even = pressedByHands(body, buildMesh(body, garment, layout, span), profile, (along) =>
+    lerp(...span, along),
+  );
   const waves = hemWaves(
     creases,
     even[even.length - 1].map(({ across }) => across),
   );
+  const { level, halfWidth } = profile[profile.length - 1];
+  const waviness =
+    garment.layer === 'dress' ? hemWaviness(halfWidth / rowAt(body, level).halfWidth) : hemWaviness(1);
   const mesh = even.map((row) =>
     row.map((vertex, column) => {
       const { across, along } = vertex;
       const unevenness =
-        HEM_WAVE[garment.layer] * waves[column] +
+        waviness * waves[column] +
         HEM_TILT * (Math.sin(3.4 * across + 0.6) + 0.35 * Math.sin(9 * across + 2));
       const wave = body.unit * Math.max(0, along) ** 4 * unevenness;
       return { ...vertex, at: point(vertex.at.x, vertex.at.y + wave) };

@@ -4,7 +4,6 @@ import { Label, type Body } from '../../body/types.ts';
 import { boxAround, padBox } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
-import { wornCoatLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, labelled, under } from './patch.ts';
@@ -30,10 +29,9 @@ export function layerNewLining(canvas: Canvas, body: Body, { outer, newLegs }: F
 
 /** Where the old bottoms hid it. */
 export function layerOwnLining(canvas: Canvas, body: Body): void {
-  if (wornCoatLevel(body) < BELOW_SLEEVES) return;
-  const rows = coatRows(body)
-    .filter(({ level }) => level >= LEVEL.hips)
-    .map(({ flanks }) => flanks);
+  const coat = coatRows(body);
+  if (coat.every(({ level }) => level < BELOW_SLEEVES)) return;
+  const rows = coat.filter(({ level }) => level >= LEVEL.hips).map(({ flanks }) => flanks);
   const outline = [...rows.map(([left]) => left), ...rows.map(([, right]) => right).reverse()];
   const box = padBox(boxAround(outline), 2, body);
   canvas.darkenIn(box, allOf(inside(outline), under(body.outfit.lowerArea)), UNKNOWN_LINING);

@@ -1,6 +1,16 @@
 import type { Body, ColorPatch } from '../../body/types.ts';
-import { boxAround, linspace, move, overlap, padBox, SIDE_SIGN, type Point } from '../../geometry/index.ts';
+import {
+  boxAround,
+  linspace,
+  move,
+  overlap,
+  padBox,
+  SIDE_SIGN,
+  smoothstep,
+  type Point,
+} from '../../geometry/index.ts';
 import { LEVEL, rowAt } from '../fit/anatomy.ts';
+import { DEEPEST_DENT } from '../fit/press.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, under, withoutPart } from './patch.ts';
@@ -20,7 +30,12 @@ function besideHem(body: Body, top: FittedUpper, sign: number): Point[] {
   };
   const width = top.halfWidthAt(top.hemLevel);
   const highest = Math.min(LEVEL.waist, top.hemLevel - ABOVE_HEM);
-  const flank = linspace(highest, top.hemLevel - 0.05, 8).map((level) => at(level, top.halfWidthAt(level)));
+  const flank = linspace(highest, top.hemLevel - 0.05, 8).map((level) =>
+    at(
+      level,
+      top.halfWidthAt(level) - DEEPEST_DENT * body.unit * smoothstep(0.05, 0.15, top.hemLevel - level),
+    ),
+  );
   const funnel = SPREAD.drops.map((drop, step) =>
     at(top.hemLevel + drop, width + SPREAD.gains[step] * body.unit),
   );

@@ -13,7 +13,7 @@ const LIFT_REACH = 0.1;
 /** Above this, whites roll off instead of clipping. */
 const KNEE = 0.78;
 /** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
-const WHITE_HEADROOM = 0.13;
+const WHITE_HEADROOM = 0.16;
 /** Pale cloth is dyed and washed with brighteners, which make it bluer in daylight than a white wall. */
 const BRIGHTENER = [1.01, 1, 1.06];
 /** The light that fills a shadow is cooler than the main one: each channel's gain for a unit of log brightness lost. */
@@ -44,7 +44,7 @@ function expose(srgb: number, channel: number, brightness: number, light: Light)
   const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.sqrt(reflected));
   const cast = BRIGHTENER[channel] ** reflected * brightness ** -FILL_COLOR[channel];
   const seen = reflected * shaded * exposureOf(light) * light.tint[channel] * cast;
-  const sheen = SHEEN[channel] * brightness ** 3;
+  const sheen = SHEEN[channel] * brightness ** 2.3;
   const lit = (seen * seen) / (seen + TOE) + sheen;
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);

@@ -35,8 +35,8 @@ export function shadeLeg(
     ? { [`${name}ShortLeg`]: 0.13 }
     : {
         [`${name}SlimLeg`]: 0.17 * slim,
-        [`${name}StraightLeg`]: 0.19 * (1 - wide) * (1 - 0.6 * slim),
-        [`${name}WideLeg`]: (0.04 + 0.26 * wide) * (1 - slim),
+        [`${name}StraightLeg`]: 0.19 * (1 - 0.6 * wide) * (1 - 0.6 * slim),
+        [`${name}WideLeg`]: (0.04 + 0.15 * wide) * (1 - slim),
       };
   const folds = mixOf(atlas, mix);
   const stops = isShort

@@ -34,6 +34,7 @@ const UNDERARM_SHADOW = 0.9;
 const ARMPIT_SHADOW = 0.12;
 const TOP_LIGHT = 0.45;
 const CAP_LIGHT = 0.16;
+const RAISED = { light: 0.26, edges: 0.7 };
 
 /** `across` runs from the inner edge to the outer one. */
 export function shadeSleeve(
@@ -61,13 +62,16 @@ export function shadeSleeve(
   const shading = shadingMap(MAP, (along) => {
     const travelled = lerp(start, reach, along);
     const down = travelled / body.unit;
-    const { outward } = sectionAt(arm, travelled);
+    const { outward, heading } = sectionAt(arm, travelled);
     // At the armhole the inner edge is the chest, which faces the camera.
     const innerRound = smoothstep(-0.1, 0.22, down);
     const outerRound = lerp(0.6, 1, smoothstep(-0.08, 0.15, down));
     const onCap = CAP_LIGHT * smoothstep(0.2, -0.08, down);
     const seam = SEAM_SHADOW * smoothstep(SEAM_WIDTH * body.unit, 0, travelled - start);
-    const even = lerp(0.45, 0.25, innerRound) * light.side * SIDE_SIGN[arm.side] + onCap - seam;
+    // A forearm that is lifted stands out from the trunk and into the light, or the two would run together.
+    const raised = smoothstep(0.75, 0.1, heading.y) * smoothstep(0.85 * bones[1], 1.15 * bones[1], travelled);
+    const even =
+      lerp(0.45, 0.25, innerRound) * light.side * SIDE_SIGN[arm.side] + onCap - seam + RAISED.light * raised;
     const underarm =
       UNDERARM_SHADOW * hanging * bump(down, 0.36, 0.36) + ARMPIT_SHADOW * smoothstep(0.2, -0.08, down);
     const inner = underarmOpenness(body, arm, travelled);
@@ -81,7 +85,8 @@ export function shadeSleeve(
         ) +
       across * (onCap - TOP_LIGHT * innerRound * outward.y) -
       underarm * smoothstep(-0.76, -1.05, across) +
-      creases.data[index];
+      creases.data[index] -
+      RAISED.edges * raised * across ** 4;
   });
   return { shading, creases };
 }

@@ -3,6 +3,7 @@ import {
   distance,
   interpolate,
   linspace,
+  median,
   midpoint,
   move,
   point,
@@ -11,7 +12,7 @@ import {
   type Point,
   type Size,
 } from '../../geometry/index.ts';
-import { fillPolygon, grow, type Mask } from '../../image/index.ts';
+import { fillPolygon, grow, indexesIn, intersect, type Mask } from '../../image/index.ts';
 import { cutCloth } from '../cloth/cut.ts';
 import type { Landmarks, Marking } from '../perceive/landmarks.ts';
 import type { Cloth, Neck, NeckStyle } from '../types.ts';
@@ -38,6 +39,8 @@ const SHOULDER_SLACK = 0.07;
 
 /** The inside of a collar is in the shadow of the neck. */
 const INSIDE_BRIGHTNESS = 0.68;
+/** Of the opening's width: how far beside it the collar's colour is read. */
+const COLLAR_REACH = 0.3;
 
 function styleOf(kind: Marking['neck'], { openingTop, neckLow }: Landmarks, halfChest: number): NeckStyle {
   if (kind !== 'round') return kind;
@@ -84,9 +87,14 @@ export function aboveCollar(size: Size, { style, sides }: Neck, { shoulders, hal
   return fillPolygon(size, [point(-1, -1), ...ceiling, point(size.width, -1)]);
 }
 
-/** Made from the front's cloth alone, so that no tag or hanger comes along. */
+/** In the front's usual colour, so that no tag or hanger comes along. Little of it shows, and that in shadow. */
 export function backOfCollar({ picture }: Layout, { opening }: Neck, front: Mask): Cloth {
-  const back = cutCloth(picture, grow(fillPolygon(picture, opening), 3), front);
-  const data = back.data.map((value, index) => (index % 4 === 3 ? value : value * INSIDE_BRIGHTNESS));
-  return { ...back, data };
+  const shape = grow(fillPolygon(picture, opening), 3);
+  const back = cutCloth(picture, shape, shape, 0);
+  const near = indexesIn(intersect(front, grow(shape, COLLAR_REACH * distance(...endsOf(opening)))));
+  const color = [0, 1, 2].map(
+    (channel) =>
+      INSIDE_BRIGHTNESS * median(Float32Array.from(near, (index) => picture.data[3 * index + channel])),
+  );
+  return { ...back, data: back.data.map((value, index) => color[index % 4] ?? value) };
 }

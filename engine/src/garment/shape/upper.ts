@@ -4,6 +4,7 @@ import {
   fillPolygon,
   grow,
   intersect,
+  shrink,
   threshold,
   union,
   without,
@@ -30,6 +31,7 @@ const NARROWEST_CHEST = 20;
 // In half chests.
 const SEAM_ROOM = 0.15;
 const SLEEVE_SHADOW = 0.1;
+const HOOD_RIM = 0.07;
 
 /** The outline between two edges that run downwards, each moved outwards by `by`. */
 const between = ([left, right]: Pair<Point[]>, by: number): Point[] => [
@@ -59,6 +61,13 @@ function underFoldedSleeves(sleeves: Pair<Mask>, { sides, halfChest }: Trunk): M
   return grow(intersect(union(...sleeves), inner), SLEEVE_SHADOW * halfChest);
 }
 
+/** A hood is drawn wider than it lay, and backdrop caught in its fur or toggles would be continued with it. */
+function rimAbove(cloth: Mask, { sides }: Neck, halfChest: number): Mask {
+  const rim = without(cloth, shrink(cloth, HOOD_RIM * halfChest));
+  rim.data.fill(0, Math.max(0, Math.ceil(Math.max(sides[0].y, sides[1].y))) * rim.width);
+  return rim;
+}
+
 export function shapeUpper(
   layout: Layout,
   marking: Marking,
@@ -85,7 +94,8 @@ export function shapeUpper(
   const tidied = isLooped ? withoutLoops(shape, marks.openingMiddle, halfChest) : shape;
   const torso = hasStraps && !neck.isStrapless ? withDrawnStraps(tidied, neck.opening, halfChest) : shape;
   const hidden = sleeveParts ? [underFoldedSleeves(sleeveParts, trunk)] : [];
-  const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn, ...hidden);
+  const hoodRim = neck.style === 'hood' ? [rimAbove(pure, neck, halfChest)] : [];
+  const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn, ...hidden, ...hoodRim);
   return {
     torso: cutCloth(picture, torso, front),
     neck: standsUp(neck.style) ? { ...neck, back: backOfCollar(layout, neck, front) } : neck,
