@@ -4,6 +4,7 @@ import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { analyseBody } from '../src/body/index.ts';
 import { palmOf, showsHand } from '../src/body/measure/hand.ts';
+import { likeWearer } from '../src/body/parse/likeness.ts';
 import { sortBags } from '../src/body/scene/bags.ts';
 import { wholeBottoms } from '../src/body/scene/bottoms.ts';
 import { matteHead } from '../src/body/scene/hair.ts';
@@ -20,6 +21,7 @@ import { alphaOf } from '../src/dress/layer/patch.ts';
 import { eraseStrays } from '../src/dress/layer/strays.ts';
 import { mean, point } from '../src/geometry/index.ts';
 import { area, complement, decode, maskOf, newMask, pick, withLabels } from '../src/image/index.ts';
+import { TOKEN_CHANNELS } from '../src/models/backbone.ts';
 import { openModels } from '../src/models/index.ts';
 
 function pictureOf({ width, height }, colorAt) {
@@ -126,6 +128,22 @@ test('a white cuff on a pale wall is found beside the person, and a door frame i
   expect([point(196, 80), point(196, 200), point(104, 220)].map((at) => pick(odd, at))).toEqual([1, 0, 0]);
 });
 
+test('a thing with the features of the person is theirs, though the parser missed it', () => {
+  const [columns, rows, side] = [12, 10, 4];
+  const isPerson = (column) => column === 5 || column === 6;
+  const isThing = (column, row) => column === 7 && row > 5;
+  const data = new Float32Array(columns * rows * TOKEN_CHANNELS);
+  for (let token = 0; token < columns * rows; token++) {
+    const [column, row] = [token % columns, Math.floor(token / columns)];
+    data[(token + 1) * TOKEN_CHANNELS - (isPerson(column) || isThing(column, row) ? 1 : 2)] = 1;
+  }
+  const person = maskOf({ width: side * columns, height: side * rows }, (_, x) =>
+    isPerson(Math.floor(x / side)),
+  );
+  const alike = likeWearer({ data, dims: [1, rows, columns, TOKEN_CHANNELS] }, person, person);
+  expect([point(30, 34), point(30, 6), point(18, 34)].map((at) => pick(alike, at))).toEqual([1, 0, 0]);
+});
+
 test('the rim of a hand keeps none of the colour of the cloth behind it', () => {
   const [size, skin, cloth] = [{ width: 60, height: 60 }, [220, 170, 140], [10, 10, 90]];
   const within = (radius) => maskOf(size, (_, x, y) => Math.hypot(x - 30, y - 30) < radius);
@@ -195,6 +213,25 @@ describe('a person in gloves', () => {
       area(bagsOf([200, 160, 40], [330, 380, 360, 480], [330, 450, 430, 480], [400, 380, 430, 480]).kept),
     ).toBe(0);
     expect(area(bagsOf([170, 56, 46], [340, 350, 420, 430]).kept)).toBe(0);
+  });
+
+  test('loses both halves of a thing that an arm parts, or neither', () => {
+    const { x, y } = body.arms[1].sections[36].centre;
+    const [left, top] = [Math.round(x), Math.round(y)];
+    const { kept } = bagsOf(
+      [200, 160, 40],
+      [left - 70, top, left - 14, top + 60],
+      [left + 14, top, left + 60, top + 60],
+    );
+    expect(pick(kept, point(left - 40, top + 30))).toBe(pick(kept, point(left + 40, top + 30)));
+  });
+
+  test('loses a small thing in the hand, with the part of it that the parser missed', () => {
+    const palm = Math.round(palmOf(body.arms[1], body.unit).y);
+    const { view, figure } = wearing(Label.bag, [200, 160, 40], [495, palm + 8, 520, palm + 38]);
+    const missed = maskOf(view.labels, (_, x, y) => x >= 520 && x < 545 && y > palm + 20 && y < palm + 38);
+    const { kept, shreds } = sortBags(view, figure, missed);
+    expect([area(kept), area(shreds)]).toEqual([0, area(missed)]);
   });
 
   test('loses a bag whose strap would pass through the air', () => {

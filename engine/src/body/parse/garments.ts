@@ -1,3 +1,4 @@
+import { sum } from '../../geometry/index.ts';
 import { withLabels, type Mask } from '../../image/index.ts';
 import { LABEL_COUNT, LEGS } from '../labels.ts';
 import { midHip, type Skeleton } from '../pose/skeleton.ts';
@@ -8,6 +9,7 @@ import { regionsOf, relabel } from './regions.ts';
 const SEAT = { from: -0.1, to: 0.15 };
 const UPPER_THIGH = { from: 0.15, to: 0.32 };
 const KNEES = { from: 0.55, to: 0.9 };
+const SHINS = { from: 1.2, to: 1.45 };
 const PROBE = 0.03;
 
 /** Nobody's trousers begin below a bare seat: what passes for skin there is the tail of a shirt. */
@@ -46,11 +48,17 @@ export function settleGarments(labels: Mask, skeleton: Skeleton): void {
     for (let index = data.indexOf(label); index >= 0; index = data.indexOf(label, index + 1))
       data[index] = into;
   };
-  const [seat, thighs, knees] = [SEAT, UPPER_THIGH, KNEES].map(countIn);
+  const [seat, thighs, knees, shins] = [SEAT, UPPER_THIGH, KNEES, SHINS].map(countIn);
   const isTopOverThighs =
     thighs[Label.top] > thighs[Label.skirt] + thighs[Label.legwear] + thighs[Label.outer] / 4;
   const hasBareKnees = knees[Label.leg] + knees[Label.leg + 1] > knees[Label.legwear] + knees[Label.skirt];
-  if (isTopOverThighs && hasBareKnees) {
+  // A jumpsuit, or a suit of one cloth, passes for a coat down to the ankles.
+  const belowCoat = sum(
+    [Label.legwear, Label.skirt, Label.dress, Label.shoes, ...LEGS].map((label) => shins[label]),
+  );
+  if (shins[Label.outer] + shins[Label.top] > belowCoat) {
+    for (const label of [Label.outer, Label.top, Label.legwear]) merge(label, Label.dress);
+  } else if (isTopOverThighs && hasBareKnees) {
     merge(Label.top, Label.dress);
     merge(Label.skirt, Label.dress);
   } else if (seat[Label.legwear] > 2 * seat[Label.skirt]) {

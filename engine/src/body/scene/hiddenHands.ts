@@ -23,7 +23,8 @@ import { isMidFace } from './head.ts';
 
 /** In square body units: the skin past the wrist of a hand that is covered, in scraps, half behind the clothes, or whole. */
 const SKIN = { covered: 0.005, scraps: 0.0075, half: 0.0125, whole: 0.022 };
-const LEAST_HELD = 0.003;
+/** How much of a thing lies within a hand's grip when it is held at all, and when the fingers close around it. */
+const HELD = { least: 0.003, gripped: 0.012 };
 const COVERS: number[] = [Label.accessory, Label.bag];
 /** In body units. */
 const BESIDE = 0.02;
@@ -57,12 +58,9 @@ function isScrap(figure: Figure, arm: Arm): boolean {
 function isMaimed(figure: Figure, arm: Arm, lost: Mask): boolean {
   const { unit } = figure;
   const skin = pastWrist(labelsOf(figure), arm, ARMS, REACH.hand, unit);
-  if (
-    !skin.length ||
-    pointsNear(lost, [1], centroid(skin), REACH.grip * unit).length < LEAST_HELD * unit ** 2
-  )
-    return false;
-  return skin.length < SKIN.whole * unit ** 2 || pointsAtCamera(arm, unit);
+  const held = skin.length && pointsNear(lost, [1], centroid(skin), REACH.grip * unit).length / unit ** 2;
+  if (held < HELD.least) return false;
+  return held > HELD.gripped || skin.length < SKIN.whole * unit ** 2 || pointsAtCamera(arm, unit);
 }
 
 /** A hand in a glove, behind a bag or half behind the clothes is drawn anew. */

@@ -46,6 +46,8 @@ const STRAY = 0.015;
 /** A limb that is covered or moved would leave its outline behind. */
 const SKIN_RIM = 0.009;
 const HIGHEST_BELT = 0.12;
+/** The share of a cuff that lies around its arm. */
+const ON_SLEEVE = 0.8;
 
 /** What no try-on changes, what may be taken off, and the scraps of clothes and shreds of bags in the background. */
 type Sorted = { head: Mask; shed: Mask; scraps: Mask; shreds: Mask };
@@ -118,7 +120,10 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
   const hipStart = hipLevel * labels.width;
   const bottoms = keepComponents(
     union(withLabels(labels, Label.skirt, Label.legwear), skirtOfDress),
-    ({ pixels }) => pixels.some((index) => index > hipStart),
+    // A shirt's cuff beside the hip passes for a piece of the bottoms.
+    ({ pixels, size }) =>
+      pixels.some((index) => index > hipStart) &&
+      pixels.filter((index) => sleeves.data[index]).length < ON_SLEEVE * size,
   );
   // What is held out in a hand, or hangs from an ear, is no part of the outfit.
   const grips = figure.arms

@@ -47,12 +47,12 @@ export function layerOutfit(
   const dressed = newTop ? layerNewTop(canvas, body, outfit, bottoms, lighting) : undefined;
   if (newLegs && !newTop)
     canvas.paint(body.foreground.strap, { only: outside(under(body.outfit.upperArea)) });
+  // A bag that would go with the old top stays with it too, unless nothing holds it any more.
+  if (keptUpper) canvas.restore(keptUpper, { only: softened(labelled(body, [Label.bag]), 0.7) });
   if (newTop || newLegs) eraseStrays(canvas, body, scene);
 
   if (accessories.bag) layerBag(canvas, body, accessories.bag);
   for (const arm of body.arms) layerHand(canvas, body, arm, dressed?.sleeves[arm.side] ?? []);
-  // A bag that would go with the old top stays with it too.
-  if (keptUpper) canvas.restore(keptUpper, { only: softened(labelled(body, [Label.bag]), 0.7) });
   canvas.restore(body.foreground.bag, { shadow: SHADOW.strap, shadowOnly: under(scene) });
   canvas.restore(body.foreground.head, {
     only: (top ?? outer) ? undefined : under(scene),

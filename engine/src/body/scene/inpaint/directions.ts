@@ -20,7 +20,7 @@ const FAINTEST = 1.2;
 const FLAT = 1.5;
 /** How far the edges around a cell have to agree to make a line, and the share of flat cells that makes a wall. */
 const AGREEMENT = [0.25, 0.75] as const;
-const PLAIN = [0.3, 0.6] as const;
+const PLAIN = [0.35, 0.62] as const;
 
 /** The structure tensor of each cell among known ones. Its energy includes that of the noise. */
 function tensorsOf(level: Level) {
