@@ -11,7 +11,16 @@ import { bareTrunk } from '../src/body/skin/trunk.ts';
 import { Label } from '../src/body/types.ts';
 import { wholeView } from '../src/body/view.ts';
 import { settlePockets } from '../src/dress/layer/pockets.ts';
-import { distance, linspace, mean, midpoint, move, nearestOnLine, point } from '../src/geometry/index.ts';
+import {
+  distance,
+  linspace,
+  mean,
+  midpoint,
+  mix,
+  move,
+  nearestOnLine,
+  point,
+} from '../src/geometry/index.ts';
 import { newMask } from '../src/image/index.ts';
 
 const [SIZE, UNIT] = [{ width: 260, height: 520 }, 140];
@@ -79,10 +88,13 @@ function drawPerson({
       at(0, -0.1),
       shoulders[side],
       elbows[side],
-      move(wrists[side], point(0, cuff - 0.08), UNIT),
+      pocket === 'bare' && side
+        ? mix(elbows[1], wrists[1], 0.3)
+        : move(wrists[side], point(0, cuff - 0.08), UNIT),
     );
   }
   stroke(top, 0.28 * build + 1.5 * coat, at(0, 0.2), at(0, 0.85));
+  if (pocket === 'bare') stroke(Label.arm + 1, 0.047, mix(elbows[1], wrists[1], 0.5), wrists[1]);
   stroke(Label.skin, 0.12, at(0, -0.48), at(0, -0.34));
   return { labels, figure: measureFigure(labels, skeleton) };
 }
@@ -168,7 +180,7 @@ describe.each(Object.entries(TONES))('%s skin', (_, tone) => {
 });
 
 describe('a hand in a pocket', () => {
-  const person = drawPerson({ pocket: true });
+  const person = drawPerson({ pocket: 'bare' });
   const { figure } = person;
   const settled = (outfit) => {
     const body = { ...figure, bare: bareArms(skinSource(person)) };
@@ -190,6 +202,14 @@ describe('a hand in a pocket', () => {
     expect(palm[3]).toBe(0);
     expect(right.y).toBeLessThan(midpoint(...figure.arms[1].pocket).y);
     expect(left.y).toBeCloseTo(at(0, 1.05).y, 0);
+  });
+
+  test('is drawn when a sleeve hid its wrist, and that sleeve is replaced', () => {
+    const sleeved = drawPerson({ pocket: 'sleeved' }).figure;
+    const pocketIn = (outfit) =>
+      settlePockets({ ...sleeved, bare: { arms: [], pocketed: [] } }, outfit).body.arms[1].pocket;
+    expect(pocketIn({})).toBeDefined();
+    expect(pocketIn({ top: topTo(1.05) })).toBeUndefined();
   });
 
   test('is drawn when a dress takes the pocket away', () => {

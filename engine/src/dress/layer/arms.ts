@@ -1,5 +1,14 @@
+import { endOf } from '../../body/measure/limb.ts';
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
-import { SIDE_SIGN, boxAround, move, padBox, smoothstep, type Point } from '../../geometry/index.ts';
+import {
+  SIDE_SIGN,
+  boxAround,
+  distance,
+  move,
+  padBox,
+  smoothstep,
+  type Point,
+} from '../../geometry/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
@@ -11,6 +20,8 @@ import { between, limbBeyond } from './zones.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; forearm?: ColorPatch; reach: number };
 
+/** The log brightness that a raised forearm gains. */
+const NEARER_LIGHT = 0.15;
 /** Radians. */
 const TURNED = 0.4;
 /** In body units. */
@@ -19,7 +30,9 @@ const FADE = 0.015;
 const BELOW_ARMPIT = 0.18;
 const AT_ELBOW = [0.1, 0.2] as const;
 const SLEEVE_GAP = 0.27;
-const HAND = { length: 0.2, radii: 1.4 };
+const AROUND_FOREARM = { sigma: 0.03, depth: 0.95 };
+/** In radii of the wrist. */
+const HAND_RADII = 1.4;
 /** An outline, in body units down the arm and radii outwards. */
 const ARMHOLE = [
   [0, 1.2],
@@ -38,7 +51,7 @@ export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnS
     .filter(({ reach }, layer) => sleeves.slice(layer + 1).every((over) => over.reach < reach))
     .map(({ part, forearm, reach }) => ({
       patch: renderPart(body, part),
-      forearm: forearm && renderPart(body, forearm),
+      forearm: forearm && renderPart(body, forearm, NEARER_LIGHT),
       reach,
     }));
 }
@@ -73,6 +86,20 @@ function forearmOutline(arm: Arm): Point[] {
 function awayFromElbow({ unit }: Body, arm: Arm): Stencil {
   const { centre } = sectionAt(arm, jointDistance(arm));
   return around(centre, (gap) => smoothstep(...AT_ELBOW, gap / unit));
+}
+
+/** The drawn skin from the wrist to where the real hand begins. */
+function backOfHand({ unit }: Body, arm: Arm): Stencil {
+  const hidden = arm.knuckles ? distance(endOf(arm).centre, arm.knuckles.centre) : 0;
+  const [wrist, overlap] = [limbLength(arm), CUFF_OVERLAP * unit];
+  return inside(limbTube(arm, wrist - overlap, wrist + hidden + overlap, HAND_RADII));
+}
+
+/** A raised sleeve lies on its own cloth, and only the shade all round it sets it apart from that. */
+function outlineForearm(canvas: Canvas, body: Body, arm: Arm, forearm: ColorPatch, cloth: Stencil): void {
+  const sigma = AROUND_FOREARM.sigma * body.unit;
+  const shade = allOf(softened(under(forearm), sigma), cloth, awayFromElbow(body, arm));
+  canvas.darkenIn(padBox(forearm, 2 * sigma, body), shade, AROUND_FOREARM.depth);
 }
 
 /** The arm as it hangs in front of the trunk: skin from the cuff or the armpit on, then its sleeves. */
@@ -110,21 +137,16 @@ export function layerArm(
       shadow: SHADOW.sleeve,
       shadowOnly: limbBeyond(body, arm, 0.7 * armpit, 2 * FADE),
     });
-    if (forearm)
+    if (forearm) {
+      outlineForearm(canvas, body, arm, forearm, anyOf(clothes, under(patch)));
+      canvas.paint(skin, { only: allOf(backOfHand(body, arm), visible) });
       canvas.paint(forearm, { only: visible, shadow: SHADOW.sleeve, shadowOnly: awayFromElbow(body, arm) });
+    }
   }
   shadePocket(canvas, body, arm, clothes);
   // A raised forearm passes in front of its own short sleeve or armhole.
-  if (reach < jointDistance(arm) && limbBend(arm) > 1) {
-    const backOfHand = limbTube(
-      arm,
-      limbLength(arm) - 1,
-      limbLength(arm) + HAND.length * body.unit,
-      HAND.radii,
-    );
-    const forearm = anyOf(inside(forearmOutline(arm)), inside(backOfHand));
-    canvas.paint(skin, { only: allOf(forearm, visible) });
-  }
+  if (reach < jointDistance(arm) && limbBend(arm) > 1)
+    canvas.paint(skin, { only: allOf(anyOf(inside(forearmOutline(arm)), backOfHand(body, arm)), visible) });
 }
 
 /** Whatever the photo shows of a hand stays in front, except by its own cuff, which shades it. */

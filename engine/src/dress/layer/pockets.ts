@@ -50,19 +50,17 @@ const isLong = (body: Body, upper: FittedUpper, pocket: Pair<Point>): boolean =>
 function keepsPocket(body: Body, arm: Arm, { top, outer, bottom }: FittedOutfit): boolean {
   const { side, pocket } = arm;
   if (!pocket) return false;
+  // An arm that showed no wrist would end without a hand, unless its own sleeve stays.
+  if (!bareCount(arm, 1.7, 2)) return !top && !outer;
   const level = levelAtHeight(body, mouthOf(pocket).y);
   const { centre, across } = rowAt(body, level);
   const out = SIDE_SIGN[side] * dot(subtract(mouthOf(pocket), centre), across);
   const long = [outer, top].find((upper) => upper && isLong(body, upper, pocket));
-  // Few dresses have pockets, and other new ones are made up only for the sake of a real hand.
-  if (long)
-    return long === outer && bareCount(arm, 1.7, 2) > 0 && out < long.halfWidthAt(level) - BULGE * body.unit;
-  return (
-    !bottom ||
-    (bareCount(arm, 1.7, 2) > 0 &&
-      level > bottom.waistLevel &&
-      out < bottom.halfWidthAt(level) + BULGE * body.unit)
-  );
+  // Few dresses and skirts have pockets.
+  if (long) return long === outer && out < long.halfWidthAt(level) - BULGE * body.unit;
+  if (!bottom) return true;
+  const hasPockets = Boolean(bottom.reach) || (!top && !outer);
+  return hasPockets && level > bottom.waistLevel && out < bottom.halfWidthAt(level) + BULGE * body.unit;
 }
 
 function hitched(body: Body, upper: FittedUpper, pockets: Pair<Point>[]): FittedUpper {
