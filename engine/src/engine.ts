@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { DEFAULT_FIT } from '#contract';
-import { analyseBody } from './body/index.ts';
+import { analyseBody, checkPhoto, modelBody, type CheckedPhoto } from './body/index.ts';
 import { dressBody, loadCreaseAtlas, planOutfit } from './dress/index.ts';
 import { analyseGarment, readGarment, shapePieces, type Analysis } from './garment/index.ts';
 import { NO_STAGES, decode, fromPixels, recordStages } from './image/index.ts';
@@ -22,8 +22,14 @@ const ENCODING = {
 const BLANK = { width: TOKEN_SIZE, height: TOKEN_SIZE, data: new Uint8Array(3 * TOKEN_SIZE ** 2) };
 
 /** Each holds a few megabytes until it is prepared, which is usually the next call. */
-const WAITING_ANALYSES = 6;
-const keyOf = (photo: Photo, { take, type }: GarmentHints) => [hash('sha1', photo), take, type].join();
+const WAITING = { analyses: 6, checks: 2 };
+const keyOf = (photo: Photo, { take, type }: GarmentHints = {}) => [hash('sha1', photo), take, type].join();
+
+function taken<Work extends object>(waiting: LRUCache<string, Work>, key: string): Work | undefined {
+  const work = waiting.get(key);
+  waiting.delete(key);
+  return work;
+}
 
 export async function createEngine({
   modelsDir,
@@ -39,13 +45,21 @@ export async function createEngine({
   sharp.cache(false);
   const stages = stagesDir ? recordStages(stagesDir) : NO_STAGES;
   const store = openStore();
-  const analyses = new LRUCache<string, Analysis>({ max: WAITING_ANALYSES });
+  const analyses = new LRUCache<string, Analysis>({ max: WAITING.analyses });
+  const checks = new LRUCache<string, CheckedPhoto>({ max: WAITING.checks });
   const atlas = await loadCreaseAtlas();
   const open = (body: PreparedBody, garments: PreparedGarment[]) =>
     Promise.all([store.body(body), Promise.all(garments.map(store.garment))]);
   return {
+    async checkBody(photo) {
+      checks.set(keyOf(photo), await checkPhoto(models, await decode(photo), false, stages));
+    },
     async prepareBody(photo, options = {}) {
-      return storeBody(await analyseBody(models, await decode(photo), options, stages), photo);
+      const checked = taken(checks, keyOf(photo));
+      const body = checked
+        ? modelBody(checked, stages)
+        : analyseBody(models, await decode(photo), options, stages);
+      return storeBody(await body, photo);
     },
     async analyseGarment(photo, hints = {}) {
       const analysis = await analyseGarment(models, photo, hints, stages);
@@ -56,9 +70,7 @@ export async function createEngine({
       };
     },
     async prepareGarment(photo, hints = {}) {
-      const key = keyOf(photo, hints);
-      const analysis = analyses.get(key);
-      analyses.delete(key);
+      const analysis = taken(analyses, keyOf(photo, hints));
       const { pieces, ...reading } = await (analysis
         ? shapePieces(analysis, stages)
         : readGarment(models, photo, hints, stages));

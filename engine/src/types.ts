@@ -52,7 +52,9 @@ export type Look = {
 
 /** Bytes and plain data only, so that every call can cross a process boundary. Calls reject with `Refusal`. */
 export type Engine = {
-  /** With `partial`, a photo that stops short of the feet is accepted. */
+  /** The quick part of `prepareBody`: it refuses the same photos. */
+  checkBody(photo: Photo): Promise<void>;
+  /** Carries on from a recent `checkBody`, if there was one. With `partial`, a photo that stops short of the feet is accepted. */
   prepareBody(photo: Photo, options?: { partial?: boolean }): Promise<PreparedBody>;
   /** The quick part of `prepareGarment`: the same cut-outs and tags. */
   analyseGarment(photo: Photo, hints?: GarmentHints): Promise<GarmentReading<AnalysedPiece>>;

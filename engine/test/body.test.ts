@@ -4,7 +4,7 @@ import { readIndex } from '../../bench/quality/photos.ts';
 import { emptyScene } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
-import { checkedFigure } from '../src/body/figure.ts';
+import { checkPhoto } from '../src/body/figure.ts';
 import { analyseBody } from '../src/body/index.ts';
 import { labelAt, SKIN } from '../src/body/labels.ts';
 import { measureLight } from '../src/body/light.ts';
@@ -18,7 +18,7 @@ const models = openModels(readConfig(process.env).MODELS_DIR, 2);
 const prepare = async (options, bodyOptions) =>
   analyseBody(models, await decode(await personPhoto(options)), bodyOptions);
 const verdict = async (bytes) =>
-  checkedFigure(models, await decode(bytes), false, NO_STAGES).then(
+  checkPhoto(models, await decode(bytes), false, NO_STAGES).then(
     () => 'accepted',
     (error) => error.code ?? Promise.reject(error),
   );

@@ -174,6 +174,11 @@ describe('a try-on', () => {
     expect([...chest, opposite, ...hem, ...moves(body.arms).flat()].every((move) => move === 0)).toBe(true);
   });
 
+  test('is the same on a body that was checked before it was prepared', async () => {
+    await engine.checkBody(photo);
+    expect(Buffer.compare(await engine.prepareBody(photo), prepared)).toBe(0);
+  });
+
   test('writes each stage’s picture when asked', async () => {
     const stagesDir = await mkdtemp(join(tmpdir(), 'stages-'));
     onTestFinished(() => rm(stagesDir, { recursive: true }));

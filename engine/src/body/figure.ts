@@ -10,21 +10,24 @@ import { completeSkeleton, type Skeleton } from './pose/skeleton.ts';
 import { withoutStrayArms } from './pose/strayArms.ts';
 import type { Figure } from './types.ts';
 
-/** The person in a body photo. Rejects with a `Refusal` that says how to retake it. */
-export async function checkedFigure(
+/** A body photo that has passed the check, with what was found in it on the way. */
+export type CheckedPhoto = Awaited<ReturnType<typeof survey>> & { photo: Pixels };
+
+/** Finds the person in a body photo. Rejects with a `Refusal` that says how to retake it. */
+export async function checkPhoto(
   models: Models,
   photo: Pixels,
   partial: boolean,
   stages: Stages,
-): Promise<{ figure: Figure; suspect: Mask }> {
+): Promise<CheckedPhoto> {
   if (isTooDark(photo)) throw new Refusal('too_dark');
   const people = await findPeople(models, photo);
   if (!people.length) throw new Refusal('no_person');
   if (hasCompanion(people)) throw new Refusal('several_people');
-  const { skeleton, labels, findSuspect } = await survey(models, photo, people[0], stages);
-  const fault = faultOf(people[0], skeleton, labels, partial);
+  const found = await survey(models, photo, people[0], stages);
+  const fault = faultOf(people[0], found.skeleton, found.labels, partial);
   if (fault) throw new Refusal(fault);
-  return { figure: await measured(photo, labels, skeleton, stages), suspect: findSuspect() };
+  return { ...found, photo };
 }
 
 /** Whoever wears the clothes in a garment photo, though their head or legs be out of frame; null for nobody. */
@@ -45,7 +48,12 @@ async function survey(models: Models, photo: Pixels, person: Person, stages: Sta
   return { skeleton, labels, findSuspect };
 }
 
-async function measured(photo: Pixels, labels: Mask, skeleton: Skeleton, stages: Stages): Promise<Figure> {
+export async function measured(
+  photo: Pixels,
+  labels: Mask,
+  skeleton: Skeleton,
+  stages: Stages,
+): Promise<Figure> {
   const figure = measureFigure(labels, skeleton);
   await stages('body-figure', () => figurePicture(photo, figure));
   return figure;

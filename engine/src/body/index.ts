@@ -1,7 +1,7 @@
 import { loadCreaseAtlas } from '../creases/atlas.ts';
 import { NO_STAGES, union, withLabels, without, type Mask, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
-import { checkedFigure } from './figure.ts';
+import { checkPhoto, measured, type CheckedPhoto } from './figure.ts';
 import { findFolds } from './folds.ts';
 import { CLOTHES } from './labels.ts';
 import { measureLight } from './light.ts';
@@ -26,20 +26,23 @@ import { studyOf } from './study.ts';
 import { Label, type Body, type Figure } from './types.ts';
 import { maskPatch, opaqueIn, wholeView } from './view.ts';
 
-export { findFigure } from './figure.ts';
+export { checkPhoto, findFigure, type CheckedPhoto } from './figure.ts';
 
-/** Everything about the person that a try-on needs. Rejects with a `Refusal` when the photo will not do. */
-export async function analyseBody(
+/** Everything about the person that a try-on needs. The labels are changed on the way, so `checked` serves once. */
+export async function modelBody(checked: CheckedPhoto, stages = NO_STAGES): Promise<Body> {
+  const { photo, labels, skeleton, findSuspect } = checked;
+  const body = await undress(photo, await measured(photo, labels, skeleton, stages), findSuspect());
+  await stages('body-uncovered', () => barePicture(body));
+  return body;
+}
+
+/** Rejects with a `Refusal` when the photo will not do. */
+export const analyseBody = async (
   models: Models,
   photo: Pixels,
   { partial = false } = {},
   stages = NO_STAGES,
-): Promise<Body> {
-  const { figure, suspect } = await checkedFigure(models, photo, partial, stages);
-  const body = await undress(photo, figure, suspect);
-  await stages('body-uncovered', () => barePicture(body));
-  return body;
-}
+): Promise<Body> => modelBody(await checkPhoto(models, photo, partial, stages), stages);
 
 async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Body> {
   partSeparates(wholeView(photo, figure), figure);

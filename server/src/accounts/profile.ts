@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { User, UserPatch } from '#contract';
-import { preparedBody } from '../garments/prepared.ts';
+import { checkBodyPhoto } from '../garments/prepared.ts';
 import { ownPicture } from '../media/pictures.ts';
 import { discardPictures, removeOwnerless } from '../media/sweep.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
@@ -15,8 +15,7 @@ export async function updateProfile(ctx: Context, userId: string, patch: UserPat
     const url = patch[field];
     if (url) await ownPicture(ctx, userId, url);
   }
-  // Preparing a body is also the check that the photo can be used.
-  if (patch.bodyPhotoUrl) await preparedBody(ctx, userId, patch.bodyPhotoUrl);
+  if (patch.bodyPhotoUrl) await checkBodyPhoto(ctx, userId, patch.bodyPhotoUrl);
 
   const before = await getUser(ctx, userId);
   if (Object.keys(patch).length) await ctx.db.update(users).set(patch).where(eq(users.id, userId));

@@ -32,6 +32,15 @@ async function prepareOnce(
 export const preparedBody = (ctx: Context, ownerId: string, url: string): Promise<PreparedBody> =>
   prepareOnce(ctx, ownerId, url, BODY_FILE, async () => ctx.engine.prepareBody(await readPicture(ctx, url)));
 
+/** Refuses a photo that will not do. The rest of the work goes on while the member picks a garment. */
+export async function checkBodyPhoto(ctx: Context, ownerId: string, url: string): Promise<void> {
+  if (await readBeside(ctx, url, BODY_FILE)) return;
+  await inMembersTurn(ownerId, async () => ctx.engine.checkBody(await readPicture(ctx, url)));
+  preparedBody(ctx, ownerId, url).catch((err: unknown) =>
+    ctx.log.warn({ err }, 'A body photo was left unprepared'),
+  );
+}
+
 /** The photo shows more than the cut-out, but a type can only be asked of it if it gave that piece alone. */
 async function bestSource({ db }: Context, cutoutUrl: string) {
   const [cutout] = await db.select().from(cutouts).where(eq(cutouts.url, cutoutUrl));

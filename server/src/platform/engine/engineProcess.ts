@@ -67,6 +67,7 @@ export function openEngineProcess(options: EngineOptions): EngineProcess {
       }) as Engine[Method];
 
     return {
+      checkBody: remote('checkBody'),
       prepareBody: remote('prepareBody'),
       analyseGarment: remote('analyseGarment'),
       prepareGarment: remote('prepareGarment'),
