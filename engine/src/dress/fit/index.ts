@@ -1,7 +1,7 @@
 import type { Fit, GarmentType } from '#contract';
 import type { Body } from '../../body/types.ts';
 import type { Skirt, Trousers, UpperGarment } from '../../garment/types.ts';
-import { clamp } from '../../geometry/index.ts';
+import { clamp, lerp } from '../../geometry/index.ts';
 import { hasNewLegs, type Outfit } from '../outfit.ts';
 import type { CreaseAtlas } from '../../creases/atlas.ts';
 import type { Lighting } from '../shade/lighting.ts';
@@ -25,7 +25,8 @@ export type FittedOutfit = {
 
 /** How much of the added relief a garment goes without when its picture is already full of folds. */
 const OWN_FOLDS_SHARE = 0.6;
-const FORM = { flat: 1.15, filled: 0.85 };
+/** A filled-out garment's picture has roundness of its own, the more so the deeper its folds. */
+const FORM = { flat: 1.15, filled: [1, 0.55] } as const;
 /** In body units: how far a layer stands off the one below. */
 const LAYER_GAP = { top: 0.002, outer: 0.016 };
 const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'coat', 'cardigan'];
@@ -39,7 +40,7 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
     atlas,
     light: body.light,
     relief: 1 - OWN_FOLDS_SHARE * garment.folds,
-    form: FORM[garment.shown],
+    form: garment.shown === 'flat' ? FORM.flat : lerp(...FORM.filled, garment.folds),
     thick: THICK_TYPES.includes(garment.type),
     // It must not depend on the fit, or the folds would jump as that is adjusted.
     variant: Math.round(body.torsoLength + clothOf(garment).width),
