@@ -1,14 +1,6 @@
 import { endOf } from '../../body/measure/limb.ts';
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
-import {
-  SIDE_SIGN,
-  boxAround,
-  distance,
-  move,
-  padBox,
-  smoothstep,
-  type Point,
-} from '../../geometry/index.ts';
+import { boxAround, distance, move, padBox, smoothstep, type Point } from '../../geometry/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import { renderPart } from '../render/index.ts';
@@ -22,8 +14,6 @@ export type DrawnSleeve = { patch: ColorPatch; forearm?: ColorPatch; reach: numb
 
 /** The log brightness that a raised forearm gains. */
 const NEARER_LIGHT = 0.15;
-/** Radians. */
-const TURNED = 0.4;
 /** In body units. */
 const CUFF_OVERLAP = 0.035;
 const FADE = 0.015;
@@ -164,16 +154,17 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
 /** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */
 export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): void {
   for (const arm of body.arms.filter(({ far }) => !far)) {
-    // A sleeve cannot be told from the top's front, so an upper arm counts only when a turn puts it before the chest.
-    const isNear = SIDE_SIGN[arm.side] * body.yaw < -TURNED;
-    const from = withSleeves && !isNear ? jointDistance(arm) : BELOW_ARMPIT * body.unit;
-    const tube = limbTube(arm, from, limbLength(arm), withSleeves ? 1.15 : 1.7);
+    const tube = limbTube(arm, 0, limbLength(arm), withSleeves ? 1.15 : 1.7);
     const parts = [
       Label.arm + arm.side,
       Label.accessory,
       ...(withSleeves ? [Label.top, Label.outer, Label.dress] : []),
     ];
-    const shape = allOf(softened(labelled(body, parts), 0.7), inside(tube));
+    const shape = allOf(
+      softened(labelled(body, parts), 0.7),
+      inside(tube),
+      outside(inside(behindArmhole(body, arm))),
+    );
     canvas.restoreIn(padBox(boxAround(tube), 0, body), shape, {
       shadow: SHADOW.hand,
       shadowOnly: withSleeves ? between(body, LEVEL.chest, 3) : under(body.outfit.lowerArea),
