@@ -71,7 +71,8 @@ export function continueCloth(
   return colorPatch(near, withPart(near.picture, painted, part), smoothEdge(whole, STEPS * view.unit));
 }
 
-function wovenOn(picture: Pixels, known: Mask, wanted: Mask, unit: number): Uint8Array {
+/** Continues the `known` cloth over `wanted`, with its weave and pattern. */
+export function wovenOn(picture: Pixels, known: Mask, wanted: Mask, unit: number): Uint8Array {
   const painted = inpaint(picture, { known, usable: known, wanted }, CLOTH, unit);
   evenCloth(painted, known, wanted, unit);
   return painted.data;

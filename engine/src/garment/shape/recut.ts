@@ -3,6 +3,7 @@
  * it is of the trunk's own cloth it is cut again from there, and keeps only its cuff.
  */
 import {
+  add,
   bothSides,
   clamp,
   distance,
@@ -120,14 +121,18 @@ function recutSleeve(trunk: Trunk, sleeve: Sleeve, side: Side): Sleeve | null {
         : cloth;
     }),
   );
+  // It hangs straight down beside its shoulder.
+  const origin = point(
+    Math.round(sleeve.outer[0].x) - (side ? 0 : size.width),
+    Math.round(sleeve.outer[0].y),
+  );
+  const at = (inwards: number, y: number) => add(origin, point(fromOuter(inwards), y));
   const rows = (from: number) => linspace(from, size.height - 1, sleeve.outer.length);
   return {
     ...sleeve,
-    cloth: { ...interleave([...colors, planeOf(size, () => 1)]), origin: point(0, 0) },
-    outer: rows(0).map((y) => point(fromOuter(0), y)),
-    inner: rows(Math.min(ARMHOLE_DEPTH * halfChest, 0.7 * size.height)).map((y) =>
-      point(fromOuter(widthAt(y) - 1), y),
-    ),
+    cloth: { ...interleave([...colors, planeOf(size, () => 1)]), origin },
+    outer: rows(0).map((y) => at(0, y)),
+    inner: rows(Math.min(ARMHOLE_DEPTH * halfChest, 0.7 * size.height)).map((y) => at(widthAt(y) - 1, y)),
   };
 }
 

@@ -1,19 +1,22 @@
+import { wovenOn } from '../../body/scene/cloth.ts';
 import { bothSides, move, point, SIDE_SIGN, type Pair, type Point } from '../../geometry/index.ts';
 import {
   area,
   fillPolygon,
   grow,
   intersect,
+  newMask,
   shrink,
   threshold,
   union,
   without,
   type Mask,
+  type Pixels,
 } from '../../image/index.ts';
 
 import { cutCloth } from '../cloth/cut.ts';
 import { moveLandmarks, type Marking } from '../perceive/landmarks.ts';
-import type { Neck, UpperGarment } from '../types.ts';
+import type { Cloth, Neck, UpperGarment } from '../types.ts';
 import { reproject } from '../view.ts';
 import { DOWN } from './edges.ts';
 import type { Layout } from './layout.ts';
@@ -32,6 +35,9 @@ const NARROWEST_CHEST = 20;
 const SEAM_ROOM = 0.15;
 const SLEEVE_SHADOW = 0.1;
 const HOOD_RIM = 0.07;
+const BODY_UNIT = 2.4;
+/** In square half chests. */
+const WORTH_WEAVING = 0.25;
 
 /** The outline between two edges that run downwards, each moved outwards by `by`. */
 const between = ([left, right]: Pair<Point[]>, by: number): Point[] => [
@@ -59,6 +65,13 @@ function trunkShape(silhouette: Mask, trunk: Trunk, neck: Neck, hasSleeves: bool
 function underFoldedSleeves(sleeves: Pair<Mask>, { sides, halfChest }: Trunk): Mask {
   const inner = fillPolygon(sleeves[0], between(sides, -SEAM_ROOM * halfChest));
   return grow(intersect(union(...sleeves), inner), SLEEVE_SHADOW * halfChest);
+}
+
+/** Reflecting the cloth at its edge, as `cutCloth` does, shows over anything as wide as a sleeve. */
+function cutTorso(picture: Pixels, shape: Mask, known: Mask, hidden: Mask, halfChest: number): Cloth {
+  if (area(hidden) < WORTH_WEAVING * halfChest ** 2) return cutCloth(picture, shape, known);
+  const data = wovenOn(picture, intersect(known, shape), hidden, BODY_UNIT * halfChest);
+  return cutCloth({ ...picture, data }, shape, union(known, hidden));
 }
 
 /** A hood is drawn wider than it lay, and backdrop caught in its fur or toggles would be continued with it. */
@@ -93,11 +106,11 @@ export function shapeUpper(
   const isLooped = hasStraps && hasThinStraps(silhouette, marks, halfChest);
   const tidied = isLooped ? withoutLoops(shape, marks.openingMiddle, halfChest) : shape;
   const torso = hasStraps && !neck.isStrapless ? withDrawnStraps(tidied, neck.opening, halfChest) : shape;
-  const hidden = sleeveParts ? [underFoldedSleeves(sleeveParts, trunk)] : [];
+  const hidden = sleeveParts ? underFoldedSleeves(sleeveParts, trunk) : newMask(picture);
   const hoodRim = neck.style === 'hood' ? [rimAbove(pure, neck, halfChest)] : [];
-  const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn, ...hidden, ...hoodRim);
+  const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn, hidden, ...hoodRim);
   return {
-    torso: cutCloth(picture, torso, front),
+    torso: cutTorso(picture, torso, front, intersect(hidden, torso), halfChest),
     neck: standsUp(neck.style) ? { ...neck, back: backOfCollar(layout, neck, front) } : neck,
     shoulders,
     halfChest,
