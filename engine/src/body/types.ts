@@ -157,7 +157,7 @@ export type Figure = {
 
 /** The person without clothes: real skin where it shows, drawn skin elsewhere. */
 export type BareSkin = {
-  /** Neck, shoulders, chest and belly. */
+  /** Neck, shoulders and chest. */
   trunk: ColorPatch;
   arms: Pair<ColorPatch>;
   /** An arm that has a pocket, as far as its mouth. */

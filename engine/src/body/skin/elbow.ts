@@ -46,8 +46,9 @@ export function roundElbow(
   if (!isBent(arm)) return painting;
   const { picture, coverage } = painting;
   const elbow = inView(view, arm.sections[SECTIONS_PER_BONE].centre);
+  const steps = [-1, 1, -along.width, along.width];
   const isAtFold = (index: number) =>
-    [-1, 1, -along.width, along.width].some(
+    steps.some(
       (step) =>
         coverage.data[index + step] > 0 &&
         Math.abs(along.data[index + step] - along.data[index]) > FOREARM - UPPER_ARM,

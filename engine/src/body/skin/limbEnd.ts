@@ -15,10 +15,11 @@ const OWN_COLOR = { from: 0.45, to: 1.08, doubt: 0.0008 };
 /** The height on the texture of a place along the limb. */
 export const onTexture = (along: number): number => along / SPAN;
 
-export const textureChart = (chart: Chart): Chart => ({
-  ...chart,
-  along: { ...chart.along, data: chart.along.data.map(onTexture) },
-});
+export function textureChart(chart: Chart): Chart {
+  const data = chart.along.data.slice();
+  for (let index = 0; index < data.length; index++) data[index] /= SPAN;
+  return { ...chart, along: { ...chart.along, data } };
+}
 
 /** Lengthens a donor's limb with its own smoothed mirror image. */
 export function withEnd(texture: Rgb): Rgb {

@@ -100,7 +100,7 @@ export function shadeSkin(
   const form = luma(donor);
   const [freckling, flush] = [mottle(form, 0, 0.75), mottle(form, form.data.length, 2.3)];
   const places = linspace(-1, 1, form.width);
-  const light = places.map(lightAt);
+  const [light, grazing] = [places.map(lightAt), places.map((across) => GRAZING * across ** 4)];
   const smooth = blur(form, MARKS.sigma).data;
   const modelling = planeOf(form, (cell, x) => contrast * smooth[cell] + light[x]);
   const shading = modelling.data.map(
@@ -114,14 +114,14 @@ export function shadeSkin(
   const [dull, glossy] = SHEEN_SHARES.map((share) => quantile(relief, share));
   const sheen = relief.map(
     (level, cell) =>
-      GRAZING * places[cell % form.width] ** 4 +
+      grazing[cell % form.width] +
       lerp(SHEEN.pale, SHEEN.dark, shine) * smoothstep(dull, Math.max(glossy, dull + FLATTEST), level) ** 2,
   );
-  const lit = Math.exp(0.4 * tone[0]);
+  const [lit, usualSheen] = [Math.exp(0.4 * tone[0]), median(sheen)];
   return rgbOf((channel) => {
     // The measured tone has its sheen in it already, and adding it twice would lighten dark skin.
     const measured = Math.exp(tone[channel] + offset[channel]);
-    const base = Math.log(Math.max(measured - lit * median(sheen), measured / 2));
+    const base = Math.log(Math.max(measured - lit * usualSheen, measured / 2));
     // The donor's hue varies over the skin, but must not tint the whole.
     const tint = mean(donor[channel].data) - mean(form.data);
     return planeOf(form, (cell) => {

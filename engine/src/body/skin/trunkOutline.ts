@@ -21,9 +21,10 @@ import { reach } from '../labels.ts';
 import { Label, ROWS_PER_TORSO, type Figure } from '../types.ts';
 import { labelsOf } from '../view.ts';
 
-/** The trunk includes the arms down to this section, and its own rows from the armpits to the hips. */
+/** The trunk includes the arms down to this section, and its own rows from the armpits to the waist, below which no skin shows. */
 const SHOULDER_SECTIONS = 8;
 const ARMPIT_ROW = 6;
+const LAST_ROW = 0.7 * ROWS_PER_TORSO;
 /** In body units from the chin's height, lowest first: where the photo may show the side of the neck against the scene. */
 const NECK_HEIGHTS = linspace(-0.08, 0.05, 14);
 /** In body units: how far the drawn neck moves in and out to meet that, and how far below it is back on its own line. */
@@ -73,7 +74,7 @@ function throatOf(figure: Figure, side: Side): Point[] {
   return meetingNeck(figure, outward, cubicBezier([jaw, nape, nape, shoulders[side].middle], 20));
 }
 
-/** One side of the bare trunk, from the middle of the shoulder down to the hip. */
+/** One side of the bare trunk, from the middle of the shoulder down to the waist. */
 function flankOf({ shoulders, arms, torso, unit }: Figure, side: Side): Point[] {
   const line = shoulders[side];
   const [root, ...upperArm] = arms[side].sections.slice(3, SHOULDER_SECTIONS + 1);
@@ -94,7 +95,7 @@ function flankOf({ shoulders, arms, torso, unit }: Figure, side: Side): Point[] 
     move(last.centre, last.outward, -last.radius),
   ];
   const waist = torso
-    .slice(ARMPIT_ROW, ROWS_PER_TORSO + 2)
+    .slice(ARMPIT_ROW, LAST_ROW)
     .map(({ centre, across, halfWidth }) =>
       move(centre, across, SIDE_SIGN[side] * (halfWidth - 0.01 * unit)),
     );
