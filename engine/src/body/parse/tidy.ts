@@ -1,6 +1,6 @@
 import { argMax, centroid, point, type Box } from '../../geometry/index.ts';
 import { threshold, type Mask, type Pixels } from '../../image/index.ts';
-import { CLOTHES, HEADWEAR, LABEL_COUNT } from '../labels.ts';
+import { CLOTHES, GARMENTS, HEADWEAR, LABEL_COUNT } from '../labels.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
@@ -26,6 +26,10 @@ export function tidyLabels(labels: Mask, picture: Pixels, box: Box, skeleton: Sk
   for (const region of detached)
     if (region.area < DETACHED_SHARE * person.area) relabel(labels, region, Label.background);
   for (const region of regionsOf(labels)) {
+    if (isShadeOnSkin(region, labels, picture, skeleton.unit)) {
+      relabel(labels, region, Label.skin);
+      continue;
+    }
     if (!isStray(region, box, skeleton)) continue;
     const heir = surrounding(labels, region) ?? Label.background;
     const isCloth = CLOTHES.includes(region.label) && region.area > SMALLEST.garment * skeleton.unit ** 2;
@@ -49,11 +53,27 @@ function isForeignTo(heir: number, region: Region, labels: Mask, picture: Pixels
   const isKept =
     heir === Label.hair || (heir === Label.skin && surrounding(labels, region, [Label.background]) !== null);
   if (!isWorn || !isKept || region.area < (SMALLEST.other * unit ** 2) / 2) return false;
-  const middles = region.runs
+  return !hasColorOf(heir, region, labels, picture, unit);
+}
+
+/** In square body units. */
+const LARGEST_SHADE = 0.03;
+
+/** No garment is a small island on a limb. Erasing one would leave a notch. */
+const isShadeOnSkin = (region: Region, labels: Mask, picture: Pixels, unit: number): boolean =>
+  GARMENTS.includes(region.label) &&
+  region.area < LARGEST_SHADE * unit ** 2 &&
+  surrounding(labels, region, [...CLOTHES, Label.shoes, Label.bag]) === null &&
+  surrounding(labels, region) === Label.skin &&
+  hasColorOf(Label.skin, region, labels, picture, unit);
+
+/** Whether a region is coloured like what has that `label` nearby. */
+function hasColorOf(label: number, { runs }: Region, labels: Mask, picture: Pixels, unit: number): boolean {
+  const middles = runs
     .map(({ start, end }) => (start + end) >> 1)
     .map((index) => point(index % labels.width, Math.floor(index / labels.width)));
-  const gapToHeir = paletteGap(picture, pointsNear(labels, [heir], centroid(middles), NEARBY * unit));
-  return gapToHeir(medianColor(picture, middles)) > SAME_COLOR;
+  const gapTo = paletteGap(picture, pointsNear(labels, [label], centroid(middles), NEARBY * unit));
+  return gapTo(medianColor(picture, middles)) < SAME_COLOR;
 }
 
 /** Specks, and what is far from its place: shoes from the feet, hair from the head, a top from the trunk. */
