@@ -12,8 +12,6 @@ import {
 /** A channel's value, from 0 to 255, at any pixel. */
 export type ColorField = (channel: number, x: number, y: number) => number;
 
-/** In bytes. */
-const LEAST_CONTRAST = 45;
 const SHARED_PIXELS = 4;
 
 /** The known pixels, averaged over cells of about `cell` pixels and spread smoothly over the rest. */
@@ -39,31 +37,6 @@ export function smoothColors({ width, height, data }: Pixels, known: Mask, cell:
     maskOf(size, (target) => counts[target]),
   );
   return (channel, x, y) => sample(filled[channel], (x + 0.5) / side - 0.5, (y + 0.5) / side - 0.5);
-}
-
-/**
- * Where a pixel's colour lies on the way from one colour to another, from 0 to 1, and how far it strays from that
- * way, as a share of its length. Null where the two are too alike to tell apart.
- */
-export function mixtureAt(
-  { data }: Pixels,
-  index: number,
-  from: Triple,
-  to: Triple,
-): { share: number; stray: number } | null {
-  let contrast = 0;
-  let towards = 0;
-  let away = 0;
-  for (let channel = 0; channel < 3; channel++) {
-    const way = to[channel] - from[channel];
-    const offset = data[3 * index + channel] - from[channel];
-    contrast += way * way;
-    towards += way * offset;
-    away += offset * offset;
-  }
-  if (contrast < LEAST_CONTRAST ** 2) return null;
-  const share = towards / contrast;
-  return { share, stray: Math.sqrt(Math.max(0, away / contrast - share * share)) };
 }
 
 /** The field's colour at a pixel of a picture `width` wide. It changes slowly, so a few pixels in a row share one. */

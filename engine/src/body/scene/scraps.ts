@@ -1,7 +1,5 @@
-import { lerp } from '../../geometry/index.ts';
 import {
   complement,
-  distanceTo,
   grow,
   intersect,
   keepComponents,
@@ -13,7 +11,6 @@ import {
   withLabels,
   without,
   type Mask,
-  type Plane,
 } from '../../image/index.ts';
 import { ARMS, HEADWEAR, LEGS } from '../labels.ts';
 import { palmOf } from '../measure/hand.ts';
@@ -21,13 +18,10 @@ import { colorAt, paletteGap } from '../parse/colors.ts';
 import { Label, type Arm, type Figure } from '../types.ts';
 import { discIn, inView, keepRows, type View } from '../view.ts';
 import type { Bags } from './bags.ts';
-import { byPixel, mixtureAt, smoothColors } from './colorField.ts';
 import { findOddities, openScene } from './oddities.ts';
 import { HALO } from './plate.ts';
 
 /** In body units. */
-const SCRAP_REACH = 0.11;
-const SMOOTH_CELL = 0.07;
 const SPARED = { hand: 0.2, finger: 0.05, thinnest: 0.009, rim: 0.03 };
 const FARTHEST_SCRAP = 0.18;
 const TOUCHING = 0.03;
@@ -35,12 +29,6 @@ const TOUCHING = 0.03;
 /** In bytes: what still shows on a bare wall. */
 const FAINTEST = 5;
 const SAME_SKIN = 34;
-/** On the way from the background's colour to the cloth's: how far a scrap has come, next to the cloth and farthest off. */
-const LIKENESS = { near: 0.3, far: 0.7 };
-/** As a share of the reach. */
-const FARTHEST = 0.85;
-/** How far a scrap's colour may stray from that way, as a share of its length. */
-const STRAY = 0.35;
 
 /** What the parser left to the background, though it is `suspect` or unlike the scene, and does not go on into the scene. */
 export function findUnclaimed({ picture, labels, unit }: View, suspect: Mask): Mask {
@@ -52,7 +40,6 @@ export function findUnclaimed({ picture, labels, unit }: View, suspect: Mask): M
 /** What has to go with the `clothes` beside it. To erase a little of the scene does less harm than to leave a scrap. */
 export function findScraps(view: View, figure: Figure, clothes: Mask, unclaimed: Mask, bags: Bags): Mask {
   const { labels, unit } = view;
-  const toClothes = distanceTo(clothes);
   const worn = union(clothes, withLabels(labels, ...ARMS));
   const near = intersect(unclaimed, grow(worn, FARTHEST_SCRAP * unit));
   const touching = grow(worn, TOUCHING * unit);
@@ -60,10 +47,7 @@ export function findScraps(view: View, figure: Figure, clothes: Mask, unclaimed:
     scrap.overlaps(touching),
   );
   // The halo goes in any case.
-  return without(
-    union(likeCloth(view, clothes, toClothes), intersect(joined, threshold(toClothes, HALO * unit))),
-    bags.inScene,
-  );
+  return without(joined, grow(clothes, HALO * unit), bags.inScene);
 }
 
 /** Stray hairs, fingertips, handles and the shadows of shoes are doubtful too, and they stay. */
@@ -86,29 +70,6 @@ function fingertips(view: View, arm: Arm): Mask {
   for (const at of pointsIn(without(grow(hand, SPARED.finger * unit), threshold(labels, 0))))
     tips.data[at.y * labels.width + at.x] = Number(gapToSkin(colorAt(picture, at)) < SAME_SKIN);
   return grow(opening(tips, SPARED.thinnest * unit), SPARED.thinnest * unit);
-}
-
-/** Fringes, straps and corners of the clothes. */
-function likeCloth({ picture, labels, unit }: View, clothes: Mask, toClothes: Plane): Mask {
-  const reach = SCRAP_REACH * unit;
-  const clothColor = smoothColors(picture, clothes, SMOOTH_CELL * unit);
-  const sceneColor = smoothColors(
-    picture,
-    without(threshold(toClothes, 0.4 * reach), threshold(labels, 0)),
-    SMOOTH_CELL * unit,
-  );
-  const [sceneAt, clothAt] = [sceneColor, clothColor].map((field) => byPixel(field, labels.width));
-  const scraps = newMask(labels);
-  for (let index = 0; index < scraps.data.length; index++) {
-    if (toClothes.data[index] > reach || labels.data[index] !== Label.background) continue;
-    const mixture = mixtureAt(picture, index, sceneAt(index), clothAt(index));
-    const needed = lerp(LIKENESS.near, LIKENESS.far, toClothes.data[index] / reach);
-    if (mixture && mixture.share > needed && mixture.stray < STRAY) scraps.data[index] = 1;
-  }
-  // What goes on further is a thing in the scene that happens to have the cloth's colour.
-  return keepComponents(scraps, ({ pixels }) =>
-    pixels.every((index) => toClothes.data[index] < FARTHEST * reach),
-  );
 }
 
 /** In body units. */
