@@ -154,7 +154,7 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
 /** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */
 export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): void {
   for (const arm of body.arms.filter(({ far }) => !far)) {
-    const tube = limbTube(arm, 0, limbLength(arm), withSleeves ? 1.15 : 1.7);
+    const tube = limbTube(arm, FADE * body.unit, limbLength(arm), withSleeves ? 1.15 : 1.7);
     const parts = [
       Label.arm + arm.side,
       Label.accessory,
