@@ -30,8 +30,8 @@ const SKIRTED = 1.35;
 const MIXES: Record<'thin' | 'thick' | 'tucked' | 'bodice', Mix[]> = {
   thin: [
     { fittedTorso: 0.28, softTorso: 0.08 },
-    { softTorso: 0.28, stiffTorso: 0.08 },
-    { stiffTorso: 0.22, softTorso: 0.14 },
+    { softTorso: 0.28, stiffTorso: 0.05 },
+    { softTorso: 0.2, tuckedTorso: 0.1, fittedTorso: 0.08 },
   ],
   thick: [
     { thickTorso: 0.26, fittedTorso: 0.1 },
