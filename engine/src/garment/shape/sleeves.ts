@@ -32,6 +32,7 @@ const LEEWAY = { least: 0.6, most: 1.45 };
 const SNAP_REACH = 0.1;
 const SHORTEST_WITH_INSEAM = 1.35;
 const WRIST_LENGTH = 2.1;
+const WRIST_OVER_SHOULDERS = 1.1;
 /** A sleeve that hangs limp is narrower than this. Stretched around an arm, its pattern would smear. */
 const LEAST_WIDTH = 0.36;
 /** With less than this to see, a sleeve borrows cloth from the torso beside it. */
@@ -94,7 +95,9 @@ function cutSleeve(
 
 function reachOfLong(length: number, { halfChest, shoulders, sides }: Trunk): Sleeve['reach'] {
   const bodyLength = distance(shoulders[0], sides[0][sides[0].length - 1]);
-  return length > Math.min(WRIST_LENGTH * halfChest, 0.75 * bodyLength) ? 'wrist' : 'forearm';
+  // A dress's chest can be very narrow for its shoulders.
+  const byWidth = Math.max(WRIST_LENGTH * halfChest, WRIST_OVER_SHOULDERS * distance(...shoulders));
+  return length > Math.min(byWidth, 0.75 * bodyLength) ? 'wrist' : 'forearm';
 }
 
 /** `parts` holds the cloth that belongs to each sleeve. */
