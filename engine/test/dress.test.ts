@@ -14,6 +14,7 @@ import { faceTest } from '../src/body/scene/head.ts';
 import { Label } from '../src/body/types.ts';
 import { jointDistance, rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
 import { pressedByHands } from '../src/dress/fit/press.ts';
+import { renderPart } from '../src/dress/render/index.ts';
 import { distance, linspace, move, point, pointAt, subtract } from '../src/geometry/index.ts';
 import {
   area,
@@ -177,6 +178,33 @@ describe('a try-on', () => {
   test('is the same on a body that was checked before it was prepared', async () => {
     await engine.checkBody(photo);
     expect(Buffer.compare(await engine.prepareBody(photo), prepared)).toBe(0);
+  });
+
+  test('keeps the own sleeves in front of a waistcoat, from shoulder to wrist', async () => {
+    pieces.waistcoat = await storeGarment({
+      ...(await openStore().garment(pieces.jacket)),
+      sleeves: undefined,
+    });
+    const { shown } = await wear(['waistcoat'], { ease: FIT_STEPS });
+    expect(pick(shown('jacket'), onTrunk(0.6))).toBe(1);
+    const oldTop = shown('oldTop');
+    for (const arm of body.arms)
+      for (const share of linspace(0.3, 0.85, 8)) expect(pick(oldTop, onLimb(arm, share))).toBe(1);
+  });
+
+  test('keeps the light and shade that a vivid cloth has of its own', () => {
+    const data = Uint8Array.from(
+      { length: 4 * 40 * 40 },
+      (_, byte) => [byte < 2 * 40 * 40 ? 240 : 170, 10, 10, 255][byte % 4],
+    );
+    const cloth = { width: 40, height: 40, channels: 4, origin: point(0, 0), data };
+    const mesh = [0, 39].map((y) =>
+      [0, 39].map((x) => ({ at: point(x + 5, y + 5), source: point(x, y), across: 0, along: 0 })),
+    );
+    const unshaded = planeOf({ width: 2, height: 2 }, () => 0);
+    const patch = renderPart(body, { cloth, mesh, shading: unshaded, creases: unshaded, borrowsFrom: [] });
+    const [lit, shaded] = [12, 32].map((y) => patch.data[4 * (y * patch.width + 20)]);
+    expect(lit / shaded).toBeGreaterThan(1.3);
   });
 
   test('writes each stage’s picture when asked', async () => {
