@@ -17,6 +17,13 @@ def normalise(rgb: np.ndarray) -> np.ndarray:
     return np.ascontiguousarray(np.moveaxis(scaled, -1, -3))
 
 
+def open_network(name: str) -> ort.InferenceSession:
+    """One of the committed heads."""
+    options = ort.SessionOptions()
+    options.intra_op_num_threads = THREADS
+    return ort.InferenceSession(WEIGHTS_DIR / name, options)
+
+
 class Backbone:
     def __init__(self, threads: int = THREADS):
         options = ort.SessionOptions()

@@ -3,6 +3,7 @@
 import argparse
 import zlib
 from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from functools import partial
 from pathlib import Path
@@ -12,6 +13,7 @@ from numpy.random import Generator
 
 from training.common.backbone import Backbone
 from training.common.images import read_rgb
+from training.common.paths import THREADS
 from training.garment import drawings, staging, street, views
 from training.garment.names import POINTS, TYPES_OF_LABEL, read_labels
 from training.garment.photos import OUTLINES_DIR, Photo, list_photos, parse_folders, read_index, read_outline
@@ -135,12 +137,17 @@ def recipes(folders: argparse.Namespace) -> Iterator[Recipe]:
 
 
 def make_samples(wanted: Iterator[Recipe], folder: Path) -> None:
-    backbone = Backbone()
+    backbone = Backbone(threads=1)
     folder.mkdir(parents=True, exist_ok=True)
-    for name, is_validation, make in wanted:
+
+    def make_sample(recipe: Recipe) -> None:
+        name, is_validation, make = recipe
         path = folder / f"{name}.pickle"
         if not path.exists() and (picture := make(np.random.default_rng(zlib.crc32(name.encode())))):
             save_sample(backbone, path, *picture, is_validation)
+
+    with ThreadPoolExecutor(THREADS) as pool:
+        list(pool.map(make_sample, wanted))
 
 
 if __name__ == "__main__":

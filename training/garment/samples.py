@@ -15,7 +15,9 @@ from training.common.paths import CACHE_DIR
 BACKBONE_SIZE = 252
 DETAIL_SIZE = 504
 SAMPLES_DIR = CACHE_DIR / "garment" / "samples"
+STOCK_DIR = CACHE_DIR / "garment" / "stock"
 CLUTTER_DIR = CACHE_DIR / "garment" / "clutter"
+ALTERED_DIR = CACHE_DIR / "garment" / "altered"
 
 
 @dataclass
@@ -33,6 +35,8 @@ class Truth:
     sleeves: str | None = None
     neck: str | None = None
     hanger: bool | None = None
+    hanger_alpha: np.ndarray | None = None
+    """Like `alpha`, of whatever shows of a hanger, on the cloth or beside it."""
 
 
 @dataclass
@@ -58,6 +62,10 @@ def save_sample(backbone: Backbone, path: Path, picture: np.ndarray, truth: Trut
     path.write_bytes(pickle.dumps(Sample(truth, validation, summary.copy(), tokens.astype(np.float16), jpeg)))
 
 
+def read_sample(path: Path) -> Sample:
+    return pickle.loads(path.read_bytes())
+
+
 def load_samples(wanted: Callable[[Sample], bool], folder: Path = SAMPLES_DIR) -> list[Sample]:
-    every = (pickle.loads(path.read_bytes()) for path in sorted(folder.glob("*.pickle")))
+    every = map(read_sample, sorted(folder.glob("*.pickle")))
     return [sample for sample in every if wanted(sample)]

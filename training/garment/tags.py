@@ -14,7 +14,7 @@ from training.common.backbone import TOKEN_CHANNELS
 from training.common.paths import THREADS
 from training.garment.fitting import export
 from training.garment.names import CATEGORY_OF_TYPE, PATTERNS, SCENES, TYPES, read_labels
-from training.garment.samples import SAMPLES_DIR, Truth
+from training.garment.samples import ALTERED_DIR, SAMPLES_DIR, Truth
 
 GRID, BLOCK = 18, 384
 CATEGORIES = sorted(set(CATEGORY_OF_TYPE.values()))
@@ -68,8 +68,8 @@ class Example:
     is_photo: bool
 
 
-def load_examples(folder: Path) -> list[Example]:
-    examples, paths = [], sorted(folder.glob("*.pickle"))
+def load_examples(folders: tuple[Path, ...]) -> list[Example]:
+    examples, paths = [], [path for folder in folders for path in sorted(folder.glob("*.pickle"))]
     hangers = read_labels("hangers")
     # One block, since thousands of small tensors between large ones keep gigabytes from being freed.
     descriptions = torch.empty(len(paths), DESCRIPTION)
@@ -152,9 +152,9 @@ def calibrate(probe: nn.Linear, validation: list[Example]) -> None:
     print(f"category: {share:.1%} right at a mean confidence of {chances.amax(1).mean():.1%}")
 
 
-def fit_probes(folder: Path) -> Probes:
+def fit_probes(*folders: Path) -> Probes:
     torch.set_num_threads(THREADS)
-    examples = load_examples(folder)
+    examples = load_examples(folders)
     training = [example for example in examples if not example.validation] + strangers()
     validation = [example for example in examples if example.validation]
     probes = {name: fit_probe(name, training) for name in PROBES}
@@ -168,7 +168,7 @@ def fit_probes(folder: Path) -> Probes:
 def main() -> None:
     torch.manual_seed(0)
     inputs = {"summary": (1, TOKEN_CHANNELS), "tokens": (1, GRID, GRID, TOKEN_CHANNELS)}
-    export(fit_probes(SAMPLES_DIR), "tags.onnx", inputs, list(PROBES))
+    export(fit_probes(SAMPLES_DIR, ALTERED_DIR), "tags.onnx", inputs, list(PROBES))
 
 
 if __name__ == "__main__":

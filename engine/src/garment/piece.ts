@@ -6,7 +6,7 @@ import { cutCloth } from './cloth/cut.ts';
 import { calmEdges } from './cloth/matte.ts';
 import { restoreTone } from './cloth/tone.ts';
 import { moveLandmarks, type Marking } from './perceive/landmarks.ts';
-import { withoutHanger, withoutHook } from './shape/hanger.ts';
+import { clearedOfHanger, withoutHanger, withoutHook } from './shape/hanger.ts';
 import { layOut, levelling, type Layout } from './shape/layout.ts';
 import { withStraps } from './shape/straps.ts';
 import type { Sighting } from './sighting.ts';
@@ -48,7 +48,8 @@ export async function layOutPiece(
   );
   if (source.alpha) return layout;
   const marks = moveLandmarks(marking.landmarks, layout.picture.map);
-  const bare = marked.isOnHanger && !marking.strapless ? withoutHanger(layout, marks, cut) : layout;
+  const cleared = marked.isOnHanger && look.hanger ? clearedOfHanger(layout, look.hanger) : layout;
+  const bare = marked.isOnHanger && !marking.strapless ? withoutHanger(cleared, marks, cut) : cleared;
   return isSleeveless ? bare : withoutHook(bare, marks[cut === 'upper' ? 'neck' : 'waist']);
 }
 

@@ -12,6 +12,7 @@ import {
   type Evidence,
   type Recognition,
 } from './perceive/recognise.ts';
+import { showsHanger } from './shape/hanger.ts';
 import { levelling } from './shape/layout.ts';
 
 /** One garment in a photo. `look` shows it upright, after turning the photo by `angle`. */
@@ -82,6 +83,10 @@ export async function sight(
   const named = ofShape ? likeliestType(looks, (type) => evidence(type) + ofShape(type)) : first;
   // Legs only choose between trousers and shorts, and make the category no surer.
   const { confidence } = cut === 'trousers' ? first : named;
-  const marked = { cut: cutOf(named.type) ?? cut, marking, isOnHanger: isOnHanger(looks) };
+  const marked = {
+    cut: cutOf(named.type) ?? cut,
+    marking,
+    isOnHanger: isOnHanger(looks) || showsHanger(look.hanger),
+  };
   return { ...find, look, tags: { type: named.type, confidence, pattern }, marked };
 }

@@ -39,6 +39,8 @@ export type Look = {
   recognition: Recognition;
   /** The probability of garment, through the same frame as `features`. */
   silhouette: Placed<Plane>;
+  /** The probability of a hanger, on the cloth or beside it; none for a photo that came cut out. */
+  hanger?: Placed<Plane>;
   /** Points of the photo that span the garment; none when nothing stands out. */
   extent: Point[];
 };
@@ -59,9 +61,10 @@ function mainParts(solid: Mask): Mask {
   return keepComponents(solid, ({ size }) => size >= smallest);
 }
 
-async function predictSilhouette(models: Models, { tokens }: Features, rgb: Floats): Promise<Plane> {
+/** The probabilities of garment and of hanger. */
+async function predictOutlines(models: Models, { tokens }: Features, rgb: Floats): Promise<Plane[]> {
   const network = await models.network('cutout.onnx');
-  return planesOf((await network({ tokens, rgb })).garment)[0];
+  return planesOf((await network({ tokens, rgb })).garment);
 }
 
 async function look(models: Models, { photo, alpha }: Source, frame: Frame): Promise<Look> {
@@ -70,15 +73,16 @@ async function look(models: Models, { photo, alpha }: Source, frame: Frame): Pro
   const shrinking = resizePixels(detail, BACKBONE_SIZE);
   const rgb = normalisedPlanes(detail);
   const features = await models.features(await shrinking);
-  const everything = alpha
-    ? reduce(channelOf(await viewOf(alpha, resized(frame, DETAIL_SIZE), 0), 0), 2)
-    : await predictSilhouette(models, features, rgb);
+  const [everything, hanger]: Plane[] = alpha
+    ? [reduce(channelOf(await viewOf(alpha, resized(frame, DETAIL_SIZE), 0), 0), 2)]
+    : await predictOutlines(models, features, rgb);
   const probes = await models.network('tags.onnx');
   const main = mainParts(threshold(everything));
   return {
     features,
     recognition: recognitionOf(await probes(probeInputs(features))),
     silhouette: placed(multiply(everything, grow(main, SOFT_EDGE)), map),
+    hanger: hanger && placed(hanger, map),
     extent: extentOf(main, map),
   };
 }

@@ -11,6 +11,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import {
+  area,
   crop,
   fillPolygon,
   grow,
@@ -19,11 +20,14 @@ import {
   newMask,
   opening,
   paste,
+  threshold,
   without,
   type Mask,
   type Pixels,
+  type Plane,
 } from '../../image/index.ts';
 import type { Cut, Landmarks } from '../perceive/landmarks.ts';
+import { reproject, type Placed } from '../view.ts';
 import { DOWN } from './edges.ts';
 import type { Layout } from './layout.ts';
 
@@ -47,6 +51,24 @@ export function withoutHook(layout: Layout, ends: Pair<Point>): Layout {
     above,
   );
   return { ...layout, silhouette: kept, pure: intersect(pure, kept) };
+}
+
+/** The chance, and the share of the look that has it, from which a hanger is surely there. */
+const SURE_HANGER = { level: 0.3, share: 0.0024 };
+
+export const showsHanger = (chance?: Plane): boolean =>
+  !!chance && area(threshold(chance, SURE_HANGER.level)) > SURE_HANGER.share * chance.data.length;
+
+/** Low, since the network learnt from drawn hangers, and continuing too much cloth does less harm than leaving a clip. */
+const HANGER_LEVEL = 0.03;
+/** In pixels of the layout: a hanger's blurred edge and its shadow. */
+const HANGER_FRINGE = 4;
+
+/** Has the cloth continued wherever the network sees a hanger lie on it, as in a neck or at a waistband's clips. */
+export function clearedOfHanger(layout: Layout, chance: Placed<Plane>): Layout {
+  if (!chance.data.some((value) => value > HANGER_LEVEL)) return layout;
+  const hanger = grow(threshold(reproject(chance, layout.picture), HANGER_LEVEL), HANGER_FRINGE);
+  return { ...layout, pure: without(layout.pure, hanger) };
 }
 
 // Shares of the width between the shoulders, or of the waist.
