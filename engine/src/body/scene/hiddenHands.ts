@@ -23,8 +23,8 @@ import { isMidFace } from './head.ts';
 
 /** In square body units: the skin past the wrist of a hand that is covered, in scraps, half behind the clothes, or whole. */
 const SKIN = { covered: 0.005, scraps: 0.0075, half: 0.0125, whole: 0.022 };
-/** How much of a thing lies within a hand's grip when it is held at all, and when the fingers close around it. */
-const HELD = { least: 0.003, gripped: 0.012 };
+/** How much of a thing lies within a hand's grip when it is held. */
+const HELD = 0.003;
 const COVERS: number[] = [Label.accessory, Label.bag];
 /** In body units. */
 const BESIDE = 0.02;
@@ -59,15 +59,14 @@ function isMaimed(figure: Figure, arm: Arm, lost: Mask): boolean {
   const { unit } = figure;
   const skin = pastWrist(labelsOf(figure), arm, ARMS, REACH.hand, unit);
   const held = skin.length && pointsNear(lost, [1], centroid(skin), REACH.grip * unit).length / unit ** 2;
-  if (held < HELD.least) return false;
-  return held > HELD.gripped || skin.length < SKIN.whole * unit ** 2 || pointsAtCamera(arm, unit);
+  return held >= HELD && (skin.length < SKIN.whole * unit ** 2 || pointsAtCamera(arm, unit));
 }
 
 /** A hand in a glove, behind a bag or half behind the clothes is drawn anew. */
 export const giveUpCoveredHands = (figure: Figure): void =>
   giveUpHands(figure, (arm) => isScrap(figure, arm));
 
-/** So is one that was closed around a thing that is erased. */
+/** So is one that was partly behind a thing that is erased. A whole one stays the person's own. */
 export const giveUpEmptiedHands = (figure: Figure, lost: Mask): void =>
   giveUpHands(figure, (arm) => isMaimed(figure, arm, lost));
 
