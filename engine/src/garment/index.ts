@@ -5,6 +5,7 @@ import { thumbhashOf } from '../photo/index.ts';
 import { Refusal } from '../refusal.ts';
 import type { AnalysedPiece, GarmentHints, Photo } from '../types.ts';
 import { isStudioPhoto } from './cloth/backdrop.ts';
+import { glimpseOf } from './perceive/look.ts';
 import { likeliestType, type Recognition } from './perceive/recognise.ts';
 import { survey } from './perceive/survey.ts';
 import { cutOutPiece, pictureOf, type FlatPiece } from './piece.ts';
@@ -37,8 +38,8 @@ export async function findPieces(
   hints: GarmentHints,
   stages: Stages,
 ): Promise<Offer<Sighting>> {
-  const source = await openSource(photo);
-  const { chances, look, angle, looks } = await survey(models, source);
+  const [source, glimpse] = await Promise.all([openSource(photo), glimpseOf(models, photo)]);
+  const { chances, look, angle, looks } = await survey(models, source, glimpse);
   const wearer = chances.person > 0.5 ? 'certain' : 'possible';
   const worn =
     chances.person > POSSIBLE_WEARER &&

@@ -17,9 +17,11 @@ export async function toPixels(pipeline: Sharp): Promise<Pixels> {
   return { width: info.width, height: info.height, channels: info.channels, data: bytes };
 }
 
-/** Three channels; anything transparent is laid on white. */
-export const decode = (encoded: Uint8Array): Promise<Pixels> =>
-  toPixels(sharp(encoded).flatten({ background: 'white' }));
+/** Three channels; anything transparent is laid on white. With `size`, stretched to exactly that. */
+export function decode(encoded: Uint8Array, size?: Size): Promise<Pixels> {
+  const picture = sharp(encoded).flatten({ background: 'white' });
+  return toPixels(size ? picture.resize(size.width, size.height, { fit: 'fill' }) : picture);
+}
 
 /** Stretches to exactly `size`. */
 export const resizePixels = (pixels: Pixels, { width, height }: Size): Promise<Pixels> =>

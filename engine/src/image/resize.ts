@@ -25,18 +25,28 @@ function stretchRow(row: Float32Array, lefts: Int32Array, shares: Float32Array, 
   }
 }
 
-function mixRows(upper: Float32Array, lower: Float32Array, share: number, target: Float32Array): void {
-  for (let x = 0; x < target.length; x++) {
+function mixRows(
+  upper: Float32Array,
+  lower: Float32Array,
+  share: number,
+  target: Float32Array,
+  start: number,
+): void {
+  for (let x = 0; x < upper.length; x++) {
     const above = upper[x];
-    target[x] = above + (lower[x] - above) * share;
+    target[start + x] = above + (lower[x] - above) * share;
   }
 }
 
 /** Bilinear, one axis after the other. `across` and `down` say where each new column and row lies in the grid. */
 function resample(grid: Grid, size: Size, across: (x: number) => number, down: (y: number) => number): Plane {
   const { width, height, data } = grid;
-  const lefts = new Int32Array(size.width).map((_, x) => clamp(across(x), 0, width - 1));
-  const shares = new Float32Array(size.width).map((_, x) => clamp(across(x), 0, width - 1) - lefts[x]);
+  const [lefts, shares] = [new Int32Array(size.width), new Float32Array(size.width)];
+  for (let x = 0; x < size.width; x++) {
+    const place = clamp(across(x), 0, width - 1);
+    lefts[x] = place;
+    shares[x] = place - lefts[x];
+  }
   const row = new Float32Array(width + 1);
   // The two source rows in use, stretched: the even one and the odd one.
   const lines = [0, 1].map(() => ({ y: -1, values: new Float32Array(size.width) }));
@@ -53,8 +63,7 @@ function resample(grid: Grid, size: Size, across: (x: number) => number, down: (
   for (let y = 0; y < size.height; y++) {
     const place = clamp(down(y), 0, height - 1);
     const above = Math.floor(place);
-    const target = resampled.data.subarray(y * size.width, (y + 1) * size.width);
-    mixRows(stretched(above), stretched(Math.ceil(place)), place - above, target);
+    mixRows(stretched(above), stretched(Math.ceil(place)), place - above, resampled.data, y * size.width);
   }
   return resampled;
 }

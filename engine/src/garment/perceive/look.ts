@@ -2,6 +2,7 @@ import type { Affine, Point } from '../../geometry/index.ts';
 import {
   area,
   channelOf,
+  decode,
   grow,
   keepComponents,
   largest,
@@ -90,20 +91,24 @@ async function look(models: Models, { photo, alpha }: Source, frame: Frame): Pro
 /** What a first, cheap pass makes of the whole photo. */
 export type Glance = Pick<Look, 'recognition' | 'extent'>;
 
+/** The survey network's answer for the whole photo. */
+export type Glimpse = Record<string, Floats>;
+
+/** Needs only a small copy, so it can run while the photo itself is decoded. */
+export async function glimpseOf(models: Models, encoded: Uint8Array): Promise<Glimpse> {
+  const [small, network] = await Promise.all([decode(encoded, GLANCE_SIZE), models.network('survey.onnx')]);
+  return network(probeInputs(await models.features(small)));
+}
+
 /** Something too small or faint for a glance may still show in a full look. */
-export async function glanceAt(models: Models, source: Source): Promise<Glance> {
+export async function glanceAt(models: Models, source: Source, glimpse: Glimpse): Promise<Glance> {
   const { photo, alpha } = source;
-  const [small, network] = await Promise.all([
-    resizePixels(photo, GLANCE_SIZE),
-    models.network('survey.onnx'),
-  ]);
-  const output = await network(probeInputs(await models.features(small)));
   const solid = alpha
     ? threshold(channelOf(await resizePixels(alpha, BACKBONE_SIZE), 0))
-    : threshold(resize(planesOf(output.garment)[0], GLANCE_SIZE), GLANCE_LEVEL);
+    : threshold(resize(planesOf(glimpse.garment)[0], GLANCE_SIZE), GLANCE_LEVEL);
   const extent = extentOf(mainParts(solid), wholeFrame(photo, solid).map);
   return extent.length
-    ? { recognition: recognitionOf(output), extent }
+    ? { recognition: recognitionOf(glimpse), extent }
     : look(models, source, wholeFrame(photo, BACKBONE_SIZE));
 }
 

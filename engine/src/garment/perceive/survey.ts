@@ -3,7 +3,7 @@ import { argMax } from '../../geometry/index.ts';
 import type { Models } from '../../models/index.ts';
 import { turn } from '../view.ts';
 import { betterExtent } from './framing.ts';
-import { glanceAt, lookClosely, type Glance, type Look, type Source } from './look.ts';
+import { glanceAt, lookClosely, type Glance, type Glimpse, type Look, type Source } from './look.ts';
 import { blended, chanceOf, chancesOfTurns, likeliestType, type Recognition } from './recognise.ts';
 
 export type Survey = {
@@ -71,8 +71,8 @@ const chancesOf = (looks: Recognition[]) => ({
 });
 
 /** Glances at the whole photo, then looks closely at what stands out in it. */
-export async function survey(models: Models, source: Source): Promise<Survey> {
-  const whole = await glanceAt(models, source);
+export async function survey(models: Models, source: Source, glimpse: Glimpse): Promise<Survey> {
+  const whole = await glanceAt(models, source, glimpse);
   if (!whole.extent.length) return { chances: chancesOf([whole.recognition]), angle: 0, looks: [] };
   const { turns, look } = await lookUpright(models, source, whole);
   return {
