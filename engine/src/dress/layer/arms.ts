@@ -12,8 +12,6 @@ import { between, limbBeyond } from './zones.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; forearm?: ColorPatch; reach: number };
 
-/** The log brightness that a raised forearm gains. */
-const NEARER_LIGHT = 0.15;
 /** In body units. */
 const CUFF_OVERLAP = 0.035;
 const FADE = 0.015;
@@ -41,7 +39,7 @@ export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnS
     .filter(({ reach }, layer) => sleeves.slice(layer + 1).every((over) => over.reach < reach))
     .map(({ part, forearm, reach }) => ({
       patch: renderPart(body, part),
-      forearm: forearm && renderPart(body, forearm, NEARER_LIGHT),
+      forearm: forearm && renderPart(body, forearm),
       reach,
     }));
 }

@@ -20,7 +20,7 @@ const CREASE_SHIFT = 0.021;
 const GLOSS = { from: -0.3, gain: 0.55, reach: 0.45 };
 /** The photo's grain is read on skin, whose pores are part of it, and cloth brings its own weave. */
 const CLOTH_GRAIN = 0.55;
-/** The 8-bit chroma above which cloth is dimmed, and the log brightness that each further level costs. */
+/** The 8-bit chroma above which cloth is dimmed, the log brightness that each further level costs, and the pixels read. */
 const VIVID = { from: 110, perLevel: 0.0055, samples: 293 };
 /** The shares that are carried over of the old clothes' creases, and of the broad light on them. */
 const BORROWED_GAIN = 0.7;

@@ -32,11 +32,11 @@ const ROOM_REMOVED = 0.9;
 const NEAR_MAIN_COLOR = { sigma: 0.045, shares: [0.02, 0.4] } as const;
 /** The log brightness below its surroundings at which a fold is deep, and the squared hue at which it is a trim instead. */
 const DEEP_FOLD = { brightness: [-0.12, -0.45], hue: [1, 0.5] } as const;
-/** In logarithms. A panel of a near colour passes for light, so this bounds the harm; only shade has much tint. */
 /** Where much is too light or dark to count as the main colour, ironing the rest would leave it standing in patches. */
 const PLAIN_SHARE = [0.55, 0.8] as const;
 /** Around a collar or pockets only soft creases go, and less of them. `fade` is a share of the height. */
 const DETAIL = { smoothing: 0.35, fade: 0.1 };
+/** In logarithms. A panel of a near colour passes for light, so this bounds the harm; only shade has much tint. */
 const MOST_REMOVED = { light: 0.22, shade: 0.6, tint: 0.04, tintPerShade: 0.4 };
 
 /**
