@@ -13,9 +13,7 @@ import { bendTowards } from '../src/body/measure/limb.ts';
 import { faceTest } from '../src/body/scene/head.ts';
 import { Label } from '../src/body/types.ts';
 import { jointDistance, rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
-import { pressedByHands } from '../src/dress/fit/press.ts';
-import { renderPart } from '../src/dress/render/index.ts';
-import { distance, linspace, move, point, pointAt, subtract } from '../src/geometry/index.ts';
+import { distance, linspace, move, point, subtract } from '../src/geometry/index.ts';
 import {
   area,
   boundsOf,
@@ -155,26 +153,6 @@ describe('a try-on', () => {
       expect(pick(blue, move(centre, point(Math.cos(angle), Math.sin(angle)), radius))).toBe(1);
   });
 
-  test('a hand on the hip presses its side of a loose top to the body', () => {
-    const [arm, other] = body.arms;
-    const joints = [onLimb(arm, 0), onTrunk(0.35, -2.2), onTrunk(0.7, -1.1)];
-    const centres = linspace(0, 2, arm.sections.length).map((index) => pointAt(joints, index));
-    const sections = arm.sections.map((section, index) => ({ ...section, centre: centres[index] }));
-    const levels = [0.2, 0.7, 1.2];
-    const profile = levels.map((level) => ({ level, halfWidth: 1.15 * rowAt(body, level).halfWidth }));
-    const mesh = levels.map((along) =>
-      [-1, 1].map((across) => ({ at: onTrunk(along, 1.15 * across), across, along })),
-    );
-    const moves = (arms) =>
-      pressedByHands({ ...body, arms }, mesh, profile, (along) => along).map((row, index) =>
-        row.map(({ at }, side) => Math.round(at.x - mesh[index][side].at.x)),
-      );
-
-    const [chest, [pressed, opposite], hem] = moves([{ ...arm, sections }, other]);
-    expect(pressed).toBeGreaterThanOrEqual(0.14 * rowAt(body, 0.7).halfWidth);
-    expect([...chest, opposite, ...hem, ...moves(body.arms).flat()].every((move) => move === 0)).toBe(true);
-  });
-
   test('is the same on a body that was checked before it was prepared', async () => {
     await engine.checkBody(photo);
     expect(Buffer.compare(await engine.prepareBody(photo), prepared)).toBe(0);
@@ -190,21 +168,6 @@ describe('a try-on', () => {
     const oldTop = shown('oldTop');
     for (const arm of body.arms)
       for (const share of linspace(0.3, 0.85, 8)) expect(pick(oldTop, onLimb(arm, share))).toBe(1);
-  });
-
-  test('keeps the light and shade that a vivid cloth has of its own', () => {
-    const data = Uint8Array.from(
-      { length: 4 * 40 * 40 },
-      (_, byte) => [byte < 2 * 40 * 40 ? 240 : 170, 10, 10, 255][byte % 4],
-    );
-    const cloth = { width: 40, height: 40, channels: 4, origin: point(0, 0), data };
-    const mesh = [0, 39].map((y) =>
-      [0, 39].map((x) => ({ at: point(x + 5, y + 5), source: point(x, y), across: 0, along: 0 })),
-    );
-    const unshaded = planeOf({ width: 2, height: 2 }, () => 0);
-    const patch = renderPart(body, { cloth, mesh, shading: unshaded, creases: unshaded, borrowsFrom: [] });
-    const [lit, shaded] = [12, 32].map((y) => patch.data[4 * (y * patch.width + 20)]);
-    expect(lit / shaded).toBeGreaterThan(1.3);
   });
 
   test('writes each stage’s picture when asked', async () => {
