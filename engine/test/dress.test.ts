@@ -14,32 +14,9 @@ import { faceTest } from '../src/body/scene/head.ts';
 import { Label } from '../src/body/types.ts';
 import { jointDistance, rowAt, sectionAt, limbLength } from '../src/dress/fit/anatomy.ts';
 import { distance, linspace, move, point, subtract } from '../src/geometry/index.ts';
-import {
-  area,
-  boundsOf,
-  decode,
-  distanceTo,
-  maskOf,
-  pick,
-  planeOf,
-  shrink,
-  withLabels,
-} from '../src/image/index.ts';
+import { area, boundsOf, decode, distanceTo, maskOf, pick, shrink, withLabels } from '../src/image/index.ts';
 import { openStore, storeBody, storeGarment } from '../src/store/index.ts';
-
-// Every piece has a hue of its own, so that a pixel tells whose it is.
-const HUES = {
-  skin: 22,
-  oldTop: 60,
-  oldBottoms: 180,
-  t_shirt: 350,
-  shirt: 215,
-  trousers: 120,
-  skirt: 270,
-  dress: 310,
-  jacket: 240,
-};
-const colorOf = (piece) => `hsl(${HUES[piece]},70%,42%)`;
+import { colorOf, hueAt, HUES, shownIn } from './hues.ts';
 
 let engine, photo, prepared, body;
 const pieces = {};
@@ -69,24 +46,6 @@ beforeAll(async () => {
   pieces.sneakers = await prepare('shoes', { color: colorOf('skirt') }, { type: 'sneakers' });
   pieces.belt = await prepare('shoes', {}, { type: 'belt' });
 });
-
-function hueAt({ data }, index) {
-  const red = data[index * 3];
-  const green = data[index * 3 + 1];
-  const blue = data[index * 3 + 2];
-  const isVivid =
-    Math.max(red, green, blue) - Math.min(red, green, blue) > 0.35 * Math.max(red, green, blue, 40);
-  return isVivid ? (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI : NaN;
-}
-
-function shownIn(pixels) {
-  const { data: hues } = planeOf(pixels, (index) => hueAt(pixels, index));
-  return (piece) =>
-    maskOf(
-      pixels,
-      (index) => hues[index] > -Infinity && Math.abs(((hues[index] - HUES[piece] + 540) % 360) - 180) < 12,
-    );
-}
 
 async function wear(names, fit = {}) {
   const { picture, skipped } = await engine.dress(
