@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
-import sharp from 'sharp';
 import { DEFAULT_FIT } from '#contract';
 import { analyseBody, checkPhoto, modelBody, type CheckedPhoto } from './body/index.ts';
 import { dressBody, loadCreaseAtlas, planOutfit } from './dress/index.ts';
@@ -13,7 +12,6 @@ import { openStore, storeBody, storeGarment } from './store/index.ts';
 import { readBrand, readCareLabel } from './text/index.ts';
 import type { Engine, EngineOptions, GarmentHints, Photo, PreparedBody, PreparedGarment } from './types.ts';
 
-/** Full chroma keeps coloured prints sharp, and fitted Huffman tables would cost more time than they save bytes. */
 const ENCODING = {
   jpeg: { quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false },
   png: { compressionLevel: 3 },
@@ -41,8 +39,6 @@ export async function createEngine({
   // A load that fails here is tried again, and reported, by the first call that needs it.
   if (preload)
     void Promise.allSettled([models.personDetector(), models.poseLandmarker(), models.features(BLANK)]);
-  // No picture is processed twice in the same way, so sharp's cache would only hold memory.
-  sharp.cache(false);
   const stages = stagesDir ? recordStages(stagesDir) : NO_STAGES;
   const store = openStore();
   const analyses = new LRUCache<string, Analysis>({ max: WAITING.analyses });

@@ -3,6 +3,7 @@ import { extractFeatures, type Features, type RgbBytes } from './backbone.ts';
 import { ensureModels } from './ensure.ts';
 import { loadLiteNetwork, type LiteNetwork } from './litert.ts';
 import { loadNetwork, type Network } from './onnx.ts';
+import { tuneRuntime } from './runtime.ts';
 
 /** Each network is loaded on first use and then kept. */
 export type Models = {
@@ -19,6 +20,7 @@ const MAX_DEFAULT_THREADS = 4;
 
 export function openModels(modelsDir: string, threads?: number): Models {
   const threadCount = threads ?? Math.min(MAX_DEFAULT_THREADS, availableParallelism());
+  tuneRuntime(threadCount);
   const network = loadedOnce((name) => loadNetwork(name, threadCount, modelsDir));
   const liteNetwork = loadedOnce(loadLiteNetwork);
   const backbone = loadedOnce(async (name) => {
