@@ -1,5 +1,6 @@
-import { newMask, newPlane, type Mask, type Plane } from './grid.ts';
-import { fillRuns, runsOf } from './runs.ts';
+import type { Size } from '../geometry/index.ts';
+import { newPlane, type Mask, type Plane } from './grid.ts';
+import { gapsBetween, maskOfRuns, runsOf, sharedRuns } from './runs.ts';
 
 const FAR = 1e4;
 // Borgefors' 3x3 chamfer steps, which stay within 4.5% of the straight line.
@@ -50,51 +51,59 @@ function discReaches(radius: number, rows: number): number[] {
   );
 }
 
-/** Adds a stretch to a row's sorted list of stretches, joining those that it meets. */
-function addStretch(row: number[], start: number, end: number): void {
+/** Adds a stretch to the first `count` numbers of a row's sorted stretches, joining those that it meets. Returns the new count. */
+function addStretch(row: Int32Array, count: number, start: number, end: number): number {
   let first = 0;
-  while (first < row.length && row[first + 1] < start) first += 2;
-  if (first === row.length || row[first] > end) return void row.splice(first, 0, start, end);
-  let last = first;
-  while (last + 2 < row.length && row[last + 2] <= end) last += 2;
-  row[first] = Math.min(row[first], start);
-  row[first + 1] = Math.max(row[last + 1], end);
-  if (last > first) row.splice(first + 2, last - first);
-}
-
-/** Spreads the pixels that are on (or off) by `radius`, as `distanceTo` measures it. */
-function spread(mask: Mask, on: boolean, radius: number): Mask {
-  const { width, height } = mask;
-  const runs = runsOf(mask, on);
-  const reaches = discReaches(Math.max(0, radius), height);
-  const rows = Array.from({ length: height }, (): number[] => []);
-  for (let run = 0; run < runs.length; run += 2) {
-    const y = (runs[run] / width) | 0;
-    const start = runs[run] - y * width;
-    const end = runs[run + 1] - y * width;
-    const lastRow = Math.min(height - 1, y + reaches.length - 1);
-    for (let row = Math.max(0, y - reaches.length + 1); row <= lastRow; row++) {
-      const reach = reaches[Math.abs(row - y)] | 0;
-      addStretch(
-        rows[row],
-        Math.max(0, start - reach) + row * width,
-        Math.min(width, end + reach) + row * width,
-      );
-    }
+  while (first < count && row[first + 1] < start) first += 2;
+  let after = first;
+  for (; after < count && row[after] <= end; after += 2) {
+    start = Math.min(start, row[after]);
+    end = Math.max(end, row[after + 1]);
   }
-  const result = newMask(mask);
-  if (!on) result.data.fill(1);
-  for (const row of rows) fillRuns(result, row, Number(on));
-  return result;
+  if (after < count && after !== first + 2) row.copyWithin(first + 2, after, count);
+  row[first] = start;
+  row[first + 1] = end;
+  return count + first + 2 - after;
 }
 
-export const grow = (mask: Mask, radius: number): Mask => spread(mask, true, radius);
+/** The runs of all pixels within `radius` of the given runs, as `distanceTo` measures it. */
+function spreadRuns(runs: number[], { width, height }: Size, radius: number): number[] {
+  const reaches = Int32Array.from(discReaches(Math.max(0, radius), height));
+  const row = new Int32Array(width + 2);
+  const spread: number[] = [];
+  for (let y = 0, first = 0; y < height; y++) {
+    let from = y - reaches.length + 1;
+    while (first < runs.length && runs[first] < from * width) first += 2;
+    let count = 0;
+    for (let run = first; run < runs.length && runs[run] < (y + reaches.length) * width; run += 2) {
+      while (runs[run] >= (from + 1) * width) from++;
+      const reach = reaches[Math.abs(from - y)];
+      const start = Math.max(0, runs[run] - from * width - reach);
+      count = addStretch(row, count, start, Math.min(width, runs[run + 1] - from * width + reach));
+    }
+    for (let place = 0; place < count; place++) spread.push(y * width + row[place]);
+  }
+  return spread;
+}
+
+const shrunkRuns = (runs: number[], size: Size, radius: number): number[] =>
+  gapsBetween(spreadRuns(gapsBetween(runs, size), size, radius), size);
+
+export const grow = (mask: Mask, radius: number): Mask =>
+  maskOfRuns(mask, spreadRuns(runsOf(mask), mask, radius));
 
 /** The picture's border does not count as an edge. */
-export const shrink = (mask: Mask, radius: number): Mask => spread(mask, false, radius);
+export const shrink = (mask: Mask, radius: number): Mask =>
+  maskOfRuns(mask, shrunkRuns(runsOf(mask), mask, radius));
 
 /** Drops specks and threads. */
-export const opening = (mask: Mask, radius: number): Mask => grow(shrink(mask, radius), radius);
+export const opening = (mask: Mask, radius: number): Mask =>
+  maskOfRuns(mask, spreadRuns(shrunkRuns(runsOf(mask), mask, radius), mask, radius));
 
 /** Fills cracks and notches. */
-export const closing = (mask: Mask, radius: number): Mask => shrink(grow(mask, radius), radius);
+export const closing = (mask: Mask, radius: number): Mask =>
+  maskOfRuns(mask, shrunkRuns(spreadRuns(runsOf(mask), mask, radius), mask, radius));
+
+/** The runs of the pixels within `radius` of a shape's outline, on both sides of it. */
+export const runsAlongEdge = (runs: number[], size: Size, radius: number): number[] =>
+  sharedRuns(spreadRuns(runs, size, radius), spreadRuns(gapsBetween(runs, size), size, radius));

@@ -46,6 +46,12 @@ export const toPlane = ({ width, height, data }: Grid): Plane => ({
   data: new Float32Array(data),
 });
 
+/** To be read only: a plane's own values are not copied. */
+export const asPlane = (grid: Grid): Plane =>
+  grid.data instanceof Float32Array
+    ? { width: grid.width, height: grid.height, data: grid.data }
+    : toPlane(grid);
+
 /** The nearest pixel's value; outside the picture, its border's. */
 export const pick = ({ width, height, data }: Grid, { x, y }: Point): number =>
   data[clamp(Math.round(y), 0, height - 1) * width + clamp(Math.round(x), 0, width - 1)];

@@ -1,6 +1,6 @@
 import { move, point, type Box, type Point, type Size } from '../geometry/index.ts';
 import { newMask, pick, type Grid, type Mask } from './grid.ts';
-import { fillRuns, indexesIn, lengthOfRuns, runsOf } from './runs.ts';
+import { indexesIn, lengthOfRuns, maskOfRuns, runsOf } from './runs.ts';
 
 export function threshold(grid: Grid, level = 0.5): Mask {
   const mask = newMask(grid);
@@ -70,7 +70,7 @@ export const without = combining((into, other) => {
   for (let index = 0; index < into.length; index++) into[index] &= ~other[index];
 });
 
-export const complement = (mask: Mask): Mask => fillRuns(newMask(mask), runsOf(mask, false));
+export const complement = (mask: Mask): Mask => maskOfRuns(mask, runsOf(mask, false));
 
 export const area = (mask: Mask): number => lengthOfRuns(runsOf(mask));
 

@@ -1,5 +1,5 @@
-import { clamp, invert, type Affine, type Size } from '../geometry/index.ts';
-import { newMask, newPlane, toPlane, type Grid, type Mask, type Plane } from './grid.ts';
+import { clamp, invert, lerp, type Affine, type Size } from '../geometry/index.ts';
+import { asPlane, newMask, newPlane, type Grid, type Mask, type Plane } from './grid.ts';
 
 /** Averages blocks of `factor` by `factor` pixels. */
 export function reduce(grid: Grid, factor: number): Plane {
@@ -18,24 +18,36 @@ export function reduce(grid: Grid, factor: number): Plane {
   return small;
 }
 
-function stretchRow(row: Float32Array, lefts: Int32Array, shares: Float32Array, line: Float32Array): void {
-  for (let x = 0; x < line.length; x++) {
+/** Row `y` of a grid, stretched. Its values are 0 before `from` and from `to` on, as around any shape or shadow. */
+type Line = { y: number; values: Float32Array; from: number; to: number };
+
+function stretchRow(row: Float32Array, lefts: Int32Array, shares: Float32Array, line: Line): void {
+  const { values } = line;
+  let from = values.length;
+  let to = 0;
+  for (let x = 0; x < values.length; x++) {
     const left = lefts[x];
-    line[x] = row[left] + (row[left + 1] - row[left]) * shares[x];
+    const value = row[left] + (row[left + 1] - row[left]) * shares[x];
+    values[x] = value;
+    if (value === 0) continue;
+    if (!to) from = x;
+    to = x + 1;
   }
+  line.from = from;
+  line.to = to;
 }
 
-function mixRows(
-  upper: Float32Array,
-  lower: Float32Array,
-  share: number,
-  target: Float32Array,
-  start: number,
-): void {
-  for (let x = 0; x < upper.length; x++) {
-    const above = upper[x];
-    target[start + x] = above + (lower[x] - above) * share;
+function mixRows(upper: Line, lower: Line, share: number, target: Float32Array, start: number): void {
+  const [above, below] = [upper.values, lower.values];
+  const end = Math.max(upper.to, lower.to);
+  let x = Math.min(upper.from, lower.from);
+  for (; x + 3 < end; x += 4) {
+    target[start + x] = lerp(above[x], below[x], share);
+    target[start + x + 1] = lerp(above[x + 1], below[x + 1], share);
+    target[start + x + 2] = lerp(above[x + 2], below[x + 2], share);
+    target[start + x + 3] = lerp(above[x + 3], below[x + 3], share);
   }
+  for (; x < end; x++) target[start + x] = lerp(above[x], below[x], share);
 }
 
 /** Bilinear, one axis after the other. `across` and `down` say where each new column and row lies in the grid. */
@@ -49,15 +61,15 @@ function resample(grid: Grid, size: Size, across: (x: number) => number, down: (
   }
   const row = new Float32Array(width + 1);
   // The two source rows in use, stretched: the even one and the odd one.
-  const lines = [0, 1].map(() => ({ y: -1, values: new Float32Array(size.width) }));
+  const lines = [0, 1].map(() => ({ y: -1, values: new Float32Array(size.width), from: 0, to: 0 }));
   const stretched = (y: number) => {
     const line = lines[y % 2];
     if (line.y !== y) {
       row.set(data.subarray(y * width, (y + 1) * width));
-      stretchRow(row, lefts, shares, line.values);
+      stretchRow(row, lefts, shares, line);
       line.y = y;
     }
-    return line.values;
+    return line;
   };
   const resampled = newPlane(size);
   for (let y = 0; y < size.height; y++) {
@@ -109,7 +121,7 @@ export function warp(grid: Grid, map: Affine, size: Size): Plane {
       (x) => back.xx * x + back.dx,
       (y) => back.yy * y + back.dy,
     );
-  const [source, warped] = [toPlane(grid), newPlane(size)];
+  const [source, warped] = [asPlane(grid), newPlane(size)];
   for (let row = 0; row < size.height; row++)
     warpRow(source, back, row, warped.data.subarray(row * size.width, (row + 1) * size.width));
   return warped;

@@ -4,11 +4,12 @@ import {
   blurAt,
   boundsOf,
   crop,
+  gapsBetween,
   grow,
-  indexesIn,
+  indexesOfRuns,
+  runsAlongEdge,
   runsOf,
-  shrink,
-  without,
+  sharedRuns,
   type Mask,
   type Pixels,
 } from '../../image/index.ts';
@@ -24,22 +25,23 @@ const EDGE_STEEPNESS = 2;
 const EDGE_REACH = 1.5;
 
 /** The runs are indexes into the cloth. */
-function copyRuns(picture: Pixels, { origin, width, data }: Cloth, runs: number[]): void {
-  const from = picture.data;
+function copyRuns(picture: Pixels, { origin, width, data }: Cloth, runs: number[], alpha: number): void {
+  const from = new DataView(picture.data.buffer, picture.data.byteOffset, picture.data.length);
   const words = new DataView(data.buffer);
   for (let run = 0; run < runs.length; run += 2) {
     const y = Math.floor(runs[run] / width);
-    let source = 3 * ((origin.y + y) * picture.width + origin.x + runs[run] - y * width);
-    for (let index = runs[run], end = runs[run + 1]; index < end; index++, source += 3)
-      words.setInt32(4 * index, from[source] | (from[source + 1] << 8) | (from[source + 2] << 16), true);
+    let source = (3 * ((origin.y + y) * picture.width + origin.x + runs[run] - y * width)) | 0;
+    for (let target = 4 * runs[run], end = 4 * runs[run + 1]; target < end; target += 4, source += 3)
+      words.setInt32(
+        target,
+        from.getUint16(source, true) | (from.getUint8(source + 2) << 16) | (alpha << 24),
+        true,
+      );
   }
 }
 
-function paintAlpha({ data }: Cloth, shape: Mask): void {
-  const runs = runsOf(shape);
-  for (let run = 0; run < runs.length; run += 2)
-    for (let index = runs[run], end = runs[run + 1]; index < end; index++) data[4 * index + 3] = 255;
-  const edge = indexesIn(without(grow(shape, EDGE_REACH), shrink(shape, EDGE_REACH)));
+function softenEdge({ data }: Cloth, shape: Mask, runs: number[]): void {
+  const edge = indexesOfRuns(runsAlongEdge(runs, shape, EDGE_REACH));
   const soft = blurAt(shape, edge, EDGE_SIGMA);
   for (let place = 0; place < edge.length; place++)
     data[4 * edge[place] + 3] = 255 * clamp(0.5 + EDGE_STEEPNESS * (soft[place] - 0.5), 0, 1) + 0.5;
@@ -63,8 +65,10 @@ export function cutCloth(picture: Pixels, shape: Mask, known: Mask, bleed?: numb
     data: new Uint8Array(4 * width * height),
   };
   const source = area(ownKnown) ? ownKnown : ownShape;
-  copyRuns(picture, cloth, runsOf(source));
-  paintAlpha(cloth, ownShape);
+  const runs = runsOf(ownShape);
+  copyRuns(picture, cloth, runs, 255);
+  copyRuns(picture, cloth, sharedRuns(runsOf(source), gapsBetween(runs, box)), 0);
+  softenEdge(cloth, ownShape, runs);
   extendCloth(cloth, source, bleed === undefined ? undefined : grow(ownShape, bleed));
   return cloth;
 }

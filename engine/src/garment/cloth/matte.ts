@@ -4,8 +4,11 @@ import {
   blurAt,
   newMask,
   fillRgb,
+  indexesIn,
   newPlane,
   rgbOf,
+  threshold,
+  toPlane,
   type Mask,
   type Pixels,
   type Plane,
@@ -94,22 +97,29 @@ function judged(picture: Pixels, index: number, prior: number, cloth: Rgb, backd
   return lerp(prior, share, say);
 }
 
+function doubtOf(chance: Plane): Plane {
+  const doubt = newPlane(chance);
+  const [from, to] = [chance.data, doubt.data];
+  for (let index = 0; index < to.length; index++) to[index] = 4 * from[index] * (1 - from[index]);
+  return doubt;
+}
+
 /** Where cloth and backdrop look alike, the network's edge wanders after their patterns. A hem or a seam runs straight on. */
 export function calmEdges(chance: Plane): Plane {
-  const doubt = blur(
-    { ...chance, data: chance.data.map((prior) => 4 * prior * (1 - prior)) },
-    CALM_SIGMA,
-  ).data;
-  const calm = blur(chance, CALM_SIGMA);
+  const doubt = blur(doubtOf(chance), CALM_SIGMA);
+  const vague = indexesIn(threshold(doubt, DOUBT.crisp));
+  const calmed = toPlane(chance);
+  if (!vague.length) return calmed;
+  const calm = blur(chance, CALM_SIGMA).data;
   const around = blur(chance, 2.5 * CALM_SIGMA).data;
-  for (let index = 0; index < doubt.length; index++) {
-    const even = clamp(0.5 + CALM_STEEPNESS * (calm.data[index] - 0.5), 0, 1);
+  for (const index of vague) {
+    const even = clamp(0.5 + CALM_STEEPNESS * (calm[index] - 0.5), 0, 1);
     const say =
-      smoothstep(DOUBT.crisp, DOUBT.vague, doubt[index]) *
+      smoothstep(DOUBT.crisp, DOUBT.vague, doubt.data[index]) *
       smoothstep(SURROUNDED.gap, SURROUNDED.edge, around[index]);
-    calm.data[index] = lerp(chance.data[index], even, say);
+    calmed.data[index] = lerp(chance.data[index], even, say);
   }
-  return calm;
+  return calmed;
 }
 
 /** Before a pale, plain backdrop whatever has a strong colour is the thing itself, such as a gum sole that looks like a floor. */
