@@ -15,19 +15,27 @@ export async function syncFolder(path: string): Promise<void> {
   if (process.platform !== 'win32') await sync(path, 'r');
 }
 
+/** Makes a private folder and those above it. Returns the folders that gained an entry. */
+async function makeUnsynced(path: string): Promise<string[]> {
+  const topmost = await mkdir(path, { recursive: true, mode: 0o700 });
+  const changed: string[] = [];
+  for (let made = path; topmost && made.length >= topmost.length; made = dirname(made))
+    changed.push(dirname(made));
+  return changed;
+}
+
 /** Makes a private folder and those above it, so that they survive a power cut. */
 export async function makeFolder(path: string): Promise<void> {
-  const topmost = await mkdir(path, { recursive: true, mode: 0o700 });
-  for (let made = path; topmost && made.length >= topmost.length; made = dirname(made))
-    await syncFolder(dirname(made));
+  await Promise.all((await makeUnsynced(path)).map(syncFolder));
 }
 
 /** After a crash or a power cut the file is whole or absent, and once this resolves it is whole. */
 export async function writeWhole(path: string, content: Parameters<typeof writeFile>[1]): Promise<void> {
-  await makeFolder(dirname(path));
+  const changed = await makeUnsynced(dirname(path));
   const draft = `${path}.${randomUUID()}`;
   try {
-    await writeFile(draft, content, { flush: true });
+    // Syncs that wait together can share one write to the disk.
+    await Promise.all([writeFile(draft, content, { flush: true }), ...changed.map(syncFolder)]);
     await rename(draft, path);
   } catch (error) {
     await rm(draft, { force: true });
