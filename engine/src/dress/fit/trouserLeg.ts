@@ -5,11 +5,11 @@ import {
   add,
   blurSeries,
   clamp,
-  interpolatePoint,
   lerp,
   lineLength,
   linspace,
   mean,
+  mix,
   move,
   point,
   resample,
@@ -19,12 +19,14 @@ import {
   unit,
   type Point,
 } from '../../geometry/index.ts';
+import { legAt } from '../accessories/stance.ts';
 import type { Part } from '../part.ts';
 import { shadeLeg } from '../shade/leg.ts';
 import type { Lighting } from '../shade/lighting.ts';
-import { LEVEL, downLeg, rowAt, sectionAt } from './anatomy.ts';
+import { LEVEL, downLeg, jointDistance, rowAt, sectionAt } from './anatomy.ts';
 import { followWorn, hang, turn } from './drape.ts';
 import { halfWidths, placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
+import { stackedShare, withHem } from './trouserHem.ts';
 
 /** What both legs of a pair share. `widthScale` takes the flat leg's half width to a radius in the photo. */
 export type Cut = { ease: number; waistLevel: number; widthScale: number };
@@ -35,19 +37,24 @@ const LEG_ROWS = 72;
 const MOST_SLACK = 0.11;
 const WAIST_DIP = 0.035;
 const HEM_SAG = 0.05;
+/** The least room in the opening of shorts. */
+const SHORTS_ROOM = 0.022;
 const RIPPLE = 0.011;
 const THIGH_GAP = 0.024;
 const WORN_TOLERANCE = 0.03;
 const SEAT_BLEND = 0.4;
 /** How fast a leg may narrow, in pixels for each pixel down. */
 const TAPER = 0.13;
+/** How much further the folds stand out where cloth is stacked on a shoe. */
+const STACKED_RIPPLE = 1.9;
 
 /** From the crotch to the hem, as inner and outer edge. */
 function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: Cut): Edges {
   const stops = linspace(downLeg(body, LEVEL.crotch), reach, LEG_ROWS);
   const sections = stops.map((travelled) => sectionAt(limb, travelled));
+  const room = SHORTS_ROOM * body.unit * smoothstep(1.2, 0.9, reach / jointDistance(limb));
   const needed = sections.map(({ radius }, row) =>
-    Math.max(radius + cut.ease, Math.min(flat[row] * cut.widthScale, radius + MOST_SLACK * body.unit)),
+    Math.max(radius + cut.ease + room, Math.min(flat[row] * cut.widthScale, radius + MOST_SLACK * body.unit)),
   );
   const radii = smoothSeries(hang(needed, TAPER * (stops[1] - stops[0])), 3);
   // A loose leg hangs straight instead of following the knee.
@@ -94,15 +101,16 @@ function joined(seat: Point[], leg: Point[], blendRows: number): Point[] {
   return [...seat.slice(0, -1), ...startingAt(leg, seat[SEAT_ROWS], blendRows / (LEG_ROWS - 1))];
 }
 
-/** Thighs that nearly touch press their cloth together. */
-function touching(body: Figure, limb: Limb, inseam: Point[]): Point[] {
-  const centres = body.legs.map(({ sections }) => sections.map(({ centre }) => centre));
-  const heights = centres.map((line) => line.map(({ y }) => y));
+/** Thighs that nearly touch press their cloth together, and loose legs meet in a crevice instead of overlapping. */
+function touching(body: Figure, limb: Limb, inseam: Point[], { ease }: Cut): Point[] {
   const pushes = inseam.map(({ x, y }, row) => {
-    const middle = mean(centres.map((line, side) => interpolatePoint(y, heights[side], line).x));
-    const gap = SIDE_SIGN[limb.side] * (x - middle) + 1;
+    if (row <= SEAT_ROWS) return 0;
+    const legs = body.legs.map((leg) => legAt(leg, y));
+    const gap = SIDE_SIGN[limb.side] * (x - mean(legs.map((leg) => leg.x))) + 1;
+    const slack = SIDE_SIGN[limb.side] * (legs[limb.side].x - x) - legs[limb.side].radius - ease / 2;
+    if (gap <= 0) return -clamp(slack, 0, -gap);
     const widest = THIGH_GAP * body.unit * smoothstep(0.6 * inseam.length, SEAT_ROWS, row);
-    return row > SEAT_ROWS && gap > 0 && widest > 0 ? gap * smoothstep(2 * widest, widest, gap) : 0;
+    return widest > 0 ? gap * smoothstep(2 * widest, widest, gap) : 0;
   });
   return blurSeries(pushes, 1.5).map((push, row) =>
     point(inseam[row].x - SIDE_SIGN[limb.side] * push, inseam[row].y),
@@ -126,7 +134,7 @@ export function fitLeg(
   const [seat, below] = [seatEdges(body, limb, cut), legEdges(body, limb, flat, reach, cut)];
   const blendRows = (LEG_ROWS * SEAT_BLEND * body.unit) / lineLength(below[0]);
   const target: Edges = [
-    touching(body, limb, joined(seat[0], below[0], blendRows)),
+    touching(body, limb, joined(seat[0], below[0], blendRows), cut),
     smoothLine(joined(seat[1], below[1], blendRows), 2),
   ];
 
@@ -137,13 +145,19 @@ export function fitLeg(
     ...linspace(crotch, reach, LEG_ROWS),
   ];
   const along = stops.map((travelled) => (travelled - waist) / (reach - waist));
-  const mesh = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) =>
+  const tube = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) =>
     smoothstep(SEAT_ROWS / 2, SEAT_ROWS + blendRows / 2, row),
   );
   const spare =
     (flat[LEG_ROWS >> 1] * cut.widthScale) / sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
   const { shading, creases } = shadeLeg(body, limb, [waist, reach], spare, lighting);
-  const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * Math.min(body.unit, reach));
+  const mesh = withHem(body, limb, tube, stops, creases);
+  const edge = (column: 0 | -1) => {
+    const [plain, stacked] = [1, STACKED_RIPPLE].map((gain) =>
+      rippledEdge(mesh, column, creases, gain * RIPPLE * Math.min(body.unit, reach)),
+    );
+    return plain.map((at, row) => mix(at, stacked[row], stackedShare(body, limb, stops[row])));
+  };
   // The two halves overlap along the middle seam, or the body would show through it.
   const seam = target[0].slice(0, SEAT_ROWS + 1).map((at) => point(at.x - SIDE_SIGN[limb.side] * 1.5, at.y));
   return {

@@ -19,7 +19,7 @@ export type FittedLower = {
 /** In body units. */
 const EASE = 0.012;
 const AVERAGE_HALF_HIPS = 0.33;
-const PAST_ANKLE = 0.05;
+const PAST_ANKLE = 0.065;
 const LENGTH_PER_STEP = 0.09;
 /** How much wider than the wearer's hips the garment's hips appear in each kind of photo. */
 export const HIP_SPREAD = { flat: 1.3, filled: 1.08 };
@@ -27,10 +27,15 @@ export const HIP_SPREAD = { flat: 1.3, filled: 1.08 };
 const LEG_ROUNDING = 0.85;
 const WIDTH_PER_STEP = 0.07;
 const WAIST_LEVELS = [0.7, 0.82] as const;
+const SIDE_SEAM_TRUST = 0.6;
 
 function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit: Fit): number {
   const crotch = downLeg(body, LEVEL.crotch);
-  const own = crotch + mean(garment.legs.map(({ inner }) => lineLength(inner.slice(CROTCH_ROW)))) * zoom;
+  const byInseam = crotch + mean(garment.legs.map(({ inner }) => lineLength(inner.slice(CROTCH_ROW)))) * zoom;
+  // Legs that touch in the garment's photo hide how high its crotch is.
+  const bySide =
+    downLeg(body, WAIST_LEVELS[1]) + mean(garment.legs.map(({ outer }) => lineLength(outer))) * zoom;
+  const own = Math.max(byInseam, lerp(byInseam, bySide, SIDE_SEAM_TRUST));
   const [knee, ankle] = [jointDistance(limb), limbLength(limb)];
   const natural = {
     thigh: clamp(own, crotch + 0.12 * body.unit, knee),

@@ -32,7 +32,7 @@ export function shadeLeg(
   const slim = smoothstep(...SLIM, spare);
   const name = limb.side ? 'right' : 'left';
   const mix: Mix = isShort
-    ? { [`${name}ShortLeg`]: 0.13 }
+    ? { [`${name}ShortLeg`]: 0.12, [`${name}WideLeg`]: 0.07 }
     : {
         [`${name}SlimLeg`]: 0.17 * slim,
         [`${name}StraightLeg`]: 0.19 * (1 - 0.6 * wide) * (1 - 0.6 * slim),

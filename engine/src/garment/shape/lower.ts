@@ -1,7 +1,9 @@
 import {
   bothSides,
   clamp,
+  direction,
   distance,
+  dot,
   lineLength,
   linspace,
   mean,
@@ -9,6 +11,7 @@ import {
   mix,
   move,
   point,
+  subtract,
   type Pair,
   type Point,
 } from '../../geometry/index.ts';
@@ -26,6 +29,10 @@ const SNAP_REACH = 0.1;
 const DEEPEST_DIP = 0.3;
 const HEM_ROOM = 0.12;
 const LEAST_DROP = 0.1;
+/** The shortest inseam, as a share of the length from waist to hem. Any less would be smeared over the thigh. */
+const LEAST_INSEAM = 0.22;
+/** How far an inseam may run along the hem, for each pixel that it runs towards it. */
+const INSEAM_SLANT = 0.4;
 /** In pixels. */
 const NARROWEST_WAIST = 30;
 
@@ -77,6 +84,19 @@ export function shapeSkirt(
   };
 }
 
+/** Between the legs of short shorts there is hardly a notch, so their inner corners are found anywhere along the hem. */
+function underCrotch(crotch: Point, [outer, inner]: Pair<Point>): Pair<Point> {
+  const inwards = direction(outer, inner);
+  const short = dot(subtract(crotch, inner), inwards);
+  const leeway = INSEAM_SLANT * distance(crotch, move(inner, inwards, short));
+  return [outer, move(inner, inwards, short - clamp(short, -leeway, leeway))];
+}
+
+function raised(crotch: Point, front: Point, hems: Pair<Pair<Point>>): Point {
+  const lowest = (1 - LEAST_INSEAM) * distance(front, midpoint(hems[0][1], hems[1][1]));
+  return mix(front, crotch, Math.min(1, lowest / distance(front, crotch)));
+}
+
 function legEdges(silhouette: Mask, waist: Point, front: Point, crotch: Point, hem: Pair<Point>) {
   const rise = crotch.y - waist.y;
   const hip = mix(waist, hem[0], clamp((0.95 * rise) / (rise + distance(crotch, hem[1])), 0.2, 0.85));
@@ -86,6 +106,8 @@ function legEdges(silhouette: Mask, waist: Point, front: Point, crotch: Point, h
   ];
   const [side, seam] = [bent(waist, hip, hem[0]), bent(front, crotch, hem[1])];
   const outer = hugOutline(silhouette, side, between(side, seam), { least: 0.3, most: 1.9 });
+  // Rays across a leg that is wider than it is long would leave through the hem.
+  if (distance(crotch, hem[1]) < distance(...hem)) return { outer, inner: seam };
   const middle = between(outer, seam).slice(CROTCH_ROW);
   const inseam = hugOutline(silhouette, seam.slice(CROTCH_ROW), middle, { least: 0.2, most: 1.7 });
   return { outer, inner: [...seam.slice(0, CROTCH_ROW), ...inseam] };
@@ -110,11 +132,16 @@ export function shapeTrousers(
   const { picture, silhouette } = layout;
   const band = findWaistband(silhouette, landmarks);
   const snap = (at: Point) => snapToOutline(silhouette, at, SNAP_REACH * band.width);
-  const crotch = snap(landmarks.crotch);
-  if (!hangsBelow(band, [crotch, ...landmarks.legOuter])) return null;
+  const fork = snap(landmarks.crotch);
+  if (!hangsBelow(band, [fork, ...landmarks.legOuter])) return null;
+  const hems = bothSides((side) => {
+    const hem: Pair<Point> = [snap(landmarks.legOuter[side]), snap(landmarks.legInner[side])];
+    return isShorts ? underCrotch(fork, hem) : hem;
+  });
+  const crotch = raised(fork, band.front, hems);
   const known = ownCloth(layout, band, mayHaveClips);
   const legs = bothSides((side): Leg => {
-    const hem: Pair<Point> = [snap(landmarks.legOuter[side]), snap(landmarks.legInner[side])];
+    const hem = hems[side];
     const { outer, inner } = legEdges(silhouette, band.ends[side], band.front, crotch, hem);
     const outline = fillPolygon(silhouette, [...outer, ...inner.toReversed()]);
     const belowHem = hem.map((at) => move(at, DOWN, HEM_ROOM * band.width));

@@ -1,0 +1,45 @@
+import type { Figure, Limb } from '../../body/types.ts';
+import { SIDE_SIGN, clamp, distance, point, smoothstep } from '../../geometry/index.ts';
+import type { Plane } from '../../image/index.ts';
+import type { Mesh } from '../part.ts';
+import { bump } from '../shade/lighting.ts';
+import { jointDistance, limbLength } from './anatomy.ts';
+import { hemWaves } from './strip.ts';
+
+/** In body units: how far up the leg a hem's shape is felt, and the cloth stacks. */
+const FELT = 0.3;
+const STACK = [0.45, 0.15] as const;
+/** In body units. The instep holds up the front of a hem, and one wide enough falls on either side of it. */
+const BREAK = { lift: 0.025, fall: 0.05, widths: [0.13, 0.24] } as const;
+/** In body units: how far short shorts ride up at the side, and what a unit of log brightness waves a free hem by. */
+const RIDE_UP = 0.022;
+const WAVE = 0.1;
+/** In body units: with its toes this far aside, a foot leaves the hem at its edge. */
+const TURNED_FOOT = 0.25;
+
+export const stackedShare = (body: Figure, limb: Limb, travelled: number): number =>
+  smoothstep(...STACK, (limbLength(limb) - travelled) / body.unit);
+
+/** Shapes the end of a tube whose rows lie at `stops` down the leg: it hangs free, or breaks on the shoe. */
+export function withHem(body: Figure, limb: Limb, tube: Mesh, stops: number[], creases: Plane): Mesh {
+  const { unit } = body;
+  const [hem, reach] = [tube[tube.length - 1], stops[stops.length - 1]];
+  const { ankle, toe } = body.feet[limb.side];
+  const instep = clamp((SIDE_SIGN[limb.side] * (toe.x - ankle.x)) / (TURNED_FOOT * unit), -1, 1);
+  const resting = smoothstep(0, 0.05 * unit, reach - limbLength(limb));
+  const wide = smoothstep(...BREAK.widths, distance(hem[0].at, hem[hem.length - 1].at) / unit);
+  const short = smoothstep(0.9, 0.4, reach / jointDistance(limb));
+  const columns = hem.map(({ across }) => across);
+  const drops = hemWaves(creases, columns).map((wave, column) => {
+    const held = bump(columns[column], instep, 1.3);
+    const broken = wide * BREAK.fall * (1 - held) - BREAK.lift * held;
+    return unit * (resting * broken + (1 - resting) * WAVE * wave - short * RIDE_UP * columns[column]);
+  });
+  return tube.map((vertices, row) => {
+    const share = Math.max(0, 1 - (reach - stops[row]) / (FELT * unit)) ** 2;
+    return vertices.map((vertex, column) => ({
+      ...vertex,
+      at: point(vertex.at.x, vertex.at.y + share * drops[column]),
+    }));
+  });
+}
