@@ -8,6 +8,7 @@ import {
   point,
   quantile,
   scale,
+  SIDES,
   subtract,
   type Point,
   type Side,
@@ -28,6 +29,10 @@ const ANKLE_HEIGHT = 0.25;
 const TOE_TO_FLOOR = 0.035;
 const FARTHEST_SHIFT = 0.1;
 export const SMALLEST_SHOE = 0.002;
+
+/** Of two legs, the one whose foot stands higher in the picture is further away. */
+export const backToFront = ({ feet }: Figure): readonly Side[] =>
+  feet[0].toe.y > feet[1].toe.y ? SIDES.toReversed() : SIDES;
 
 /** What shows of one foot or its shoe, from the ankle down. */
 export function footPoints(

@@ -52,7 +52,7 @@ const USUAL_SPREAD = 0.95;
 const MAX_HUE_SHIFT = 0.2;
 /** On a typical arm, blue lies this far below green for each step that red lies above it. */
 const USUAL_YELLOWNESS = 0.55;
-const FLUSH_REMOVED = 0.28;
+const FLUSH_REMOVED = 0.42;
 /** A face that the camera overexposed must not leave the limbs without any shading. */
 const PALEST = 0.8;
 /** In levels: a limb is round, however evenly the face is lit. */

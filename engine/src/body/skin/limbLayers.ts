@@ -1,15 +1,20 @@
 import { blurSeries, lerp, smoothstep, valueAt } from '../../geometry/index.ts';
 import {
   distanceTo,
+  grow,
+  intersect,
   newMask,
   newPlane,
+  pick,
   shrink,
+  threshold,
+  union,
   withLabels,
   type Mask,
   type Plane,
 } from '../../image/index.ts';
 import { feather, soften } from '../edges.ts';
-import { CLOTHES, labelAt } from '../labels.ts';
+import { CLOTHES } from '../labels.ts';
 import { Label, type Limb } from '../types.ts';
 import { inView, type View } from '../view.ts';
 import { hemShadowOf } from './hemShadow.ts';
@@ -23,6 +28,8 @@ export type LimbKind = {
   /** Along the limb: where drawing stops, and from where jewellery stays on. */
   end: number;
   jewelleryFrom: number;
+  /** Whether the border between the two limbs' labels is only a guess, so that each keeps the skin on both sides of it. */
+  sharesSkin: boolean;
 };
 
 /** In body units: this much of the skin's edge has other colours mixed in. */
@@ -38,6 +45,8 @@ const FIRST_MEASURED = 8;
 const BESIDE_CLOTHES = 0.016;
 /** How fast real skin may widen past the drawn outline below a hem, so that the two meet without a step. */
 const FLARE = 0.16;
+/** In pixels: two soft edges that only met would leave a hairline. */
+const OVERLAP = 4;
 
 /** Which of a limb's pixels are drawn and which are the photo's, and the `clear` skin to take colours from. */
 export function limbLayers(
@@ -49,15 +58,13 @@ export function limbLayers(
 ): SkinLayers & { clear: Mask } {
   const { labels, unit } = view;
   const [depth, along] = [chart.depth.data, chart.along.data];
-  const skin = withLabels(labels, kind.labelOf(limb.side));
+  const skin = skinOf(labels, chart, limb, kind);
   const inner = shrink(skin, MIXED_EDGE * unit).data;
   const toHem = distanceTo(clothesOn(labels, chart, kind)).data;
   const toClothes = distanceTo(withLabels(labels, ...CLOTHES)).data;
   const shadow = hemShadowOf(view, inner, toHem, kind.hemShadow * unit);
   const bareAt = smoothAlong(limb.sections.map(({ bare }) => bare));
-  const drawn = drawnCoverage(view, chart, limb, kind, (index) =>
-    smoothstep(shadow, 1.5 * shadow, toClothes[index]),
-  );
+  const drawn = drawnCoverage(view, chart, limb, kind, skin, (index) => toClothes[index] / shadow);
   const real = soften(withJewellery(skin, labels, chart, kind), 0.08);
   const clear = newMask(skin);
   for (let index = 0; index < depth.length; index++) {
@@ -81,6 +88,13 @@ export function limbLayers(
     real.data[index] *= 1 - onLimb * Math.max(fringe, step);
   }
   return { drawn, real, clear };
+}
+
+function skinOf(labels: Mask, { depth }: Chart, { side }: Limb, { labelOf, sharesSkin }: LimbKind): Mask {
+  const own = withLabels(labels, labelOf(side));
+  if (!sharesSkin) return own;
+  const near = union(grow(own, OVERLAP), threshold(depth, -OVERLAP));
+  return intersect(withLabels(labels, labelOf(0), labelOf(1)), near);
 }
 
 /** Only clothes that lie on the limb shade it; those beside it must not cost it its own skin. */
@@ -123,37 +137,33 @@ function smoothAlong(holds: boolean[]): (along: number) => number {
   return (along) => Math.min(1, valueAt(shares, along * (holds.length - 1)));
 }
 
-/** Where the limb is bare, and past its end, the photo's outline holds; under clothes the drawn one does. The other limb's skin hides it where that `stays`. */
+/** Where the limb is bare, and past its end, the photo's outline holds; under clothes the drawn one does. `pastShadow` is the distance to the old clothes, in lengths of their shadow. */
 function drawnCoverage(
   view: View,
   { depth, along }: Chart,
   limb: Limb,
   kind: LimbKind,
-  stays: (index: number) => number,
+  skin: Mask,
+  pastShadow: (index: number) => number,
 ): Plane {
   const { labels } = view;
   const outside = feather(withLabels(labels, Label.background)).data;
   const otherLimb = feather(withLabels(labels, kind.labelOf(limb.side ? 0 : 1))).data;
   const bareAt = smoothAlong(
     limb.sections.map(
-      ({ centre, bare }, index) =>
-        (bare || index < FIRST_MEASURED) && labelAt(labels, inView(view, centre)) === kind.labelOf(limb.side),
+      ({ centre, bare }, index) => (bare || index < FIRST_MEASURED) && pick(skin, inView(view, centre)) > 0,
     ),
   );
   const drawn = newPlane(labels);
   for (let index = 0; index < outside.length; index++) {
     if (depth.data[index] < -1) continue;
     const outlined = Math.max(
-      bareAt(along.data[index]),
+      bareAt(along.data[index]) * (kind.sharesSkin ? smoothstep(0, 1.2, pastShadow(index)) : 1),
       smoothstep(0.7, 1.3, (along.data[index] - kind.end) / BACK_OF_HAND),
     );
+    const hidden = kind.sharesSkin ? 0 : otherLimb[index] * smoothstep(1, 1.5, pastShadow(index));
     drawn.data[index] =
-      smoothstep(-0.9, 0.9, depth.data[index]) *
-      smoothstep(
-        0.85,
-        0.4,
-        outlined * outside[index] + (otherLimb[index] && otherLimb[index] * stays(index)),
-      );
+      smoothstep(-0.9, 0.9, depth.data[index]) * smoothstep(0.85, 0.4, outlined * outside[index] + hidden);
   }
   return drawn;
 }

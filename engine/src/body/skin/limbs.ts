@@ -9,6 +9,7 @@ import {
 } from '../../geometry/index.ts';
 import type { Pixels, Rgb, Triple } from '../../image/index.ts';
 import { armLabel, legLabel } from '../labels.ts';
+import { backToFront } from '../measure/feet.ts';
 import { backOfHand, pastCuff } from '../measure/hand.ts';
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
@@ -20,9 +21,10 @@ import { perChannel, type Complexion } from './complexion.ts';
 import { withContour } from './contour.ts';
 import { closest, closestPair, shadingOf, unlikeness, type DonorEntry, type Donors } from './donors.ts';
 import { foldShade, roundElbow } from './elbow.ts';
-import { instepOf } from './foot.ts';
+import { instepOf, meetingFoot } from './foot.ts';
 import { groundShade } from './ground.ts';
 import { donorHand, roomForHand, withHand } from './hand.ts';
+import { modelShin, shadeBehind } from './legShade.ts';
 import { blendTowardsEnd, onTexture, textureChart, withEnd } from './limbEnd.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
 import { mirroredHand } from './otherHand.ts';
@@ -50,8 +52,14 @@ export type SkinSource = {
 
 type Survey = { limb: Limb; view: View; chart: Chart; layers: SkinLayers; swatches: Swatch[] };
 
-const ARM: LimbKind = { labelOf: armLabel, hemShadow: 0.05, end: 1, jewelleryFrom: 0.7 };
-const LEG: LimbKind = { labelOf: legLabel, hemShadow: 0.11, end: Infinity, jewelleryFrom: Infinity };
+const ARM: LimbKind = { labelOf: armLabel, hemShadow: 0.05, end: 1, jewelleryFrom: 0.7, sharesSkin: false };
+const LEG: LimbKind = {
+  labelOf: legLabel,
+  hemShadow: 0.11,
+  end: Infinity,
+  jewelleryFrom: Infinity,
+  sharesSkin: true,
+};
 /** In body units: how far a hand or a foot reaches, and the room around the limb. */
 const EXTREMITY = 0.4;
 const MARGIN = 0.1;
@@ -70,7 +78,9 @@ const MODELLING = { soft: 0.66, hard: 0.9, evened: 0.7, range: [0.9, 2] } as con
 /** Tone is read mostly from hands and faces, which are redder than arms. */
 const ARM_TONE: Triple = [-0.02, 0.02, 0.01];
 /** How legs differ from the same person's arms: far less than they do in CCP, whose light falls from straight above. */
-const LEG_TONE: Triple = [-0.25, -0.25, -0.26];
+const LEG_TONE = -0.29;
+/** The further red lies above green in the face and hands, the yellower the legs are than those. */
+const LEG_HUE = { from: 0.5, slopes: [-0.07, 0.02, -0.14] };
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
 const TONE: Scale = { width: 1, height: 1, doubt: 0.008 };
@@ -139,13 +149,16 @@ export function bareLegs(source: SkinSource): Pair<ColorPatch> {
     bothSides((side) => legTraits(figure, figure.legs[side], looks)),
   );
   const surveys = bothSides((side) => {
-    const leg = withContour(figure.legs[side], chosen[side].contour);
+    const leg = meetingFoot(figure, withContour(figure.legs[side], chosen[side].contour));
     const instep = instepOf(figure, leg);
     return survey(source, leg, LEG, [instep.centre], instep);
   });
   const shade = groundShade(photo, figure, light);
-  const offset = perChannel((channel) => LEG_TONE[channel] + shade[channel]);
-  const textures = texturesOf(source, surveys, chosen, offset, () => true);
+  const redness = Math.max(0, complexion.tone[0] - complexion.tone[1] - LEG_HUE.from);
+  const offset = perChannel((channel) => LEG_TONE + LEG_HUE.slopes[channel] * redness + shade[channel]);
+  const textures = texturesOf(source, surveys, chosen, offset, () => true, modelShin);
+  const [back, front] = backToFront(figure).map((side) => surveys[side]);
+  back.layers.shade = shadeBehind(back.chart, front.chart, figure.unit);
   return bothSides((side) => {
     const { view, chart, layers } = surveys[side];
     return patchOf(view, paintSkin(view.picture, textureChart(chart), textures[side], layers, light.grain));
@@ -180,6 +193,7 @@ function texturesOf(
   chosen: Pair<DonorEntry>,
   offset: Triple,
   tellsTone: (swatch: Swatch) => boolean,
+  model?: (texture: Rgb, limb: Limb) => void,
 ): Pair<Rgb> {
   const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
@@ -196,6 +210,7 @@ function texturesOf(
     );
     const { swatches, limb } = surveys[side];
     lightFromAbove(skin, limb);
+    model?.(skin, limb);
     const texture = withEnd(underPeak(skin, complexion));
     matchSwatches(texture, together.filter(tellsTone), [TONE]);
     matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);

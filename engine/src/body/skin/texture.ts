@@ -38,7 +38,7 @@ export type Scale = Size & { doubt: number };
 
 const SWATCHES = 5000;
 
-const MOTTLE = { brightness: 0.025, blush: 0.018 };
+const MOTTLE = { brightness: 0.04, blush: 0.03, tan: 0.035 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
 const RIM_SHADE = 0.22;
 /** Skin reflects some light without colouring it. That pales the highlights, and is all that dark skin has of them. */
@@ -61,6 +61,7 @@ const SKYLIGHT = 1.1;
 /** In levels below the brightest real skin: where drawn skin begins to roll off. */
 const PEAK_KNEE = 0.35;
 const BLUSH_SHARES: Triple = [0.42, -0.25, -0.15];
+const TAN_SHARES: Triple = [-0.2, -0.7, -1.5];
 /** A swatch this far from the drawn colour is likely ink, hair or a wrong label, and counts half. */
 const OUTLIER = { brightness: 0.75, hue: 0.5 };
 
@@ -99,6 +100,7 @@ export function shadeSkin(
 ): Rgb {
   const form = luma(donor);
   const [freckling, flush] = [mottle(form, 0, 0.75), mottle(form, form.data.length, 2.3)];
+  const tan = mottle(form, 2 * form.data.length, 8);
   const places = linspace(-1, 1, form.width);
   const [light, grazing] = [places.map(lightAt), places.map((across) => GRAZING * across ** 4)];
   const smooth = blur(form, MARKS.sigma).data;
@@ -131,7 +133,8 @@ export function shadeSkin(
         lerp(1, response[channel], OWN_RESPONSE) * shading[cell] +
         donor[channel].data[cell] -
         form.data[cell] +
-        BLUSH_SHARES[channel] * MOTTLE.blush * flush[cell];
+        BLUSH_SHARES[channel] * MOTTLE.blush * flush[cell] +
+        TAN_SHARES[channel] * MOTTLE.tan * tan[cell];
       return Math.log(Math.exp(color) + lit * sheen[cell]);
     });
   });

@@ -16,11 +16,9 @@ import {
   move,
   perpendicular,
   scale,
-  SIDES,
   subtract,
   unit,
   type Point,
-  type Side,
 } from '../../geometry/index.ts';
 
 /** Levels count torso lengths down from the shoulder joints. */
@@ -98,10 +96,6 @@ export function limbTube(limb: Limb, from: number, to: number, widen: number): P
     sections.map(({ centre, outward, radius }) => move(centre, outward, sign * widen * radius));
   return [...edge(1), ...edge(-1).reverse()];
 }
-
-/** Of two legs, the one whose foot stands higher in the picture is further away. */
-export const backToFront = ({ feet }: Figure): readonly Side[] =>
-  feet[0].toe.y > feet[1].toe.y ? SIDES.toReversed() : SIDES;
 
 /** How far down a leg a level of the trunk lies. */
 export const downLeg = (body: Figure, level: number): number => (level - LEVEL.hips) * body.torsoLength;

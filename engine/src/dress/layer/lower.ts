@@ -1,11 +1,12 @@
+import { backToFront } from '../../body/measure/feet.ts';
 import type { Body, ColorPatch } from '../../body/types.ts';
 import { rowsOf } from '../../body/view.ts';
 import { padBox, smoothstep } from '../../geometry/index.ts';
-import { backToFront, LEVEL } from '../fit/anatomy.ts';
+import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedLower } from '../fit/trousers.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, fadingInside, outside, under, widened, type Stencil } from './patch.ts';
+import { anyOf, fadingInside, outside, under, widened, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { limbBeyond, trunkOutline } from './zones.ts';
 import { type Part } from '../part.ts';
@@ -15,31 +16,29 @@ import { planeOf } from '../../image/index.ts';
 /** In body units: skin starts this far inside a hem, so that none shows beside the cloth higher up. */
 const HEM_OVERLAP = 0.05;
 
-/** A skirt keeps the light from the legs far below its hem. `reach` is in body units. */
-const SKIRT_SHADE = { reach: 0.26, depth: 0.26 };
+/** Skirts and shorts keep the light from the legs far below their hems. `reach` is in body units. */
+const UNDER_HEM = { reach: 0.26, depth: 0.26 };
 
-function shadeBelow(canvas: Canvas, body: Body, skirt: Part, leg: ColorPatch): void {
-  const hem = Math.max(...(skirt.outline ?? []).map(({ y }) => y));
-  const reach = SKIRT_SHADE.reach * body.unit;
+function shadeBelow(canvas: Canvas, body: Body, worn: Part, leg: ColorPatch): void {
+  const hem = Math.max(...(worn.outline ?? []).map(({ y }) => y));
+  const reach = UNDER_HEM.reach * body.unit;
   const band = padBox({ ...leg, top: Math.round(hem - reach), height: Math.round(2 * reach) }, 0, body);
   const { data: skin } = under(leg)(band);
   const fading = (y: number) => smoothstep(hem + reach, hem - 0.3 * reach, band.top + y);
   canvas.darken(
     band,
-    planeOf(band, (index, _, y) => SKIRT_SHADE.depth * skin[index] * fading(y)),
+    planeOf(band, (index, _, y) => UNDER_HEM.depth * skin[index] * fading(y)),
   );
 }
 
 export function layerLegs(canvas: Canvas, body: Body, { top, bottom }: FittedOutfit): void {
-  const skirt = bottom ? (bottom.reach ? undefined : bottom.parts[0]) : top?.torso;
-  const [back] = backToFront(body);
   for (const side of backToFront(body)) {
     const reach = bottom?.reach?.[side];
     const only =
       reach === undefined ? undefined : limbBeyond(body, body.legs[side], reach - HEM_OVERLAP * body.unit);
-    const behind = allOf(under(body.bare.legs[back]), outside(under(body.bare.legs[side])));
-    canvas.paint(body.bare.legs[side], { only, shadow: side === back ? 0 : SHADOW.arm, shadowOnly: behind });
-    if (skirt) shadeBelow(canvas, body, skirt, body.bare.legs[side]);
+    canvas.paint(body.bare.legs[side], { only });
+    const worn = bottom ? bottom.parts[bottom.reach ? side : 0] : top?.torso;
+    if (worn) shadeBelow(canvas, body, worn, body.bare.legs[side]);
   }
 }
 

@@ -1,7 +1,8 @@
 import { GARMENTS, labelAt, LEGS } from '../../body/labels.ts';
+import { backToFront } from '../../body/measure/feet.ts';
 import { INTO_SHOE } from '../../body/measure/footwear.ts';
 import { endOf } from '../../body/measure/limb.ts';
-import { Label, type Body, type Limb } from '../../body/types.ts';
+import { Label, type Body, type ColorPatch, type Limb } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import { boxAround, padBox, smoothstep } from '../../geometry/index.ts';
 import { blur, planeOf } from '../../image/index.ts';
@@ -27,7 +28,7 @@ import { below } from './zones.ts';
 /** In body units. */
 const AROUND_FOOT = 0.24;
 const SHAFT = 0.04;
-const RAGGED = 0.011;
+const RAGGED = 0.02;
 
 /** The shreds and horns that an old hem leaves along the tops of the shoes. */
 const shreds =
@@ -36,15 +37,22 @@ const shreds =
     const shoes = under(body.foreground.shoes)(box);
     const smooth = blur(shoes, RAGGED * body.unit).data;
     const byHem = widened(labelled(body, GARMENTS), RAGGED * body.unit)(box).data;
-    return planeOf(box, (index) => byHem[index] * smoothstep(0.64, 0.46, smooth[index]));
+    return planeOf(box, (index) => byHem[index] * smoothstep(0.6, 0.49, smooth[index]));
   };
 
 /** Drawn skin that would show beside a boot or a sock, from its top down. */
-function besideShaft(body: Body, leg: Limb): Stencil {
+function besideShafts(body: Body): Stencil {
   const labels = labelsOf(body);
-  const top = leg.sections.find(({ centre }) => labelAt(labels, centre) === Label.shoes)?.centre.y;
-  const from = (top ?? endOf(leg).centre.y) + INTO_SHOE * body.unit;
-  return allOf(under(body.bare.legs[leg.side]), below(from), labelled(body, [Label.background]));
+  const [left, right] = body.legs.map((leg) => {
+    const top = leg.sections.find(({ centre }) => labelAt(labels, centre) === Label.shoes) ?? endOf(leg);
+    const [skin, inShoe] = [under(body.bare.legs[leg.side]), below(top.centre.y + INTO_SHOE * body.unit)];
+    return { shod: allOf(widened(skin, 1), inShoe), shin: allOf(skin, outside(inShoe)) };
+  });
+  return allOf(
+    anyOf(left.shod, right.shod),
+    outside(anyOf(left.shin, right.shin)),
+    labelled(body, [Label.background]),
+  );
 }
 
 /** The shafts of boots go inside long trousers. */
@@ -57,6 +65,19 @@ function layerUnderTrousers(canvas: Canvas, body: Body): void {
   canvas.restore(shoes, { only: below(hem - 2) });
 }
 
+/** Skin from each ankle down to where the old hem lay on the shoe. */
+function layerInsteps(canvas: Canvas, body: Body): ColorPatch[] {
+  const [far, near] = backToFront(body);
+  return [far, near].flatMap((side) => {
+    const [leg, edge] = [body.legs[side], body.footwear.hiddenEdges[side]];
+    if (!edge.length) return [];
+    const foot = drawFoot(body, leg, endOf(leg).centre.y, edge);
+    const unhidden = side === far ? outside(under(body.bare.legs[near])) : undefined;
+    canvas.paint(foot, { only: allOf(outside(softened(labelled(body, LEGS), 2)), unhidden) });
+    return [foot];
+  });
+}
+
 /** Brings drawn legs into the person's own shoes, or into plain ones where the old hems hid those. */
 export function layerOwnShoes(canvas: Canvas, body: Body, { bottom }: FittedOutfit): void {
   const isHidden = (leg: Limb) => (bottom?.reach?.[leg.side] ?? 0) >= limbLength(leg) - INTO_SHOE * body.unit;
@@ -66,13 +87,8 @@ export function layerOwnShoes(canvas: Canvas, body: Body, { bottom }: FittedOutf
   if (isUnderTrousers) return layerUnderTrousers(canvas, body);
   const shins = body.legs.flatMap(({ sections }) => sections.slice(-6).map(({ centre }) => centre));
   const box = padBox(boxAround(shins), AROUND_FOOT * body.unit, body);
-  const [left, right] = body.legs.map((leg) => besideShaft(body, leg));
-  canvas.erase(body.plate, anyOf(left, right), box);
-  const feet = body.legs.flatMap((leg) => {
-    const edge = body.footwear.hiddenEdges[leg.side];
-    return edge.length ? [drawFoot(body, leg, endOf(leg).centre.y, edge)] : [];
-  });
-  for (const foot of feet) canvas.paint(foot, { only: outside(softened(labelled(body, LEGS), 2)) });
+  canvas.erase(body.plate, besideShafts(body), box);
+  const feet = layerInsteps(canvas, body);
   const kept = outside(workedOut(shreds(body), box));
   const drawn = allOf(
     anyOf(under(body.bare.legs[0]), under(body.bare.legs[1]), ...feet.map(under)),

@@ -1,7 +1,8 @@
 /** How much of the surroundings' light reaches an edge: 0 where the body lies against it, and 1 in the open. */
+import { backToFront } from '../../body/measure/feet.ts';
 import { SECTIONS_PER_BONE, type Figure, type Limb } from '../../body/types.ts';
 import { SIDE_SIGN, distance, move, smoothstep, type Point, type Side } from '../../geometry/index.ts';
-import { backToFront, levelAtHeight, rowAt, sectionAt } from '../fit/anatomy.ts';
+import { levelAtHeight, rowAt, sectionAt } from '../fit/anatomy.ts';
 
 /** In body units: the gaps at which light begins to get in, and is no longer held back. */
 const GAP = [0.01, 0.2] as const;
