@@ -8,6 +8,7 @@ import type { Garment } from '../types.ts';
 import { shapeAccessory } from './accessory.ts';
 import { ironed } from './iron.ts';
 import { shapeSkirt, shapeTrousers } from './lower.ts';
+import { matchSleeves } from './matchSleeves.ts';
 import { recutSleeves } from './recut.ts';
 import { shapeUpper } from './upper.ts';
 
@@ -31,8 +32,8 @@ function shapeClothing(piece: FlatPiece, marking: Marking): Garment | null {
     const layer = category === 'dresses' ? 'dress' : category === 'outerwear' ? 'outer' : 'top';
     const shape = shapeUpper(layout, marking, layer === 'dress', pattern === 'graphic');
     if (!shape) return null;
-    const isCrumpled = setting === 'room' && !hasMainColor(pattern);
-    const sleeves = shape.sleeves && isCrumpled ? recutSleeves(shape, shape.sleeves) : shape.sleeves;
+    const mend = hasMainColor(pattern) ? matchSleeves : recutSleeves;
+    const sleeves = shape.sleeves && setting === 'room' ? mend(shape, shape.sleeves) : shape.sleeves;
     return { kind: 'upper', layer, ...common, ...shape, sleeves };
   }
   const marks = moveLandmarks(marking.landmarks, layout.picture.map);

@@ -11,22 +11,18 @@ import {
   linspace,
   mean,
   midpoint,
-  mix,
   point,
-  pointAt,
   quantile,
   SIDE_SIGN,
   smoothstep,
   type Pair,
-  type Point,
   type Side,
 } from '../../geometry/index.ts';
-import { rgbOf, planeOf, interleave, sample, toRgb, type Rgb } from '../../image/index.ts';
-import type { Cloth, Sleeve, UpperGarment } from '../types.ts';
+import { rgbOf, planeOf, interleave } from '../../image/index.ts';
+import type { Sleeve, UpperGarment } from '../types.ts';
+import { stripSwatch, swatchOf, type Swatch } from './swatch.ts';
 
 type Trunk = Pick<UpperGarment, 'torso' | 'sides' | 'halfChest'>;
-/** Reads a channel at a share across, from the outer edge, and a share down. */
-type Swatch = (channel: number, across: number, along: number) => number;
 
 // In half chests.
 /** What the panel keeps clear of: the side seam, the buttons, a breast pocket and the hem. */
@@ -63,19 +59,6 @@ function isSameCloth(first: number[][], second: number[][]): boolean {
   );
 }
 
-function swatchOf(cloth: Cloth, placeAt: (across: number, along: number) => Point): Swatch {
-  const rgb: Rgb = toRgb(cloth);
-  return (channel, across, along) => {
-    const { x, y } = placeAt(across, along);
-    return sample(rgb[channel], x - cloth.origin.x, y - cloth.origin.y);
-  };
-}
-
-const ownSwatch = ({ cloth, outer, inner }: Sleeve): Swatch =>
-  swatchOf(cloth, (across, along) =>
-    mix(pointAt(outer, along * (outer.length - 1)), pointAt(inner, along * (inner.length - 1)), across),
-  );
-
 /** The flattest cloth of a garment: below the chest, between a side seam and the middle. */
 function panelOf({ torso, sides, halfChest }: Trunk, side: Side) {
   const seam = sides[side];
@@ -96,7 +79,7 @@ function panelOf({ torso, sides, halfChest }: Trunk, side: Side) {
 
 function recutSleeve(trunk: Trunk, sleeve: Sleeve, side: Side): Sleeve | null {
   const { halfChest } = trunk;
-  const [panel, own] = [panelOf(trunk, side), ownSwatch(sleeve)];
+  const [panel, own] = [panelOf(trunk, side), stripSwatch(sleeve)];
   if (panel.width < PANEL.leastWidth * halfChest || panel.height < PANEL.leastHeight * halfChest) return null;
   const [upper, lower] = [spreadOf(panel.swatch, [0, 0.5]), spreadOf(panel.swatch, [0.5, 1])];
   if (!isSameCloth(upper, lower) || !isSameCloth(spreadOf(panel.swatch, [0, 1]), spreadOf(own, [0.1, 0.85])))

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { matchSleeves } from '../src/garment/shape/matchSleeves.ts';
 import { recutSleeves } from '../src/garment/shape/recut.ts';
 import { bothSides, linspace, point, SIDE_SIGN } from '../src/geometry/index.ts';
 
@@ -17,10 +18,11 @@ function cloth(colorAt) {
 const edge = (side, out, from, to) =>
   linspace(from, to, 25).map((y) => point(MIDDLE + SIDE_SIGN[side] * out, y));
 
-function recut(trunkColor, sleeveColor) {
+function mended(mend, trunkColor, sleeveColor) {
   const trunk = {
     torso: cloth(trunkColor),
     halfChest: HALF_CHEST,
+    shoulders: bothSides((side) => edge(side, HALF_CHEST, 0, 100)[0]),
     sides: bothSides((side) => edge(side, HALF_CHEST, 100, 380)),
   };
   const sleeves = bothSides((side) => ({
@@ -30,14 +32,15 @@ function recut(trunkColor, sleeveColor) {
     length: LENGTH,
     reach: 'wrist',
   }));
-  return { before: sleeves, after: recutSleeves(trunk, sleeves) };
+  return { before: sleeves, after: mend(trunk, sleeves) };
 }
 
 const rowOf = ({ width, data }, y) => Array.from({ length: width }, (_, x) => data[4 * (y * width + x) + 1]);
 
 describe('a crumpled sleeve', () => {
   it('takes the level stripes of the trunk, and keeps its own cuff', () => {
-    const { after } = recut(
+    const { after } = mended(
+      recutSleeves,
       (_, y) => stripes(y),
       (x, y) => (y > 0.9 * LENGTH ? RED : stripes(y + 30 * Math.sin(x / 9))),
     );
@@ -52,8 +55,44 @@ describe('a crumpled sleeve', () => {
     ['has other colours', (_, y) => stripes(y), (_, y) => (y & 8 ? RED : [250, 220, 40, 255])],
     ['matches only the chest', (_, y) => (y < 230 ? stripes(y) : RED), (_, y) => stripes(y)],
   ])('stays as it is when it %s', (_, trunkColor, sleeveColor) => {
-    const { before, after } = recut(trunkColor, sleeveColor);
+    const { before, after } = mended(recutSleeves, trunkColor, sleeveColor);
     expect(after[0]).toBe(before[0]);
     expect(after[1]).toBe(before[1]);
+  });
+});
+
+describe('a plain sleeve', () => {
+  const [GREY, WHITE, PINK] = [
+    [140, 145, 145, 255],
+    [235, 235, 235, 255],
+    [235, 170, 180, 255],
+  ];
+  const colorsAt = (sleeves, y) =>
+    sleeves.map(({ cloth }, side) => {
+      const start = 4 * (y * SIZE + MIDDLE + SIDE_SIGN[side] * 148);
+      return [...cloth.data.subarray(start, start + 4)];
+    });
+
+  it('that lay in shade, or by the window, takes the tone of the trunk', () => {
+    const { after } = mended(
+      matchSleeves,
+      () => GREY,
+      (x) => (x < MIDDLE ? [90, 88, 75, 255] : [190, 200, 205, 255]),
+    );
+    expect(colorsAt(after, 200)).toEqual([GREY, GREY]);
+  });
+
+  it.each([
+    ['and its twin are darker than the trunk', () => WHITE, () => [200, 200, 200, 255], 200],
+    ['has a colour of its own', () => WHITE, (x) => (x < MIDDLE ? PINK : WHITE), 200],
+    [
+      'carries on a darker yoke',
+      (_, y) => (y < 100 ? GREY : WHITE),
+      (x, y) => (x < MIDDLE && y < 150 ? GREY : WHITE),
+      80,
+    ],
+  ])('keeps its tone when it %s', (_, trunkColor, sleeveColor, y) => {
+    const { before, after } = mended(matchSleeves, trunkColor, sleeveColor);
+    expect(colorsAt(after, y)).toEqual(colorsAt(before, y));
   });
 });
