@@ -1,5 +1,6 @@
 import {
   bothSides,
+  clamp,
   distance,
   interpolate,
   linspace,
@@ -12,7 +13,19 @@ import {
   type Point,
   type Size,
 } from '../../geometry/index.ts';
-import { fillPolygon, grow, indexesIn, intersect, type Mask } from '../../image/index.ts';
+import {
+  crop,
+  fillPolygon,
+  fillRgb,
+  grow,
+  indexesIn,
+  interleave,
+  intersect,
+  shrink,
+  toRgb,
+  type Mask,
+  type Pixels,
+} from '../../image/index.ts';
 import { cutCloth } from '../cloth/cut.ts';
 import type { Landmarks, Marking } from '../perceive/landmarks.ts';
 import type { Cloth, Neck, NeckStyle } from '../types.ts';
@@ -36,6 +49,7 @@ const RISE: Record<NeckStyle, number> = {
   hood: 0.4,
 };
 const SHOULDER_SLACK = 0.07;
+const HOOD_RIM = 0.04;
 
 /** The inside of a collar is in the shadow of the neck. */
 const INSIDE_BRIGHTNESS = 0.68;
@@ -85,6 +99,24 @@ export function aboveCollar(size: Size, { style, sides }: Neck, { shoulders, hal
     return point(x, interpolate(x, xs, ys) - (SHOULDER_SLACK + dome) * halfChest);
   });
   return fillPolygon(size, [point(-1, -1), ...ceiling, point(size.width, -1)]);
+}
+
+/**
+ * A hood is drawn wider than it lay. Its colours spread smoothly from inside its rim, since a reflection would repeat
+ * its folds, and any backdrop that is caught in its fur.
+ */
+export function withFullHood(picture: Pixels, front: Mask, { sides }: Neck, halfChest: number) {
+  const { width } = picture;
+  const height = clamp(Math.ceil(Math.max(sides[0].y, sides[1].y)), 1, picture.height);
+  const sound = crop(shrink(front, HOOD_RIM * halfChest), { left: 0, top: 0, width, height });
+  if (!sound.data.includes(1)) return { picture, known: front };
+  const hood = { ...picture, height, data: picture.data.subarray(0, 3 * width * height) };
+  const data = new Uint8Array(picture.data);
+  data.set(interleave(fillRgb(toRgb(hood), sound)).data);
+  return {
+    picture: { ...picture, data },
+    known: { ...front, data: front.data.slice().fill(1, 0, width * height) },
+  };
 }
 
 /** In the front's usual colour, so that no tag or hanger comes along. Little of it shows, and that in shadow. */

@@ -6,7 +6,6 @@ import {
   grow,
   intersect,
   newMask,
-  shrink,
   threshold,
   union,
   without,
@@ -20,7 +19,7 @@ import type { Cloth, Neck, UpperGarment } from '../types.ts';
 import { reproject } from '../view.ts';
 import { DOWN } from './edges.ts';
 import type { Layout } from './layout.ts';
-import { aboveCollar, aboveOpening, backOfCollar, findNeck, standsUp } from './neck.ts';
+import { aboveCollar, aboveOpening, backOfCollar, findNeck, standsUp, withFullHood } from './neck.ts';
 import { shapeSleeves } from './sleeves.ts';
 import { hasThinStraps, withDrawnStraps, withoutLoops } from './straps.ts';
 import { withSoundYoke } from './symmetry.ts';
@@ -34,7 +33,6 @@ const NARROWEST_CHEST = 20;
 // In half chests.
 const SEAM_ROOM = 0.15;
 const SLEEVE_SHADOW = 0.1;
-const HOOD_RIM = 0.07;
 const BODY_UNIT = 2.4;
 /** In square half chests. */
 const WORTH_WEAVING = 0.25;
@@ -74,13 +72,6 @@ function cutTorso(picture: Pixels, shape: Mask, known: Mask, hidden: Mask, halfC
   return cutCloth({ ...picture, data }, shape, union(known, hidden));
 }
 
-/** A hood is drawn wider than it lay, and backdrop caught in its fur or toggles would be continued with it. */
-function rimAbove(cloth: Mask, { sides }: Neck, halfChest: number): Mask {
-  const rim = without(cloth, shrink(cloth, HOOD_RIM * halfChest));
-  rim.data.fill(0, Math.max(0, Math.ceil(Math.max(sides[0].y, sides[1].y))) * rim.width);
-  return rim;
-}
-
 export function shapeUpper(
   layout: Layout,
   marking: Marking,
@@ -107,10 +98,11 @@ export function shapeUpper(
   const tidied = isLooped ? withoutLoops(shape, marks.openingMiddle, halfChest) : shape;
   const torso = hasStraps && !neck.isStrapless ? withDrawnStraps(tidied, neck.opening, halfChest) : shape;
   const hidden = sleeveParts ? underFoldedSleeves(sleeveParts, trunk) : newMask(picture);
-  const hoodRim = neck.style === 'hood' ? [rimAbove(pure, neck, halfChest)] : [];
-  const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn, hidden, ...hoodRim);
+  const front = without(intersect(pure, grow(body, 2 * OVERLAP)), notWorn, hidden);
+  const cloth =
+    neck.style === 'hood' ? withFullHood(picture, front, neck, halfChest) : { picture, known: front };
   return {
-    torso: cutTorso(picture, torso, front, intersect(hidden, torso), halfChest),
+    torso: cutTorso(cloth.picture, torso, cloth.known, intersect(hidden, torso), halfChest),
     neck: standsUp(neck.style) ? { ...neck, back: backOfCollar(layout, neck, front) } : neck,
     shoulders,
     halfChest,
