@@ -7,17 +7,17 @@ const SHEEN = [0.0026, 0.0028, 0.0037];
 /** A camera's curve presses the deepest shadows towards black, by about this much light. */
 const TOE = 0.0075;
 /** Light bounces about in the folds of pale cloth, so its shadows are weaker, and those of coloured cloth richer. */
-const CONTRAST = { black: 1.4, white: 0.64 };
+const CONTRAST = { black: 2.1, white: 0.57 };
 /** The photo's own black lifts and colours cloth that is darker than about this. */
 const LIFT_REACH = 0.1;
 /** Above this, whites roll off instead of clipping. */
 const KNEE = 0.78;
 /** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
-const WHITE_HEADROOM = 0.16;
+const WHITE_HEADROOM = 0.06;
 /** Pale cloth is dyed and washed with brighteners, which make it bluer in daylight than a white wall. */
 const BRIGHTENER = [1.01, 1, 1.06];
 /** The light that fills a shadow is cooler than the main one: each channel's gain for a unit of log brightness lost. */
-const FILL_COLOR = [-0.01, -0.01, 0.06];
+const FILL_COLOR = [-0.02, -0.01, 0.09];
 /** The standard deviation of `noiseAt`, once the part has been sharpened. */
 const NOISE_SPREAD = 0.62;
 
@@ -41,10 +41,10 @@ const exposureOf = ({ white }: Light): number => white ** 0.8;
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
 function expose(srgb: number, channel: number, brightness: number, light: Light): number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
-  const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.sqrt(reflected));
+  const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.cbrt(reflected));
   const cast = BRIGHTENER[channel] ** reflected * brightness ** -FILL_COLOR[channel];
   const seen = reflected * shaded * exposureOf(light) * light.tint[channel] * cast;
-  const sheen = SHEEN[channel] * brightness ** 2.3;
+  const sheen = SHEEN[channel] * brightness ** 3;
   const lit = (seen * seen) / (seen + TOE) + sheen;
   const over = (lit - KNEE) / (1 - KNEE);
   return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
