@@ -1,21 +1,29 @@
+import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { DEFAULT_FIT } from '#contract';
+import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { analyseBody } from '../src/body/index.ts';
+import { loadCreaseAtlas } from '../src/creases/atlas.ts';
 import { rowAt } from '../src/dress/fit/anatomy.ts';
+import { taut } from '../src/dress/fit/drape.ts';
+import { fitOutfit } from '../src/dress/fit/index.ts';
 import { pressedByHands } from '../src/dress/fit/press.ts';
 import { renderPart } from '../src/dress/render/index.ts';
-import { linspace, move, point, pointAt } from '../src/geometry/index.ts';
-import { decode, planeOf } from '../src/image/index.ts';
+import { readGarment } from '../src/garment/index.ts';
+import { linspace, move, nearestOnLine, point, pointAt } from '../src/geometry/index.ts';
+import { decode, NO_STAGES, planeOf } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
 
-let body;
+let body, atlas, shirt, skirt;
 
 beforeAll(async () => {
-  body = await analyseBody(
-    openModels(readConfig(process.env).MODELS_DIR, 1),
-    await decode(await personPhoto()),
-  );
+  const models = openModels(readConfig(process.env).MODELS_DIR, 1);
+  const read = async (type) =>
+    (await readGarment(models, await garmentPhoto(type), { type }, NO_STAGES)).pieces[0].garment;
+  body = await analyseBody(models, await decode(await personPhoto()));
+  [atlas, shirt, skirt] = [await loadCreaseAtlas(), await read('shirt'), await read('skirt')];
 });
 
 function onTrunk(level, share) {
@@ -56,4 +64,36 @@ test('vivid cloth keeps its own light and shade', () => {
   const patch = renderPart(body, { cloth, mesh, shading: unshaded, creases: unshaded, borrowsFrom: [] });
   const [lit, shaded] = [12, 32].map((y) => patch.data[4 * (y * patch.width + 20)]);
   expect(lit / shaded).toBeGreaterThan(1.3);
+});
+
+test('cloth that hangs free clears every bulge, and never bends inwards', () => {
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: 10, max: 200 }), { minLength: 3, maxLength: 30 }), (widths) => {
+      const hung = taut(widths);
+      expect(hung[0]).toBe(widths[0]);
+      expect(hung.at(-1)).toBeCloseTo(widths.at(-1));
+      for (let row = 1; row < hung.length - 1; row++)
+        expect(hung[row] + 1e-6).toBeGreaterThan(Math.max(widths[row], (hung[row - 1] + hung[row + 1]) / 2));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a long top holds a flared skirt in, and does not balloon over it', () => {
+  const fit = { ...DEFAULT_FIT, length: 2 };
+  const [alone, together] = [{ bottom: skirt }, { top: shirt, bottom: skirt }].map((outfit) =>
+    fitOutfit(body, outfit, fit, atlas),
+  );
+  const level = together.top.hemLevel - 0.1;
+  const { halfWidth } = rowAt(body, level);
+  expect(together.bottom.halfWidthAt(level)).toBeLessThan(1.08 * halfWidth);
+  expect(alone.bottom.halfWidthAt(level)).toBeGreaterThan(1.08 * halfWidth);
+});
+
+test('a sleeve leaves out the crease in which it meets the trunk', () => {
+  fitOutfit(body, { top: shirt }, DEFAULT_FIT, atlas).top.sleeves.forEach(({ part }, side) => {
+    const armhole = [shirt.shoulders[side], shirt.sides[side][0]];
+    const gaps = part.mesh.flat().map(({ source }) => nearestOnLine(armhole, source).distance);
+    expect(Math.min(...gaps)).toBeGreaterThan(0.02 * shirt.halfChest);
+  });
 });

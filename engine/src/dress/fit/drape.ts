@@ -7,6 +7,16 @@ export function hang(widths: readonly number[], mostPerRow: number): number[] {
   return widths.map((width) => (previous = Math.max(width, previous - mostPerRow)));
 }
 
+/** Cloth that hangs free runs straight from each bulge to the next, and never bends inwards. */
+export function taut(widths: readonly number[]): number[] {
+  const bridged = [...widths];
+  for (let row = 1; row < widths.length; row++)
+    bridged[row] = Math.max(
+      ...widths.slice(row).map((width, gap) => lerp(bridged[row - 1], width, 1 / (gap + 1))),
+    );
+  return bridged;
+}
+
 /**
  * Widens to the old clothes' outline where that is within `tolerance`. It brings real wrinkles to the edge
  * and leaves no sliver of background to invent.

@@ -8,10 +8,11 @@ import type { Lighting } from '../shade/lighting.ts';
 import { LEVEL } from './anatomy.ts';
 import { underSkirt } from './drape.ts';
 import type { Underneath } from './profile.ts';
+import { sizeUpper } from './size.ts';
 import { fitSkirt } from './skirt.ts';
 import { fitTrousers, type FittedLower } from './trousers.ts';
 import { fitUpper, type FittedUpper } from './upper.ts';
-import { wearsDress, wornBottomsWidth, wornHemLevel, wornWaistLevel } from './worn.ts';
+import { wearsDress, wornBottomsWidth, wornCoatLevel, wornHemLevel, wornWaistLevel } from './worn.ts';
 
 export type FittedOutfit = {
   bottom?: FittedLower;
@@ -30,6 +31,8 @@ const FORM = { flat: 1.15, filled: [1, 0.55] } as const;
 /** In body units: how far a layer stands off the one below. */
 const LAYER_GAP = { top: 0.002, outer: 0.016 };
 const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'coat', 'cardigan'];
+/** In levels. */
+const HEM_OVERLAP = 0.07;
 const LOWEST_WAISTBAND = 0.86;
 
 const clothOf = (garment: UpperGarment | Trousers | Skirt) =>
@@ -49,10 +52,21 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
   const newLegs = hasNewLegs(outfit);
 
   // New bottoms rise to meet a top that stays.
-  const highestNeeded = outfit.top ? Infinity : wearsDress(body) ? LEVEL.waist : wornHemLevel(body) - 0.07;
+  const highestNeeded = outfit.top
+    ? Infinity
+    : wearsDress(body)
+      ? LEVEL.waist
+      : wornHemLevel(body) - HEM_OVERLAP;
+  const overSkirt = [fit.tucked ? undefined : outfit.top, outfit.outer].filter(
+    (upper) => upper !== undefined,
+  );
+  const coveredTo = Math.max(
+    outfit.top ? 0 : Math.max(highestNeeded, wornCoatLevel(body)),
+    ...overSkirt.map((upper) => sizeUpper(draped, upper, fit).hemLevel - HEM_OVERLAP),
+  );
   const bottom =
     outfit.bottom?.kind === 'skirt'
-      ? fitSkirt(draped, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom))
+      ? fitSkirt(draped, outfit.bottom, fit, { highestNeeded, coveredTo }, lightingOf(outfit.bottom))
       : outfit.bottom && fitTrousers(body, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom));
   const bottomWidth = bottom?.halfWidthAt ?? (newLegs ? () => 0 : wornBottomsWidth(body));
 

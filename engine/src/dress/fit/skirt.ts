@@ -23,7 +23,7 @@ import type { Mesh } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { shadeSkirt } from '../shade/skirt.ts';
 import { LEVEL, levelAtHeight, rowAt } from './anatomy.ts';
-import { hang, hemCurve, hemWaviness, turn, wrap } from './drape.ts';
+import { hang, hemCurve, hemWaviness, taut, turn, wrap } from './drape.ts';
 import { traceHem } from './hem.ts';
 import { easeFor } from './size.ts';
 import { RIM_INSET, placesOf, rippledEdge, hemWaves, withMargin } from './strip.ts';
@@ -43,6 +43,8 @@ const FLARE_POWER = 0.6;
 const FLARE_PER_STEP = 0.06;
 /** In pixels for each pixel down. */
 const STEEPEST_FLARE = { held: 0.17, free: 0.42 };
+/** Its weight draws a long skirt in: in body units, it stands out by this much of the root of its fall. */
+const STANDS_OUT = 0.2;
 const BULGE = 1.2;
 
 /** A place on the flat skirt, whose rows are arcs through both sides and the middle. */
@@ -56,11 +58,12 @@ function arcs({ sides, middle }: Skirt): (across: number, row: number) => Point 
     );
 }
 
+/** Down to the level `coveredTo`, a top hangs over the skirt and holds its flare in. */
 export function fitSkirt(
   body: Figure,
   garment: Skirt,
   fit: Fit,
-  highestNeeded: number,
+  { highestNeeded, coveredTo }: { highestNeeded: number; coveredTo: number },
   lighting: Lighting,
 ): FittedLower {
   const flatAt = arcs(garment);
@@ -81,15 +84,21 @@ export function fitSkirt(
 
   const ease = easeFor(body, fit, EASE);
   const around = levels.map((level, row) => rowAt(body, level).halfWidth + ease * Math.min(1, 0.4 + row / 8));
-  // A top that stays and hangs over the skirt holds its flare in.
-  const heldTo = Number.isFinite(highestNeeded) ? highestNeeded : waistLevel;
+  const heldTo = Math.max(coveredTo, waistLevel);
   const held = interpolate(heldTo, levels, around);
   const needed = around.map((width, row) => {
     const cut = around[0] * (flat[row] / flat[0]) ** (FLARE_POWER + FLARE_PER_STEP * fit.ease);
+    const fall = (Math.max(0, levels[row] - heldTo) * body.torsoLength) / body.unit;
     const steepest = heldTo > LEVEL.hips - 0.2 ? STEEPEST_FLARE.held : STEEPEST_FLARE.free;
-    return Math.max(width, Math.min(cut, held + steepest * (levels[row] - heldTo) * body.torsoLength));
+    const stiffness = STANDS_OUT * (1 + FLARE_PER_STEP * fit.ease);
+    return Math.max(
+      width,
+      Math.min(cut, held + body.unit * Math.min(steepest * fall, stiffness * Math.sqrt(fall))),
+    );
   });
-  const widths = smoothSeries(hang(needed, 0.06 * (levels[1] - levels[0]) * body.torsoLength), 2);
+  const free = levels.filter((level) => level < heldTo).length;
+  const hung = hang(needed, 0.06 * (levels[1] - levels[0]) * body.torsoLength);
+  const widths = smoothSeries([...hung.slice(0, free), ...taut(hung.slice(free))], 2);
   const { shading, creases } = shadeSkirt(body, levels, widths, lighting);
 
   const hemPoints = COLUMNS.map((column) => flatAt(column * 0.9, ROWS - 1));

@@ -18,7 +18,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Part } from '../part.ts';
-import { bump, type Lighting } from '../shade/lighting.ts';
+import type { Lighting } from '../shade/lighting.ts';
 import { shadeSleeve } from '../shade/sleeve.ts';
 import { sectionAt } from './anatomy.ts';
 import { ARMPIT_DISTANCE } from './armpit.ts';
@@ -31,6 +31,8 @@ import { placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } f
 const ROWS = 56;
 /** The underarm is where a photo most often shows bed or shadow, and where a worn sleeve is least seen. */
 const UNDERARM_INSET = 0.22;
+/** The share of the cap that is left out. On a hanger it comes to a point, which would be stretched into streaks. */
+const CAP_INSET = 0.25;
 const SQUARING = 0.8;
 /** In body units. */
 const HIGHEST_ARMPIT = 0.08;
@@ -104,6 +106,20 @@ function squareTo(outer: Point[], inner: Point[]): Point[] {
   );
 }
 
+/** The edges of the flat sleeve, clear of the crease in which it meets the trunk. */
+function wornPartOf({ outer, inner }: Sleeve): Edges {
+  const clear = resample(inner, ROWS).map((at, row) =>
+    mix(
+      at,
+      pointAt(outer, nearestOnLine(outer, at).index),
+      UNDERARM_INSET * smoothstep(0.75, 0.3, row / ROWS),
+    ),
+  );
+  const start = CAP_INSET * nearestOnLine(outer, inner[0]).index;
+  const lowered = resample([pointAt(outer, start), ...outer.slice(Math.floor(start) + 1)], ROWS);
+  return [squareTo(lowered, clear), lowered];
+}
+
 /** `reach` is the distance down the arm. A `forearm` is the lower half, where that lies over the upper. */
 export type FittedSleeve = { part: Part; forearm?: Part; reach: number };
 
@@ -125,13 +141,7 @@ export function fitSleeve(
     move(at, outward, flare * (row / ROWS) ** 3),
   );
   const inner = innerEdge(body, arm, cut, armpit, outer);
-  const flatOuter = resample(sleeve.outer, ROWS);
-  const flatInner = squareTo(flatOuter, resample(sleeve.inner, ROWS));
-  const source: Edges = [
-    flatInner.map((at, row) => mix(at, flatOuter[row], UNDERARM_INSET * bump(row / ROWS, 0.3, 0.45))),
-    flatOuter,
-  ];
-  const mesh = tubeMesh(source, [inner, outer], linspace(0, 1, ROWS), CUFF_SAG * body.unit);
+  const mesh = tubeMesh(wornPartOf(sleeve), [inner, outer], linspace(0, 1, ROWS), CUFF_SAG * body.unit);
   const { shading, creases } = shadeSleeve(body, posed, reach, lighting);
   const edge = (column: 0 | -1) => rippledEdge(mesh, column, creases, RIPPLE * body.unit);
   const edges: Edges = [edge(0), edge(-1)];

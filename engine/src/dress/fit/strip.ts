@@ -58,20 +58,22 @@ const pushedOut = (edge: Vertex, inside: Vertex, margin: number): Vertex => ({
   at: move(edge.at, direction(inside.at, edge.at), margin),
 });
 
-const carriedOn = (edge: Vertex, inside: Vertex, margin: number): Vertex => ({
-  ...pushedOut(edge, inside, margin),
-  source: mix(edge.source, inside.source, -margin / distance(edge.at, inside.at)),
-});
-
 /**
- * Repeats the border outwards, so that there is cloth under an outline that strays past it. The first `ownRows`
- * show what lies beyond it in the garment's picture instead.
+ * Adds a border, so that there is cloth under an outline that strays past the mesh. At the sides it reflects the
+ * cloth, but the first `ownRows` show what lies beyond them in the garment's picture.
  */
 export function withMargin(mesh: Mesh, margin: number, ownRows = 0): Mesh {
   const rows = mesh.map((row, index) => {
-    const widen = index < ownRows ? carriedOn : pushedOut;
+    const widen = (edge: Vertex, inside: Vertex): Vertex => ({
+      ...pushedOut(edge, inside, margin),
+      source: mix(
+        edge.source,
+        inside.source,
+        (index < ownRows ? -margin : margin) / Math.max(margin, distance(edge.at, inside.at)),
+      ),
+    });
     const [first, last] = [row[0], row[row.length - 1]];
-    return [widen(first, last, margin), ...row, widen(last, first, margin)];
+    return [widen(first, last), ...row, widen(last, first)];
   });
   const beyond = (edge: Vertex[], inside: Vertex[]) =>
     edge.map((vertex, column) => pushedOut(vertex, inside[column], margin));

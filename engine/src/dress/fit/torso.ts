@@ -71,7 +71,7 @@ function buildMesh(
   const designZoom = garment.layer === 'dress' ? DRESS_HEM_KEPT * zoom : zoom;
   return ys.map((y) => {
     const toHem = Math.max(0, (y - armpitY) / (hemY - armpitY));
-    const inset = 1 - (1 - RIM_INSET) * smoothstep(0, 0.15, toHem);
+    const inset = garment.sleeves ? RIM_INSET : lerp(1, RIM_INSET, smoothstep(0, 0.15, toHem));
     return COLUMNS.map((column, index) => {
       const { at, across, level } = placement.place(placement.sourceAt(column, y));
       const drop =

@@ -14,7 +14,7 @@ import {
 } from '../../geometry/index.ts';
 import { planeOf } from '../../image/index.ts';
 import { jointDistance, limbBend, limbLength, limbTube, rowAt, sectionAt } from '../fit/anatomy.ts';
-import { hemCurve } from '../fit/drape.ts';
+import { hemCurve, underSkirt } from '../fit/drape.ts';
 import { anyOf, fadingInside, inside, type Stencil } from './patch.ts';
 
 /** The trunk between two levels, `widen` times as wide. */
@@ -107,10 +107,16 @@ export const wornSleeves = (body: Figure): Stencil[] =>
 const FUNNEL = { drops: [-0.3, -0.06, 0.04, 0.2, 0.5, 0.8, 4], widths: [0.85, 0.93, 1.02, 1.2, 1.9, 4, 4] };
 
 export function outFromUnder(body: Figure, hemLevel: number): Stencil {
+  const draped = underSkirt(body);
+  const atHem = rowAt(draped, hemLevel).halfWidth;
   const edge = (sign: number) =>
     FUNNEL.drops.map((drop, index) => {
-      const { centre, across, halfWidth } = rowAt(body, hemLevel + drop);
-      return move(centre, across, sign * FUNNEL.widths[index] * halfWidth);
+      const { centre, across, halfWidth } = rowAt(draped, hemLevel + drop);
+      return move(
+        centre,
+        across,
+        sign * FUNNEL.widths[index] * (drop > 0 ? Math.max(halfWidth, atHem) : halfWidth),
+      );
     });
   return inside([...edge(-1), ...edge(1).reverse()]);
 }
