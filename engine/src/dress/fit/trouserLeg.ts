@@ -103,10 +103,12 @@ function joined(seat: Point[], leg: Point[], blendRows: number): Point[] {
 
 /** Thighs that nearly touch press their cloth together, and loose legs meet in a crevice instead of overlapping. */
 function touching(body: Figure, limb: Limb, inseam: Point[], { ease }: Cut): Point[] {
+  const crotch = inseam[SEAT_ROWS];
   const pushes = inseam.map(({ x, y }, row) => {
     if (row <= SEAT_ROWS) return 0;
     const legs = body.legs.map((leg) => legAt(leg, y));
-    const gap = SIDE_SIGN[limb.side] * (x - mean(legs.map((leg) => leg.x))) + 1;
+    const parted = smoothstep(0, SEAT_BLEND * body.unit, y - crotch.y);
+    const gap = SIDE_SIGN[limb.side] * (x - lerp(crotch.x, mean(legs.map((leg) => leg.x)), parted)) + 1;
     const slack = SIDE_SIGN[limb.side] * (legs[limb.side].x - x) - legs[limb.side].radius - ease / 2;
     if (gap <= 0) return -clamp(slack, 0, -gap);
     const widest = THIGH_GAP * body.unit * smoothstep(0.6 * inseam.length, SEAT_ROWS, row);
