@@ -1,4 +1,5 @@
 import {
+  blurSeries,
   bothSides,
   centroid,
   clamp,
@@ -22,7 +23,15 @@ import { GARMENTS, legLabel, LEGS, reach } from '../labels.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, SECTIONS_PER_BONE, type Limb, type TorsoRow } from '../types.ts';
 import { SMALLEST_SHOE } from './feet.ts';
-import { bareCount, bendTowards, endOf, limbProfile, measureLimbs, type LimbGuess } from './limb.ts';
+import {
+  ALONG_LIMB,
+  bareCount,
+  bendTowards,
+  endOf,
+  limbProfile,
+  measureLimbs,
+  type LimbGuess,
+} from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
 /** An average leg's radius, and the half-width of the hips above it, in body units. */
@@ -45,6 +54,9 @@ const SHOE_SEARCH = 0.16;
 const SHOE_HALF_WIDTH = 0.12;
 const SHOE_OPENING = 0.06;
 const FARTHEST_SHIFT = 0.08;
+/** Along the leg, and in body units. */
+const THIGHS_PART = [0.15, 1.05] as const;
+const MOST_FILLING = 0.04;
 const CALF_SHARES = linspace(0, 0.65, 12);
 
 export function measureLegs(labels: Mask, skeleton: Skeleton, hips: TorsoRow, build: number): Pair<Limb> {
@@ -52,9 +64,39 @@ export function measureLegs(labels: Mask, skeleton: Skeleton, hips: TorsoRow, bu
     labels,
     bothSides((side) => guessLeg(labels, skeleton, side, hips, build)),
   );
-  return bothSides((side) =>
-    bareCount(legs[side], 1.45, 1.8) ? legs[side] : joinShoe(legs[side], labels, skeleton.unit),
-  );
+  return bothSides((side) => {
+    const leg = withInnerThigh(legs[side], legs[1 - side], skeleton.unit);
+    return bareCount(leg, 1.45, 1.8) ? leg : joinShoe(leg, labels, skeleton.unit);
+  });
+}
+
+/** However wide the hips and the stance, thighs meet at the top. Where no outline shows, this fills them out to do so. */
+function withInnerThigh(leg: Limb, other: Limb, unit: number): Limb {
+  const gaps = leg.sections.map(({ centre, radius }, index) => {
+    const facing = other.sections[index];
+    return SIDE_SIGN[leg.side] * (centre.x - facing.centre.x) - radius - facing.radius;
+  });
+  const lacking = leg.sections.map(({ bare, radius, wornInner }, index) => {
+    const along = ALONG_LIMB[index];
+    if (bare || along >= 1) return 0;
+    const widest = Math.max(0, gaps[SECTIONS_PER_BONE]) * smoothstep(...THIGHS_PART, along);
+    return clamp(
+      Math.min((gaps[index] - widest) / 2, (wornInner ?? Infinity) - radius),
+      0,
+      MOST_FILLING * unit,
+    );
+  });
+  const sections = blurSeries(lacking, 2).map((added, index) => {
+    const { centre, outward, radius, wornInner, wornOuter } = leg.sections[index];
+    return {
+      ...leg.sections[index],
+      centre: move(centre, outward, -added / 2),
+      radius: radius + added / 2,
+      wornInner: wornInner && wornInner - added / 2,
+      wornOuter: wornOuter && wornOuter + added / 2,
+    };
+  });
+  return { ...leg, sections };
 }
 
 /** How many times as thick as average the legs are at most, by their outline at the knee and calf. Infinity where none shows. */

@@ -24,9 +24,9 @@ import { foldShade, roundElbow } from './elbow.ts';
 import { instepOf, meetingFoot } from './foot.ts';
 import { groundShade } from './ground.ts';
 import { donorHand, roomForHand, withHand } from './hand.ts';
-import { modelShin, shadeBehind } from './legShade.ts';
 import { blendTowardsEnd, onTexture, textureChart, withEnd } from './limbEnd.ts';
 import { limbLayers, type LimbKind } from './limbLayers.ts';
+import { ARM_ANATOMY, LEG_ANATOMY, modelLimb, shadeBehind, type Anatomy } from './limbShade.ts';
 import { mirroredHand } from './otherHand.ts';
 import { paintSkin, type Painting, type SkinLayers } from './paint.ts';
 import {
@@ -75,8 +75,8 @@ const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 /** The deviation of log brightness over a real limb, by the light, and how far a donor's is brought to it. */
 const MODELLING = { soft: 0.66, hard: 0.9, evened: 0.7, range: [0.9, 2] } as const;
 
-/** Tone is read mostly from hands and faces, which are redder than arms. */
-const ARM_TONE: Triple = [-0.02, 0.02, 0.01];
+/** Tone is read mostly from hands and faces, which are darker and pinker than arms. */
+const ARM_TONE: Triple = [0.08, 0.1, 0.06];
 /** How legs differ from the same person's arms: far less than they do in CCP, whose light falls from straight above. */
 const LEG_TONE = -0.29;
 /** The further red lies above green in the face and hands, the yellower the legs are than those. */
@@ -111,7 +111,7 @@ export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'
       arm.handVisible ? (view) => pastCuff(view, arm) : undefined,
     );
   });
-  const textures = texturesOf(source, surveys, chosen, ARM_TONE, isOnLimb);
+  const textures = texturesOf(source, surveys, chosen, ARM_TONE, isOnLimb, ARM_ANATOMY);
   const patches = bothSides((side) => {
     const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
     fadeShoulder(arm, chart, layers);
@@ -156,7 +156,7 @@ export function bareLegs(source: SkinSource): Pair<ColorPatch> {
   const shade = groundShade(photo, figure, light);
   const redness = Math.max(0, complexion.tone[0] - complexion.tone[1] - LEG_HUE.from);
   const offset = perChannel((channel) => LEG_TONE + LEG_HUE.slopes[channel] * redness + shade[channel]);
-  const textures = texturesOf(source, surveys, chosen, offset, () => true, modelShin);
+  const textures = texturesOf(source, surveys, chosen, offset, () => true, LEG_ANATOMY);
   const [back, front] = backToFront(figure).map((side) => surveys[side]);
   back.layers.shade = shadeBehind(back.chart, front.chart, figure.unit);
   return bothSides((side) => {
@@ -193,7 +193,7 @@ function texturesOf(
   chosen: Pair<DonorEntry>,
   offset: Triple,
   tellsTone: (swatch: Swatch) => boolean,
-  model?: (texture: Rgb, limb: Limb) => void,
+  anatomy: Anatomy,
 ): Pair<Rgb> {
   const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
@@ -210,7 +210,7 @@ function texturesOf(
     );
     const { swatches, limb } = surveys[side];
     lightFromAbove(skin, limb);
-    model?.(skin, limb);
+    modelLimb(skin, limb, anatomy);
     const texture = withEnd(underPeak(skin, complexion));
     matchSwatches(texture, together.filter(tellsTone), [TONE]);
     matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);

@@ -38,7 +38,7 @@ export type Scale = Size & { doubt: number };
 
 const SWATCHES = 5000;
 
-const MOTTLE = { brightness: 0.04, blush: 0.03, tan: 0.035 };
+const MOTTLE = { brightness: 0.032, blush: 0.03, tan: 0.035 };
 /** Donors are read inside their outline, and lack the last of the turn away from the light. */
 const RIM_SHADE = 0.22;
 /** Skin reflects some light without colouring it. That pales the highlights, and is all that dark skin has of them. */
@@ -48,7 +48,7 @@ const GRAZING = 0.03;
 /** How much of the photo's rim light falls on drawn skin. */
 const RIM_LIGHT = 0.8;
 /** The donor's shadows bring the rest of their redness along. */
-const OWN_RESPONSE = 0.6;
+const OWN_RESPONSE = 0.85;
 /** In cells: the shine lies on what is brighter than its surroundings at this scale. */
 const SHEEN_SCALE = 16;
 /** It begins and is full at these quantiles of that relief, which are at least this far apart. */

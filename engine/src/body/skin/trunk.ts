@@ -40,10 +40,10 @@ const ROUNDING = 1.5;
 const SHOULDER_END = onChestChart(0, 0.26).y;
 /** In body units and log brightness: a collar that came this near the face left no neck to match, so it takes after the jaw. */
 const JAW = { reach: 0.03, shade: 0.25 };
-/** An open chest slopes towards the sky, and is that much paler than the arms. */
-const SKYLIT: Triple = [0.06, 0.12, 0.16];
+/** An open chest slopes towards the sky, and is that much lighter than the arms. */
+const SKYLIT: Triple = [0.19, 0.19, 0.15];
 /** Tiles lean to an average, which is flatter than any one chest: the contrast in soft light and in hard. */
-const MODELLING = [1.15, 1.5] as const;
+const MODELLING = [1.25, 1.55] as const;
 /** A throat lies in the chin's shadow, and says nothing of how light the chest below it is. */
 const THROAT_END = onChestChart(0, -0.07).y;
 const BROAD_SCALES: Scale[] = [{ width: 3, height: 3, doubt: 0.002 }];
