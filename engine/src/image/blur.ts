@@ -117,6 +117,7 @@ export function multiply(a: Grid, b: Grid): Plane {
 export function maskedBlur(plane: Plane, weights: Grid, sigma: number): Plane {
   const total = blur(multiply(plane, weights), sigma);
   const { data: weight } = blur(weights, sigma);
-  for (let index = 0; index < weight.length; index++) total.data[index] /= weight[index] + 1e-5;
+  const { data } = total;
+  for (let index = 0; index < weight.length; index++) data[index] /= weight[index] + 1e-5;
   return total;
 }

@@ -1,4 +1,4 @@
-import { sum } from '../geometry/index.ts';
+import { clamp, sum } from '../geometry/index.ts';
 import { blur, multiply } from './blur.ts';
 import { newPlane, rgbOf, type Grid, type Plane, type Rgb } from './grid.ts';
 import { reduce, resize } from './resize.ts';
@@ -20,11 +20,10 @@ function pushPull(weighted: Plane, [weights, ...coarser]: Grid[]): Plane {
     return flat;
   }
   const filled = resize(pushPull(halve(weighted), coarser), weighted, 0.5);
-  for (let index = 0; index < filled.data.length; index++) {
-    const weight = weights.data[index];
-    if (weight > 0)
-      filled.data[index] +=
-        (weighted.data[index] / weight - filled.data[index]) * Math.min(1, weight * TRUST);
+  const [to, sums, shares] = [filled.data, weighted.data, weights.data];
+  for (let index = 0; index < to.length; index++) {
+    const weight = shares[index];
+    if (weight > 0) to[index] += (sums[index] / weight - to[index]) * clamp(weight * TRUST, 0, 1);
   }
   return filled;
 }
