@@ -7,6 +7,7 @@ import { CLOTHES } from './labels.ts';
 import { measureLight } from './light.ts';
 import { readLightField } from './lightField.ts';
 import { measureFootwear } from './measure/footwear.ts';
+import { asPhotographed } from './measure/hand.ts';
 import { barePicture } from './pictures.ts';
 import { cutForeground } from './scene/foreground.ts';
 import { giveUpCoveredHands } from './scene/hiddenHands.ts';
@@ -74,7 +75,7 @@ async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Bo
     bare: { trunk: bareTrunk(skin, arms), arms, pocketed, legs: bareLegs(skin) },
     outfit: splitOutfit(
       view,
-      figure,
+      asPhotographed(figure),
       { head: opaqueIn(view, foreground.head), shed, scraps, shreds: bags.shreds },
       await loadCreaseAtlas(),
     ),

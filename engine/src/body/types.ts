@@ -63,6 +63,8 @@ export type Arm = Limb & {
   handVisible: boolean;
   /** Whether a hand that is out of sight is made up, since nothing would hide the wrist. */
   handDrawn?: boolean;
+  /** Where the photo has an arm that was moved for want of its hand. A sleeve that is left on stays there. */
+  photographed?: LimbSection[];
   /** Where a hand comes out of a sleeve or goes into a pocket, if that hid its back, and half its width there. */
   knuckles?: { centre: Point; radius: number };
   /** The inner and outer end of the mouth of the pocket that the hand is in. It is drawn only if no pocket is left. */

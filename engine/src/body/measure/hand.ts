@@ -1,4 +1,5 @@
 import {
+  bothSides,
   centroid,
   cross,
   direction,
@@ -46,6 +47,15 @@ export const pointsAtCamera = (arm: Limb, unit: number): boolean =>
   distance(arm.sections[SECTIONS_PER_BONE].centre, endOf(arm).centre) < SHORT_FOREARM * unit;
 export const palmOf = (arm: Limb, unit: number): Point =>
   move(endOf(arm).centre, headingOf(arm), PALM * unit);
+
+/** With the arms where the photo has them. */
+export const asPhotographed = <Kind extends Figure>(figure: Kind): Kind => ({
+  ...figure,
+  arms: bothSides((side) => {
+    const arm = figure.arms[side];
+    return { ...arm, sections: arm.photographed ?? arm.sections };
+  }),
+});
 
 /** For each pixel of the view, from 0 in the old sleeve and its shadow to 1 on the hand. */
 export function pastCuff(view: View, arm: Arm): (index: number) => number {

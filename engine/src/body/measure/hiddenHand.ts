@@ -17,8 +17,9 @@ import { bareCount, bendTowards, endOf } from './limb.ts';
 const BEHIND_HIP = 0.085;
 const FARTHEST_FROM_HIP = 0.3;
 const CROSSED_WITHIN = 0.24;
-const FOREARM = 0.45;
-const UPPER_ARM = { least: 0.48, most: 0.56 };
+/** As on people whose hands hang in sight. */
+const FOREARM = 0.495;
+const UPPER_ARM = { least: 0.535, most: 0.58 };
 /** A hidden hand this far above the shoulders is in the hair or behind the head. */
 const HEAD_LEVEL = 0.15;
 /** An upper arm hangs when its elbow is this far down, and no further than this from the trunk. */
@@ -30,7 +31,7 @@ const BESIDE_HIP = { gap: 0.03, inwards: 0.1, outwards: 0.07 };
 const ELBOW_ROOM = 1;
 
 /** Where the trunk's edge on the arm's side is, at height `y`. */
-function flankAt(torso: TorsoRow[], { side }: Arm, y: number): number {
+export function flankAt(torso: TorsoRow[], { side }: Arm, y: number): number {
   const { centre, halfWidth } = torso[argMin(torso.map((row) => Math.abs(row.centre.y - y)))];
   return centre.x + SIDE_SIGN[side] * halfWidth;
 }
@@ -92,9 +93,8 @@ export function settleHiddenHand(seen: Arm, other: Arm, torso: TorsoRow[], unit:
   const canMove = bareCount(arm, 1.1, 1.7) === 0;
   const showsWrist = !canMove && bareCount(arm, 1.5, 2) > 0;
   const isAtHead = endOf(arm).centre.y < torso[0].centre.y - HEAD_LEVEL * unit;
-  return (
-    tuckedUnder(arm, other, unit, canMove) ??
+  const settled = tuckedUnder(arm, other, unit, canMove) ??
     (canMove && !isAtHead ? hanging(arm, torso, unit) : null) ??
-    (showsWrist ? null : behindBack(arm, torso, unit, canMove)) ?? { ...arm, handDrawn: !isAtHead }
-  );
+    (showsWrist ? null : behindBack(arm, torso, unit, canMove)) ?? { ...arm, handDrawn: !isAtHead };
+  return { ...settled, photographed: seen.sections };
 }

@@ -1,5 +1,5 @@
 import type { CreaseAtlas } from '../../creases/atlas.ts';
-import { bothSides } from '../../geometry/index.ts';
+import type { Point } from '../../geometry/index.ts';
 import {
   area,
   crop,
@@ -18,7 +18,8 @@ import {
 import { feather } from '../edges.ts';
 import { ARMS, HEADWEAR, LEGS } from '../labels.ts';
 import { palmOf } from '../measure/hand.ts';
-import { Label, type Figure, type MaskPatch, type Outfit } from '../types.ts';
+import { outlineOf } from '../measure/limb.ts';
+import { Label, type Arm, type Figure, type MaskPatch, type Outfit } from '../types.ts';
 import {
   boundsAround,
   discIn,
@@ -35,7 +36,17 @@ import { HAIR_EDGE } from './hair.ts';
 import { partAtHem, type Halves } from './hem.ts';
 import { innerTop } from './innerTop.ts';
 import { HALO } from './plate.ts';
-import { band, CROTCH, cuffOutline, HIPS, sleeveOutline, tubes, WAISTBAND } from './zones.ts';
+import {
+  band,
+  CROTCH,
+  cuffOutline,
+  HIPS,
+  showsForearm,
+  sleevedPart,
+  sleeveOutline,
+  tubes,
+  WAISTBAND,
+} from './zones.ts';
 
 /** In body units. */
 const SLEEVE_EASE = 0.04;
@@ -106,13 +117,16 @@ function hangingSleeves(view: View, { torso, unit }: Figure): Mask {
 function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halves {
   const { labels, unit } = view;
   const [waistLevel, hipLevel] = [WAISTBAND, HIPS].map((row) => inView(view, figure.torso[row].centre).y);
-  const cuffs = figure.arms.map((arm) => shapeIn(view, cuffOutline(figure, arm)));
-  const sleeves = union(tubes(view, figure.arms, SLEEVE_EASE * unit), ...cuffs);
-  const onTrunk = band(view, figure.torso, SLEEVE_EASE * unit);
-  const looseSleeves = without(
-    union(...bothSides((side) => shapeIn(view, sleeveOutline(figure.arms[side])))),
-    onTrunk,
+  const shown = figure.arms.filter((arm) => showsForearm(figure, arm));
+  const aroundArms = (outline: (arm: Arm) => Point[]) =>
+    union(newMask(labels), ...shown.map((arm) => shapeIn(view, outline(arm))));
+  const onArms = tubes(view, figure.arms, SLEEVE_EASE * unit);
+  const sleeves = union(
+    aroundArms((arm) => outlineOf(sleevedPart(arm), SLEEVE_EASE * unit)),
+    aroundArms((arm) => cuffOutline(figure, arm)),
   );
+  const onTrunk = band(view, figure.torso, SLEEVE_EASE * unit);
+  const looseSleeves = without(aroundArms(sleeveOutline), onTrunk);
   const skirtOfDress = keepRows(
     without(withLabels(labels, Label.dress), hangingSleeves(view, figure), sleeves, looseSleeves),
     waistLevel,
@@ -123,7 +137,7 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
     // A shirt's cuff beside the hip passes for a piece of the bottoms.
     ({ pixels, size }) =>
       pixels.some((index) => index > hipStart) &&
-      pixels.filter((index) => sleeves.data[index]).length < ON_SLEEVE * size,
+      pixels.filter((index) => sleeves.data[index] | onArms.data[index]).length < ON_SLEEVE * size,
   );
   // What is held out in a hand, or hangs from an ear, is no part of the outfit.
   const grips = figure.arms
@@ -135,11 +149,11 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
   );
   const jewellery = union(
     keepRows(loose, inView(view, figure.head.centre).y),
-    intersect(withLabels(labels, Label.accessory), union(onTrunk, sleeves)),
+    intersect(withLabels(labels, Label.accessory), union(onTrunk, onArms)),
   );
   const trinkets = without(union(jewellery, withLabels(labels, Label.belt)), head);
   const belts = keepRows(
-    intersect(union(without(trinkets, sleeves), withLabels(labels, Label.belt)), onTrunk),
+    intersect(union(without(trinkets, onArms), withLabels(labels, Label.belt)), onTrunk),
     waistLevel - (area(skirtOfDress) ? 0 : HIGHEST_BELT * unit),
   );
   // A belt around a coat stays with the coat.

@@ -1,3 +1,4 @@
+import { asPhotographed } from '../../body/measure/hand.ts';
 import { Label, type Body, type ColorPatch } from '../../body/types.ts';
 import { boxAround, overlap, padBox } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
@@ -8,6 +9,7 @@ import { renderPart } from '../render/index.ts';
 import { layerOwnArms } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
+import { layerFreedHands } from './ownHands.ts';
 import {
   allOf,
   anyOf,
@@ -86,7 +88,9 @@ export function layerOwnTop(
   { bottom, outer }: FittedOutfit,
   keptUpper: ColorPatch,
 ): void {
-  if (bottom) layerNewBottoms(canvas, body, bottom, keptUpper);
+  const seen = asPhotographed(body);
+  if (bottom) layerNewBottoms(canvas, seen, bottom, keptUpper);
   if (outer) canvas.paint(renderPart(body, outer.torso), { shadow: SHADOW.outerwear });
-  if (bottom ?? outer) layerOwnArms(canvas, body, Boolean(outer));
+  if (bottom ?? outer) layerOwnArms(canvas, seen, Boolean(outer));
+  if (bottom) layerFreedHands(canvas, body);
 }

@@ -26,7 +26,9 @@ import { allOf, inside, softened, type Stencil } from './patch.ts';
 
 /** In body units. A wrist pushes a hem up by as much as `highest`, to `clear` of the pocket; two lift all `between` them by that share. */
 const HITCH = { highest: 0.2, clear: 0.04, width: 0.2, reach: 0.55, between: 0.7 };
-/** In body units: how far outside new bottoms the middle of a mouth may lie, since a hand bulges its pocket. */
+/** The share of a mouth at which the wrist's outer edge goes in. */
+const WRIST_EDGE = 0.7;
+/** In body units: how far outside new bottoms that may lie, since a hand bulges its pocket. */
 const BULGE = 0.015;
 /** The shadow inside a mouth. Lengths are in body units, and `bow` is how far the hand pulls the edge down. */
 const LIP = { width: 0.012, bow: 0.008, sigma: 0.004, depth: 0.6 };
@@ -51,13 +53,13 @@ function keepsPocket(body: Body, arm: Arm, { top, outer, bottom }: FittedOutfit)
   const { side, pocket } = arm;
   if (!pocket) return false;
   // An arm that showed no wrist would end without a hand, unless its own sleeve stays.
-  if (!bareCount(arm, 1.7, 2)) return !top && !outer;
+  if (!bareCount(arm, 1.7, 2) && (top ?? outer)) return false;
   const level = levelAtHeight(body, mouthOf(pocket).y);
   const { centre, across } = rowAt(body, level);
-  const out = SIDE_SIGN[side] * dot(subtract(mouthOf(pocket), centre), across);
+  const out = SIDE_SIGN[side] * dot(subtract(mix(...pocket, WRIST_EDGE), centre), across);
   const long = [outer, top].find((upper) => upper && isLong(body, upper, pocket));
   // Few dresses and skirts have pockets.
-  if (long) return long === outer && out < long.halfWidthAt(level) - BULGE * body.unit;
+  if (long) return long === outer && out < long.halfWidthAt(level);
   if (!bottom) return true;
   const hasPockets = Boolean(bottom.reach) || (!top && !outer);
   return hasPockets && level > bottom.waistLevel && out < bottom.halfWidthAt(level) + BULGE * body.unit;

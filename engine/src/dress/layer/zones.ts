@@ -1,5 +1,5 @@
 import { CLOTHES, reach } from '../../body/labels.ts';
-import { cuffOutline, sleeveOutline } from '../../body/scene/zones.ts';
+import { cuffOutline, showsForearm, sleeveOutline } from '../../body/scene/zones.ts';
 import type { Figure, Limb } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
 import {
@@ -96,12 +96,9 @@ function zonesBeyond(body: Figure, limb: Limb, travelled: number): Point[][] {
 
 /** Around each arm, as far down as the photo shows it clothed. */
 export const wornSleeves = (body: Figure): Stencil[] =>
-  body.arms.flatMap((arm) => {
-    const cuff = arm.sections.findIndex(({ bare }) => bare);
-    return (cuff < 0 ? [sleeveOutline(arm), cuffOutline(body, arm)] : [sleeveOutline(arm, cuff + 1)]).map(
-      inside,
-    );
-  });
+  body.arms
+    .filter((arm) => showsForearm(body, arm))
+    .flatMap((arm) => [sleeveOutline(arm), cuffOutline(body, arm)].map(inside));
 
 /** By levels below a hem: how wide cloth that comes out from under it can be, for the trunk's width. */
 const FUNNEL = { drops: [-0.3, -0.06, 0.04, 0.2, 0.5, 0.8, 4], widths: [0.85, 0.93, 1.02, 1.2, 1.9, 4, 4] };
