@@ -1,9 +1,20 @@
-import type { Figure, Limb } from '../../body/types.ts';
-import { SIDE_SIGN, clamp, distance, point, smoothstep } from '../../geometry/index.ts';
+import { pointsNear } from '../../body/measure/nearby.ts';
+import { Label, type Figure, type Limb } from '../../body/types.ts';
+import { labelsOf } from '../../body/view.ts';
+import {
+  SIDE_SIGN,
+  clamp,
+  distance,
+  dot,
+  point,
+  quantile,
+  smoothstep,
+  subtract,
+} from '../../geometry/index.ts';
 import type { Plane } from '../../image/index.ts';
 import type { Mesh } from '../part.ts';
 import { bump } from '../shade/lighting.ts';
-import { jointDistance, limbLength } from './anatomy.ts';
+import { jointDistance, limbLength, sectionAt } from './anatomy.ts';
 import { hemWaves } from './strip.ts';
 
 /** In body units: how far up the leg a hem's shape is felt, and the cloth stacks. */
@@ -16,6 +27,24 @@ const RIDE_UP = 0.022;
 const WAVE = 0.1;
 /** In body units: with its toes this far aside, a foot leaves the hem at its edge. */
 const TURNED_FOOT = 0.25;
+
+/** In body units: how far around the ankle, and below it, a shoe goes inside the hem. */
+const COLLAR = { around: 0.15, below: 0.01 };
+/** In square body units. */
+const LEAST_COLLAR = 0.001;
+
+/** How far inwards and outwards from the ankle a hem must reach to take in the top of the shoe or boot. */
+export function collarOf(body: Figure, limb: Limb): number[] {
+  const [own, other] = [limb, body.legs[1 - limb.side]].map((leg) => sectionAt(leg, limbLength(leg)));
+  const places = pointsNear(labelsOf(body), [Label.shoes], own.centre, COLLAR.around * body.unit)
+    .filter((at) => distance(at, own.centre) < distance(at, other.centre))
+    .map((at) => subtract(at, own.centre))
+    .filter((at) => dot(at, own.heading) < COLLAR.below * body.unit)
+    .map((at) => dot(at, own.outward));
+  return places.length < LEAST_COLLAR * body.unit ** 2
+    ? [0, 0]
+    : [-quantile(places, 0.01), quantile(places, 0.99)];
+}
 
 export const stackedShare = (body: Figure, limb: Limb, travelled: number): number =>
   smoothstep(...STACK, (limbLength(limb) - travelled) / body.unit);

@@ -23,10 +23,10 @@ import { legAt } from '../accessories/stance.ts';
 import type { Part } from '../part.ts';
 import { shadeLeg } from '../shade/leg.ts';
 import type { Lighting } from '../shade/lighting.ts';
-import { LEVEL, downLeg, jointDistance, rowAt, sectionAt } from './anatomy.ts';
+import { LEVEL, downLeg, jointDistance, limbLength, rowAt, sectionAt } from './anatomy.ts';
 import { followWorn, hang, turn } from './drape.ts';
 import { halfWidths, placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
-import { stackedShare, withHem } from './trouserHem.ts';
+import { collarOf, stackedShare, withHem } from './trouserHem.ts';
 
 /** What both legs of a pair share. `widthScale` takes the flat leg's half width to a radius in the photo. */
 export type Cut = { ease: number; waistLevel: number; widthScale: number };
@@ -63,12 +63,15 @@ function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: 
     const slack = Math.max(0, radii[row] - radius - cut.ease);
     return clamp(lerp(top, bottom, row / (LEG_ROWS - 1)) - centre.x, -slack, slack);
   });
+  const collar = reach > limbLength(limb) ? collarOf(body, limb) : [0, 0];
   const edge = (sign: number, worn: (number | null)[]) => {
     const widened = followWorn(radii, worn, WORN_TOLERANCE * body.unit);
+    const lacking = Math.max(0, collar[Number(sign > 0)] + cut.ease / 2 - widened[LEG_ROWS - 1]);
     return smoothSeries(swings, 4).map((swing, row) => {
       const { centre, outward } = sections[row];
       const levelled = unit(add(outward, point(SIDE_SIGN[limb.side] * 0.5, 0)));
-      return move(point(centre.x + swing, centre.y), levelled, sign * widened[row]);
+      const flare = lacking * smoothstep(0.55 * reach, 0.97 * reach, stops[row]);
+      return move(point(centre.x + swing, centre.y), levelled, sign * (widened[row] + flare));
     });
   };
   return [
