@@ -1,11 +1,20 @@
-import { clamp, lerp, linspace, mean, median, smoothstep, type Point } from '../../geometry/index.ts';
-import { boundsOf, planeOf, threshold, valuesIn, type Plane, type Rgb } from '../../image/index.ts';
+import {
+  clamp,
+  lerp,
+  linspace,
+  mean,
+  median,
+  smoothstep,
+  type Point,
+  type Side,
+} from '../../geometry/index.ts';
+import { planeOf, threshold, valuesIn, type Plane, type Rgb } from '../../image/index.ts';
 import { endOf } from '../measure/limb.ts';
 import type { Arm } from '../types.ts';
 import { inView, type View } from '../view.ts';
 import { sideLight } from './camera.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
-import { closest, coverageOf, shadingOf, unlikeness } from './donors.ts';
+import { closest, coverageOf, shadingOf, unlikeness, type DonorEntry } from './donors.ts';
 import { HAND_SPAN, handFrame, onHand } from './handFrame.ts';
 import { onTexture } from './limbEnd.ts';
 import type { SkinSource } from './limbs.ts';
@@ -24,13 +33,13 @@ const ARM_JOIN = 0.95;
 const FOREARM = linspace(0.7, ARM_JOIN, 6);
 /** In half-widths of the wrist. */
 const ASIDES = linspace(-0.7, 0.7, 7);
-/** In body units: a relaxed hand's length, and what each step of the wrist's radius past the `usualWrist` adds. */
-const LENGTH = { usual: 0.275, usualWrist: 0.046, byWrist: 2, most: 0.31 };
+/** In square body units: how much of the picture a hanging hand takes. It grows with the wrist's radius. */
+const AREA = { usual: 0.032, usualWrist: 0.046, most: 0.042 };
 /** A relaxed hand does not go on in line with a slanted forearm: it sinks by this share of the slant. */
 const DROOP = 0.55;
-/** In levels: a hanging hand turns further from the sky than its arm. */
-const HAND_SHADE = 0.12;
-const MODELLING = 1.3;
+/** In levels: a hanging hand turns further from the sky than its arm, and is pinker. */
+const HAND_SHADE = [0.12, 0.17, 0.11];
+const MODELLING = 1.1;
 const LIGHT_SHARE = 0.8;
 
 const TILE_LENGTH = HAND_SPAN.above + HAND_SPAN.below;
@@ -71,13 +80,23 @@ function handChart(view: View, arm: Arm, { middle, radius }: Wrist, scale: numbe
 }
 
 export function donorHand({ figure, donors, complexion, light }: SkinSource, arm: Arm): HandTile {
-  const wanted = handTraits(figure, { ...complexion, light: sideLight(light) }, arm.side);
-  const donor = closest(donors.hands, (hand) => unlikeness(hand, wanted));
+  const closestFor = (side: Side, hands: DonorEntry[]) =>
+    closest(hands, (hand) =>
+      unlikeness(hand, handTraits(figure, { ...complexion, light: sideLight(light) }, side)),
+    );
+  // Nobody holds both hands exactly alike.
+  const left = closestFor(0, donors.hands);
+  const donor = arm.side
+    ? closestFor(
+        1,
+        donors.hands.filter((hand) => hand !== left),
+      )
+    : left;
   const lightAt = (across: number) => LIGHT_SHARE * sideLight(light) * across;
   const coverage = coverageOf(donors, donor, arm.side === 0);
-  const { height } = boundsOf(coverage, 0.5) ?? coverage;
-  const stoutness = endOf(arm).radius / figure.unit - LENGTH.usualWrist;
-  const length = clamp(LENGTH.usual + LENGTH.byWrist * stoutness, LENGTH.usual, LENGTH.most);
+  const stoutness = endOf(arm).radius / figure.unit / AREA.usualWrist;
+  const pastWrist = coverage.data.subarray(coverage.width * Math.round(alongTile(0) * coverage.height));
+  const donorArea = mean(pastWrist) * 2 * HAND_SPAN.halfWidth * HAND_SPAN.below;
   return {
     skin: shadeSkin(
       shadingOf(donors, donor, arm.side === 0),
@@ -86,7 +105,7 @@ export function donorHand({ figure, donors, complexion, light }: SkinSource, arm
       lightAt,
     ),
     coverage,
-    scale: length / ((TILE_LENGTH * height) / coverage.height - HAND_SPAN.above),
+    scale: Math.sqrt(clamp(AREA.usual * stoutness, AREA.usual, AREA.most) / donorArea),
   };
 }
 
@@ -97,7 +116,7 @@ function matchForearm({ skin, coverage }: HandTile, { middle, radius }: Wrist, f
     const onArm = (aside: number, along: number) =>
       sampleChart(forearm[channel], 0.5 + aside / 2, onTexture(along));
     const tone = median(FOREARM.flatMap((along) => ASIDES.map((aside) => onArm(aside, along))));
-    const overall = tone - HAND_SHADE - median(valuesIn(plane, hand));
+    const overall = tone - HAND_SHADE[channel] - median(valuesIn(plane, hand));
     const atJoin = mean(
       ASIDES.map(
         (aside) =>
