@@ -1,11 +1,14 @@
 import { pointsNear } from '../../body/measure/nearby.ts';
 import { Label, type Figure, type Limb } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
+import type { Cloth } from '../../garment/types.ts';
 import {
   SIDE_SIGN,
   clamp,
+  direction,
   distance,
   dot,
+  move,
   point,
   quantile,
   smoothstep,
@@ -15,6 +18,7 @@ import type { Plane } from '../../image/index.ts';
 import type { Mesh } from '../part.ts';
 import { bump } from '../shade/lighting.ts';
 import { jointDistance, limbLength, sectionAt } from './anatomy.ts';
+import { traceHem } from './hem.ts';
 import { hemWaves } from './strip.ts';
 
 /** In body units: how far up the leg a hem's shape is felt, and the cloth stacks. */
@@ -48,6 +52,28 @@ export function collarOf(body: Figure, limb: Limb): number[] {
 
 export const stackedShare = (body: Figure, limb: Limb, travelled: number): number =>
   smoothstep(...STACK, (limbLength(limb) - travelled) / body.unit);
+
+/** How far a cut-out's hem may curve, as shares of its width and of the inseam. */
+const CURVE = { width: 0.18, inseam: 0.45 };
+
+/** Draws the rows below `crotchRow` out to where the cloth ends, so that a cuff or a trim lies on the edge. */
+export function toOwnHem(tube: Mesh, cloth: Cloth, crotchRow: number): Mesh {
+  const [top, hem] = [crotchRow, tube.length - 1].map((row) => tube[row].map(({ source }) => source));
+  const headings = hem.map((at, column) => direction(top[column], at));
+  const leeway = Math.min(
+    CURVE.width * distance(hem[0], hem[hem.length - 1]),
+    CURVE.inseam * distance(top[0], hem[0]),
+  );
+  // The edges may run just outside the cloth.
+  const { found } = traceHem(cloth, hem.slice(1, -1), headings.slice(1, -1), leeway);
+  return tube.map((vertices, row) => {
+    const share = Math.max(0, (row - crotchRow) / (tube.length - 1 - crotchRow));
+    return vertices.map((vertex, column) => ({
+      ...vertex,
+      source: move(vertex.source, headings[column], share * found[clamp(column - 1, 0, found.length - 1)]),
+    }));
+  });
+}
 
 /** Shapes the end of a tube whose rows lie at `stops` down the leg: it hangs free, or breaks on the shoe. */
 export function withHem(body: Figure, limb: Limb, tube: Mesh, stops: number[], creases: Plane): Mesh {

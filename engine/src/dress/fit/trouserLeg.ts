@@ -26,7 +26,7 @@ import type { Lighting } from '../shade/lighting.ts';
 import { LEVEL, downLeg, jointDistance, limbLength, rowAt, sectionAt } from './anatomy.ts';
 import { followWorn, hang, turn } from './drape.ts';
 import { halfWidths, placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
-import { collarOf, stackedShare, withHem } from './trouserHem.ts';
+import { collarOf, stackedShare, toOwnHem, withHem } from './trouserHem.ts';
 
 /** What both legs of a pair share. `widthScale` takes the flat leg's half width to a radius in the photo. */
 export type Cut = { ease: number; waistLevel: number; widthScale: number };
@@ -46,7 +46,7 @@ const SEAT_BLEND = 0.4;
 /** How fast a leg may narrow, in pixels for each pixel down. */
 const TAPER = 0.13;
 /** How much further the folds stand out where cloth is stacked on a shoe. */
-const STACKED_RIPPLE = 1.9;
+const STACKED_RIPPLE = 1.6;
 
 /** From the crotch to the hem, as inner and outer edge. */
 function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: Cut): Edges {
@@ -156,7 +156,7 @@ export function fitLeg(
   const spare =
     (flat[LEG_ROWS >> 1] * cut.widthScale) / sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
   const { shading, creases } = shadeLeg(body, limb, [waist, reach], spare, lighting);
-  const mesh = withHem(body, limb, tube, stops, creases);
+  const mesh = withHem(body, limb, toOwnHem(tube, leg.cloth, SEAT_ROWS), stops, creases);
   const edge = (column: 0 | -1) => {
     const [plain, stacked] = [1, STACKED_RIPPLE].map((gain) =>
       rippledEdge(mesh, column, creases, gain * RIPPLE * Math.min(body.unit, reach)),

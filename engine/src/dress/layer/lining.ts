@@ -15,7 +15,7 @@ import { between } from './zones.ts';
 
 /** The log brightness of the inside of a coat. */
 const LINING = -1.5;
-/** The share of its sRGB colour that the inside of the person's own coat has at the hips, and at the hem. */
+/** The share of its sRGB colour that the inside of the person's own coat has at the waist, and at the hem. */
 const OWN_LINING = [0.25, 0.55] as const;
 /** In body units around the coat's flank. */
 const SAMPLED = 0.15;
@@ -37,7 +37,7 @@ export function layerNewLining(canvas: Canvas, body: Body, { outer, newLegs }: F
 export function layerOwnLining(canvas: Canvas, body: Body): void {
   const coat = coatRows(body);
   if (coat.every(({ level }) => level < BELOW_SLEEVES)) return;
-  const rows = coat.filter(({ level }) => level >= LEVEL.hips).map(({ flanks }) => flanks);
+  const rows = coat.filter(({ level }) => level >= LEVEL.waist).map(({ flanks }) => flanks);
   const outline = [...rows.map(([left]) => left), ...rows.map(([, right]) => right).reverse()];
   const box = padBox(boxAround(outline), 2, body);
   const photo: Pixels = { ...body, channels: 3, data: body.pixels };

@@ -12,8 +12,9 @@ const SLIM = [1.25, 1.05] as const;
 const WIDE = [1.45, 1.9] as const;
 /** How far down the donors' tiles waist, crotch, knee and hem lie. */
 const RUNGS = { short: [0, 0.5, 1], long: [0, 0.2, 0.6, 1] };
-/** In body units. */
-const HEM_RADIUS = 0.11;
+/** No two legs stack alike: the depth of each one's folds, and their scale in body units. */
+const STACKING = [0.85, 0.6];
+const HEM_RADII = [0.1, 0.145];
 const CROTCH_SHADOW = 0.4;
 const CROSSING_SHADOW = 0.5;
 
@@ -42,12 +43,12 @@ export function shadeLeg(
   const stops = isShort
     ? [span[0], crotch, span[1]]
     : [span[0], crotch, bones[1], Math.max(bones[2], span[1])];
-  const stacking = span[1] > bones[2] ? 1 - wide : 0;
+  const stacking = span[1] > bones[2] ? STACKING[limb.side] * (1 - wide) : 0;
   const creases = shadingMap(MAP, (along) => {
     const travelled = lerp(...span, along);
     const down = interpolate(travelled, stops, isShort ? RUNGS.short : RUNGS.long);
     const gain = smoothstep(-0.15 * body.unit, 0.12 * body.unit, travelled);
-    const fromHem = (travelled - span[1]) / (HEM_RADIUS * body.unit);
+    const fromHem = (travelled - span[1]) / (HEM_RADII[limb.side] * body.unit);
     return (across) => relief * (gain * folds(0.88 * across, down) + stacking * stackingAt(across, fromHem));
   });
   const sign = SIDE_SIGN[limb.side];

@@ -24,6 +24,7 @@ import { DOWN, hugOutline, snapToOutline, straightLine } from './edges.ts';
 import type { Layout } from './layout.ts';
 
 const ROWS = 40;
+const MENDED_ROWS = 24;
 // Shares of the waist's width.
 const SNAP_REACH = 0.1;
 const DEEPEST_DIP = 0.3;
@@ -147,7 +148,12 @@ export function shapeTrousers(
     const belowHem = hem.map((at) => move(at, DOWN, HEM_ROOM * band.width));
     const hemRoom = fillPolygon(silhouette, [outer[ROWS - 4], ...belowHem, inner[ROWS - 4]]);
     const own = intersect(union(grow(outline, 4), hemRoom), silhouette);
-    const shape = without(union(own, shrink(outline, 3)), band.above);
+    // Notches in the cut-out are mended, but its hem may be curved.
+    const mended = fillPolygon(silhouette, [
+      ...outer.slice(0, MENDED_ROWS),
+      ...inner.slice(0, MENDED_ROWS).reverse(),
+    ]);
+    const shape = without(union(own, shrink(isShorts ? mended : outline, 3)), band.above);
     return { outer, inner, cloth: cutCloth(picture, shape, known) };
   });
   return { legs, reach: isShorts ? 'thigh' : reachOfLong(legs) };
