@@ -6,7 +6,12 @@ import { point } from '../src/geometry/index.ts';
 
 const across = (y) => [point(0, y), point(100, y)];
 const marked = (length, rest = {}) => ({
-  landmarks: { neck: across(0), armpit: across(50), hem: across(length) },
+  landmarks: {
+    neck: across(0),
+    shoulder: [point(-15, 10), point(115, 10)],
+    armpit: across(50),
+    hem: across(length),
+  },
   sleeves: 'short',
   neck: 'round',
   certainty: 0.97,
@@ -15,9 +20,9 @@ const marked = (length, rest = {}) => ({
 });
 
 test('a length that makes a flat garment a dress leaves a filled one a top', () => {
-  expect(evidenceOfShape(marked(195), 'upper', true)('dress')).toBeGreaterThan(0);
-  expect(evidenceOfShape(marked(195), 'upper', false)('dress')).toBeLessThan(0);
-  expect(evidenceOfShape(marked(260), 'upper', false)('dress')).toBeGreaterThan(2);
+  expect(evidenceOfShape(marked(225), 'upper', true)('dress')).toBeGreaterThan(0);
+  expect(evidenceOfShape(marked(225), 'upper', false)('dress')).toBeLessThan(0);
+  expect(evidenceOfShape(marked(290), 'upper', false)('dress')).toBeGreaterThan(2);
 });
 
 test('landmarks that were guessed say nothing of length', () => {

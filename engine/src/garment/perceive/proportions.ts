@@ -3,10 +3,14 @@ import { clamp, distance, mean, midpoint, smoothstep } from '../../geometry/inde
 import { cutOf, type Cut, type Marking } from './landmarks.ts';
 import type { Evidence } from './recognise.ts';
 
-/** Length over chest width: nine in ten tops are shorter than this, and nine in ten dresses longer. */
-const DRESS_PROPORTION = { sleeved: 1.85, sleeveless: 1.95 };
-/** Filled out by a body or a shop's form, a garment is this much longer for its width than when it lies flat. */
-const FILLED_LENGTHENING = 1.12;
+/**
+ * Length over a width: nine in ten tops are shorter than this, and nine in ten dresses longer. A body or a shop's
+ * form narrows the chest, but not the shoulder seams.
+ */
+const DRESS_PROPORTION = {
+  flat: { sleeved: ['armpit', 1.85], sleeveless: ['armpit', 1.95] },
+  filled: { sleeved: ['shoulder', 1.82], sleeveless: ['armpit', 2.18] },
+} as const;
 /** Landmarks less certain than the first say nothing of length. */
 const CERTAINTY = { none: 0.6, full: 0.92 };
 /** Most skirts' `waistLead` is above this, and nearly all dresses' and tops' below. */
@@ -32,10 +36,10 @@ function evidenceOfUpperOrSkirt(
   isFlat: boolean,
 ): Evidence {
   const length = distance(midpoint(...landmarks.neck), midpoint(...landmarks.hem));
-  const usual =
-    DRESS_PROPORTION[sleeves === 'none' ? 'sleeveless' : 'sleeved'] * (isFlat ? 1 : FILLED_LENGTHENING);
+  const [width, usual] =
+    DRESS_PROPORTION[isFlat ? 'flat' : 'filled'][sleeves === 'none' ? 'sleeveless' : 'sleeved'];
   const forLength =
-    forLonger(length / distance(...landmarks.armpit), usual) *
+    forLonger(length / distance(...landmarks[width]), usual) *
     smoothstep(CERTAINTY.none, CERTAINTY.full, certainty);
   const forWaist = limited(LEAD_WEIGHT * (waistLead - SKIRT_LEAD));
   return (type) => {
