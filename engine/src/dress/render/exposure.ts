@@ -4,6 +4,7 @@ import { LINEAR_OF_BYTE, linearOf, planeOf, srgbOf } from '../../image/index.ts'
 
 /** Even black cloth shines a little, which is all that shows its creases. */
 const SHEEN = [0.0026, 0.0028, 0.0037];
+const SHEEN_CONTRAST = 3;
 /** A camera's curve presses the deepest shadows towards black, by about this much light. */
 const TOE = 0.0075;
 /** Light bounces about in the folds of pale cloth, so its shadows are weaker, and those of coloured cloth richer. */
@@ -38,16 +39,17 @@ export const grainAt = (x: number, y: number, { grain }: Light): number =>
 /** Garment photos show white a little under full brightness too, so only a dim photo dims the cloth much. */
 const exposureOf = ({ white }: Light): number => white ** 0.8;
 
-/** One channel of the cloth's own sRGB colour, as this photo's light would show it at `brightness`. */
-function expose(srgb: number, channel: number, brightness: number, light: Light): number {
+/** One channel of the cloth's own sRGB colour, as this photo's light would show it at a log brightness. */
+function exposing(srgb: number, channel: number, light: Light): (shade: number) => number {
   const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
-  const shaded = brightness ** lerp(CONTRAST.black, CONTRAST.white, Math.cbrt(reflected));
-  const cast = BRIGHTENER[channel] ** reflected * brightness ** -FILL_COLOR[channel];
-  const seen = reflected * shaded * exposureOf(light) * light.tint[channel] * cast;
-  const sheen = SHEEN[channel] * brightness ** 3;
-  const lit = (seen * seen) / (seen + TOE) + sheen;
-  const over = (lit - KNEE) / (1 - KNEE);
-  return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
+  const even = reflected * exposureOf(light) * light.tint[channel] * BRIGHTENER[channel] ** reflected;
+  const contrast = lerp(CONTRAST.black, CONTRAST.white, Math.cbrt(reflected)) - FILL_COLOR[channel];
+  return (shade) => {
+    const seen = even * Math.exp(contrast * shade);
+    const lit = (seen * seen) / (seen + TOE) + SHEEN[channel] * Math.exp(SHEEN_CONTRAST * shade);
+    const over = (lit - KNEE) / (1 - KNEE);
+    return srgbOf(over > 0 ? KNEE + ((1 - KNEE) * over) / (1 + over) : lit);
+  };
 }
 
 /** In log brightness: where the sun stops reaching the cloth, how quickly, and what it adds or takes away. */
@@ -59,17 +61,18 @@ const hardened = (shade: number, { hardness }: Light): number =>
 const SHADES = { darkest: -2, perUnit: 48, count: 144 };
 const tables = new WeakMap<Light, Uint8Array>();
 
-/** `expose` in 8 bits, at `exposureRow(shade) + 256 * channel + value`. */
+/** `exposing` in 8 bits, at `exposureRow(shade) + 256 * channel + value`. */
 export function exposureTable(light: Light): Uint8Array {
   const known = tables.get(light);
   if (known) return known;
   const table = new Uint8Array(SHADES.count * 3 * 256);
-  for (let shade = 0, index = 0; shade < SHADES.count; shade++) {
-    const brightness = Math.exp(hardened(SHADES.darkest + shade / SHADES.perUnit, light));
-    for (let channel = 0; channel < 3; channel++) {
-      for (let value = 0; value < 256; value++)
-        table[index++] = 255 * expose(value / 255, channel, brightness, light) + 0.5;
-    }
+  const shades = Array.from({ length: SHADES.count }, (_, step) =>
+    hardened(SHADES.darkest + step / SHADES.perUnit, light),
+  );
+  for (let column = 0; column < 3 * 256; column++) {
+    const expose = exposing((column & 255) / 255, column >> 8, light);
+    for (let step = 0; step < SHADES.count; step++)
+      table[3 * 256 * step + column] = 255 * expose(shades[step]) + 0.5;
   }
   tables.set(light, table);
   return table;

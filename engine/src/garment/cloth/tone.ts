@@ -17,6 +17,16 @@ function levelOf({ data }: Pixels, mask: Mask, channel: number, share: number): 
   return LINEAR_OF_BYTE[Math.round(quantile(values, share))];
 }
 
+function lookedUp(from: Uint8Array, red: Uint8Array, green: Uint8Array, blue: Uint8Array): Uint8Array {
+  const to = new Uint8Array(from.length);
+  for (let index = 0; index < to.length; index += 3) {
+    to[index] = red[from[index]];
+    to[index + 1] = green[from[index + 1]];
+    to[index + 2] = blue[from[index + 2]];
+  }
+  return to;
+}
+
 /**
  * Undoes the room's lamp by the gains in `balance`. A phone also exposes for grey, so black cloth comes out charcoal
  * or brown, and white cloth dull. Black is corrected by taking light away and white by a gain, which leaves a print
@@ -37,11 +47,6 @@ export function restoreTone(picture: Pixels, mask: Mask, balance: Triple, tone?:
       return 255 * srgbOf(gain * (light - veil * Math.min(1, light / (seen + 1e-6)))) + 0.5;
     });
   });
-  const data = new Uint8Array(picture.data.length);
-  for (let index = 0; index < data.length; index += 3) {
-    data[index] = red[picture.data[index]];
-    data[index + 1] = green[picture.data[index + 1]];
-    data[index + 2] = blue[picture.data[index + 2]];
-  }
+  const data = lookedUp(picture.data, red, green, blue);
   return { width: picture.width, height: picture.height, channels: 3, data };
 }
