@@ -13,8 +13,8 @@ const CONTRAST = { black: 2.1, white: 0.57 };
 const LIFT_REACH = 0.1;
 /** Above this, whites roll off instead of clipping. */
 const KNEE = 0.78;
-/** Shop photos burn white cloth out; worn, it needs room above it for its highlights. */
-const WHITE_HEADROOM = 0.06;
+/** Shop photos burn white cloth out; in a bright photo it needs room above it for its highlights. */
+const HEADROOM = { share: 0.22, exposures: [0.65, 1.05] } as const;
 /** Pale cloth is dyed and washed with brighteners, which make it bluer in daylight than a white wall. */
 const BRIGHTENER = [1.01, 1, 1.06];
 /** The light that fills a shadow is cooler than the main one: each channel's gain for a unit of log brightness lost. */
@@ -41,7 +41,8 @@ const exposureOf = ({ white }: Light): number => white ** 0.8;
 
 /** One channel of the cloth's own sRGB colour, as this photo's light would show it at a log brightness. */
 function exposing(srgb: number, channel: number, light: Light): (shade: number) => number {
-  const reflected = linearOf(srgb) * (1 - WHITE_HEADROOM * linearOf(srgb) ** 2);
+  const headroom = HEADROOM.share * smoothstep(...HEADROOM.exposures, exposureOf(light));
+  const reflected = linearOf(srgb) * (1 - headroom * linearOf(srgb) ** 2);
   const even = reflected * exposureOf(light) * light.tint[channel] * BRIGHTENER[channel] ** reflected;
   const contrast = lerp(CONTRAST.black, CONTRAST.white, Math.cbrt(reflected)) - FILL_COLOR[channel];
   return (shade) => {
