@@ -27,7 +27,7 @@ export type FittedOutfit = {
 /** How much of the added relief a garment goes without when its picture is already full of folds. */
 const OWN_FOLDS_SHARE = 0.6;
 /** A filled-out garment's picture has roundness of its own, the more so the deeper its folds. */
-const FORM = { flat: 1.15, filled: [1, 0.55] } as const;
+const FORM = { flat: 1.15, filled: [1.1, 0.8] } as const;
 /** In body units: how far a layer stands off the one below. */
 const LAYER_GAP = { top: 0.002, outer: 0.016 };
 const THICK_TYPES: GarmentType[] = ['sweater', 'hoodie', 'blazer', 'jacket', 'coat', 'cardigan'];

@@ -145,10 +145,10 @@ export function placeTrunk(
 }
 
 /** In body units, by level: how far each front edge of an open garment falls from the middle. */
-const OPEN_GAP = { levels: [-0.2, -0.02, 0.3, 0.9, 2], gaps: [0.045, 0.07, 0.085, 0.11, 0.14] };
+const OPEN_GAP = { levels: [-0.2, -0.02, 0.3, 0.9, 2], gaps: [0.05, 0.075, 0.07, 0.115, 0.19] };
 
 /** Each front edge wanders a little, and not as the other does. */
-const FRONT_SWAY = 0.016;
+const FRONT_SWAY = 0.018;
 
 /** Slides both fronts towards their side seams. */
 export function wornOpen(body: Figure, closed: Placement): Placement {
@@ -157,7 +157,10 @@ export function wornOpen(body: Figure, closed: Placement): Placement {
     place(source) {
       const placed = closed.place(source);
       const sway =
-        FRONT_SWAY * Math.sin(5 * placed.level + Math.sign(placed.flat)) * smoothstep(0, 0.3, placed.level);
+        FRONT_SWAY *
+        (Math.sin(5 * placed.level + Math.sign(placed.flat)) +
+          0.3 * Math.sin(17 * placed.level - Math.sign(placed.flat))) *
+        smoothstep(0, 0.3, placed.level);
       const gap = (interpolate(placed.level, OPEN_GAP.levels, OPEN_GAP.gaps) + sway) * body.unit;
       const shift =
         Math.sign(placed.flat) * gap * Math.max(0, 1 - Math.abs(wrap(clamp(placed.flat, -1, 1), 1.25)));

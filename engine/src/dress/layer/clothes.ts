@@ -11,7 +11,7 @@ import { layerBase, layerSkin, layerWornTop, shadeOpenings } from './trunk.ts';
 import { aboveWaistband, between, trunkOutline } from './zones.ts';
 
 /** The log brightness that a top loses between the fronts of a jacket. */
-const UNDER_OUTERWEAR = -0.04;
+const UNDER_OUTERWEAR = -0.1;
 /** In levels: a hem curves, so what lies under it starts this far above its middle. */
 const UNDER_HEM = 0.16;
 

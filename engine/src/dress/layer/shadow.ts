@@ -11,8 +11,8 @@ export const SHADOW = {
   arm: 1.15,
   cloth: 1.2,
   bottoms: 1.3,
-  outerwear: 1.55,
-  sleeve: 1.5,
+  outerwear: 2.4,
+  sleeve: 1.9,
 };
 
 /** In body units: the wide shade under anything that stands off the body, and the shadow of the main light. */

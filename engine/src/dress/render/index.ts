@@ -16,12 +16,14 @@ import { Relief } from './relief.ts';
 const MESH_EDGE_SIGMA = 0.8;
 /** How far a crease shifts the print, in body units for each unit of log brightness. */
 const CREASE_SHIFT = 0.021;
-/** Lit fibres reflect some white, without which a pure colour would show no shape. It lifts only the weakest channels. */
-const GLOSS = { from: -0.3, gain: 0.55, reach: 0.45 };
+/** Lit fibres reflect some of the sky, without which a pure colour would show no shape. It lifts only the weakest channels. */
+const GLOSS = { from: -0.4, gain: 0.55, reach: 0.45, red: 0.45, blue: 1.35 };
 /** The photo's grain is read on skin, whose pores are part of it, and cloth brings its own weave. */
 const CLOTH_GRAIN = 0.55;
 /** The 8-bit chroma above which cloth is dimmed, the log brightness that each further level costs, and the pixels read. */
 const VIVID = { from: 110, perLevel: 0.0055, samples: 293 };
+/** The eye sees less shape in a pure colour: the contrast that it gains for each unit of that dimming. */
+const VIVID_CONTRAST = 1.5;
 /** The shares that are carried over of the old clothes' creases, and of the broad light on them. */
 const BORROWED_GAIN = 0.7;
 const FIELD_GAIN = 0.72;
@@ -80,7 +82,8 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
   const { light } = body;
   const exposure = exposureTable(light);
   const lifts = liftTable(light);
-  const level = dim - vividDimming(part.cloth);
+  const vividness = vividDimming(part.cloth);
+  const contrast = 1 + VIVID_CONTRAST * vividness;
   const bytes = new Uint8ClampedArray(box.width * box.height * 4);
 
   const drawRow = (y: number, start: number) => {
@@ -97,19 +100,23 @@ export function renderPart(body: Body, part: Part, dim = 0): ColorPatch {
       const sourceY = fields[record + Field.sourceY] + shift * footprints[triangle * 4 + 3];
       const color = texture.read(sourceX, sourceY, footprints, triangle);
 
-      const shade = relief.shade + borrowed + fields[record + Field.light] + level;
-      const row = exposureRow(shade);
+      const shade = contrast * (relief.shade + borrowed + fields[record + Field.light]) + dim;
+      const row = exposureRow(shade - vividness);
       const red = exposure[row + (color & 255)];
       const green = exposure[row + 256 + ((color >> 8) & 255)];
       const blue = exposure[row + 512 + ((color >> 16) & 255)];
       const brightest = Math.max(red, green, blue);
       const gloss = shade > GLOSS.from ? GLOSS.gain * (shade - GLOSS.from) : 0;
       const grain = CLOTH_GRAIN * grainAt(x, y, light);
-      bytes[index * 4] = red + lifts[brightest] + grain + gloss * Math.max(0, GLOSS.reach * brightest - red);
+      bytes[index * 4] =
+        red + lifts[brightest] + grain + GLOSS.red * gloss * Math.max(0, GLOSS.reach * brightest - red);
       bytes[index * 4 + 1] =
         green + lifts[256 + brightest] + grain + gloss * Math.max(0, GLOSS.reach * brightest - green);
       bytes[index * 4 + 2] =
-        blue + lifts[512 + brightest] + grain + gloss * Math.max(0, GLOSS.reach * brightest - blue);
+        blue +
+        lifts[512 + brightest] +
+        grain +
+        GLOSS.blue * gloss * Math.max(0, GLOSS.reach * brightest - blue);
       const covered =
         solid[index] > 0.998 ? 1 : Math.max(solid[index], trim[index] * smoothstep(25, 230, color >>> 24));
       bytes[index * 4 + 3] = 255 * covered * (gap ? 1 - gap[index] : 1);

@@ -34,8 +34,8 @@ export function shadingMap(
 }
 
 const EDGE_FALLOFF = 0.5;
-const OPEN_FALLOFF = 0.26;
-const CREVICE = 0.48;
+const OPEN_FALLOFF = 0.3;
+const CREVICE = 0.7;
 
 /** A cylinder darkens towards its edges, and more on the side away from the light. */
 export function roundness(across: number, sideLight: number): number {

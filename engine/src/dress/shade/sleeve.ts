@@ -30,10 +30,10 @@ const ELBOW = 0.54;
 const CUFF_RADIUS = 0.07;
 const SEAM_WIDTH = 0.016;
 const SEAM_SHADOW = 0.2;
-const UNDERARM_SHADOW = 0.9;
+const UNDERARM_SHADOW = 1.3;
 const ARMPIT_SHADOW = 0.12;
 const TOP_LIGHT = 0.45;
-const CAP_LIGHT = 0.16;
+const CAP_LIGHT = 0.12;
 const RAISED = { light: 0.26, edges: 0.7 };
 
 /** `across` runs from the inner edge to the outer one. */
@@ -73,7 +73,7 @@ export function shadeSleeve(
     const even =
       lerp(0.45, 0.25, innerRound) * light.side * SIDE_SIGN[arm.side] + onCap - seam + RAISED.light * raised;
     const underarm =
-      UNDERARM_SHADOW * hanging * bump(down, 0.36, 0.36) + ARMPIT_SHADOW * smoothstep(0.2, -0.08, down);
+      UNDERARM_SHADOW * hanging * bump(down, 0.42, 0.46) + ARMPIT_SHADOW * smoothstep(0.2, -0.08, down);
     const inner = underarmOpenness(body, arm, travelled);
     return (across, index) =>
       even +
