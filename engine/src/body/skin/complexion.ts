@@ -52,6 +52,8 @@ const USUAL_SPREAD = 0.95;
 const MAX_HUE_SHIFT = 0.2;
 /** On a typical arm, blue lies this far below green for each step that red lies above it. */
 const USUAL_YELLOWNESS = 0.55;
+/** This much further is a tan, and beyond it a limb looks sallow. */
+const GOLDEN = 0.2;
 const FLUSH_REMOVED = 0.42;
 /** A face that the camera overexposed must not leave the limbs without any shading. */
 const PALEST = 0.8;
@@ -150,7 +152,8 @@ const warmthAt = ({ data }: Pixels, index: number) =>
  */
 function unflushed(tone: Triple): Triple {
   const [red, green, blue] = tone;
-  const flush = FLUSH_REMOVED * Math.max(0, blue - green + USUAL_YELLOWNESS * (red - green));
+  const pinkness = blue - green + USUAL_YELLOWNESS * (red - green);
+  const flush = FLUSH_REMOVED * (pinkness - clamp(pinkness, -GOLDEN * Math.abs(red - green), 0));
   const hue: Triple = [red - green - 0.5 * flush, 0, blue - green - 0.7 * flush];
   const warmth = hue[0] - hue[2];
   const strength = warmth > WARMEST ? lerp(WARMEST / warmth, 1, 0.35) : 1;

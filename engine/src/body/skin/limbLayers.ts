@@ -10,6 +10,7 @@ import {
   threshold,
   union,
   withLabels,
+  without,
   type Mask,
   type Plane,
 } from '../../image/index.ts';
@@ -66,6 +67,7 @@ export function limbLayers(
   const bareAt = smoothAlong(limb.sections.map(({ bare }) => bare));
   const drawn = drawnCoverage(view, chart, limb, kind, skin, (index) => toClothes[index] / shadow);
   const real = soften(withJewellery(skin, labels, chart, kind), 0.08);
+  if (kind.sharesSkin) dropBuriedRim(view, skin, drawn, real);
   const clear = newMask(skin);
   for (let index = 0; index < depth.length; index++) {
     if (!real.data[index]) continue;
@@ -80,10 +82,11 @@ export function limbLayers(
     const fade = lerp(shadow, 0.4 * kind.hemShadow * unit, smoothstep(0.8, NEAR_END, along[index]));
     const shaded = smoothstep(fade, 0.35 * fade, toHem[index]);
     real.data[index] *= 1 - shaded * (along[index] > 1 ? drawn.data[index] : 1);
+    const beside = smoothstep(BESIDE_CLOTHES * unit, 0.3 * BESIDE_CLOTHES * unit, toClothes[index]);
+    if (kind.sharesSkin) real.data[index] *= 1 - beside;
     const onLimb = smoothstep(1, NEAR_END, along[index]);
     if (!onLimb || depth[index] <= UNCHARTED) continue;
-    const fringe =
-      bareAt(along[index]) * smoothstep(BESIDE_CLOTHES * unit, 0.3 * BESIDE_CLOTHES * unit, toClothes[index]);
+    const fringe = bareAt(along[index]) * beside;
     const step = smoothstep(-1, 1, -depth[index] - FLARE * Math.max(0, toHem[index] - 0.5 * shadow));
     real.data[index] *= 1 - onLimb * Math.max(fringe, step);
   }
@@ -95,6 +98,13 @@ function skinOf(labels: Mask, { depth }: Chart, { side }: Limb, { labelOf, share
   if (!sharesSkin) return own;
   const near = union(grow(own, OVERLAP), threshold(depth, -OVERLAP));
   return intersect(withLabels(labels, labelOf(0), labelOf(1)), near);
+}
+
+/** Real skin's rim has other colours mixed in, and is a line wherever drawn skin carries on past it. In place. */
+function dropBuriedRim({ labels, unit }: View, skin: Mask, drawn: Plane, real: Plane): void {
+  const beyond = without(threshold(drawn, 0.9), skin, withLabels(labels, Label.shoes, Label.accessory));
+  const { data } = feather(grow(beyond, 1 + MIXED_EDGE * unit));
+  for (let index = 0; index < data.length; index++) real.data[index] *= 1 - data[index] * drawn.data[index];
 }
 
 /** Only clothes that lie on the limb shade it; those beside it must not cost it its own skin. */

@@ -110,7 +110,8 @@ export class Canvas {
 
   private dim(pixel: number, lost: number): void {
     const [{ data }, byte] = [this.pixels, pixel * 3];
-    const warmth = clamp(SHADOW_WARMTH.gain * (1 - data[byte + 2] / (data[byte] + 1)), 0, SHADOW_WARMTH.most);
+    const most = (SHADOW_WARMTH.most * this.figure[pixel]) / 255;
+    const warmth = clamp(SHADOW_WARMTH.gain * (1 - data[byte + 2] / (data[byte] + 1)), 0, most);
     data[byte] = data[byte] * (1 - lost * (1 - 0.6 * warmth)) + 0.5;
     data[byte + 1] = data[byte + 1] * (1 - lost * (1 + 0.1 * warmth)) + 0.5;
     data[byte + 2] = data[byte + 2] * (1 - lost * (1 + 0.4 * warmth)) + 0.5;

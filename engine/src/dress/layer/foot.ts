@@ -8,17 +8,22 @@ import {
   median,
   padBox,
   point,
+  SIDE_SIGN,
   smoothstep,
   type Point,
 } from '../../geometry/index.ts';
+import { ray, threshold } from '../../image/index.ts';
 import { legAt } from '../accessories/stance.ts';
 import { coverage } from '../render/coverage.ts';
 import { grainAt } from '../render/exposure.ts';
 import { bump } from '../shade/lighting.ts';
+import { alphaOf } from './patch.ts';
 
 /** In body units: the stretch of shin above the ankle that the foot takes its colours from and fades into. */
 const SHIN = { from: 0.02, to: 0.14 };
 const FADE = 0.05;
+/** An outline further than this from the leg's is a shoe's, or the other leg's. */
+const LEEWAY = 0.03;
 const STEPS = 0.012;
 const COLUMNS = 9;
 /** The outline leaves the ankle straight and flares late, as an instep does. */
@@ -41,13 +46,30 @@ function shinColors(body: Body, leg: Limb, ankle: number): number[][] {
   });
 }
 
+/** The leg at any height, moved and widened to the outline that its skin has at height `from`. */
+function matchedLeg(body: Body, leg: Limb, from: number): (y: number) => { x: number; radius: number } {
+  const { x, radius } = legAt(leg, from);
+  const row = { left: 0, top: Math.floor(from), width: body.width, height: 1 };
+  const skin = threshold(alphaOf(body.bare.legs[leg.side], row));
+  const leeway = LEEWAY * body.unit;
+  const [left, right] = SIDE_SIGN.map((sign) => {
+    const gap = ray(skin, point(x, 0), point(sign, 0), radius + 2 * leeway) - 0.5 - radius;
+    return Math.abs(gap) < leeway ? gap : 0;
+  });
+  return (y) => {
+    const own = legAt(leg, y);
+    return { x: own.x + (right - left) / 2, radius: own.radius + (right + left) / 2 };
+  };
+}
+
 /** Skin that carries the leg on `from` a height, and below the `ankle` spreads out to every point of `rim`. */
 export function drawFoot(body: Body, leg: Limb, ankle: number, rim: Point[], from = ankle): ColorPatch {
   const top = Math.floor(from - FADE * body.unit);
   const bottom = Math.max(from + 1, ...rim.map(({ y }) => y));
+  const shinAt = matchedLeg(body, leg, from);
   const spans = Array.from({ length: Math.ceil(bottom - top) }, (_, row) => {
     const y = top + row;
-    const { x, radius } = legAt(leg, y);
+    const { x, radius } = shinAt(y);
     const start = Math.max(from, ankle - FADE * body.unit);
     const reached = rim.filter((at) => at.y >= y);
     const edge = (sign: number) =>

@@ -1,12 +1,13 @@
 import { backToFront } from '../../body/measure/feet.ts';
 import type { Body, ColorPatch } from '../../body/types.ts';
 import { rowsOf } from '../../body/view.ts';
-import { padBox, smoothstep } from '../../geometry/index.ts';
+import { padBox, SIDES, smoothstep, type Side } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedLower } from '../fit/trousers.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
-import { anyOf, fadingInside, outside, under, widened, type Stencil } from './patch.ts';
+import { restoreBareShins } from './ownShins.ts';
+import { allOf, anyOf, fadingInside, outside, under, widened, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
 import { limbBeyond, trunkOutline } from './zones.ts';
 import { type Part } from '../part.ts';
@@ -19,11 +20,15 @@ const HEM_OVERLAP = 0.05;
 /** Skirts and shorts keep the light from the legs far below their hems. `reach` is in body units. */
 const UNDER_HEM = { reach: 0.26, depth: 0.26 };
 
-function shadeBelow(canvas: Canvas, body: Body, worn: Part, leg: ColorPatch): void {
+function shadeBelow(canvas: Canvas, body: Body, worn: Part, side: Side): void {
+  const [leg, near] = [body.bare.legs[side], backToFront(body)[1]];
   const hem = Math.max(...(worn.outline ?? []).map(({ y }) => y));
   const reach = UNDER_HEM.reach * body.unit;
   const band = padBox({ ...leg, top: Math.round(hem - reach), height: Math.round(2 * reach) }, 0, body);
-  const { data: skin } = under(leg)(band);
+  const { data: skin } = allOf(
+    under(leg),
+    side === near ? undefined : outside(under(body.bare.legs[near])),
+  )(band);
   const fading = (y: number) => smoothstep(hem + reach, hem - 0.3 * reach, band.top + y);
   canvas.darken(
     band,
@@ -31,14 +36,18 @@ function shadeBelow(canvas: Canvas, body: Body, worn: Part, leg: ColorPatch): vo
   );
 }
 
-export function layerLegs(canvas: Canvas, body: Body, { top, bottom }: FittedOutfit): void {
+export function layerLegs(canvas: Canvas, body: Body, outfit: FittedOutfit): void {
+  const { top, bottom } = outfit;
   for (const side of backToFront(body)) {
     const reach = bottom?.reach?.[side];
     const only =
       reach === undefined ? undefined : limbBeyond(body, body.legs[side], reach - HEM_OVERLAP * body.unit);
     canvas.paint(body.bare.legs[side], { only });
+  }
+  restoreBareShins(canvas, body, outfit);
+  for (const side of SIDES) {
     const worn = bottom ? bottom.parts[bottom.reach ? side : 0] : top?.torso;
-    if (worn) shadeBelow(canvas, body, worn, body.bare.legs[side]);
+    if (worn) shadeBelow(canvas, body, worn, side);
   }
 }
 

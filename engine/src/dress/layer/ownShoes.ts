@@ -11,6 +11,7 @@ import type { FittedOutfit } from '../fit/index.ts';
 import type { Canvas } from './canvas.ts';
 import { drawFoot } from './foot.ts';
 import { COLLAR_SHADE, shade } from './footShade.ts';
+import { leavesFeetAlone } from './ownShins.ts';
 import {
   allOf,
   anyOf,
@@ -36,7 +37,7 @@ const shreds =
   (box) => {
     const shoes = under(body.foreground.shoes)(box);
     const smooth = blur(shoes, RAGGED * body.unit).data;
-    const byHem = widened(labelled(body, GARMENTS), RAGGED * body.unit)(box).data;
+    const byHem = widened(labelled(body, GARMENTS), 2 * RAGGED * body.unit)(box).data;
     return planeOf(box, (index) => byHem[index] * smoothstep(0.6, 0.49, smooth[index]));
   };
 
@@ -79,7 +80,9 @@ function layerInsteps(canvas: Canvas, body: Body): ColorPatch[] {
 }
 
 /** Brings drawn legs into the person's own shoes, or into plain ones where the old hems hid those. */
-export function layerOwnShoes(canvas: Canvas, body: Body, { bottom }: FittedOutfit): void {
+export function layerOwnShoes(canvas: Canvas, body: Body, outfit: FittedOutfit): void {
+  if (leavesFeetAlone(body, outfit)) return;
+  const { bottom } = outfit;
   const isHidden = (leg: Limb) => (bottom?.reach?.[leg.side] ?? 0) >= limbLength(leg) - INTO_SHOE * body.unit;
   const isUnderTrousers = body.legs.every(isHidden);
   const standIns = isUnderTrousers && body.footwear.showsToes ? null : body.footwear.standIns;
