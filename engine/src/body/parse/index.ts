@@ -26,7 +26,7 @@ import { mendArms } from './mendArms.ts';
 import { sharpenLabels } from './sharpen.ts';
 import { splitSkin } from './splitSkin.ts';
 import { tidyLabels } from './tidy.ts';
-import { clearCuffs } from './wrists.ts';
+import { clearCuffs, rejoinFingers } from './wrists.ts';
 
 /** In body units. Bags and wide skirts reach past the pose network's outline at the sides. */
 const SIDE_MARGIN = 0.2;
@@ -62,6 +62,7 @@ export async function parsePerson(
   cleanSkin(photo, labels, skeleton);
   clearCuffs(labels, skeleton);
   splitSkin(labels, skeleton);
+  rejoinFingers(labels, skeleton);
   settleGarments(labels, skeleton);
   const findSuspect = () => {
     const unsure = complement(threshold(resize(chances[Label.background], box), SURELY_SCENE));

@@ -1,6 +1,6 @@
 import { direction, distance, dot, move, point, SIDES, subtract } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { CLOTHES, labelAt } from '../labels.ts';
+import { ARMS, CLOTHES, labelAt, LEGS } from '../labels.ts';
 import { pointsNear } from '../measure/nearby.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
 import { Label } from '../types.ts';
@@ -39,5 +39,17 @@ export function clearCuffs(labels: Mask, { elbows, wrists, unit }: Skeleton): vo
     for (const { at, above } of shaded)
       if (hasSleeve[side] && above.every((label) => CLOTHES.includes(label)))
         data[at.y * width + at.x] = above[0];
+  }
+}
+
+/** In square body units. */
+const HALF_A_HAND = 0.025;
+
+/** Fingers in front of a clothed thigh may lie nearer to its bone than to the arm's. This gives them back, in place. */
+export function rejoinFingers(labels: Mask, { unit }: Skeleton): void {
+  for (const region of regionsOf(labels)) {
+    if (!LEGS.includes(region.label) || region.area > HALF_A_HAND * unit ** 2) continue;
+    if (surrounding(labels, region, LEGS) === null)
+      relabel(labels, region, surrounding(labels, region, ARMS) ?? region.label);
   }
 }
