@@ -14,9 +14,10 @@ import {
 } from '../../image/index.ts';
 import { soften } from '../edges.ts';
 import { ARMS } from '../labels.ts';
-import type { ColorPatch } from '../types.ts';
+import { Label, type ColorPatch } from '../types.ts';
 import { boundsAround, colorPatch, narrow, nearMask, type View } from '../view.ts';
 import { matte, type Edge } from './matte/index.ts';
+import { findTails } from './tails.ts';
 
 /** What is worn above the waist, and below it. */
 export type Halves = { upper: Mask; lower: Mask };
@@ -28,9 +29,18 @@ const RAGGED = 0.007;
 /** The outermost pixel of the top has some of the bottoms' colour. */
 const INSET = 0.15;
 
+function withTails(view: View, { upper, lower }: Halves): Halves {
+  const top = intersect(upper, withLabels(view.labels, Label.top, Label.outer, Label.scarf));
+  const tailsOn = (...bottoms: number[]) =>
+    findTails(view, top, intersect(lower, withLabels(view.labels, ...bottoms)));
+  const tails = union(tailsOn(Label.legwear), tailsOn(Label.skirt, Label.dress));
+  return { upper: union(upper, tails), lower: without(lower, tails) };
+}
+
 /** Moves the line between the halves onto the hem that the photo shows, and lifts the top and the arms off along it. */
-export function partAtHem(view: View, halves: Halves): Halves & { lifted: ColorPatch } {
+export function partAtHem(view: View, labelled: Halves): Halves & { lifted: ColorPatch } {
   const { unit } = view;
+  const halves = withTails(view, labelled);
   const arms = withLabels(view.labels, ...ARMS);
   const above = union(halves.upper, arms);
   const box = boundsAround(intersect(grow(halves.upper, 2), halves.lower), SURROUNDINGS * unit);

@@ -56,7 +56,7 @@ const CUFF = 0.01;
 const STRAY = 0.015;
 /** A limb that is covered or moved would leave its outline behind. */
 const SKIN_RIM = 0.009;
-const HIGHEST_BELT = 0.12;
+const HIGHEST_BELT = 0.25;
 /** The share of a cuff that lies around its arm. */
 const ON_SLEEVE = 0.8;
 
