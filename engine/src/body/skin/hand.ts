@@ -8,12 +8,13 @@ import {
   type Point,
   type Side,
 } from '../../geometry/index.ts';
-import { planeOf, threshold, valuesIn, type Plane, type Rgb } from '../../image/index.ts';
+import { lumaOf, planeOf, threshold, valuesIn, type Plane, type Rgb } from '../../image/index.ts';
 import { endOf } from '../measure/limb.ts';
 import type { Arm } from '../types.ts';
 import { inView, type View } from '../view.ts';
 import { sideLight } from './camera.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
+import { perChannel } from './complexion.ts';
 import { closest, coverageOf, shadingOf, unlikeness, type DonorEntry } from './donors.ts';
 import { HAND_SPAN, handFrame, onHand } from './handFrame.ts';
 import { onTexture } from './limbEnd.ts';
@@ -39,6 +40,8 @@ const AREA = { usual: 0.032, usualWrist: 0.046, most: 0.042 };
 const DROOP = 0.55;
 /** In levels: a hanging hand turns further from the sky than its arm, and is pinker. */
 const HAND_SHADE = [0.12, 0.17, 0.11];
+/** In levels: skin between these tones begins to burn out, and a hand is dimmed so that its fingers still show. */
+const PALE = { tones: [-0.7, 0.4], shade: 0.4 } as const;
 const MODELLING = 1.1;
 const LIGHT_SHARE = 0.8;
 
@@ -112,15 +115,19 @@ export function donorHand({ figure, donors, complexion, light }: SkinSource, arm
 /** In place: the whole hand takes the tone of the `forearm`, and its wrist the light and shade where they meet. */
 function matchForearm({ skin, coverage }: HandTile, { middle, radius }: Wrist, forearm: Rgb): void {
   const [hand, halfWidth] = [threshold(coverage), radius / (2 * HAND_SPAN.halfWidth)];
+  const onArm = (channel: number, aside: number, along: number) =>
+    sampleChart(forearm[channel], 0.5 + aside / 2, onTexture(along));
+  const tone = perChannel((channel) =>
+    median(FOREARM.flatMap((along) => ASIDES.map((aside) => onArm(channel, aside, along)))),
+  );
+  const dimming = PALE.shade * smoothstep(...PALE.tones, lumaOf(...tone));
   skin.forEach((plane, channel) => {
-    const onArm = (aside: number, along: number) =>
-      sampleChart(forearm[channel], 0.5 + aside / 2, onTexture(along));
-    const tone = median(FOREARM.flatMap((along) => ASIDES.map((aside) => onArm(aside, along))));
-    const overall = tone - HAND_SHADE[channel] - median(valuesIn(plane, hand));
+    const overall = tone[channel] - dimming - HAND_SHADE[channel] - median(valuesIn(plane, hand));
     const atJoin = mean(
       ASIDES.map(
         (aside) =>
-          onArm(aside, ARM_JOIN) - sampleChart(plane, middle + halfWidth * aside, alongTile(JOIN.to)),
+          onArm(channel, aside, ARM_JOIN) -
+          sampleChart(plane, middle + halfWidth * aside, alongTile(JOIN.to)),
       ),
     );
     plane.data.forEach((level, cell) => {

@@ -14,6 +14,7 @@ export type DrawnSleeve = { patch: ColorPatch; forearm?: ColorPatch; reach: numb
 
 /** In body units. */
 const CUFF_OVERLAP = 0.035;
+const TO_POCKET = 0.2;
 const FADE = 0.015;
 const BELOW_ARMPIT = 0.18;
 const AT_ELBOW = [0.1, 0.2] as const;
@@ -152,7 +153,8 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
 /** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */
 export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): void {
   for (const arm of body.arms.filter(({ far }) => !far)) {
-    const tube = limbTube(arm, FADE * body.unit, limbLength(arm), withSleeves ? 1.15 : 1.7);
+    const end = limbLength(arm) + (arm.pocket ? TO_POCKET * body.unit : 0);
+    const tube = limbTube(arm, FADE * body.unit, end, withSleeves ? 1.15 : 1.7);
     const parts = [
       Label.arm + arm.side,
       Label.accessory,
