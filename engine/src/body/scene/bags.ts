@@ -25,7 +25,7 @@ import { ARMS, CLOTHES } from '../labels.ts';
 import { colorAt, paletteGap } from '../parse/colors.ts';
 import { Label, type Figure } from '../types.ts';
 import { boundsAround, keepRows, narrow, type View } from '../view.ts';
-import { hangsFree, isInHand, strapFor, type Outline, type Strap } from './carrying.ts';
+import { fitsInHand, hangsFree, isInHand, strapFor, type Outline, type Strap } from './carrying.ts';
 import { band, tubes } from './zones.ts';
 
 /** What becomes of all that the person carries, when the top changes. */
@@ -54,6 +54,8 @@ const LARGEST_SHRED = 0.12;
 const SMALLEST = 0.045;
 const SAME_COLOR = 36;
 
+const inPhoto = ({ box }: View, { x, y }: Point) => point(x + box.left, y + box.top);
+
 /** Each thing, with its `missed` parts and whatever an arm cuts off from it, stays whole or goes whole. */
 export function sortBags(person: View, figure: Figure, missed: Mask): Bags {
   const { labels, unit } = person;
@@ -70,6 +72,16 @@ export function sortBags(person: View, figure: Figure, missed: Mask): Bags {
   for (const { runs } of components(joined)) {
     const whole = intersect(all, fillRuns(newMask(joined), runs));
     const [bag, unlabelled] = [intersect(whole, labelled), without(whole, labelled)];
+    if (
+      fitsInHand(
+        figure,
+        pointsIn(whole).map((at) => inPhoto(view, at)),
+      )
+    ) {
+      add(bags.kept, bag);
+      add(bags.inScene, grow(whole, ARM * unit));
+      continue;
+    }
     const body = bodyOf(bag, arms, unit);
     const straps = area(body) ? strapsFor(view, figure, bag, body) : null;
     // What stands apart from the person, or was hardly seen, may be a piece of a larger thing. Erasing would spoil it.
@@ -97,9 +109,12 @@ function bodyOf(bag: Mask, arms: Mask, unit: number): Mask {
 
 /** None for a bag in a hand; null for one that has to go. Its `body` is the bag without handles. */
 function strapsFor(view: View, figure: Figure, bag: Mask, body: Mask): Strap[] | null {
-  const inPhoto = ({ x, y }: Point) => point(x + view.box.left, y + view.box.top);
-  const [whole, main] = [bag, body].map((mask) => pointsIn(mask).filter((_, index) => index % 7 === 0));
-  const outline: Outline = { whole: whole.map(inPhoto), body: main.map(inPhoto) };
+  const [whole, main] = [bag, body].map((mask) =>
+    pointsIn(mask)
+      .filter((_, index) => index % 7 === 0)
+      .map((at) => inPhoto(view, at)),
+  );
+  const outline: Outline = { whole, body: main };
   if (area(body) < SMALLEST * view.unit ** 2 || !isWhole(view, body)) return null;
   if (!hangsFree(figure, outline) && isTuckedBehind(view, figure, body)) return null;
   if (isInHand(figure, outline)) return [];

@@ -1,5 +1,13 @@
-import { argMin, direction, distance, nearestOnLine, type Point } from '../../geometry/index.ts';
-import { palmOf } from '../measure/hand.ts';
+import {
+  argMin,
+  direction,
+  distance,
+  dot,
+  nearestOnLine,
+  subtract,
+  type Point,
+} from '../../geometry/index.ts';
+import { headingOf, palmOf } from '../measure/hand.ts';
 import { endOf } from '../measure/limb.ts';
 import { ROWS_PER_TORSO, SECTIONS_PER_BONE, type Arm, type Figure } from '../types.ts';
 
@@ -32,6 +40,19 @@ export const isInHand = ({ arms, unit }: Figure, { whole, body }: Outline): bool
       touches(whole, palmOf(arm, unit), PALM * unit) &&
       body[0].y > endOf(arm).centre.y - ABOVE_WRIST * unit,
   );
+
+/** In body units, and square body units. */
+const HANDFUL = { reach: 0.38, upArm: 0.02, area: 0.045 };
+
+/** A phone, a purse or a cup, clear of the sleeve. Erasing it would take the fingers' edges along. */
+export const fitsInHand = ({ arms, unit }: Figure, thing: Point[]): boolean =>
+  thing.length < HANDFUL.area * unit ** 2 &&
+  arms.some((arm) => {
+    const [wrist, heading, palm] = [endOf(arm).centre, headingOf(arm), palmOf(arm, unit)];
+    const isHeld = (at: Point) =>
+      distance(at, palm) < HANDFUL.reach * unit && dot(subtract(at, wrist), heading) > -HANDFUL.upArm * unit;
+    return arm.handVisible && touches(thing, palm, 1.5 * PALM * unit) && thing.every(isHeld);
+  });
 
 /** Whether all of it hangs below a hand. */
 export const hangsFree = ({ arms, unit }: Figure, { body: [top] }: Outline): boolean =>

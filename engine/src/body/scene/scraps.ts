@@ -1,4 +1,6 @@
+import { move } from '../../geometry/index.ts';
 import {
+  area,
   complement,
   grow,
   intersect,
@@ -12,8 +14,8 @@ import {
   without,
   type Mask,
 } from '../../image/index.ts';
-import { ARMS, HEADWEAR, LEGS } from '../labels.ts';
-import { palmOf } from '../measure/hand.ts';
+import { ARMS, CLOTHES, HEADWEAR, LEGS } from '../labels.ts';
+import { headingOf, palmOf } from '../measure/hand.ts';
 import { colorAt, paletteGap } from '../parse/colors.ts';
 import { Label, type Arm, type Figure } from '../types.ts';
 import { discIn, inView, keepRows, type View } from '../view.ts';
@@ -24,6 +26,7 @@ import { HALO } from './plate.ts';
 /** In body units. */
 const SPARED = { hand: 0.2, finger: 0.05, thinnest: 0.009, rim: 0.03 };
 const FARTHEST_SCRAP = 0.18;
+const BRACELET = 0.04;
 const TOUCHING = 0.03;
 
 /** In bytes: what still shows on a bare wall. */
@@ -40,14 +43,31 @@ export function findUnclaimed({ picture, labels, unit }: View, suspect: Mask): M
 /** What has to go with the `clothes` beside it. To erase a little of the scene does less harm than to leave a scrap. */
 export function findScraps(view: View, figure: Figure, clothes: Mask, unclaimed: Mask, bags: Bags): Mask {
   const { labels, unit } = view;
-  const worn = union(clothes, withLabels(labels, ...ARMS));
-  const near = intersect(unclaimed, grow(worn, FARTHEST_SCRAP * unit));
-  const touching = grow(worn, TOUCHING * unit);
+  const [erased, arms] = [union(clothes, bags.shreds), withLabels(labels, ...ARMS)];
+  const inReach = union(grow(erased, FARTHEST_SCRAP * unit), grow(arms, BRACELET * unit));
+  const near = without(intersect(unclaimed, inReach), ...unseenLoads(view, figure, erased));
+  const touching = grow(union(erased, arms), TOUCHING * unit);
   const joined = keepComponents(without(near, spared(view, figure, bags)), (scrap) =>
     scrap.overlaps(touching),
   );
   // The halo goes in any case.
   return without(joined, grow(clothes, HALO * unit), bags.inScene);
+}
+
+/** In body units. */
+const LOAD = { ahead: 0.16, radius: 0.2, clearance: 0.05 };
+
+/** Where a hand that stays may hold what the parser missed, such as a paper. Half of it would be worse than all. */
+function unseenLoads(view: View, { arms, unit }: Figure, erased: Mask): Mask[] {
+  const byErased = grow(erased, LOAD.clearance * unit);
+  const lost = without(erased, withLabels(view.labels, ...CLOTHES));
+  return arms
+    .filter(({ handVisible }) => handVisible)
+    .map((arm) =>
+      discIn(view, move(palmOf(arm, unit), headingOf(arm), LOAD.ahead * unit), LOAD.radius * unit),
+    )
+    .filter((load) => !area(intersect(load, lost)))
+    .map((load) => without(load, byErased));
 }
 
 /** Stray hairs, fingertips, handles and the shadows of shoes are doubtful too, and they stay. */
