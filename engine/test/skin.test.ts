@@ -36,9 +36,10 @@ describe.each(Object.entries(TONES))('%s skin', (_, tone) => {
   test('an arm whose hand is out of sight ends in a hand of that tone', () => {
     const source = skinSource(drawPerson({ hands: false }), tone);
     bareArms(source).arms.forEach((patch, side) => {
-      const palm = bytesAt(patch, palmOf(source.figure.arms[side], UNIT));
-      expect(palm[3]).toBe(255);
-      expect(Math.abs(palm[0] / tone[0] - 1)).toBeLessThan(0.2);
+      const palm = palmOf(source.figure.arms[side], UNIT);
+      const reds = linspace(-0.06, 0.1, 9).map((down) => bytesAt(patch, move(palm, point(0, down), UNIT))[0]);
+      expect(bytesAt(patch, palm)[3]).toBe(255);
+      expect(Math.abs(mean(reds) / tone[0] - 1)).toBeLessThan(0.2);
     });
   });
 

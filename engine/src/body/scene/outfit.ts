@@ -131,9 +131,10 @@ function splitAtWaist(view: View, figure: Figure, head: Mask, shed: Mask): Halve
     without(withLabels(labels, Label.dress), hangingSleeves(view, figure), sleeves, looseSleeves),
     waistLevel,
   );
+  const cuffs = aroundArms((arm) => (arm.handVisible ? cuffOutline(figure, arm) : []));
   const hipStart = hipLevel * labels.width;
   const bottoms = keepComponents(
-    union(withLabels(labels, Label.skirt, Label.legwear), skirtOfDress),
+    without(union(withLabels(labels, Label.skirt, Label.legwear), skirtOfDress), cuffs),
     // A shirt's cuff beside the hip passes for a piece of the bottoms.
     ({ pixels, size }) =>
       pixels.some((index) => index > hipStart) &&

@@ -24,7 +24,7 @@ const EXAMPLES = { wanted: 160, fewest: 120 };
 /** A few of the examples are wrongly labelled too, so a colour is held against the one that is this near it, by rank. */
 const RANK = 2;
 /** In bytes, and as a multiple of the colour's distance from the top's. */
-const UNLIKE_BOTTOMS = { least: 26, times: 2.2 };
+const UNLIKE_BOTTOMS = { least: 24, times: 2.2 };
 /** As a share of the bottoms near the hem: more than this is their own waistband or yoke. */
 const MOST = 0.6;
 
@@ -42,7 +42,7 @@ export function findTails({ picture, unit }: View, top: Mask, bottoms: Mask): Ma
     const examples = linspace(0, all.length - 1, EXAMPLES.wanted).map((at) => all[Math.round(at)]);
     const gaps = new Float32Array(examples.length);
     return (cell: number) => {
-      examples.forEach((example, at) => (gaps[at] = cells.squaredGap(cell, example)));
+      examples.forEach((example, at) => (gaps[at] = cells.squaredGapInShade(example, cell)));
       return Math.sqrt(gaps.sort()[RANK]);
     };
   });

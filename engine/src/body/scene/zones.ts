@@ -64,7 +64,7 @@ export function showsForearm(figure: Figure, arm: Arm): boolean {
   const isBeside = SIDE_SIGN[arm.side] * (centre.x - flankAt(figure.torso, arm, centre.y)) > 0;
   const [sleeve, hand] = [centre, palmOf(arm, figure.unit)].map((at) => labelAt(labelsOf(figure), at));
   if (figure.arms[1 - arm.side].sections[SECTIONS_PER_BONE].bare) return false;
-  if (sleeve === Label.dress) return isBeside || hand !== Label.dress;
+  if (sleeve === Label.dress) return (isBeside && !arm.far) || hand !== Label.dress;
   return sleeve === Label.top || sleeve === Label.outer;
 }
 

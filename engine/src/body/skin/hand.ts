@@ -8,7 +8,7 @@ import {
   type Point,
   type Side,
 } from '../../geometry/index.ts';
-import { lumaOf, planeOf, threshold, valuesIn, type Plane, type Rgb } from '../../image/index.ts';
+import { boundsOf, lumaOf, planeOf, threshold, valuesIn, type Plane, type Rgb } from '../../image/index.ts';
 import { endOf } from '../measure/limb.ts';
 import type { Arm } from '../types.ts';
 import { inView, type View } from '../view.ts';
@@ -34,8 +34,8 @@ const ARM_JOIN = 0.95;
 const FOREARM = linspace(0.7, ARM_JOIN, 6);
 /** In half-widths of the wrist. */
 const ASIDES = linspace(-0.7, 0.7, 7);
-/** In square body units: how much of the picture a hanging hand takes. It grows with the wrist's radius. */
-const AREA = { usual: 0.032, usualWrist: 0.046, most: 0.042 };
+/** A hanging hand, in body units and square body units. Its area grows with the wrist's radius. */
+const SIZE = { area: 0.032, longest: 0.305, usualWrist: 0.046, stoutest: 1.3 };
 /** A relaxed hand does not go on in line with a slanted forearm: it sinks by this share of the slant. */
 const DROOP = 0.55;
 /** In levels: a hanging hand turns further from the sky than its arm, and is pinker. */
@@ -97,7 +97,9 @@ export function donorHand({ figure, donors, complexion, light }: SkinSource, arm
     : left;
   const lightAt = (across: number) => LIGHT_SHARE * sideLight(light) * across;
   const coverage = coverageOf(donors, donor, arm.side === 0);
-  const stoutness = endOf(arm).radius / figure.unit / AREA.usualWrist;
+  const stoutness = clamp(endOf(arm).radius / figure.unit / SIZE.usualWrist, 1, SIZE.stoutest);
+  const { height } = boundsOf(coverage, 0.5) ?? coverage;
+  const donorLength = (TILE_LENGTH * height) / coverage.height - HAND_SPAN.above;
   const pastWrist = coverage.data.subarray(coverage.width * Math.round(alongTile(0) * coverage.height));
   const donorArea = mean(pastWrist) * 2 * HAND_SPAN.halfWidth * HAND_SPAN.below;
   return {
@@ -108,7 +110,7 @@ export function donorHand({ figure, donors, complexion, light }: SkinSource, arm
       lightAt,
     ),
     coverage,
-    scale: Math.sqrt(clamp(AREA.usual * stoutness, AREA.usual, AREA.most) / donorArea),
+    scale: Math.sqrt(stoutness) * Math.min(Math.sqrt(SIZE.area / donorArea), SIZE.longest / donorLength),
   };
 }
 

@@ -1,6 +1,6 @@
-import { dot, quantile, SIDE_SIGN, subtract } from '../../geometry/index.ts';
+import { centroid, dot, quantile, SIDE_SIGN, subtract } from '../../geometry/index.ts';
 import { planeOf, rgbOf, sample, type Plane, type Rgb } from '../../image/index.ts';
-import { armLabel } from '../labels.ts';
+import { armLabel, CLOTHES } from '../labels.ts';
 import { headingOf, palmOf } from '../measure/hand.ts';
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
@@ -15,6 +15,8 @@ export type HandTile = { skin: Rgb; coverage: Plane; scale: number };
 /** In body units and square body units: what a whole hand that hangs empty has at least. */
 const WHOLE = { area: 0.021, length: 0.23, reach: 0.28 };
 const MOST_HELD = 0.001;
+/** In body units: what passes for cloth this near its middle is held too, and leaves a hole. */
+const HOLLOW = 0.045;
 /** The downward part of a forearm's direction. */
 const HANGING = 0.9;
 
@@ -22,7 +24,8 @@ function hangsEmpty(figure: Figure, arm: Arm): boolean {
   const { unit } = figure;
   const near = (labels: number[]) =>
     pointsNear(labelsOf(figure), labels, palmOf(arm, unit), WHOLE.reach * unit);
-  const lengths = near([armLabel(arm.side)])
+  const skin = near([armLabel(arm.side)]);
+  const lengths = skin
     .map((at) => dot(subtract(at, endOf(arm).centre), headingOf(arm)) / unit)
     .filter((length) => length > 0);
   return (
@@ -30,6 +33,7 @@ function hangsEmpty(figure: Figure, arm: Arm): boolean {
     headingOf(arm).y > HANGING &&
     lengths.length > WHOLE.area * unit ** 2 &&
     quantile(lengths, 1) > WHOLE.length &&
+    !pointsNear(labelsOf(figure), CLOTHES, centroid(skin), HOLLOW * unit).length &&
     near([Label.accessory, Label.bag]).length < MOST_HELD * unit ** 2
   );
 }

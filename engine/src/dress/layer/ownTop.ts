@@ -9,7 +9,7 @@ import { renderPart } from '../render/index.ts';
 import { layerOwnArms } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerBottoms } from './lower.ts';
-import { layerFreedHands } from './ownHands.ts';
+import { layerHandsBehind, layerHandsInFront } from './ownHands.ts';
 import {
   allOf,
   anyOf,
@@ -89,8 +89,11 @@ export function layerOwnTop(
   keptUpper: ColorPatch,
 ): void {
   const seen = asPhotographed(body);
-  if (bottom) layerNewBottoms(canvas, seen, bottom, keptUpper);
+  if (bottom) {
+    layerHandsBehind(canvas, body);
+    layerNewBottoms(canvas, seen, bottom, keptUpper);
+  }
   if (outer) canvas.paint(renderPart(body, outer.torso), { shadow: SHADOW.outerwear });
   if (bottom ?? outer) layerOwnArms(canvas, seen, Boolean(outer));
-  if (bottom) layerFreedHands(canvas, body);
+  if (bottom) layerHandsInFront(canvas, body);
 }

@@ -1,5 +1,5 @@
 import { headingOf } from '../../body/measure/hand.ts';
-import { bareCount } from '../../body/measure/limb.ts';
+import { bareCount, endOf } from '../../body/measure/limb.ts';
 import type { Arm, Body } from '../../body/types.ts';
 import {
   bothSides,
@@ -18,14 +18,16 @@ import {
   type Pair,
   type Point,
 } from '../../geometry/index.ts';
-import { levelAtHeight, rowAt } from '../fit/anatomy.ts';
+import { levelAtHeight, limbLength, rowAt } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { FittedUpper } from '../fit/upper.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, inside, softened, type Stencil } from './patch.ts';
 
 /** In body units. A wrist pushes a hem up by as much as `highest`, to `clear` of the pocket; two lift all `between` them by that share. */
-const HITCH = { highest: 0.2, clear: 0.04, width: 0.2, reach: 0.55, between: 0.7 };
+const HITCH = { highest: 0.22, clear: 0.04, width: 0.22, reach: 0.6, between: 0.7 };
+/** In body units, from a cuff to the mouth. */
+const LEAST_SKIN = 0.06;
 /** The share of a mouth at which the wrist's outer edge goes in. */
 const WRIST_EDGE = 0.7;
 /** In body units: how far outside new bottoms that may lie, since a hand bulges its pocket. */
@@ -42,7 +44,7 @@ function overhang(body: Body, { hemLevel, torso }: FittedUpper, pocket: Pair<Poi
     ({ x }) => Math.abs(x - mouth.x) < (HITCH.width / 2) * body.unit,
   );
   const hem = Math.max(rowAt(body, hemLevel).centre.y, ...below.map(({ y }) => y));
-  return hem - mouth.y + HITCH.clear * body.unit;
+  return hem - Math.min(pocket[0].y, pocket[1].y) + HITCH.clear * body.unit;
 }
 
 /** A garment that is too long to ride up has the pocket itself. */
@@ -54,6 +56,10 @@ function keepsPocket(body: Body, arm: Arm, { top, outer, bottom }: FittedOutfit)
   if (!pocket) return false;
   // An arm that showed no wrist would end without a hand, unless its own sleeve stays.
   if (!bareCount(arm, 1.7, 2) && (top ?? outer)) return false;
+  // So would one whose new sleeve reaches into the pocket.
+  const cuff = Math.max(...[top, outer].map((upper) => upper?.sleeves?.[side].reach ?? 0));
+  const toMouth = limbLength(arm) + dot(subtract(mouthOf(pocket), endOf(arm).centre), headingOf(arm));
+  if (toMouth - cuff < LEAST_SKIN * body.unit) return false;
   const level = levelAtHeight(body, mouthOf(pocket).y);
   const { centre, across } = rowAt(body, level);
   const out = SIDE_SIGN[side] * dot(subtract(mix(...pocket, WRIST_EDGE), centre), across);
@@ -67,7 +73,7 @@ function keepsPocket(body: Body, arm: Arm, { top, outer, bottom }: FittedOutfit)
 
 function hitched(body: Body, upper: FittedUpper, pockets: Pair<Point>[]): FittedUpper {
   const lifts = pockets.map((pocket) => ({
-    from: mouthOf(pocket),
+    from: pocket[0],
     by: isLong(body, upper, pocket) ? 0 : Math.max(0, overhang(body, upper, pocket)),
   }));
   const between = lifts.length > 1 ? HITCH.between * Math.min(...lifts.map(({ by }) => by)) : 0;
@@ -81,11 +87,12 @@ function hitched(body: Body, upper: FittedUpper, pockets: Pair<Point>[]): Fitted
       at.y - Math.max(between, ...beside) * smoothstep(hem - HITCH.reach * body.unit, hem, at.y),
     );
   };
-  const { mesh, outline, gap } = upper.torso;
+  const { mesh, outline, trim, gap } = upper.torso;
   const torso = {
     ...upper.torso,
     mesh: mesh.map((row) => row.map((vertex) => ({ ...vertex, at: lifted(vertex.at) }))),
     outline: outline?.map(lifted),
+    trim: trim?.map(lifted),
     gap: gap?.map(lifted),
   };
   return {
