@@ -2,6 +2,7 @@ import { NO_STAGES, type Mask, type Pixels, type Stages } from '../image/index.t
 import type { Models } from '../models/index.ts';
 import { Refusal } from '../refusal.ts';
 import { faultOf, hasCompanion, isTooDark } from './check.ts';
+import { readDaylight, type Daylight } from './daylight.ts';
 import { measureFigure } from './measure/index.ts';
 import { parsePerson } from './parse/index.ts';
 import { figurePicture, labelPicture } from './pictures.ts';
@@ -11,7 +12,7 @@ import { withoutStrayArms } from './pose/strayArms.ts';
 import type { Figure } from './types.ts';
 
 /** A body photo that has passed the check, with what was found in it on the way. */
-export type CheckedPhoto = Awaited<ReturnType<typeof survey>> & { photo: Pixels };
+export type CheckedPhoto = Awaited<ReturnType<typeof survey>> & { photo: Pixels; daylight: Daylight };
 
 /** Finds the person in a body photo. Rejects with a `Refusal` that says how to retake it. */
 export async function checkPhoto(
@@ -27,7 +28,7 @@ export async function checkPhoto(
   const found = await survey(models, photo, people[0], stages);
   const fault = faultOf(people[0], found.skeleton, found.labels, partial);
   if (fault) throw new Refusal(fault);
-  return { ...found, photo };
+  return { ...found, photo, daylight: await readDaylight(models, found.summary) };
 }
 
 /** Whoever wears the clothes in a garment photo, though their head or legs be out of frame; null for nobody. */
@@ -43,9 +44,9 @@ async function survey(models: Models, photo: Pixels, person: Person, stages: Sta
   const first = await parsePerson(models, photo, person, seen);
   const mended = withoutStrayArms(first.labels, seen);
   const skeleton = mended ?? seen;
-  const { labels, findSuspect } = mended ? await parsePerson(models, photo, person, mended) : first;
-  await stages('body-labels', () => labelPicture(photo, labels.data));
-  return { skeleton, labels, findSuspect };
+  const parsed = mended ? await parsePerson(models, photo, person, mended) : first;
+  await stages('body-labels', () => labelPicture(photo, parsed.labels.data));
+  return { skeleton, ...parsed };
 }
 
 export async function measured(

@@ -1,5 +1,5 @@
 import { loadCreaseAtlas } from '../creases/atlas.ts';
-import { NO_STAGES, union, withLabels, without, type Mask, type Pixels } from '../image/index.ts';
+import { NO_STAGES, union, withLabels, without, type Pixels } from '../image/index.ts';
 import type { Models } from '../models/index.ts';
 import { checkPhoto, measured, type CheckedPhoto } from './figure.ts';
 import { findFolds } from './folds.ts';
@@ -31,8 +31,8 @@ export { checkPhoto, findFigure, type CheckedPhoto } from './figure.ts';
 
 /** Everything about the person that a try-on needs. The labels are changed on the way, so `checked` serves once. */
 export async function modelBody(checked: CheckedPhoto, stages = NO_STAGES): Promise<Body> {
-  const { photo, labels, skeleton, findSuspect } = checked;
-  const body = await undress(photo, await measured(photo, labels, skeleton, stages), findSuspect());
+  const { photo, labels, skeleton } = checked;
+  const body = await undress(checked, await measured(photo, labels, skeleton, stages));
   await stages('body-uncovered', () => barePicture(body));
   return body;
 }
@@ -45,7 +45,8 @@ export const analyseBody = async (
   stages = NO_STAGES,
 ): Promise<Body> => modelBody(await checkPhoto(models, photo, partial, stages), stages);
 
-async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Body> {
+async function undress({ photo, findSuspect, daylight }: CheckedPhoto, figure: Figure): Promise<Body> {
+  const suspect = findSuspect();
   partSeparates(wholeView(photo, figure), figure);
   clearThroat(figure);
   giveUpCoveredHands(figure);
@@ -55,7 +56,7 @@ async function undress(photo: Pixels, figure: Figure, suspect: Mask): Promise<Bo
   const foreground = cutForeground(photo, figure, view, head, bags);
   const shed = without(withLabels(view.labels, ...CLOTHES, Label.bag), bags.kept);
   const scraps = union(findScraps(view, figure, shed, unclaimed, bags), hemShadow(view, figure));
-  const light = measureLight(photo, figure);
+  const light = measureLight(photo, figure, daylight);
   const study = await studyOf(view);
   const skin = {
     photo,

@@ -1,5 +1,6 @@
 import { clamp, lerp, linspace, mean, median, quantile, smoothstep } from '../geometry/index.ts';
 import { LINEAR_OF_BYTE, lumaOf, type Pixels, type Triple } from '../image/index.ts';
+import type { Daylight } from './daylight.ts';
 import { GARMENTS, SKIN } from './labels.ts';
 import { measureLightSource } from './lightSource.ts';
 import { Label, type Figure, type Light } from './types.ts';
@@ -7,7 +8,13 @@ import { Label, type Figure, type Light } from './types.ts';
 const SAMPLES = 20_000;
 const WHITE = { least: 0.45, most: 0.86, mostOverBrightest: 1.6 };
 const SKY_SHARE = 0.45;
-const BACKLIGHT = { level: 0.85, share: [0.02, 0.1], flare: [0.01, 0.02], dimmest: 0.45 } as const;
+const BACKLIGHT = {
+  level: 0.85,
+  share: [0.02, 0.1],
+  flare: [0.01, 0.02],
+  dimmest: 0.45,
+  ownShade: 0.6,
+} as const;
 /** The shares of red and of green light that it reflects. */
 const PALEST_SKIN = [0.82, 0.62];
 const BURNT_OUT = 1.1;
@@ -21,6 +28,8 @@ const MAX_TINT = 0.16;
 const COOL_GREYS = { levels: [0.06, 0.8], purity: 0.45, share: 0.55, blueness: [0.98, 1.06] } as const;
 /** Cloth counts as white above this level and purity, and is trusted as its share of the outfit grows. */
 const PALE = { level: 0.2, purity: 0.72, share: [0.08, 0.3], trust: 0.5, albedo: 0.8 } as const;
+/** Pale cloth that is dimmer than this share of the scene's white is grey. */
+const DIMMEST_WHITE = 0.85;
 const MAX_GRAIN = 0.008;
 /** Quantiles come back in single precision. */
 const ROUNDING = 1e-6;
@@ -33,7 +42,11 @@ export const linearAt = ({ data }: Pixels, index: number): Triple => [
   LINEAR_OF_BYTE[data[3 * index + 2]],
 ];
 
-export function measureLight(photo: Pixels, figure: Figure): Light {
+export function measureLight(
+  photo: Pixels,
+  figure: Figure,
+  daylight: Daylight = { sun: 0, backlight: 0 },
+): Light {
   const indexes = linspace(0, figure.labels.length - 1, SAMPLES).map(Math.round);
   const colors = indexes.map((index) => linearAt(photo, index));
   const colorsOf = (kinds: number[]) => colors.filter((_, at) => kinds.includes(figure.labels[indexes[at]]));
@@ -45,6 +58,7 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
         Math.sqrt(whiteOf(colors) * whiteOf(belowSky)),
         colors,
         colors.filter((_, at) => figure.labels[indexes[at]]),
+        daylight,
       ),
       whiteBySkin(colorsOf(SKIN)),
     ),
@@ -53,7 +67,7 @@ export function measureLight(photo: Pixels, figure: Figure): Light {
   return {
     ...byWhiteClothes(scene, colorsOf(GARMENTS)),
     black: blackOf(colors),
-    ...measureLightSource(photo, figure),
+    ...measureLightSource(photo, figure, daylight),
     grain: grainOf(
       photo,
       indexes.filter((index) => SKIN.includes(figure.labels[index])),
@@ -74,10 +88,10 @@ function whiteOf(colors: Triple[]): number {
 }
 
 /**
- * Before a burnt-out background the person is in their own shade. Only flare tells that from someone with dark
+ * With the sun or a window behind them, the person is in their own shade. Flare tells a window from someone with dark
  * skin and clothes before a white wall: it leaves nothing on them black.
  */
-function againstTheLight(white: number, colors: Triple[], person: Triple[]): number {
+function againstTheLight(white: number, colors: Triple[], person: Triple[], { backlight }: Daylight): number {
   const burnt = colors.filter((color) => Math.min(...color) > BACKLIGHT.level).length / colors.length;
   const darkest =
     quantile(
@@ -85,9 +99,8 @@ function againstTheLight(white: number, colors: Triple[], person: Triple[]): num
       DARKEST.share,
     ) || 0;
   const shaded = clamp(Math.sqrt(brightestOf(person) / white) || 1, BACKLIGHT.dimmest, 1);
-  return (
-    white * lerp(1, shaded, smoothstep(...BACKLIGHT.share, burnt) * smoothstep(...BACKLIGHT.flare, darkest))
-  );
+  const flare = smoothstep(...BACKLIGHT.share, burnt) * smoothstep(...BACKLIGHT.flare, darkest);
+  return white * Math.min(lerp(1, shaded, flare), lerp(1, BACKLIGHT.ownShade, backlight));
 }
 
 /** A flash or the sun can light the person far more than the scene, and white is brighter than any skin. */
@@ -155,7 +168,10 @@ function byWhiteClothes(scene: Exposure, worn: Triple[]): Exposure {
       pale.map((color) => lumaOf(...color)),
       0.8,
     ) / PALE.albedo;
-  return { white: lerp(scene.white, shown, trust), tint: [gain(0), gain(1), gain(2)] };
+  return {
+    white: lerp(scene.white, Math.max(shown, DIMMEST_WHITE * scene.white), trust),
+    tint: [gain(0), gain(1), gain(2)],
+  };
 }
 
 /** Skin is smooth, so what differs between its neighbouring pixels is noise. */

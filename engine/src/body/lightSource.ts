@@ -13,6 +13,7 @@ import {
   type Side,
 } from '../geometry/index.ts';
 import { LINEAR_OF_BYTE, type Pixels } from '../image/index.ts';
+import type { Daylight } from './daylight.ts';
 import { GARMENTS, labelAt, SKIN } from './labels.ts';
 import { Label, ROWS_PER_TORSO, type Figure, type Light } from './types.ts';
 import { labelsOf } from './view.ts';
@@ -22,6 +23,8 @@ const MAX_SIDE_LIGHT = 0.55;
 const SHARES = { body: 0.6, face: 0.22 };
 /** The range of log brightness over a face under an overcast sky, and in full sun. */
 const FACE_RANGE = [1.15, 1.9] as const;
+/** A beard, a fringe or a brim widens it as much as a hard lamp does. */
+const FACE_TRUST = 0.5;
 /** Dark skin shines, which widens that range under any light: the brightness at which that begins to count, and ends. */
 const SHINE = { brightness: [0.3, 0.08], range: 0.5 } as const;
 
@@ -29,7 +32,7 @@ const SHINE = { brightness: [0.3, 0.08], range: 0.5 } as const;
 const BURNT = { brightness: [0.78, 0.95], hardness: 0.6 } as const;
 
 /** In body units inside the outline: where a rim of light shows, and where it has faded. */
-const RIM = { edge: 0.02, inside: 0.075, least: -0.45, most: 0.6, rows: 120 };
+const RIM = { edge: 0.02, inside: 0.075, least: -0.45, most: 0.6, rows: 120, ofBacklight: 0.25 };
 /** Few readings say little, so this many of no rim are added to them. */
 const RIM_DOUBT = 25;
 /** The reading is taken short of the very edge, where a rim is brightest. */
@@ -97,7 +100,11 @@ function hardnessOf(photo: Pixels, figure: Figure, face: Disc[]): number {
 }
 
 /** Where the light comes from, and how hard it is. */
-export function measureLightSource(photo: Pixels, figure: Figure): Pick<Light, 'side' | 'rims' | 'hardness'> {
+export function measureLightSource(
+  photo: Pixels,
+  figure: Figure,
+  { sun, backlight }: Daylight,
+): Pick<Light, 'side' | 'rims' | 'hardness' | 'backlight'> {
   const { head, neck, torso, legs } = figure;
   const face = linspace(0.6, -1.9, 20).map((height) => ({
     centre: move(head.centre, neck.up, height * head.halfWidth),
@@ -114,7 +121,12 @@ export function measureLightSource(photo: Pixels, figure: Figure): Pick<Light, '
     SHARES.face * rightOverLeft(photo, figure, face, [Label.skin]);
   const side = clamp(slope, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT);
   const rims = bothSides((edge) =>
-    clamp(RIM_GAIN * rimOf(photo, figure, edge) - SIDE_SIGN[edge] * side, RIM.least, RIM.most),
+    clamp(
+      RIM_GAIN * rimOf(photo, figure, edge) - SIDE_SIGN[edge] * side + RIM.ofBacklight * backlight,
+      RIM.least,
+      RIM.most,
+    ),
   );
-  return { side, rims, hardness: hardnessOf(photo, figure, face) };
+  const hardness = Math.max(sun, FACE_TRUST * (1 - backlight) * hardnessOf(photo, figure, face));
+  return { side, rims, hardness, backlight };
 }

@@ -126,6 +126,8 @@ export type Light = {
   rims: Pair<number>;
   /** From 0 under an overcast sky to 1 in full sun. */
   hardness: number;
+  /** From 0 to 1: that the sun is behind the person, and lights only their outline. */
+  backlight: number;
   /** Standard deviation of the photo's noise, on an sRGB scale of 0 to 1. */
   grain: number;
 };

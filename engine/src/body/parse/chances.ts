@@ -1,8 +1,7 @@
 import { argMax, sum, type Box } from '../../geometry/index.ts';
 import { fromPixels, toPixels, type Pixels, type Plane } from '../../image/index.ts';
-import { inputSize } from '../../models/backbone.ts';
+import { inputSize, type Features } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
-import type { Floats } from '../../models/onnx.ts';
 import { Label } from '../types.ts';
 
 /** For each class of the parser, in the order of `Label`, its chance over a box of the photo. */
@@ -10,24 +9,24 @@ export type Chances = Plane[];
 
 const TOKEN_COUNT = 800;
 
-/** With the backbone's tokens, from which they were read. */
+/** With the backbone's features, from which they were read. */
 export async function classChances(
   models: Models,
   photo: Pixels,
   box: Box,
-): Promise<{ chances: Chances; tokens: Floats }> {
+): Promise<{ chances: Chances } & Omit<Features, 'rgb'>> {
   const size = inputSize(box.width, box.height, TOKEN_COUNT);
   const input = await toPixels(
     fromPixels(photo).extract(box).resize(size.width, size.height, { fit: 'fill' }),
   );
-  const { tokens, rgb } = await models.features(input);
+  const { summary, tokens, rgb } = await models.features(input);
   const parser = await models.network('parser.onnx');
   const { data, dims } = (await parser({ tokens, rgb })).logits;
   const [, classes, height, width] = dims;
   const planes = Array.from({ length: classes }, (_, label) => {
     return { width, height, data: data.subarray(label * width * height, (label + 1) * width * height) };
   });
-  return { chances: settleOutfit(softmax(planes)), tokens };
+  return { chances: settleOutfit(softmax(planes)), tokens, summary };
 }
 
 function softmax(planes: Plane[]): Chances {

@@ -12,6 +12,7 @@ import {
   type Mask,
   type Pixels,
 } from '../../image/index.ts';
+import { TOKEN_CHANNELS } from '../../models/backbone.ts';
 import type { Models } from '../../models/index.ts';
 import type { Pose } from '../pose/landmarks.ts';
 import type { Skeleton } from '../pose/skeleton.ts';
@@ -37,8 +38,8 @@ const MOST_ROWS_CUT = 0.015;
 /** With less chance than this of being background, a pixel may be a part of the person that was missed. */
 const SURELY_SCENE = 0.96;
 
-/** A `Label` for each pixel of the photo, and on demand the pixels that are not surely background. */
-export type Parsed = { labels: Mask; findSuspect: () => Mask };
+/** A `Label` for each pixel of the photo, and on demand the pixels that are not surely background. `summary` is the backbone's. */
+export type Parsed = { labels: Mask; findSuspect: () => Mask; summary: Float32Array };
 
 export async function parsePerson(
   models: Models,
@@ -48,11 +49,12 @@ export async function parsePerson(
 ): Promise<Parsed> {
   const labels = newMask(photo);
   let box = personBox(photo, pose, skeleton);
-  if (!box.width || !box.height) return { labels, findSuspect: () => newMask(photo) };
-  let { chances, tokens } = await classChances(models, photo, box);
+  if (!box.width || !box.height)
+    return { labels, findSuspect: () => newMask(photo), summary: new Float32Array(TOKEN_CHANNELS) };
+  let { chances, tokens, summary } = await classChances(models, photo, box);
   if (overflows(chances, box, photo)) {
     box = padBox(box, WIDER_MARGIN * skeleton.unit, photo);
-    ({ chances, tokens } = await classChances(models, photo, box));
+    ({ chances, tokens, summary } = await classChances(models, photo, box));
   }
   const picture = await toPixels(fromPixels(photo).extract(box));
   paste(labels, tidyLabels(sharpenLabels(chances, picture, skeleton.unit), picture, box, skeleton), box);
@@ -69,7 +71,7 @@ export async function parsePerson(
     const alike = likeWearer(tokens, threshold(crop(labels, box), 0), unsure);
     return paste(newMask(photo), union(unsure, alike), box);
   };
-  return { labels, findSuspect };
+  return { labels, findSuspect, summary };
 }
 
 /** Whether a train, a wide skirt or a bag goes on past a side of the box. */

@@ -8,7 +8,7 @@ const SHEEN_CONTRAST = 3;
 /** A camera's curve presses the deepest shadows towards black, by about this much light. */
 const TOE = 0.0075;
 /** Light bounces about in the folds of pale cloth, so its shadows are weaker, and those of coloured cloth richer. */
-const CONTRAST = { black: 2.1, white: 0.57 };
+const CONTRAST = { black: 2.15, white: 0.5 };
 /** The photo's own black lifts and colours cloth that is darker than about this. */
 const LIFT_REACH = 0.1;
 /** Above this, whites roll off instead of clipping. */
@@ -59,6 +59,14 @@ const SUN = { edge: -0.38, softness: 0.42, lit: 0.13, shaded: -0.5 };
 const hardened = (shade: number, { hardness }: Light): number =>
   shade + hardness * lerp(SUN.shaded, SUN.lit, smoothstep(-SUN.softness, SUN.softness, shade - SUN.edge));
 
+/** In log brightness. Lights add up, but cloth that faces them all can be only so bright, unless the sun catches it from behind. */
+const BRIGHTEST = [0.55, 1.4] as const;
+
+function limited(shade: number, { backlight }: Light): number {
+  const most = lerp(...BRIGHTEST, backlight);
+  return shade > 0 ? most * Math.tanh(shade / most) : shade;
+}
+
 const SHADES = { darkest: -2, perUnit: 48, count: 144 };
 const tables = new WeakMap<Light, Uint8Array>();
 
@@ -68,7 +76,7 @@ export function exposureTable(light: Light): Uint8Array {
   if (known) return known;
   const table = new Uint8Array(SHADES.count * 3 * 256);
   const shades = Array.from({ length: SHADES.count }, (_, step) =>
-    hardened(SHADES.darkest + step / SHADES.perUnit, light),
+    limited(hardened(SHADES.darkest + step / SHADES.perUnit, light), light),
   );
   for (let column = 0; column < 3 * 256; column++) {
     const expose = exposing((column & 255) / 255, column >> 8, light);

@@ -1,12 +1,13 @@
-import { clamp } from '../../geometry/index.ts';
+import type { Light } from '../../body/types.ts';
+import { clamp, lerp } from '../../geometry/index.ts';
 import { blur, resize } from '../../image/index.ts';
 import type { Part } from '../part.ts';
 
-/** Light from the side brightens the flank of a fold that faces it, by this much of its slope. */
-const RAKING = 4;
+/** Light from the side brightens the flank of a fold that faces it, by this much of its slope under cloud and in the sun. */
+const RAKING = [4, 9] as const;
 /** No light is quite even, and a fold without a lit flank looks painted on. */
 const LEAST_SIDE = 0.25;
-const MOST_RAKING = 0.35;
+const MOST_RAKING = [0.35, 0.6] as const;
 /** Mixing and resampling soften the donors' folds. This gives them the contrast of photographed ones, in cells of the map. */
 const CRISPNESS = 1.2;
 const CRISP_SIGMA = 2.5;
@@ -20,22 +21,22 @@ export class Relief {
   /** Shading and crease in turn, with a spare row and column so that no read needs a bounds check. */
   private readonly pairs: Float32Array;
 
-  constructor({ shading, creases, mesh }: Part, sideLight: number) {
+  constructor({ shading, creases, mesh }: Part, { side, hardness }: Light) {
     const { width, height } = shading;
     const matched = resize(creases, shading).data;
     const soft = blur({ width, height, data: matched }, CRISP_SIGMA).data;
     const middle = mesh[mesh.length >> 1];
     const raking =
-      RAKING *
-      (sideLight + (sideLight < 0 ? -LEAST_SIDE : LEAST_SIDE)) *
+      lerp(...RAKING, hardness) *
+      (side + (side < 0 ? -LEAST_SIDE : LEAST_SIDE)) *
       Math.sign(middle[middle.length - 1].at.x - middle[0].at.x);
+    const most = lerp(...MOST_RAKING, hardness);
     [this.width, this.height] = [width, height];
     this.pairs = new Float32Array(2 * (width * (height + 1) + 1));
     for (let index = 0; index < matched.length; index++) {
       const slope = index % width ? matched[index] - matched[index - 1] : 0;
       const crispness = CRISPNESS * (matched[index] - soft[index]);
-      this.pairs[2 * index] =
-        shading.data[index] + crispness - clamp(raking * slope, -MOST_RAKING, MOST_RAKING);
+      this.pairs[2 * index] = shading.data[index] + crispness - clamp(raking * slope, -most, most);
       this.pairs[2 * index + 1] = soft[index];
     }
   }

@@ -33,7 +33,7 @@ const SEAM_SHADOW = 0.2;
 const UNDERARM_SHADOW = 1.3;
 const ARMPIT_SHADOW = 0.12;
 const TOP_LIGHT = 0.45;
-const CAP_LIGHT = 0.12;
+const CAP_LIGHT = { usual: 0.12, ofBacklight: 0.2 };
 const RAISED = { light: 0.26, edges: 0.7 };
 
 /** `across` runs from the inner edge to the outer one. */
@@ -66,7 +66,7 @@ export function shadeSleeve(
     // At the armhole the inner edge is the chest, which faces the camera.
     const innerRound = smoothstep(-0.1, 0.22, down);
     const outerRound = lerp(0.6, 1, smoothstep(-0.08, 0.15, down));
-    const onCap = CAP_LIGHT * smoothstep(0.2, -0.08, down);
+    const onCap = (CAP_LIGHT.usual + CAP_LIGHT.ofBacklight * light.backlight) * smoothstep(0.2, -0.08, down);
     const seam = SEAM_SHADOW * smoothstep(SEAM_WIDTH * body.unit, 0, travelled - start);
     // A forearm that is lifted stands out from the trunk and into the light, or the two would run together.
     const raised = smoothstep(0.75, 0.1, heading.y) * smoothstep(0.85 * bones[1], 1.15 * bones[1], travelled);

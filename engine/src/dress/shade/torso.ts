@@ -1,4 +1,4 @@
-import type { Figure } from '../../body/types.ts';
+import type { Figure, Light } from '../../body/types.ts';
 import { bothSides, interpolate, lerp, smoothstep, type Pair } from '../../geometry/index.ts';
 import { LEVEL, levelNearShoulders, rowAt } from '../fit/anatomy.ts';
 import type { ProfileRow } from '../fit/profile.ts';
@@ -18,7 +18,17 @@ const TOP_LIGHT = {
 /** The chest stands out on either side of the breastbone: lit above its crest, and shaded below. */
 const CHEST = { crest: 0.36, above: 0.2, below: 0.17, across: 0.42, width: 0.62, light: 0.12, shade: 0.19 };
 /** The tops of the shoulders face the sky: how much brighter they are, and for how many levels down. */
-const SKY = { light: 0.42, depth: 0.085 };
+const SKY = { light: 0.42, ofBacklight: 0.9, depth: 0.085 };
+/** The head's shadow on the far shoulder, when the sun is to one side: an ellipse, across and in levels. */
+const HEAD_SHADOW = {
+  depth: 0.75,
+  width: 0.4,
+  level: -0.1,
+  height: 0.24,
+  throw: 1.2,
+  sides: [0.2, 0.4],
+  edge: [1.1, 0.85],
+} as const;
 /** Where the neck's side lies across the yoke. */
 const NECK_ACROSS = 0.35;
 /** The levels of a donor's first two rungs, the shoulder tips and the armpits; there are five. */
@@ -49,6 +59,17 @@ function chestShade(across: number, level: number): number {
   const lit = CHEST.light * bump(down, -0.45 * CHEST.above, CHEST.above) * bump(aside, 0, CHEST.width);
   return (
     lit - CHEST.shade * bump(down, 0.75 * CHEST.below, CHEST.below) * bump(aside, 0.08, 1.25 * CHEST.width)
+  );
+}
+
+function headShadow(across: number, level: number, { side, hardness }: Light): number {
+  const down = (level - HEAD_SHADOW.level) / HEAD_SHADOW.height;
+  const aside = (across + HEAD_SHADOW.throw * side * (0.7 + 0.5 * down)) / HEAD_SHADOW.width;
+  return (
+    HEAD_SHADOW.depth *
+    hardness ** 2 *
+    smoothstep(...HEAD_SHADOW.sides, Math.abs(side)) *
+    smoothstep(...HEAD_SHADOW.edge, Math.hypot(aside, down))
   );
 }
 
@@ -86,7 +107,7 @@ export function shadeTorso(
     const [neck, tip] = ridges[across < 0 ? 0 : 1];
     const out = (Math.abs(across) - NECK_ACROSS) / (1 - NECK_ACROSS);
     return (
-      SKY.light *
+      (SKY.light + SKY.ofBacklight * light.backlight) *
       smoothstep(SKY.depth, -0.3 * SKY.depth, level - lerp(neck, tip, out)) *
       smoothstep(-0.1, 0.3, out)
     );
@@ -105,7 +126,8 @@ export function shadeTorso(
       (level < LEVEL.armpit ? skyAt(across, level) : 0) +
       form * litAround(across * round, light, flanks[across < 0 ? 0 : 1]) -
       underarm * (1 - 0.6 * flanks[across < 0 ? 0 : 1]) * smoothstep(0.86, 1, Math.abs(across)) -
-      underChin * bump(across, -0.7 * light.side, 0.6) +
+      underChin * bump(across, -0.7 * light.side, 0.6) -
+      (level < LEVEL.armpit ? headShadow(across, level, light) : 0) +
       creases.data[index];
   });
   return { shading, creases };
