@@ -18,6 +18,8 @@ const FINE = 6;
 /** The upper part must stay inside sleeves and shorts, and the end must meet its hand or shoe. */
 const SHAPED = ALONG_LIMB.map((along) => smoothstep(0.55, 0.85, along) * smoothstep(1.85, 1.5, along));
 const STRAIGHT = [0.8, 0.95] as const;
+/** A donor's outline is smoothed by its measuring, and alone would leave a tube. It replaces this share of the usual swells. */
+const OWN_REPLACED = 0.45;
 /** In radii. */
 const MOST_SWAY = 0.2;
 
@@ -55,7 +57,7 @@ export function withContour(limb: Limb, donor?: Contour): Limb {
   const sections = limb.sections.map((section, index) => {
     const share = SHAPED[index] * smoothstep(0.3, 0, nearSkin[index]);
     const sway = share * straightness * sways[index] * section.radius;
-    const swell = lerp(1, (1 + donor.swells[index]) / (1 + own.swells[index]), share);
+    const swell = lerp(1, (1 + donor.swells[index]) / (1 + OWN_REPLACED * own.swells[index]), share);
     return {
       ...section,
       centre: move(section.centre, section.outward, sway),

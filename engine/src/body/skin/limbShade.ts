@@ -23,6 +23,8 @@ export const LEG_ANATOMY: Anatomy = {
   nearGround: { across: 0, along: 1, width: Infinity, length: 0.2, level: -0.22 },
 };
 export const ARM_ANATOMY: Anatomy = {
+  shoulderCap: { across: 0.2, along: 0.1, width: 0.7, length: 0.07, level: 0.15 },
+  underDeltoid: { across: 0.45, along: 0.24, width: 0.55, length: 0.05, level: -0.24 },
   biceps: { across: 0, along: 0.32, width: 0.5, length: 0.1, level: 0.22 },
   besideBiceps: { across: 0.6, along: 0.41, width: 0.3, length: 0.07, level: -0.22 },
   crook: { across: -0.3, along: 0.5, width: 0.4, length: 0.04, level: -0.2 },
@@ -33,10 +35,10 @@ export const ARM_ANATOMY: Anatomy = {
 /** In levels: how the sides turn from the light. */
 const SIDES_SHADE = 0.34;
 /** Lights are paler than skin and shadows redder. */
-const RESPONSE = [0.93, 1, 1.08];
+const RESPONSE = [0.89, 1, 1.1];
 
 /** Most donors' limbs are smooth and evenly lit, which on anyone else looks like plastic. This models them, in place. */
-export function modelLimb(texture: Rgb, { side }: Limb, anatomy: Anatomy): void {
+export function modelLimb(texture: Rgb, { side }: Limb, anatomy: Anatomy, depth: number): void {
   const forms = Object.values(anatomy);
   const [{ width, height }] = texture;
   const { data: levels } = planeOf(texture[0], (_, x, y) => {
@@ -46,7 +48,7 @@ export function modelLimb(texture: Rgb, { side }: Limb, anatomy: Anatomy): void 
       const away = ((across - form.across) / form.width) ** 2 + ((along - form.along) / form.length) ** 2;
       level += form.level * Math.exp(-away);
     }
-    return level;
+    return depth * level;
   });
   texture.forEach(({ data }, channel) =>
     levels.forEach((level, cell) => (data[cell] += RESPONSE[channel] * level)),

@@ -73,14 +73,17 @@ const OWN_WRIST = { from: 0.85, to: 0.93 };
 const HIDDEN_HAND_SHADE = { from: 0.78, depth: 0.6 };
 
 /** The deviation of log brightness over a real limb, by the light, and how far a donor's is brought to it. */
-const MODELLING = { soft: 0.66, hard: 0.9, evened: 0.7, range: [0.9, 2] } as const;
+const MODELLING = { soft: 0.66, hard: 0.9, evened: 0.7, range: [0.9, 2.2] } as const;
+
+/** The roll-off flattens pale skin, so it is modelled this much more deeply, from and by these levels of green. */
+const PALE = { depth: 1.55, levels: [-1.2, 0.2] } as const;
 
 /** Tone is read mostly from hands and faces, which are darker and pinker than arms. */
-const ARM_TONE: Triple = [0.08, 0.1, 0.06];
+const ARM_TONE: Triple = [0.07, 0.07, 0.04];
 /** How legs differ from the same person's arms: far less than they do in CCP, whose light falls from straight above. */
 const LEG_TONE = -0.29;
 /** The further red lies above green in the face and hands, the yellower the legs are than those. */
-const LEG_HUE = { from: 0.5, slopes: [-0.07, 0.02, -0.14] };
+const LEG_HUE = { from: 0.5, slopes: [-0.14, 0.03, -0.06] };
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
 const TONE: Scale = { width: 1, height: 1, doubt: 0.008 };
@@ -198,7 +201,9 @@ function texturesOf(
   const together = surveys.flatMap(({ swatches }) => swatches);
   return bothSides((side) => {
     const shading = shadingOf(donors, chosen[side], side === 0);
-    const wanted = complexion.contrast * lerp(MODELLING.soft, MODELLING.hard, light.hardness);
+    const depth = lerp(1, PALE.depth, smoothstep(...PALE.levels, complexion.tone[1] + offset[1]));
+    const wanted =
+      Math.sqrt(depth) * complexion.contrast * lerp(MODELLING.soft, MODELLING.hard, light.hardness);
     const contrast = clamp((wanted / depthOf(shading)) ** MODELLING.evened, ...MODELLING.range);
     const lacking = sideLight(light) - contrast * SIDE_SIGN[side] * chosen[side].traits.light * STEPS.light;
     const nearer = NEARER_LIGHT * SIDE_SIGN[side] * sideLight(light);
@@ -210,7 +215,7 @@ function texturesOf(
     );
     const { swatches, limb } = surveys[side];
     lightFromAbove(skin, limb);
-    modelLimb(skin, limb, anatomy);
+    modelLimb(skin, limb, anatomy, depth);
     const texture = withEnd(underPeak(skin, complexion));
     matchSwatches(texture, together.filter(tellsTone), [TONE]);
     matchSwatches(texture, together.filter(isOnLimb), [PAIR_LIGHT]);
