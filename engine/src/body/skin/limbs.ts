@@ -78,12 +78,13 @@ const MODELLING = { soft: 0.66, hard: 0.9, evened: 0.7, range: [0.9, 2.2] } as c
 /** The roll-off flattens pale skin, so it is modelled this much more deeply, from and by these levels of green. */
 const PALE = { depth: 1.55, levels: [-1.2, 0.2] } as const;
 
-/** Tone is read mostly from hands and faces, which are darker and pinker than arms. */
-const ARM_TONE: Triple = [0.07, 0.07, 0.04];
+/** Tone is read mostly from hands and faces, which are pinker than arms, and on pale skin darker too. */
+const ARM_TONE: Triple = [-0.04, -0.03, -0.07];
+const PALE_ARMS = 0.14;
 /** How legs differ from the same person's arms: far less than they do in CCP, whose light falls from straight above. */
 const LEG_TONE = -0.29;
 /** The further red lies above green in the face and hands, the yellower the legs are than those. */
-const LEG_HUE = { from: 0.5, slopes: [-0.14, 0.03, -0.06] };
+const LEG_HUE = { from: 0.5, slopes: [-0.07, 0.02, -0.12] };
 
 /** Both limbs stand in the same light, so the broadest scales learn from the pair. */
 const TONE: Scale = { width: 1, height: 1, doubt: 0.008 };
@@ -114,7 +115,9 @@ export function bareArms(source: SkinSource): Pick<BareSkin, 'arms' | 'pocketed'
       arm.handVisible ? (view) => pastCuff(view, arm) : undefined,
     );
   });
-  const textures = texturesOf(source, surveys, chosen, ARM_TONE, isOnLimb, ARM_ANATOMY);
+  const lift = PALE_ARMS * smoothstep(...PALE.levels, complexion.tone[1]);
+  const offset = perChannel((channel) => ARM_TONE[channel] + lift);
+  const textures = texturesOf(source, surveys, chosen, offset, isOnLimb, ARM_ANATOMY);
   const patches = bothSides((side) => {
     const [arm, { view, chart, layers }] = [figure.arms[side], surveys[side]];
     fadeShoulder(arm, chart, layers);

@@ -5,6 +5,7 @@ import {
   add,
   blurSeries,
   clamp,
+  indexOfValue,
   lerp,
   lineLength,
   linspace,
@@ -63,14 +64,21 @@ function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: 
     const slack = Math.max(0, radii[row] - radius - cut.ease);
     return clamp(lerp(top, bottom, row / (LEG_ROWS - 1)) - centre.x, -slack, slack);
   });
+  const ankleRow = Math.max(1, Math.floor(indexOfValue(stops, limbLength(limb))));
   const collar = reach > limbLength(limb) ? collarOf(body, limb) : [0, 0];
   const edge = (sign: number, worn: (number | null)[]) => {
     const widened = followWorn(radii, worn, WORN_TOLERANCE * body.unit);
-    const lacking = Math.max(0, collar[Number(sign > 0)] + cut.ease / 2 - widened[LEG_ROWS - 1]);
+    const lacking = Math.max(
+      0,
+      collar[Number(sign > 0)] +
+        cut.ease / 2 -
+        widened[ankleRow] -
+        sign * SIDE_SIGN[limb.side] * swings[ankleRow],
+    );
     return smoothSeries(swings, 4).map((swing, row) => {
       const { centre, outward } = sections[row];
       const levelled = unit(add(outward, point(SIDE_SIGN[limb.side] * 0.5, 0)));
-      const flare = lacking * smoothstep(0.55 * reach, 0.97 * reach, stops[row]);
+      const flare = lacking * smoothstep(0.45 * ankleRow, ankleRow, row);
       return move(point(centre.x + swing, centre.y), levelled, sign * (widened[row] + flare));
     });
   };

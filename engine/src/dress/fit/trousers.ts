@@ -19,7 +19,8 @@ export type FittedLower = {
 /** In body units. */
 const EASE = 0.012;
 const AVERAGE_HALF_HIPS = 0.33;
-const PAST_ANKLE = 0.065;
+/** A long hem ends this far above the toes, as far as its range below the ankle allows. */
+const LONG_HEM = { aboveToes: 0.12, pastAnkle: [0.055, 0.105], longest: 0.135 } as const;
 const LENGTH_PER_STEP = 0.09;
 /** How much wider than the wearer's hips the garment's hips appear in each kind of photo. */
 export const HIP_SPREAD = { flat: 1.3, filled: 1.08 };
@@ -37,13 +38,18 @@ function reachOf(body: Figure, limb: Limb, garment: Trousers, zoom: number, fit:
     downLeg(body, WAIST_LEVELS[1]) + mean(garment.legs.map(({ outer }) => lineLength(outer))) * zoom;
   const own = Math.max(byInseam, lerp(byInseam, bySide, SIDE_SEAM_TRUST));
   const [knee, ankle] = [jointDistance(limb), limbLength(limb)];
+  const foot = body.feet[limb.side];
+  const pastAnkle = clamp(
+    (foot.toe.y - foot.ankle.y) / body.unit - LONG_HEM.aboveToes,
+    ...LONG_HEM.pastAnkle,
+  );
   const natural = {
     thigh: clamp(own, crotch + 0.12 * body.unit, knee),
     calf: clamp(own, knee, 0.9 * ankle),
-    ankle: ankle + PAST_ANKLE * body.unit,
+    ankle: ankle + pastAnkle * body.unit,
   }[garment.reach];
   const wanted = natural + fit.length * LENGTH_PER_STEP * body.unit;
-  return clamp(wanted, crotch + 0.07 * body.unit, ankle + 0.1 * body.unit);
+  return clamp(wanted, crotch + 0.07 * body.unit, ankle + LONG_HEM.longest * body.unit);
 }
 
 /** `highestNeeded` is the level that the waistband has to reach, to meet what is worn above it. */
