@@ -5,10 +5,12 @@ import { bareLegs } from '../src/body/skin/limbs.ts';
 import { Label } from '../src/body/types.ts';
 import { limbLength } from '../src/dress/fit/anatomy.ts';
 import { collarOf, withHem } from '../src/dress/fit/trouserHem.ts';
+import { Canvas } from '../src/dress/layer/canvas.ts';
+import { restoreBareShins } from '../src/dress/layer/ownShins.ts';
 import { shapeTrousers } from '../src/garment/shape/lower.ts';
 import { CROTCH_ROW } from '../src/garment/types.ts';
 import { linspace, point, subtract } from '../src/geometry/index.ts';
-import { maskOf, newPlane } from '../src/image/index.ts';
+import { maskOf, newPlane, pick } from '../src/image/index.ts';
 import { at, bytesAt, drawPerson, SIZE, skinSource, TONES, UNIT } from './strokePerson.ts';
 
 describe('legs that overlap', () => {
@@ -16,6 +18,13 @@ describe('legs that overlap', () => {
     const [, front] = bareLegs(skinSource(drawPerson({ shorts: true, stance: 0.4 })));
     for (const aside of [-1, 0, 1])
       expect(bytesAt(front, at(aside / UNIT, 2.3))).toEqual([...TONES.light, 255]);
+  });
+
+  test('are measured about as thick as legs that stand apart', () => {
+    const [apart, overlapping] = [1, 0.2].map(
+      (stance) => drawPerson({ shorts: true, stance }).figure.legs[0].sections[27].radius,
+    );
+    expect(overlapping / apart).toBeGreaterThan(0.88);
   });
 
   test('are drawn with the far one in the shade of the near one', () => {
@@ -35,6 +44,23 @@ test('a covered shin widens to the ankle that shows under its hem', () => {
     figure.labels.fill(Label.leg + 1, y * SIZE.width + left, y * SIZE.width + right + 1);
   const met = endOf(meetingFoot(figure, figure.legs[1]));
   expect(Math.abs(met.centre.x + met.radius - right)).toBeLessThan(1.5);
+});
+
+test('shins that were bare and stay bare are the photo’s own, and the ground beside them stays scene', () => {
+  const { photo, figure } = skinSource(drawPerson({ shorts: true }));
+  const plate = { left: 0, top: 0, ...SIZE, data: new Uint8Array(4 * figure.labels.length).fill(255) };
+  const body = { ...figure, pixels: photo.data, plate };
+  const canvas = new Canvas(body);
+  canvas.erase(plate);
+  restoreBareShins(canvas, body, {});
+  const isOwn = (down) => {
+    const start = 3 * SIZE.width * Math.round(at(0, down).y);
+    return photo.data
+      .subarray(start, start + 3 * SIZE.width)
+      .every((byte, index) => byte === canvas.pixels.data[start + index]);
+  };
+  expect([1.8, 2.3, 2.6].map(isOwn)).toEqual([false, true, true]);
+  expect(pick(canvas.figureIn(plate), at(0.4, 2.4))).toBe(0);
 });
 
 describe('a long hem', () => {

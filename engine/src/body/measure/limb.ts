@@ -26,7 +26,7 @@ import {
   type Side,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { reach } from '../labels.ts';
+import { LEGS, reach } from '../labels.ts';
 import { Label, SECTIONS_PER_BONE, type Limb, type LimbSection } from '../types.ts';
 import { smoothReadings, UNSEEN, type Reading } from './estimate.ts';
 
@@ -58,6 +58,7 @@ type Survey = { bone: Point[]; outwards: Point[]; sightings: Sighting[] };
 /** All as multiples of the expected radius. */
 const FARTHEST_EDGE = 2.3;
 const BARE_RANGE = [0.62, 1.7];
+const OVERLAPPED = 0.92;
 const LOOSEST_FIT = 1.9;
 /** Cloth that fits is this much wider than the limb inside it. */
 const CLOTH_EASE = 1.08;
@@ -151,6 +152,13 @@ function sight(labels: Mask, guess: LimbGuess, at: Point, outward: Point, index:
   };
   const worn = { outer: edge(1), inner: ALONG_LIMB[index] > FIRST_FREE ? edge(-1) : null };
   const [outer, inner] = [walk(guess.skin, 1), walk(guess.skin, -1)];
+  // Where the other leg's skin begins, this one may go on in front of it or behind it.
+  for (const [shared, free] of [
+    [inner, outer],
+    [outer, inner],
+  ])
+    if (free.length && LEGS.some((label) => label === shared.stop))
+      shared.length = Math.max(shared.length, 2 * OVERLAPPED * expected - free.length);
   const radius = (outer.length + inner.length) / 2;
   const isBare =
     ALONG_LIMB[index] > FIRST_FREE &&

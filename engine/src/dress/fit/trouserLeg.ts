@@ -46,6 +46,8 @@ const WORN_TOLERANCE = 0.03;
 const SEAT_BLEND = 0.4;
 /** How fast a leg may narrow, in pixels for each pixel down. */
 const TAPER = 0.13;
+/** The share of its slack that a leg gives up to the other. */
+const YIELDING = 0.7;
 /** How much further the folds stand out where cloth is stacked on a shoe. */
 const STACKED_RIPPLE = 1.6;
 
@@ -112,16 +114,25 @@ function joined(seat: Point[], leg: Point[], blendRows: number): Point[] {
   return [...seat.slice(0, -1), ...startingAt(leg, seat[SEAT_ROWS], blendRows / (LEG_ROWS - 1))];
 }
 
+/** 1 for legs that stand beside each other, and 0 when one passes in front. */
+function sideBySide({ legs: [left, right] }: Figure): number {
+  const spacings = left.sections.map(({ centre, radius }, index) => {
+    const facing = right.sections[index];
+    return (facing.centre.x - centre.x) / (facing.radius + radius);
+  });
+  return smoothstep(0.6, 0.85, Math.min(...spacings));
+}
+
 /** Thighs that nearly touch press their cloth together, and loose legs meet in a crevice instead of overlapping. */
 function touching(body: Figure, limb: Limb, inseam: Point[], { ease }: Cut): Point[] {
-  const crotch = inseam[SEAT_ROWS];
+  const [crotch, abreast] = [inseam[SEAT_ROWS], sideBySide(body)];
   const pushes = inseam.map(({ x, y }, row) => {
     if (row <= SEAT_ROWS) return 0;
     const legs = body.legs.map((leg) => legAt(leg, y));
     const parted = smoothstep(0, SEAT_BLEND * body.unit, y - crotch.y);
     const gap = SIDE_SIGN[limb.side] * (x - lerp(crotch.x, mean(legs.map((leg) => leg.x)), parted)) + 1;
     const slack = SIDE_SIGN[limb.side] * (legs[limb.side].x - x) - legs[limb.side].radius - ease / 2;
-    if (gap <= 0) return -clamp(slack, 0, -gap);
+    if (gap <= 0) return -abreast * clamp(YIELDING * slack, 0, -gap);
     const widest = THIGH_GAP * body.unit * smoothstep(0.6 * inseam.length, SEAT_ROWS, row);
     return widest > 0 ? gap * smoothstep(2 * widest, widest, gap) : 0;
   });

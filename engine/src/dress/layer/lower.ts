@@ -1,7 +1,7 @@
 import { backToFront } from '../../body/measure/feet.ts';
 import type { Body, ColorPatch } from '../../body/types.ts';
 import { rowsOf } from '../../body/view.ts';
-import { padBox, SIDES, smoothstep, type Side } from '../../geometry/index.ts';
+import { padBox, smoothstep, type Box } from '../../geometry/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedLower } from '../fit/trousers.ts';
 import { renderPart } from '../render/index.ts';
@@ -20,15 +20,11 @@ const HEM_OVERLAP = 0.05;
 /** Skirts and shorts keep the light from the legs far below their hems. `reach` is in body units. */
 const UNDER_HEM = { reach: 0.26, depth: 0.26 };
 
-function shadeBelow(canvas: Canvas, body: Body, worn: Part, side: Side): void {
-  const [leg, near] = [body.bare.legs[side], backToFront(body)[1]];
+function shadeBelow(canvas: Canvas, body: Body, worn: Part, leg: Box, shown: Stencil): void {
   const hem = Math.max(...(worn.outline ?? []).map(({ y }) => y));
   const reach = UNDER_HEM.reach * body.unit;
   const band = padBox({ ...leg, top: Math.round(hem - reach), height: Math.round(2 * reach) }, 0, body);
-  const { data: skin } = allOf(
-    under(leg),
-    side === near ? undefined : outside(under(body.bare.legs[near])),
-  )(band);
+  const { data: skin } = shown(band);
   const fading = (y: number) => smoothstep(hem + reach, hem - 0.3 * reach, band.top + y);
   canvas.darken(
     band,
@@ -38,17 +34,17 @@ function shadeBelow(canvas: Canvas, body: Body, worn: Part, side: Side): void {
 
 export function layerLegs(canvas: Canvas, body: Body, outfit: FittedOutfit): void {
   const { top, bottom } = outfit;
-  for (const side of backToFront(body)) {
-    const reach = bottom?.reach?.[side];
+  const [far, near] = backToFront(body).map((side) => {
+    const [skin, reach] = [body.bare.legs[side], bottom?.reach?.[side]];
     const only =
       reach === undefined ? undefined : limbBeyond(body, body.legs[side], reach - HEM_OVERLAP * body.unit);
-    canvas.paint(body.bare.legs[side], { only });
-  }
-  restoreBareShins(canvas, body, outfit);
-  for (const side of SIDES) {
     const worn = bottom ? bottom.parts[bottom.reach ? side : 0] : top?.torso;
-    if (worn) shadeBelow(canvas, body, worn, side);
-  }
+    return { skin, only, worn, shown: allOf(under(skin), only) };
+  });
+  for (const { skin, only } of [far, near]) canvas.paint(skin, { only });
+  restoreBareShins(canvas, body, outfit);
+  if (far.worn) shadeBelow(canvas, body, far.worn, far.skin, allOf(far.shown, outside(near.shown)));
+  if (near.worn) shadeBelow(canvas, body, near.worn, near.skin, near.shown);
 }
 
 /** In pixels. */
