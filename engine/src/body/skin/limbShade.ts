@@ -1,4 +1,4 @@
-import { point, SIDE_SIGN } from '../../geometry/index.ts';
+import { mean, point, SIDE_SIGN } from '../../geometry/index.ts';
 import { blur, maskOf, pick, planeOf, type Plane, type Rgb } from '../../image/index.ts';
 import type { Limb } from '../types.ts';
 import type { Chart } from './chart.ts';
@@ -50,8 +50,9 @@ export function modelLimb(texture: Rgb, { side }: Limb, anatomy: Anatomy, depth:
     }
     return depth * level;
   });
+  const usual = mean(levels);
   texture.forEach(({ data }, channel) =>
-    levels.forEach((level, cell) => (data[cell] += RESPONSE[channel] * level)),
+    levels.forEach((level, cell) => (data[cell] += RESPONSE[channel] * (level - usual))),
   );
 }
 

@@ -82,7 +82,7 @@ const PALE = { depth: 1.55, levels: [-1.2, 0.2] } as const;
 const ARM_TONE: Triple = [-0.04, -0.03, -0.07];
 const PALE_ARMS = 0.14;
 /** How legs differ from the same person's arms: far less than they do in CCP, whose light falls from straight above. */
-const LEG_TONE = -0.29;
+const LEG_TONE = -0.36;
 /** The further red lies above green in the face and hands, the yellower the legs are than those. */
 const LEG_HUE = { from: 0.5, slopes: [-0.07, 0.02, -0.12] };
 
