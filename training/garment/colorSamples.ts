@@ -9,7 +9,7 @@ import { decode, NO_STAGES, shrink, toPixels, withLabels } from '../../engine/sr
 import { openModels } from '../../engine/src/models/index.ts';
 
 /** The labels of CCP that stand for a type which the naming allows for. */
-const TYPE_OF_LABEL: Partial<Record<number, GarmentType>> = { 2: 'bag', 25: 'jeans' };
+const TYPE_OF_LABEL: Partial<Record<number, GarmentType>> = { 2: 'bag', 25: 'jeans', 33: 'bag' };
 
 const [clothingDir, ccpDir, outFile] = process.argv.slice(2);
 const { MODELS_DIR } = process.env;

@@ -14,17 +14,25 @@ HUES = [["red", "burgundy"], ["pink"], ["orange"], ["yellow"], ["green"], ["blue
 COMMON = {"black": 3, "white": 2.2, "grey": 2, "blue": 2, "navy": 1.6, "brown": 1.5, "red": 1.3, "green": 1.2}
 DENIM = ["344a6e", "2c4262", "3f5a80", "5f7fa3", "8fa9c4", "b0c4d8", "4a6078", "2f4a60", "7088a0"]
 SOLES = ["white"] * 5 + ["black", "black", "beige", "brown", "grey"]
+CLOTH_SHINE, SOLID_SHINE = 0.0015, 0.06
 
 Cloth = tuple[np.ndarray, str]
 """Colours from 0 to 1, a row for each sample, and the name that they get."""
+Example = tuple[np.ndarray, list[bool], int]
+"""Samples as the engine takes them, the context's flags and the name's index."""
 
 
 def to_color(hex: str) -> np.ndarray:
     return np.float32(list(bytes.fromhex(hex))) / 255
 
 
-_ROWS = [line.split() for line in (Path(__file__).parent / "labels" / "swatches.txt").read_text().splitlines()]
-SHADES = {name: [to_color(shade) for shade in shades] for name, *shades in _ROWS}
+def read_shades(file: str) -> dict[str, list[np.ndarray]]:
+    rows = [line.split() for line in (Path(__file__).parent / "labels" / file).read_text().splitlines()]
+    return {name: [to_color(shade) for shade in shades] for name, *shades in rows}
+
+
+SHADES = read_shades("swatches.txt")
+BORDERLINE = [(shade, name) for name, shades in read_shades("borderline.txt").items() for shade in shades]
 
 
 class Mill:
@@ -91,8 +99,13 @@ class Mill:
         light = (colors.clip(0, 1) * np.exp(folds)) ** 2.2 + sheen
         return (light ** (1 / 2.2) + random.normal(0, 0.004, colors.shape)).clip(0, 1)
 
-    def garment(self) -> tuple[np.ndarray, list[bool], int]:
-        """Samples as the engine takes them, the context's flags and the name's index."""
+    def borderline(self) -> Example:
+        """Plain cloth in a shade between two names: typical shades do not tell where one name ends."""
+        shade, name = self.choose(BORDERLINE)
+        colors, heights = self.lit(np.tile(shade, (self.samples, 1)), CLOTH_SHINE), self.random.random(self.samples)
+        return np.c_[colors, heights], [flag == "studio" for flag in FLAGS], COLORS.index(name)
+
+    def garment(self) -> Example:
         random, heights = self.random, self.random.random((self.samples, 1))
         kind = random.choice(["cloth", "jeans", "shoes", "shiny"], p=[0.63, 0.04, 0.22, 0.11])
         makers = [self.plain] * 10 + [self.printed] * 5 + [self.motley] + [self.woven] * (5 if kind == "cloth" else 0)
@@ -104,5 +117,5 @@ class Mill:
             colors = self.soled(colors, heights)
         light = random.choice(FLAGS[:3], p=[0.12, 0.08, 0.8])
         # Rounded things turn much of themselves away from the light, and leather shines.
-        colors = self.lit(colors * random.uniform(0.88, 1), 0.06) if is_solid else self.lit(colors, 0.0015)
+        colors = self.lit(colors * random.uniform(0.88, 1), SOLID_SHINE) if is_solid else self.lit(colors, CLOTH_SHINE)
         return np.c_[colors, heights], [flag in (light, kind) for flag in FLAGS], COLORS.index(name)

@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { readConfig } from '../../server/src/platform/config.ts';
+import { nameColor, sampleColors } from '../src/garment/tags/color.ts';
+import { maskOf } from '../src/image/index.ts';
+import { openModels } from '../src/models/index.ts';
+
+const models = openModels(readConfig(process.env).MODELS_DIR, 1);
+const size = { width: 1, height: 1 };
+const everywhere = maskOf(size, () => true);
+
+test.each([
+  ['a cool pink', 'pink', 'e0b4d6'],
+  ['blush', 'pink', 'f0dde0'],
+  ['pale lavender', 'purple', 'e3dcf0'],
+  ['ice blue', 'blue', 'cfdde8'],
+  ['pale mint', 'green', 'd5e6da'],
+  ['midnight', 'navy', '131a2b'],
+  ['espresso', 'brown', '33231f'],
+])("%s is %s in a shop's light", async (_, name, hex) => {
+  const samples = sampleColors({ ...size, channels: 3, data: Buffer.from(hex, 'hex') }, everywhere);
+  expect(await nameColor(models, samples, { light: 'studio', type: 't_shirt' })).toBe(name);
+});
