@@ -16,7 +16,7 @@ export type LayerOptions = {
 /** Less coverage than this changes no byte. */
 const FAINTEST = 0.002;
 /** Skin reddens in shadow, and pale skin more than its colour tells; an even darkening would look like dirt. */
-const SHADOW_WARMTH = { gain: 2.5, most: 0.26 };
+const SHADOW_WARMTH = { gain: 2.5, most: 0.26, ofLight: 1.3 };
 /** Green counts nearly as much against redness as blue does, or green cloth would get brown shadows. */
 const GREEN_SHARE = 0.9;
 /** Light bounces into any shadow, so one nears this share and never reaches it. */
@@ -114,7 +114,8 @@ export class Canvas {
     const [{ data }, byte] = [this.pixels, pixel * 3];
     const most = (SHADOW_WARMTH.most * this.figure[pixel]) / 255;
     const redness = 1 - Math.max(data[byte + 2], GREEN_SHARE * data[byte + 1]) / (data[byte] + 1);
-    const warmth = clamp(SHADOW_WARMTH.gain * redness, 0, most);
+    const warmth =
+      Math.min(1, SHADOW_WARMTH.ofLight * (1 - lost)) * clamp(SHADOW_WARMTH.gain * redness, 0, most);
     data[byte] = data[byte] * (1 - lost * (1 - 0.6 * warmth)) + 0.5;
     data[byte + 1] = data[byte + 1] * (1 - lost * (1 + 0.1 * warmth)) + 0.5;
     data[byte + 2] = data[byte + 2] * (1 - lost * (1 + 0.4 * warmth)) + 0.5;
