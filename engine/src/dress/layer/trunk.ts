@@ -1,7 +1,9 @@
 import { Label, type Body } from '../../body/types.ts';
 import {
   dot,
+  linspace,
   midpoint,
+  mix,
   move,
   boxAround,
   overlap,
@@ -18,11 +20,11 @@ import { ARMPIT_DISTANCE } from '../fit/armpit.ts';
 import { fitBaseLayer } from '../fit/baseLayer.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { FittedUpper } from '../fit/upper.ts';
-import { wornHemLevel } from '../fit/worn.ts';
+import { shareShowing, wornHemLevel } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, anyOf, inside, labelled, under, type Stencil } from './patch.ts';
+import { allOf, anyOf, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
 import { between, limbBeyond, trunkOutline } from './zones.ts';
 
 /** Log brightness of the inside of a collar, which lies in the neck's shadow. */
@@ -33,7 +35,9 @@ const OPENING_SHADE = { sigma: 0.014, depth: 0.45 };
 const WIDEST_NECK = 1.25;
 const PAST_NECKLINE = 0.025;
 const AROUND_NECKLINE = 0.06;
+const CREW_DEPTH = 0.11;
 const BASE_LAYER_HEM = 0.86;
+const UNDER_SCARF = 0.2;
 
 /** Where the trunk's skin is, and the box in which any of it may show. */
 type Openings = { skin: Stencil; box: Box };
@@ -107,12 +111,24 @@ export function layerBase(canvas: Canvas, body: Body, { top }: FittedOutfit, lig
     canvas.paint(renderPart(body, fitBaseLayer(body, [from, BASE_LAYER_HEM], lighting)));
 }
 
+/** An ellipse through the sides of the neck. */
+const crewNeck = ({ shoulders: [left, right], neck, unit }: Body): Point[] =>
+  linspace(0, 2 * Math.PI, 32).map((angle) =>
+    move(mix(left.neck, right.neck, (1 + Math.cos(angle)) / 2), neck.up, CREW_DEPTH * unit * Math.sin(angle)),
+  );
+
 /** Outerwear alone goes over the person's own top, which shows wherever it is open. */
 export function layerWornTop(canvas: Canvas, body: Body, outer: FittedUpper): void {
   const hem = Math.max(outer.hemLevel - 0.06, BASE_LAYER_HEM);
   const front = inside(trunkOutline(body, -0.25, Math.max(hem, wornHemLevel(body)), 0.6));
-  // Of a coat that was taken off, neither collar nor hem is left showing.
-  const collarless = anyOf(labelled(body, [Label.top, Label.dress]), between(body, -0.04, hem));
+  const throat = crewNeck(body);
+  const belowThroat = outside(inside(throat));
+  // Of a coat that was taken off, neither collar nor hem is left showing. A scarf leaves only scraps of the neckline.
+  const own = allOf(
+    softened(labelled(body, [Label.top, Label.dress]), 0.7),
+    shareShowing(body, throat, [Label.scarf]) > UNDER_SCARF ? belowThroat : undefined,
+  );
+  const collarless = anyOf(own, allOf(belowThroat, between(body, -1, hem)));
   const sides = inside(trunkOutline(body, LEVEL.chest, hem, 1.1));
   canvas.paint(body.outfit.inner, { only: allOf(anyOf(front, sides), collarless) });
 }
