@@ -17,7 +17,7 @@ import type { Skeleton } from '../pose/skeleton.ts';
 import { Label, type Arm, type Limb } from '../types.ts';
 import { handPoints, pointsAtCamera, showsHand } from './hand.ts';
 import { bareCount, bendTowards, endOf, limbProfile, measureLimbs } from './limb.ts';
-import { intoPocket } from './pocket.ts';
+import { fingersIntoPocket, intoPocket } from './pocket.ts';
 
 /** An average arm's radius, in body units. */
 const ARM_RADII = limbProfile(
@@ -63,7 +63,8 @@ export function withHand(labels: Mask, limb: Limb, waist: number, unit: number):
   const isJoined = hand.length > SMALLEST_HAND * unit ** 2 && bareCount(arm, 1.3, 1.8) < 3;
   const moved = isJoined ? joinHand(arm, hand, unit) : arm;
   const joined = [arm, moved].some((each) => pointsAtCamera(each, unit)) ? arm : moved;
-  return showsHand(labels, joined, unit) ? joined : { ...arm, handVisible: false };
+  if (!showsHand(labels, joined, unit)) return { ...arm, handVisible: false };
+  return fingersIntoPocket(labels, joined, waist, unit) ?? joined;
 }
 
 /** A covered arm must end where its hand comes out of the sleeve. */

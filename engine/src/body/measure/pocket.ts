@@ -1,5 +1,10 @@
 import {
+  argMax,
+  argMin,
+  bothSides,
+  centroid,
   clamp,
+  direction,
   distance,
   dot,
   subtract,
@@ -9,12 +14,14 @@ import {
   move,
   SIDE_SIGN,
   perpendicular,
+  quantile,
   scale,
+  type Point,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
 import { armLabel, ARMS, labelAt, reach } from '../labels.ts';
 import { Label, type Arm } from '../types.ts';
-import { headingOf } from './hand.ts';
+import { headingOf, pastWrist } from './hand.ts';
 import { bareCount, bendTowards, endOf } from './limb.ts';
 import { pointsNear } from './nearby.ts';
 
@@ -100,4 +107,38 @@ export function intoPocket(labels: Mask, arm: Arm, waist: number, unit: number):
     ...bendTowards(hidden, scale(outward, -shift * unit)),
     pocket: [end(-MOUTH.halfWidth), end(MOUTH.halfWidth)],
   };
+}
+
+/** In body units, and square body units: where the wrist of such a hand is below the waist, and how much of it shows. */
+const HALF_IN = { highest: -0.1, lowest: 0.07, area: 0.036, tip: 0.05, probe: 0.07 };
+/** The share of its far end that has bottoms beyond it. */
+const ENDS_IN_BOTTOMS = 0.5;
+
+/** The same for a hand of which only the fingers are in. It is small, rests higher than one that hangs, and ends at the bottoms. */
+export function fingersIntoPocket(labels: Mask, arm: Arm, waist: number, unit: number): Arm | undefined {
+  const wrist = endOf(arm).centre;
+  const drop = (wrist.y - waist) / unit;
+  if (headingOf(arm).y < HANGING || drop < HALF_IN.highest || drop > HALF_IN.lowest) return undefined;
+  const hand = pastWrist(labels, arm, [armLabel(arm.side)], FINGERS.reach, unit);
+  const length = quantile(
+    hand.map((at) => distance(at, wrist) / unit),
+    0.99,
+  );
+  if (!(length > FINGERS.from) || hand.length > HALF_IN.area * unit ** 2) return undefined;
+  const tip = hand.filter((at) => distance(at, wrist) / unit > length - HALF_IN.tip);
+  const heading = direction(wrist, centroid(tip));
+  const isBefore = (gap: number) => (at: Point) =>
+    BOTTOMS.includes(labelAt(labels, move(at, heading, gap * unit)));
+  const rim = hand.filter(isBefore(BEYOND_MOUTH / 2));
+  if (!rim.length || tip.filter(isBefore(HALF_IN.probe)).length < ENDS_IN_BOTTOMS * tip.length)
+    return undefined;
+  // Clasped hands hide each other's fingers.
+  if (pointsNear(labels, [ARMS[1 - arm.side]], centroid(tip), 2 * HALF_IN.probe * unit).length)
+    return undefined;
+  const outward = scale(perpendicular(heading), SIDE_SIGN[arm.side]);
+  const asides = rim.map((at) => dot(at, outward));
+  const along = direction(rim[argMin(asides)], rim[argMax(asides)]);
+  const middle = move(centroid(rim), heading, (BEYOND_MOUTH / 4) * unit);
+  const pocket = bothSides((end) => move(middle, along, SIDE_SIGN[end] * MOUTH.halfWidth * unit));
+  return { ...arm, handVisible: false, handDrawn: true, pocket };
 }

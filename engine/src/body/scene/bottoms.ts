@@ -49,9 +49,8 @@ export function wholeBottoms(
   const view = narrow(person, box);
   const lower = withoutForeignBits(view, crop(wholeLower, box));
   const onLegs = withLabels(view.labels, Label.legwear);
-  const [legwear, skirt] = [intersect(lower, onLegs), without(lower, onLegs)].map((cloth) =>
-    withoutBulges(view, figure, cloth),
-  );
+  const legwear = withoutBulges(view, figure, intersect(lower, onLegs), 'trousers');
+  const skirt = withoutBulges(view, figure, without(lower, onLegs), 'skirt');
   /** What pokes out of the likely shape beside a coat is the coat's own edge. */
   const complete = (seen: Mask, shape: Mask, tailoring?: Tailoring) => {
     const covering = without(withLabels(view.labels, ...COVERING), seen);

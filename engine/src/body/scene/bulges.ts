@@ -9,8 +9,8 @@ const LOWEST = Math.round(1.6 * ROWS_PER_TORSO);
 const LOOK_DOWN = 0.4;
 const HEM = 0.26;
 const SLACK = 0.012;
-/** In square body units: more than this is a skirt in the wind. */
-const LARGEST = 0.025;
+/** In square body units: more than this is a skirt in the wind, or the cut of the trousers. */
+const LARGEST = { skirt: 0.025, trousers: 0.08 };
 /** How fast cloth can close in on the body on its way down. */
 const TAPER = 0.14;
 
@@ -26,7 +26,12 @@ function outermost({ width, height, data }: Mask, side: Side): number[] {
  * A phone, a glove or a purse beside the hip passes for part of the bottoms. Cloth hangs, so what stands out
  * further there than it does lower down is cut off.
  */
-export function withoutBulges(view: View, { torso, unit }: Figure, cloth: Mask): Mask {
+export function withoutBulges(
+  view: View,
+  { torso, unit }: Figure,
+  cloth: Mask,
+  kind: keyof typeof LARGEST,
+): Mask {
   const { width, data: labels } = view.labels;
   const heights = torso.map(({ centre }) => inView(view, centre).y);
   const bulges = newMask(cloth);
@@ -51,6 +56,6 @@ export function withoutBulges(view: View, { torso, unit }: Figure, cloth: Mask):
   }
   return without(
     cloth,
-    keepComponents(intersect(bulges, cloth), ({ size }) => size < LARGEST * unit ** 2),
+    keepComponents(intersect(bulges, cloth), ({ size }) => size < LARGEST[kind] * unit ** 2),
   );
 }
