@@ -149,7 +149,9 @@ function joinShoe(leg: Limb, labels: Mask, unit: number): Limb {
     ({ x }) => Math.abs(x - ankle.x) < SHOE_HALF_WIDTH * unit,
   );
   if (shoe.length < SMALLEST_SHOE * unit ** 2) return leg;
-  const opening = centroid(shoe.filter(({ y }) => y < shoe[0].y + SHOE_OPENING * unit));
+  // The very top is often one corner, beside a slanted hem.
+  const lowest = Math.max(shoe[0].y + SHOE_OPENING * unit, ankle.y);
+  const opening = centroid(shoe.filter(({ y }) => y < lowest));
   return bendTowards(
     leg,
     point(clamp(opening.x - ankle.x, -FARTHEST_SHIFT * unit, FARTHEST_SHIFT * unit), 0),

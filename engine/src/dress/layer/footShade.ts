@@ -8,7 +8,7 @@ type Shade = { sigma: number; depth: number };
 
 export const TOE_SHADE: Shade = { sigma: 0.003, depth: 0.55 };
 export const HEM_SHADE: Shade = { sigma: 0.026, depth: 0.95 };
-export const COLLAR_SHADE: Shade = { sigma: 0.012, depth: 0.6 };
+export const COLLAR_SHADE: Shade = { sigma: 0.02, depth: 0.66 };
 /** A wide shadow on the ground, a closer one, and a dark one right under the sole. `drop` is in sigmas. */
 const GROUND_SHADES = [
   { sigma: 0.06, depth: 0.38, drop: 0.1 },

@@ -1,8 +1,8 @@
 import { CLOTHES } from '../../body/labels.ts';
 import { endOf } from '../../body/measure/limb.ts';
-import { Label, type Body } from '../../body/types.ts';
+import { Label, type Body, type ColorPatch } from '../../body/types.ts';
 import { labelsOf, rowsOf } from '../../body/view.ts';
-import { smoothstep } from '../../geometry/index.ts';
+import { smoothstep, type Box } from '../../geometry/index.ts';
 import { area, crop, planeOf, withLabels } from '../../image/index.ts';
 import { rowAt, sectionAt } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
@@ -12,6 +12,9 @@ import { allOf, labelled, outside, withPhotoPixels, type Stencil } from './patch
 /** In body units: the stretch below the old clothes over which their shadow ends, and the widest speck that is not one of them. */
 const PAST_SHADOW = [0.14, 0.32] as const;
 const SPECK = 0.04;
+
+export const photoIn = (body: Body, box: Box): ColorPatch =>
+  withPhotoPixels(body, { ...box, data: new Uint8Array(4 * box.width * box.height).fill(255) });
 
 function lowestCloth(body: Body): number {
   const widthAt = (top: number) =>
@@ -39,7 +42,7 @@ export function restoreBareShins(canvas: Canvas, body: Body, outfit: FittedOutfi
   const [from, full] = untouched(body, outfit);
   const rows = rowsOf(body.plate, from, body.height);
   if (from >= highestAnkle(body) || !rows.height) return;
-  const photo = withPhotoPixels(body, { ...rows, data: new Uint8Array(rows.data.length).fill(255) });
+  const photo = photoIn(body, rows);
   const fading: Stencil = (box) => planeOf(box, (_, __, y) => smoothstep(from, full + 1, box.top + y));
   // The ground comes back as scene, which takes no shadows.
   canvas.erase(photo, allOf(fading, labelled(body, [Label.background])));

@@ -11,7 +11,7 @@ import type { FittedOutfit } from '../fit/index.ts';
 import type { Canvas } from './canvas.ts';
 import { drawFoot } from './foot.ts';
 import { COLLAR_SHADE, shade } from './footShade.ts';
-import { leavesFeetAlone } from './ownShins.ts';
+import { leavesFeetAlone, photoIn } from './ownShins.ts';
 import {
   allOf,
   anyOf,
@@ -90,7 +90,9 @@ export function layerOwnShoes(canvas: Canvas, body: Body, outfit: FittedOutfit):
   if (isUnderTrousers) return layerUnderTrousers(canvas, body);
   const shins = body.legs.flatMap(({ sections }) => sections.slice(-6).map(({ centre }) => centre));
   const box = padBox(boxAround(shins), AROUND_FOOT * body.unit, body);
-  canvas.erase(body.plate, besideShafts(body), box);
+  const stray = workedOut(besideShafts(body), box);
+  // The plate ends close to the old outline, and drawn skin may reach past it.
+  for (const scene of [photoIn(body, box), body.plate]) canvas.erase(scene, stray, box);
   const feet = layerInsteps(canvas, body);
   const kept = outside(workedOut(shreds(body), box));
   const drawn = allOf(
