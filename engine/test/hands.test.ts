@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { asPhotographed, palmOf } from '../src/body/measure/hand.ts';
 import { endOf } from '../src/body/measure/limb.ts';
 import { pointsNear } from '../src/body/measure/nearby.ts';
+import { fingersIntoPocket } from '../src/body/measure/pocket.ts';
 import { rejoinFingers } from '../src/body/parse/wrists.ts';
 import { sortBags } from '../src/body/scene/bags.ts';
 import { findTails } from '../src/body/scene/tails.ts';
@@ -13,7 +14,7 @@ import { Canvas } from '../src/dress/layer/canvas.ts';
 import { layerHandsBehind, layerHandsInFront } from '../src/dress/layer/ownHands.ts';
 import { alphaOf } from '../src/dress/layer/patch.ts';
 import { settlePockets } from '../src/dress/layer/pockets.ts';
-import { distance, move, point, sum } from '../src/geometry/index.ts';
+import { distance, midpoint, move, point, sum } from '../src/geometry/index.ts';
 import { area, maskOf, newMask, pick, withLabels } from '../src/image/index.ts';
 import { at, drawPerson, SIZE, skinSource, UNIT } from './strokePerson.ts';
 
@@ -76,6 +77,24 @@ test('a drawn arm and hand are as large as real ones, and the two hands differ',
   expect(lengths[0]).not.toBe(lengths[1]);
 });
 
+test.each([0, 0.005, 0.01, 0.02, 0.04])('the back of a hand has a length, with a cuff at %f', (cuff) => {
+  for (const arm of drawPerson({ cuff, build: 1.25 }).figure.arms)
+    expect(arm.knuckles ? distance(arm.knuckles.centre, endOf(arm).centre) : 1).toBeGreaterThan(0.9);
+});
+
+test('a small hand that rests high and ends at the bottoms has its fingers in a pocket', () => {
+  const { labels, figure } = drawPerson();
+  const [arm] = figure.arms;
+  const wrist = endOf(arm).centre;
+  expect(fingersIntoPocket(labels, arm, wrist.y, UNIT)).toBeUndefined();
+  relabelNear(labels, [Label.background, Label.arm], Label.legwear, move(wrist, point(0, 0.5), UNIT), 0.3);
+  expect((midpoint(...fingersIntoPocket(labels, arm, wrist.y, UNIT).pocket).y - wrist.y) / UNIT).toBeCloseTo(
+    0.2,
+    1,
+  );
+  expect(fingersIntoPocket(labels, arm, wrist.y - 0.2 * UNIT, UNIT)).toBeUndefined();
+});
+
 describe('over a hand in a pocket', () => {
   const { figure } = drawPerson({ pocket: 'bare' });
   const hem = [at(-0.26, 1.05), at(0.26, 1.05)];
@@ -106,7 +125,7 @@ test('fingers that were taken for a thigh go back to their hand, and a bare leg 
   const { labels, figure } = drawPerson({ shorts: true });
   const palm = palmOf(figure.arms[0], UNIT);
   relabelNear(labels, [Label.arm], Label.leg, palm, 0.05);
-  rejoinFingers(labels, { unit: UNIT });
+  rejoinFingers(labels, { hips: [at(0, 1)], unit: UNIT });
   expect([palm, at(-0.16, 2.2)].map((place) => pick(labels, place))).toEqual([Label.arm, Label.leg]);
 });
 

@@ -69,6 +69,8 @@ export type Arm = Limb & {
   knuckles?: { centre: Point; radius: number };
   /** The inner and outer end of the mouth of the pocket that the hand is in. It is drawn only if no pocket is left. */
   pocket?: Pair<Point>;
+  /** Whether the outfit that is tried on has taken that pocket away. */
+  lostPocket?: boolean;
   /** Whether the forearm passes behind the torso. */
   behind: boolean;
   /** Whether the person is turned so far that the upper arm is behind the torso too. */

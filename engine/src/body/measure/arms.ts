@@ -94,5 +94,7 @@ function joinHand(arm: Arm, hand: Point[], unit: number): Arm {
   );
   const hidden = past(cuff) - wristPast;
   const joined = bendTowards(arm, subtract(move(cuff, heading, -hidden), wrist));
-  return hidden < 0 ? joined : { ...joined, knuckles: { centre: cuff, radius: halfWidth } };
+  // Knuckles on the very wrist would give the back of the hand no direction.
+  const centre = move(cuff, heading, Math.max(0, 1 - hidden));
+  return hidden < 0 ? joined : { ...joined, knuckles: { centre, radius: halfWidth } };
 }

@@ -44,11 +44,15 @@ export function clearCuffs(labels: Mask, { elbows, wrists, unit }: Skeleton): vo
 
 /** In square body units. */
 const HALF_A_HAND = 0.025;
+/** In body units above the hips. */
+const WAIST = 0.25;
 
-/** Fingers in front of a clothed thigh may lie nearer to its bone than to the arm's. This gives them back, in place. */
-export function rejoinFingers(labels: Mask, { unit }: Skeleton): void {
+/** Fingers in front of a clothed hip or thigh may lie nearer to its bone than to the arm's. This gives them back, in place. */
+export function rejoinFingers(labels: Mask, { hips, unit }: Skeleton): void {
+  const waist = (hips[0].y - WAIST * unit) * labels.width;
   for (const region of regionsOf(labels)) {
-    if (!LEGS.includes(region.label) || region.area > HALF_A_HAND * unit ** 2) continue;
+    const isBelly = region.label === Label.skin && region.runs[0].start > waist;
+    if (!(isBelly || LEGS.includes(region.label)) || region.area > HALF_A_HAND * unit ** 2) continue;
     if (surrounding(labels, region, LEGS) === null)
       relabel(labels, region, surrounding(labels, region, ARMS) ?? region.label);
   }

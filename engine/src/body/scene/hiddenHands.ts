@@ -12,7 +12,7 @@ import {
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
 import { armLabel, ARMS, CLOTHES, labelAt, LEGS } from '../labels.ts';
-import { headingOf, palmOf, pastWrist, pointsAtCamera } from '../measure/hand.ts';
+import { asPhotographed, headingOf, palmOf, pastWrist, pointsAtCamera } from '../measure/hand.ts';
 import { settleHiddenHand } from '../measure/hiddenHand.ts';
 import { endOf } from '../measure/limb.ts';
 import { pointsNear } from '../measure/nearby.ts';
@@ -59,7 +59,13 @@ function isMaimed(figure: Figure, arm: Arm, lost: Mask): boolean {
   const { unit } = figure;
   const skin = pastWrist(labelsOf(figure), arm, ARMS, REACH.hand, unit);
   const held = skin.length && pointsNear(lost, [1], centroid(skin), REACH.grip * unit).length / unit ** 2;
-  return held >= HELD && (skin.length < SKIN.whole * unit ** 2 || pointsAtCamera(arm, unit));
+  const inCuff = arm.knuckles
+    ? 2 * arm.knuckles.radius * distance(endOf(arm).centre, arm.knuckles.centre)
+    : 0;
+  return (
+    held >= HELD &&
+    (skin.length + Math.min(inCuff, skin.length / 3) < SKIN.whole * unit ** 2 || pointsAtCamera(arm, unit))
+  );
 }
 
 /** A hand in a glove, behind a bag or half behind the clothes is drawn anew. */
@@ -117,7 +123,12 @@ function dropHiddenHands(figure: Figure): void {
     }
     // Fingers beside a hip pass for a thigh, where the clothes show none.
     const bareLegs = figure.legs.flatMap(({ sections }) => sections.filter(({ bare }) => bare));
-    for (const at of pointsNear(labelsOf(figure), LEGS, palmOf(arm, unit), REACH.hand * unit))
+    for (const at of pointsNear(
+      labelsOf(figure),
+      LEGS,
+      palmOf(asPhotographed(figure).arms[arm.side], unit),
+      REACH.hand * unit,
+    ))
       if (bareLegs.every(({ centre }) => centre.y > at.y + ABOVE_LEGS * unit))
         labels[at.y * width + at.x] = Label.scarf;
   }

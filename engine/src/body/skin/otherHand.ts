@@ -13,7 +13,7 @@ import { HAND_SPAN, onHand } from './handFrame.ts';
 export type HandTile = { skin: Rgb; coverage: Plane; scale: number };
 
 /** In body units and square body units: what a whole hand that hangs empty has at least. */
-const WHOLE = { area: 0.021, length: 0.23, reach: 0.28 };
+const WHOLE = { area: 0.021, length: 0.26, reach: 0.28 };
 const MOST_HELD = 0.001;
 /** In body units: what passes for cloth this near its middle is held too, and leaves a hole. */
 const HOLLOW = 0.045;

@@ -1,6 +1,6 @@
 /** Hands that the old bottoms hid, on arms whose sleeves stay. */
 import { asPhotographed, headingOf } from '../../body/measure/hand.ts';
-import { endOf } from '../../body/measure/limb.ts';
+import { bareCount, endOf } from '../../body/measure/limb.ts';
 import { pointsNear } from '../../body/measure/nearby.ts';
 import { showsForearm } from '../../body/scene/zones.ts';
 import { Label, type Arm, type Body, type ColorPatch, type Limb } from '../../body/types.ts';
@@ -99,7 +99,10 @@ function skinAt(body: Body, seen: Limb, wrist: Point): ColorPatch {
 const passesBehind = (body: Body, arm: Arm): boolean =>
   arm.far || (Boolean(arm.photographed) && showsAt(body, [endOf(arm).centre], [Label.legwear, Label.skirt]));
 
-const isFreed = (body: Body, arm: Arm): boolean => showsForearm(body, arm) && wasBehindBottoms(body, arm);
+const leavesPocketBare = (arm: Arm): boolean => Boolean(arm.lostPocket && bareCount(arm, 1.7, 2));
+
+const isFreed = (body: Body, arm: Arm): boolean =>
+  leavesPocketBare(arm) || (showsForearm(body, arm) && wasBehindBottoms(body, arm));
 
 const handlessArms = (body: Body): Arm[] =>
   asPhotographed(body).arms.filter(({ handDrawn, pocket }) => handDrawn && !pocket);
@@ -123,7 +126,8 @@ export function layerHandsInFront(canvas: Canvas, body: Body): void {
     if (passesBehind(body, arm) || glimpseOf(body, arm).length || !isFreed(body, arm)) continue;
     const forearm = allOf(limbBeyond(body, arm, jointDistance(arm)), under(lowerArea));
     const hand = limbBeyond(body, arm, limbLength(arm) - INTO_CUFF * body.unit, FADE);
-    const offSleeve = anyOf(outside(under(upper)), widened(labelled(body, [Label.arm + arm.side]), 1));
+    const ownSkin = leavesPocketBare(arm) ? hand : widened(labelled(body, [Label.arm + arm.side]), 1);
+    const offSleeve = anyOf(outside(under(upper)), ownSkin);
     const skin = skinAt(body, arm, wristOf(arm));
     canvas.paint(skin, {
       only: allOf(anyOf(forearm, hand), offSleeve),

@@ -106,7 +106,9 @@ function hitched(body: Body, upper: FittedUpper, pockets: Pair<Point>[]): Fitted
 export function settlePockets(body: Body, outfit: FittedOutfit): { body: Body; outfit: FittedOutfit } {
   const arms = bothSides((side) => {
     const arm = body.arms[side];
-    return keepsPocket(body, arm, outfit) ? arm : { ...arm, pocket: undefined };
+    return keepsPocket(body, arm, outfit)
+      ? arm
+      : { ...arm, pocket: undefined, lostPocket: Boolean(arm.pocket) };
   });
   const pockets = arms.flatMap(({ pocket }) => (pocket ? [pocket] : []));
   const skins = bothSides((side) => (arms[side].pocket && body.bare.pocketed[side]) ?? body.bare.arms[side]);
