@@ -19,11 +19,15 @@ import { colorAt, medianColor, paletteGap } from './colors.ts';
 /** In body units; depths are below the mouth. */
 const PATCH = 0.03;
 const CHIN_DEPTH = 0.065;
+const MOUSTACHE = 0.02;
+const SIDEBURNS = 0.08;
 const LONGEST = 0.26;
-const HALF_WIDTH = 0.125;
+const HALF_WIDTH = 0.135;
 /** A chin this much darker than the cheeks, or this much less red, has a beard on it. */
 const BEARD_DARKNESS = 0.5;
 const BEARD_GREYNESS = 0.45;
+/** In bytes. */
+const SAME_BEARD = 45;
 /** The beard goes on for as long as this share of a patch looks like it. */
 const MOSTLY = 0.6;
 
@@ -39,7 +43,10 @@ export function markBeard(photo: Pixels, labels: Mask, { eyes, mouth, unit }: Sk
   const cheeks = eyes.flatMap((eye, side) =>
     pointsNear(labels, [Label.skin], mix(eye, mouth[side], 0.5), PATCH * unit),
   );
-  const chin = patch(CHIN_DEPTH, [Label.skin, Label.hair]);
+  // A beard over a scarf may be taken for it whole, and then only the moustache tells.
+  const toMoustache = paletteGap(photo, patch(-MOUSTACHE, [Label.skin, Label.hair]));
+  const matchesMoustache = toMoustache(medianColor(photo, patch(CHIN_DEPTH))) < SAME_BEARD;
+  const chin = patch(CHIN_DEPTH, matchesMoustache ? anything : [Label.skin, Label.hair]);
   const [cheekColor, chinColor] = [medianColor(photo, cheeks), medianColor(photo, chin)];
   if (!(
     chinColor[0] < BEARD_DARKNESS * cheekColor[0] || redness(chinColor) < BEARD_GREYNESS * redness(cheekColor)
@@ -67,10 +74,13 @@ export function markBeard(photo: Pixels, labels: Mask, { eyes, mouth, unit }: Sk
   for (const at of pointsNear(labels, anything, lips, Math.max(length, HALF_WIDTH) * unit)) {
     const depth = dot(subtract(at, lips), down) / unit;
     const spread = Math.hypot(
-      depth / length,
+      Math.max(0, depth) / length,
       dot(subtract(at, lips), perpendicular(down)) / unit / HALF_WIDTH,
     );
-    if (depth > 0 && spread < 1 && (spread < 0.72 || isBeard(at)))
-      labels.data[at.y * labels.width + at.x] = Label.hair;
+    const [index, color] = [at.y * labels.width + at.x, colorAt(photo, at)];
+    const highest = CLOTHES.includes(labels.data[index]) ? -SIDEBURNS : 0;
+    // On cloth of its own colour, it keeps its usual shape.
+    const isWithin = spread < 0.72 || isBeard(at) || toBeard(color) < Math.min(SAME_BEARD, toSkin(color));
+    if (depth > highest && spread < 1 && isWithin) labels.data[index] = Label.hair;
   }
 }

@@ -1,8 +1,8 @@
-import { bothSides } from '../../geometry/index.ts';
+import { bothSides, midpoint } from '../../geometry/index.ts';
 import { withLabels, without, type Mask, type Pixels } from '../../image/index.ts';
 import { CLOTHES } from '../labels.ts';
 import { Label, type Figure, type Foreground } from '../types.ts';
-import { colorPatch, nearMask, type View } from '../view.ts';
+import { colorPatch, discIn, nearMask, type View } from '../view.ts';
 import type { Bags } from './bags.ts';
 import { matteHead } from './hair.ts';
 import { cutHand } from './hands.ts';
@@ -11,6 +11,7 @@ import { drawStraps } from './strap.ts';
 
 /** In body units. */
 const SURROUNDINGS = 0.16;
+const JAW = 0.125;
 /** The old clothes show between them. */
 const HANDLES: Edge = { ...CLEAN_EDGE, inwards: 0.07, outwards: 0.004, doubt: 0.008 };
 
@@ -28,8 +29,9 @@ export function cutForeground(
     });
   const plainly = (edge: Edge) => (view: View, part: Mask) =>
     matte(view, part, without(withLabels(view.labels, ...CLOTHES), part), edge);
+  const mouth = midpoint(figure.head.nose, figure.head.chin);
   return {
-    head: cut(head, matteHead),
+    head: cut(head, (view, part) => matteHead(view, part, discIn(view, mouth, JAW * figure.unit))),
     hands: bothSides((side) => cutHand(photo, figure, figure.arms[side])),
     bag: cut(bags.kept, plainly(HANDLES)),
     strap: drawStraps(person, bags.straps),

@@ -8,6 +8,7 @@ import {
   largest,
   multiply,
   lumaOf,
+  newMask,
   threshold,
   union,
   withLabels,
@@ -32,9 +33,10 @@ const PARTING = 0.015;
 const SPECK = 0.0015;
 
 /** The head, with the old clothes taken out from between its strands of hair and from under its jaw. */
-export function matteHead(view: View, head: Mask): Matte {
+export function matteHead(view: View, head: Mask, jaw = newMask(head)): Matte {
   const cloth = without(withLabels(view.labels, ...CLOTHES), head);
-  const hair = intersect(head, withLabels(view.labels, Label.hair));
+  // A beard lies on the jaw, and no cloth shows through it.
+  const hair = without(intersect(head, withLabels(view.labels, Label.hair)), jaw);
   const rest = without(head, hair);
   const strands = matte(view, hair, cloth, HAIR_EDGE);
   const face = withCleanRim(view, threshold(matte(view, rest, cloth, CLEAN_EDGE).coverage), cloth);
