@@ -17,7 +17,7 @@ export type Finish = {
   occlusion?: (sheet: number, up: number) => number;
 };
 
-const SUPERSAMPLING = 1.6;
+const SUPERSAMPLING = 2;
 /** Gains on sRGB values. The photo's picture brings some shading of its own. */
 const LIGHT = { ambient: 0.7, direct: 0.38, inside: 0.42 };
 

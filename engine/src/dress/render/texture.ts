@@ -1,6 +1,6 @@
 import type { Cloth } from '../../garment/types.ts';
 
-const MOST_TAPS = 4;
+const MOST_TAPS = 7;
 const EVEN_BYTES = 0x00ff00ff;
 
 /** Two RGBA pixels, each in one number, mixed by `share` out of 256. Two channels go through each multiplication. */

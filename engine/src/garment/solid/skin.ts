@@ -1,6 +1,7 @@
 import { bothSides, clamp, lerp, SIDE_SIGN, smoothstep, type Size } from '../../geometry/index.ts';
 import {
   blur,
+  channelOf,
   fillRgb,
   fromPixels,
   interleave,
@@ -21,7 +22,14 @@ import type { Posed } from './pose.ts';
 
 /** The photo, and its pixels that show the thing alone. */
 export type Swatch = { rgb: Rgb; own: Mask };
-export const swatchOf = (picture: Pixels, own: Mask): Swatch => ({ rgb: toRgb(picture), own });
+
+/** In pixels. A texel spans several, and would otherwise turn stitches and grain into sparkle. */
+const TEXEL_SIGMA = 1.3;
+
+export const swatchOf = (picture: Pixels, own: Mask): Swatch => ({
+  rgb: rgbOf((channel) => blur(channelOf(picture, channel), TEXEL_SIGMA)),
+  own,
+});
 
 /** Texels for each cell of a sheet's grid. */
 const DENSITY = { columns: 8, rows: 10 };
