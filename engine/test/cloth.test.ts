@@ -5,14 +5,19 @@ import { garmentPhoto } from '../../fixtures/garments.ts';
 import { personPhoto } from '../../fixtures/person.ts';
 import { readConfig } from '../../server/src/platform/config.ts';
 import { analyseBody } from '../src/body/index.ts';
+import { Label } from '../src/body/types.ts';
 import { loadCreaseAtlas } from '../src/creases/atlas.ts';
 import { rowAt } from '../src/dress/fit/anatomy.ts';
 import { taut } from '../src/dress/fit/drape.ts';
 import { fitOutfit } from '../src/dress/fit/index.ts';
 import { pressedByHands } from '../src/dress/fit/press.ts';
+import { Canvas } from '../src/dress/layer/canvas.ts';
+import { layerLegs } from '../src/dress/layer/lower.ts';
+import { layerWornTop } from '../src/dress/layer/trunk.ts';
+import { hemOf } from '../src/dress/part.ts';
 import { renderPart } from '../src/dress/render/index.ts';
 import { readGarment } from '../src/garment/index.ts';
-import { linspace, move, nearestOnLine, point, pointAt } from '../src/geometry/index.ts';
+import { linspace, midpoint, move, nearestOnLine, point, pointAt } from '../src/geometry/index.ts';
 import { decode, NO_STAGES, planeOf } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
 
@@ -96,4 +101,40 @@ test('a sleeve leaves out the crease in which it meets the trunk', () => {
     const gaps = part.mesh.flat().map(({ source }) => nearestOnLine(armhole, source).distance);
     expect(Math.min(...gaps)).toBeGreaterThan(0.02 * shirt.halfChest);
   });
+});
+
+/** Whether a place was painted, on a black canvas. */
+function paintedBy(layer) {
+  const canvas = new Canvas(body);
+  canvas.pixels.data.fill(0);
+  layer(canvas);
+  return ({ x, y }) => canvas.pixels.data[3 * (Math.round(y) * body.width + Math.round(x))] > 0;
+}
+
+test.each(['scarf', 'outer'])('an own top gets a round neck where it was hidden by the label %s', (hider) => {
+  const { width, height, shoulders, neck, unit } = body;
+  const inner = { left: 0, top: 0, width, height, data: new Uint8Array(4 * width * height).fill(255) };
+  const labels = body.labels.map((label) => label && Label[hider]);
+  const isPainted = paintedBy((canvas) =>
+    layerWornTop(canvas, { ...body, labels, outfit: { inner } }, { hemLevel: 1 }),
+  );
+  const throat = midpoint(shoulders[0].neck, shoulders[1].neck);
+  const places = [
+    [throat, 0.08],
+    [throat, 0.14],
+    [shoulders[0].neck, 0.08],
+  ];
+  expect(places.map(([at, depth]) => isPainted(move(at, neck.up, -depth * unit)))).toEqual([
+    false,
+    true,
+    true,
+  ]);
+});
+
+test('no thigh is drawn high up under a skirt, where it could show beside it', () => {
+  const outfit = fitOutfit(body, { bottom: skirt }, { ...DEFAULT_FIT, length: 2 }, atlas);
+  const isPainted = paintedBy((canvas) => layerLegs(canvas, body, outfit));
+  const centres = body.legs[0].sections.map(({ centre }) => centre);
+  expect(isPainted(centres[2])).toBe(false);
+  expect(isPainted(centres.findLast(({ y }) => y < hemOf(outfit.bottom.parts[0])))).toBe(true);
 });

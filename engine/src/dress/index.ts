@@ -15,7 +15,7 @@ import { sortOutfit, type Outfit } from './outfit.ts';
 export { loadCreaseAtlas } from '../creases/atlas.ts';
 import { placeAccessories } from './accessories/index.ts';
 import { type CreaseAtlas } from '../creases/atlas.ts';
-import { type Part } from './part.ts';
+import { hemOf } from './part.ts';
 
 const ALL_BUT_A_GLIMPSE = 0.85;
 
@@ -29,13 +29,11 @@ function outlinesOf({ bottom, top, outer }: FittedOutfit) {
 /** Pieces of which nothing shows under closed outerwear. */
 function coveredPieces(outfit: Outfit, { top, bottom, outer }: FittedOutfit): Garment[] {
   if (!outer || outer.torso.gap) return [];
-  const lowestOf = (parts: Part[]) =>
-    Math.max(...parts.flatMap(({ outline = [] }) => outline.map(({ y }) => y)));
-  const hem = lowestOf([outer.torso]);
+  const hem = hemOf(outer.torso);
   const showsTop = !outer.sleeves || ['collar', 'v', 'wide'].includes(outfit.outer?.neck.style ?? '');
   return [
-    ...(outfit.top && top && !showsTop && lowestOf([top.torso]) < hem ? [outfit.top] : []),
-    ...(outfit.bottom && bottom && lowestOf(bottom.parts) < hem ? [outfit.bottom] : []),
+    ...(outfit.top && top && !showsTop && hemOf(top.torso) < hem ? [outfit.top] : []),
+    ...(outfit.bottom && bottom && Math.max(...bottom.parts.map(hemOf)) < hem ? [outfit.bottom] : []),
   ];
 }
 

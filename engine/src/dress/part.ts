@@ -35,3 +35,6 @@ export type Part = {
   /** The labels of old clothes whose creases suit this part. */
   borrowsFrom: number[];
 };
+
+/** The height of the part's lowest point. */
+export const hemOf = ({ outline = [] }: Part): number => Math.max(...outline.map(({ y }) => y));

@@ -1,5 +1,7 @@
 import { lerp, smoothstep } from '../../geometry/index.ts';
 import {
+  area,
+  closing,
   distanceTo,
   grow,
   intersect,
@@ -17,8 +19,8 @@ import {
 import { feather, smoothEdge, soften } from '../edges.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
 import { headMask } from '../scene/head.ts';
-import { Label, type ColorPatch } from '../types.ts';
-import { colorPatch, shapeIn, viewAround } from '../view.ts';
+import { Label, type ColorPatch, type Figure } from '../types.ts';
+import { colorPatch, inView, keepRows, shapeIn, viewAround, type View } from '../view.ts';
 import { sideLight } from './camera.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import { chestChart, onChestChart } from './chestChart.ts';
@@ -33,6 +35,7 @@ import { trunkShade } from './trunkShade.ts';
 
 /** In body units. */
 const COLLAR_SHADOW = 0.035;
+const SHOULDER_FILLET = 0.12;
 /** In pixels. */
 const HAIR_OVERLAP = 4;
 const ROUNDING = 1.5;
@@ -89,13 +92,26 @@ function chestTexture({ figure, light, complexion, donors }: SkinSource): Rgb {
   );
 }
 
+/** A bare shoulder that stands higher than the drawn one would end in a spike where an old strap lay. */
+function meetingShoulders(view: View, { torso }: Figure, drawn: Mask): Mask {
+  const higher = keepRows(
+    without(withLabels(view.labels, ...ARMS), drawn),
+    0,
+    inView(view, torso[0].centre).y,
+  );
+  if (!area(higher)) return drawn;
+  const reach = SHOULDER_FILLET * view.unit;
+  const bridged = closing(union(drawn, higher), 2 * reach);
+  return union(drawn, intersect(bridged, grow(higher, reach), withLabels(view.labels, ...CLOTHES, ...ARMS)));
+}
+
 export function bareTrunk(source: SkinSource, bareArms: ColorPatch[]): ColorPatch {
   const { photo, figure, light } = source;
   const { unit } = figure;
   const outline = bareOutline(figure);
   const view = viewAround(photo, figure, outline, 0.06);
   const { labels } = view;
-  const shape = shapeIn(view, outline);
+  const shape = meetingShoulders(view, figure, shapeIn(view, outline));
   const inside = smoothEdge(shape, ROUNDING);
   const around = grow(shape, BLEED).data;
   const chart = chestChart(

@@ -14,7 +14,7 @@ import type { Mesh, Part } from '../part.ts';
 import { bump, type Lighting } from '../shade/lighting.ts';
 import { shadeTorso } from '../shade/torso.ts';
 import { rowAt } from './anatomy.ts';
-import { armpitOf, meetArm } from './armpit.ts';
+import { armpitOf, intoArmhole, meetArm } from './armpit.ts';
 import { hemCurve, hemWaviness } from './drape.ts';
 import { traceHem } from './hem.ts';
 import type { Placement } from './placement.ts';
@@ -29,8 +29,10 @@ const HALF_COLUMNS = 20;
 const COLUMNS = [...linspace(-1, -1e-3, HALF_COLUMNS), ...linspace(1e-3, 1, HALF_COLUMNS)];
 const YOKE_ROWS = 28;
 const TRUNK_ROWS = 48;
+/** Without sleeves, the cut-out draws the armholes and hands over to the outline this far below them. */
+const ARMHOLE_ROWS = 5;
 /** In body units. */
-const HEM_SAG = 0.058;
+const HEM_SAG = { top: 0.064, outer: 0.064, dress: 0.095 };
 /** Rows bow as they go round the chest. */
 const CHEST_BOW = 0.045;
 const HEM_TILT = 0.016;
@@ -76,7 +78,7 @@ function buildMesh(
       const { at, across, level } = placement.place(placement.sourceAt(column, y));
       const drop =
         toHem ** 2 * hem.designed[index] * designZoom +
-        (toHem * HEM_SAG + CHEST_BOW * bump(level, 0.45, 0.4)) * body.unit * hemCurve(across);
+        (toHem * HEM_SAG[garment.layer] + CHEST_BOW * bump(level, 0.45, 0.4)) * body.unit * hemCurve(across);
       // Only the rim is squeezed, so that the print stays where it was placed.
       const source = placement.sourceAt(column * (1 - (1 - inset) * column ** 4), y);
       return {
@@ -126,14 +128,16 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
     garment.neck.opening.map((at) => placement.place(at).at),
     0.7,
   );
-  // Without sleeves, the cut-out draws the armholes and hands over to the outline a little below them.
-  const trunk = mesh.slice(YOKE_ROWS + (garment.sleeves ? 0 : 2));
+  const trunk = mesh.slice(YOKE_ROWS);
   const [left, right] = bothSides((side) => {
     const edge = rippledEdge(trunk, side ? -1 : 0, creases, RIPPLE * body.unit);
     return meetArm(body, body.arms[side], edge);
   });
   const hem = placesOf(trunk[trunk.length - 1]).reverse();
-  const lower = smoothLine([...right, ...hem.slice(1, -1), ...left.toReversed()], CORNER_ROUNDING);
+  const joined = (sides: Pair<Point[]>) =>
+    smoothLine([...sides[1], ...hem.slice(1, -1), ...sides[0].toReversed()], CORNER_ROUNDING);
+  const lower = joined([left, right]);
+  const solid = garment.sleeves ? lower : joined([intoArmhole(body, 0, left), intoArmhole(body, 1, right)]);
   const armpits = bothSides((side) => armpitOf(body, body.arms[side], [left, right][side][0]));
   const yoke = outlineYoke(
     body,
@@ -145,8 +149,8 @@ export function fitTorso(body: Figure, garment: UpperGarment, layout: Layout, li
   return {
     part: {
       cloth: garment.torso,
-      mesh: withMargin(mesh, MARGIN * body.unit, garment.sleeves ? 0 : YOKE_ROWS),
-      outline: [...yoke.outline, ...lower],
+      mesh: withMargin(mesh, MARGIN * body.unit, garment.sleeves ? 0 : YOKE_ROWS + ARMHOLE_ROWS),
+      outline: [...yoke.outline, ...solid],
       trim: yoke.trim && [...yoke.trim, ...lower],
       gap: layout.open ? frontGap(mesh) : undefined,
       shading,

@@ -9,19 +9,20 @@ import type { Canvas } from './canvas.ts';
 import { restoreBareShins } from './ownShins.ts';
 import { allOf, anyOf, fadingInside, outside, under, widened, type Stencil } from './patch.ts';
 import { SHADOW } from './shadow.ts';
-import { limbBeyond, trunkOutline } from './zones.ts';
-import { type Part } from '../part.ts';
+import { below, limbBeyond, trunkOutline } from './zones.ts';
+import { hemOf, type Part } from '../part.ts';
 import { type FittedOutfit } from '../fit/index.ts';
 import { planeOf } from '../../image/index.ts';
 
 /** In body units: skin starts this far inside a hem, so that none shows beside the cloth higher up. */
 const HEM_OVERLAP = 0.05;
+const SKIRT_OVERLAP = 0.3;
 
 /** Skirts and shorts keep the light from the legs far below their hems. `reach` is in body units. */
 const UNDER_HEM = { reach: 0.26, depth: 0.26 };
 
 function shadeBelow(canvas: Canvas, body: Body, worn: Part, leg: Box, shown: Stencil): void {
-  const hem = Math.max(...(worn.outline ?? []).map(({ y }) => y));
+  const hem = hemOf(worn);
   const reach = UNDER_HEM.reach * body.unit;
   const band = padBox({ ...leg, top: Math.round(hem - reach), height: Math.round(2 * reach) }, 0, body);
   const { data: skin } = shown(band);
@@ -36,9 +37,11 @@ export function layerLegs(canvas: Canvas, body: Body, outfit: FittedOutfit): voi
   const { top, bottom } = outfit;
   const [far, near] = backToFront(body).map((side) => {
     const [skin, reach] = [body.bare.legs[side], bottom?.reach?.[side]];
-    const only =
-      reach === undefined ? undefined : limbBeyond(body, body.legs[side], reach - HEM_OVERLAP * body.unit);
     const worn = bottom ? bottom.parts[bottom.reach ? side : 0] : top?.torso;
+    const only =
+      reach === undefined
+        ? worn && below(hemOf(worn) - SKIRT_OVERLAP * body.unit)
+        : limbBeyond(body, body.legs[side], reach - HEM_OVERLAP * body.unit);
     return { skin, only, worn, shown: allOf(under(skin), only) };
   });
   for (const { skin, only } of [far, near]) canvas.paint(skin, { only });
