@@ -1,5 +1,14 @@
 import { move, point } from '../../geometry/index.ts';
-import { area, crop, intersect, union, withLabels, type Mask } from '../../image/index.ts';
+import {
+  area,
+  crop,
+  grow,
+  intersect,
+  keepComponents,
+  union,
+  withLabels,
+  type Mask,
+} from '../../image/index.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
 import { Label, type ColorPatch, type Figure } from '../types.ts';
 import { boundsAround, inView, keepRows, narrow, shapeIn, type View } from '../view.ts';
@@ -27,7 +36,12 @@ export function innerTop(person: View, { torso, shoulders }: Figure, wholeUpper:
   const { labels } = view;
   const upper = intersect(crop(wholeUpper, box), trunk);
   const shirt = intersect(upper, withLabels(labels, Label.top, Label.dress));
-  const belly = intersect(withLabels(labels, Label.skin), band(view, torso.slice(WAISTBAND - 4, HIPS), 0));
+  const hem = grow(shirt, 2);
+  // Fingers in front of the bottoms are no belly.
+  const belly = keepComponents(
+    intersect(withLabels(labels, Label.skin), band(view, torso.slice(WAISTBAND - 4, HIPS), 0)),
+    (skin) => skin.overlaps(hem),
+  );
   const over = area(belly) > SMALLEST_BELLY * unit ** 2 ? [Label.outer] : CLOTHES;
   const covered = intersect(trunk, withLabels(labels, ...over, Label.bag, Label.accessory, Label.hair));
   const underArms = keepRows(

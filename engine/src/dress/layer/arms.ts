@@ -1,4 +1,4 @@
-import { endOf } from '../../body/measure/limb.ts';
+import { bareCount, endOf } from '../../body/measure/limb.ts';
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
 import { boxAround, distance, move, padBox, smoothstep, type Point } from '../../geometry/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from '../fit/anatomy.ts';
@@ -14,7 +14,7 @@ export type DrawnSleeve = { patch: ColorPatch; forearm?: ColorPatch; reach: numb
 
 /** In body units. */
 const CUFF_OVERLAP = 0.035;
-const TO_POCKET = 0.2;
+const BRACELET = 0.06;
 const FADE = 0.015;
 const BELOW_ARMPIT = 0.18;
 const AT_ELBOW = [0.1, 0.2] as const;
@@ -153,8 +153,7 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
 /** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */
 export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): void {
   for (const arm of body.arms.filter(({ far }) => !far)) {
-    const end = limbLength(arm) + (arm.pocket ? TO_POCKET * body.unit : 0);
-    const tube = limbTube(arm, FADE * body.unit, end, withSleeves ? 1.15 : 1.7);
+    const tube = limbTube(arm, FADE * body.unit, limbLength(arm), withSleeves ? 1.15 : 1.7);
     const parts = [
       Label.arm + arm.side,
       Label.accessory,
@@ -169,6 +168,15 @@ export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): 
       shadow: SHADOW.hand,
       shadowOnly: withSleeves ? between(body, LEVEL.chest, 3) : under(body.outfit.lowerArea),
     });
+    // A bracelet may have passed for the bottoms behind it.
+    const wrist = limbTube(
+      arm,
+      limbLength(arm) - BRACELET * body.unit,
+      limbLength(arm) + BRACELET * body.unit,
+      0.8,
+    );
+    if (arm.handVisible && bareCount(arm, 1.6, 2))
+      canvas.restoreIn(padBox(boxAround(wrist), 1, body), inside(wrist));
     shadePocket(canvas, body, arm, anyOf(under(body.outfit.lowerArea), shape));
   }
 }

@@ -1,3 +1,4 @@
+import { ARMS } from '../../body/labels.ts';
 import { asPhotographed } from '../../body/measure/hand.ts';
 import { Label, type Body, type ColorPatch } from '../../body/types.ts';
 import { boxAround, overlap, padBox } from '../../geometry/index.ts';
@@ -40,7 +41,10 @@ function layerTucked(
   only?: Stencil,
 ): void {
   const above = aboveWaistband(body, bottom.waistLevel);
-  const inFront = anyOf(softened(labelled(body, [Label.outer, Label.scarf]), 0.7), ...wornSleeves(body));
+  const inFront = anyOf(
+    softened(labelled(body, [Label.outer, Label.scarf, ...ARMS]), 0.7),
+    ...wornSleeves(body),
+  );
   // Higher up, the top shows whole and the bottoms do not reach it.
   const waist = padBox(boxAround(trunkOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 1.8)), 0, body);
   const rest = overlap(padBox(keptUpper, 2 * RIM, body), {
@@ -52,8 +56,12 @@ function layerTucked(
   const front = workedOut(inFront, rest);
   const tuckedAway = workedOut(allOf(outside(above), outside(front)), rest);
   const top = labelled(body, [Label.top, Label.dress]);
-  const onTrunk = inside(wornOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 2 * RIM));
-  canvas.erase(body.plate, allOf(widened(top, RIM), tuckedAway, onTrunk), waist);
+  // In the middle, a waistband that dips would let the scene show through the body.
+  const atFlanks = allOf(
+    inside(wornOutline(body, LEVEL.chest, bottom.waistLevel + 0.15, 2 * RIM)),
+    outside(inside(trunkOutline(body, LEVEL.chest, LEVEL.crotch, 0.85))),
+  );
+  canvas.erase(body.plate, allOf(widened(top, RIM), tuckedAway, atFlanks), waist);
   layerBottoms(canvas, body, bottom, only);
   canvas.paint(keptUpper, {
     shadow: SHADOW.cloth,
@@ -68,7 +76,7 @@ function layerTucked(
 function layerNewBottoms(canvas: Canvas, body: Body, bottom: FittedLower, keptUpper: ColorPatch): void {
   const replaced = under(body.outfit.lowerArea);
   canvas.paint(body.outfit.inner, {
-    only: allOf(replaced, between(body, LEVEL.chest, bottom.waistLevel + 0.06)),
+    only: allOf(replaced, between(body, LEVEL.chest, bottom.waistLevel + 0.08)),
   });
   // Where a top or a coat hangs over them, they may not stick out beside it.
   const coatLevel = wornCoatLevel(body);
