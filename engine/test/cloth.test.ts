@@ -21,7 +21,7 @@ import { linspace, midpoint, move, nearestOnLine, point, pointAt } from '../src/
 import { decode, NO_STAGES, planeOf } from '../src/image/index.ts';
 import { openModels } from '../src/models/index.ts';
 
-let body, atlas, shirt, skirt;
+let body, atlas, shirt, skirt, trousers;
 
 beforeAll(async () => {
   const models = openModels(readConfig(process.env).MODELS_DIR, 1);
@@ -29,6 +29,7 @@ beforeAll(async () => {
     (await readGarment(models, await garmentPhoto(type), { type }, NO_STAGES)).pieces[0].garment;
   body = await analyseBody(models, await decode(await personPhoto()));
   [atlas, shirt, skirt] = [await loadCreaseAtlas(), await read('shirt'), await read('skirt')];
+  trousers = await read('trousers');
 });
 
 function onTrunk(level, share) {
@@ -137,4 +138,20 @@ test('no thigh is drawn high up under a skirt, where it could show beside it', (
   const centres = body.legs[0].sections.map(({ centre }) => centre);
   expect(isPainted(centres[2])).toBe(false);
   expect(isPainted(centres.findLast(({ y }) => y < hemOf(outfit.bottom.parts[0])))).toBe(true);
+});
+
+test('trouser legs are worn equally wide, though one lay spread out', () => {
+  const [left, right] = trousers.legs;
+  const spread = {
+    ...right,
+    outer: right.outer.map(({ x, y }, row) => point(x + 3 * Math.max(0, row - 8), y)),
+  };
+  const { parts } = fitOutfit(
+    body,
+    { bottom: { ...trousers, legs: [left, spread] } },
+    DEFAULT_FIT,
+    atlas,
+  ).bottom;
+  const [one, other] = parts.map(({ mesh }) => Math.abs(mesh.at(-12)[0].at.x - mesh.at(-12).at(-1).at.x));
+  expect(one / other).toBeCloseTo(1, 1);
 });

@@ -18,6 +18,7 @@ import {
   smoothSeries,
   smoothstep,
   unit,
+  type Pair,
   type Point,
 } from '../../geometry/index.ts';
 import { legAt } from '../accessories/stance.ts';
@@ -29,8 +30,8 @@ import { followWorn, hang, turn } from './drape.ts';
 import { halfWidths, placesOf, rippledEdge, startingAt, tubeMesh, withMargin, type Edges } from './strip.ts';
 import { collarOf, stackedShare, toOwnHem, withHem } from './trouserHem.ts';
 
-/** What both legs of a pair share. `widthScale` takes the flat leg's half width to a radius in the photo. */
-export type Cut = { ease: number; waistLevel: number; widthScale: number };
+/** What both legs of a pair share. `radii` run from the crotch to the hem. */
+export type Cut = { ease: number; waistLevel: number; radii: number[] };
 
 const SEAT_ROWS = 16;
 const LEG_ROWS = 72;
@@ -51,13 +52,30 @@ const YIELDING = 0.7;
 /** How much further the folds stand out where cloth is stacked on a shoe. */
 const STACKED_RIPPLE = 1.6;
 
+function flatEdges({ inner, outer }: Leg): Edges {
+  const spread = (edge: Point[]) => [
+    ...resample(edge.slice(0, CROTCH_ROW + 1), SEAT_ROWS + 1).slice(0, -1),
+    ...resample(edge.slice(CROTCH_ROW), LEG_ROWS),
+  ];
+  return [spread(inner), spread(outer)];
+}
+
+/** From the crotch to the hem. Both legs are cut alike, however each one lay. */
+export function flatHalfWidths(legs: Pair<Leg>): number[] {
+  const [left, right] = legs.map((leg) => halfWidths(flatEdges(leg)).slice(SEAT_ROWS));
+  return smoothSeries(
+    left.map((width, row) => (width + right[row]) / 2),
+    3,
+  );
+}
+
 /** From the crotch to the hem, as inner and outer edge. */
-function legEdges(body: Figure, limb: Limb, flat: number[], reach: number, cut: Cut): Edges {
+function legEdges(body: Figure, limb: Limb, reach: number, cut: Cut): Edges {
   const stops = linspace(downLeg(body, LEVEL.crotch), reach, LEG_ROWS);
   const sections = stops.map((travelled) => sectionAt(limb, travelled));
   const room = SHORTS_ROOM * body.unit * smoothstep(1.2, 0.9, reach / jointDistance(limb));
   const needed = sections.map(({ radius }, row) =>
-    Math.max(radius + cut.ease + room, Math.min(flat[row] * cut.widthScale, radius + MOST_SLACK * body.unit)),
+    Math.max(radius + cut.ease + room, Math.min(cut.radii[row], radius + MOST_SLACK * body.unit)),
   );
   const radii = smoothSeries(hang(needed, TAPER * (stops[1] - stops[0])), 3);
   // A loose leg hangs straight instead of following the knee.
@@ -149,13 +167,7 @@ export function fitLeg(
   cut: Cut,
   lighting: Lighting,
 ): Part {
-  const spread = (edge: Point[]) => [
-    ...resample(edge.slice(0, CROTCH_ROW + 1), SEAT_ROWS + 1).slice(0, -1),
-    ...resample(edge.slice(CROTCH_ROW), LEG_ROWS),
-  ];
-  const source: Edges = [spread(leg.inner), spread(leg.outer)];
-  const flat = smoothSeries(halfWidths(source).slice(SEAT_ROWS), 3);
-  const [seat, below] = [seatEdges(body, limb, cut), legEdges(body, limb, flat, reach, cut)];
+  const [seat, below] = [seatEdges(body, limb, cut), legEdges(body, limb, reach, cut)];
   const blendRows = (LEG_ROWS * SEAT_BLEND * body.unit) / lineLength(below[0]);
   const target: Edges = [
     touching(body, limb, joined(seat[0], below[0], blendRows), cut),
@@ -169,11 +181,10 @@ export function fitLeg(
     ...linspace(crotch, reach, LEG_ROWS),
   ];
   const along = stops.map((travelled) => (travelled - waist) / (reach - waist));
-  const tube = tubeMesh(source, target, along, HEM_SAG * body.unit, (row) =>
+  const tube = tubeMesh(flatEdges(leg), target, along, HEM_SAG * body.unit, (row) =>
     smoothstep(SEAT_ROWS / 2, SEAT_ROWS + blendRows / 2, row),
   );
-  const spare =
-    (flat[LEG_ROWS >> 1] * cut.widthScale) / sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
+  const spare = cut.radii[LEG_ROWS >> 1] / sectionAt(limb, stops[SEAT_ROWS + (LEG_ROWS >> 1)]).radius;
   const { shading, creases } = shadeLeg(body, limb, [waist, reach], spare, lighting);
   const mesh = withHem(body, limb, toOwnHem(tube, leg.cloth, SEAT_ROWS), stops, creases);
   const edge = (column: 0 | -1) => {

@@ -6,7 +6,7 @@ import type { Part } from '../part.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { LEVEL, downLeg, jointDistance, limbLength, rowAt } from './anatomy.ts';
 import { easeFor } from './size.ts';
-import { fitLeg, type Cut } from './trouserLeg.ts';
+import { fitLeg, flatHalfWidths, type Cut } from './trouserLeg.ts';
 
 export type FittedLower = {
   parts: Part[];
@@ -67,10 +67,11 @@ export function fitTrousers(
   const rise = lineLength(left.outer.slice(0, CROTCH_ROW + 1)) * zoom;
   const natural = clamp(LEVEL.crotch - rise / body.torsoLength, ...WAIST_LEVELS);
   const ease = easeFor(body, fit, EASE);
+  const widthScale = ((hips + ease) / flatHips) * (LEG_ROUNDING + WIDTH_PER_STEP * fit.ease);
   const cut: Cut = {
     ease,
     waistLevel: Math.max(Math.min(natural, highestNeeded), LEVEL.waist - 0.05),
-    widthScale: ((hips + ease) / flatHips) * (LEG_ROUNDING + WIDTH_PER_STEP * fit.ease),
+    radii: flatHalfWidths(garment.legs).map((width) => width * widthScale),
   };
   const reach = body.legs.map((limb) => reachOf(body, limb, garment, zoom, fit));
   return {
