@@ -3,6 +3,7 @@ import { asPhotographed, palmOf } from '../src/body/measure/hand.ts';
 import { endOf } from '../src/body/measure/limb.ts';
 import { pointsNear } from '../src/body/measure/nearby.ts';
 import { fingersIntoPocket } from '../src/body/measure/pocket.ts';
+import { markBeard } from '../src/body/parse/beard.ts';
 import { rejoinFingers } from '../src/body/parse/wrists.ts';
 import { sortBags } from '../src/body/scene/bags.ts';
 import { findTails } from '../src/body/scene/tails.ts';
@@ -16,7 +17,7 @@ import { alphaOf } from '../src/dress/layer/patch.ts';
 import { settlePockets } from '../src/dress/layer/pockets.ts';
 import { distance, midpoint, move, point, sum } from '../src/geometry/index.ts';
 import { area, maskOf, newMask, pick, withLabels } from '../src/image/index.ts';
-import { at, drawPerson, SIZE, skinSource, UNIT } from './strokePerson.ts';
+import { at, drawPerson, SIZE, skinSource, TONES, UNIT } from './strokePerson.ts';
 
 function relabelNear(labels, from, to, centre, radius) {
   for (const { x, y } of pointsNear(labels, from, centre, radius * UNIT))
@@ -139,6 +140,25 @@ test.each([
   relabelNear(labels, [Label.background, Label.top, Label.arm], Label.bag, place, 0.07);
   const bags = sortBags(wholeView(skinSource(person).photo, figure), figure, newMask(SIZE));
   expect(pick(bags.kept, place)).toBe(kept);
+});
+
+test.each([
+  ['is a beard under a grey moustache', -0.35, Label.hair],
+  ['is the scarf under a bare lip', -0.27, Label.scarf],
+])('grey on the chin that was labelled as a scarf %s', (_, greyFrom, label) => {
+  const rowOf = (pixel) => Math.floor(pixel / SIZE.width);
+  const labels = newMask(SIZE);
+  labels.data.fill(Label.skin).fill(Label.scarf, Math.round(at(0, -0.28).y) * SIZE.width);
+  const data = Uint8Array.from({ length: 3 * labels.data.length }, (__, byte) =>
+    rowOf(byte / 3) < at(0, greyFrom).y ? TONES.light[byte % 3] : 170,
+  );
+  const face = {
+    eyes: [at(-0.05, -0.48), at(0.05, -0.48)],
+    mouth: [at(-0.04, -0.31), at(0.04, -0.31)],
+    unit: UNIT,
+  };
+  markBeard({ ...SIZE, channels: 3, data }, labels, face);
+  expect(pick(labels, at(0, -0.24))).toBe(label);
 });
 
 describe('below the labelled hem of a top', () => {

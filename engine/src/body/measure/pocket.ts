@@ -110,7 +110,7 @@ export function intoPocket(labels: Mask, arm: Arm, waist: number, unit: number):
 }
 
 /** In body units, and square body units: where the wrist of such a hand is below the waist, and how much of it shows. */
-const HALF_IN = { highest: -0.1, lowest: 0.07, area: 0.036, tip: 0.05, probe: 0.07 };
+const HALF_IN = { highest: -0.1, lowest: 0.07, area: 0.04, tip: 0.05, probe: 0.07 };
 /** The share of its far end that has bottoms beyond it. */
 const ENDS_IN_BOTTOMS = 0.5;
 

@@ -43,15 +43,15 @@ export function markBeard(photo: Pixels, labels: Mask, { eyes, mouth, unit }: Sk
   const cheeks = eyes.flatMap((eye, side) =>
     pointsNear(labels, [Label.skin], mix(eye, mouth[side], 0.5), PATCH * unit),
   );
+  const cheek = medianColor(photo, cheeks);
+  const isBearded = (points: Point[]) => {
+    const color = medianColor(photo, points);
+    return color[0] < BEARD_DARKNESS * cheek[0] || redness(color) < BEARD_GREYNESS * redness(cheek);
+  };
   // A beard over a scarf may be taken for it whole, and then only the moustache tells.
-  const toMoustache = paletteGap(photo, patch(-MOUSTACHE, [Label.skin, Label.hair]));
-  const matchesMoustache = toMoustache(medianColor(photo, patch(CHIN_DEPTH))) < SAME_BEARD;
-  const chin = patch(CHIN_DEPTH, matchesMoustache ? anything : [Label.skin, Label.hair]);
-  const [cheekColor, chinColor] = [medianColor(photo, cheeks), medianColor(photo, chin)];
-  if (!(
-    chinColor[0] < BEARD_DARKNESS * cheekColor[0] || redness(chinColor) < BEARD_GREYNESS * redness(cheekColor)
-  ))
-    return;
+  const onFace = [Label.skin, Label.hair];
+  const chin = patch(CHIN_DEPTH, isBearded(patch(-MOUSTACHE, onFace)) ? anything : onFace);
+  if (chin.length < MOSTLY * patch(CHIN_DEPTH).length || !isBearded(chin)) return;
 
   const chest = SIDE_SIGN.flatMap((sign) =>
     pointsNear(
@@ -79,8 +79,11 @@ export function markBeard(photo: Pixels, labels: Mask, { eyes, mouth, unit }: Sk
     );
     const [index, color] = [at.y * labels.width + at.x, colorAt(photo, at)];
     const highest = CLOTHES.includes(labels.data[index]) ? -SIDEBURNS : 0;
-    // On cloth of its own colour, it keeps its usual shape.
-    const isWithin = spread < 0.72 || isBeard(at) || toBeard(color) < Math.min(SAME_BEARD, toSkin(color));
+    // On cloth of its own colour, it still covers the jaw.
+    const isWithin =
+      spread < 0.72 ||
+      isBeard(at) ||
+      (depth < CHIN_DEPTH + PATCH && toBeard(color) < Math.min(SAME_BEARD, toSkin(color)));
     if (depth > highest && spread < 1 && isWithin) labels.data[index] = Label.hair;
   }
 }

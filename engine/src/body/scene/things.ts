@@ -74,7 +74,9 @@ function labelHeldThings(view: View, figure: Figure): void {
       piece.overlaps(near) &&
       piece.pixels.filter((index) => onArms[index]).length < ON_ARM * piece.size,
   );
-  paste(labelsOf(figure), fillRuns(labels, runsOf(held), Label.bag), box);
+  const chest = (torso[ARMPIT].centre.y - box.top) * box.width;
+  const hats = keepComponents(withLabels(labels, Label.hat), ({ pixels }) => pixels[0] > chest);
+  paste(labelsOf(figure), fillRuns(labels, runsOf(union(held, hats)), Label.bag), box);
 }
 
 /** In body units: the rim that the backbone's tokens leave around anyone, and where a hand's load can hang. */
