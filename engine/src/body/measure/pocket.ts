@@ -125,7 +125,8 @@ export function fingersIntoPocket(labels: Mask, arm: Arm, waist: number, unit: n
     0.99,
   );
   if (!(length > FINGERS.from) || hand.length > HALF_IN.area * unit ** 2) return undefined;
-  const tip = hand.filter((at) => distance(at, wrist) / unit > length - HALF_IN.tip);
+  // The lowest part, since a thumb that stays outside may reach further.
+  const tip = hand.filter(({ y }) => y > hand[hand.length - 1].y - HALF_IN.tip * unit);
   const heading = direction(wrist, centroid(tip));
   const isBefore = (gap: number) => (at: Point) =>
     BOTTOMS.includes(labelAt(labels, move(at, heading, gap * unit)));

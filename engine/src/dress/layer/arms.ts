@@ -8,7 +8,7 @@ import type { Canvas } from './canvas.ts';
 import { allOf, anyOf, around, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
 import { insidePocket, shadePocket } from './pockets.ts';
 import { SHADOW } from './shadow.ts';
-import { between, limbBeyond } from './zones.ts';
+import { below, between, limbBeyond } from './zones.ts';
 
 export type DrawnSleeve = { patch: ColorPatch; forearm?: ColorPatch; reach: number };
 
@@ -49,9 +49,9 @@ export function drawSleeves(body: Body, arm: Arm, uppers: FittedUpper[]): DrawnS
 function visiblePart(body: Body, arm: Arm, clothes: Stencil): Stencil | undefined {
   if (arm.pocket) return outside(insidePocket(body, arm, arm.pocket));
   if (!arm.far && !arm.behind) return undefined;
-  return outside(
-    allOf(clothes, limbBeyond(body, arm, arm.far ? 0.1 * body.unit : 0.8 * jointDistance(arm), 2 * FADE)),
-  );
+  const hidden = limbBeyond(body, arm, arm.far ? 0.1 * body.unit : 0.8 * jointDistance(arm), 2 * FADE);
+  // A drawn hand droops out of the arm's line.
+  return outside(allOf(clothes, arm.handDrawn ? anyOf(hidden, below(endOf(arm).centre.y)) : hidden));
 }
 
 /** The part of the upper arm that a sleeveless garment lies over, down to the armpit. */
