@@ -165,7 +165,11 @@ describe('cloth', () => {
   const colorAt = ({ data }, x, y) => [...data.subarray(3 * (240 * y + x), 3 * (240 * y + x + 1))];
 
   const colorOf = (picture, context?) =>
-    nameColor(models, sampleColors(picture, everywhere), { light: 'studio', type: 't_shirt', ...context });
+    nameColor(models, sampleColors(picture, everywhere), {
+      light: 'studio',
+      type: 't_shirt',
+      ...context,
+    }).then(({ color }) => color);
 
   test.each(Object.entries(COLOR_SWATCHES).filter(([name]) => name !== 'multicolor'))(
     'the swatch for %s gets its own name',

@@ -1,4 +1,4 @@
-import { CATEGORY_OF_TYPE, type Color } from '#contract';
+import { CATEGORY_OF_TYPE } from '#contract';
 import type { Models } from '../models/index.ts';
 import type { GarmentTags } from '../types.ts';
 import { whiteBalance } from './cloth/backdrop.ts';
@@ -10,7 +10,7 @@ import { clearedOfHanger, withoutHanger, withoutHook } from './shape/hanger.ts';
 import { layOut, levelling, type Layout } from './shape/layout.ts';
 import { withStraps } from './shape/straps.ts';
 import type { Sighting } from './sighting.ts';
-import { nameColor, sampleColors, type ColorContext } from './tags/color.ts';
+import { nameColor, sampleColors, type ColorContext, type NamedColor } from './tags/color.ts';
 import { hasMainColor } from './tags/pattern.ts';
 import type { Cloth } from './types.ts';
 import { placed, turn } from './view.ts';
@@ -26,9 +26,9 @@ export type FlatPiece = Pick<Sighting, 'setting' | 'bearing'> & {
 const BLEED = 5;
 
 /** Takes the room's lamp and the phone's exposure out of the picture. */
-function relit(layout: Layout, { source, look, tags }: Sighting, color: Color): Layout {
-  const tone = hasMainColor(tags.pattern) && (color === 'black' || color === 'white') ? color : undefined;
-  const picture = restoreTone(layout.picture, layout.pure, whiteBalance(source.photo, look.silhouette), tone);
+function relit(layout: Layout, { source, look, tags }: Sighting, named: NamedColor): Layout {
+  const main = hasMainColor(tags.pattern) ? named : undefined;
+  const picture = restoreTone(layout.picture, layout.pure, whiteBalance(source.photo, look.silhouette), main);
   return { ...layout, picture: placed(picture, layout.picture.map) };
 }
 
@@ -62,13 +62,13 @@ export async function cutOutPiece(models: Models, sighting: Sighting): Promise<F
   const { tags, marked, setting, bearing } = sighting;
   const marking = marked?.cut === 'upper' ? withStraps(marked.marking) : marked?.marking;
   const layout = await layOutPiece(sighting, marking);
-  const color = await nameColor(models, sampleColors(layout.picture, layout.pure), colorContextOf(sighting));
+  const named = await nameColor(models, sampleColors(layout.picture, layout.pure), colorContextOf(sighting));
   return {
-    layout: setting === 'room' ? relit(layout, sighting, color) : layout,
+    layout: setting === 'room' ? relit(layout, sighting, named) : layout,
     marking,
     setting,
     bearing,
-    tags: { ...tags, category: CATEGORY_OF_TYPE[tags.type], color },
+    tags: { ...tags, category: CATEGORY_OF_TYPE[tags.type], color: named.color },
   };
 }
 

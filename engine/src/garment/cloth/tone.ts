@@ -1,10 +1,13 @@
-import { quantile } from '../../geometry/index.ts';
+import { quantile, smoothstep } from '../../geometry/index.ts';
 import { LINEAR_OF_BYTE, srgbOf, type Mask, type Pixels, type Triple } from '../../image/index.ts';
+import type { NamedColor } from '../tags/color.ts';
 
 /** In linear light: black and white cloth as a shop photographs them. */
 const BLACK = 0.014;
 const WHITE = 0.8;
 const CORRECTED = { black: 0.72, cast: 0.9, white: 0.8 };
+/** Chances of the name. Cloth that may as well be navy or pale grey keeps the colour that it shows. */
+const SURE = [0.45, 0.8] as const;
 const MOST_GAIN = 1.9;
 /** The lit side of a fold must not burn out. */
 const HIGHLIGHTS = 0.85;
@@ -32,15 +35,18 @@ function lookedUp(from: Uint8Array, red: Uint8Array, green: Uint8Array, blue: Ui
  * or brown, and white cloth dull. Black is corrected by taking light away and white by a gain, which leaves a print
  * of the opposite tone as it is.
  */
-export function restoreTone(picture: Pixels, mask: Mask, balance: Triple, tone?: 'black' | 'white'): Pixels {
+export function restoreTone(picture: Pixels, mask: Mask, balance: Triple, main?: NamedColor): Pixels {
+  const [black, white] = ['black', 'white'].map((tone) =>
+    main?.color === tone ? smoothstep(...SURE, main.chance) : 0,
+  );
   const medians = balance.map((lamp, channel) => lamp * levelOf(picture, mask, channel, 0.5));
   const darkest = Math.min(...medians);
   const room = 1 / (balance[1] * levelOf(picture, mask, 1, HIGHLIGHTS));
   const whitest = Math.min(WHITE, Math.min(room, MOST_GAIN) * medians[1]);
   const [red, green, blue] = medians.map((seen, channel) => {
     const cast = CORRECTED.cast * (seen - darkest);
-    const veil = tone === 'black' ? cast + CORRECTED.black * Math.max(0, darkest - BLACK) : 0;
-    const gain = tone === 'white' ? Math.max(1, whitest / (seen + 1e-6)) ** CORRECTED.white : 1;
+    const veil = black * (cast + CORRECTED.black * Math.max(0, darkest - BLACK));
+    const gain = Math.max(1, whitest / (seen + 1e-6)) ** (white * CORRECTED.white);
     return Uint8Array.from(LINEAR_OF_BYTE, (photographed) => {
       const light = balance[channel] * photographed;
       // The veil fades out below the cloth's own tone, so that its folds are not crushed.

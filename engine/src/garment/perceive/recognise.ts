@@ -7,7 +7,7 @@ import {
   type GarmentType,
   type Pattern,
 } from '#contract';
-import { argMax, lerp, mean, sum } from '../../geometry/index.ts';
+import { argMax, lerp, mean, softmax, sum } from '../../geometry/index.ts';
 import type { Features } from '../../models/backbone.ts';
 import type { Floats } from '../../models/onnx.ts';
 
@@ -52,13 +52,6 @@ export function blended(close: Recognition, glance: Recognition, say: number): R
     pattern: mixed('pattern'),
     hanger: mixed('hanger'),
   };
-}
-
-function softmax(logits: number[]): number[] {
-  const highest = Math.max(...logits);
-  const weights = logits.map((logit) => Math.exp(logit - highest));
-  const total = sum(weights);
-  return weights.map((weight) => weight / total);
 }
 
 /** The probabilities that several looks at one garment give together. */

@@ -1,5 +1,5 @@
 import { CATEGORY_OF_TYPE, COLORS, type Color, type GarmentType } from '#contract';
-import { argMax } from '../../geometry/index.ts';
+import { argMax, softmax } from '../../geometry/index.ts';
 import { indexesIn, type Mask, type Pixels } from '../../image/index.ts';
 import type { Models } from '../../models/index.ts';
 
@@ -42,13 +42,20 @@ export function sampleColors({ data, channels }: Pixels, mask: Mask): number[][]
   });
 }
 
+export type NamedColor = { color: Color; chance: number };
+
 /** A small network names each sample in Oklab, and then the garment by the shares of those names. */
-export async function nameColor(models: Models, samples: number[][], context: ColorContext): Promise<Color> {
+export async function nameColor(
+  models: Models,
+  samples: number[][],
+  context: ColorContext,
+): Promise<NamedColor> {
   const network = await models.network('colors.onnx');
   const flags = flagsOf(context);
   const { names } = await network({
     samples: { data: Float32Array.from(samples.flat()), dims: [1, SAMPLES, samples[0].length] },
     context: { data: Float32Array.from(flags), dims: [1, flags.length] },
   });
-  return COLORS[argMax(names.data)];
+  const chances = softmax([...names.data]);
+  return { color: COLORS[argMax(chances)], chance: Math.max(...chances) };
 }
