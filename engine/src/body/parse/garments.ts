@@ -63,5 +63,9 @@ export function settleGarments(labels: Mask, skeleton: Skeleton): void {
     merge(Label.skirt, Label.dress);
   } else if (seat[Label.legwear] > 2 * seat[Label.skirt]) {
     merge(Label.skirt, Label.legwear);
+  } else if (hasBareKnees && seat[Label.skirt] && !shins[Label.legwear]) {
+    // Over bare legs, patches of both are one pair of shorts or one skirt.
+    if (seat[Label.legwear] > seat[Label.skirt]) merge(Label.skirt, Label.legwear);
+    else merge(Label.legwear, Label.skirt);
   }
 }
