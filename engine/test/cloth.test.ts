@@ -11,6 +11,7 @@ import { rowAt } from '../src/dress/fit/anatomy.ts';
 import { taut } from '../src/dress/fit/drape.ts';
 import { fitOutfit } from '../src/dress/fit/index.ts';
 import { pressedByHands } from '../src/dress/fit/press.ts';
+import { behindSleeves } from '../src/dress/layer/arms.ts';
 import { Canvas } from '../src/dress/layer/canvas.ts';
 import { layerLegs } from '../src/dress/layer/lower.ts';
 import { layerWornTop } from '../src/dress/layer/trunk.ts';
@@ -154,4 +155,14 @@ test('trouser legs are worn equally wide, though one lay spread out', () => {
   ).bottom;
   const [one, other] = parts.map(({ mesh }) => Math.abs(mesh.at(-12)[0].at.x - mesh.at(-12).at(-1).at.x));
   expect(one / other).toBeCloseTo(1, 1);
+});
+
+test('an own bag goes behind a new sleeve, unless it lay across that arm', () => {
+  const { x, y } = body.arms[0].sections[20].centre;
+  const labels = body.labels.with(Math.round(y) * body.width + Math.round(x), Label.bag);
+  const sleeves = [0, 1].map((left) => [
+    { patch: { left, top: 0, width: 1, height: 1, data: new Uint8Array(4).fill(255) } },
+  ]);
+  const shown = behindSleeves({ ...body, labels }, sleeves)({ left: 0, top: 0, width: 2, height: 1 });
+  expect([...shown.data].map(Math.round)).toEqual([1, 0]);
 });

@@ -76,8 +76,12 @@ export function splitOutfit(
     grow(upper, HAIR_EDGE.inwards * view.unit),
   );
   const bottoms = wholeBottoms(view, figure, lower, atlas);
-  // What passed for bottoms and is no part of them was the coat's.
-  const strays = without(lower, ...bottoms.map((patch) => grow(opaqueIn(view, patch), STRAY * view.unit)));
+  // What passed for bottoms and is no part of them was the coat's, if it hangs from it.
+  const byUpper = grow(upper, SLEEVE_EASE * view.unit);
+  const strays = keepComponents(
+    without(lower, ...bottoms.map((patch) => grow(opaqueIn(view, patch), STRAY * view.unit))),
+    (stray) => stray.overlaps(byUpper),
+  );
   const above = union(upper, strays, shreds, withLabels(labels, ...ARMS));
   // Beside the bottoms, what lies on a forearm is its cuff or its watch.
   const forearms = without(tubes(view, figure.arms, CUFF * view.unit), without(lower, strays));

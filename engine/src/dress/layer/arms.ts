@@ -3,6 +3,7 @@ import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts
 import { boxAround, distance, move, padBox, smoothstep, type Point } from '../../geometry/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from '../fit/anatomy.ts';
 import type { FittedUpper } from '../fit/upper.ts';
+import { shareShowing } from '../fit/worn.ts';
 import { renderPart } from '../render/index.ts';
 import type { Canvas } from './canvas.ts';
 import { allOf, anyOf, around, inside, labelled, outside, softened, under, type Stencil } from './patch.ts';
@@ -148,6 +149,21 @@ export function layerHand(canvas: Canvas, body: Body, arm: Arm, sleeves: DrawnSl
     shadow: SHADOW.hand,
     shadowOnly: allOf(beyondWrist, outside(under(hand))),
   });
+}
+
+/** Where an own bag shows: one that hung beside an arm, and not across it, goes behind the new sleeve. */
+export function behindSleeves(body: Body, sleeves: DrawnSleeve[][]): Stencil | undefined {
+  const [first, ...others] = body.arms
+    .filter(
+      ({ sections }) =>
+        !shareShowing(
+          body,
+          sections.map(({ centre }) => centre),
+          [Label.bag],
+        ),
+    )
+    .flatMap(({ side }) => sleeves[side].map(({ patch }) => under(patch)));
+  return first && outside(anyOf(first, ...others));
 }
 
 /** With the top left as it is, the arms stay in front of what is new: their skin, or `withSleeves` all of them. */

@@ -3,7 +3,7 @@ import type { PlacedAccessories } from '../accessories/index.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { Lighting } from '../shade/lighting.ts';
 import { uncover } from '../uncover/index.ts';
-import { layerHand } from './arms.ts';
+import { behindSleeves, layerHand } from './arms.ts';
 import type { Canvas } from './canvas.ts';
 import { layerNewTop } from './clothes.ts';
 import { restoreFace } from './face.ts';
@@ -53,7 +53,11 @@ export function layerOutfit(
 
   if (accessories.bag) layerBag(canvas, body, accessories.bag);
   for (const arm of body.arms) layerHand(canvas, body, arm, dressed?.sleeves[arm.side] ?? []);
-  canvas.restore(body.foreground.bag, { shadow: SHADOW.strap, shadowOnly: under(scene) });
+  canvas.restore(body.foreground.bag, {
+    only: dressed && behindSleeves(body, dressed.sleeves),
+    shadow: SHADOW.strap,
+    shadowOnly: under(scene),
+  });
   canvas.restore(body.foreground.head, {
     only: (top ?? outer) ? undefined : under(scene),
     shadow: SHADOW.hair,
