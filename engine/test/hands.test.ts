@@ -58,6 +58,14 @@ describe('a sleeve that stays', () => {
     expect(warmthAtPalm(person, {})).toBeGreaterThan(30);
   });
 
+  test('gets no second hand when the fingers of its own show below a long cuff', () => {
+    const person = drawPerson({ hands: false });
+    const palm = palmOf(asPhotographed(person.figure).arms[1], UNIT);
+    relabelNear(person.labels, [Label.background, Label.legwear], Label.skirt, at(0, 1.3), 0.65);
+    relabelNear(person.labels, [Label.skirt], Label.scarf, palm, 0.045);
+    expect(warmthAtPalm(person, {})).toBe(0);
+  });
+
   test('stays as it is when the bottoms did not hide the hand', () => {
     expect(warmthAtPalm(drawPerson({ hands: false }), {})).toBe(0);
   });
@@ -132,6 +140,7 @@ test('fingers that were taken for a thigh go back to their hand, and a bare leg 
 
 test.each([
   ['stays in a hand', 0.12, 1],
+  ['stays on a long strap from a hand', 0.6, 1],
   ['goes with the sleeve that it lies on', -0.4, 0],
 ])('a small thing %s', (_, belowPalm, kept) => {
   const person = drawPerson();

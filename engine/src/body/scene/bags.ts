@@ -24,8 +24,16 @@ import {
 import { ARMS, CLOTHES } from '../labels.ts';
 import { colorAt, paletteGap } from '../parse/colors.ts';
 import { Label, type Figure } from '../types.ts';
-import { boundsAround, keepRows, narrow, type View } from '../view.ts';
-import { fitsInHand, hangsFree, isInHand, strapFor, type Outline, type Strap } from './carrying.ts';
+import { boundsAround, keepRows, narrow, shapeIn, type View } from '../view.ts';
+import {
+  fitsInHand,
+  hangsFree,
+  isInHand,
+  spaceUnderHand,
+  strapFor,
+  type Outline,
+  type Strap,
+} from './carrying.ts';
 import { band, tubes } from './zones.ts';
 
 /** What becomes of all that the person carries, when the top changes. */
@@ -87,7 +95,8 @@ export function sortBags(person: View, figure: Figure, missed: Mask): Bags {
     // What stands apart from the person, or was hardly seen, may be a piece of a larger thing. Erasing would spoil it.
     const isApart = !area(intersect(grow(whole, APART * unit), wearer));
     const isOfScene = isApart || area(unlabelled) > LARGEST_SHRED * unit ** 2;
-    if (!straps && !isOfScene) {
+    const dangling = straps ? null : danglingStraps(view, figure, body);
+    if (!straps && !isOfScene && !dangling) {
       add(bags.shreds, unlabelled);
       continue;
     }
@@ -97,6 +106,10 @@ export function sortBags(person: View, figure: Figure, missed: Mask): Bags {
     const shown = isSlung ? intersect(bag, grow(body, JOIN * unit)) : bag;
     add(bags.kept, mended(view, shown, body));
     add(bags.inScene, grow(unlabelled, ARM * unit));
+    if (!dangling) continue;
+    add(bags.inScene, dangling);
+    // The parser gives a thin strap any label.
+    add(bags.kept, without(intersect(dangling, wearer), grow(opening(wearer, HANDLE * unit), JOIN * unit)));
   }
   return bags;
 }
@@ -105,6 +118,18 @@ export function sortBags(person: View, figure: Figure, missed: Mask): Bags {
 function bodyOf(bag: Mask, arms: Mask, unit: number): Mask {
   const solid = opening(fillHoles(bag, (3 * HANDLE * unit) ** 2), HANDLE * unit);
   return largest(union(solid, intersect(closing(solid, ARM * unit), arms)));
+}
+
+/** A bag that hangs from a hand, clear of all clothes, stays however small it is. Returns where its straps may be. */
+function danglingStraps(view: View, figure: Figure, body: Mask): Mask | null {
+  const rim = rimOf(body, view.unit);
+  const onClothes = area(intersect(rim, withLabels(view.labels, ...CLOTHES)));
+  if (onClothes >= MOST.blending * area(rim)) return null;
+  const space = spaceUnderHand(
+    figure,
+    pointsIn(body).map((at) => inPhoto(view, at)),
+  );
+  return space && shapeIn(view, space);
 }
 
 /** None for a bag in a hand; null for one that has to go. Its `body` is the bag without handles. */

@@ -4,6 +4,7 @@ import {
   distance,
   dot,
   nearestOnLine,
+  point,
   subtract,
   type Point,
 } from '../../geometry/index.ts';
@@ -60,6 +61,23 @@ export const hangsFree = ({ arms, unit }: Figure, { body: [top] }: Outline): boo
     const palm = palmOf(arm, unit);
     return top.y > palm.y && Math.abs(top.x - palm.x) < HANDLES.fromHand * unit;
   });
+
+/** The outline of the space between a bag and a hand straight above it, in which any straps run. Null without such a hand. */
+export function spaceUnderHand({ arms, unit }: Figure, [top]: Point[]): Point[] | null {
+  const aside = HANDLES.aside * unit;
+  const palm = arms
+    .filter(({ handVisible }) => handVisible)
+    .map((arm) => palmOf(arm, unit))
+    .find(({ x, y }) => top.y > y && Math.abs(top.x - x) < aside);
+  return palm
+    ? [
+        point(palm.x - aside / 2, palm.y),
+        point(palm.x + aside / 2, palm.y),
+        point(top.x + aside, top.y),
+        point(top.x - aside, top.y),
+      ]
+    : null;
+}
 
 /** Null when there is nothing above the bag to hang it from. */
 export function strapFor({ arms, shoulders, torso, unit }: Figure, outline: Outline): Strap | null {

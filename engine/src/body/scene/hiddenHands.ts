@@ -30,11 +30,11 @@ const COVERS: number[] = [Label.accessory, Label.bag];
 const BESIDE = 0.02;
 const FROM_ELBOW = 0.95;
 const ABOVE_LEGS = 0.2;
-const HALF_A_HAND = 0.058;
+export const HALF_A_HAND = 0.058;
 /** In sections. */
 const PAST_BARE = 4.5;
 /** The share of a hand that lies along clothes which cut it off. */
-const CUT_OFF = 0.25;
+export const CUT_OFF = 0.25;
 /** The downward part of a forearm's direction. */
 const HANGING = 0.75;
 

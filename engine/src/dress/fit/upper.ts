@@ -26,7 +26,6 @@ export type FittedUpper = {
 /** In body units. */
 const EASE = { top: 0.014, dress: 0.012, outer: 0.034 };
 const THICK_TOP_EASE = 0.02;
-const STRAP_DENT = 0.002;
 /** The share of the ease by which cloth stands off the shoulder; a looser fit rests on it all the same. */
 const SHOULDER_LIFT = 0.55;
 
@@ -56,9 +55,7 @@ export function fitUpper(
     roundShoulder(
       body,
       side,
-      sleeves || garment.layer === 'outer'
-        ? SHOULDER_LIFT * Math.min(ease, usualEase * body.unit)
-        : -STRAP_DENT * body.unit,
+      SHOULDER_LIFT * Math.min(ease, usualEase * body.unit),
       cuts?.[side].radiusAt ?? ((travelled) => sectionAt(body.arms[side], travelled).radius),
     ),
   );

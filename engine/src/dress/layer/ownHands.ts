@@ -2,6 +2,7 @@
 import { asPhotographed, headingOf } from '../../body/measure/hand.ts';
 import { bareCount, endOf } from '../../body/measure/limb.ts';
 import { pointsNear } from '../../body/measure/nearby.ts';
+import { CUT_OFF, HALF_A_HAND } from '../../body/scene/hiddenHands.ts';
 import { showsForearm } from '../../body/scene/zones.ts';
 import { Label, type Arm, type Body, type ColorPatch, type Limb } from '../../body/types.ts';
 import { labelsOf } from '../../body/view.ts';
@@ -41,8 +42,6 @@ const LEAST_HIDDEN = 0.4;
 const STAYING = { labels: [Label.bag, Label.outer], most: 0.25 };
 /** In square body units: less of a hand is a speck, and more passes for a whole one. */
 const GLIMPSE = { least: 0.001, most: 0.013 };
-/** The share of a glimpse that lies along bottoms which cut it off. */
-const CUT_OFF = 0.25;
 /** The downward part of a forearm's direction. */
 const HANGING = 0.8;
 
@@ -75,12 +74,16 @@ function wasBehindBottoms(body: Body, arm: Arm): boolean {
 
 /** The wrist of a hand whose outer edge showed beside the bottoms; null if the `glimpse` is anything else. */
 function wristBeside(body: Body, arm: Limb, glimpse: Point[]): Point | null {
-  const [{ outward, radius }, { unit }] = [endOf(arm), body];
-  if (glimpse.length > GLIMPSE.most * unit ** 2 || headingOf(arm).y < HANGING) return null;
+  const [{ centre, outward, radius }, { unit }] = [endOf(arm), body];
+  const fingertips = glimpse[glimpse.length - 1].y;
+  const most = unit * Math.min(GLIMPSE.most * unit, HALF_A_HAND * (fingertips - glimpse[0].y));
+  if (glimpse.length > most || headingOf(arm).y < HANGING) return null;
   const inwards = glimpse.map((at) => move(at, outward, -BESIDE * unit));
   if (shareShowing(body, inwards, BOTTOMS) < CUT_OFF) return null;
   const atCuff = glimpse.filter(({ y }) => y < glimpse[0].y + 2 * BESIDE * unit);
-  return move(atCuff[argMax(atCuff.map((at) => dot(at, outward)))], outward, -radius);
+  const { x, y: cuff } = move(atCuff[argMax(atCuff.map((at) => dot(at, outward)))], outward, -radius);
+  // A long cuff hides the wrist, and what shows below it may reach to the fingertips.
+  return point(x, Math.min(cuff, Math.max(centre.y, fingertips - HAND.to * unit)));
 }
 
 /** The forearm and hand that were drawn for an arm, turned as the photo has it, and moved to `wrist`. */
