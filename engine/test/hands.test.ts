@@ -8,6 +8,7 @@ import { rejoinFingers } from '../src/body/parse/wrists.ts';
 import { sortBags } from '../src/body/scene/bags.ts';
 import { findTails } from '../src/body/scene/tails.ts';
 import { bareArms } from '../src/body/skin/limbs.ts';
+import { bareTrunk } from '../src/body/skin/trunk.ts';
 import { Label } from '../src/body/types.ts';
 import { colorPatch, maskPatch, wholeView } from '../src/body/view.ts';
 import { limbLength } from '../src/dress/fit/anatomy.ts';
@@ -128,6 +129,18 @@ describe('over a hand in a pocket', () => {
   test('a sleeve that would leave no skin in sight gets a hand', () => {
     expect(wearing(limbLength(figure.arms[1])).body.arms[1].pocket).toBeUndefined();
   });
+});
+
+test('a hand above a clothed shoulder does not raise the bare one', () => {
+  const drawnArea = (hasHand) => {
+    const person = drawPerson();
+    const above = move(person.figure.shoulders[0].tip, point(0, -0.07), UNIT);
+    relabelNear(person.labels, [Label.background], Label.top, above, 0.12);
+    if (hasHand) relabelNear(person.labels, [Label.top], Label.arm, above, 0.01);
+    const trunk = bareTrunk(skinSource(person), []);
+    return sum(alphaOf(trunk, trunk).data) / UNIT ** 2;
+  };
+  expect(drawnArea(true)).toBeCloseTo(drawnArea(false), 3);
 });
 
 test('fingers that were taken for a thigh go back to their hand, and a bare leg stays one', () => {

@@ -44,14 +44,16 @@ export function markBeard(photo: Pixels, labels: Mask, { eyes, mouth, unit }: Sk
     pointsNear(labels, [Label.skin], mix(eye, mouth[side], 0.5), PATCH * unit),
   );
   const cheek = medianColor(photo, cheeks);
-  const isBearded = (points: Point[]) => {
+  const bearded = (depth: number, wanted: number[]): Point[] | null => {
+    const points = patch(depth, wanted);
     const color = medianColor(photo, points);
-    return color[0] < BEARD_DARKNESS * cheek[0] || redness(color) < BEARD_GREYNESS * redness(cheek);
+    const isUnlike = color[0] < BEARD_DARKNESS * cheek[0] || redness(color) < BEARD_GREYNESS * redness(cheek);
+    return isUnlike && points.length >= MOSTLY * patch(depth).length ? points : null;
   };
   // A beard over a scarf may be taken for it whole, and then only the moustache tells.
   const onFace = [Label.skin, Label.hair];
-  const chin = patch(CHIN_DEPTH, isBearded(patch(-MOUSTACHE, onFace)) ? anything : onFace);
-  if (chin.length < MOSTLY * patch(CHIN_DEPTH).length || !isBearded(chin)) return;
+  const chin = bearded(CHIN_DEPTH, bearded(-MOUSTACHE, onFace) ? anything : onFace);
+  if (!chin) return;
 
   const chest = SIDE_SIGN.flatMap((sign) =>
     pointsNear(

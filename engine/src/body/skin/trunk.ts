@@ -6,6 +6,7 @@ import {
   grow,
   intersect,
   maskOf,
+  newMask,
   planeOf,
   shrink,
   union,
@@ -18,9 +19,12 @@ import {
 } from '../../image/index.ts';
 import { feather, smoothEdge, soften } from '../edges.ts';
 import { ARMS, CLOTHES } from '../labels.ts';
+import { palmOf } from '../measure/hand.ts';
+import { bareCount } from '../measure/limb.ts';
 import { headMask } from '../scene/head.ts';
+import { ARMPIT } from '../scene/zones.ts';
 import { Label, type ColorPatch, type Figure } from '../types.ts';
-import { colorPatch, inView, keepRows, shapeIn, viewAround, type View } from '../view.ts';
+import { colorPatch, discIn, inView, keepRows, shapeIn, viewAround, type View } from '../view.ts';
 import { sideLight } from './camera.ts';
 import { UNCHARTED, type Chart } from './chart.ts';
 import { chestChart, onChestChart } from './chestChart.ts';
@@ -93,14 +97,14 @@ function chestTexture({ figure, light, complexion, donors }: SkinSource): Rgb {
 }
 
 /** A bare shoulder that stands higher than the drawn one would end in a spike where an old strap lay. */
-function meetingShoulders(view: View, { torso }: Figure, drawn: Mask): Mask {
-  const higher = keepRows(
-    without(withLabels(view.labels, ...ARMS), drawn),
-    0,
-    inView(view, torso[0].centre).y,
-  );
-  if (!area(higher)) return drawn;
+function meetingShoulders(view: View, { torso, arms }: Figure, drawn: Mask): Mask {
   const reach = SHOULDER_FILLET * view.unit;
+  const shoulders = arms
+    .filter((arm) => bareCount(arm, 0, 0.5) && palmOf(arm, view.unit).y > torso[ARMPIT].centre.y)
+    .map(({ sections }) => discIn(view, sections[0].centre, 1.5 * reach));
+  const bare = intersect(withLabels(view.labels, ...ARMS), union(newMask(drawn), ...shoulders));
+  const higher = keepRows(without(bare, drawn), 0, inView(view, torso[0].centre).y);
+  if (!area(higher)) return drawn;
   const bridged = closing(union(drawn, higher), 2 * reach);
   return union(drawn, intersect(bridged, grow(higher, reach), withLabels(view.labels, ...CLOTHES, ...ARMS)));
 }

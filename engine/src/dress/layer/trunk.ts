@@ -81,7 +81,7 @@ export function layerSkin(canvas: Canvas, body: Body, uppers: FittedUpper[]): Op
   const hasSleeves = uppers.some(({ sleeves }) => sleeves);
   const shoulders = hasSleeves
     ? []
-    : [between(body, -1, LEVEL.armpit), inside(trunkOutline(body, 0, LEVEL.chest + 0.1, 1))];
+    : [between(body, -1, LEVEL.armpit), inside(trunkOutline(body, 0, LEVEL.chest + 0.1, 0.92))];
   const zone = anyOf(inside(neckZone(body, uppers[0].neckline)), ...shoulders);
   canvas.paint(body.bare.trunk, { only: zone });
   for (const arm of body.arms) {
