@@ -12,6 +12,7 @@ import { openStore, storeBody, storeGarment } from './store/index.ts';
 import { readBrand, readCareLabel } from './text/index.ts';
 import type { Engine, EngineOptions, GarmentHints, Photo, PreparedBody, PreparedGarment } from './types.ts';
 
+/** Full chroma keeps coloured prints sharp, and fitted Huffman tables would cost more time than they save bytes. */
 const ENCODING = {
   jpeg: { quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false },
   png: { compressionLevel: 3 },

@@ -26,14 +26,11 @@ test.each([
   ['black', [40, 50, 70]],
   ['white', [175, 168, 155]],
 ])('cloth is made truly %s only when that name is sure', (color, bytes) => {
-  const size = { width: 1, height: 1 };
   const restored = (chance) => [
-    ...restoreTone(
-      { ...size, channels: 3, data: Uint8Array.from(bytes) },
-      { ...size, data: Uint8Array.of(1) },
-      [1, 1, 1],
-      { color, chance },
-    ).data,
+    ...restoreTone({ ...size, channels: 3, data: Uint8Array.from(bytes) }, everywhere, [1, 1, 1], {
+      color,
+      chance,
+    }).data,
   ];
   const castOf = (levels) => Math.max(...levels) - Math.min(...levels);
   expect(restored(0.4)).toEqual(bytes);

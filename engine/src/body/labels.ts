@@ -9,6 +9,7 @@ export const ARMS = [armLabel(0), armLabel(1)];
 export const LEGS = [legLabel(0), legLabel(1)];
 export const SKIN = [Label.skin, ...ARMS, ...LEGS];
 export const GARMENTS: number[] = [Label.top, Label.outer, Label.dress, Label.skirt, Label.legwear];
+export const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.dress];
 export const CLOTHES = [...GARMENTS, Label.belt, Label.scarf];
 export const HEADWEAR: number[] = [Label.hair, Label.hat, Label.glasses];
 export const LABEL_COUNT = Label.leg + 2;

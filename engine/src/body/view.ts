@@ -12,7 +12,7 @@ import {
   type Mask,
   type Pixels,
 } from '../image/index.ts';
-import type { ColorPatch, Figure, MaskPatch } from './types.ts';
+import type { Body, ColorPatch, Figure, MaskPatch } from './types.ts';
 
 /** A box of the photo with its labels, so that work on one part of the body touches only that part. */
 export type View = { box: Box; picture: Pixels; labels: Mask; unit: number };
@@ -20,6 +20,13 @@ export type View = { box: Box; picture: Pixels; labels: Mask; unit: number };
 export const NOWHERE: Box = { left: 0, top: 0, width: 0, height: 0 };
 
 export const labelsOf = ({ width, height, labels }: Figure): Mask => ({ width, height, data: labels });
+
+export const photoOf = ({ width, height, pixels }: Body): Pixels => ({
+  width,
+  height,
+  channels: 3,
+  data: pixels,
+});
 
 export const wholeView = (photo: Pixels, figure: Figure): View => ({
   box: { left: 0, top: 0, width: photo.width, height: photo.height },

@@ -19,7 +19,7 @@ import {
   type Point,
 } from '../../geometry/index.ts';
 import type { Mask } from '../../image/index.ts';
-import { armLabel, ARMS, labelAt, reach } from '../labels.ts';
+import { armLabel, ARMS, BOTTOMS, labelAt, reach } from '../labels.ts';
 import { Label, type Arm } from '../types.ts';
 import { headingOf, pastWrist } from './hand.ts';
 import { bareCount, bendTowards, endOf } from './limb.ts';
@@ -42,7 +42,6 @@ const HANGING = 0.65;
 /** How much further down a mouth lies for each step outwards. */
 const SLANT = { least: -0.2, usual: 0.55, most: 1.2 };
 
-const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.dress];
 const SLEEVE: number[] = [Label.top, Label.outer, Label.belt];
 
 type Ending = { aside: number; past: number };

@@ -6,10 +6,10 @@ import {
   components,
   crop,
   fillHoles,
-  fillRuns,
   grow,
   intersect,
   largest,
+  maskOfRuns,
   newMask,
   opening,
   paste,
@@ -62,7 +62,8 @@ const LARGEST_SHRED = 0.12;
 const SMALLEST = 0.045;
 const SAME_COLOR = 36;
 
-const inPhoto = ({ box }: View, { x, y }: Point) => point(x + box.left, y + box.top);
+const pointsInPhoto = ({ box }: View, mask: Mask): Point[] =>
+  pointsIn(mask).map(({ x, y }) => point(x + box.left, y + box.top));
 
 /** Each thing, with its `missed` parts and whatever an arm cuts off from it, stays whole or goes whole. */
 export function sortBags(person: View, figure: Figure, missed: Mask): Bags {
@@ -78,14 +79,9 @@ export function sortBags(person: View, figure: Figure, missed: Mask): Bags {
   const underArms = intersect(closing(all, ARM * unit), union(arms, withLabels(view.labels, ...ARMS)));
   const joined = union(closing(all, JOIN * unit), underArms);
   for (const { runs } of components(joined)) {
-    const whole = intersect(all, fillRuns(newMask(joined), runs));
+    const whole = intersect(all, maskOfRuns(joined, runs));
     const [bag, unlabelled] = [intersect(whole, labelled), without(whole, labelled)];
-    if (
-      fitsInHand(
-        figure,
-        pointsIn(whole).map((at) => inPhoto(view, at)),
-      )
-    ) {
+    if (fitsInHand(figure, pointsInPhoto(view, whole))) {
       add(bags.kept, bag);
       add(bags.inScene, grow(whole, ARM * unit));
       continue;
@@ -125,19 +121,14 @@ function danglingStraps(view: View, figure: Figure, body: Mask): Mask | null {
   const rim = rimOf(body, view.unit);
   const onClothes = area(intersect(rim, withLabels(view.labels, ...CLOTHES)));
   if (onClothes >= MOST.blending * area(rim)) return null;
-  const space = spaceUnderHand(
-    figure,
-    pointsIn(body).map((at) => inPhoto(view, at)),
-  );
+  const space = spaceUnderHand(figure, pointsInPhoto(view, body));
   return space && shapeIn(view, space);
 }
 
 /** None for a bag in a hand; null for one that has to go. Its `body` is the bag without handles. */
 function strapsFor(view: View, figure: Figure, bag: Mask, body: Mask): Strap[] | null {
   const [whole, main] = [bag, body].map((mask) =>
-    pointsIn(mask)
-      .filter((_, index) => index % 7 === 0)
-      .map((at) => inPhoto(view, at)),
+    pointsInPhoto(view, mask).filter((_, index) => index % 7 === 0),
   );
   const outline: Outline = { whole, body: main };
   if (area(body) < SMALLEST * view.unit ** 2 || !isWhole(view, body)) return null;

@@ -14,7 +14,7 @@ import {
   without,
   type Mask,
 } from '../../image/index.ts';
-import { ARMS, CLOTHES, HEADWEAR, LEGS } from '../labels.ts';
+import { ARMS, BOTTOMS, CLOTHES, HEADWEAR, LEGS } from '../labels.ts';
 import { headingOf, palmOf } from '../measure/hand.ts';
 import { colorAt, paletteGap } from '../parse/colors.ts';
 import { Label, type Arm, type Figure } from '../types.ts';
@@ -101,7 +101,7 @@ export function hemShadow(view: View, { feet }: Figure): Mask {
   const ground =
     inView(view, feet[0].ankle.y < feet[1].ankle.y ? feet[1].ankle : feet[0].ankle).y +
     HEM_SHADOW.belowAnkle * unit;
-  const hems = keepRows(withLabels(labels, Label.legwear, Label.skirt, Label.dress), ground);
+  const hems = keepRows(withLabels(labels, ...BOTTOMS), ground);
   const byShoes = grow(
     keepRows(withLabels(labels, Label.shoes, ...LEGS), ground - unit / 2),
     HEM_SHADOW.byShoe * unit,

@@ -83,10 +83,10 @@ function handChart(view: View, arm: Arm, { middle, radius }: Wrist, scale: numbe
 }
 
 export function donorHand({ figure, donors, complexion, light }: SkinSource, arm: Arm): HandTile {
-  const closestFor = (side: Side, hands: DonorEntry[]) =>
-    closest(hands, (hand) =>
-      unlikeness(hand, handTraits(figure, { ...complexion, light: sideLight(light) }, side)),
-    );
+  const closestFor = (side: Side, hands: DonorEntry[]) => {
+    const traits = handTraits(figure, { ...complexion, light: sideLight(light) }, side);
+    return closest(hands, (hand) => unlikeness(hand, traits));
+  };
   // Nobody holds both hands exactly alike.
   const left = closestFor(0, donors.hands);
   const donor = arm.side

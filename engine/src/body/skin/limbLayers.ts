@@ -158,7 +158,9 @@ function drawnCoverage(
 ): Plane {
   const { labels } = view;
   const outside = feather(withLabels(labels, Label.background)).data;
-  const otherLimb = feather(withLabels(labels, kind.labelOf(limb.side ? 0 : 1))).data;
+  const otherLimb = kind.sharesSkin
+    ? null
+    : feather(withLabels(labels, kind.labelOf(limb.side ? 0 : 1))).data;
   const bareAt = smoothAlong(
     limb.sections.map(
       ({ centre, bare }, index) => (bare || index < FIRST_MEASURED) && pick(skin, inView(view, centre)) > 0,
@@ -171,7 +173,7 @@ function drawnCoverage(
       bareAt(along.data[index]) * (kind.sharesSkin ? smoothstep(0, 1.2, pastShadow(index)) : 1),
       smoothstep(0.7, 1.3, (along.data[index] - kind.end) / BACK_OF_HAND),
     );
-    const hidden = kind.sharesSkin ? 0 : otherLimb[index] * smoothstep(1, 1.5, pastShadow(index));
+    const hidden = otherLimb ? otherLimb[index] * smoothstep(1, 1.5, pastShadow(index)) : 0;
     drawn.data[index] =
       smoothstep(-0.9, 0.9, depth.data[index]) * smoothstep(0.85, 0.4, outlined * outside[index] + hidden);
   }

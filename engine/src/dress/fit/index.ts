@@ -60,13 +60,20 @@ export function fitOutfit(body: Body, outfit: Outfit, fit: Fit, atlas: CreaseAtl
   const overSkirt = [fit.tucked ? undefined : outfit.top, outfit.outer].filter(
     (upper) => upper !== undefined,
   );
-  const coveredTo = Math.max(
-    outfit.top ? 0 : Math.max(highestNeeded, wornCoatLevel(body)),
-    ...overSkirt.map((upper) => sizeUpper(draped, upper, fit).hemLevel - HEM_OVERLAP),
-  );
+  const lowestCovered = () =>
+    Math.max(
+      outfit.top ? 0 : Math.max(highestNeeded, wornCoatLevel(body)),
+      ...overSkirt.map((upper) => sizeUpper(draped, upper, fit).hemLevel - HEM_OVERLAP),
+    );
   const bottom =
     outfit.bottom?.kind === 'skirt'
-      ? fitSkirt(draped, outfit.bottom, fit, { highestNeeded, coveredTo }, lightingOf(outfit.bottom))
+      ? fitSkirt(
+          draped,
+          outfit.bottom,
+          fit,
+          { highestNeeded, coveredTo: lowestCovered() },
+          lightingOf(outfit.bottom),
+        )
       : outfit.bottom && fitTrousers(body, outfit.bottom, fit, highestNeeded, lightingOf(outfit.bottom));
   const bottomWidth = bottom?.halfWidthAt ?? (newLegs ? () => 0 : wornBottomsWidth(body));
 

@@ -86,11 +86,11 @@ export function fitSkirt(
   const around = levels.map((level, row) => rowAt(body, level).halfWidth + ease * Math.min(1, 0.4 + row / 8));
   const heldTo = Math.max(coveredTo, waistLevel);
   const held = interpolate(heldTo, levels, around);
+  const steepest = heldTo > LEVEL.hips - 0.2 ? STEEPEST_FLARE.held : STEEPEST_FLARE.free;
+  const stiffness = STANDS_OUT * (1 + FLARE_PER_STEP * fit.ease);
   const needed = around.map((width, row) => {
     const cut = around[0] * (flat[row] / flat[0]) ** (FLARE_POWER + FLARE_PER_STEP * fit.ease);
     const fall = (Math.max(0, levels[row] - heldTo) * body.torsoLength) / body.unit;
-    const steepest = heldTo > LEVEL.hips - 0.2 ? STEEPEST_FLARE.held : STEEPEST_FLARE.free;
-    const stiffness = STANDS_OUT * (1 + FLARE_PER_STEP * fit.ease);
     return Math.max(
       width,
       Math.min(cut, held + body.unit * Math.min(steepest * fall, stiffness * Math.sqrt(fall))),

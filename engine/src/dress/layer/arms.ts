@@ -1,4 +1,5 @@
 import { bareCount, endOf } from '../../body/measure/limb.ts';
+import { armLabel } from '../../body/labels.ts';
 import { Label, type Arm, type Body, type ColorPatch } from '../../body/types.ts';
 import { boxAround, distance, move, padBox, smoothstep, type Point } from '../../geometry/index.ts';
 import { LEVEL, jointDistance, limbBend, limbLength, limbTube, sectionAt } from '../fit/anatomy.ts';
@@ -118,7 +119,7 @@ export function layerArm(
     : allOf(limbBeyond(body, arm, 0.6 * armpit, FADE), outside(inside(behindArmhole(body, arm))));
   // What the photo shows of a hand in a pocket has the true edge.
   const shown =
-    visible && arm.pocket ? anyOf(visible, softened(labelled(body, [Label.arm + arm.side]), 0.7)) : visible;
+    visible && arm.pocket ? anyOf(visible, softened(labelled(body, [armLabel(arm.side)]), 0.7)) : visible;
   canvas.paint(skin, { only: allOf(bare, shown), shadow: SHADOW.arm, shadowOnly: outside(under(skin)) });
   canvas.restore(body.foreground.hands[arm.side]);
   for (const { patch, forearm } of sleeves) {
@@ -171,7 +172,7 @@ export function layerOwnArms(canvas: Canvas, body: Body, withSleeves: boolean): 
   for (const arm of body.arms.filter(({ far }) => !far)) {
     const tube = limbTube(arm, FADE * body.unit, limbLength(arm), withSleeves ? 1.15 : 1.7);
     const parts = [
-      Label.arm + arm.side,
+      armLabel(arm.side),
       Label.accessory,
       ...(withSleeves ? [Label.top, Label.outer, Label.dress] : []),
     ];

@@ -1,5 +1,5 @@
 import { Label, type Body, type ColorPatch, type Head } from '../../body/types.ts';
-import { viewAround, type View } from '../../body/view.ts';
+import { photoOf, viewAround, type View } from '../../body/view.ts';
 import {
   direction,
   distance,
@@ -84,7 +84,7 @@ function scalpOf({ box, picture, labels, unit }: View, { centre, halfWidth }: He
 }
 
 function bareHead(canvas: Canvas, body: Body, hat: PlacedHat): Stencil {
-  const view = viewAround({ ...body, channels: 3, data: body.pixels }, body, [body.head.centre], AROUND_HEAD);
+  const view = viewAround(photoOf(body), body, [body.head.centre], AROUND_HEAD);
   const away = pressedAway(hat);
   const stray = grow(withLabels(view.labels, Label.hair, Label.hat), WISPS * body.unit);
   const oldHat = allOf(widened(labelled(body, [Label.hat]), 1), outside(below(body.head.chin.y)));

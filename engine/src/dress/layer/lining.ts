@@ -3,9 +3,8 @@ import { pointsNear } from '../../body/measure/nearby.ts';
 import { medianColor } from '../../body/parse/colors.ts';
 import { coatRows } from '../../body/scene/coat.ts';
 import { Label, type Body } from '../../body/types.ts';
-import { labelsOf } from '../../body/view.ts';
+import { labelsOf, photoOf } from '../../body/view.ts';
 import { boxAround, lerp, padBox } from '../../geometry/index.ts';
-import type { Pixels } from '../../image/index.ts';
 import { LEVEL } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import { renderPart } from '../render/index.ts';
@@ -40,9 +39,8 @@ export function layerOwnLining(canvas: Canvas, body: Body): void {
   const rows = coat.filter(({ level }) => level >= LEVEL.waist).map(({ flanks }) => flanks);
   const outline = [...rows.map(([left]) => left), ...rows.map(([, right]) => right).reverse()];
   const box = padBox(boxAround(outline), 2, body);
-  const photo: Pixels = { ...body, channels: 3, data: body.pixels };
   const color = medianColor(
-    photo,
+    photoOf(body),
     pointsNear(labelsOf(body), [Label.outer], outline[0], SAMPLED * body.unit),
   );
   const data = new Uint8Array(4 * box.width * box.height).map((_, byte) => {

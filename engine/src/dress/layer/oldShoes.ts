@@ -2,7 +2,7 @@ import { labelAt, LEGS } from '../../body/labels.ts';
 import { endOf } from '../../body/measure/limb.ts';
 import { pointsNear } from '../../body/measure/nearby.ts';
 import { Label, type Body, type Limb } from '../../body/types.ts';
-import { boundsAround, labelsOf, viewAround } from '../../body/view.ts';
+import { boundsAround, labelsOf, photoOf, viewAround } from '../../body/view.ts';
 import { point, smoothstep, type Box } from '../../geometry/index.ts';
 import { grow, intersect, planeOf, threshold, union, withLabels } from '../../image/index.ts';
 import type { PlacedShoe } from '../accessories/shoes.ts';
@@ -71,7 +71,7 @@ export function takeOffShoes(canvas: Canvas, body: Body, shoes: PlacedShoe[], ne
     ...footprint,
     point(footprint[0].x, oldShoes.height ? Math.min(ankle, oldShoes.top) : ankle),
   ]);
-  const view = viewAround({ ...body, channels: 3, data: body.pixels }, body, points, AROUND_FEET);
+  const view = viewAround(photoOf(body), body, points, AROUND_FEET);
   const old = workedOut(
     widened(anyOf(labelled(body, [Label.shoes]), first, second, shreds), OLD_SHOE_RIM * body.unit),
     view.box,

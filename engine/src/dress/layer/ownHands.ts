@@ -1,4 +1,5 @@
 /** Hands that the old bottoms hid, on arms whose sleeves stay. */
+import { armLabel, BOTTOMS } from '../../body/labels.ts';
 import { asPhotographed, headingOf } from '../../body/measure/hand.ts';
 import { bareCount, endOf } from '../../body/measure/limb.ts';
 import { pointsNear } from '../../body/measure/nearby.ts';
@@ -28,7 +29,6 @@ import { allOf, anyOf, labelled, outside, softened, under, widened } from './pat
 import { SHADOW } from './shadow.ts';
 import { below, limbBeyond } from './zones.ts';
 
-const BOTTOMS: number[] = [Label.legwear, Label.skirt, Label.dress];
 /** In body units. */
 const HAND = { from: 0.04, to: 0.24, halfWidth: 0.04, reach: 0.34, room: 0.4 };
 const INTO_CUFF = 0.1;
@@ -129,7 +129,7 @@ export function layerHandsInFront(canvas: Canvas, body: Body): void {
     if (passesBehind(body, arm) || glimpseOf(body, arm).length || !isFreed(body, arm)) continue;
     const forearm = allOf(limbBeyond(body, arm, jointDistance(arm)), under(lowerArea));
     const hand = limbBeyond(body, arm, limbLength(arm) - INTO_CUFF * body.unit, FADE);
-    const ownSkin = leavesPocketBare(arm) ? hand : widened(labelled(body, [Label.arm + arm.side]), 1);
+    const ownSkin = leavesPocketBare(arm) ? hand : widened(labelled(body, [armLabel(arm.side)]), 1);
     const offSleeve = anyOf(outside(under(upper)), ownSkin);
     const skin = skinAt(body, arm, wristOf(arm));
     canvas.paint(skin, {

@@ -1,20 +1,17 @@
 import { CLOTHES } from '../../body/labels.ts';
 import { endOf } from '../../body/measure/limb.ts';
-import { Label, type Body, type ColorPatch } from '../../body/types.ts';
+import { Label, type Body } from '../../body/types.ts';
 import { labelsOf, rowsOf } from '../../body/view.ts';
-import { smoothstep, type Box } from '../../geometry/index.ts';
+import { smoothstep } from '../../geometry/index.ts';
 import { area, crop, planeOf, withLabels } from '../../image/index.ts';
 import { rowAt, sectionAt } from '../fit/anatomy.ts';
 import type { FittedOutfit } from '../fit/index.ts';
 import type { Canvas } from './canvas.ts';
-import { allOf, labelled, outside, withPhotoPixels, type Stencil } from './patch.ts';
+import { allOf, labelled, outside, photoIn, type Stencil } from './patch.ts';
 
 /** In body units: the stretch below the old clothes over which their shadow ends, and the widest speck that is not one of them. */
 const PAST_SHADOW = [0.14, 0.32] as const;
 const SPECK = 0.04;
-
-export const photoIn = (body: Body, box: Box): ColorPatch =>
-  withPhotoPixels(body, { ...box, data: new Uint8Array(4 * box.width * box.height).fill(255) });
 
 function lowestCloth(body: Body): number {
   const widthAt = (top: number) =>

@@ -11,12 +11,13 @@ import type { FittedOutfit } from '../fit/index.ts';
 import type { Canvas } from './canvas.ts';
 import { drawFoot } from './foot.ts';
 import { COLLAR_SHADE, shade } from './footShade.ts';
-import { leavesFeetAlone, photoIn } from './ownShins.ts';
+import { leavesFeetAlone } from './ownShins.ts';
 import {
   allOf,
   anyOf,
   labelled,
   outside,
+  photoIn,
   softened,
   under,
   widened,

@@ -55,6 +55,9 @@ export function withPhotoPixels({ pixels, width }: Body, patch: ColorPatch): Col
   return { ...patch, data };
 }
 
+export const photoIn = (body: Body, box: Box): ColorPatch =>
+  withPhotoPixels(body, { ...box, data: new Uint8Array(4 * box.width * box.height).fill(255) });
+
 export const inside =
   (outline: readonly Point[]): Stencil =>
   (box) =>

@@ -63,10 +63,14 @@ function retoned(sleeve: Sleeve, changes: Tone[], halfChest: number): Sleeve {
   const { cloth } = sleeve;
   const places = PATCHES.map(({ across, along }) => onStrip(sleeve, across, along));
   const cells = { width: Math.ceil(cloth.width / CELL), height: Math.ceil(cloth.height / CELL) };
+  const weightsByCell = Array.from({ length: cells.width * cells.height }, (_, cell) => {
+    const [x, y] = [cell % cells.width, Math.floor(cell / cells.width)];
+    const at = point(cloth.origin.x + CELL * (x + 0.5), cloth.origin.y + CELL * (y + 0.5));
+    return places.map((place) => (4 + (distance(place, at) / (BLEND * halfChest)) ** 2) ** -4);
+  });
   const gains = rgbOf((channel) => {
-    const coarse = planeOf(cells, (_, x, y) => {
-      const at = point(cloth.origin.x + CELL * (x + 0.5), cloth.origin.y + CELL * (y + 0.5));
-      const weights = places.map((place) => (4 + (distance(place, at) / (BLEND * halfChest)) ** 2) ** -4);
+    const coarse = planeOf(cells, (cell) => {
+      const weights = weightsByCell[cell];
       return Math.exp(sum(weights.map((weight, patch) => weight * changes[patch][channel])) / sum(weights));
     });
     return resize(coarse, cloth, 1 / CELL);
